@@ -1,0 +1,99 @@
+const notInHermes = 'Hermes, the phones’ engine, lacks this.';
+
+const barrels = ['lodash-es', 'date-fns', 'lucide-react-native'].map(name => ({
+  name,
+  message: 'Metro bundles the whole barrel. Import the single module.',
+  allowTypeImports: true,
+}));
+
+/** Imports run one way: view → redux → services → ledger, and view → design-system. */
+const layer = (folder, forbidden) => ({
+  files: [`src/${folder}/**`],
+  excludedFiles: ['*.test.*'],
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {
+        paths: barrels,
+        patterns: [{ group: forbidden, message: `${folder} may not import this layer.` }],
+      },
+    ],
+  },
+});
+const screens = ['**/view/**', '**/navigation/**'];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist', 'coverage', 'test-results', 'playwright-report', '!.eslintrc.js'],
+  env: { es2022: true },
+  rules: {
+    'react/react-in-jsx-scope': 'off',
+    curly: ['error', 'multi-line'],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.mts', '*.tsx'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: {
+        'no-undef': 'off',
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-non-null-assertion': 'error',
+      },
+    },
+    {
+      files: ['*.mjs'],
+      env: { node: true },
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
+    },
+    {
+      files: ['src/**'],
+      excludedFiles: ['*.test.*', '*.web.*'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...['TextDecoder', 'structuredClone', 'crypto', 'Buffer'].map(name => ({
+            name,
+            message: notInHermes,
+          })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...['toSorted', 'toSpliced', 'toReversed', 'formatToParts'].map(property => ({
+            property,
+            message: notInHermes,
+          })),
+          ...['Object', 'Map'].map(object => ({
+            object,
+            property: 'groupBy',
+            message: notInHermes,
+          })),
+          ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'].map(
+            property => ({ object: 'Intl', property, message: notInHermes }),
+          ),
+          { property: 'localeCompare', message: 'Slow on Hermes. Compare folded keys.' },
+        ],
+      },
+    },
+    layer('shared/ledger', [
+      ...screens,
+      '**/design-system/**',
+      '**/redux/**',
+      '**/services/**',
+      'react',
+      'react-*',
+      '@react-*',
+      'uuid',
+    ]),
+    layer('shared/services', [...screens, '**/design-system/**', '**/redux/**']),
+    layer('shared/redux', [...screens, '**/design-system/**']),
+    layer('design-system', [...screens, '**/shared/**']),
+    layer('view', ['**/services/storage/**']),
+    layer('navigation', ['**/services/**']),
+    {
+      files: ['*.test.*', 'test/**'],
+      env: { jest: true },
+    },
+  ],
+};

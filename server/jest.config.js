@@ -1,0 +1,1 @@
+module.exports = { displayName: 'server', testEnvironment: 'node' };

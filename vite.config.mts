@@ -1,0 +1,36 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+
+const plain = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+const extensions = [...plain.map(extension => `.web${extension}`), ...plain];
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  plugins: [
+    react(),
+    VitePWA({
+      registerType: 'autoUpdate',
+      manifest: {
+        name: 'Card Shop Point',
+        short_name: 'Card Shop',
+        description: 'Offline point of sale and inventory for trading card sellers',
+        theme_color: '#2563EB',
+        background_color: '#050816',
+        icons: [192, 512].map(size => ({
+          src: `icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+        })),
+      },
+      workbox: {
+        globPatterns: ['**/*.{js,css,html,ttf,svg}'],
+        navigateFallbackAllowlist: [/^\/(\?|$)/],
+      },
+    }),
+  ],
+  define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: { outDir: '../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 1500 },
+}));
