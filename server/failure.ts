@@ -1,0 +1,8 @@
+export const messageOf = (error: unknown) =>
+  error instanceof Error ? error.message : String(error);
+
+/** Ends a command with the cause alone: an operator has no use for a stack trace. */
+export function exitWith(error: unknown): never {
+  console.error(messageOf(error));
+  process.exit(1);
+}

@@ -1,0 +1,48 @@
+import Fastify from 'fastify';
+import { readCatalog } from './catalog/catalog';
+import { catalogHandler } from './catalog/handler';
+import { addStandIn } from './catalog/standIn';
+import { readSettings } from './settings';
+import { addWebApp } from './webApp';
+
+const MAX_BODY_BYTES = 16 * 1024;
+
+interface BuiltFiles {
+  catalogFile: string;
+  /** Absent where the backend is deployed alone. */
+  webRoot?: string;
+}
+
+/** Starts the backend as the environment says. Requests are never logged. */
+export async function serve(env: NodeJS.ProcessEnv, built: BuiltFiles) {
+  const settings = readSettings(env);
+  const app = Fastify({
+    logger: false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    forceCloseConnections: true,
+    ajv: { customOptions: { coerceTypes: false, removeAdditional: false } },
+  });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('x-content-type-options', 'nosniff');
+  });
+
+  if (settings.STAND_IN) {
+    addStandIn(app);
+  } else {
+    const catalog = await readCatalog(settings.CATALOG_FILE ?? built.catalogFile);
+    app.get('/catalog', catalogHandler(catalog));
+  }
+  if (built.webRoot && !settings.API_ONLY) addWebApp(app, built.webRoot);
+
+  const { HOST: host, PORT: port } = settings;
+  try {
+    return { app, url: await app.listen({ host, port }) };
+  } catch (error) {
+    if (!(error instanceof Object && 'code' in error && error.code === 'EADDRINUSE')) throw error;
+    throw new Error(
+      `Port ${port} is already in use. Stop the program that holds it, or set PORT to another. ` +
+        'A browser keeps its records by address, so another port starts empty.',
+    );
+  }
+}
