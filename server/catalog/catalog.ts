@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import * as v from 'valibot';
-import { foldText } from '../../src/shared/ledger/text';
 import { messageOf } from '../failure';
 
 const MAX_CATALOG_MB = 64;
@@ -21,7 +20,6 @@ const catalogSchema = v.object({
         name: v.string(),
         game: v.string(),
         setName: v.string(),
-        normalized: v.string(),
       }),
     ),
     v.nonEmpty(),
@@ -48,7 +46,7 @@ export function buildCatalog(rows: Iterable<CardRow>) {
 
   const cards = [...keys].sort().map((key, index) => {
     const [name = '', game = '', setName = ''] = key.split('\t');
-    return { id: String(index + 1), name, game, setName, normalized: foldText(name) };
+    return { id: String(index + 1), name, game, setName };
   });
   const version = digest(JSON.stringify(cards));
   const body = Buffer.from(JSON.stringify({ version, cards }));
