@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, phoneOptions } from './scripts/chromium.mjs';
+import { launchOptions, phoneOptions } from './e2e/support/browser';
 import { serverEnv } from './e2e/support/server';
 
 const port = process.env.E2E_PORT ?? '4546';

@@ -2,9 +2,7 @@ import { installPackages } from './install.mjs';
 import { run } from './run.mjs';
 
 installPackages();
-// This module needs the packages, so it cannot load any sooner.
-const { installChromium } = await import('./chromium.mjs');
-installChromium();
+run('npx tsx scripts/install-chromium.mjs');
 
 run('npm run lint');
 run('npm run types');
