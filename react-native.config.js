@@ -1,0 +1,7 @@
+const path = require('node:path');
+
+module.exports = {
+  dependencies: {
+    'shop-billing': { root: path.join(__dirname, 'modules/billing') },
+  },
+};
