@@ -1,5 +1,6 @@
 import { build as bundle } from 'esbuild';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
@@ -23,6 +24,7 @@ async function buildServer() {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
   });
+  if (existsSync('web/public')) await cp('web/public', 'dist/server/public', { recursive: true });
   // Inherited from whoever ran npm, INIT_CWD would send the catalog to their folder.
   process.env.INIT_CWD = root;
   run('npx tsx server/catalog/cli.ts --default --out dist/server/catalog.json');

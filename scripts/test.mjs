@@ -6,8 +6,8 @@ run('npx tsx scripts/install-chromium.mjs');
 
 run('npm run lint');
 run('npm run types');
-run('npx knip');
-run('npx jest');
+run('npm run unused');
+run('npm run test:unit');
 run('npm run build');
-run('npx playwright test');
+run('npm run test:browser');
 run('node scripts/check-native.mjs');

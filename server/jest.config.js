@@ -1,1 +1,7 @@
-module.exports = { displayName: 'server', testEnvironment: 'node' };
+module.exports = {
+  displayName: 'server',
+  testEnvironment: 'node',
+  transform: { '\\.[jt]s$': ['babel-jest', { rootMode: 'upward' }] },
+  transformIgnorePatterns: ['node_modules/(?!(jose|lodash-es)/)'],
+  restoreMocks: true,
+};

@@ -4,11 +4,11 @@ import { exitWith } from './failure';
 import { serve } from './serve';
 
 const besideBundle = (path: string) => fileURLToPath(new URL(path, import.meta.url));
-const webRoot = besideBundle('../web');
 
 serve(process.env, {
   catalogFile: besideBundle('catalog.json'),
-  webRoot: existsSync(`${webRoot}/sw.js`) ? webRoot : undefined,
+  pagesRoot: besideBundle('public'),
+  webRoot: existsSync(besideBundle('../web/sw.js')) ? besideBundle('../web') : undefined,
 }).then(({ app, url }) => {
   console.log(`Card Shop Point is running at ${url}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());

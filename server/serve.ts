@@ -2,13 +2,17 @@ import Fastify from 'fastify';
 import { readCatalog } from './catalog/catalog';
 import { catalogHandler } from './catalog/handler';
 import { addStandIn } from './catalog/standIn';
+import { hasCode } from './failure';
 import { readSettings } from './settings';
-import { addWebApp } from './webApp';
+import { addSubscriptionCheck } from './subscription/route';
+import { addStaticFiles } from './staticFiles';
 
 const MAX_BODY_BYTES = 16 * 1024;
 
 interface BuiltFiles {
   catalogFile: string;
+  /** The privacy and terms pages, which the phone app links to even where there is no web app. */
+  pagesRoot: string;
   /** Absent where the backend is deployed alone. */
   webRoot?: string;
 }
@@ -33,13 +37,14 @@ export async function serve(env: NodeJS.ProcessEnv, built: BuiltFiles) {
     const catalog = await readCatalog(settings.CATALOG_FILE ?? built.catalogFile);
     app.get('/catalog', catalogHandler(catalog));
   }
-  if (built.webRoot && !settings.API_ONLY) addWebApp(app, built.webRoot);
+  await addSubscriptionCheck(app, settings);
+  addStaticFiles(app, built.webRoot && !settings.API_ONLY ? built.webRoot : built.pagesRoot);
 
   const { HOST: host, PORT: port } = settings;
   try {
     return { app, url: await app.listen({ host, port }) };
   } catch (error) {
-    if (!(error instanceof Object && 'code' in error && error.code === 'EADDRINUSE')) throw error;
+    if (!hasCode(error, 'EADDRINUSE')) throw error;
     throw new Error(
       `Port ${port} is already in use. Stop the program that holds it, or set PORT to another. ` +
         'A browser keeps its records by address, so another port starts empty.',

@@ -1,7 +1,7 @@
-import { JSONParser } from '@streamparser/json';
+import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
 import { createReadStream } from 'node:fs';
 import * as v from 'valibot';
-import { messageOf } from '../failure';
+import { hasCode, messageOf } from '../failure';
 import type { CardRow } from './catalog';
 
 const label = v.pipe(v.string(), v.trim(), v.nonEmpty('is blank'));
@@ -52,21 +52,21 @@ function ygoprodeckRows(value: unknown, index: number) {
   return setNames.map(setName => ({ name, game: 'Yu-Gi-Oh!', setName }));
 }
 
-/** Streams the values at the given JSON paths, holding no more than one in memory. */
+/** Streams the values at the given JSON paths. */
 async function streamJson(file: string, paths: string[], onValue: JSONParser['onValue']) {
-  const parser = new JSONParser({ paths, keepStack: false });
+  const parser = new JSONParser({ paths });
   parser.onValue = onValue;
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const feed = (text: string) => {
-    try {
-      parser.write(text);
-    } catch (error) {
-      if (messageOf(error).startsWith('Unexpected')) throw new SyntaxError(messageOf(error));
-      throw error;
-    }
-  };
-  for await (const chunk of createReadStream(file)) feed(decoder.decode(chunk, { stream: true }));
+  for await (const chunk of createReadStream(file)) parser.write(chunk);
   if (!parser.isEnded) throw new Error('It is empty or cut off.');
+}
+
+function causeOf(error: unknown) {
+  if (error instanceof TokenizerError || error instanceof TokenParserError) {
+    return `It is not valid JSON: ${error.message}`;
+  }
+  return hasCode(error, 'ERR_ENCODING_INVALID_ENCODED_DATA')
+    ? 'It is not UTF-8 text. Save it as UTF-8.'
+    : messageOf(error);
 }
 
 /** Reads an MTGJSON, TCGdex, YGOPRODeck or plain file, telling which by its shape. */
@@ -74,10 +74,12 @@ export async function readBulkFile(file: string): Promise<CardRow[]> {
   const parts: CardRow[][] = [];
   const fields: Record<string, unknown> = {};
   try {
-    await streamJson(file, ['$.*', '$.data.*'], ({ key, value, stack }) => {
+    await streamJson(file, ['$.*', '$.data.*'], ({ key, value, parent, stack }) => {
       if (key === undefined) return;
       if (stack.length > 1) {
         parts.push(typeof key === 'number' ? ygoprodeckRows(value, key) : mtgjsonRows(value, key));
+        // The parser would keep this set, hundreds of MB in all, to report `data` whole.
+        if (parent) Reflect.deleteProperty(parent, key);
       } else if (typeof key === 'number') {
         parts.push([check(plainRow, value, `Row ${key + 1}`)]);
       } else {
@@ -88,6 +90,6 @@ export async function readBulkFile(file: string): Promise<CardRow[]> {
     if (!parts.length) throw new Error('It holds no cards in a known format.');
     return parts.flat();
   } catch (error) {
-    throw new Error(`Cannot read ${file}. ${messageOf(error)}`);
+    throw new Error(`Cannot read ${file}. ${causeOf(error)}`);
   }
 }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import * as v from 'valibot';
+import { foldText, tidyText } from '../../src/shared/ledger/text';
 import { messageOf } from '../failure';
 
 const MAX_CATALOG_MB = 64;
@@ -20,6 +21,7 @@ const catalogSchema = v.object({
         name: v.string(),
         game: v.string(),
         setName: v.string(),
+        normalized: v.string(),
       }),
     ),
     v.nonEmpty(),
@@ -29,7 +31,7 @@ const catalogSchema = v.object({
 export const digest = (content: string | Buffer) =>
   createHash('sha256').update(content).digest('hex').slice(0, 12);
 
-const tidy = (text: string) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+const tidy = (text: string) => tidyText(text.normalize('NFC'));
 
 function refuseOversized(bytes: number) {
   if (bytes <= MAX_CATALOG_MB * 1024 * 1024) return;
@@ -46,7 +48,7 @@ export function buildCatalog(rows: Iterable<CardRow>) {
 
   const cards = [...keys].sort().map((key, index) => {
     const [name = '', game = '', setName = ''] = key.split('\t');
-    return { id: String(index + 1), name, game, setName };
+    return { id: String(index + 1), name, game, setName, normalized: foldText(name) };
   });
   const version = digest(JSON.stringify(cards));
   const body = Buffer.from(JSON.stringify({ version, cards }));

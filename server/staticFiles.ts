@@ -2,8 +2,8 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { dirname, join } from 'node:path';
 
-/** Serves the browser build, from the gzipped copies that the build leaves beside each file. */
-export function addWebApp(app: FastifyInstance, root: string) {
+/** Serves a built folder, from the gzipped copies that the build leaves beside its files. */
+export function addStaticFiles(app: FastifyInstance, root: string) {
   const hashedAssets = join(root, 'assets');
   app.register(fastifyStatic, {
     root,

@@ -1,0 +1,105 @@
+import { exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
+import { PREMIUM_PRODUCT_ID } from '../../src/config/product';
+import { cleanUp, startBackend, startMock, subscriptionStatus } from '../test/support';
+
+const ID = '2000000123456789';
+let keys;
+let warnings;
+
+beforeAll(async () => {
+  keys = await generateKeyPair('ES256', { extractable: true });
+});
+beforeEach(() => {
+  warnings = jest.spyOn(console, 'warn').mockImplementation();
+});
+afterEach(cleanUp);
+
+const subscription = async (status, productId = PREMIUM_PRODUCT_ID) => ({
+  subscriptionGroupIdentifier: '21000000',
+  lastTransactions: [
+    {
+      status,
+      originalTransactionId: ID,
+      signedTransactionInfo: await new SignJWT({ productId })
+        .setProtectedHeader({ alg: 'ES256' })
+        .sign(keys.privateKey),
+    },
+  ],
+});
+
+/** One environment of the App Store Server API, which knows the purchase only if given `data`. */
+const appStore = (data?) =>
+  startMock(app =>
+    app.get('/inApps/v1/subscriptions/:id', async (request, reply) => {
+      const token = await jwtVerify(request.headers.authorization.split(' ')[1], keys.publicKey, {
+        issuer: 'issuer',
+        audience: 'appstoreconnect-v1',
+        typ: 'JWT',
+        requiredClaims: ['iat', 'exp'],
+      }).catch(() => undefined);
+      if (token?.protectedHeader.kid !== 'KEY' || token.payload.bid !== 'com.cardshoppoint.app') {
+        return reply.code(401).send();
+      }
+      if (!data || request.params.id !== ID) return reply.code(404).send({ errorCode: 4040010 });
+      return { bundleId: token.payload.bid, data };
+    }),
+  );
+
+async function check({ production, sandbox, env, reference = ID }) {
+  const url = await startBackend({
+    APPLE_ISSUER_ID: 'issuer',
+    APPLE_KEY_ID: 'KEY',
+    APPLE_PRIVATE_KEY: await exportPKCS8(keys.privateKey),
+    APPLE_API_URL: await appStore(production),
+    APPLE_SANDBOX_API_URL: await appStore(sandbox),
+    ...env,
+  });
+  return subscriptionStatus(url, 'apple', reference);
+}
+
+test.each([
+  [1, 'active'],
+  [2, 'inactive'],
+  [3, 'inactive'],
+  [4, 'active'],
+  [5, 'inactive'],
+  [99, 'unknown'],
+])('status %i is %s', async (status, expected) => {
+  expect(await check({ production: [await subscription(status)] })).toBe(expected);
+});
+
+test('counts Premium alone, and any one active subscription to it', async () => {
+  const [other, lapsed] = [await subscription(1, 'another.product'), await subscription(2)];
+  expect(await check({ production: [other] })).toBe('unknown');
+  expect(await check({ production: [other, lapsed] })).toBe('inactive');
+  expect(await check({ production: [lapsed, await subscription(1)] })).toBe('active');
+});
+
+test('finds a test purchase in the sandbox, also before the app is released', async () => {
+  const sandbox = [await subscription(1)];
+  const locked = await startMock(app => app.get('/*', (_request, reply) => reply.code(401).send()));
+  expect(await check({ sandbox })).toBe('active');
+  expect(await check({ sandbox, env: { APPLE_API_URL: locked } })).toBe('active');
+});
+
+test('takes a key written on one line', async () => {
+  const env = { APPLE_PRIVATE_KEY: (await exportPKCS8(keys.privateKey)).replaceAll('\n', '\\n') };
+  expect(await check({ production: [await subscription(1)], env })).toBe('active');
+});
+
+test('keeps the reference as one piece of the path', async () => {
+  expect(await check({ production: [await subscription(1)], reference: `${ID}?` })).toBe('unknown');
+});
+
+test('is unknown without a definite answer, and logs nothing of the purchase', async () => {
+  const hangsUp = await startMock(app => app.get('/*', request => request.socket.destroy()));
+  expect(await check({})).toBe('unknown');
+  expect(await check({ env: { APPLE_KEY_ID: 'REVOKED' } })).toBe('unknown');
+  expect(await check({ production: ID })).toBe('unknown');
+  expect(await check({ env: { APPLE_API_URL: hangsUp } })).toBe('unknown');
+  expect(warnings.mock.calls).toEqual(
+    ['HTTP 404', 'HTTP 401', 'no usable answer', 'no usable answer'].map(cause => [
+      `A subscription check with apple failed: ${cause}.`,
+    ]),
+  );
+});
