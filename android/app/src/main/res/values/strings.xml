@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CardShopPoint</string>
+    <string name="app_name">Card Shop Point</string>
 </resources>
