@@ -5,7 +5,7 @@
 const RELEASE_ADDRESS = '';
 
 /** Where `npm start` listens. An Android device reaches it through `adb reverse`. */
-const DEVELOPMENT_ADDRESS = 'http://127.0.0.1:4173';
+const DEVELOPMENT_ADDRESS = 'http://127.0.0.1:4545';
 
 /** The address of `path` (such as '/catalog') on the backend. Throws when a release has none. */
 export function backendUrl(path: string): string {

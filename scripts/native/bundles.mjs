@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+import { inProject, read, runTool } from './project.mjs';
+
+/** Builds the JavaScript as a store build does, and makes sure of which billing it holds. */
+export function checkBundle(platform, scratch) {
+  const bundle = join(scratch, `${platform}.js`);
+  const options = {
+    platform,
+    dev: 'false',
+    minify: 'false',
+    'entry-file': 'index.js',
+    'bundle-output': bundle,
+    'sourcemap-output': `${bundle}.map`,
+    'assets-dest': scratch,
+  };
+  const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+  runTool('react-native/cli.js', 'bundle', ...flags);
+  const compiled = compile(bundle);
+
+  const { sources } = JSON.parse(read(`${bundle}.map`));
+  const browserOnly = sources.find(
+    file => file.startsWith(inProject('src')) && /\.web\./.test(file),
+  );
+  assert(!browserOnly, `it holds ${browserOnly}`);
+  assert(
+    sources.includes(inProject('modules/billing/src/NativeBilling.ts')),
+    'nothing in the app imports the billing service',
+  );
+  return `real billing, no demo store, ${compiled}`;
+}
+
+function compile(bundle) {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    return `NOT compiled, as there is no hermesc for Linux on ${process.arch}`;
+  }
+  const hermesc = {
+    linux: 'linux64-bin/hermesc',
+    darwin: 'osx-bin/hermesc',
+    win32: 'win64-bin/hermesc.exe',
+  }[process.platform];
+  const bytecode = `${bundle}.hbc`;
+  execFileSync(
+    inProject('node_modules/hermes-compiler/hermesc', hermesc),
+    ['-emit-binary', '-O', '-w', '-out', bytecode, bundle],
+    { stdio: 'pipe' },
+  );
+  return `${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`;
+}
