@@ -2,12 +2,12 @@
 export type PremiumStatus = 'active' | 'inactive' | 'unknown';
 
 /** 'pending' waits on the store (a parent's approval, a cash payment) and ends in `onChange`. */
-export type PurchaseResult = 'active' | 'pending' | 'cancelled';
+type PurchaseResult = 'active' | 'pending' | 'cancelled';
 
 export type DemoOutcome = 'succeeds' | 'fails' | 'cancels';
 
 /** The controls of the browser's demo store, which takes no money. */
-export interface DemoStore {
+interface DemoStore {
   /** What the next `subscribe` does. While it is 'fails', `restore` answers 'unknown'. */
   readonly outcome: DemoOutcome;
   setOutcome(outcome: DemoOutcome): void;
