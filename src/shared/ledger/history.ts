@@ -1,0 +1,63 @@
+import type { Day, Ledger } from './book';
+import { transactionsOf } from './lookup';
+import { perObject } from './memo';
+import { methodLabels, methodOf, type DayKey, type Kind, type Transaction } from './records';
+import { foldText } from './text';
+import { tally, type Tally } from './totals';
+
+export interface HistoryDay {
+  dayKey: DayKey;
+  /** Newest first. */
+  records: Transaction[];
+  tally: Tally;
+}
+
+// Private-use characters, so that no match runs from one field or record into the next.
+const FIELD_END = '\ue000';
+const RECORD_END = '\ue001';
+const ENDS = /[\ue000\ue001]/g;
+
+function searchText(record: Transaction): string {
+  const given = record.kind === 'tradein' ? (record.lines ?? []).map(line => line.name) : [];
+  return [...record.cardNames, ...given, methodLabels[methodOf(record)], record.notes]
+    .map(field => field.replace(ENDS, ''))
+    .join(FIELD_END);
+}
+
+/** A day's records as one folded string, made when a search first reaches the day. */
+const searchIndex = perObject((day: Day) =>
+  foldText(transactionsOf(day).map(searchText).join(RECORD_END)),
+);
+
+function matches(day: Day, needle: string): Transaction[] {
+  if (needle === '') return transactionsOf(day);
+  const index = searchIndex(day);
+  if (!index.includes(needle)) return [];
+  const texts = index.split(RECORD_END);
+  return transactionsOf(day).filter((_, at) => texts[at]?.includes(needle));
+}
+
+/** Builds a day's search index ahead of the first keystroke. */
+export function prepareSearch(day: Day): void {
+  searchIndex(day);
+}
+
+/** The newest days that have matching records, stopping once `enough` records are found. */
+export function historyPage(
+  ledger: Ledger,
+  { kind, query, enough }: { kind: Kind; query: string; enough: number },
+): { days: HistoryDay[]; more: boolean } {
+  const needle = foldText(query.replace(ENDS, ''));
+  const days: HistoryDay[] = [];
+  const most = ledger.liveCounts[kind];
+  let found = 0;
+  let at = ledger.dayKeys.length - 1;
+  for (; at >= 0 && found < Math.min(enough, most); at -= 1) {
+    const day = ledger.days.get(ledger.dayKeys[at] ?? '');
+    const records = day ? matches(day, needle).filter(record => record.kind === kind) : [];
+    if (!day || records.length === 0) continue;
+    days.push({ dayKey: day.dayKey, records: records.reverse(), tally: tally(records) });
+    found += records.length;
+  }
+  return { days, more: at >= 0 && found < most };
+}

@@ -1,0 +1,35 @@
+import type { Ledger } from './book';
+import { countItems } from './inventory';
+import { isLive, type Entry, type Kind } from './records';
+
+/** What the free plan counts. */
+export type Limited = Kind | 'item';
+
+export const freeLimits: Record<Limited, number> = { sale: 3, item: 5, buyin: 3, tradein: 3 };
+
+/** The Analytics ranges of the free plan, in days up to today. */
+export const FREE_ANALYTICS_DAYS = 7;
+
+export function usedSlots(ledger: Ledger, what: Limited): number {
+  return what === 'item' ? countItems(ledger) : ledger.liveCounts[what];
+}
+
+export function hasFreeSlots(ledger: Ledger, what: Limited, wanted = 1): boolean {
+  return usedSlots(ledger, what) + wanted <= freeLimits[what];
+}
+
+function slotTakenBy(ledger: Ledger, [list, record]: Entry): Limited | undefined {
+  if (!isLive(record)) return undefined;
+  if (list === 'inventory') return ledger.items.get(record.id) ? undefined : 'item';
+  if (list !== 'orders' && list !== 'deals') return undefined;
+  const before = ledger.days.get(record.dayKey)?.transactions.get(record.id);
+  return before && isLive(before) ? undefined : record.kind;
+}
+
+/** The free limit that a change would break. Edits and deletes break none. */
+export function limitBrokenBy(ledger: Ledger, entries: readonly Entry[]): Limited | undefined {
+  const slots = entries.flatMap(entry => slotTakenBy(ledger, entry) ?? []);
+  return slots.find(
+    what => !hasFreeSlots(ledger, what, slots.filter(slot => slot === what).length),
+  );
+}
