@@ -1,0 +1,48 @@
+import type { Ledger } from '../ledger/book';
+import { dayKeyAt } from '../ledger/days';
+import { findTransaction } from '../ledger/lookup';
+import { Refusal } from '../ledger/records';
+import { storedDraft, type DraftTarget } from '../services/drafts';
+import { deviceCurrency } from '../services/locale';
+import { loadSettings } from '../services/settings';
+import { claimStorage } from '../services/storage/claim';
+import { selectLedger } from './selectors';
+import { sessionChanged } from './sessionSlice';
+import { applySettings } from './settingsSlice';
+import type { Thunk } from './store';
+
+/** A form whose record has changed since it opened was saved just before the app stopped. */
+function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: DraftTarget): boolean {
+  const record = dayKey ? findTransaction(ledger, { id, dayKey }) : ledger.items.get(id);
+  return (record?.updatedAt ?? null) !== updatedAt;
+}
+
+/** Reads just enough to sell: the settings, today, and any form that was left open. */
+export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, store) => {
+  try {
+    await claimStorage(() => dispatch(sessionChanged({ phase: 'otherTab' })));
+    const [settings, found] = await Promise.all([loadSettings(), storedDraft.read()]);
+    dispatch(applySettings(settings));
+    const today = dayKeyAt(Date.now());
+    await store.open(
+      { days: [today, found?.target.dayKey ?? today], inventory: !!found && !found.target.dayKey },
+      deviceCurrency,
+    );
+    const draft = found && !wasSaved(selectLedger(getState()), found.target) ? found : null;
+    if (found && !draft) storedDraft.remove().catch(() => undefined);
+    dispatch(sessionChanged({ phase: 'open', today, draft }));
+  } catch (error) {
+    const failure =
+      error instanceof Refusal
+        ? error.message
+        : 'Storage could not be read or written. Nothing was changed. Free some space, then retry';
+    dispatch(sessionChanged({ phase: 'failed', failure }));
+  }
+};
+
+/** Starts reading the rest of history, if that has not begun, and resolves when it is done. */
+export const loadHistory = (): Thunk<Promise<void>> => (_, __, store) => store.loadAll();
+
+export const retryUnreadable = (): Thunk<Promise<void>> => (_, __, store) => store.reload();
+
+export const refreshToday = () => sessionChanged({ today: dayKeyAt(Date.now()) });

@@ -1,0 +1,48 @@
+import { deleteCost, saveCost, type CostInput } from '../ledger/costChanges';
+import { deleteItem, saveItem, stockDeal, type ItemInput } from '../ledger/itemChanges';
+import { findTransaction } from '../ledger/lookup';
+import type { DailyCost, TransactionRef } from '../ledger/records';
+import {
+  deleteTransaction,
+  saveTransaction,
+  type TransactionInput,
+} from '../ledger/transactionChanges';
+import { commit, needEverything } from './commit';
+import { selectLedger } from './selectors';
+import type { Thunk } from './store';
+
+type Change = Thunk<Promise<unknown>>;
+
+/** A change that reads stock, which only the whole ledger can tell. */
+const withStock =
+  (change: Change): Change =>
+  async dispatch => {
+    await dispatch(needEverything());
+    return dispatch(change);
+  };
+
+export const storeTransaction =
+  (input: TransactionInput): Change =>
+  (dispatch, getState) => {
+    const change = commit((ledger, moment) => saveTransaction(ledger, input, moment));
+    const correctsDeal = input.kind !== 'sale' && findTransaction(selectLedger(getState()), input);
+    return dispatch(input.links.length > 0 || correctsDeal ? withStock(change) : change);
+  };
+
+export const removeTransaction = (ref: TransactionRef): Change =>
+  commit((ledger, moment) => deleteTransaction(ledger, ref, moment));
+
+export const storeItem = (input: ItemInput): Change =>
+  withStock(commit((ledger, moment) => saveItem(ledger, input, moment)));
+
+export const removeItem = (id: string): Change =>
+  commit((ledger, moment) => deleteItem(ledger, id, moment));
+
+export const storeDealItems = (batch: Parameters<typeof stockDeal>[1]): Change =>
+  withStock(commit((ledger, moment) => stockDeal(ledger, batch, moment)));
+
+export const storeCost = (input: CostInput): Change =>
+  commit((ledger, moment) => saveCost(ledger, input, moment));
+
+export const removeCost = (cost: DailyCost): Change =>
+  commit((ledger, moment) => deleteCost(ledger, cost, moment));

@@ -1,0 +1,37 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { openFolder } from '../services/storage/folder';
+import { LedgerStore } from '../services/storage/ledgerStore';
+import { ledgerChanged, ledgerSlice } from './ledgerSlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { toastSlice } from './toastSlice';
+
+const reducer = combineSlices(ledgerSlice, sessionSlice, settingsSlice, toastSlice);
+
+export type AppState = ReturnType<typeof reducer>;
+export type Thunk<Result> = ThunkAction<Result, AppState, LedgerStore, UnknownAction>;
+
+export function createAppStore() {
+  const ledgerStore: LedgerStore = new LedgerStore(openFolder('ledger'), snapshot => {
+    store.dispatch(ledgerChanged(snapshot));
+  });
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    // The two development checks walk the whole state on every action.
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: ledgerStore },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  return store;
+}
+
+export type AppDispatch = ReturnType<typeof createAppStore>['dispatch'];

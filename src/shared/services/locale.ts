@@ -1,0 +1,11 @@
+import { getCurrencies, getLocales } from 'react-native-localize';
+import type { Currency } from '../ledger/money';
+import { currencyOf } from '../ledger/moneyText';
+
+export function deviceLocale(): string {
+  return getLocales()[0]?.languageTag ?? 'en-US';
+}
+
+export function deviceCurrency(): Currency {
+  return currencyOf(getCurrencies()[0] ?? 'USD');
+}

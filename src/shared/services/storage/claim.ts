@@ -1,0 +1,2 @@
+/** Makes this the only writer. A phone runs one copy of the app, so it never has to wait. */
+export async function claimStorage(_onWait: () => void): Promise<void> {}
