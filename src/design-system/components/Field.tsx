@@ -1,0 +1,135 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { flow } from '../layout';
+import { usePalette } from '../palette';
+import { corners } from '../tokens/corners';
+import { sizes, space } from '../tokens/space';
+import type { TypeName } from '../tokens/type';
+import { fontOf, Txt } from './Txt';
+
+interface LabelledProps {
+  label: string;
+  error?: string;
+  /** Shown below while there is no error. */
+  warning?: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+/** A control with its label above and its message below. */
+export function Labelled({ label, error, warning, hint, children }: LabelledProps) {
+  return (
+    <View style={flow.tight}>
+      <Txt type="label" shade="inkSoft">
+        {label}
+      </Txt>
+      {children}
+      <FieldMessage error={error} warning={warning} hint={hint} />
+    </View>
+  );
+}
+
+export function FieldMessage({ error, warning, hint }: Omit<LabelledProps, 'label' | 'children'>) {
+  const message = error ?? warning ?? hint;
+  if (!message) return null;
+  return (
+    <Txt
+      type="small"
+      role={error || warning ? 'alert' : undefined}
+      shade={error ? 'dangerInk' : warning ? 'warningInk' : 'inkSoft'}
+    >
+      {message}
+    </Txt>
+  );
+}
+
+export interface InputProps extends Omit<TextInputProps, 'style'> {
+  /** The accessible name. */
+  label: string;
+  invalid?: boolean;
+  /** Looks focused, as when the app's own keypad is typing into it. */
+  active?: boolean;
+  type?: TypeName;
+  align?: 'center';
+  pill?: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A text box in its well. */
+export function Input(props: InputProps) {
+  const { label, invalid, active, type = 'input', align, pill, before, after, ...input } = props;
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const rim = invalid ? palette.dangerInk : focused || active ? palette.link : palette.outline;
+  const maxScale = type === 'input' ? undefined : 1.3;
+  return (
+    <View
+      style={[
+        styles.well,
+        pill && styles.pill,
+        { backgroundColor: pill ? palette.card : palette.well, borderColor: rim },
+        (focused || active) && { boxShadow: `0 0 0 1px ${rim}` },
+      ]}
+    >
+      {before && <View style={!align && styles.before}>{before}</View>}
+      <TextInput
+        aria-label={label}
+        {...{ 'aria-invalid': invalid }}
+        placeholderTextColor={palette.placeholder}
+        autoComplete="off"
+        maxFontSizeMultiplier={maxScale}
+        {...input}
+        onFocus={event => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          // A line height pushes one-line text off centre on iOS.
+          { ...fontOf(type, maxScale), lineHeight: undefined },
+          { color: palette.ink, textAlign: align },
+          !!before && styles.afterPrefix,
+          align && styles.centered,
+          input.multiline && styles.tall,
+        ]}
+      />
+      {after}
+    </View>
+  );
+}
+
+export type FieldProps = InputProps & Pick<LabelledProps, 'error' | 'warning' | 'hint'>;
+
+export function Field({ error, warning, hint, ...input }: FieldProps) {
+  return (
+    <Labelled label={input.label} error={error} warning={warning} hint={hint}>
+      <Input invalid={error !== undefined} {...input} />
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  well: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: corners.control,
+    borderWidth: sizes.border,
+  },
+  pill: { borderRadius: corners.pill },
+  before: { paddingLeft: space.md },
+  input: {
+    ...flow.fill,
+    minHeight: sizes.field - 2 * sizes.border,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
+  },
+  centered: { paddingLeft: 0, paddingRight: 0 },
+  afterPrefix: { paddingLeft: 6 },
+  tall: { minHeight: 68, paddingVertical: space.md, textAlignVertical: 'top' },
+});

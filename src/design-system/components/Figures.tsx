@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { flow } from '../layout';
+import type { Shade } from '../tokens/colors';
+import { space } from '../tokens/space';
+import { Txt } from './Txt';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  /** Goes on the value. */
+  testID?: string;
+}
+
+/** A label over its value, on a `Hero`. */
+export function HeroFigure({ label, value, main, testID }: FigureProps & { main?: boolean }) {
+  return (
+    <View>
+      <Txt type="label" shade="onHeroSoft">
+        {label}
+      </Txt>
+      <Txt type={main ? 'metric' : 'amount'} shade="onHero" maxScale={1.4} testID={testID}>
+        {value}
+      </Txt>
+    </View>
+  );
+}
+
+interface LineProps extends FigureProps {
+  /** The line that the ones above add up to. */
+  total?: boolean;
+  shade?: Shade;
+  note?: string | null;
+}
+
+/** One line of a summary: a label, and its value on the right. */
+export function FigureLine({ label, value, total, shade, note, testID }: LineProps) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[`${label}: ${value}`, note].filter(Boolean).join('. ')}
+    >
+      <View style={styles.line}>
+        <Txt type={total ? 'action' : 'body'} shade={total ? 'ink' : 'inkSoft'} style={styles.part}>
+          {label}
+        </Txt>
+        <Txt
+          type={total ? 'amount' : 'strong'}
+          shade={shade ?? (total ? 'link' : 'ink')}
+          align="right"
+          style={[styles.part, styles.value]}
+          testID={testID}
+        >
+          {value}
+        </Txt>
+      </View>
+      {!!note && (
+        <Txt type="small" shade="warningInk">
+          {note}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...flow.wrap, alignItems: 'baseline', columnGap: space.md, rowGap: 0 },
+  part: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
+});

@@ -1,0 +1,58 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { flow } from '../layout';
+import { usePalette } from '../palette';
+import { corners } from '../tokens/corners';
+import { Icon } from './Icon';
+import { Touch } from './Touch';
+import { Txt } from './Txt';
+
+interface Props {
+  /** Null where there are no decimals; the key then types two zeros. */
+  decimalMark: string | null;
+  keyHeight: number;
+  /** A digit, the decimal mark, `00`, `backspace`, or `clear` when that is held. */
+  onKey: (key: string) => void;
+}
+
+export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Props) {
+  const { well, blueTint } = usePalette();
+  const rows = [[...'123'], [...'456'], [...'789'], [decimalMark ?? '00', '0', 'backspace']];
+  return (
+    <View role="group" aria-label="Keypad" style={flow.tight}>
+      {rows.map(row => (
+        <View key={row[1]} style={styles.row}>
+          {row.map(key => {
+            const erases = key === 'backspace';
+            return (
+              <Touch
+                key={key}
+                label={erases ? 'Backspace' : key === decimalMark ? 'Decimal point' : key}
+                onPress={() => onKey(key)}
+                onLongPress={erases ? () => onKey('clear') : undefined}
+                style={[
+                  styles.key,
+                  { height: keyHeight, backgroundColor: /\d/.test(key) ? blueTint : well },
+                ]}
+              >
+                {erases ? (
+                  <Icon glyph={Delete} size={24} />
+                ) : (
+                  <Txt type="figure" maxScale={1.2}>
+                    {key}
+                  </Txt>
+                )}
+              </Touch>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { ...flow.tight, flexDirection: 'row' },
+  key: { ...flow.center, flex: 1, borderRadius: corners.small },
+});

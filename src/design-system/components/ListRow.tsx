@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { flow, useLayout } from '../layout';
+import { usePalette } from '../palette';
+import type { Shade } from '../tokens/colors';
+import { corners } from '../tokens/corners';
+import { space } from '../tokens/space';
+import { useSurface } from './Card';
+import { SwipeRow } from './SwipeRow';
+import { Txt } from './Txt';
+
+interface Props {
+  /** Everything that the row shows, as a screen reader should say it. */
+  label: string;
+  leading: ReactNode;
+  title: string;
+  caption?: string;
+  /** Badges or thumbnails under the caption. */
+  children?: ReactNode;
+  amount: string;
+  amountShade?: Shade;
+  /** Small text under the amount. */
+  aside?: string;
+  /** Its detail is open beside the list. */
+  selected?: boolean;
+  onPress: () => void;
+  onDelete?: () => void;
+}
+
+/** A ledger row. In a recycling list, key it by its record, or an open swipe would be reused. */
+export function ListRow(props: Props) {
+  const { label, leading, title, caption, children, amount, amountShade, aside, selected } = props;
+  const { cramped } = useLayout();
+  const { link } = usePalette();
+  const side = cramped ? 'left' : 'right';
+  return (
+    <SwipeRow
+      label={label}
+      onPress={props.onPress}
+      onDelete={props.onDelete}
+      style={[styles.row, useSurface(), selected && { borderColor: link }]}
+    >
+      {leading}
+      <View style={[flow.fill, !cramped && flow.row]}>
+        <View style={[styles.text, !cramped && flow.fill]}>
+          <Txt type="title" numberOfLines={2}>
+            {title}
+          </Txt>
+          {!!caption && (
+            <Txt type="small" shade="inkSoft" numberOfLines={3}>
+              {caption}
+            </Txt>
+          )}
+          {children}
+        </View>
+        <View style={!cramped && styles.amounts}>
+          <Txt type="amount" shade={amountShade} align={side}>
+            {amount}
+          </Txt>
+          {!!aside && (
+            <Txt type="small" shade="inkSoft" align={side}>
+              {aside}
+            </Txt>
+          )}
+        </View>
+      </View>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...flow.row, gap: space.md, padding: space.md, borderRadius: corners.row },
+  text: { gap: 2 },
+  amounts: { maxWidth: '62%' },
+});

@@ -1,0 +1,65 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { flow } from '../layout';
+import type { Tone } from '../tokens/colors';
+import { space } from '../tokens/space';
+import { Card, Rule } from './Card';
+import { Icon, IconDisc, type Glyph } from './Icon';
+import { Touch } from './Touch';
+import { Heading, Txt } from './Txt';
+
+/** Rows in one card, with rules between them, under a small title. */
+export function MenuGroup({ title, children }: { title?: string; children: ReactNode }) {
+  return (
+    <View style={flow.tight}>
+      {title !== undefined && (
+        <Heading type="overline" shade="inkSoft" style={styles.title}>
+          {title}
+        </Heading>
+      )}
+      <Card style={styles.group}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Rule />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+interface Props {
+  label: string;
+  detail?: string;
+  glyph: Glyph;
+  tone?: Tone;
+  /** Shown before the chevron. */
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function MenuLink({ label, detail, glyph, tone = 'blue', trailing, onPress }: Props) {
+  return (
+    <Touch label={label} accessibilityHint={detail} onPress={() => onPress()} style={styles.link}>
+      <IconDisc glyph={glyph} tone={tone} size={32} />
+      <View style={flow.fill}>
+        <Txt type="strong">{label}</Txt>
+        {!!detail && (
+          <Txt type="small" shade="inkSoft">
+            {detail}
+          </Txt>
+        )}
+      </View>
+      {trailing}
+      <Icon glyph={ChevronRight} shade="inkSoft" size={16} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { textTransform: 'uppercase', paddingHorizontal: space.xs },
+  group: { padding: 0, gap: 0 },
+  link: { ...flow.row, gap: space.md, paddingVertical: 13, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,87 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { flow, useLayout } from '../layout';
+import { usePalette } from '../palette';
+import { corners } from '../tokens/corners';
+import { shadows } from '../tokens/shadows';
+import { sizes, space } from '../tokens/space';
+import { Backdrop } from './Backdrop';
+import { IconButton } from './Button';
+import { useSurface } from './Card';
+import { Heading, Txt } from './Txt';
+
+/** The page colour and its glows, with content kept clear of the status bar and notches. */
+export function Ground({ children }: { children: ReactNode }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View role="main" style={[styles.ground, { backgroundColor: usePalette().page }]}>
+      <Backdrop />
+      <View style={[flow.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export interface PageProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Buttons on the right of the header. */
+  actions?: ReactNode;
+  /** Uses a tablet's whole width, as two panes or a grid do. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** A full screen under its floating header. */
+export function Page({ title, subtitle, onBack, actions, wide, children }: PageProps) {
+  const { margin } = useLayout();
+  return (
+    <Ground>
+      <View style={[styles.column, !wide && styles.narrow]}>
+        <View
+          style={[
+            styles.header,
+            useSurface('raised'),
+            { marginHorizontal: margin },
+            onBack && styles.withBack,
+          ]}
+        >
+          {onBack && <IconButton label="Back" glyph={ArrowLeft} onPress={onBack} />}
+          <View style={flow.fill}>
+            <Heading level={1} maxScale={1.5}>
+              {title}
+            </Heading>
+            {!!subtitle && (
+              <Txt type="small" shade="inkSoft" maxScale={1.5}>
+                {subtitle}
+              </Txt>
+            )}
+          </View>
+          {actions}
+        </View>
+        {children}
+      </View>
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, overflow: 'hidden' },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  narrow: { maxWidth: sizes.column },
+  header: {
+    ...flow.row,
+    zIndex: 1,
+    minHeight: 62,
+    marginTop: space.sm,
+    padding: 7,
+    paddingLeft: space.lg,
+    borderRadius: corners.header,
+    boxShadow: shadows.header,
+  },
+  withBack: { paddingLeft: 7, gap: space.md },
+});

@@ -1,0 +1,110 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onKeys } from '../keys';
+import { flow, useLayout } from '../layout';
+import { usePalette } from '../palette';
+import { corners } from '../tokens/corners';
+import { motion } from '../tokens/motion';
+import { sizes, space } from '../tokens/space';
+import { IconButton } from './Button';
+import { useSurface } from './Card';
+import { Heading } from './Txt';
+
+interface Props {
+  title: string;
+  /** Shown in place of the title. */
+  header?: ReactNode;
+  onClose: () => void;
+  /** Stays in sight below the content. */
+  footer?: ReactNode;
+  /** Takes the most height from the start, so that nothing moves as content comes and goes. */
+  tall?: boolean;
+  /** The content is a list that scrolls by itself. */
+  ownScroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** A form over the screen: from the bottom on a phone, centred on a tablet. */
+export function Sheet(props: Props) {
+  const { title, header, onClose, footer, tall, ownScroll, scrollRef, children } = props;
+  const { scrim, line } = usePalette();
+  const { tablet, width } = useLayout();
+  const insets = useSafeAreaInsets();
+  const [rise] = useState(() => new Animated.Value(24));
+  useEffect(() => {
+    const { quickMs: duration, useNativeDriver } = motion;
+    const easing = Easing.out(Easing.cubic);
+    const entrance = Animated.timing(rise, { toValue: 0, duration, easing, useNativeDriver });
+    entrance.start();
+    return entrance.stop;
+  }, [rise]);
+
+  const sides = { paddingHorizontal: width < 375 ? space.md : 20 };
+  const bottom = { paddingBottom: Math.max(tablet ? 0 : insets.bottom, space.md) };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[flow.fill, { backgroundColor: scrim }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View style={[styles.stage, tablet && styles.centered, { marginTop: insets.top + space.md }]}>
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          {...onKeys({ Escape: onClose })}
+          style={[
+            styles.sheet,
+            useSurface(),
+            tablet ? styles.floating : styles.docked,
+            tall && styles.tall,
+            { transform: [{ translateY: rise }] },
+          ]}
+        >
+          <View style={[styles.header, sides]}>
+            <View style={flow.fill}>{header ?? <Heading maxScale={1.5}>{title}</Heading>}</View>
+            <IconButton label="Close" glyph={X} onPress={onClose} />
+          </View>
+          {ownScroll ? (
+            <View style={[flow.fill, flow.stack, sides, !footer && bottom]}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, sides, !footer && bottom]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {!!footer && (
+            <View style={[styles.footer, sides, bottom, { borderColor: line }]}>{footer}</View>
+          )}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centered: { justifyContent: 'center', marginBottom: space.xl },
+  sheet: { width: '100%', maxWidth: sizes.sheet, flexShrink: 1, overflow: 'hidden' },
+  docked: {
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    borderBottomWidth: 0,
+  },
+  floating: { borderRadius: corners.sheet, maxHeight: 880 },
+  tall: { flexGrow: 1, flexBasis: 0 },
+  header: { ...flow.row, paddingTop: space.md, paddingBottom: space.xs },
+  content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingTop: 10, borderTopWidth: sizes.border },
+});

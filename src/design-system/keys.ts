@@ -1,0 +1,11 @@
+/** Props that run a handler for a hardware key, by its name. Only browsers report keys to views. */
+export function onKeys(handlers: Partial<Record<string, () => void>>): object {
+  return {
+    onKeyDown(event: { key?: string; preventDefault(): void }) {
+      const handler = handlers[event.key ?? ''];
+      if (!handler) return;
+      event.preventDefault();
+      handler();
+    },
+  };
+}

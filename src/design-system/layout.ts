@@ -1,0 +1,30 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ownTextScale } from './textScale';
+import { sizes, space } from './tokens/space';
+
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const tablet = width >= sizes.tablet;
+  const textScale = fontScale * ownTextScale;
+  return {
+    width,
+    height,
+    tablet,
+    textScale,
+    /** Text is so large for this width that things side by side should stack. */
+    cramped: width / textScale < 280,
+    margin: tablet ? space.xl : width < 375 ? space.md : space.lg,
+  };
+}
+
+/** The few arrangements that nearly every screen needs. */
+export const flow = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
+  /** Side by side, with their tops level. */
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  stack: { gap: space.md },
+  tight: { gap: 6 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+});
