@@ -31,7 +31,7 @@ const catalogSchema = v.object({
 export const digest = (content: string | Buffer) =>
   createHash('sha256').update(content).digest('hex').slice(0, 12);
 
-const tidy = (text: string) => tidyText(text.normalize('NFC'));
+const tidy = (text: string) => tidyText(text.normalize('NFC').replace(/\p{Cc}/gu, ' '));
 
 function refuseOversized(bytes: number) {
   if (bytes <= MAX_CATALOG_MB * 1024 * 1024) return;

@@ -48,8 +48,8 @@ test('reads each format, leaving out digital sets and repeated printings', async
   ]);
 });
 
-test('a byte order mark, stray spaces and split accents change nothing', async () => {
-  const untidy = { ...row, name: ` ${row.name.normalize('NFD')}\u00a0` };
+test('a byte order mark, stray spaces, padding and split accents change nothing', async () => {
+  const untidy = { ...row, name: ` ${row.name.normalize('NFD')}\u00a0\0` };
   const saved = `\ufeff${JSON.stringify([untidy, row], null, 2)}\n`.replaceAll('\n', '\r\n');
   expect(await cardsFrom({ 'own.json': saved })).toEqual(['Flabébé | Pokémon | Flashfire']);
 });
