@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions, phoneOptions } from './e2e/support/browser';
 import { serverEnv } from './e2e/support/server';
 
-const port = process.env.E2E_PORT ?? '4174';
+const port = process.env.E2E_PORT ?? '4546';
 const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({

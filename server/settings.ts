@@ -12,7 +12,7 @@ const address = (standard: string) =>
 const schema = v.object({
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.pipe(
-    v.optional(v.string(), '4173'),
+    v.optional(v.string(), '4545'),
     v.digits(notAPort),
     v.transform(Number),
     v.maxValue(65535, notAPort),
