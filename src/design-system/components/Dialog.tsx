@@ -1,10 +1,11 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
 import { space } from '../tokens/space';
 import { Button, type ButtonVariant } from './Button';
 import { Card } from './Card';
+import { Overlay } from './Overlay';
 import { Txt } from './Txt';
 
 interface Question {
@@ -42,14 +43,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
     <AskContext value={ask}>
       {children}
       {open && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-          aria-label={open.title}
-          onRequestClose={() => answer(null)}
-        >
+        <Overlay label={open.title} onClose={() => answer(null)}>
           <ScrollView style={{ backgroundColor: scrim }} contentContainerStyle={styles.stage}>
             <Card title={open.title} style={styles.dialog}>
               <Txt shade="inkSoft">{open.message}</Txt>
@@ -71,7 +65,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
               </View>
             </Card>
           </ScrollView>
-        </Modal>
+        </Overlay>
       )}
     </AskContext>
   );

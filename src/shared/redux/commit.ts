@@ -31,7 +31,7 @@ export const needEverything = (): Thunk<Promise<void>> => async (dispatch, getSt
   await dispatch(loadHistory());
   if (!selectComplete(getState())) {
     throw new Refusal(
-      'This needs all your records, and some cannot be read. See the notice on Sell',
+      'This needs all your records, and some cannot be read. See the notice at the top of Sell',
     );
   }
 };

@@ -2,14 +2,16 @@ import type { Ledger } from '../ledger/book';
 import { dayKeyAt } from '../ledger/days';
 import { findTransaction } from '../ledger/lookup';
 import { Refusal } from '../ledger/records';
+import { counted } from '../ledger/text';
 import { storedDraft, type DraftTarget } from '../services/drafts';
 import { deviceCurrency } from '../services/locale';
 import { loadSettings } from '../services/settings';
 import { claimStorage } from '../services/storage/claim';
 import { selectLedger } from './selectors';
 import { sessionChanged } from './sessionSlice';
-import { applySettings } from './settingsSlice';
+import { applySettings, changeSettings } from './settingsSlice';
 import type { Thunk } from './store';
+import { showProblem } from './toastSlice';
 
 /** A form whose record has changed since it opened was saved just before the app stopped. */
 function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: DraftTarget): boolean {
@@ -42,6 +44,17 @@ export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, sto
 
 /** Starts reading the rest of history, if that has not begun, and resolves when it is done. */
 export const loadHistory = (): Thunk<Promise<void>> => (_, __, store) => store.loadAll();
+
+/** Tells the seller of damaged lines, once each time that their number grows. */
+export const reportDamage = (): Thunk<void> => (dispatch, getState) => {
+  const { damagedLines } = getState().records;
+  if (damagedLines <= getState().settings.damagedLinesReported) return;
+  const lines = counted(damagedLines, 'damaged line');
+  dispatch(
+    showProblem(`Storage holds ${lines}, left in place. Check History for a missing record`),
+  );
+  dispatch(changeSettings({ damagedLinesReported: damagedLines }));
+};
 
 export const retryUnreadable = (): Thunk<Promise<void>> => (_, __, store) => store.reload();
 

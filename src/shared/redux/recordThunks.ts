@@ -10,6 +10,7 @@ import {
 import { commit, needEverything } from './commit';
 import { selectLedger } from './selectors';
 import type { Thunk } from './store';
+import { hideToast, showProblem, showToast } from './toastSlice';
 
 type Change = Thunk<Promise<unknown>>;
 
@@ -31,6 +32,16 @@ export const storeTransaction =
 
 export const removeTransaction = (ref: TransactionRef): Change =>
   commit((ledger, moment) => deleteTransaction(ledger, ref, moment));
+
+export const undoTransaction =
+  (ref: TransactionRef): Change =>
+  async dispatch => {
+    dispatch(hideToast());
+    await dispatch(removeTransaction(ref)).then(
+      () => dispatch(showToast('Undone')),
+      () => dispatch(showProblem('Undo could not be stored, so the record is still in History')),
+    );
+  };
 
 export const storeItem = (input: ItemInput): Change =>
   withStock(commit((ledger, moment) => saveItem(ledger, input, moment)));

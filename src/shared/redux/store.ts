@@ -6,12 +6,14 @@ import {
 } from '@reduxjs/toolkit';
 import { openFolder } from '../services/storage/folder';
 import { LedgerStore } from '../services/storage/ledgerStore';
+import { catalogSlice } from './catalogSlice';
 import { ledgerChanged, ledgerSlice } from './ledgerSlice';
+import { photoSlice } from './photoSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
 
-const reducer = combineSlices(ledgerSlice, sessionSlice, settingsSlice, toastSlice);
+const reducer = combineSlices(ledgerSlice, sessionSlice, settingsSlice, toastSlice, photoSlice, catalogSlice);
 
 export type AppState = ReturnType<typeof reducer>;
 export type Thunk<Result> = ThunkAction<Result, AppState, LedgerStore, UnknownAction>;
@@ -34,4 +36,5 @@ export function createAppStore() {
   return store;
 }
 
-export type AppDispatch = ReturnType<typeof createAppStore>['dispatch'];
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppDispatch = AppStore['dispatch'];

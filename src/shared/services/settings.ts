@@ -13,6 +13,7 @@ export interface Settings {
   setupDone: boolean;
   profitHidden: boolean;
   lastExportAt: string | null;
+  damagedLinesReported: number;
 }
 
 export const defaultSettings: Settings = {
@@ -24,6 +25,7 @@ export const defaultSettings: Settings = {
   setupDone: false,
   profitHidden: false,
   lastExportAt: null,
+  damagedLinesReported: 0,
 };
 
 const row = storedValue<Settings>('settings');

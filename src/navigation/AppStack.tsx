@@ -1,0 +1,79 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { flow } from '../design-system/layout';
+import { usePalette, useScheme } from '../design-system/palette';
+import { useAppSelector } from '../shared/redux/hooks';
+import { CalendarScreen } from '../view/screens/Calendar/CalendarScreen';
+import { CardDatabaseScreen } from '../view/screens/CardDatabase/CardDatabaseScreen';
+import { CostSheet } from '../view/screens/DailyCosts/CostSheet';
+import { DailyCostsScreen } from '../view/screens/DailyCosts/DailyCostsScreen';
+import { DealCardsSheet } from '../view/screens/DealCards/DealCardsSheet';
+import { EntrySheet } from '../view/screens/Entry/EntrySheet';
+import { ItemScreen } from '../view/screens/Item/ItemScreen';
+import { ItemSheet } from '../view/screens/ItemForm/ItemSheet';
+import { PaywallSheet } from '../view/screens/Paywall/PaywallSheet';
+import { PhotoViewerScreen } from '../view/screens/PhotoViewer/PhotoViewerScreen';
+import { PhotoWallScreen } from '../view/screens/PhotoWall/PhotoWallScreen';
+import { RecordScreen } from '../view/screens/Record/RecordScreen';
+import { SyncScreen } from '../view/screens/Sync/SyncScreen';
+import { AppTabs } from './AppTabs';
+import { stackFrame } from './RouteFrame';
+import type { StackRoutes } from './routes';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+const pages: StackNavigationOptions = {
+  headerShown: false,
+  // A detached screen has no height in a browser, and its list would then mount every row.
+  detachPreviousScreen: false,
+  cardStyle: flow.fill,
+};
+
+/** Sheets draw their own scrim and entrance, and leave at once. */
+const sheets: StackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  gestureEnabled: false,
+  cardOverlayEnabled: false,
+};
+
+export function AppStack() {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { page } = usePalette();
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: page } }),
+    [base, page],
+  );
+  const draft = useAppSelector(state => state.session.draft);
+  const reopened = draft && {
+    name: draft.route.name,
+    params: { ...draft.route.params, restored: draft.values },
+  };
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      initialState={reopened ? { routes: [{ name: 'Tabs' }, reopened] } : undefined}
+    >
+      <Stack.Navigator screenOptions={pages} screenLayout={stackFrame}>
+        <Stack.Screen name="Tabs" component={AppTabs} />
+        <Stack.Screen name="Record" component={RecordScreen} />
+        <Stack.Screen name="Item" component={ItemScreen} />
+        <Stack.Screen name="Calendar" component={CalendarScreen} />
+        <Stack.Screen name="DailyCosts" component={DailyCostsScreen} />
+        <Stack.Screen name="PhotoWall" component={PhotoWallScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="CardDatabase" component={CardDatabaseScreen} />
+        <Stack.Group screenOptions={sheets}>
+          <Stack.Screen name="Entry" component={EntrySheet} />
+          <Stack.Screen name="ItemForm" component={ItemSheet} />
+          <Stack.Screen name="DealCards" component={DealCardsSheet} />
+          <Stack.Screen name="CostForm" component={CostSheet} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="Paywall" component={PaywallSheet} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { Limited } from '../shared/ledger/limits';
+import type { DayKey, Kind, TransactionRef } from '../shared/ledger/records';
+
+export type TabRoutes = Record<'Sell' | 'History' | 'Inventory' | 'Analytics' | 'More', undefined>;
+
+/** On a form that was left open at the last launch: the values that it held. */
+interface Restorable {
+  restored?: object;
+}
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** A new record, or `edit`. `forDay` adds one to a past day; `itemId` starts with a card linked. */
+  Entry: Restorable & { kind: Kind; edit?: TransactionRef; forDay?: DayKey; itemId?: string };
+  Record: TransactionRef;
+  Item: { id: string };
+  ItemForm: Restorable & { id?: string };
+  DealCards: Restorable & { deal: TransactionRef };
+  Calendar: undefined;
+  DailyCosts: { dayKey?: DayKey };
+  CostForm: { dayKey: DayKey; id?: string };
+  PhotoWall: undefined;
+  /** One record's photos, or all of them when there is no `ownerId`. */
+  PhotoViewer: { photoId: string; ownerId?: string };
+  Sync: undefined;
+  CardDatabase: undefined;
+  Paywall: { reason?: Limited | 'analytics' };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+export const useAppNavigation = () => useNavigation<StackNavigationProp<StackRoutes>>();

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const photoSlice = createSlice({ name: 'photos', initialState: {}, reducers: {} });

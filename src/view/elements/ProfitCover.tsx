@@ -1,0 +1,33 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../design-system/components/Icon';
+import { Touch } from '../../design-system/components/Touch';
+import { flow } from '../../design-system/layout';
+import type { Shade } from '../../design-system/tokens/colors';
+import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { changeSettings } from '../../shared/redux/settingsSlice';
+
+interface Props {
+  profit: string;
+  shade: Shade;
+  /** Draws the figure, or the dots that stand for it. */
+  children: (value: string) => ReactNode;
+}
+
+/** A profit on a screen that customers see. A tap hides or shows all of them. */
+export function ProfitCover({ profit, shade, children }: Props) {
+  const dispatch = useAppDispatch();
+  const hidden = useAppSelector(state => state.settings.profitHidden);
+  return (
+    <Touch
+      label={hidden ? 'Show profit' : `Hide profit, ${profit}`}
+      onPress={() => dispatch(changeSettings({ profitHidden: !hidden }))}
+      style={flow.row}
+    >
+      <View style={flow.shrink}>{children(hidden ? '••••' : profit)}</View>
+      <Icon glyph={hidden ? EyeOff : Eye} shade={shade} size={18} />
+    </Touch>
+  );
+}

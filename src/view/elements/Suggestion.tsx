@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../design-system/components/Badge';
+import { useSurface } from '../../design-system/components/Card';
+import { Touch } from '../../design-system/components/Touch';
+import { Txt } from '../../design-system/components/Txt';
+import { keepsFocus } from '../../design-system/keys';
+import { flow } from '../../design-system/layout';
+import { corners } from '../../design-system/tokens/corners';
+import { space } from '../../design-system/tokens/space';
+import type { Stock } from '../../shared/ledger/stock';
+import { useMoney } from './useLedger';
+
+export function SuggestionList({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View
+      role={'listbox' as 'list'}
+      aria-label={label}
+      {...keepsFocus}
+      style={[styles.list, useSurface('raised')]}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function TextSuggestion({ text, onPick }: { text: string; onPick: (text: string) => void }) {
+  return (
+    <Touch role="option" label={text} onPress={() => onPick(text)} style={styles.option}>
+      <Txt type="input" style={flow.fill}>
+        {text}
+      </Txt>
+    </Touch>
+  );
+}
+
+interface StockProps {
+  stock: Stock;
+  role?: 'option' | 'button';
+  onPick: (stock: Stock) => void;
+}
+
+/** A card in stock, with what a seller needs to tell one copy from another. */
+export function StockSuggestion({ stock, role = 'option', onPick }: StockProps) {
+  const { name, condition, setName, sellCents } = stock.item;
+  const price = useMoney().show(sellCents);
+  const detail = [setName, `${stock.left} left`].filter(Boolean);
+  return (
+    <Touch
+      role={role}
+      label={[name, condition, ...detail, price].join(', ')}
+      onPress={() => onPick(stock)}
+      style={styles.option}
+    >
+      <Badge text={condition} tone="blue" />
+      <View style={flow.fill}>
+        <Txt type="title">{name}</Txt>
+        <Txt type="small" shade="inkSoft">
+          {detail.join(' · ')}
+        </Txt>
+      </View>
+      <Txt type="action" shade="link" maxScale={1.3}>
+        {price}
+      </Txt>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { borderRadius: corners.control },
+  option: { ...flow.row, paddingVertical: 6, paddingHorizontal: space.md },
+});

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../design-system/components/Badge';
+import { IconDisc } from '../../design-system/components/Icon';
+import { ListRow } from '../../design-system/components/ListRow';
+import { flow } from '../../design-system/layout';
+import { useAppNavigation } from '../../navigation/routes';
+import { cashFlowOf, certaintyLabels, certaintyOf, profitOf } from '../../shared/ledger/profit';
+import { kindLabels, methodLabels, methodOf, type Transaction } from '../../shared/ledger/records';
+import { counted } from '../../shared/ledger/text';
+import { RowThumb, usePhotoCount } from './photos/RowThumb';
+import { kindLooks, summaryOf, titleOf } from './transactionText';
+import { useDelete } from './useDelete';
+import { useDates, useMoney } from './useLedger';
+
+interface Props {
+  record: Transaction;
+  selected?: boolean;
+  /** By default a press opens Record detail. */
+  onOpen?: (record: Transaction) => void;
+  /** For a screen that customers see. */
+  hideProfit?: boolean;
+}
+
+/** A sale, buy-in or trade-in in a list. Swiping deletes it. */
+export const TransactionRow = memo(function Row({ record, selected, onOpen, hideProfit }: Props) {
+  const navigation = useAppNavigation();
+  const remove = useDelete();
+  const money = useMoney();
+  const dates = useDates();
+  const { id, dayKey, kind } = record;
+  const { glyph, tone } = kindLooks[kind];
+  const photos = usePhotoCount(id);
+  const flowCents = cashFlowOf(record);
+  const even = kind === 'tradein' && flowCents === 0;
+  const when = record.addedLater ? 'Added later' : dates.time(record.createdAt);
+  const count = record.cardNames.length > 0 && counted(record.cardCount, 'card');
+  const profit = kind === 'sale' && !hideProfit && `Profit ${money.show(profitOf(record))}`;
+  const doubt = !hideProfit && certaintyLabels[certaintyOf(record)];
+  const spoken = [
+    kindLabels[kind],
+    titleOf(record),
+    count,
+    summaryOf(record, money),
+    when,
+    profit,
+    doubt,
+    photos > 0 && counted(photos, 'photo'),
+  ];
+  return (
+    <ListRow
+      key={id}
+      label={spoken.filter(Boolean).join(', ')}
+      leading={<RowThumb ownerId={id} fallback={<IconDisc glyph={glyph} tone={tone} />} />}
+      title={titleOf(record)}
+      caption={[when, !even && methodLabels[methodOf(record)], count].filter(Boolean).join(' · ')}
+      amount={even ? 'Even' : kind === 'sale' ? money.show(flowCents) : money.signed(flowCents)}
+      amountShade={flowCents > 0 ? 'successInk' : 'ink'}
+      aside={profit || kindLabels[kind]}
+      selected={selected}
+      onPress={() => (onOpen ? onOpen(record) : navigation.push('Record', { id, dayKey }))}
+      onDelete={() => remove.transaction(record)}
+    >
+      {!!doubt && (
+        <View style={flow.wrap}>
+          <Badge text={doubt} tone="warning" />
+        </View>
+      )}
+    </ListRow>
+  );
+});

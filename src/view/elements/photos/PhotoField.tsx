@@ -1,0 +1,5 @@
+import type { PhotoOwner } from './usePhotoDraft';
+
+export function PhotoField(_: PhotoOwner & { beforeLeaving: () => Promise<void> }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { PhotoOwner } from './usePhotoDraft';
+
+export function PhotoStrip(_: PhotoOwner) {
+  return null;
+}

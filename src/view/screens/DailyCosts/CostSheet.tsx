@@ -1,0 +1,5 @@
+import { Screen } from '../../elements/Screen';
+
+export function CostSheet() {
+  return <Screen title="DailyCosts">{null}</Screen>;
+}

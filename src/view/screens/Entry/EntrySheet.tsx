@@ -1,0 +1,5 @@
+import { Screen } from '../../elements/Screen';
+
+export function EntrySheet() {
+  return <Screen title="Entry">{null}</Screen>;
+}

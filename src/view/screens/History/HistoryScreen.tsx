@@ -1,0 +1,5 @@
+import { Screen } from '../../elements/Screen';
+
+export function HistoryScreen() {
+  return <Screen title="History">{null}</Screen>;
+}

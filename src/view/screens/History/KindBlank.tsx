@@ -1,0 +1,20 @@
+import { Blank } from '../../../design-system/components/Blank';
+import { Button } from '../../../design-system/components/Button';
+import { kindLabels, type Kind } from '../../../shared/ledger/records';
+import { kindLooks } from '../../elements/transactionText';
+import { useOpenNew } from '../../elements/useOpenNew';
+
+/** The empty state of a list of one kind of record. */
+export function KindBlank({ kind }: { kind: Kind }) {
+  const open = useOpenNew();
+  const { glyph, action } = kindLooks[kind];
+  return (
+    <Blank glyph={glyph} hint={`No ${kindLabels[kind].toLowerCase()}s yet — tap ${action}`}>
+      <Button
+        label={action}
+        variant={kind === 'sale' ? 'gold' : 'blue'}
+        onPress={() => open.entry({ kind })}
+      />
+    </Blank>
+  );
+}

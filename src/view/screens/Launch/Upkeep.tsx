@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { msUntilTomorrow } from '../../../shared/ledger/days';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { loadHistory, refreshToday, reportDamage } from '../../../shared/redux/launch';
+import { usePhotoUpkeep } from '../../elements/photos/usePhotoUpkeep';
+import { useOnReturn } from '../../elements/useOnReturn';
+import { usePremiumUpkeep } from '../Paywall/usePremiumUpkeep';
+import { useSyncUpkeep } from '../Sync/useSyncUpkeep';
+
+/** The clock is also looked at this often, in case it or the time zone is changed. */
+const CLOCK_CHECK_MS = 60_000;
+
+/** What goes on behind the screens once Sell is up. */
+export function Upkeep() {
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(loadHistory()).then(() => dispatch(reportDamage())));
+    return () => clearTimeout(timer);
+  }, [dispatch]);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function watchClock() {
+      dispatch(refreshToday());
+      timer = setTimeout(watchClock, Math.min(msUntilTomorrow(Date.now()), CLOCK_CHECK_MS));
+    }
+    watchClock();
+    return () => clearTimeout(timer);
+  }, [dispatch]);
+
+  useOnReturn(() => dispatch(refreshToday()));
+  usePhotoUpkeep();
+  usePremiumUpkeep();
+  useSyncUpkeep();
+  return null;
+}

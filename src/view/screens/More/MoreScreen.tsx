@@ -1,0 +1,5 @@
+import { Screen } from '../../elements/Screen';
+
+export function MoreScreen() {
+  return <Screen title="More">{null}</Screen>;
+}

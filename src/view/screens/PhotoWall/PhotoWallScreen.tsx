@@ -1,0 +1,5 @@
+import { Screen } from '../../elements/Screen';
+
+export function PhotoWallScreen() {
+  return <Screen title="PhotoWall">{null}</Screen>;
+}

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { useSurface } from '../../../design-system/components/Card';
+import { Icon, IconDisc } from '../../../design-system/components/Icon';
+import { Touch } from '../../../design-system/components/Touch';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { usePalette } from '../../../design-system/palette';
+import { corners } from '../../../design-system/tokens/corners';
+import { shadows } from '../../../design-system/tokens/shadows';
+import { space } from '../../../design-system/tokens/space';
+import { kindLooks } from '../../elements/transactionText';
+import { useOpenNew } from '../../elements/useOpenNew';
+
+export function ActionTiles() {
+  const open = useOpenNew();
+  const surface = useSurface();
+  const { gold, goldRim, hero } = usePalette();
+  const { sale } = kindLooks;
+  return (
+    <View style={flow.stack}>
+      <Touch
+        label={sale.action}
+        onPress={() => open.entry({ kind: 'sale' })}
+        style={[styles.tile, styles.sale, surface, { backgroundColor: gold, borderColor: goldRim }]}
+      >
+        <View style={[styles.disc, { backgroundColor: hero }]}>
+          <Icon glyph={sale.glyph} shade="gold" size={26} />
+        </View>
+        <Txt type="figure" shade="onGold" align="center" maxScale={1.4}>
+          {sale.action}
+        </Txt>
+      </Touch>
+      <View style={styles.pair}>
+        {(['buyin', 'tradein'] as const).map(kind => (
+          <Touch
+            key={kind}
+            label={kindLooks[kind].action}
+            onPress={() => open.entry({ kind })}
+            style={[styles.tile, flow.fill, surface]}
+          >
+            <IconDisc glyph={kindLooks[kind].glyph} tone={kindLooks[kind].tone} size={44} />
+            <Txt type="amount" align="center" maxScale={1.5}>
+              {kindLooks[kind].action}
+            </Txt>
+          </Touch>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    ...flow.center,
+    gap: 6,
+    padding: space.md,
+    borderRadius: corners.card,
+    boxShadow: shadows.card,
+  },
+  sale: { minHeight: 136, borderRadius: corners.hero },
+  disc: { ...flow.center, width: 52, height: 52, borderRadius: corners.pill },
+  pair: { flexDirection: 'row', gap: space.md },
+});

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { Heading, Txt } from '../../../design-system/components/Txt';
+import { flow, useLayout } from '../../../design-system/layout';
+import { transactionsOf } from '../../../shared/ledger/lookup';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { Screen, ScreenScroll } from '../../elements/Screen';
+import { TransactionRow } from '../../elements/TransactionRow';
+import { useDates, useToday } from '../../elements/useLedger';
+import { ActionTiles } from './ActionTiles';
+import { TodayStrip } from './TodayStrip';
+
+function Latest({ count }: { count: number }) {
+  const day = useAppSelector(state => state.records.ledger.days.get(state.session.today));
+  const records = day ? transactionsOf(day).slice(-count).reverse() : [];
+  return (
+    <View style={flow.tight}>
+      <Heading type="action">Latest</Heading>
+      {records.length === 0 && <Txt shade="inkSoft">Today’s sales and deals will show here.</Txt>}
+      {records.map(record => (
+        <TransactionRow key={record.id} record={record} hideProfit />
+      ))}
+    </View>
+  );
+}
+
+export function SellScreen() {
+  const { tablet } = useLayout();
+  const today = useDates().withWeekday(useToday());
+  return (
+    <Screen title="Card Shop Point" subtitle={today} wide={tablet}>
+      <ScreenScroll>
+        <View style={tablet ? flow.columns : flow.stack}>
+          <View style={[flow.stack, tablet && flow.fill]}>
+            <ActionTiles />
+            <TodayStrip />
+          </View>
+          <View style={tablet && flow.fill}>
+            <Latest count={tablet ? 6 : 3} />
+          </View>
+        </View>
+      </ScreenScroll>
+    </Screen>
+  );
+}

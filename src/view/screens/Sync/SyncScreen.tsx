@@ -1,0 +1,5 @@
+import { Screen } from '../../elements/Screen';
+
+export function SyncScreen() {
+  return <Screen title="Sync">{null}</Screen>;
+}
