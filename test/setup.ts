@@ -1,0 +1,19 @@
+import 'react-native-gesture-handler/jestSetup';
+import { phone } from './fakes/phoneFiles';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./fakes/phoneFiles').library);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+// An en-US phone that uses dollars. Its functions are `jest.fn`s, so a test can change that.
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(async () => {
+  phone.reset();
+  const { createAsyncStorage } = require('@react-native-async-storage/async-storage');
+  await createAsyncStorage('card-shop-point').clear();
+});

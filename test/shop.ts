@@ -1,0 +1,215 @@
+import sumBy from 'lodash-es/sumBy';
+import { applyEntries, emptyLedger, type Ledger } from '../src/shared/ledger/book';
+import { saveCost } from '../src/shared/ledger/costChanges';
+import { dayKeyAt } from '../src/shared/ledger/days';
+import {
+  deleteItem,
+  saveItem,
+  stockDeal,
+  type IncomingRow,
+  type ItemInput,
+} from '../src/shared/ledger/itemChanges';
+import { findTransaction } from '../src/shared/ledger/lookup';
+import { cashFlowOf, otherCostOf, profitOf } from '../src/shared/ledger/profit';
+import {
+  methodOf,
+  type DailyCost,
+  type Deal,
+  type Entry,
+  type InventoryItem,
+  type Kind,
+  type Order,
+  type Transaction,
+  type TransactionRef,
+} from '../src/shared/ledger/records';
+import type { Moment } from '../src/shared/ledger/stamps';
+import { linesOf, stockOf } from '../src/shared/ledger/stock';
+import { totalsIn } from '../src/shared/ledger/totals';
+import {
+  deleteTransaction,
+  saveTransaction,
+  type TransactionInput,
+} from '../src/shared/ledger/transactionChanges';
+
+/** Numbers in [0, 1) that are the same for the same seed. */
+export function seededRandom(seed: string | number) {
+  const modulus = 2 ** 31 - 1;
+  let state = [...`${seed}`].reduce((sum, char) => (sum * 7919 + char.charCodeAt(0)) % modulus, 1);
+  return () => (state = (state * 48271) % modulus) / modulus;
+}
+
+/** So many units of an item, as `links` takes them. */
+export const link = (item: { id: string }, units = 1) => ({ itemId: item.id, units });
+
+type Fields = Partial<TransactionInput>;
+
+/**
+ * One device's ledger, driven through the functions that the app calls. Amounts are cents. The
+ * clock starts at local noon on 6 January 2027, and each change moves it on by a second.
+ */
+export class Shop {
+  ledger: Ledger = emptyLedger;
+  /** Every change so far, oldest first. */
+  changes: Entry[][] = [];
+  now = new Date(2027, 0, 6, 12).getTime();
+  deviceId: string;
+  random: () => number;
+
+  /** Ids come from the seed, so two shops need different devices or seeds. */
+  constructor(deviceId = 'device-a', seed: string | number = deviceId) {
+    this.deviceId = deviceId;
+    this.random = seededRandom(seed);
+  }
+
+  get moment(): Moment {
+    return { now: this.now, deviceId: this.deviceId, random: this.random };
+  }
+
+  get today() {
+    return dayKeyAt(this.now);
+  }
+
+  /** The latest version of every record, deleted ones included. */
+  get entries(): Entry[] {
+    return [...new Map(this.changes.flat().map(entry => [entry[1].id, entry])).values()];
+  }
+
+  /** Sets the clock to a local time of a day. */
+  on(dayKey: string, time = '12:00') {
+    this.now = new Date(`${dayKey}T${time}`).getTime();
+    return this;
+  }
+
+  newId() {
+    const digit = () => Math.floor(this.random() * 16).toString(16);
+    return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, digit);
+  }
+
+  apply(entries: Entry[]) {
+    this.ledger = applyEntries(this.ledger, entries);
+    this.changes.push(entries);
+    this.now += 1000;
+    return entries;
+  }
+
+  /** One Charizard bought at $10 to sell at $25, unless the fields say otherwise. */
+  addItem(fields: Partial<ItemInput> = {}) {
+    const input: ItemInput = {
+      id: this.newId(),
+      name: 'Charizard',
+      setName: null,
+      condition: 'NM',
+      buyCents: 1000,
+      sellCents: 2500,
+      left: 1,
+      acquiredAt: this.today,
+      notes: '',
+      ...fields,
+    };
+    this.apply(saveItem(this.ledger, input, this.moment));
+    return this.item(input);
+  }
+
+  /** Opens the item's form, changes these fields and saves. */
+  editItem(ref: { id: string }, fields: Partial<ItemInput>) {
+    const { item, left } = this.stockOf(ref);
+    const { id, name, setName, condition, buyCents, sellCents, acquiredAt, notes } = item;
+    const form = { id, name, setName, condition, buyCents, sellCents, acquiredAt, notes, left };
+    return this.addItem({ ...form, ...fields });
+  }
+
+  removeItem(ref: { id: string }) {
+    return this.apply(deleteItem(this.ledger, ref.id, this.moment));
+  }
+
+  /** A filled-in sheet, not yet saved. A sale's count and names follow its links. */
+  input(kind: Kind, amountCents: number, fields: Fields = {}): TransactionInput {
+    const sold = kind === 'sale' ? (fields.links ?? []) : [];
+    return {
+      id: this.newId(),
+      dayKey: this.today,
+      kind,
+      amountCents,
+      cardCount: sumBy(sold, 'units') || 1,
+      cardNames: sold.map(({ itemId }) => this.item({ id: itemId }).name),
+      method: 'cash',
+      links: [],
+      notes: '',
+      ...fields,
+    };
+  }
+
+  save(input: TransactionInput) {
+    this.apply(saveTransaction(this.ledger, input, this.moment));
+    return this.record(input);
+  }
+
+  sell(totalCents: number, fields?: Fields) {
+    return this.save(this.input('sale', totalCents, fields)) as Order;
+  }
+
+  buyIn(paidCents: number, fields?: Fields) {
+    return this.save(this.input('buyin', paidCents, fields)) as Deal;
+  }
+
+  /** The difference is positive when the seller receives it. `links` are the cards given. */
+  trade(differenceCents: number, fields?: Fields) {
+    return this.save(this.input('tradein', differenceCents, fields)) as Deal;
+  }
+
+  /** Opens the record's sheet, changes these fields and saves. */
+  edit<T extends Transaction>(ref: T, fields: Fields) {
+    const record = this.record(ref);
+    const { id, dayKey, kind, cardCount, cardNames, notes } = record;
+    return this.save({
+      ...{ id, dayKey, kind, cardCount, cardNames, notes },
+      amountCents: record.kind === 'buyin' ? record.paidCents : cashFlowOf(record),
+      method: methodOf(record),
+      links: linesOf(this.ledger, record).map(({ itemId, units }) => ({ itemId, units })),
+      otherCostCents: otherCostOf(record),
+      ...fields,
+    }) as T;
+  }
+
+  remove(ref: TransactionRef) {
+    return this.apply(deleteTransaction(this.ledger, ref, this.moment));
+  }
+
+  /** "Add cards to inventory": each row is one unpriced card unless it says otherwise. */
+  stock(deal: Deal, rows: Partial<IncomingRow>[]) {
+    const filled = rows.map((row, at): IncomingRow => {
+      const name = `Card ${at + 1}`;
+      return { id: this.newId(), name, condition: 'NM', quantity: 1, sellCents: 0, ...row };
+    });
+    const batch = { dealId: deal.id, batchId: this.newId(), rows: filled };
+    this.apply(stockDeal(this.ledger, batch, this.moment));
+    return filled.map(row => this.item(row));
+  }
+
+  addCost(amountCents: number, label = 'Table', dayKey = this.today) {
+    const input = { id: this.newId(), dayKey, label, amountCents };
+    return this.apply(saveCost(this.ledger, input, this.moment))[0][1] as DailyCost;
+  }
+
+  item({ id }: { id: string }) {
+    return this.ledger.items.get(id) as InventoryItem;
+  }
+
+  /** The record as it is now. */
+  record<T extends TransactionRef>(ref: T) {
+    return findTransaction(this.ledger, ref) as T extends Transaction ? T : Transaction;
+  }
+
+  stockOf(ref: { id: string }) {
+    return stockOf(this.ledger, this.item(ref));
+  }
+
+  profit(order: Order) {
+    return profitOf(this.record(order));
+  }
+
+  /** Of all days, or of a range. */
+  totals(from = '0000-01-01', to = '9999-12-31') {
+    return totalsIn(this.ledger, from, to);
+  }
+}
