@@ -13,7 +13,14 @@ import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
 
-const reducer = combineSlices(ledgerSlice, sessionSlice, settingsSlice, toastSlice, photoSlice, catalogSlice);
+const reducer = combineSlices(
+  ledgerSlice,
+  sessionSlice,
+  settingsSlice,
+  toastSlice,
+  photoSlice,
+  catalogSlice,
+);
 
 export type AppState = ReturnType<typeof reducer>;
 export type Thunk<Result> = ThunkAction<Result, AppState, LedgerStore, UnknownAction>;

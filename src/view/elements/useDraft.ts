@@ -28,7 +28,9 @@ export function useDraft<Values extends FieldValues>(options: Options<Values>) {
   const finished = useRef(false);
 
   const hasContent = () =>
-    restored !== undefined || photos.hasChanges() || !isEqual(form.getValues(), JSON.parse(opened.current));
+    restored !== undefined ||
+    photos.hasChanges() ||
+    !isEqual(form.getValues(), JSON.parse(opened.current));
 
   /** Stores the draft now. The record itself is what matters, so a failure here is not shown. */
   async function keep() {
