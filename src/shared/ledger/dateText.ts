@@ -5,7 +5,9 @@ import type { DayKey } from './records';
 /** Prints days and times in one locale. Formatters are slow to make, so each is made on first use. */
 export function dateText(locale: string) {
   function dayFormat(options: Intl.DateTimeFormatOptions) {
-    const format = once(() => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
+    // The month grid is Gregorian, so its dates are too where the locale has another calendar.
+    const fixed = { timeZone: 'UTC', calendar: 'gregory' };
+    const format = once(() => new Intl.DateTimeFormat(locale, { ...options, ...fixed }));
     return (dayKey: DayKey) => format().format(utcOf(dayKey));
   }
   const clock = once(() => new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' }));
@@ -22,6 +24,14 @@ export function dateText(locale: string) {
     short: dayFormat({ month: 'short', day: 'numeric', year: 'numeric' }),
     /** "Wed, Jan 6, 2027". */
     withWeekday,
+    /** "January 2027". */
+    month: dayFormat({ month: 'long', year: 'numeric' }),
+    /** "Jan". */
+    monthName: dayFormat({ month: 'short' }),
+    /** "Wed". */
+    weekday: dayFormat({ weekday: 'short' }),
+    /** "W". */
+    weekdayLetter: dayFormat({ weekday: 'narrow' }),
     /** "Today", "Yesterday", or as `withWeekday`. */
     heading(dayKey: DayKey, today: DayKey) {
       if (dayKey === today) return 'Today';

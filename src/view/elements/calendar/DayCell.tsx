@@ -1,0 +1,92 @@
+import type { Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Touch } from '../../../design-system/components/Touch';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { usePalette } from '../../../design-system/palette';
+import { corners } from '../../../design-system/tokens/corners';
+import { SHADES, type DayMark } from '../../../shared/ledger/calendarDays';
+import { dayOfMonth } from '../../../shared/ledger/calendarGrid';
+import type { DayKey } from '../../../shared/ledger/records';
+import { useDates } from '../useLedger';
+import { KindMark, MARK_SIZE } from './KindMark';
+
+/** Seven columns must fit across a phone, whatever the reader's text size. */
+export const MAX_GRID_SCALE = 2;
+const DEEPEST_ALPHA = 0x48;
+
+/** The tint of a day's revenue: the fill colour, more or less see-through. */
+export function shadeColor(fill: string, shade: number): string {
+  const alpha = Math.round((DEEPEST_ALPHA * shade) / SHADES);
+  return fill + alpha.toString(16).padStart(2, '0');
+}
+
+/** What a day holds: its words for a screen reader, and its dots and shade. */
+export interface DayNote {
+  spoken?: string;
+  mark?: DayMark;
+}
+
+interface Props {
+  dayKey: DayKey;
+  note?: DayNote;
+  today: boolean;
+  selected: boolean;
+  disabled: boolean;
+  /** Only on the day that the keyboard is at, which is the grid's one tab stop. */
+  cursorRef?: Ref<View>;
+  onPress: () => void;
+}
+
+export function DayCell({ dayKey, note, today, selected, disabled, cursorRef, onPress }: Props) {
+  const { fill, link, gold, clear } = usePalette();
+  const spoken = [useDates().long(dayKey), note?.spoken, today && 'today'];
+  const colors = {
+    backgroundColor: selected ? fill : shadeColor(fill, note?.mark?.shade ?? 0),
+    borderColor: today ? (selected ? gold : link) : clear,
+  };
+  return (
+    <Touch
+      ref={cursorRef}
+      label={spoken.filter(Boolean).join(', ')}
+      // Phones read the first of these, and browsers the other two.
+      accessibilityState={{ selected }}
+      {...{ 'aria-pressed': selected, 'aria-current': today ? 'date' : undefined }}
+      // Only browsers report arrow keys, so on a phone every day stays focusable.
+      tabIndex={cursorRef || Platform.OS !== 'web' ? 0 : -1}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.cell}
+    >
+      <View style={[styles.face, colors]}>
+        <Txt
+          type={today || selected || note?.mark ? 'strong' : 'body'}
+          shade={selected ? 'onFill' : 'ink'}
+          maxScale={MAX_GRID_SCALE}
+        >
+          {dayOfMonth(dayKey)}
+        </Txt>
+        {note && (
+          <View style={styles.marks}>
+            {note.mark?.kinds.map(kind => (
+              <KindMark key={kind} kind={kind} onFill={selected} />
+            ))}
+          </View>
+        )}
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1 },
+  face: {
+    ...flow.center,
+    flex: 1,
+    margin: 1,
+    gap: 2,
+    borderWidth: 2,
+    borderRadius: corners.control,
+  },
+  marks: { flexDirection: 'row', gap: 3, height: MARK_SIZE },
+});

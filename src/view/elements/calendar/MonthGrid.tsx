@@ -1,0 +1,152 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Txt } from '../../../design-system/components/Txt';
+import { onKeys } from '../../../design-system/keys';
+import { flow, useLayout } from '../../../design-system/layout';
+import { sizes, space } from '../../../design-system/tokens/space';
+import { typeScale } from '../../../design-system/tokens/type';
+import {
+  addMonths,
+  clampDay,
+  monthOf,
+  overlaps,
+  weekOf,
+  weeksOf,
+} from '../../../shared/ledger/calendarGrid';
+import { addDays } from '../../../shared/ledger/days';
+import type { DayKey } from '../../../shared/ledger/records';
+import { firstWeekday } from '../../../shared/ledger/weekStart';
+import { deviceLocale } from '../../../shared/services/locale';
+import { useDates, useToday } from '../useLedger';
+import { DayCell, MAX_GRID_SCALE, type DayNote } from './DayCell';
+import { MonthBar } from './MonthBar';
+import { MonthJump } from './MonthJump';
+import { MonthSwipe } from './MonthSwipe';
+import type { MonthCursor } from './useMonthCursor';
+
+/** On the narrowest phones, seven thumb-sized days need most of the page's margin too. */
+export function useGridBleed() {
+  return useLayout().width < 360 && styles.bleed;
+}
+
+interface Props {
+  cursor: MonthCursor;
+  selected: DayKey;
+  onSelect: (dayKey: DayKey) => void;
+  noteOf?: (dayKey: DayKey) => DayNote;
+  /** Takes the keyboard's focus when it appears. */
+  autoFocus?: boolean;
+}
+
+/** A month of days to choose from: the calendar's, and the date picker's. */
+export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = false }: Props) {
+  const { day, within, moveTo } = cursor;
+  const dates = useDates();
+  const today = useToday();
+  const { textScale } = useLayout();
+  const [weekStart] = useState(() => firstWeekday(deviceLocale()));
+  const [jumping, setJumping] = useState(false);
+  const cursorCell = useRef<View>(null);
+  const wantsFocus = useRef(autoFocus);
+  useEffect(() => {
+    if (wantsFocus.current) cursorCell.current?.focus();
+    wantsFocus.current = false;
+  });
+
+  const week = weekOf(day, weekStart);
+  const canTurn = (step: number) => overlaps(monthOf(day, step), within);
+
+  function turn(step: number) {
+    if (canTurn(step)) moveTo(addMonths(day, step));
+    setJumping(false);
+    return canTurn(step);
+  }
+
+  function focus(dayKey: DayKey = day) {
+    wantsFocus.current = jumping || clampDay(dayKey, within) !== day;
+    moveTo(dayKey);
+    setJumping(false);
+  }
+
+  const keys = onKeys({
+    ArrowLeft: () => focus(addDays(day, -1)),
+    ArrowRight: () => focus(addDays(day, 1)),
+    ArrowUp: () => focus(addDays(day, -7)),
+    ArrowDown: () => focus(addDays(day, 7)),
+    Home: () => focus(week[0]),
+    End: () => focus(week[6]),
+    PageUp: () => focus(addMonths(day, -1)),
+    PageDown: () => focus(addMonths(day, 1)),
+  });
+
+  const cell = (dayKey: DayKey) => (
+    <DayCell
+      key={dayKey}
+      dayKey={dayKey}
+      note={noteOf?.(dayKey)}
+      today={dayKey === today}
+      selected={dayKey === selected}
+      disabled={clampDay(dayKey, within) !== dayKey}
+      cursorRef={dayKey === day ? cursorCell : undefined}
+      onPress={() => onSelect(dayKey)}
+    />
+  );
+
+  // Shorter months stretch to the height of six weeks, so that nothing moves under the thumb.
+  const growth = typeScale.body.line * (Math.min(textScale, MAX_GRID_SCALE) - 1);
+  const height = 6 * (sizes.target + Math.max(0, growth)) + WEEKDAYS_HEIGHT;
+  const title = dates.month(day);
+  // Some languages' short weekdays are whole words.
+  const letters = textScale > 1.3 || week.some(dayKey => dates.weekday(dayKey).length > 4);
+  return (
+    <View style={styles.grid}>
+      <MonthBar
+        title={title}
+        jumping={jumping}
+        onToggleJump={() => setJumping(!jumping)}
+        canTurn={canTurn}
+        onTurn={turn}
+      />
+      {jumping ? (
+        <View style={{ minHeight: height }}>
+          <MonthJump shown={monthOf(day)} within={within} onJump={month => focus(month.from)} />
+        </View>
+      ) : (
+        <View role="group" aria-label={title} style={{ height }} {...keys}>
+          <View aria-hidden style={styles.weekdays}>
+            {week.map((dayKey, column) => (
+              <Txt
+                key={column}
+                type="caption"
+                shade="inkSoft"
+                align="center"
+                maxScale={1.5}
+                style={flow.fill}
+              >
+                {letters ? dates.weekdayLetter(dayKey) : dates.weekday(dayKey)}
+              </Txt>
+            ))}
+          </View>
+          <MonthSwipe onTurn={turn}>
+            {weeksOf(day, weekStart).map((days, row) => (
+              <View key={row} style={styles.week}>
+                {days.map((dayKey, at) =>
+                  dayKey ? cell(dayKey) : <View key={at} style={flow.fill} />,
+                )}
+              </View>
+            ))}
+          </MonthSwipe>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const WEEKDAYS_HEIGHT = 24;
+
+const styles = StyleSheet.create({
+  grid: { gap: space.xs },
+  bleed: { marginHorizontal: -space.sm, paddingHorizontal: 0 },
+  weekdays: { flexDirection: 'row', alignItems: 'center', height: WEEKDAYS_HEIGHT },
+  week: { flex: 1, flexDirection: 'row' },
+});
