@@ -14,3 +14,14 @@ export function onKeys(handlers: Partial<Record<string, () => void>>): object {
     },
   };
 }
+
+/** Props that close a layer on Escape. It acts on release, as a modal does, and for one layer only. */
+export function onEscape(close: () => void): object {
+  return {
+    onKeyUp(event: { key?: string; stopPropagation(): void }) {
+      if (event.key !== 'Escape') return;
+      event.stopPropagation();
+      close();
+    },
+  };
+}

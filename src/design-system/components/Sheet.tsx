@@ -10,7 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { onKeys } from '../keys';
+import { onEscape } from '../keys';
 import { flow, useLayout } from '../layout';
 import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
@@ -60,7 +60,7 @@ export function Sheet(props: Props) {
           role="dialog"
           aria-modal
           aria-label={title}
-          {...onKeys({ Escape: onClose })}
+          {...onEscape(onClose)}
           style={[
             styles.sheet,
             useSurface(),

@@ -1,18 +1,19 @@
+import { correctionEffects } from '../ledger/consequences';
 import { deleteCost, saveCost, type CostInput } from '../ledger/costChanges';
 import { deleteItem, saveItem, stockDeal, type ItemInput } from '../ledger/itemChanges';
 import { findTransaction } from '../ledger/lookup';
-import type { DailyCost, TransactionRef } from '../ledger/records';
+import type { DailyCost, Entry, TransactionRef } from '../ledger/records';
 import {
   deleteTransaction,
   saveTransaction,
   type TransactionInput,
 } from '../ledger/transactionChanges';
-import { commit, needEverything } from './commit';
+import { commit, momentOf, needEverything } from './commit';
 import { selectLedger } from './selectors';
 import type { Thunk } from './store';
 import { hideToast, showProblem, showToast } from './toastSlice';
 
-type Change = Thunk<Promise<unknown>>;
+type Change = Thunk<Promise<Entry[]>>;
 
 /** A change that reads stock, which only the whole ledger can tell. */
 const withStock =
@@ -30,11 +31,21 @@ export const storeTransaction =
     return dispatch(input.links.length > 0 || correctsDeal ? withStock(change) : change);
   };
 
+/** What saving an edited deal would correct besides the deal itself, or null. */
+export const previewCorrection =
+  (input: TransactionInput): Thunk<Promise<string | null>> =>
+  async (dispatch, getState) => {
+    await dispatch(needEverything());
+    return correctionEffects(
+      saveTransaction(selectLedger(getState()), input, momentOf(getState())),
+    );
+  };
+
 export const removeTransaction = (ref: TransactionRef): Change =>
   commit((ledger, moment) => deleteTransaction(ledger, ref, moment));
 
 export const undoTransaction =
-  (ref: TransactionRef): Change =>
+  (ref: TransactionRef): Thunk<Promise<void>> =>
   async dispatch => {
     dispatch(hideToast());
     await dispatch(removeTransaction(ref)).then(

@@ -9,6 +9,7 @@ import { Field, Labelled, type FieldProps } from '../../design-system/components
 import { Stepper } from '../../design-system/components/Stepper';
 import { Txt } from '../../design-system/components/Txt';
 import { conditions } from '../../shared/ledger/records';
+import { CardNameField } from './CardNameField';
 import { maxLengths, stepped } from './formRules';
 import { useMoney } from './useLedger';
 
@@ -37,6 +38,12 @@ export function TextField<Values extends FieldValues>({ control, name, ...field 
 
 export function NotesField<Values extends FieldValues>(props: Bound<Values> & Partial<FieldProps>) {
   return <TextField label="Notes" multiline maxLength={maxLengths.notes} {...props} />;
+}
+
+export function NameField<Values extends FieldValues>(props: Bound<Values> & Partial<FieldProps>) {
+  const { control, name, ...field } = props;
+  const bound = useBoundText({ control, name });
+  return <CardNameField label="Name" {...field} {...bound} onPickName={bound.onChangeText} />;
 }
 
 export function CurrencySymbol() {

@@ -4,7 +4,6 @@ import { Button } from '../../design-system/components/Button';
 import { Notice } from '../../design-system/components/Notice';
 import { Txt } from '../../design-system/components/Txt';
 import { flow } from '../../design-system/layout';
-import type { Shade } from '../../design-system/tokens/colors';
 import { space } from '../../design-system/tokens/space';
 
 interface Props {
@@ -35,20 +34,25 @@ export function SaveFooter({ saving, failure, onDone, children }: Props) {
   );
 }
 
-export function FooterFigure(props: { caption: string; value: string; shade?: Shade }) {
+export function FooterFigure(props: { caption: string; value: string; note?: string | null }) {
   return (
     <>
       <Txt type="caption" shade="inkSoft" maxScale={1.3}>
         {props.caption}
       </Txt>
-      <Txt type="heading" shade={props.shade} maxScale={1.2} testID="form-figure">
+      <Txt type="heading" maxScale={1.2} testID="form-figure">
         {props.value}
       </Txt>
+      {!!props.note && (
+        <Txt type="caption" shade="warningInk" maxScale={1.3}>
+          {props.note}
+        </Txt>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { ...flow.row, gap: space.md },
+  footer: { ...flow.row, minHeight: 56, gap: space.md },
   done: { flex: 1, paddingHorizontal: space.sm },
 });

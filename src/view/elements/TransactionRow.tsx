@@ -20,10 +20,13 @@ interface Props {
   onOpen?: (record: Transaction) => void;
   /** For a screen that customers see. */
   hideProfit?: boolean;
+  /** Shows the day in place of the time, in a list that has no day headers. */
+  dated?: boolean;
 }
 
 /** A sale, buy-in or trade-in in a list. Swiping deletes it. */
-export const TransactionRow = memo(function Row({ record, selected, onOpen, hideProfit }: Props) {
+export const TransactionRow = memo(function Row(props: Props) {
+  const { record, selected, onOpen, hideProfit, dated } = props;
   const navigation = useAppNavigation();
   const remove = useDelete();
   const money = useMoney();
@@ -33,7 +36,8 @@ export const TransactionRow = memo(function Row({ record, selected, onOpen, hide
   const photos = usePhotoCount(id);
   const flowCents = cashFlowOf(record);
   const even = kind === 'tradein' && flowCents === 0;
-  const when = record.addedLater ? 'Added later' : dates.time(record.createdAt);
+  const time = record.addedLater ? 'Added later' : dates.time(record.createdAt);
+  const when = dated ? dates.short(dayKey) : time;
   const count = record.cardNames.length > 0 && counted(record.cardCount, 'card');
   const profit = kind === 'sale' && !hideProfit && `Profit ${money.show(profitOf(record))}`;
   const doubt = !hideProfit && certaintyLabels[certaintyOf(record)];
@@ -62,7 +66,7 @@ export const TransactionRow = memo(function Row({ record, selected, onOpen, hide
       onDelete={() => remove.transaction(record)}
     >
       {!!doubt && (
-        <View style={flow.wrap}>
+        <View style={flow.badges}>
           <Badge text={doubt} tone="warning" />
         </View>
       )}

@@ -1,5 +1,86 @@
-import { Screen } from '../../elements/Screen';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
+import { Blank } from '../../../design-system/components/Blank';
+import { IconButton } from '../../../design-system/components/Button';
+import { Choices } from '../../../design-system/components/Choices';
+import { SearchBox } from '../../../design-system/components/SearchBox';
+import { flow, useLayout } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import { useAppNavigation } from '../../../navigation/routes';
+import type { Kind, TransactionRef } from '../../../shared/ledger/records';
+import { Panes } from '../../elements/Panes';
+import { Screen, ScreenScroll } from '../../elements/Screen';
+import { RecordPane } from '../Record/RecordPane';
+import { HistoryList } from './HistoryList';
+
+const segments = [
+  { value: 'sale', label: 'Orders' },
+  { value: 'buyin', label: 'Buy-ins' },
+  { value: 'tradein', label: 'Trade-ins' },
+] as const;
 
 export function HistoryScreen() {
-  return <Screen title="History">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const { tablet, margin } = useLayout();
+  const [kind, setKind] = useState<Kind>('sale');
+  const [query, setQuery] = useState('');
+  const [shown, setShown] = useState<TransactionRef>();
+  // The letter shows at once, and the results follow.
+  const searched = useDeferredValue(query);
+
+  const list = (
+    <>
+      <View style={{ gap: space.sm, marginHorizontal: margin, marginTop: space.md }}>
+        <Choices label="Kind" look="segments" choices={segments} value={kind} onChange={setKind} />
+        <SearchBox
+          label="Search"
+          placeholder="Card name, method or note"
+          value={query}
+          onChange={setQuery}
+        />
+      </View>
+      <View style={flow.fill}>
+        <HistoryList
+          kind={kind}
+          query={searched}
+          onClearSearch={setQuery}
+          selectedId={tablet ? shown?.id : undefined}
+          onOpen={tablet ? setShown : undefined}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Screen
+      wide
+      title="History"
+      actions={
+        <IconButton
+          label="Calendar"
+          glyph={CalendarDays}
+          onPress={() => navigation.navigate('Calendar')}
+        />
+      }
+    >
+      <Panes
+        list={list}
+        detail={
+          shown ? (
+            <RecordPane
+              key={shown.id}
+              id={shown.id}
+              dayKey={shown.dayKey}
+              onDeleted={() => setShown(undefined)}
+            />
+          ) : (
+            <ScreenScroll>
+              <Blank glyph={ReceiptText} hint="Tap a record to see it here" />
+            </ScreenScroll>
+          )
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,15 @@
+import type { ScreenProps } from '../../../navigation/routes';
+import { findTransaction } from '../../../shared/ledger/lookup';
+import { kindLabels } from '../../../shared/ledger/records';
 import { Screen } from '../../elements/Screen';
+import { useLedger } from '../../elements/useLedger';
+import { RecordPane } from './RecordPane';
 
-export function RecordScreen() {
-  return <Screen title="Record">{null}</Screen>;
+export function RecordScreen({ route: { params }, navigation }: ScreenProps<'Record'>) {
+  const record = findTransaction(useLedger(), params);
+  return (
+    <Screen title={record ? kindLabels[record.kind] : 'Record'}>
+      <RecordPane id={params.id} dayKey={params.dayKey} onDeleted={navigation.goBack} />
+    </Screen>
+  );
 }

@@ -1,0 +1,18 @@
+import type { Tone } from '../../design-system/tokens/colors';
+import { staleOn } from '../../shared/ledger/inventory';
+import type { DayKey } from '../../shared/ledger/records';
+import type { Stock } from '../../shared/ledger/stock';
+
+/** An item's badges: its condition, what is left, and whatever needs the owner's eye. */
+export function stockFlags(stock: Stock, today: DayKey): { text: string; tone: Tone }[] {
+  const { item, left, oversold } = stock;
+  const flags: [shown: boolean | undefined, text: string, tone: Tone][] = [
+    [true, item.condition, 'blue'],
+    [left > 0, `${left} left`, 'success'],
+    [left === 0, 'Sold', 'gold'],
+    [staleOn(today)(stock), 'Stale', 'warning'],
+    [oversold > 0, `Oversold by ${oversold}`, 'danger'],
+    [item.costUnknown, 'cost unknown', 'warning'],
+  ];
+  return flags.filter(([shown]) => shown).map(([, text, tone]) => ({ text, tone }));
+}

@@ -1,0 +1,137 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../design-system/components/Button';
+import { Icon } from '../../../design-system/components/Icon';
+import { Touch } from '../../../design-system/components/Touch';
+import { Txt } from '../../../design-system/components/Txt';
+import { keepsFocus } from '../../../design-system/keys';
+import { flow } from '../../../design-system/layout';
+import { usePalette } from '../../../design-system/palette';
+import { corners } from '../../../design-system/tokens/corners';
+import type { DayKey } from '../../../shared/ledger/records';
+import { CardNameField } from '../../elements/CardNameField';
+import { WaitingNotice } from '../../elements/StorageNotice';
+import { useComplete } from '../../elements/useLedger';
+import { withName, type EntryForm } from './entryForm';
+import { LinkedCards } from './LinkedCards';
+import { StockBrowser } from './StockBrowser';
+import { useLinking } from './useLinking';
+
+type Props = EntryForm & { dayKey: DayKey; onFocus: () => void };
+
+function NameChips({ form, change }: EntryForm) {
+  const { well, outline } = usePalette();
+  const names = useWatch({ control: form.control, name: 'names' });
+  if (names.length === 0) return null;
+  return (
+    <View style={flow.wrap}>
+      {names.map((name, index) => (
+        <Touch
+          key={index}
+          label={`Remove ${name}`}
+          onPress={() => change({ names: names.filter((_, at) => at !== index) })}
+          style={[styles.chip, { backgroundColor: well, borderColor: outline }]}
+        >
+          <Txt type="label" style={flow.shrink}>
+            {name}
+          </Txt>
+          <Icon glyph={X} shade="inkSoft" size={16} />
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+/** The cards sold, or the cards coming in. On a sale, typing offers stock first. */
+export function CardNames({ dayKey, onFocus, ...entry }: Props) {
+  const { form, change } = entry;
+  const complete = useComplete();
+  const linking = useLinking(entry, dayKey);
+  const [kind, text] = useWatch({ control: form.control, name: ['kind', 'nameText'] });
+  const selling = kind === 'sale';
+  const add = (name: string) => change(withName(form.getValues(), name));
+  return (
+    <>
+      <CardNameField
+        label="Card names"
+        placeholder={selling ? 'Type a name, or browse stock' : 'The cards coming in'}
+        value={text}
+        onChangeText={nameText => change({ nameText })}
+        onFocus={onFocus}
+        onSubmitEditing={() => add(form.getValues('nameText'))}
+        blurOnSubmit={false}
+        enterKeyHint="next"
+        onPickName={add}
+        stock={{
+          matches: selling ? linking.suggest(text) : [],
+          onPick(stock) {
+            linking.link(stock);
+            change({ nameText: '' });
+          },
+        }}
+        after={
+          text.trim() === '' ? (
+            selling && <StockBrowser linking={linking} />
+          ) : (
+            <View {...keepsFocus}>
+              <IconButton
+                label="Add this name"
+                glyph={Plus}
+                look="bare"
+                shade="link"
+                onPress={() => add(text)}
+              />
+            </View>
+          )
+        }
+      />
+      {selling && !complete && text !== '' && <WaitingNotice />}
+      {selling && <LinkedCards {...entry} dayKey={dayKey} />}
+      <NameChips {...entry} />
+    </>
+  );
+}
+
+/** The cards that a trade gives away, which can only come from stock. */
+export function CardsGiven({ dayKey, onFocus, ...entry }: Props) {
+  const complete = useComplete();
+  const linking = useLinking(entry, dayKey);
+  const [text, setText] = useState('');
+  const matches = linking.suggest(text);
+  const unmatched = complete && text.trim().length > 1 && matches.length === 0;
+  return (
+    <>
+      <CardNameField
+        label="Cards given"
+        placeholder="Type a name, or browse stock"
+        value={text}
+        onChangeText={setText}
+        onFocus={onFocus}
+        warning={unmatched ? 'Not in stock. Put what it cost you under Other cost' : undefined}
+        stock={{
+          matches,
+          onPick(stock) {
+            linking.link(stock);
+            setText('');
+          },
+        }}
+        after={<StockBrowser linking={linking} />}
+      />
+      {!complete && text !== '' && <WaitingNotice />}
+      <LinkedCards {...entry} dayKey={dayKey} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    ...flow.row,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    borderRadius: corners.pill,
+    borderWidth: 1,
+  },
+});

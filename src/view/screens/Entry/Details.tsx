@@ -1,0 +1,86 @@
+import { useRef, useState, type RefObject } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { Toggle } from '../../../design-system/components/Toggle';
+import { flow } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import type { DayKey } from '../../../shared/ledger/records';
+import { MoneyField, NotesField } from '../../elements/FormFields';
+import { PhotoField } from '../../elements/photos/PhotoField';
+import type { PhotoOwner } from '../../elements/photos/usePhotoDraft';
+import { CardNames, CardsGiven } from './CardSections';
+import type { EntryForm } from './entryForm';
+
+interface Props extends EntryForm, PhotoOwner {
+  dayKey: DayKey;
+  scroll: RefObject<ScrollView | null>;
+  keepDraft: () => Promise<void>;
+}
+
+/** Everything below the keypad, out of the fast path. */
+export function Details(props: Props) {
+  const { form, change, dayKey, scroll, keepDraft, ownerType, ownerId } = props;
+  const { control } = form;
+  const [kind, updatedAt, addToInventory] = useWatch({
+    control,
+    name: ['kind', 'updatedAt', 'addToInventory'],
+  });
+  const tops = useRef<Record<string, number>>({});
+  const [roomy, setRoomy] = useState(false);
+
+  /** A section that moves to the top when typed in, so the keyboard hides no suggestion. */
+  const section = (name: string) => ({
+    frame: {
+      style: flow.tight,
+      onLayout: (event: LayoutChangeEvent) => {
+        tops.current[name] = event.nativeEvent.layout.y;
+      },
+    },
+    content: {
+      form,
+      change,
+      dayKey,
+      onFocus() {
+        setRoomy(true);
+        requestAnimationFrame(() =>
+          scroll.current?.scrollTo({ y: (tops.current[name] ?? 0) - space.xs }),
+        );
+      },
+    },
+  });
+  const names = section('names');
+  const given = section('given');
+
+  return (
+    <>
+      {kind !== 'sale' && updatedAt === null && (
+        <Toggle
+          label="Add cards to inventory"
+          value={addToInventory}
+          onChange={value => change({ addToInventory: value })}
+        />
+      )}
+      <View {...names.frame}>
+        <CardNames {...names.content} />
+      </View>
+      {kind === 'tradein' && (
+        <View {...given.frame}>
+          <CardsGiven {...given.content} />
+        </View>
+      )}
+      <PhotoField ownerType={ownerType} ownerId={ownerId} beforeLeaving={keepDraft} />
+      {kind !== 'buyin' && (
+        <MoneyField
+          control={control}
+          name="otherCost"
+          label="Other cost"
+          hint={`What you paid for cards ${kind === 'sale' ? 'sold' : 'given'} that are not in inventory`}
+        />
+      )}
+      <NotesField control={control} name="notes" />
+      {roomy && <View style={styles.room} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ room: { height: 160 } });

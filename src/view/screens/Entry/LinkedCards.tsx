@@ -1,0 +1,98 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../design-system/components/Button';
+import { FieldMessage } from '../../../design-system/components/Field';
+import { Stepper } from '../../../design-system/components/Stepper';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { usePalette } from '../../../design-system/palette';
+import { corners } from '../../../design-system/tokens/corners';
+import { space } from '../../../design-system/tokens/space';
+import type { DayKey } from '../../../shared/ledger/records';
+import { linkableUnits } from '../../../shared/ledger/transactionChanges';
+import { countIn, maxLengths } from '../../elements/formRules';
+import { useLedger, useMoney } from '../../elements/useLedger';
+import type { EntryForm, LinkedCard } from './entryForm';
+
+interface RowProps {
+  link: LinkedCard;
+  detail: string;
+  most: number;
+  onUnits: (units: number) => void;
+  onRemove: () => void;
+}
+
+function LinkedRow({ link, detail, most, onUnits, onRemove }: RowProps) {
+  const { blueTint } = usePalette();
+  const [tooMany, setTooMany] = useState(false);
+
+  function setUnits(units: number) {
+    setTooMany(units > most);
+    onUnits(Math.min(units, most));
+  }
+
+  return (
+    <View role="group" aria-label={link.name} style={[styles.row, { backgroundColor: blueTint }]}>
+      <View style={flow.wrap}>
+        <View style={styles.name}>
+          <Txt type="strong">{link.name}</Txt>
+          <Txt type="small" shade="inkSoft">
+            {detail}
+          </Txt>
+        </View>
+        <View style={styles.controls}>
+          <View style={styles.units}>
+            <Stepper
+              label={`Units of ${link.name}`}
+              value={link.units > 0 ? String(link.units) : ''}
+              maxLength={maxLengths.count}
+              onChangeText={text => setUnits(countIn(text) ?? 0)}
+              stepLabels={[`One ${link.name} fewer`, `One ${link.name} more`]}
+              onStep={by => setUnits(Math.max(1, link.units + by))}
+            />
+          </View>
+          <IconButton label={`Unlink ${link.name}`} glyph={X} look="bare" onPress={onRemove} />
+        </View>
+      </View>
+      <FieldMessage error={tooMany ? `Only ${most} in stock` : undefined} />
+    </View>
+  );
+}
+
+/** The cards from stock that this sale or trade takes. */
+export function LinkedCards({ form, change, dayKey }: EntryForm & { dayKey: DayKey }) {
+  const ledger = useLedger();
+  const money = useMoney();
+  const [id, links] = useWatch({ control: form.control, name: ['id', 'links'] });
+  const { errors } = useFormState({ control: form.control, name: 'links' });
+  return (
+    <>
+      {links.map(link => {
+        const item = ledger.items.get(link.itemId);
+        const detail = [item?.condition, item?.setName, item && money.show(link.sellCents)];
+        return (
+          <LinkedRow
+            key={link.itemId}
+            link={link}
+            detail={detail.filter(Boolean).join(' · ')}
+            most={linkableUnits(ledger, { id, dayKey }, link.itemId)}
+            onUnits={units =>
+              change({ links: links.map(one => (one === link ? { ...link, units } : one)) })
+            }
+            onRemove={() => change({ links: links.filter(one => one !== link) })}
+          />
+        );
+      })}
+      <FieldMessage error={errors.links?.message} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: corners.row, padding: 6, paddingLeft: space.md },
+  name: { flexGrow: 1, flexBasis: 110 },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  units: { width: 136 },
+});

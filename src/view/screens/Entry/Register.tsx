@@ -1,0 +1,155 @@
+import { memo, useCallback, useRef, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Choices } from '../../../design-system/components/Choices';
+import { FieldMessage, Input, Labelled } from '../../../design-system/components/Field';
+import { Keypad } from '../../../design-system/components/Keypad';
+import { Stepper } from '../../../design-system/components/Stepper';
+import { keepsFocus } from '../../../design-system/keys';
+import { flow, useLayout } from '../../../design-system/layout';
+import { methodLabels, methods } from '../../../shared/ledger/records';
+import { CurrencySymbol } from '../../elements/FormFields';
+import { maxLengths, stepped } from '../../elements/formRules';
+import { directionLabels, kindLooks, type Direction } from '../../elements/transactionText';
+import { useMoney } from '../../elements/useLedger';
+import { isEven, type EntryForm } from './entryForm';
+import { afterKey } from './keypadText';
+
+type Slot = 'amount' | 'count';
+
+const methodChoices = methods.map(value => ({ value, label: methodLabels[value] }));
+const directionChoices = Object.entries(directionLabels).map(([value, label]) => ({
+  value: value as Direction,
+  label,
+}));
+
+/** The height of everything in the fast path but the keypad's four rows. */
+const ROOM_BESIDE_KEYS = 440;
+
+const PaymentChoices = memo(function Payment({ form, change }: EntryForm) {
+  const method = useWatch({ control: form.control, name: 'method' });
+  return (
+    <Choices
+      label="Payment method"
+      choices={methodChoices}
+      value={method}
+      onChange={value => change({ method: value })}
+    />
+  );
+});
+
+/** The fast path: amount, count, method and the keypad that types into the first two. */
+export function Register({ form, change, onDone }: EntryForm & { onDone: () => void }) {
+  const money = useMoney();
+  const { height, cramped } = useLayout();
+  const { control } = form;
+  const [kind, direction, amount, amountSet, count] = useWatch({
+    control,
+    name: ['kind', 'direction', 'amount', 'amountSet', 'count'],
+  });
+  const { errors } = useFormState({ control, name: ['amount', 'count'] });
+  const inputs = useRef<Record<Slot, TextInput | null>>({ amount: null, count: null });
+  const [slot, setSlot] = useState<Slot>('amount');
+  // The first key replaces a value that the seller has not just typed, as on a till.
+  const typedInto = useRef<Slot | null>(null);
+
+  const type = useCallback(
+    (into: Slot, text: string) => {
+      typedInto.current = into;
+      if (into === 'count') return change({ count: text, countSet: true });
+      const direct = isEven(form.getValues()) && { direction: 'received' as const };
+      change({ amount: text, amountSet: text !== '', ...direct });
+    },
+    [change, form],
+  );
+
+  const onKey = useCallback(
+    (key: string) => {
+      const values = form.getValues();
+      const followsCards = slot === 'amount' && !values.amountSet;
+      const keeps = key === 'backspace' || (typedInto.current === slot && !followsCards);
+      const decimals = slot === 'amount' ? money.digits : 0;
+      type(slot, afterKey(keeps ? values[slot] : '', key, decimals));
+      if (!inputs.current[slot]?.isFocused()) inputs.current[slot]?.focus();
+    },
+    [form, money, slot, type],
+  );
+
+  const typable = (into: Slot) => ({
+    ref: (input: TextInput | null) => {
+      inputs.current[into] = input;
+    },
+    inputMode: 'none' as const,
+    active: slot === into,
+    invalid: errors[into] !== undefined,
+    maxLength: maxLengths[into],
+    onFocus: () => setSlot(into),
+    onChangeText: (text: string) => type(into, text),
+    onSubmitEditing: onDone,
+    blurOnSubmit: false,
+  });
+
+  const label = kindLooks[kind].amount;
+  return (
+    <View style={styles.register}>
+      {kind === 'tradein' && (
+        <View {...keepsFocus}>
+          <Choices
+            label="Who paid the difference"
+            choices={directionChoices}
+            value={direction}
+            onChange={value =>
+              change({
+                direction: value,
+                ...(value === 'even' && { amount: '', amountSet: false }),
+              })
+            }
+          />
+        </View>
+      )}
+      <View style={cramped ? flow.tight : styles.fields}>
+        <View style={!cramped && flow.fill}>
+          <Labelled label={label}>
+            <Input
+              {...typable('amount')}
+              autoFocus
+              selectTextOnFocus={!amountSet}
+              label={label}
+              type={amount.length > 7 ? 'amount' : 'figure'}
+              value={amount}
+              placeholder={isEven({ kind, direction }) ? 'Even' : undefined}
+              before={<CurrencySymbol />}
+            />
+          </Labelled>
+        </View>
+        <View style={!cramped && styles.count}>
+          <Labelled label="Card count">
+            <Stepper
+              {...typable('count')}
+              label="Card count"
+              value={count}
+              stepLabels={['One card fewer', 'One card more']}
+              onStep={by => change({ count: stepped(count, by), countSet: true })}
+            />
+          </Labelled>
+        </View>
+      </View>
+      <FieldMessage error={errors.amount?.message} />
+      <FieldMessage error={errors.count && `Card count: ${errors.count.message}`} />
+      <View {...keepsFocus} style={styles.register}>
+        <PaymentChoices form={form} change={change} />
+        <Keypad
+          decimalMark={money.digits > 0 ? money.decimalMark : null}
+          keyHeight={Math.min(62, Math.max(44, Math.floor((height - ROOM_BESIDE_KEYS) / 4)))}
+          onKey={onKey}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  register: { gap: 10 },
+  fields: { ...flow.columns, gap: 10 },
+  count: { width: 144 },
+});

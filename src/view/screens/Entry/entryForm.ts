@@ -1,0 +1,192 @@
+import sumBy from 'lodash-es/sumBy';
+import type { UseFormReturn } from 'react-hook-form';
+import * as yup from 'yup';
+import type { StackRoutes } from '../../../navigation/routes';
+import type { Ledger } from '../../../shared/ledger/book';
+import { findTransaction } from '../../../shared/ledger/lookup';
+import { priceOfUnits } from '../../../shared/ledger/pricing';
+import type { MoneyText } from '../../../shared/ledger/moneyText';
+import { cashFlowOf, otherCostOf } from '../../../shared/ledger/profit';
+import {
+  methodOf,
+  type DayKey,
+  type InventoryItem,
+  type Kind,
+  type Method,
+  type Transaction,
+} from '../../../shared/ledger/records';
+import { linesOf } from '../../../shared/ledger/stock';
+import { counted, tidyText } from '../../../shared/ledger/text';
+import type { Link, TransactionInput } from '../../../shared/ledger/transactionChanges';
+import { newId } from '../../../shared/services/ids';
+import {
+  centsIn,
+  countIn,
+  countProblem,
+  moneyProblem,
+  optionalMoneyRule,
+  textRule,
+} from '../../elements/formRules';
+import { directionOf, type Direction } from '../../elements/transactionText';
+
+export interface LinkedCard extends Link {
+  name: string;
+  sellCents: number;
+  /** Its name is one of the sale's card names. An imported sale may call it something else. */
+  named: boolean;
+}
+
+export interface EntryValues {
+  id: string;
+  /** The version being edited; null for a new record. */
+  updatedAt: string | null;
+  kind: Kind;
+  amount: string;
+  /** Until the seller sets the amount or the count, it follows the cards. */
+  amountSet: boolean;
+  count: string;
+  countSet: boolean;
+  direction: Direction;
+  method: Method;
+  names: string[];
+  nameText: string;
+  links: LinkedCard[];
+  otherCost: string;
+  notes: string;
+  addToInventory: boolean;
+}
+
+/** The form, and the one way to change it that keeps the count and price following the cards. */
+export interface EntryForm {
+  form: UseFormReturn<EntryValues>;
+  change: (patch: Partial<EntryValues>) => void;
+}
+
+const linkedUnits = (values: EntryValues) =>
+  values.kind === 'sale' ? sumBy(values.links, link => link.units) : 0;
+
+export function followCards(values: EntryValues, money: MoneyText): EntryValues {
+  const next = { ...values };
+  if (!values.countSet) next.count = String(Math.max(1, linkedUnits(values) + values.names.length));
+  if (!values.amountSet && values.kind === 'sale') {
+    const price = priceOfUnits(values.links);
+    next.amount = price > 0 ? money.typed(price) : '';
+  }
+  return next;
+}
+
+export function withName({ names }: EntryValues, text: string): Partial<EntryValues> {
+  const name = tidyText(text);
+  return { nameText: '', names: name === '' ? names : [...names, name] };
+}
+
+export function withUnitOf(
+  links: LinkedCard[],
+  { id, name, sellCents }: InventoryItem,
+): LinkedCard[] {
+  if (!links.some(link => link.itemId === id)) {
+    return [...links, { itemId: id, name, sellCents, units: 1, named: true }];
+  }
+  return links.map(link => (link.itemId === id ? { ...link, units: link.units + 1 } : link));
+}
+
+function valuesOf(ledger: Ledger, record: Transaction, money: MoneyText): EntryValues {
+  const names = [...record.cardNames];
+  const links = linesOf(ledger, record).map(({ itemId, units, name }) => {
+    const at = record.kind === 'sale' ? names.indexOf(name) : -1;
+    if (at >= 0) names.splice(at, 1);
+    return {
+      itemId,
+      units,
+      name,
+      named: at >= 0,
+      sellCents: ledger.items.get(itemId)?.sellCents ?? 0,
+    };
+  });
+  const otherCost = otherCostOf(record);
+  return {
+    id: record.id,
+    updatedAt: record.updatedAt,
+    kind: record.kind,
+    amount: money.typed(Math.abs(cashFlowOf(record))),
+    amountSet: true,
+    count: String(record.cardCount),
+    countSet: true,
+    direction: directionOf(cashFlowOf(record)),
+    method: methodOf(record),
+    names,
+    nameText: '',
+    links,
+    otherCost: otherCost === undefined ? '' : money.typed(otherCost),
+    notes: record.notes,
+    addToInventory: false,
+  };
+}
+
+export function startingValues(ledger: Ledger, params: StackRoutes['Entry'], money: MoneyText) {
+  if (params.restored) return params.restored as EntryValues;
+  const record = params.edit && findTransaction(ledger, params.edit);
+  if (record) return valuesOf(ledger, record, money);
+  const item = params.itemId === undefined ? undefined : ledger.items.get(params.itemId);
+  const blank: EntryValues = {
+    id: newId(),
+    updatedAt: null,
+    kind: params.kind,
+    amount: '',
+    amountSet: false,
+    count: '1',
+    countSet: false,
+    direction: 'received',
+    method: 'cash',
+    names: [],
+    nameText: '',
+    links: item ? withUnitOf([], item) : [],
+    otherCost: '',
+    notes: '',
+    addToInventory: false,
+  };
+  return followCards(blank, money);
+}
+
+export const isEven = (values: Pick<EntryValues, 'kind' | 'direction'>) =>
+  values.kind === 'tradein' && values.direction === 'even';
+
+export function entrySchema(money: MoneyText) {
+  return yup.object({
+    amount: textRule<EntryValues>((text, values) =>
+      isEven(values) ? undefined : moneyProblem(money, text),
+    ),
+    count: textRule<EntryValues>((text, values) => {
+      const linked = linkedUnits(values);
+      // An imported sale may take an item whole, whatever its count says.
+      const tooFew = values.updatedAt === null && (countIn(text) ?? 0) < linked;
+      return countProblem(text) ?? (tooFew ? `${counted(linked, 'card')} are linked` : undefined);
+    }),
+    otherCost: optionalMoneyRule(money),
+    links: yup
+      .array()
+      .test('units', 'Enter how many of each card', (links?: LinkedCard[]) =>
+        (links ?? []).every(link => link.units > 0),
+      ),
+  });
+}
+
+/** What the values say so far. A field that is empty or wrong counts as nothing. */
+export function inputOf(values: EntryValues, dayKey: DayKey, money: MoneyText): TransactionInput {
+  const { id, kind, method } = values;
+  const cents = isEven(values) ? 0 : (centsIn(money, values.amount) ?? 0);
+  const links = values.links.filter(link => link.units > 0);
+  const linkedNames = links.filter(link => kind === 'sale' && link.named).map(link => link.name);
+  return {
+    id,
+    dayKey,
+    kind,
+    method,
+    cardCount: countIn(values.count) ?? 1,
+    amountCents: kind === 'tradein' && values.direction === 'paid' ? 0 - cents : cents,
+    cardNames: [...linkedNames, ...values.names],
+    links: links.map(({ itemId, units }) => ({ itemId, units })),
+    otherCostCents: centsIn(money, values.otherCost),
+    notes: values.notes.trim(),
+  };
+}

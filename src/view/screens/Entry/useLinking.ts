@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { suggestStock } from '../../../shared/ledger/inventory';
+import type { DayKey } from '../../../shared/ledger/records';
+import type { Stock } from '../../../shared/ledger/stock';
+import { foldText } from '../../../shared/ledger/text';
+import { linkableUnits } from '../../../shared/ledger/transactionChanges';
+import { useComplete, useLedger } from '../../elements/useLedger';
+import { withUnitOf, type EntryForm } from './entryForm';
+
+const MOST_SUGGESTIONS = 5;
+
+/** Finds cards in stock that this record can still take, and links them. */
+export function useLinking({ form, change }: EntryForm, dayKey: DayKey) {
+  const ledger = useLedger();
+  const complete = useComplete();
+  const [id, links] = useWatch({ control: form.control, name: ['id', 'links'] });
+  return useMemo(() => {
+    function find(typed: string, limit: number): Stock[] {
+      if (!complete) return [];
+      return suggestStock(ledger, typed, limit + links.length)
+        .map(stock => {
+          const linked = links.find(link => link.itemId === stock.item.id)?.units ?? 0;
+          return { ...stock, left: linkableUnits(ledger, { id, dayKey }, stock.item.id) - linked };
+        })
+        .filter(stock => stock.left > 0)
+        .slice(0, limit);
+    }
+    return {
+      browse: (typed: string) => find(typed, Infinity),
+      suggest: (typed: string) => (foldText(typed).length < 2 ? [] : find(typed, MOST_SUGGESTIONS)),
+      link: (stock: Stock) => change({ links: withUnitOf(links, stock.item) }),
+    };
+  }, [change, complete, dayKey, id, ledger, links]);
+}
+
+export type Linking = ReturnType<typeof useLinking>;

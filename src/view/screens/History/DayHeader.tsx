@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { Heading, Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import type { HistoryDay } from '../../../shared/ledger/history';
+import type { Kind } from '../../../shared/ledger/records';
+import { counted } from '../../../shared/ledger/text';
+import { countedKind, unknownCostNote } from '../../../shared/ledger/totals';
+import { useDates, useMoney, useToday } from '../../elements/useLedger';
+
+interface Props {
+  day: HistoryDay;
+  kind: Kind;
+  /** The totals are those of the matches, not of the whole day. */
+  searched: boolean;
+}
+
+export function DayHeader({ day: { dayKey, tally }, kind, searched }: Props) {
+  const money = useMoney();
+  const heading = useDates().heading(dayKey, useToday());
+  const total = {
+    sale: money.show(tally.revenueCents),
+    buyin: `Paid ${money.show(tally.paidCents)}`,
+    tradein: money.signed(tally.tradeDiffCents),
+  }[kind];
+  const facts = [
+    countedKind(tally.counts[kind], kind) + (searched ? ' found' : ''),
+    counted(kind === 'sale' ? tally.cardsSold : tally.cardsIn, 'card'),
+    kind === 'sale' && `Profit ${money.show(tally.grossCents)}`,
+  ];
+  const note = unknownCostNote(tally, money.show);
+  return (
+    <View style={styles.header} testID={`day-${dayKey}`}>
+      <View style={styles.top}>
+        <Heading type="action">{heading}</Heading>
+        <Txt type="action" shade="link">
+          {total}
+        </Txt>
+      </View>
+      <Txt type="small" shade="inkSoft">
+        {facts.filter(Boolean).join(' · ')}
+      </Txt>
+      {note !== null && (
+        <Txt type="small" shade="inkSoft">
+          {note}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.xs, paddingVertical: space.sm },
+  top: { ...flow.wrap, rowGap: 0, justifyContent: 'space-between' },
+});

@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Blank } from '../../../design-system/components/Blank';
+import { Button } from '../../../design-system/components/Button';
+import { space } from '../../../design-system/tokens/space';
+import { historyPage, type HistoryDay } from '../../../shared/ledger/history';
+import type { Kind, Transaction } from '../../../shared/ledger/records';
+import { useScrollPadding } from '../../elements/Screen';
+import { WaitingNotice } from '../../elements/StorageNotice';
+import { TransactionRow } from '../../elements/TransactionRow';
+import { useComplete, useLedger } from '../../elements/useLedger';
+import { DayHeader } from './DayHeader';
+import { KindBlank } from './KindBlank';
+
+const FIRST_PAGE = 40;
+
+type Row = HistoryDay | Transaction;
+const isHeader = (row: Row): row is HistoryDay => 'tally' in row && 'records' in row;
+
+interface Props {
+  kind: Kind;
+  query: string;
+  onClearSearch: (query: '') => void;
+  selectedId: string | undefined;
+  onOpen: ((record: Transaction) => void) | undefined;
+}
+
+/** Days and their records, newest first. It reaches back only as far as the seller scrolls. */
+export const HistoryList = memo(function List(props: Props) {
+  const { kind, query, onClearSearch, selectedId, onOpen } = props;
+  const ledger = useLedger();
+  const complete = useComplete();
+  const list = useRef<FlashListRef<Row>>(null);
+  const view = `${kind} ${query}`;
+  const [reach, setReach] = useState({ view, enough: FIRST_PAGE });
+  const enough = reach.view === view ? reach.enough : FIRST_PAGE;
+  const { rows, more } = useMemo(() => {
+    const page = historyPage(ledger, { kind, query, enough });
+    return { rows: page.days.flatMap((day): Row[] => [day, ...day.records]), more: page.more };
+  }, [ledger, kind, query, enough]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+
+  const nothing =
+    query.trim() === '' ? (
+      <KindBlank kind={kind} />
+    ) : (
+      <Blank glyph={SearchX} hint="Nothing here matches that search">
+        <Button label="Show all" variant="outline" onPress={() => onClearSearch('')} />
+      </Blank>
+    );
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      extraData={selectedId}
+      keyExtractor={row => (isHeader(row) ? row.dayKey : row.id)}
+      getItemType={row => (isHeader(row) ? 'day' : 'record')}
+      contentContainerStyle={useScrollPadding()}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={3}
+      onEndReached={() => more && setReach({ view, enough: rows.length * 2 })}
+      ListEmptyComponent={complete ? nothing : null}
+      ListFooterComponent={complete || more ? null : <WaitingNotice />}
+      renderItem={({ item: row }) =>
+        isHeader(row) ? (
+          <DayHeader day={row} kind={kind} searched={query.trim() !== ''} />
+        ) : (
+          <View style={styles.row}>
+            <TransactionRow record={row} selected={row.id === selectedId} onOpen={onOpen} />
+          </View>
+        )
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.sm } });

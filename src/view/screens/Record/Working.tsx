@@ -1,0 +1,104 @@
+import Layers from 'lucide-react-native/icons/layers';
+import { Card, Rule } from '../../../design-system/components/Card';
+import { FigureLine } from '../../../design-system/components/Figures';
+import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
+import { useAppNavigation } from '../../../navigation/routes';
+import {
+  certaintyOf,
+  costToPlace,
+  otherCostOf,
+  profitOf,
+  tradeGainOf,
+  type Certainty,
+} from '../../../shared/ledger/profit';
+import { isLive, type Deal, type Order, type Transaction } from '../../../shared/ledger/records';
+import { linesOf } from '../../../shared/ledger/stock';
+import { directionLabels, directionOf } from '../../elements/transactionText';
+import { useLedger, useMoney } from '../../elements/useLedger';
+
+const doubts: Record<Certainty, string | null> = {
+  known: null,
+  partly: 'Cost partly unknown. Edit to link more cards, or to enter Other cost.',
+  unknown: 'Cost unknown. Edit to link cards, or to enter Other cost.',
+};
+
+/** The cost of each card that left, as a deduction on a sale and an addition on a trade. */
+function CostLines({ record, show }: { record: Transaction; show: (cents: number) => string }) {
+  const other = otherCostOf(record);
+  return (
+    <>
+      {linesOf(useLedger(), record).map(line => (
+        <FigureLine
+          key={line.itemId}
+          label={`Cost of ${line.units} × ${line.name}`}
+          value={show(line.costCents)}
+          note={line.costUnknown ? 'From a trade whose cost is unknown' : null}
+        />
+      ))}
+      {other !== undefined && <FigureLine label="Other cost" value={show(other)} />}
+    </>
+  );
+}
+
+export function SaleWorking({ order }: { order: Order }) {
+  const money = useMoney();
+  return (
+    <Card title="How the profit was reached">
+      <FigureLine label="Total price" value={money.show(order.totalCents)} />
+      <CostLines record={order} show={cents => money.show(-cents)} />
+      <Rule />
+      <FigureLine
+        total
+        label="Profit"
+        value={money.show(profitOf(order))}
+        note={doubts[certaintyOf(order)]}
+      />
+    </Card>
+  );
+}
+
+export function TradeWorking({ deal }: { deal: Deal }) {
+  const money = useMoney();
+  const gain = tradeGainOf(deal);
+  const note = doubts[certaintyOf(deal)];
+  return (
+    <Card title="How the cost was reached">
+      <CostLines record={deal} show={money.show} />
+      <FigureLine
+        label={directionLabels[directionOf(deal.tradeDiffCents)]}
+        value={money.show(-deal.tradeDiffCents)}
+      />
+      <Rule />
+      <FigureLine
+        total
+        label="New cards cost"
+        value={money.show(costToPlace(deal))}
+        note={gain > 0 ? null : note}
+      />
+      {gain > 0 && <FigureLine total label="Trade gain" value={money.show(gain)} note={note} />}
+    </Card>
+  );
+}
+
+/** Links to the items that a sale or trade took. */
+export function ItemsTaken({ record }: { record: Transaction }) {
+  const navigation = useAppNavigation();
+  const ledger = useLedger();
+  const items = linesOf(ledger, record)
+    .flatMap(line => ledger.items.get(line.itemId) ?? [])
+    .filter(isLive);
+  if (items.length === 0) return null;
+  return (
+    <MenuGroup title={record.kind === 'sale' ? 'Sold from inventory' : 'Given from inventory'}>
+      {items.map(({ id, name, condition, setName }) => (
+        <MenuLink
+          key={id}
+          glyph={Layers}
+          label={name}
+          detail={[condition, setName].filter(Boolean).join(' · ')}
+          onPress={() => navigation.push('Item', { id })}
+        />
+      ))}
+    </MenuGroup>
+  );
+}
