@@ -1,5 +1,132 @@
-import { Screen } from '../../elements/Screen';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { Button } from '../../../design-system/components/Button';
+import { Sheet } from '../../../design-system/components/Sheet';
+import { Txt } from '../../../design-system/components/Txt';
+import type { ScreenProps } from '../../../navigation/routes';
+import { percentOf } from '../../../shared/ledger/money';
+import { untrackedOf } from '../../../shared/ledger/profit';
+import { kindLabels, Refusal, type Deal } from '../../../shared/ledger/records';
+import { spreadCost } from '../../../shared/ledger/spread';
+import { counted } from '../../../shared/ledger/text';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { storeDealItems } from '../../../shared/redux/recordThunks';
+import { showToast } from '../../../shared/redux/toastSlice';
+import { resolverOf } from '../../elements/formRules';
+import { FooterFigure, SaveFooter } from '../../elements/SaveFooter';
+import { WaitingNotice } from '../../elements/StorageNotice';
+import { useDraft } from '../../elements/useDraft';
+import { useComplete, useLedger, useMoney } from '../../elements/useLedger';
+import { useSave } from '../../elements/useSave';
+import {
+  dealCardsSchema,
+  incomingRows,
+  newRow,
+  startingValues,
+  type DealCardsValues,
+} from './dealCardsForm';
+import { IncomingCard } from './IncomingCard';
 
-export function DealCardsSheet() {
-  return <Screen title="DealCards">{null}</Screen>;
+const TITLE = 'Add cards to inventory';
+
+function CardList({
+  deal,
+  restored,
+  onClose,
+}: {
+  deal: Deal;
+  restored?: object;
+  onClose: () => void;
+}) {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const { save, saving, failure } = useSave();
+  const [start] = useState(() => (restored as DealCardsValues | undefined) ?? startingValues(deal));
+  const form = useForm<DealCardsValues>({
+    defaultValues: start,
+    resolver: resolverOf(() => dealCardsSchema(money)),
+  });
+  const { control } = form;
+  const { fields, append, remove } = useFieldArray({ control, name: 'rows' });
+  const draft = useDraft({
+    form,
+    noun: 'list',
+    target: ({ rows }) => ({ id: rows[0]?.itemId ?? '', updatedAt: null }),
+  });
+
+  const ledger = useLedger();
+  // Fixed when the list opens: saving places the cost, and the rows must not jump as it closes.
+  const [totalCents] = useState(() => untrackedOf(ledger, deal));
+  const spread = spreadCost(totalCents, incomingRows(useWatch({ control, name: 'rows' }), money));
+  const percent = percentOf(totalCents, spread.sellTotalCents);
+  const remark =
+    spread.overCents > 0
+      ? `Costs are ${money.show(spread.overCents)} over`
+      : spread.untrackedCents > 0
+        ? `${money.show(spread.untrackedCents)} left untracked`
+        : null;
+
+  async function record({ batchId, rows }: DealCardsValues) {
+    const incoming = incomingRows(rows, money);
+    const unpriced = incoming[spread.unpriced[0] ?? -1];
+    if (unpriced) throw new Refusal(`Give ${unpriced.name} a sell price or a cost`);
+    await dispatch(storeDealItems({ dealId: deal.id, batchId, rows: incoming }));
+    dispatch(showToast(`${counted(rows.length, 'item')} added to inventory`));
+    draft.finish();
+  }
+
+  return (
+    <Sheet
+      tall
+      title={TITLE}
+      onClose={onClose}
+      footer={
+        <SaveFooter
+          saving={saving}
+          failure={failure}
+          onDone={() => save(form.handleSubmit(record))}
+        >
+          <FooterFigure
+            caption={
+              percent === null
+                ? 'Cost to spread'
+                : `${percent}% of ${money.show(spread.sellTotalCents)} sell total`
+            }
+            value={money.show(totalCents)}
+            note={remark}
+          />
+        </SaveFooter>
+      }
+    >
+      <Txt shade="inkSoft">
+        The {kindLabels[deal.kind].toLowerCase()} is saved. Its cost is spread by sell price; type a
+        row’s cost to fix it.
+      </Txt>
+      {fields.map((field, index) => (
+        <IncomingCard
+          key={field.itemId}
+          control={control}
+          index={index}
+          onRemove={fields.length > 1 ? remove : undefined}
+          costCents={spread.costs[index] ?? 0}
+          unpriced={spread.unpriced.includes(index)}
+        />
+      ))}
+      <Button label="Add a row" glyph={Plus} variant="outline" onPress={() => append(newRow())} />
+    </Sheet>
+  );
+}
+
+export function DealCardsSheet({ route: { params }, navigation }: ScreenProps<'DealCards'>) {
+  const complete = useComplete();
+  const deal = useLedger().deals.get(params.deal.id);
+  if (complete && deal) {
+    return <CardList deal={deal} restored={params.restored} onClose={navigation.goBack} />;
+  }
+  return (
+    <Sheet title={TITLE} onClose={navigation.goBack}>
+      <WaitingNotice />
+    </Sheet>
+  );
 }

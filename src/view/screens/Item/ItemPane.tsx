@@ -1,0 +1,106 @@
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../../design-system/components/Badge';
+import { Button } from '../../../design-system/components/Button';
+import { Card, Rule } from '../../../design-system/components/Card';
+import { FigureLine } from '../../../design-system/components/Figures';
+import { Notice } from '../../../design-system/components/Notice';
+import { Heading, Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { useAppNavigation } from '../../../navigation/routes';
+import { daysBetween } from '../../../shared/ledger/days';
+import { isLive, type Transaction } from '../../../shared/ledger/records';
+import { stockOf, takersOf } from '../../../shared/ledger/stock';
+import { counted } from '../../../shared/ledger/text';
+import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/DetailParts';
+import { PhotoStrip } from '../../elements/photos/PhotoStrip';
+import { ScreenScroll } from '../../elements/Screen';
+import { stockFlags } from '../../elements/stockText';
+import { TransactionRow } from '../../elements/TransactionRow';
+import { useDelete } from '../../elements/useDelete';
+import { useDates, useLedger, useMoney, useToday } from '../../elements/useLedger';
+import { useOpenNew } from '../../elements/useOpenNew';
+
+const PAGE = 20;
+
+function Records({ title, records }: { title: string; records: Transaction[] }) {
+  const [shown, setShown] = useState(PAGE);
+  if (records.length === 0) return null;
+  return (
+    <View style={flow.tight}>
+      <Heading type="action">{title}</Heading>
+      {records.slice(0, shown).map(record => (
+        <TransactionRow key={record.id} record={record} dated />
+      ))}
+      {records.length > shown && (
+        <Button label="Show more" variant="text" onPress={() => setShown(shown + PAGE)} />
+      )}
+    </View>
+  );
+}
+
+export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void }) {
+  const navigation = useAppNavigation();
+  const open = useOpenNew();
+  const remove = useDelete();
+  const ledger = useLedger();
+  const money = useMoney();
+  const dates = useDates();
+  const today = useToday();
+  const item = ledger.items.get(id);
+  const stock = item && stockOf(ledger, item);
+  if (!item || !stock?.listed) return <DeletedBlank noun="card" onLeave={onDeleted} />;
+
+  const source = item.dealId === undefined ? undefined : ledger.deals.get(item.dealId);
+  const held =
+    stock.left > 0 ? ` (${counted(daysBetween(item.acquiredAt, today), 'day')} ago)` : '';
+  return (
+    <ScreenScroll>
+      <Card>
+        <View style={flow.tight}>
+          <Heading type="heading">{item.name}</Heading>
+          {!!item.setName && <Txt shade="inkSoft">{item.setName}</Txt>}
+          <View style={flow.badges}>
+            {stockFlags(stock, today).map(flag => (
+              <Badge key={flag.text} {...flag} />
+            ))}
+          </View>
+        </View>
+        <FigureLine label="Buy price" value={money.show(item.buyCents)} />
+        <FigureLine label="Sell price" value={money.show(item.sellCents)} />
+        <FigureLine label="Left" value={`${stock.left} of ${item.quantity}`} />
+        <FigureLine label="Cost of those left" value={money.show(stock.leftCents)} />
+        <FigureLine
+          label="Acquired"
+          value={dates.short(item.acquiredAt) + (item.acquiredAt < today ? held : '')}
+        />
+        <NotesText notes={item.notes} />
+        <Rule />
+        <FigureLine total label="Potential profit" value={money.show(stock.potentialCents)} />
+      </Card>
+      {stock.oversold > 0 && (
+        <Notice
+          tone="danger"
+          message={`Oversold by ${stock.oversold}: more were sold than were in stock. Edit one of the sales below.`}
+        />
+      )}
+      {stock.left > 0 && (
+        <Button
+          label="Sell"
+          variant="gold"
+          size="large"
+          glyph={ShoppingBag}
+          onPress={() => open.entry({ kind: 'sale', itemId: id })}
+        />
+      )}
+      <EditAndDelete
+        onEdit={() => navigation.navigate('ItemForm', { id })}
+        onDelete={async () => (await remove.item(item)) && onDeleted()}
+      />
+      <PhotoStrip ownerType="inventory" ownerId={id} />
+      <Records title="Came from" records={source && isLive(source) ? [source] : []} />
+      <Records title="Sold or traded in" records={takersOf(ledger, id).reverse()} />
+    </ScreenScroll>
+  );
+}
