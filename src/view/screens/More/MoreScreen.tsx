@@ -1,5 +1,123 @@
-import { Screen } from '../../elements/Screen';
+import Crown from 'lucide-react-native/icons/crown';
+import Database from 'lucide-react-native/icons/database';
+import Images from 'lucide-react-native/icons/images';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Badge } from '../../../design-system/components/Badge';
+import { Choices, type Choice } from '../../../design-system/components/Choices';
+import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
+import { Txt } from '../../../design-system/components/Txt';
+import { usePalette } from '../../../design-system/palette';
+import { space } from '../../../design-system/tokens/space';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectPremium } from '../../../shared/redux/selectors';
+import { changeSettings } from '../../../shared/redux/settingsSlice';
+import type { AppearanceChoice } from '../../../shared/services/settings';
+import { Screen, ScreenScroll } from '../../elements/Screen';
+import { PageLinks } from '../Paywall/PageLinks';
+import { StoreNotice } from '../Paywall/StoreNotice';
+import { useStoreVisit } from '../Paywall/useStoreVisit';
+
+const appearances: Choice<AppearanceChoice>[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+function AppearanceGroup() {
+  const dispatch = useAppDispatch();
+  const chosen = useAppSelector(state => state.settings.appearance);
+  return (
+    <MenuGroup title="Appearance">
+      <View style={styles.inset}>
+        <Choices
+          label="Appearance"
+          look="segments"
+          choices={appearances}
+          value={chosen}
+          onChange={appearance => dispatch(changeSettings({ appearance }))}
+        />
+      </View>
+    </MenuGroup>
+  );
+}
+
+function PlanGroup() {
+  const navigation = useAppNavigation();
+  const { link } = usePalette();
+  const premium = useAppSelector(selectPremium);
+  const { visit, busy, outcome, forget } = useStoreVisit();
+  // What the last Restore said stops being true once the plan changes.
+  const stale = outcome !== 'unavailable' && (outcome === 'active') !== premium;
+  return (
+    <MenuGroup title="Plan">
+      <MenuLink
+        label="Premium"
+        detail={premium ? 'Active, with no limits' : 'You are on the free plan'}
+        glyph={Crown}
+        tone="gold"
+        trailing={<Badge text={premium ? 'Active' : 'Free'} tone={premium ? 'gold' : 'blue'} />}
+        onPress={() => {
+          forget();
+          navigation.navigate('Paywall', {});
+        }}
+      />
+      <MenuLink
+        label="Restore purchases"
+        detail="If you subscribed before, or on another device"
+        glyph={RotateCcw}
+        trailing={busy && <ActivityIndicator aria-label="Asking the store" color={link} />}
+        onPress={() => visit('restore')}
+      />
+      {outcome && !stale && (
+        <View style={styles.inset}>
+          <StoreNotice outcome={outcome} />
+        </View>
+      )}
+    </MenuGroup>
+  );
+}
 
 export function MoreScreen() {
-  return <Screen title="More">{null}</Screen>;
+  const navigation = useAppNavigation();
+  return (
+    <Screen title="More">
+      <ScreenScroll>
+        <MenuGroup title="Your shop">
+          <MenuLink
+            label="Photo wall"
+            detail="Every card photo, by day"
+            glyph={Images}
+            onPress={() => navigation.navigate('PhotoWall')}
+          />
+          <MenuLink
+            label="Sync"
+            detail="Export or import a file of your records"
+            glyph={RefreshCw}
+            onPress={() => navigation.navigate('Sync')}
+          />
+          <MenuLink
+            label="Card database"
+            glyph={Database}
+            onPress={() => navigation.navigate('CardDatabase')}
+          />
+        </MenuGroup>
+        <AppearanceGroup />
+        <PlanGroup />
+        <View>
+          <Txt type="small" shade="inkSoft" align="center">
+            The app collects no data. Your records live only on this device, and uninstalling erases
+            them, so export a copy from Sync.
+          </Txt>
+          <PageLinks />
+        </View>
+      </ScreenScroll>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  inset: { padding: space.md },
+});
