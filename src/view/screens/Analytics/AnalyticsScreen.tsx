@@ -1,5 +1,82 @@
-import { Screen } from '../../elements/Screen';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Blank } from '../../../design-system/components/Blank';
+import { Button } from '../../../design-system/components/Button';
+import { Heading } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import { rankCards, type CardEarnings } from '../../../shared/ledger/ranking';
+import { totalsIn } from '../../../shared/ledger/totals';
+import { Screen, useScrollPadding } from '../../elements/Screen';
+import { WaitingNotice } from '../../elements/StorageNotice';
+import { ProfitCard } from '../../elements/totals/ProfitCard';
+import { TotalsHero } from '../../elements/totals/TotalsHero';
+import { kindLooks } from '../../elements/transactionText';
+import { useComplete, useDates, useLedger } from '../../elements/useLedger';
+import { useOpenNew } from '../../elements/useOpenNew';
+import { PaymentCard } from './PaymentCard';
+import { RangePicker, useRange } from './RangePicker';
+import { RankRow } from './RankRow';
+
+const keyOf = (card: CardEarnings) => `card ${card.key}`;
+
+const renderCard = ({ item, index }: { item: CardEarnings; index: number }) => (
+  <RankRow card={item} place={index + 1} />
+);
+
+function NoSales() {
+  const open = useOpenNew();
+  const { glyph, action } = kindLooks.sale;
+  return (
+    <Blank glyph={glyph} hint={`No sales in this range — tap ${action}`}>
+      <Button label={action} variant="gold" onPress={() => open.entry({ kind: 'sale' })} />
+    </Blank>
+  );
+}
 
 export function AnalyticsScreen() {
-  return <Screen title="Analytics">{null}</Screen>;
+  const ledger = useLedger();
+  const complete = useComplete();
+  const dates = useDates();
+  const range = useRange();
+  const { from, to } = range.span;
+  const report = useMemo(
+    () =>
+      complete ? { totals: totalsIn(ledger, from, to), cards: rankCards(ledger, from, to) } : null,
+    [complete, ledger, from, to],
+  );
+  const header = (
+    <View style={styles.header}>
+      <RangePicker range={range} />
+      {report ? (
+        <>
+          <TotalsHero totals={report.totals} figures={[{ label: 'Sales', value: String(report.totals.counts.sale) }]} />
+          <ProfitCard totals={report.totals} costsDay={to} />
+          <PaymentCard totals={report.totals} />
+          <Heading>Most profitable cards</Heading>
+          {report.cards.length === 0 && <NoSales />}
+        </>
+      ) : (
+        <WaitingNotice />
+      )}
+    </View>
+  );
+  return (
+    <Screen
+      title="Analytics"
+      subtitle={from === to ? dates.withWeekday(to) : `${dates.short(from)} – ${dates.short(to)}`}
+    >
+      <FlashList
+        data={report?.cards}
+        keyExtractor={keyOf}
+        renderItem={renderCard}
+        ListHeaderComponent={header}
+        contentContainerStyle={useScrollPadding()}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { ...flow.stack, paddingBottom: space.sm } });

@@ -1,5 +1,79 @@
-import { Screen } from '../../elements/Screen';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import * as yup from 'yup';
+import { Button } from '../../../design-system/components/Button';
+import { Sheet } from '../../../design-system/components/Sheet';
+import { Txt } from '../../../design-system/components/Txt';
+import type { ScreenProps } from '../../../navigation/routes';
+import { tidyText } from '../../../shared/ledger/text';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { storeCost } from '../../../shared/redux/recordThunks';
+import { newId } from '../../../shared/services/ids';
+import { MoneyField, TextField } from '../../elements/FormFields';
+import { centsIn, moneyRule, nameRule } from '../../elements/formRules';
+import { SaveFooter } from '../../elements/SaveFooter';
+import { useDraft } from '../../elements/useDraft';
+import { useDates, useLedger, useMoney } from '../../elements/useLedger';
+import { useSave } from '../../elements/useSave';
+import { useDeleteCost } from './useDeleteCost';
 
-export function CostSheet() {
-  return <Screen title="DailyCosts">{null}</Screen>;
+export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
+  const { dayKey } = route.params;
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const dates = useDates();
+  const ledger = useLedger();
+  const remove = useDeleteCost();
+  const [id] = useState(() => route.params.id ?? newId());
+  const [cost] = useState(() => ledger.days.get(dayKey)?.costs.get(id));
+  const form = useForm({
+    defaultValues: { label: cost?.label ?? '', amount: cost ? money.typed(cost.amountCents) : '' },
+    resolver: yupResolver(
+      yup.object({ label: nameRule('Enter what the cost was for'), amount: moneyRule(money) }),
+    ),
+  });
+  const { finish } = useDraft({ form, noun: cost ? 'change' : 'cost' });
+  const { save, saving, failure } = useSave();
+
+  const submit = form.handleSubmit(({ label, amount }) =>
+    save(async () => {
+      const amountCents = centsIn(money, amount) ?? 0;
+      await dispatch(storeCost({ id, dayKey, label: tidyText(label), amountCents }));
+      finish();
+    }),
+  );
+
+  return (
+    <Sheet
+      title={cost ? 'Edit cost' : 'Add cost'}
+      onClose={navigation.goBack}
+      footer={<SaveFooter saving={saving} failure={failure} onDone={submit} />}
+    >
+      <Txt shade="inkSoft">{dates.withWeekday(dayKey)}</Txt>
+      <TextField
+        control={form.control}
+        name="label"
+        label="Label"
+        placeholder="Table fee, parking, sleeves…"
+        autoFocus={!cost}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('amount')}
+      />
+      <MoneyField
+        control={form.control}
+        name="amount"
+        label="Amount"
+        onSubmitEditing={() => submit()}
+      />
+      {cost && (
+        <Button
+          label="Delete"
+          variant="caution"
+          onPress={async () => (await remove(cost)) && finish()}
+        />
+      )}
+    </Sheet>
+  );
 }

@@ -1,5 +1,71 @@
-import { Screen } from '../../elements/Screen';
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Blank } from '../../../design-system/components/Blank';
+import { Button } from '../../../design-system/components/Button';
+import { Card } from '../../../design-system/components/Card';
+import { FigureLine } from '../../../design-system/components/Figures';
+import { IconDisc } from '../../../design-system/components/Icon';
+import { ListRow } from '../../../design-system/components/ListRow';
+import { flow } from '../../../design-system/layout';
+import type { ScreenProps } from '../../../navigation/routes';
+import { inTimeOrder } from '../../../shared/ledger/lookup';
+import { dayTally } from '../../../shared/ledger/totals';
+import { DateField } from '../../elements/DateField';
+import { Screen, ScreenScroll } from '../../elements/Screen';
+import { WaitingNotice } from '../../elements/StorageNotice';
+import { useDayKnown } from '../../elements/totals/useDayKnown';
+import { useLedger, useMoney, useToday } from '../../elements/useLedger';
+import { useDeleteCost } from './useDeleteCost';
 
-export function DailyCostsScreen() {
-  return <Screen title="DailyCosts">{null}</Screen>;
+export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'>) {
+  const today = useToday();
+  const money = useMoney();
+  const remove = useDeleteCost();
+  const [dayKey, setDayKey] = useState(route.params.dayKey ?? today);
+  const known = useDayKnown(dayKey);
+  const day = useLedger().days.get(dayKey);
+  const costs = inTimeOrder(day?.costs.values() ?? []);
+  const add = (
+    <Button
+      label="Add cost"
+      glyph={Plus}
+      onPress={() => navigation.navigate('CostForm', { dayKey })}
+    />
+  );
+  return (
+    <Screen title="Daily costs">
+      <ScreenScroll>
+        <DateField label="Date" value={dayKey} max={today} onChange={setDayKey} />
+        {!known ? (
+          <WaitingNotice />
+        ) : !day || costs.length === 0 ? (
+          <Blank glyph={Receipt} hint="No costs on this day — tap Add cost">
+            {add}
+          </Blank>
+        ) : (
+          <>
+            <View style={flow.tight}>
+              {costs.map(cost => (
+                <ListRow
+                  key={cost.id}
+                  label={`${cost.label}, ${money.show(cost.amountCents)}`}
+                  leading={<IconDisc glyph={Receipt} tone="gold" />}
+                  title={cost.label}
+                  amount={money.show(cost.amountCents)}
+                  onPress={() => navigation.navigate('CostForm', { dayKey, id: cost.id })}
+                  onDelete={() => remove(cost)}
+                />
+              ))}
+            </View>
+            <Card>
+              <FigureLine total label="Total" value={money.show(dayTally(day).costsCents)} />
+            </Card>
+            {add}
+          </>
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
 }

@@ -1,0 +1,10 @@
+import type { DayKey } from '../../../shared/ledger/records';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectComplete, selectToday, selectTodayReadable } from '../../../shared/redux/selectors';
+
+/** Whether a day's own records are in: today's from launch, any other's with all of history. */
+export function useDayKnown(dayKey: DayKey): boolean {
+  return useAppSelector(
+    state => selectComplete(state) || (dayKey === selectToday(state) && selectTodayReadable(state)),
+  );
+}

@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { Card } from '../../../design-system/components/Card';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow, useLayout } from '../../../design-system/layout';
+import { usePalette } from '../../../design-system/palette';
+import type { Shade } from '../../../design-system/tokens/colors';
+import { corners } from '../../../design-system/tokens/corners';
+import { space } from '../../../design-system/tokens/space';
+import { methodLabels, methods, type Method } from '../../../shared/ledger/records';
+import { countedKind, type Totals } from '../../../shared/ledger/totals';
+import { useMoney } from '../../elements/useLedger';
+import { wedges } from './pie';
+
+const PIE_SIZE = 116;
+
+const slices: Record<Method, Shade> = {
+  cash: 'pieGreen',
+  venmo: 'pieBlue',
+  zelle: 'pieViolet',
+  paypal: 'pieGold',
+};
+
+/** How often each method paid for a sale, and how much it brought. */
+export function PaymentCard({ totals: { byMethod } }: { totals: Totals }) {
+  const palette = usePalette();
+  const money = useMoney();
+  const { textScale } = useLayout();
+  const paths = wedges(methods.map(method => byMethod[method].sales));
+  return (
+    <Card title="Payment breakdown">
+      <View style={styles.body}>
+        <View aria-hidden testID="payment-pie">
+          <Svg viewBox="-102 -102 204 204" width={PIE_SIZE} height={PIE_SIZE}>
+            <Circle r={99} fill={palette.well} />
+            {methods.map(
+              (method, at) =>
+                byMethod[method].sales > 0 && (
+                  <Path
+                    key={method}
+                    d={paths[at]}
+                    fill={palette[slices[method]]}
+                    stroke={palette.card}
+                    strokeWidth={3}
+                    strokeLinejoin="round"
+                  />
+                ),
+            )}
+          </Svg>
+        </View>
+        <View style={[styles.legend, { flexBasis: 170 * textScale }]}>
+          {methods.map(method => {
+            const sales = countedKind(byMethod[method].sales, 'sale');
+            const amount = money.show(byMethod[method].revenueCents);
+            return (
+              <View
+                key={method}
+                accessible
+                role="group"
+                aria-label={`${methodLabels[method]}: ${sales}, ${amount}`}
+                style={flow.wrap}
+              >
+                <View style={[styles.swatch, { backgroundColor: palette[slices[method]] }]} />
+                <View>
+                  <Txt type="strong">{methodLabels[method]}</Txt>
+                  <Txt type="small" shade="inkSoft">
+                    {sales}
+                  </Txt>
+                </View>
+                <Txt type="strong" style={styles.amount}>
+                  {amount}
+                </Txt>
+              </View>
+            );
+          })}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { ...flow.wrap, justifyContent: 'center', gap: space.lg },
+  legend: { flexGrow: 1, flexShrink: 1, gap: 6 },
+  swatch: { width: 12, height: 12, borderRadius: corners.badge },
+  amount: { marginLeft: 'auto' },
+});

@@ -1,0 +1,101 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Blank } from '../../../design-system/components/Blank';
+import { Choices, type Choice } from '../../../design-system/components/Choices';
+import { Heading, Txt } from '../../../design-system/components/Txt';
+import { flow, useLayout } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import { kindLabels, kinds, type Kind, type Transaction } from '../../../shared/ledger/records';
+import { useScrollPadding } from '../../elements/Screen';
+import { TransactionRow } from '../../elements/TransactionRow';
+import { useToday } from '../../elements/useLedger';
+import { AddToDay } from './AddToDay';
+import type { DayStory } from './useDay';
+
+type Filter = Kind | 'all';
+
+const filters: Choice<Filter>[] = [
+  { value: 'all', label: 'All' },
+  ...kinds.map(kind => ({ value: kind, label: `${kindLabels[kind]}s` })),
+];
+
+const keyOf = (record: Transaction) => record.id;
+
+const renderRecord = ({ item }: { item: Transaction }) => (
+  <View style={styles.row}>
+    <TransactionRow record={item} />
+  </View>
+);
+
+/** A day's records in time order, below `children`, with which they scroll. */
+export function DayRecords({ day, children }: { day: DayStory; children: ReactNode }) {
+  const { dayKey, known, records } = day;
+  const { tablet } = useLayout();
+  const future = dayKey > useToday();
+  const [filter, setFilter] = useState<Filter>('all');
+  const shown = useMemo(
+    () => (filter === 'all' ? records : records.filter(record => record.kind === filter)),
+    [records, filter],
+  );
+
+  // On a phone the grid is in this list, and must stay under the thumb that chose the day.
+  const list = useRef<FlashListRef<Transaction>>(null);
+  const besideGrid = tablet && dayKey;
+  useEffect(() => {
+    if (besideGrid) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [besideGrid]);
+
+  const header = (
+    <View style={styles.header}>
+      {children}
+      {records.length > 0 && (
+        <View style={flow.tight}>
+          <View style={styles.title}>
+            <Heading type="action">Records</Heading>
+            <AddToDay dayKey={dayKey} />
+          </View>
+          <Choices
+            label="Kind of record"
+            look="segments"
+            choices={filters}
+            value={filter}
+            onChange={setFilter}
+          />
+        </View>
+      )}
+      {filter !== 'all' && records.length > 0 && shown.length === 0 && (
+        <Txt shade="inkSoft" align="center">
+          No {kindLabels[filter].toLowerCase()}s on this day
+        </Txt>
+      )}
+      {known && records.length === 0 && (
+        <Blank
+          glyph={CalendarDays}
+          hint={future ? 'This day is still to come' : 'No sales or deals on this day'}
+        >
+          {!future && <AddToDay main dayKey={dayKey} />}
+        </Blank>
+      )}
+    </View>
+  );
+  return (
+    <FlashList
+      ref={list}
+      data={shown}
+      keyExtractor={keyOf}
+      renderItem={renderRecord}
+      ListHeaderComponent={header}
+      contentContainerStyle={useScrollPadding()}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { ...flow.stack, paddingBottom: space.sm },
+  title: { ...flow.wrap, justifyContent: 'space-between', rowGap: 0 },
+  row: { paddingBottom: space.sm },
+});

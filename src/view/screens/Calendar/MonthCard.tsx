@@ -1,0 +1,80 @@
+import times from 'lodash-es/times';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../design-system/components/Card';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { usePalette } from '../../../design-system/palette';
+import { corners } from '../../../design-system/tokens/corners';
+import { space } from '../../../design-system/tokens/space';
+import type { Ledger } from '../../../shared/ledger/book';
+import { countedKinds, marksIn, SHADES } from '../../../shared/ledger/calendarDays';
+import { monthOf } from '../../../shared/ledger/calendarGrid';
+import { kindLabels, kinds, type DayKey } from '../../../shared/ledger/records';
+import { shadeColor, type DayNote } from '../../elements/calendar/DayCell';
+import { KindMark } from '../../elements/calendar/KindMark';
+import { MonthGrid, useGridBleed } from '../../elements/calendar/MonthGrid';
+import type { MonthCursor } from '../../elements/calendar/useMonthCursor';
+import { useComplete, useMoney } from '../../elements/useLedger';
+
+function Legend() {
+  const { fill } = usePalette();
+  return (
+    <View style={styles.legend}>
+      {kinds.map(kind => (
+        <View key={kind} style={styles.key}>
+          <KindMark kind={kind} />
+          <Txt type="small" shade="inkSoft">
+            {kindLabels[kind]}
+          </Txt>
+        </View>
+      ))}
+      <View style={styles.key}>
+        <View style={styles.shades}>
+          {times(SHADES, at => (
+            <View key={at} style={[styles.shade, { backgroundColor: shadeColor(fill, at + 1) }]} />
+          ))}
+        </View>
+        <Txt type="small" shade="inkSoft">
+          Revenue
+        </Txt>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  ledger: Ledger;
+  cursor: MonthCursor;
+  selected: DayKey;
+  onSelect: (dayKey: DayKey) => void;
+}
+
+/** The month grid with each day's dots and shade, over its legend. */
+export function MonthCard({ ledger, ...grid }: Props) {
+  const money = useMoney();
+  const complete = useComplete();
+  const marks = marksIn(ledger, monthOf(grid.cursor.day));
+
+  function noteOf(dayKey: DayKey): DayNote {
+    const mark = marks.get(dayKey);
+    if (!mark) return { spoken: complete ? 'no records' : undefined };
+    const { tally } = mark;
+    const revenue = tally.counts.sale > 0 ? [`revenue ${money.show(tally.revenueCents)}`] : [];
+    return { mark, spoken: [...countedKinds(tally), ...revenue].join(', ') };
+  }
+
+  return (
+    <Card style={[styles.card, useGridBleed()]}>
+      <MonthGrid {...grid} noteOf={noteOf} />
+      <Legend />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, paddingVertical: space.md, paddingHorizontal: space.sm, gap: space.sm },
+  legend: { ...flow.wrap, justifyContent: 'center', columnGap: space.md, rowGap: space.xs },
+  key: { ...flow.row, gap: 6 },
+  shades: { flexDirection: 'row', borderRadius: corners.badge, overflow: 'hidden' },
+  shade: { width: 10, height: 12 },
+});
