@@ -36,8 +36,9 @@ function costFields(stock: Stock, input: ItemInput, quantity: number): Partial<I
   if (item.lotCents === undefined) return repriced ? { costUnknown: undefined } : {};
   if (!repriced) {
     if (quantity === item.quantity) return {};
-    if (input.left > 0) return lotFields(item.lotCents, quantity);
-    return { lotCents: takenCents, lotWeight: undefined };
+    if (input.left > 0 && stock.left > 0) return lotFields(item.lotCents, quantity);
+    // Emptied, or restocked from empty: no cost is left to share, so new units cost the buy price.
+    return { lotCents: takenCents + item.buyCents * input.left, lotWeight: undefined };
   }
   return {
     lotCents: input.correctPast

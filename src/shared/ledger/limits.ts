@@ -1,5 +1,6 @@
 import type { Ledger } from './book';
 import { countItems } from './inventory';
+import { findTransaction } from './lookup';
 import { isLive, type Entry, type Kind } from './records';
 
 /** What the free plan counts. */
@@ -20,10 +21,11 @@ export function hasFreeSlots(ledger: Ledger, what: Limited, wanted = 1): boolean
 
 function slotTakenBy(ledger: Ledger, [list, record]: Entry): Limited | undefined {
   if (!isLive(record)) return undefined;
-  if (list === 'inventory') return ledger.items.get(record.id) ? undefined : 'item';
-  if (list !== 'orders' && list !== 'deals') return undefined;
-  const before = ledger.days.get(record.dayKey)?.transactions.get(record.id);
-  return before && isLive(before) ? undefined : record.kind;
+  if (list === 'photos' || list === 'dailyCosts') return undefined;
+  const before =
+    list === 'inventory' ? ledger.items.get(record.id) : findTransaction(ledger, record);
+  if (before && isLive(before)) return undefined;
+  return list === 'inventory' ? 'item' : record.kind;
 }
 
 /** The free limit that a change would break. Edits and deletes break none. */

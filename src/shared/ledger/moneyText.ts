@@ -1,3 +1,4 @@
+import escapeRegExp from 'lodash-es/escapeRegExp';
 import type { Currency } from './money';
 import { bounds } from './records';
 
@@ -40,7 +41,7 @@ export function moneyText(locale: string, { code, digits }: Currency): MoneyText
       .join('')
       .normalize('NFKC')
       .replace(/\u066b/g, '.')
-      .replace(/\u066c/g, ',')
+      .replace(/[\u066c\u2e41]/g, ',')
       .trim();
 
   // iOS has no `formatToParts`, so the parts are read off a sample.
@@ -48,8 +49,15 @@ export function moneyText(locale: string, { code, digits }: Currency): MoneyText
   const figure = /\d.*\d/.exec(sample)?.[0] ?? '';
   const symbol = sample.replace(figure, '').trim();
   const groupMark = /\D/.exec(figure)?.[0];
-  const decimalMark = digits > 0 ? figure.charAt(figure.length - digits - 1) : '.';
-  const labels = [symbol, code, symbol.replace(/[a-z ]/gi, '')].filter(label => /[^.]/.test(label));
+  const printedMark = digits > 0 ? figure.charAt(figure.length - digits - 1) : '.';
+  // Cape Verde prints its currency sign as the decimal mark.
+  const decimalMark = printedMark === '.' ? '.' : ',';
+  const label = [code, symbol, symbol.replace(/[a-z ]/gi, '')]
+    .filter(text => /[^.]/.test(text))
+    .sort((a, b) => b.length - a.length)
+    .map(escapeRegExp)
+    .join('|');
+  const labelAtEnds = new RegExp(`^\\+?\\s*(?:${label})?\\s*|(?:${label})$`, 'gi');
 
   function show(cents: number) {
     if (!Number.isSafeInteger(cents)) throw new RangeError(`${cents} is not a whole amount`);
@@ -68,15 +76,13 @@ export function moneyText(locale: string, { code, digits }: Currency): MoneyText
     if (at < 0) return [text, ''];
     const [whole, mark, fraction] = [text.slice(0, at), text.charAt(at), text.slice(at + 1)];
     if (whole.includes(mark)) return [text, ''];
+    if (mark === groupMark && digits !== 3 && /^[1-9]\d*\D\d{3}$/.test(text)) return [text, ''];
     if (!GROUPED.test(text) || /\D/.test(whole)) return [whole, fraction];
-    if (digits === 3) return mark === decimalMark ? [whole, fraction] : null;
-    return mark === groupMark ? [text, ''] : null;
+    return digits === 3 && mark === decimalMark ? [whole, fraction] : null;
   }
 
   function read(raw: string): TypedMoney {
-    const text = labels
-      .reduce((rest, label) => rest.replace(label.toUpperCase(), ''), plain(raw).toUpperCase())
-      .trim();
+    const text = plain(raw).replace(labelAtEnds, '').replace(printedMark, decimalMark).trim();
     if (text === '') return { problem: 'Enter an amount' };
     if (/^[-−(]/.test(text)) return { problem: 'An amount cannot be negative' };
     const malformed = {

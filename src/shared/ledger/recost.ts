@@ -1,9 +1,10 @@
+import difference from 'lodash-es/difference';
 import groupBy from 'lodash-es/groupBy';
 import isEqual from 'lodash-es/isEqual';
 import sortBy from 'lodash-es/sortBy';
 import { applyEntries, type Ledger } from './book';
 import { findTransaction } from './lookup';
-import { share } from './money';
+import { allocate, share } from './money';
 import { certaintyOf, costToPlace, placedOn } from './profit';
 import {
   entryOf,
@@ -16,7 +17,7 @@ import {
 } from './records';
 import { settleClaims } from './spread';
 import { revised, type Moment } from './stamps';
-import { costOfLines, costOfUnits, linesOf, takersOf } from './stock';
+import { costOfLines, costOfUnits, linesOf, stockOf, takersOf } from './stock';
 
 /** The record with these lines, and an order's summary of them to match. */
 export function withLines<T extends Transaction>(record: T, lines: Line[]): T {
@@ -91,14 +92,18 @@ export class Correction {
   }
 
   private respread(deal: Deal): void {
-    const all = sortBy(this.ledger.dealItems.get(deal.id) ?? [], 'id');
+    const all = sortBy(this.ledger.dealItems.get(deal.id) ?? [], ['createdAt', 'id']);
     const batches = Object.values(groupBy(all, item => item.batchId));
-    const abandoned = batches.filter(batch => !batch.some(isLive)).flat();
-    const totalCents = Math.max(0, costToPlace(deal) - placedOn(this.ledger, abandoned));
+    const live = batches.filter(batch => batch.some(isLive));
+    // Clearing out a deal's items does not cut their sales off from its cost.
+    const current = live.length > 0 ? live : batches.slice(-1);
+    const replaced = difference(batches, current).flat();
+    const restCents = costToPlace(deal) - placedOn(this.ledger, replaced);
+    if (restCents < 0) this.shrinkSold(replaced, costToPlace(deal));
     const unknown = certaintyOf(deal) !== 'known';
-    for (const batch of batches.filter(items => items.some(isLive))) {
+    for (const batch of current) {
       const lots = settleClaims(
-        totalCents,
+        Math.max(0, restCents),
         batch.map(({ lotWeight, lotCents = 0 }) =>
           lotWeight === undefined ? { fixedCents: lotCents } : { weight: lotWeight },
         ),
@@ -108,12 +113,25 @@ export class Correction {
         // A cost that the seller typed stays known.
         const costUnknown = unknown && (item.lotWeight !== undefined || item.costUnknown);
         if (lotCents === item.lotCents && !costUnknown === !item.costUnknown) return;
-        const fields = {
-          ...lotFields(lotCents, item.quantity),
-          costUnknown: costUnknown || undefined,
-        };
-        this.putItemAndRecost({ ...revised(item, fields, this.moment), deletedAt: item.deletedAt });
+        this.recostLot(item, lotCents, { costUnknown: costUnknown || undefined });
       });
     }
+  }
+
+  /** Fits the units that deleted items sold into a deal that now cost less than they did. */
+  private shrinkSold(deleted: InventoryItem[], totalCents: number): void {
+    const stocks = deleted.map(item => stockOf(this.ledger, item));
+    const lots = allocate(
+      totalCents,
+      stocks.map(stock => stock.takenCents),
+    );
+    stocks.forEach(({ item, taken }, index) =>
+      this.recostLot({ ...item, quantity: taken }, lots[index] ?? 0),
+    );
+  }
+
+  private recostLot(item: InventoryItem, lotCents: number, more?: Partial<InventoryItem>): void {
+    const fields = { ...lotFields(lotCents, item.quantity), ...more };
+    this.putItemAndRecost({ ...revised(item, fields, this.moment), deletedAt: item.deletedAt });
   }
 }

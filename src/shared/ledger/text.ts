@@ -1,6 +1,6 @@
 const NOT_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /['`´‘’ʼ]/g;
+const APOSTROPHES = /['`´‘’ʼ＇｀]/g;
 
 /** What Unicode decomposition leaves alone, though nobody types it in a search. */
 const PLAIN: Record<string, string> = {

@@ -89,6 +89,13 @@ function lineFor(ledger: Ledger, ref: TransactionRef, { itemId, units }: Link): 
   };
 }
 
+/** One link per item, so that each is checked against the stock once. */
+function merged(links: readonly Link[]): Link[] {
+  const totals = new Map<string, number>();
+  for (const { itemId, units } of links) totals.set(itemId, (totals.get(itemId) ?? 0) + units);
+  return [...totals].flatMap(([itemId, units]) => (units > 0 ? [{ itemId, units }] : []));
+}
+
 /** The record that saving this input would store. */
 export function buildTransaction(
   ledger: Ledger,
@@ -121,7 +128,8 @@ export function buildTransaction(
           paidCents: kind === 'buyin' ? amountCents : 0,
           tradeDiffCents: kind === 'tradein' ? amountCents : 0,
         };
-  return withLines(record, gives ? input.links.map(link => lineFor(ledger, input, link)) : []);
+  const lines = gives ? merged(input.links).map(link => lineFor(ledger, input, link)) : [];
+  return withLines(record, lines);
 }
 
 /** A new or edited record, then whatever its corrected cost changes. */
