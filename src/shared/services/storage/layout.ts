@@ -1,5 +1,5 @@
 import type { Currency } from '../../ledger/money';
-import type { DayKey, Entry } from '../../ledger/records';
+import { methods, type DayKey, type Entry, type Method } from '../../ledger/records';
 
 export const STORE_FORMAT = 1;
 
@@ -19,27 +19,63 @@ export interface Header {
   currency: Currency;
 }
 
+/** Of a newer format, only the number can be checked. */
 export function isHeader(value: unknown): value is Header {
-  return typeof (value as Partial<Header> | null | undefined)?.format === 'number';
+  const { format = 0, currency } = (value ?? {}) as Partial<Header>;
+  if (format > STORE_FORMAT) return true;
+  return format === STORE_FORMAT && isText(currency?.code) && isWhole(currency?.digits);
 }
 
-/** The fields without which a stored record would break a total or a list. */
-const essentials = new Map<unknown, { numbers: string[]; texts: string[] }>([
-  ['orders', { numbers: ['cardCount', 'totalCents', 'costBasisCents'], texts: ['dayKey', 'kind'] }],
-  ['deals', { numbers: ['cardCount', 'paidCents', 'tradeDiffCents'], texts: ['dayKey', 'kind'] }],
-  ['inventory', { numbers: ['buyCents', 'sellCents', 'quantity'], texts: ['name', 'acquiredAt'] }],
-  ['photos', { numbers: [], texts: ['dayKey', 'ownerId', 'fileName'] }],
-  ['dailyCosts', { numbers: ['amountCents'], texts: ['dayKey', 'label'] }],
-]);
+type Fields = Record<string, unknown>;
+
+const isWhole = Number.isSafeInteger;
+const isText = (value: unknown) => typeof value === 'string';
+const isTexts = (value: unknown) => Array.isArray(value) && value.every(isText);
+const isMethod = (value: unknown) => methods.includes(value as Method);
+const isLine = (line: Fields | null) =>
+  isText(line?.itemId) && isText(line?.name) && isWhole(line?.units) && isWhole(line?.costCents);
+
+const isTransaction = (record: Fields) =>
+  isText(record.dayKey) &&
+  isWhole(record.cardCount) &&
+  isTexts(record.cardNames) &&
+  isText(record.notes) &&
+  isWhole(record.otherCostCents ?? 0) &&
+  (record.lines === undefined || (Array.isArray(record.lines) && record.lines.every(isLine)));
+
+/** By list: whether a record has the fields without which it would break a total or a screen. */
+const essentials = new Map<unknown, (record: Fields) => boolean>(
+  Object.entries({
+    orders: (order: Fields) =>
+      order.kind === 'sale' &&
+      isTransaction(order) &&
+      isMethod(order.method) &&
+      isWhole(order.totalCents) &&
+      isWhole(order.costBasisCents) &&
+      isTexts(order.inventoryItemIds),
+    deals: (deal: Fields) =>
+      (deal.kind === 'buyin' || deal.kind === 'tradein') &&
+      isTransaction(deal) &&
+      isMethod(deal.method ?? 'cash') &&
+      isWhole(deal.paidCents) &&
+      isWhole(deal.tradeDiffCents),
+    inventory: (item: Fields) =>
+      isTexts([item.name, item.acquiredAt]) &&
+      [item.buyCents, item.sellCents, item.quantity, item.lotCents ?? 0].every(isWhole),
+    photos: (photo: Fields) => isTexts([photo.dayKey, photo.ownerId, photo.fileName]),
+    dailyCosts: (cost: Fields) => isTexts([cost.dayKey, cost.label]) && isWhole(cost.amountCents),
+  }),
+);
 
 export function isEntry(value: unknown): value is Entry {
   if (!Array.isArray(value)) return false;
-  const needs = essentials.get(value[0]);
-  const record: Record<string, unknown> | undefined = value[1];
-  if (!needs || typeof record?.id !== 'string' || record.deletedAt === undefined) return false;
+  const record: Fields = value[1] ?? {};
   return (
-    needs.numbers.every(field => Number.isSafeInteger(record[field])) &&
-    needs.texts.every(field => typeof record[field] === 'string')
+    isText(record.id) &&
+    isText(record.createdAt) &&
+    isText(record.updatedAt) &&
+    record.deletedAt !== undefined &&
+    essentials.get(value[0])?.(record) === true
   );
 }
 

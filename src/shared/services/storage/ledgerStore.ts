@@ -57,6 +57,8 @@ export class LedgerStore {
   private journalMayExist = true;
   /** Committed, but not yet known to be in their own files. */
   private unfiled: Entry[] = [];
+  /** While set, the files may be in a newer format, so nothing is written. */
+  private headerFailure: unknown;
   private loading: Promise<void> | undefined;
 
   constructor(folder: Folder, onChange: (snapshot: LedgerSnapshot) => void) {
@@ -67,14 +69,13 @@ export class LedgerStore {
   /** Reads the header, the journal and these few files: enough to sell. */
   open(first: { days: DayKey[]; inventory?: boolean }, newCurrency: () => Currency): Promise<void> {
     return this.enqueue(async () => {
-      const header = readLines(await this.folder.read(HEADER_FILE), isHeader).values.at(-1);
-      if (header && header.format > STORE_FORMAT) {
-        throw new Refusal(
-          'These records were saved by a newer version. Update the app to open them',
-        );
+      try {
+        await this.readHeader(newCurrency);
+        this.headerFailure = undefined;
+      } catch (error) {
+        this.headerFailure = error;
+        throw error;
       }
-      if (header) this.snapshot = { ...this.snapshot, currency: header.currency };
-      else await this.writeHeader(newCurrency());
       await this.readJournal();
       // On a full disk the journal stays, and its records are shown all the same.
       await this.fileJournal().catch(() => undefined);
@@ -105,10 +106,13 @@ export class LedgerStore {
    */
   commit(build: (ledger: Ledger) => Entry[]): Promise<Entry[]> {
     const committed = this.enqueue(async () => {
+      if (this.headerFailure) throw this.headerFailure;
       await this.readJournal();
       await this.fileJournal();
       const entries = build(this.snapshot.ledger);
       if (entries.length === 0) return entries;
+      // It would be confirmed now and skipped as damage at the next launch.
+      if (!isChange(entries)) throw new Refusal('Not saved: this record is incomplete');
       this.journalMayExist = true;
       try {
         await this.folder.append(JOURNAL_FILE, lineOf(entries));
@@ -128,12 +132,28 @@ export class LedgerStore {
 
   adoptCurrency(currency: Currency): Promise<void> {
     return this.enqueue(async () => {
+      if (this.headerFailure) throw this.headerFailure;
       await this.writeHeader(currency);
       this.publish();
     });
   }
 
   private publish = () => this.onChange(this.snapshot);
+
+  private async readHeader(newCurrency: () => Currency) {
+    const read = async () => readLines(await this.folder.read(HEADER_FILE), isHeader);
+    let lines = await read();
+    const header = lines.values.at(-1);
+    if (!header) {
+      await this.writeHeader(newCurrency());
+      lines = await read();
+    } else if (header.format > STORE_FORMAT) {
+      throw new Refusal('These records were saved by a newer version. Update the app to open them');
+    } else {
+      this.snapshot = { ...this.snapshot, currency: header.currency };
+    }
+    this.filesRead.set(HEADER_FILE, lines.damaged);
+  }
 
   private async writeHeader(currency: Currency) {
     await this.folder.append(HEADER_FILE, lineOf({ format: STORE_FORMAT, currency }));
@@ -167,10 +187,14 @@ export class LedgerStore {
   private async readFiles(wanted: string[]) {
     const names = [...new Set(wanted)].filter(name => !this.filesRead.has(name));
     const failed: string[] = [];
+    const unfiled = groupBy(this.unfiled, fileOf);
     const files = await Promise.all(
       names.map(async name => {
         try {
-          const { values, damaged } = readLines(await this.folder.read(name), isEntry);
+          // Read as it will be once filed, so that a line torn by a full disk is not damage.
+          const toCome = (unfiled[name] ?? []).map(lineOf).join('');
+          const text = ((await this.folder.read(name)) ?? '') + toCome;
+          const { values, damaged } = readLines(text, isEntry);
           this.filesRead.set(name, damaged);
           return values;
         } catch {
@@ -182,7 +206,7 @@ export class LedgerStore {
     const { ledger, unreadable } = this.snapshot;
     this.snapshot = {
       ...this.snapshot,
-      ledger: applyEntries(ledger, ([] as Entry[]).concat(...files, this.unfiled)),
+      ledger: applyEntries(ledger, ([] as Entry[]).concat(...files)),
       unreadable: [...unreadable.filter(name => !names.includes(name)), ...failed],
     };
   }
