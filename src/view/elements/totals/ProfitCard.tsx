@@ -10,7 +10,8 @@ import { WaitingNotice } from '../StorageNotice';
 import { useComplete, useMoney } from '../useLedger';
 
 const percents = once(
-() => new Intl.NumberFormat(deviceLocale(), { style: 'percent', maximumFractionDigits: 1 }));
+  () => new Intl.NumberFormat(deviceLocale(), { style: 'percent', maximumFractionDigits: 1 }),
+);
 
 /** From gross profit down to net and margin, then what deals add where it is not zero. */
 function ProfitLines({ totals }: { totals: Totals }) {

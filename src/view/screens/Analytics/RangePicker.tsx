@@ -45,13 +45,11 @@ export function RangePicker({ range }: { range: ReturnType<typeof useRange> }) {
   const { name, span, isLocked, choose, setCustom } = range;
   const today = useToday();
   const { cramped } = useLayout();
-  const choices = names.map(
-    (value): Choice<RangeName> => ({
-      value,
-      label: value,
-      ...(isLocked(value) && { glyph: Lock, hint: 'needs Premium' }),
-    }),
-  );
+  const choices = names.map((value): Choice<RangeName> => ({
+    value,
+    label: value,
+    ...(isLocked(value) && { glyph: Lock, hint: 'needs Premium' }),
+  }));
   return (
     <>
       <Choices label="Range" look="segments" choices={choices} value={name} onChange={choose} />

@@ -52,7 +52,10 @@ export function CalendarScreen() {
     </>
   );
   const lines = totals && <DayTotals dayKey={selected} totals={totals} />;
-  const caption = [...(selected === today ? ['Today'] : []), ...(totals ? countedKinds(totals) : [])];
+  const caption = [
+    ...(selected === today ? ['Today'] : []),
+    ...(totals ? countedKinds(totals) : []),
+  ];
   const story = (
     <DayRecords day={day}>
       {!tablet && month}
