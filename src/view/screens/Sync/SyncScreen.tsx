@@ -1,5 +1,77 @@
-import { Screen } from '../../elements/Screen';
+import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
+import { Button } from '../../../design-system/components/Button';
+import { Card } from '../../../design-system/components/Card';
+import { Txt } from '../../../design-system/components/Txt';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { Screen, ScreenScroll } from '../../elements/Screen';
+import { WaitingNotice } from '../../elements/StorageNotice';
+import { useComplete } from '../../elements/useLedger';
+import { ImportSummary } from './ImportSummary';
+import { Outcome } from './Outcome';
+import { useInstantText } from './useInstantText';
+import { useSync } from './useSync';
 
 export function SyncScreen() {
-  return <Screen title="Sync">{null}</Screen>;
+  const { state, startExport, startImport, apply, cancel } = useSync();
+  const complete = useComplete();
+  const lastExportAt = useAppSelector(({ settings }) => settings.lastExportAt);
+  const instantText = useInstantText();
+  const disabled = !complete || state.step === 'working';
+  const exporting = state.step === 'exported' || ('task' in state && state.task === 'export');
+  const importing = state.step !== 'idle' && !exporting;
+
+  const importCard = (
+    <Card title="Get another device’s records">
+      {importing ? (
+        <Outcome state={state} />
+      ) : (
+        <Txt shade="inkSoft">
+          Choose a file that it exported. You see what will change first, and nothing is added
+          twice.
+        </Txt>
+      )}
+      <Button
+        label="Import"
+        variant="outline"
+        glyph={Download}
+        disabled={disabled}
+        onPress={startImport}
+      />
+    </Card>
+  );
+
+  return (
+    <Screen title="Sync" subtitle="Keep two devices in step with a file">
+      {state.step === 'preview' ? (
+        <ScreenScroll key="summary">
+          <ImportSummary
+            preview={state.preview}
+            onApply={() => apply(state.preview)}
+            onCancel={cancel}
+          />
+        </ScreenScroll>
+      ) : (
+        <ScreenScroll>
+          {!complete && <WaitingNotice />}
+          <Card title="Send this device’s records">
+            <Txt shade="inkSoft">
+              One file holds every sale, deal, card and daily cost. Photo images are not in the
+              file: they stay on this device.
+            </Txt>
+            <Txt type="label">
+              {lastExportAt ? `Last export: ${instantText(lastExportAt)}` : 'No export yet'}
+            </Txt>
+            {exporting && <Outcome state={state} />}
+            <Button label="Export" glyph={Upload} disabled={disabled} onPress={startExport} />
+          </Card>
+          {importCard}
+          <Txt type="small" shade="inkSoft">
+            For both devices to match, export from each and import on the other. Where both changed
+            a record, the later change is kept.
+          </Txt>
+        </ScreenScroll>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,109 @@
+import { InvalidExport } from '../../ledger/exportFile';
+import { MEGABYTE } from './sizeLimit';
+
+const MAX_VALUE_MB = 4;
+const MAX_DEPTH = 32;
+const NOT_UTF8 = 'It is not saved as UTF-8 text';
+const NOT_JSON = 'Its JSON is damaged';
+
+const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = [
+  ...'"\\,[]{}',
+].map(char => char.charCodeAt(0));
+
+function parse(bytes: string): unknown {
+  try {
+    // Hermes has no TextDecoder.
+    const text = bytes.replace(/[\x80-\xff]+/g, run => decodeURIComponent(escape(run)));
+    return JSON.parse(text.replace(/^\ufeff/, ''));
+  } catch (error) {
+    throw new InvalidExport(error instanceof URIError ? NOT_UTF8 : NOT_JSON);
+  }
+}
+
+/**
+ * Parses a JSON object whose bulk is in top-level lists, as its bytes arrive. It only finds where a
+ * list can be cut; `JSON.parse` reads the pieces, and the outline that is left around the lists.
+ */
+export class ListParser {
+  private readonly lists: unknown[][] = [];
+  /** The text outside the lists, with `[n]` in place of list n. */
+  private outline = '';
+  /** The list that is open, and its text that is not yet parsed. */
+  private list: unknown[] | undefined;
+  private pending = '';
+  private depth = 0;
+  private inString = false;
+  private escaped = false;
+
+  /** Takes the next bytes, one character each. */
+  feed(bytes: string): void {
+    if (this.depth === 0) this.checkStart(this.outline + bytes);
+    let { depth, inString } = this;
+    let from = 0;
+    let lastComma = -1;
+    let at = this.escaped ? 1 : 0;
+    for (; at < bytes.length; at += 1) {
+      const code = bytes.charCodeAt(at);
+      if (inString) {
+        if (code === QUOTE) inString = false;
+        else if (code === BACKSLASH) at += 1;
+      } else if (code === QUOTE) inString = true;
+      else if (code === COMMA) {
+        if (depth === 2) lastComma = at;
+      } else if (code === OPEN_LIST || code === OPEN_OBJECT) {
+        depth += 1;
+        if (depth > MAX_DEPTH) throw new InvalidExport(`It is nested over ${MAX_DEPTH} deep`);
+        if (depth !== 2 || code !== OPEN_LIST) continue;
+        this.outline += `${bytes.slice(from, at)}[${this.lists.length}`;
+        this.list = [];
+        this.lists.push(this.list);
+        from = at + 1;
+      } else if (code === CLOSE_LIST || code === CLOSE_OBJECT) {
+        depth -= 1;
+        if (depth !== 1 || !this.list) continue;
+        this.take(this.list, bytes.slice(from, at), this.list.length === 0);
+        this.list = undefined;
+        from = at;
+      }
+    }
+    Object.assign(this, { depth, inString, escaped: at > bytes.length });
+
+    if (this.list && lastComma >= from) {
+      this.take(this.list, bytes.slice(from, lastComma), false);
+      from = lastComma + 1;
+    }
+    this[this.list ? 'pending' : 'outline'] += bytes.slice(from);
+    if (Math.max(this.pending.length, this.outline.length) > MAX_VALUE_MB * MEGABYTE) {
+      throw new InvalidExport(`It is damaged, or holds one value of over ${MAX_VALUE_MB} MB`);
+    }
+  }
+
+  finish(): Record<string, unknown> {
+    if (!this.outline.includes('{')) throw new InvalidExport('It is empty');
+    if (this.depth > 0) {
+      throw new InvalidExport('It stops part-way, so it is damaged or was not copied whole');
+    }
+    return Object.fromEntries(
+      Object.entries(parse(this.outline) as object).map(([key, value]) => [
+        key,
+        Array.isArray(value) ? this.lists[value[0]] : value,
+      ]),
+    );
+  }
+
+  /** Refuses a foreign file at its first bytes. UTF-8's byte-order mark may come first. */
+  private checkStart(start: string) {
+    if (/^(?:\xff\xfe|\xfe\xff|\0?\{\0)/.test(start)) throw new InvalidExport(NOT_UTF8);
+    if (!/^[\xef\xbb\xbf]{0,3}\s*(?:\{|$)/.test(start)) {
+      throw new InvalidExport('It is another kind of file. An export is a JSON object');
+    }
+  }
+
+  private take(list: unknown[], rest: string, mayBeEmpty: boolean) {
+    const values = parse(`[${this.pending}${rest}]`) as unknown[];
+    // Nothing beside a comma.
+    if (values.length === 0 && !mayBeEmpty) throw new InvalidExport(NOT_JSON);
+    for (const value of values) list.push(value);
+    this.pending = '';
+  }
+}
