@@ -16,6 +16,7 @@ import { selectPremium } from '../../../shared/redux/selectors';
 import { changeSettings } from '../../../shared/redux/settingsSlice';
 import type { AppearanceChoice } from '../../../shared/services/settings';
 import { Screen, ScreenScroll } from '../../elements/Screen';
+import { useCatalogStatus } from '../CardDatabase/useCatalogStatus';
 import { PageLinks } from '../Paywall/PageLinks';
 import { StoreNotice } from '../Paywall/StoreNotice';
 import { useStoreVisit } from '../Paywall/useStoreVisit';
@@ -81,6 +82,7 @@ function PlanGroup() {
 }
 
 export function MoreScreen() {
+  const catalogStatus = useCatalogStatus();
   const navigation = useAppNavigation();
   return (
     <Screen title="More">
@@ -100,6 +102,7 @@ export function MoreScreen() {
           />
           <MenuLink
             label="Card database"
+            detail={catalogStatus}
             glyph={Database}
             onPress={() => navigation.navigate('CardDatabase')}
           />

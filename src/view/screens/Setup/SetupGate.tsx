@@ -1,5 +1,20 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { loadCatalog } from '../../../shared/redux/catalogThunks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { SetupScreen } from './SetupScreen';
 
+/** Launch and history get this long to themselves. Typing a card's name does not wait for it. */
+const PRELOAD_DELAY_MS = 2000;
+
+/** Shows first-launch setup until it is finished or skipped, and readies the catalog afterwards. */
 export function SetupGate({ children }: { children: ReactNode }) {
-  return children;
+  const dispatch = useAppDispatch();
+  const setupDone = useAppSelector(state => state.settings.setupDone);
+  const historyIn = useAppSelector(state => state.records.loaded);
+  useEffect(() => {
+    if (!historyIn) return;
+    const timer = setTimeout(() => dispatch(loadCatalog()), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, historyIn]);
+  return setupDone ? children : <SetupScreen />;
 }

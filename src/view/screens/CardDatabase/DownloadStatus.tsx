@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
+import { Notice } from '../../../design-system/components/Notice';
+import { ProgressBar } from '../../../design-system/components/ProgressBar';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { installCatalog } from '../../../shared/redux/catalogThunks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+
+/** A download's progress, or how it ended. `start` labels the button that begins one. */
+export function DownloadStatus({ start }: { start?: string }) {
+  const dispatch = useAppDispatch();
+  const download = useAppSelector(state => state.catalog.download);
+  if ('percent' in download) {
+    return (
+      <View style={flow.tight}>
+        <ProgressBar label="Card database download" fraction={download.percent / 100} />
+        <Txt type="label" shade="inkSoft" align="center">
+          {download.phase === 'fetching' ? 'Downloading' : 'Preparing'}… {download.percent}%
+        </Txt>
+      </View>
+    );
+  }
+  const label = download.phase === 'failed' ? 'Retry' : start;
+  return (
+    <>
+      {download.phase === 'failed' && <Notice tone="danger" message={download.cause} />}
+      {download.phase === 'unchanged' && <Notice tone="success" message="Already up to date" />}
+      {label !== undefined && <Button label={label} onPress={() => dispatch(installCatalog())} />}
+    </>
+  );
+}
