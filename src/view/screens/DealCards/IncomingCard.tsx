@@ -6,7 +6,7 @@ import { IconButton } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
 import { FieldMessage } from '../../../design-system/components/Field';
 import { FigureLine } from '../../../design-system/components/Figures';
-import { flow } from '../../../design-system/layout';
+import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { ConditionChoices, MoneyField, NameField, TextField } from '../../elements/FormFields';
 import { maxLengths } from '../../elements/formRules';
@@ -22,6 +22,8 @@ interface Props {
 
 /** The fields stay as they are while typing in another row moves this row's share. */
 const Fields = memo(function RowFields({ control, index, onRemove }: Props) {
+  const { textScale } = useLayout();
+  const column = (width: number) => ({ flexGrow: width, flexBasis: width * textScale });
   const row = `rows.${index}` as const;
   const remove = onRemove && (
     <IconButton
@@ -37,7 +39,7 @@ const Fields = memo(function RowFields({ control, index, onRemove }: Props) {
       <NameField control={control} name={`${row}.name`} after={remove} />
       <ConditionChoices control={control} name={`${row}.condition`} />
       <View style={styles.numbers}>
-        <View style={styles.quantity}>
+        <View style={column(60)}>
           <TextField
             control={control}
             name={`${row}.quantity`}
@@ -47,7 +49,7 @@ const Fields = memo(function RowFields({ control, index, onRemove }: Props) {
             maxLength={maxLengths.count}
           />
         </View>
-        <View style={styles.money}>
+        <View style={column(92)}>
           <MoneyField
             control={control}
             name={`${row}.sell`}
@@ -55,7 +57,7 @@ const Fields = memo(function RowFields({ control, index, onRemove }: Props) {
             placeholder="each"
           />
         </View>
-        <View style={styles.money}>
+        <View style={column(92)}>
           <MoneyField control={control} name={`${row}.cost`} label="Cost" placeholder="auto" />
         </View>
       </View>
@@ -82,6 +84,4 @@ export function IncomingCard(props: Props & { costCents: number; unpriced: boole
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
   numbers: { ...flow.wrap, alignItems: 'flex-start' },
-  quantity: { flexGrow: 1, flexBasis: 64, minWidth: 'auto' },
-  money: { flexGrow: 2, flexBasis: 96, minWidth: 'auto' },
 });

@@ -57,8 +57,10 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
     (into: Slot, text: string) => {
       typedInto.current = into;
       if (into === 'count') return change({ count: text, countSet: true });
-      const direct = isEven(form.getValues()) && { direction: 'received' as const };
-      change({ amount: text, amountSet: text !== '', ...direct });
+      const values = form.getValues();
+      const direct = isEven(values) && { direction: 'received' as const };
+      // An emptied price follows cards linked later, but does not jump back while it is retyped.
+      change({ amount: text, amountSet: text !== '' || values.links.length > 0, ...direct });
     },
     [change, form],
   );
@@ -83,7 +85,10 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
     active: slot === into,
     invalid: errors[into] !== undefined,
     maxLength: maxLengths[into],
-    onFocus: () => setSlot(into),
+    onFocus() {
+      if (into !== slot) typedInto.current = null;
+      setSlot(into);
+    },
     onChangeText: (text: string) => type(into, text),
     onSubmitEditing: onDone,
     blurOnSubmit: false,
@@ -129,7 +134,10 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
               label="Card count"
               value={count}
               stepLabels={['One card fewer', 'One card more']}
-              onStep={by => change({ count: stepped(count, by), countSet: true })}
+              onStep={by => {
+                if (slot === 'count') typedInto.current = null;
+                change({ count: stepped(count, by), countSet: true });
+              }}
             />
           </Labelled>
         </View>

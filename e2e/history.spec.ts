@@ -1,0 +1,120 @@
+import { expect, test } from '@playwright/test';
+import { generateEntries } from '../test/generate';
+import {
+  button,
+  choice,
+  confirmDelete,
+  dayKey,
+  field,
+  figure,
+  openApp,
+  openTab,
+  ring,
+  rows,
+  screen,
+  sheet,
+  swipeDelete,
+} from './support/app';
+
+test('search ignores case, accents and apostrophes, in orders and deals', async ({ page }) => {
+  await openApp(page);
+  await ring(page, 'Complete Sale', { amount: '1', names: ['Flabébé'] });
+  await ring(page, 'Complete Sale', { amount: '2', names: ['Farfetch’d'], method: 'PayPal' });
+  await ring(page, 'Complete Sale', { amount: '4', notes: 'For JOSÉ' });
+  await ring(page, 'Buy-in', { amount: '8', notes: 'josé’s binder' });
+  await openTab(page, 'History');
+  await expect(page.getByTestId(`day-${dayKey()}`)).toContainText('$7.003 sales · 3 cards');
+  for (const [query, amount] of [
+    [' FLABEBE ', '$1.00'],
+    ["fetch'd", '$2.00'],
+    ['jose', '$4.00'],
+    ['payp', '$2.00'],
+  ]) {
+    await field(page, 'Search').fill(query);
+    await expect(rows(page)).toHaveCount(1);
+    await expect(rows(page)).toContainText(amount);
+  }
+  await choice(page, 'Buy-ins').click();
+  await expect(screen(page)).toContainText('Nothing here matches');
+  await field(page, 'Search').fill("jose's");
+  await expect(rows(page)).toContainText('$8.00');
+});
+
+test('a swipe, or the Delete key, deletes after a confirmation', async ({ page }) => {
+  await openApp(page);
+  for (const amount of ['1', '2', '3']) await ring(page, 'Complete Sale', { amount });
+  await openTab(page, 'History');
+  await swipeDelete(page, rows(page).first());
+  await button(sheet(page), 'Cancel').click();
+  await expect(rows(page)).toHaveCount(3);
+  await swipeDelete(page, rows(page).nth(1));
+  await expect(sheet(page)).toContainText('$2.00, Cash');
+  await confirmDelete(page);
+  await expect(rows(page)).toHaveCount(2);
+  await expect(button(page, 'Delete')).toHaveCount(0);
+
+  await rows(page).first().press('Delete');
+  await confirmDelete(page);
+  await expect(rows(page)).toHaveAccessibleName(/\$1\.00/);
+  await rows(page).press('Enter');
+  await expect(figure(page, 'Profit', '$1.00')).toBeVisible();
+});
+
+test('a swipe with a mouse reveals Delete and does not open the record', async ({ page }) => {
+  await openApp(page);
+  await ring(page, 'Complete Sale', { amount: '1' });
+  await openTab(page, 'History');
+  const box = await rows(page).boundingBox();
+  await page.mouse.move(box.x + 300, box.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 150, box.y + 30, { steps: 8 });
+  await page.mouse.up();
+  await expect(button(page, 'Delete')).toBeVisible();
+  await expect(button(page, 'Edit')).toHaveCount(0);
+});
+
+test('with 100,000 orders History scrolls on few rows, and search reaches the oldest', async ({
+  page,
+}) => {
+  test.slow();
+  const entries = generateEntries({ orders: 100_000, today: dayKey() });
+  entries.findLast(([list]) => list === 'orders')[1].notes = 'the very first customer';
+  await openApp(page, { entries });
+  await openTab(page, 'History');
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(page.getByTestId(`day-${dayKey(2)}`)).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 90_000 });
+  expect(await rows(page).count()).toBeLessThan(60);
+
+  await field(page, 'Search').fill('very first');
+  await expect(page.getByTestId(`day-${dayKey(999)}`)).toBeVisible({ timeout: 60_000 });
+  await expect(rows(page)).toHaveCount(1);
+
+  // A list under another screen must not mount the rest of its rows.
+  await button(page, 'Clear search').click();
+  await expect(page.getByTestId(`day-${dayKey()}`)).toBeVisible();
+  await rows(page).first().click();
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Notes')).toBeAttached();
+  expect(await page.locator('[aria-label^="Sale, "]').count()).toBeLessThan(60);
+});
+
+test('a tablet shows list and detail side by side, and turning it loses no entry', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openApp(page);
+  await ring(page, 'Complete Sale', { amount: '45' });
+  await openTab(page, 'History');
+  await rows(page).click();
+  await expect(figure(page, 'Profit', '$45.00')).toBeVisible();
+  await expect(rows(page)).toBeVisible();
+  await button(page, 'Edit').click();
+  await field(page, 'Notes').fill('Turned');
+  await page.setViewportSize({ width: 700, height: 1024 });
+  await expect(field(page, 'Notes')).toHaveValue('Turned');
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect.poll(async () => (await sheet(page).boundingBox()).x).toBe((1024 - 560) / 2);
+});

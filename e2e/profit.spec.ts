@@ -1,0 +1,252 @@
+import { expect, test, type Page } from '@playwright/test';
+import { generateEntries } from '../test/generate';
+import {
+  addCard,
+  button,
+  choice,
+  confirmDelete,
+  dayKey,
+  done,
+  field,
+  figure,
+  fillEntry,
+  linkCard,
+  openApp,
+  openTab,
+  rows,
+  screen,
+  sheet,
+  swipeDelete,
+} from './support/app';
+
+const card = (page: Page, name: string) => button(page, new RegExp(`^${name}, `));
+const outcome = (page: Page) => page.getByTestId('form-figure');
+const incoming = (page: Page, name: string) =>
+  sheet(page).getByRole('group', { name, exact: true });
+
+async function sell(page: Page, name: string, amount?: string) {
+  await openTab(page, 'Sell');
+  await button(page, 'Complete Sale').click();
+  await linkCard(page, name);
+  await fillEntry(page, { amount });
+}
+
+test('potential profit is the margin times the quantity, and a loss warns but saves', async ({
+  page,
+}) => {
+  await openApp(page);
+  await addCard(page, 'Charizard', '10', '25', '2');
+  await expect(card(page, 'Charizard')).toHaveAccessibleName(/Potential profit \$30\.00/);
+  await button(page, 'Add card').click();
+  await field(page, 'Name').fill('Magikarp');
+  await field(page, 'Buy price').fill('5');
+  await field(page, 'Sell price').fill('1');
+  await expect(page.getByRole('alert')).toContainText('below the buy price');
+  await done(page);
+  await expect(figure(page, 'Potential profit', '$26.00')).toBeVisible();
+  await swipeDelete(page, card(page, 'Magikarp'));
+  await confirmDelete(page);
+  await expect(figure(page, 'Potential profit', '$30.00')).toBeVisible();
+});
+
+test('Stale holds a card of 61 days and not one of 60; search and sorts order the list', async ({
+  page,
+}) => {
+  const entries = generateEntries({ orders: 0, items: 2, today: dayKey() });
+  Object.assign(entries[0][1], { name: 'Zubat', acquiredAt: dayKey(61), sellCents: 90_000 });
+  Object.assign(entries[1][1], { name: 'Abra', acquiredAt: dayKey(60) });
+  await openApp(page, { entries });
+  await openTab(page, 'Inventory');
+  const top = async () => {
+    const [abra, zubat] = await Promise.all(
+      ['Abra', 'Zubat'].map(name => card(page, name).boundingBox()),
+    );
+    return abra.y < zubat.y ? 'Abra' : 'Zubat';
+  };
+  for (const [sort, first] of [
+    ['Age', 'Zubat'],
+    ['Name', 'Abra'],
+    ['Profit', 'Zubat'],
+  ]) {
+    await choice(page, sort).click();
+    await expect.poll(top).toBe(first);
+  }
+  await choice(page, 'Stale').click();
+  await expect(card(page, 'Zubat')).toContainText('Stale');
+  await expect(card(page, 'Abra')).toHaveCount(0);
+  await choice(page, 'All').click();
+  await field(page, 'Search inventory').fill('ABR');
+  await expect(card(page, 'Abra')).not.toContainText('Stale');
+  await expect(card(page, 'Zubat')).toHaveCount(0);
+});
+
+test('copies are sold one by one, and a deleted sale returns its copy', async ({ page }) => {
+  await openApp(page);
+  await addCard(page, 'Charizard', '10', '25', '4');
+  await card(page, 'Charizard').click();
+  await button(page, 'Sell').click();
+  await expect(field(page, 'Total price')).toHaveValue('25');
+  await expect(outcome(page)).toHaveText('$15.00');
+  await done(page);
+  await expect(figure(page, 'Left', '3 of 4')).toBeVisible();
+  await expect(figure(page, 'Potential profit', '$45.00')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await sell(page, 'chari');
+  await field(page, 'Units of Charizard').fill('4');
+  await expect(page.getByRole('alert')).toHaveText('Only 3 in stock');
+  await expect(field(page, 'Card count')).toHaveValue('3');
+  await expect(field(page, 'Total price')).toHaveValue('75');
+  for (const name of ['7', '0']) await button(page, name).click();
+  await expect(outcome(page)).toHaveText('$40.00');
+  await done(page);
+  await expect(page.getByTestId('today-profit')).toHaveText('$55.00');
+  await openTab(page, 'Inventory');
+  await choice(page, 'Sold').click();
+  await card(page, 'Charizard').click();
+
+  await swipeDelete(page, rows(page).last());
+  await expect(sheet(page)).toContainText('$25.00, Cash. 1 card will return to stock.');
+  await confirmDelete(page);
+  await expect(figure(page, 'Left', '1 of 4')).toBeVisible();
+});
+
+test('a linked price can be erased and retyped', async ({ page }) => {
+  await openApp(page);
+  await addCard(page, 'Charizard', '10', '25');
+  await sell(page, 'chari');
+  await field(page, 'Total price').press('End');
+  for (const key of ['Backspace', 'Backspace', '2', '0']) await page.keyboard.press(key);
+  await expect(field(page, 'Total price')).toHaveValue('20');
+});
+
+test('a partly linked sale is marked until Other cost is entered', async ({ page }) => {
+  await openApp(page);
+  await addCard(page, 'Charizard', '10', '25');
+  await openTab(page, 'Sell');
+  await button(page, 'Complete Sale').click();
+  await fillEntry(page, { amount: '60', count: '3' });
+  await button(page, 'Browse stock').click();
+  await card(page, 'Charizard').click();
+  await expect(sheet(page)).toContainText('cost partly unknown');
+  await done(page);
+  await expect(screen(page)).toContainText('Includes $60.00 of sales with cost unknown');
+  await rows(page).click();
+  await expect(figure(page, 'Profit', '$50.00')).toContainText('Cost partly unknown');
+  await button(page, 'Edit').click();
+  await field(page, 'Other cost').fill('30');
+  await done(page);
+  await expect(figure(page, 'Cost of 1 × Charizard', '-$10.00')).toBeVisible();
+  await expect(figure(page, 'Profit', '$20.00')).not.toContainText('unknown');
+});
+
+test('Undo returns a linked card, and profit can be hidden from customers', async ({ page }) => {
+  await openApp(page);
+  await addCard(page, 'Charizard', '10', '25');
+  await sell(page, 'chari');
+  await done(page);
+  await button(page, 'Undo').click();
+  await button(page, /^Hide profit/).click();
+  await sell(page, 'chari');
+  await expect(outcome(page)).toHaveText('••••');
+  await done(page);
+  await page.reload();
+  await expect(page.getByTestId('today-revenue')).toHaveText('$25.00');
+  await expect(screen(page)).not.toContainText('$15.00');
+});
+
+test('a new buy price corrects past sales only when the seller says so', async ({ page }) => {
+  await openApp(page);
+  await addCard(page, 'Charizard', '15', '40', '2');
+  await card(page, 'Charizard').click();
+  await button(page, 'Sell').click();
+  await done(page);
+  for (const [price, answer, profit] of [
+    ['18', 'Leave past sales', '$25.00'],
+    ['20', 'Correct past sales', '$20.00'],
+  ]) {
+    await button(page, 'Edit').click();
+    await field(page, 'Buy price').fill(price);
+    await button(page, 'Done').click();
+    await button(page, answer).click();
+    await expect(figure(page, 'Cost of those left', `$${price}.00`)).toBeVisible();
+    await expect(rows(page)).toContainText(`Profit ${profit}`);
+  }
+});
+
+test('a buy-in is spread by sell price, now or later, and follows a corrected amount', async ({
+  page,
+}) => {
+  await openApp(page);
+  await button(page, 'Buy-in').click();
+  await fillEntry(page, { amount: '140', names: ['Lugia', 'Ho-Oh', 'Celebi'] });
+  await page.getByRole('switch', { name: 'Add cards to inventory' }).click();
+  await button(page, 'Done').click();
+  await expect(incoming(page, 'Lugia')).toBeVisible();
+  await button(page, 'Close').click();
+  await rows(page).click();
+  await expect(figure(page, 'Spent on untracked stock', '$140.00')).toBeVisible();
+
+  await button(page, 'Add cards to inventory').click();
+  await field(incoming(page, 'Lugia'), 'Sell price').fill('100');
+  await field(incoming(page, 'Ho-Oh'), 'Sell price').fill('60');
+  await button(page, 'Done').click();
+  await expect(page.getByRole('alert').last()).toHaveText('Give Celebi a sell price or a cost');
+  await field(incoming(page, 'Celebi'), 'Sell price').fill('40');
+  await expect(sheet(page)).toContainText('70% of $200.00 sell total');
+  await expect(figure(incoming(page, 'Ho-Oh'), 'Cost of this row', '$42.00')).toBeVisible();
+  await done(page);
+  const costs = () =>
+    Promise.all(
+      ['Lugia', 'Ho-Oh', 'Celebi'].map(
+        async name => (await button(page, name).innerText()).split('cost ')[1],
+      ),
+    );
+  await expect.poll(costs).toEqual(['$70.00', '$42.00', '$28.00']);
+
+  await button(page, 'Edit').click();
+  await fillEntry(page, { amount: '70' });
+  await button(page, 'Done').click();
+  await expect(sheet(page)).toContainText('This corrects the cost of 3 inventory items');
+  await button(page, 'Correct').click();
+  await expect.poll(costs).toEqual(['$35.00', '$21.00', '$14.00']);
+  await button(page, 'Delete').click();
+  await expect(sheet(page)).toContainText('3 unsold cards will leave inventory');
+  await confirmDelete(page);
+  await openTab(page, 'Inventory');
+  await expect(screen(page)).toContainText('No cards yet');
+});
+
+test('unnamed cards go in as one bulk row', async ({ page }) => {
+  await openApp(page);
+  await button(page, 'Buy-in').click();
+  await fillEntry(page, { amount: '12', count: '500' });
+  await page.getByRole('switch', { name: 'Add cards to inventory' }).click();
+  await button(page, 'Done').click();
+  await field(incoming(page, 'Bulk cards'), 'Sell price').fill('.10');
+  await done(page);
+  await openTab(page, 'Inventory');
+  await expect(card(page, 'Bulk cards')).toHaveAccessibleName(
+    /500 left.*Potential profit \$38\.00/,
+  );
+});
+
+test('a trade carries the cost of the card given to the card coming in', async ({ page }) => {
+  await openApp(page);
+  await addCard(page, 'Blastoise', '60', '90');
+  await openTab(page, 'Sell');
+  await button(page, 'Trade-in').click();
+  await fillEntry(page, { direction: 'They paid me', amount: '30', names: ['Venusaur'] });
+  await linkCard(page, 'blast', 'Cards given');
+  await expect(outcome(page)).toHaveText('$30.00');
+  await page.getByRole('switch', { name: 'Add cards to inventory' }).click();
+  await button(page, 'Done').click();
+  await field(incoming(page, 'Venusaur'), 'Sell price').fill('70');
+  await done(page);
+  await openTab(page, 'Inventory');
+  await expect(card(page, 'Blastoise')).toContainText('Sold');
+  await expect(card(page, 'Venusaur')).toContainText('Buy $30.00');
+  await sell(page, 'venu');
+  await done(page);
+  await expect(page.getByTestId('today-profit')).toHaveText('$40.00');
+});
