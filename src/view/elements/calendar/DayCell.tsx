@@ -12,7 +12,7 @@ import { useDates } from '../useLedger';
 import { KindMark, MARK_SIZE } from './KindMark';
 
 /** Seven columns must fit across a phone, whatever the reader's text size. */
-export const MAX_GRID_SCALE = 2;
+export const MAX_GRID_SCALE = 1.8;
 const DEEPEST_ALPHA = 0x48;
 
 /** The tint of a day's revenue: the fill colour, more or less see-through. */

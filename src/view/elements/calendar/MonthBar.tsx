@@ -29,7 +29,7 @@ export function MonthBar({ title, jumping, onToggleJump, canTurn, onTurn }: Prop
         onPress={onToggleJump}
         style={styles.title}
       >
-        <Txt type="header" maxScale={1.5} aria-live="polite" style={flow.shrink}>
+        <Txt type="header" maxScale={1.2} aria-live="polite" style={flow.shrink}>
           {title}
         </Txt>
         <Icon glyph={jumping ? ChevronUp : ChevronDown} shade="link" size={18} />

@@ -10,12 +10,12 @@ import { useMoney } from '../useLedger';
 interface Props {
   totals: Totals;
   /** More figures, after the cards sold. */
-  figures: { label: string; value: string }[];
+  figures?: { label: string; value: string }[];
   note?: string | null;
 }
 
 /** Revenue and cards sold, as the headline of a day or a range. */
-export function TotalsHero({ totals, figures, note }: Props) {
+export function TotalsHero({ totals, figures = [], note }: Props) {
   const money = useMoney();
   const spoken = (label: string, value: string) =>
     ({ accessible: true, role: 'group', 'aria-label': `${label}: ${value}` }) as const;

@@ -51,10 +51,7 @@ export function AnalyticsScreen() {
       <RangePicker range={range} />
       {report ? (
         <>
-          <TotalsHero
-            totals={report.totals}
-            figures={[{ label: 'Sales', value: String(report.totals.counts.sale) }]}
-          />
+          <TotalsHero totals={report.totals} />
           <ProfitCard totals={report.totals} costsDay={to} />
           <PaymentCard totals={report.totals} />
           <Heading>Most profitable cards</Heading>

@@ -1,19 +1,20 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { countedKinds } from '../../../shared/ledger/calendarDays';
 import { allDays } from '../../../shared/ledger/calendarGrid';
-import type { DayKey } from '../../../shared/ledger/records';
+import type { DayKey, Transaction } from '../../../shared/ledger/records';
 import { unknownCostNote, type Totals } from '../../../shared/ledger/totals';
 import { useMonthCursor } from '../../elements/calendar/useMonthCursor';
 import { Screen, ScreenScroll } from '../../elements/Screen';
 import { WaitingNotice } from '../../elements/StorageNotice';
 import { TotalsHero } from '../../elements/totals/TotalsHero';
-import { useComplete, useLedger, useMoney, useToday } from '../../elements/useLedger';
+import { useComplete, useDates, useLedger, useMoney, useToday } from '../../elements/useLedger';
 import { DayBar } from './DayBar';
 import { DayRecords } from './DayRecords';
 import { DayTotals } from './DayTotals';
@@ -32,6 +33,7 @@ function DayHero({ totals }: { totals: Totals }) {
 export function CalendarScreen() {
   const ledger = useLedger();
   const today = useToday();
+  const dates = useDates();
   const complete = useComplete();
   const { tablet } = useLayout();
   const [selected, setSelected] = useState(today);
@@ -40,9 +42,13 @@ export function CalendarScreen() {
   const day = useDay(ledger, selected);
   const { totals } = day;
 
-  function select(dayKey: DayKey) {
+  const list = useRef<FlashListRef<Transaction>>(null);
+
+  // On a phone the grid is in the list, and must stay under the thumb that chose the day.
+  function select(dayKey: DayKey, toTop = tablet) {
     setSelected(dayKey);
     cursor.moveTo(dayKey);
+    if (toTop) list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   const month = (
@@ -57,7 +63,7 @@ export function CalendarScreen() {
     ...(totals ? countedKinds(totals) : []),
   ];
   const story = (
-    <DayRecords day={day}>
+    <DayRecords day={day} listRef={list}>
       {!tablet && month}
       <DayBar ledger={ledger} dayKey={selected} caption={caption.join(' · ')} onSelect={select} />
       {totals && <DayHero totals={totals} />}
@@ -76,8 +82,11 @@ export function CalendarScreen() {
   return (
     <Screen
       title="Calendar"
+      subtitle={dates.short(selected)}
       wide={tablet}
-      actions={<Button label="Today" variant="text" size="small" onPress={() => select(today)} />}
+      actions={
+        <Button label="Today" variant="text" size="small" onPress={() => select(today, true)} />
+      }
     >
       <View style={styles.panes}>
         {tablet && (

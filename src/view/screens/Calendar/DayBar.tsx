@@ -26,7 +26,7 @@ export function DayBar({ ledger, dayKey, caption, onSelect }: Props) {
   }
 
   return (
-    <View style={flow.row}>
+    <View style={flow.columns}>
       <IconButton label="Previous day with records" glyph={StepBack} {...step(-1)} />
       <View aria-live="polite" style={flow.fill}>
         <Heading align="center" maxScale={1.5}>

@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Choices, type Choice } from '../../../design-system/components/Choices';
 import { Heading, Txt } from '../../../design-system/components/Txt';
-import { flow, useLayout } from '../../../design-system/layout';
+import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { kindLabels, kinds, type Kind, type Transaction } from '../../../shared/ledger/records';
 import { useScrollPadding } from '../../elements/Screen';
@@ -13,6 +13,9 @@ import { TransactionRow } from '../../elements/TransactionRow';
 import { useToday } from '../../elements/useLedger';
 import { AddToDay } from './AddToDay';
 import type { DayStory } from './useDay';
+
+/** The first rows lie below the grid and the totals, and should be there before a scroll. */
+const DRAW_AHEAD_DP = 600;
 
 type Filter = Kind | 'all';
 
@@ -29,23 +32,21 @@ const renderRecord = ({ item }: { item: Transaction }) => (
   </View>
 );
 
+interface Props {
+  day: DayStory;
+  listRef: Ref<FlashListRef<Transaction>>;
+  children: ReactNode;
+}
+
 /** A day's records in time order, below `children`, with which they scroll. */
-export function DayRecords({ day, children }: { day: DayStory; children: ReactNode }) {
+export function DayRecords({ day, listRef, children }: Props) {
   const { dayKey, known, records } = day;
-  const { tablet } = useLayout();
   const future = dayKey > useToday();
   const [filter, setFilter] = useState<Filter>('all');
   const shown = useMemo(
     () => (filter === 'all' ? records : records.filter(record => record.kind === filter)),
     [records, filter],
   );
-
-  // On a phone the grid is in this list, and must stay under the thumb that chose the day.
-  const list = useRef<FlashListRef<Transaction>>(null);
-  const besideGrid = tablet && dayKey;
-  useEffect(() => {
-    if (besideGrid) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [besideGrid]);
 
   const header = (
     <View style={styles.header}>
@@ -82,7 +83,8 @@ export function DayRecords({ day, children }: { day: DayStory; children: ReactNo
   );
   return (
     <FlashList
-      ref={list}
+      ref={listRef}
+      drawDistance={DRAW_AHEAD_DP}
       data={shown}
       keyExtractor={keyOf}
       renderItem={renderRecord}

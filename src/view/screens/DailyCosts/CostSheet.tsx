@@ -55,7 +55,7 @@ export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
         control={form.control}
         name="label"
         label="Label"
-        placeholder="Table fee, parking, sleeves…"
+        placeholder="Table fee"
         autoFocus={!cost}
         returnKeyType="next"
         submitBehavior="submit"
