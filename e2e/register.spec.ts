@@ -64,8 +64,9 @@ test('the keypad types cents and counts, and mixes with hardware keys and Enter'
 }) => {
   await openApp(page);
   await button(page, 'Complete Sale').click();
-  for (const name of ['8', 'Decimal point', '2', '9', '9', 'Backspace'])
-    {await button(page, name).click();}
+  for (const name of ['8', 'Decimal point', '2', '9', '9', 'Backspace']) {
+    await button(page, name).click();
+  }
   await expect(field(page, 'Total price')).toHaveValue('8.2');
   await choice(page, 'PayPal').click();
   await page.keyboard.type('5');
@@ -144,7 +145,7 @@ test('a double tap on Done makes one record', async ({ page }) => {
   await expect(rows(page)).toHaveCount(2);
 });
 
-test('a failed write keeps the sheet filled, says so, and is retried once', async ({ page }) => {
+test('a full disk keeps the sheet filled, says so, and is retried once', async ({ page }) => {
   await openApp(page);
   await button(page, 'Complete Sale').click();
   await fillEntry(page, { amount: '45', notes: 'Hold until Sunday' });
@@ -272,8 +273,9 @@ test.describe('in Germany', () => {
 
   test('money is in euros, typed with a comma', async ({ page }) => {
     await openApp(page);
-    for (const name of ['Complete Sale', '8', 'Decimal point', '5'])
-      {await button(page, name).click();}
+    for (const name of ['Complete Sale', '8', 'Decimal point', '5']) {
+      await button(page, name).click();
+    }
     await expect(field(page, 'Total price')).toHaveValue('8,5');
     await done(page);
     await expect(revenue(page)).toHaveText('8,50 €');

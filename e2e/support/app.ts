@@ -118,7 +118,7 @@ export async function swipeDelete(page: Page, row: Locator) {
   await row.click({ trial: true });
   const box = (await row.boundingBox()) ?? { x: 0, y: 0, width: 0, height: 0 };
   await drag(page, { x: box.x + box.width - 30, y: box.y + box.height / 2 }, { x: -160, y: 0 });
-  await button(page, 'Delete').first().click();
+  await button(row.locator('../../..'), 'Delete').click();
 }
 
 export async function confirmDelete(page: Page) {

@@ -1,7 +1,7 @@
 import sumBy from 'lodash-es/sumBy';
 import type { Ledger } from './book';
 import { itemsOfDeal } from './itemChanges';
-import type { Entry, Transaction } from './records';
+import { isLive, type Entry, type Transaction } from './records';
 import { linesOf, stockOf } from './stock';
 import { counted } from './text';
 
@@ -28,7 +28,7 @@ export function correctionEffects([, ...others]: readonly Entry[]): string | nul
       ['deals', 'past trade'],
     ] as const
   ).flatMap(([list, noun]) => {
-    const count = others.filter(entry => entry[0] === list).length;
+    const count = others.filter(entry => entry[0] === list && isLive(entry[1])).length;
     return count > 0 ? [counted(count, noun)] : [];
   });
   return parts.length > 0 ? `This corrects the cost of ${parts.join(' and ')}.` : null;

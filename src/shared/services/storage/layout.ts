@@ -30,6 +30,7 @@ type Fields = Record<string, unknown>;
 
 const isWhole = Number.isSafeInteger;
 const isText = (value: unknown) => typeof value === 'string';
+const isInstant = (value: unknown) => isText(value) && !isNaN(Date.parse(value));
 const isTexts = (value: unknown) => Array.isArray(value) && value.every(isText);
 const isMethod = (value: unknown) => methods.includes(value as Method);
 const isLine = (line: Fields | null) =>
@@ -72,8 +73,8 @@ export function isEntry(value: unknown): value is Entry {
   const record: Fields = value[1] ?? {};
   return (
     isText(record.id) &&
-    isText(record.createdAt) &&
-    isText(record.updatedAt) &&
+    isInstant(record.createdAt) &&
+    (record.updatedAt === record.createdAt || isInstant(record.updatedAt)) &&
     record.deletedAt !== undefined &&
     essentials.get(value[0])?.(record) === true
   );
