@@ -1,11 +1,9 @@
 import truncate from 'lodash-es/truncate';
 import * as v from 'valibot';
 import type { Ledger } from './book';
-import { headSchema, recordSchemas } from './exportSchema';
+import { EXPORT_FORMAT, headSchema, recordSchemas } from './exportSchema';
 import { entryOf, Refusal, type Entry } from './records';
 import { inSlices, type Steps } from './steps';
-
-export const EXPORT_FORMAT = 1;
 
 export const listNames = ['orders', 'deals', 'inventory', 'photos', 'dailyCosts'] as const;
 type ListName = (typeof listNames)[number];
@@ -67,19 +65,16 @@ function checked<T>(schema: v.GenericSchema<unknown, T>, value: unknown, where: 
   throw new InvalidExport(`${where} has ${shown} as “${field}”, which must be ${issue.message}`);
 }
 
-function checkFormat(format: unknown): void {
-  if (format === EXPORT_FORMAT) return;
-  if (Number.isInteger(format) && Number(format) > EXPORT_FORMAT) {
-    throw new Refusal(
-      `This file is in format ${format}, from a newer version of the app. Update the app, then import it again`,
-    );
-  }
-  throw new InvalidExport(`It does not say "format": ${EXPORT_FORMAT}, as an export does`);
+function refuseNewerFormat(format: unknown): void {
+  if (!Number.isInteger(format) || Number(format) <= EXPORT_FORMAT) return;
+  throw new Refusal(
+    `This file is in format ${format}, from a newer version of the app. Update the app, then import it again`,
+  );
 }
 
 /** Checks a whole parsed file, and gives its records in the form that the ledger trusts. */
 export function* checkExport(file: Record<string, unknown>): Steps<CheckedExport> {
-  checkFormat(file.format);
+  refuseNewerFormat(file.format);
   const fields = checked(headSchema, file, 'The file');
   const total = listNames.reduce((sum, list) => sum + fields[list].length, 0);
   const entries: Entry[] = [];

@@ -5,6 +5,8 @@ import { bounds, conditions, methods } from './records';
 
 // What each field of an export may hold. A message finishes the sentence "It must be …".
 
+export const EXPORT_FORMAT = 1;
+
 const MAX_TEXT = 20_000;
 const MAX_ID = 200;
 
@@ -175,6 +177,7 @@ export const recordSchemas = {
 const anyList = v.custom<unknown[]>(Array.isArray, 'a list');
 
 export const headSchema = shape({
+  format: v.literal(EXPORT_FORMAT, `the number ${EXPORT_FORMAT}`),
   exportedAt: instant,
   deviceId: text,
   currency: extra(textThat(code => /^[A-Z]{3}$/.test(code), 'a currency code such as USD')),

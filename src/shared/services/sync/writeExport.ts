@@ -1,6 +1,7 @@
 import chunk from 'lodash-es/chunk';
 import type { Ledger } from '../../ledger/book';
-import { allEntries, EXPORT_FORMAT, listNames, type ExportHead } from '../../ledger/exportFile';
+import { allEntries, listNames, type ExportHead } from '../../ledger/exportFile';
+import { EXPORT_FORMAT } from '../../ledger/exportSchema';
 import { withStatus } from '../../ledger/stock';
 import { asciiJson, lineOf } from '../storage/lines';
 import { pacer, type Report } from './pace';

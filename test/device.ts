@@ -1,0 +1,37 @@
+import type { Entry } from '../src/shared/ledger/records';
+import { launch, loadHistory } from '../src/shared/redux/launch';
+import { createAppStore, type AppStore } from '../src/shared/redux/store';
+import { applyImport, exportLedger, previewImport } from '../src/shared/redux/syncThunks';
+import { phone } from './fakes/phoneFiles';
+import { sheets } from './fakes/phoneTransfer';
+
+const ignore = () => {};
+
+/** Launches the app on the phone's files, stores these entries, and reads all of history. */
+export async function openDevice(entries: Entry[] = []) {
+  const app = createAppStore();
+  await app.dispatch(launch());
+  await app.dispatch((_, __, store) => store.commit(() => entries));
+  await app.dispatch(loadHistory());
+  return app;
+}
+
+export const ledgerOf = (app: AppStore) => app.getState().records.ledger;
+
+/** The text that Export hands to the share sheet. */
+export async function exportFrom(app: AppStore) {
+  await app.dispatch(exportLedger(ignore));
+  return phone.text(sheets.shared.at(-1) ?? '') ?? '';
+}
+
+export async function choose(app: AppStore, content: string | Buffer) {
+  sheets.chosen = content;
+  const preview = await app.dispatch(previewImport(ignore));
+  if (!preview) throw new Error('No file was chosen');
+  return preview;
+}
+
+/** Import, then Apply. */
+export async function importTo(app: AppStore, content: string | Buffer) {
+  return app.dispatch(applyImport(await choose(app, content), ignore));
+}
