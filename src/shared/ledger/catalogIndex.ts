@@ -1,9 +1,10 @@
 import sortedIndex from 'lodash-es/sortedIndex';
+import { inSlices, type Steps } from './steps';
 import { compareText, foldText, tidyText } from './text';
 
 const MIN_TYPED = 2;
 const MAX_SUGGESTIONS = 8;
-const CARDS_PER_STEP = 500;
+const SORTING_STARTS = 0.7;
 const CONTROLS = /[^ -~\u00a0-\uffff]/g;
 
 export interface CatalogCard {
@@ -34,21 +35,18 @@ interface Spelling {
   setIds: Set<number>;
 }
 
-/** Builds the index in short steps, yielding between them so that the caller can draw a frame. */
-export function* indexCards(cards: Iterable<CatalogCard>): Generator<void, CatalogIndex> {
+export function* indexCards(cards: readonly CatalogCard[]): Steps<CatalogIndex> {
   const spellings = new Map<string, Spelling>();
   // One sort of every name would hold the screen, so each initial is sorted by itself.
   const byInitial = new Map<string, Spelling[]>();
   const setIds = new Map<string, number>();
   const games = new Set<string>();
-  let seen = 0;
-  for (const card of cards) {
-    if ((seen += 1) % CARDS_PER_STEP === 0) yield;
+  function add(card: CatalogCard) {
     const name = oneLine(card.name).replace(/[‘’]/g, "'");
     let spelling = spellings.get(name);
     if (!spelling) {
       spelling = { key: foldText(name), name, setIds: new Set() };
-      if (!spelling.key) continue;
+      if (!spelling.key) return;
       spellings.set(name, spelling);
       const group = byInitial.get(spelling.key.charAt(0)) ?? [];
       byInitial.set(spelling.key.charAt(0), group);
@@ -59,6 +57,7 @@ export function* indexCards(cards: Iterable<CatalogCard>): Generator<void, Catal
     spelling.setIds.add(setId);
     games.add(card.game);
   }
+  yield* inSlices(cards, [0, SORTING_STARTS], slice => slice.forEach(add));
 
   const columns: Record<'keys' | 'names' | 'setIds', string[]> = {
     keys: [],
@@ -73,7 +72,7 @@ export function* indexCards(cards: Iterable<CatalogCard>): Generator<void, Catal
       columns.names.push(spelling.name);
       columns.setIds.push([...spelling.setIds].join());
     }
-    yield;
+    yield SORTING_STARTS + ((1 - SORTING_STARTS) * columns.keys.length) / spellings.size;
   }
   return {
     keys: columns.keys.join('\n'),

@@ -1,0 +1,80 @@
+import { expect, test, type Page } from '@playwright/test';
+import { palettes } from '../src/design-system/tokens/colors';
+import { button, choice, openApp, openTab, screen } from './support/app';
+
+const rgbOf = (hex: string) =>
+  `rgb(${[1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)).join(', ')})`;
+const pageColor = (scheme: 'light' | 'dark') => rgbOf(palettes[scheme].page);
+
+const storedSettings = (page: Page) =>
+  page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const opening = indexedDB.open('card-shop-point');
+        opening.onsuccess = () => {
+          const row = opening.result.transaction('entries').objectStore('entries').get('settings');
+          row.onsuccess = () => resolve(JSON.parse(row.result));
+        };
+      }),
+  );
+
+/** Relaunches, and gives every colour that the page or a screen had on the way to Sell. */
+async function colorsDuringRelaunch(page: Page) {
+  await page.addInitScript(() => {
+    const seen = new Set<string>();
+    Object.assign(window, { seen });
+    const look = () =>
+      document
+        .querySelectorAll('#root, main')
+        .forEach(part => seen.add(getComputedStyle(part).backgroundColor));
+    const everyFrame = () => {
+      // Nothing is painted before the stylesheet is in.
+      if (document.querySelector<HTMLLinkElement>('link[rel=stylesheet]')?.sheet) look();
+      requestAnimationFrame(everyFrame);
+    };
+    everyFrame();
+    new MutationObserver(() => document.querySelector('main') && look()).observe(document, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+    });
+  });
+  await page.reload();
+  await expect(button(page, 'Complete Sale')).toBeVisible();
+  return page.evaluate(() => [...Reflect.get(window, 'seen')]);
+}
+
+for (const [label, fixed, system] of [
+  ['Dark', 'dark', 'light'],
+  ['Light', 'light', 'dark'],
+] as const) {
+  test(`${label} on a ${system} system holds from the first frame (check 12)`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme: system });
+    await openApp(page);
+    await openTab(page, 'More');
+    await expect(screen(page)).toHaveCSS('background-color', pageColor(system));
+    await choice(page, label).click();
+    await expect(screen(page)).toHaveCSS('background-color', pageColor(fixed));
+    await expect.poll(() => storedSettings(page)).toMatchObject({ appearance: fixed });
+
+    expect(await colorsDuringRelaunch(page)).toEqual([pageColor(fixed)]);
+    await openTab(page, 'More');
+    await expect(choice(page, label)).toBeChecked();
+
+    await choice(page, 'System').click();
+    await expect(screen(page)).toHaveCSS('background-color', pageColor(system));
+    await page.emulateMedia({ colorScheme: fixed });
+    await expect(screen(page)).toHaveCSS('background-color', pageColor(fixed));
+  });
+}
+
+test('More leads to its screens and back, and says where records live', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'More');
+  for (const name of ['Photo wall', 'Sync', 'Card database']) {
+    await button(page, name).click();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
+    await button(page, 'Back').click();
+  }
+  await expect(screen(page)).toContainText(/collects no data.*uninstalling erases them/);
+});
