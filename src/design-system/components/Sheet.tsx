@@ -41,14 +41,16 @@ export function Sheet(props: Props) {
   const { scrim, line } = usePalette();
   const { tablet, width } = useLayout();
   const insets = useSafeAreaInsets();
-  const [rise] = useState(() => new Animated.Value(24));
+  // A tall sheet is in place from its first frame, so a thumb on its way to a key finds it there.
+  const [rise] = useState(() => new Animated.Value(tall ? 0 : 24));
   useEffect(() => {
+    if (tall) return;
     const { quickMs: duration, useNativeDriver } = motion;
     const easing = Easing.out(Easing.cubic);
     const entrance = Animated.timing(rise, { toValue: 0, duration, easing, useNativeDriver });
     entrance.start();
     return entrance.stop;
-  }, [rise]);
+  }, [rise, tall]);
 
   const sides = { paddingHorizontal: width < 375 ? space.md : 20 };
   const bottom = { paddingBottom: Math.max(tablet ? 0 : insets.bottom, space.md) };
