@@ -26,8 +26,8 @@ export function dateText(locale: string) {
     withWeekday,
     /** "January 2027". */
     month: dayFormat({ month: 'long', year: 'numeric' }),
-    /** "Jan". */
-    monthName: dayFormat({ month: 'short' }),
+    /** "January". */
+    monthName: dayFormat({ month: 'long' }),
     /** "Wed". */
     weekday: dayFormat({ weekday: 'short' }),
     /** "W". */

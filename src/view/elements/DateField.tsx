@@ -48,7 +48,7 @@ export function DateField({ label, value, onChange, min = allDays.from, max = al
       <Labelled label={label}>
         <Touch
           ref={opener}
-          label={`${label}, ${dates.long(value)}`}
+          label={`${label}, ${dates.short(value)}`}
           onPress={open}
           style={[styles.field, { backgroundColor: well, borderColor: outline }]}
         >

@@ -45,15 +45,16 @@ export function DayCell({ dayKey, note, today, selected, disabled, cursorRef, on
     backgroundColor: selected ? fill : shadeColor(fill, note?.mark?.shade ?? 0),
     borderColor: today ? (selected ? gold : link) : clear,
   };
+  // A browser's button cannot be "selected". Phones report no arrow keys, so need every tab stop.
+  const state: object =
+    Platform.OS === 'web'
+      ? { 'aria-pressed': selected, 'aria-current': today && 'date', tabIndex: cursorRef ? 0 : -1 }
+      : { 'aria-selected': selected };
   return (
     <Touch
       ref={cursorRef}
       label={spoken.filter(Boolean).join(', ')}
-      // Phones read the first of these, and browsers the other two.
-      accessibilityState={{ selected }}
-      {...{ 'aria-pressed': selected, 'aria-current': today ? 'date' : undefined }}
-      // Only browsers report arrow keys, so on a phone every day stays focusable.
-      tabIndex={cursorRef || Platform.OS !== 'web' ? 0 : -1}
+      {...state}
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.cell}

@@ -57,7 +57,7 @@ export function MonthJump({ shown, within, onJump }: Props) {
                 onPress={() => onJump(month)}
                 style={[styles.month, { backgroundColor: current ? fill : well }]}
               >
-                <Txt type="strong" shade={current ? 'onFill' : 'ink'} maxScale={1.5}>
+                <Txt type="strong" shade={current ? 'onFill' : 'ink'} align="center" maxScale={1.2}>
                   {dates.monthName(month.from)}
                 </Txt>
               </Touch>

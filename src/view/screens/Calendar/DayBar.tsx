@@ -7,7 +7,7 @@ import { flow } from '../../../design-system/layout';
 import type { Ledger } from '../../../shared/ledger/book';
 import { nearestRecordedDay } from '../../../shared/ledger/calendarDays';
 import type { DayKey } from '../../../shared/ledger/records';
-import { useDates } from '../../elements/useLedger';
+import { useComplete, useDates } from '../../elements/useLedger';
 
 interface Props {
   ledger: Ledger;
@@ -19,9 +19,11 @@ interface Props {
 /** The chosen day, between the steps to the nearest days that have records. */
 export function DayBar({ ledger, dayKey, caption, onSelect }: Props) {
   const dates = useDates();
+  // With part of history unread, a step could pass over a day.
+  const complete = useComplete();
 
   function step(by: 1 | -1) {
-    const target = nearestRecordedDay(ledger, dayKey, by);
+    const target = complete ? nearestRecordedDay(ledger, dayKey, by) : undefined;
     return { disabled: !target, shade: 'link', onPress: () => target && onSelect(target) } as const;
   }
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Choices, type Choice } from '../../../design-system/components/Choices';
@@ -48,6 +48,9 @@ export function DayRecords({ day, listRef, children }: Props) {
     [records, filter],
   );
 
+  // The grid and the totals answer a tap at once, and the rows follow.
+  const rows = useDeferredValue(shown);
+
   const header = (
     <View style={styles.header}>
       {children}
@@ -85,7 +88,7 @@ export function DayRecords({ day, listRef, children }: Props) {
     <FlashList
       ref={listRef}
       drawDistance={DRAW_AHEAD_DP}
-      data={shown}
+      data={rows}
       keyExtractor={keyOf}
       renderItem={renderRecord}
       ListHeaderComponent={header}
