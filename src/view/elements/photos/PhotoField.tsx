@@ -1,5 +1,13 @@
-import type { PhotoOwner } from './usePhotoDraft';
+import { Labelled } from '../../../design-system/components/Field';
+import type { PhotoOwner } from '../../../shared/ledger/photos';
+import { Attachments } from './Attachments';
 
-export function PhotoField(_: PhotoOwner & { beforeLeaving: () => Promise<void> }) {
-  return null;
+/** A form's photos. Changes take effect on Done. `beforeLeaving` stores the form's draft. */
+export function PhotoField(props: PhotoOwner & { beforeLeaving: () => Promise<void> }) {
+  const { ownerType, ownerId, beforeLeaving } = props;
+  return (
+    <Labelled label="Photos">
+      <Attachments ownerType={ownerType} ownerId={ownerId} keepForm={beforeLeaving} />
+    </Labelled>
+  );
 }

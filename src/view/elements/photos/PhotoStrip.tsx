@@ -1,5 +1,12 @@
-import type { PhotoOwner } from './usePhotoDraft';
+import { Card } from '../../../design-system/components/Card';
+import type { PhotoOwner } from '../../../shared/ledger/photos';
+import { Attachments } from './Attachments';
 
-export function PhotoStrip(_: PhotoOwner) {
-  return null;
+/** A saved record's photos. Changes take effect at once. */
+export function PhotoStrip({ ownerType, ownerId }: PhotoOwner) {
+  return (
+    <Card title="Photos">
+      <Attachments key={ownerId} ownerType={ownerType} ownerId={ownerId} />
+    </Card>
+  );
 }

@@ -1,9 +1,50 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Txt } from '../../../design-system/components/Txt';
+import { usePalette } from '../../../design-system/palette';
+import { corners } from '../../../design-system/tokens/corners';
+import { sizes, space } from '../../../design-system/tokens/space';
+import { photosOf } from '../../../shared/ledger/photos';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectLedger } from '../../../shared/redux/selectors';
+import { Picture } from './Picture';
 
-export function usePhotoCount(_ownerId: string): number {
-  return 0;
+const usePhotos = (ownerId: string) =>
+  useAppSelector(state => photosOf(selectLedger(state), ownerId));
+
+export function usePhotoCount(ownerId: string): number {
+  return usePhotos(ownerId).length;
 }
 
-export function RowThumb({ fallback }: { ownerId: string; fallback: ReactNode }) {
-  return fallback;
+/** A record's first photo and how many it has, or `fallback`. The row's label says the count. */
+export function RowThumb({ ownerId, fallback }: { ownerId: string; fallback: ReactNode }) {
+  const { hero, card } = usePalette();
+  const photos = usePhotos(ownerId);
+  const [first] = photos;
+  if (!first) return fallback;
+  return (
+    <View aria-hidden testID="row-photo">
+      <View style={styles.thumb}>
+        <Picture photo={first} rendition="thumbnail" />
+      </View>
+      <View style={[styles.count, { backgroundColor: hero, borderColor: card }]}>
+        <Txt type="caption" shade="onHero" align="center" maxScale={1.3}>
+          {photos.length}
+        </Txt>
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  thumb: { width: 40, height: 40, borderRadius: corners.control, overflow: 'hidden' },
+  count: {
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    borderRadius: corners.pill,
+    borderWidth: sizes.border,
+  },
+});

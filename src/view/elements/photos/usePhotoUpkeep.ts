@@ -1,1 +1,20 @@
-export function usePhotoUpkeep(): void {}
+import { useEffect } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectWhole, tendPhotos } from '../../../shared/redux/photoUpkeep';
+import { advance } from '../../../shared/redux/photoWork';
+import { useToday } from '../useLedger';
+import { useOnReturn } from '../useOnReturn';
+
+/** Recovers and cleans up after launch, when the ledger becomes whole, and on each new day. */
+export function usePhotoUpkeep(): void {
+  const dispatch = useAppDispatch();
+  const whole = useAppSelector(selectWhole);
+  const today = useToday();
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(tendPhotos()));
+    return () => clearTimeout(timer);
+  }, [dispatch, whole, today]);
+
+  // The seller may have been away to free some space.
+  useOnReturn(() => dispatch(advance()));
+}

@@ -1,5 +1,99 @@
-import { Screen } from '../../elements/Screen';
+import { FlashList } from '@shopify/flash-list';
+import chunk from 'lodash-es/chunk';
+import sumBy from 'lodash-es/sumBy';
+import Images from 'lucide-react-native/icons/images';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Blank } from '../../../design-system/components/Blank';
+import { Button } from '../../../design-system/components/Button';
+import { flow, useLayout } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import { photosByDay } from '../../../shared/ledger/photos';
+import { counted } from '../../../shared/ledger/text';
+import { Screen, ScreenScroll, useScrollPadding } from '../../elements/Screen';
+import { WaitingNotice } from '../../elements/StorageNotice';
+import { useComplete, useLedger } from '../../elements/useLedger';
+import { useOpenNew } from '../../elements/useOpenNew';
+import { DayHeading, TILE_GAP, TileRow, type WallRow } from './WallRows';
+
+/** Columns are added so that tiles stay about this wide. */
+const TILE_SIDE = 150;
+const FEWEST_COLUMNS = 3;
+
+type Days = ReturnType<typeof photosByDay>;
+
+function Grid({ days, width }: { days: Days; width: number }) {
+  const ledger = useLedger();
+  const complete = useComplete();
+  const { margin } = useLayout();
+  const { paddingBottom } = useScrollPadding();
+  const inner = width - 2 * margin;
+  const columns = Math.max(FEWEST_COLUMNS, Math.round(inner / TILE_SIDE));
+  const side = (inner - (columns - 1) * TILE_GAP) / columns;
+  const { rows, headings } = useMemo(() => {
+    const all = days.flatMap(({ dayKey, photos }): WallRow[] => [
+      { key: dayKey, dayKey, count: photos.length },
+      ...chunk(photos, columns).map(tiles => ({ key: `${dayKey}/${tiles[0]?.id}`, tiles })),
+    ]);
+    return { rows: all, headings: all.flatMap((row, at) => ('tiles' in row ? [] : [at])) };
+  }, [days, columns]);
+
+  return (
+    <FlashList
+      testID="photo-wall"
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => ('tiles' in row ? 'tiles' : 'heading')}
+      stickyHeaderIndices={headings}
+      stickyHeaderConfig={{ hideRelatedCell: true }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+      renderItem={({ item: row }) => (
+        <View style={{ paddingHorizontal: margin }}>
+          {'tiles' in row ? (
+            <TileRow ledger={ledger} photos={row.tiles} side={side} />
+          ) : (
+            <DayHeading dayKey={row.dayKey} count={row.count} />
+          )}
+        </View>
+      )}
+      ListFooterComponent={complete ? null : <WaitingNotice />}
+      ListFooterComponentStyle={{ padding: margin }}
+    />
+  );
+}
 
 export function PhotoWallScreen() {
-  return <Screen title="PhotoWall">{null}</Screen>;
+  const days = photosByDay(useLedger());
+  const complete = useComplete();
+  const openNew = useOpenNew();
+  const [width, setWidth] = useState(0);
+  const total = sumBy(days, day => day.photos.length);
+  return (
+    <Screen
+      wide
+      title="Photo wall"
+      subtitle={complete && total > 0 ? counted(total, 'photo') : undefined}
+    >
+      {total > 0 ? (
+        <View style={styles.wall} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+          {width > 0 && <Grid days={days} width={width} />}
+        </View>
+      ) : (
+        <ScreenScroll>
+          {complete ? (
+            <Blank glyph={Images} hint="No photos yet — add one to a sale, a deal or a card">
+              <Button label="Complete Sale" onPress={() => openNew.entry({ kind: 'sale' })} />
+            </Blank>
+          ) : (
+            <WaitingNotice />
+          )}
+        </ScreenScroll>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  wall: { ...flow.fill, marginTop: space.xs, overflow: 'hidden' },
+});

@@ -1,0 +1,55 @@
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readdir,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
+import { isPhotoFile } from '../../ledger/photos';
+import { openFolder } from '../storage/folder';
+import { PhotoError, type PhotoFiles } from './types';
+
+const FOLDER = 'photos';
+
+/** How the picker names its files on Android, and on iOS. */
+const PICKER_FILE = /^rn_image_picker_lib_temp_|^[0-9A-F-]{36}\.(jpg|png|gif)$/;
+
+// The folders are looked up each time, as iOS may move them in an update.
+const photoFolder = () => `${DocumentDirectoryPath}/${FOLDER}`;
+const pickerFolder = () =>
+  Platform.OS === 'android' ? CachesDirectoryPath : TemporaryDirectoryPath;
+
+export const photoFiles: PhotoFiles = {
+  async takeIn({ source, size }, fileName) {
+    const [from, to] = [`${pickerFolder()}/${source}`, `${photoFolder()}/${fileName}`];
+    if (!size) throw new PhotoError('notImage');
+    if (!(await exists(from))) {
+      if (await exists(to)) return size;
+      throw new PhotoError('lost');
+    }
+    try {
+      await mkdir(photoFolder());
+      // Android copies when it cannot rename, so a kill can leave part of a file here.
+      await openFolder(FOLDER).remove(fileName);
+      await moveFile(from, to);
+    } catch {
+      throw new PhotoError('noSpace');
+    }
+    return size;
+  },
+  // One file serves both renditions: `Image` decodes it at the size at which it is drawn.
+  async open(fileName) {
+    if (!isPhotoFile(fileName)) return null;
+    return { uri: encodeURI(`file://${photoFolder()}/${fileName}`), release() {} };
+  },
+  list: async () => (await openFolder(FOLDER).list()).filter(isPhotoFile),
+  async remove(fileName) {
+    if (isPhotoFile(fileName)) await openFolder(FOLDER).remove(fileName);
+  },
+  listSources: async () => (await readdir(pickerFolder())).filter(name => PICKER_FILE.test(name)),
+  removeSource: source => unlink(`${pickerFolder()}/${source}`),
+};

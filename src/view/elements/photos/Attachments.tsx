@@ -1,0 +1,116 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
+import { useAsk } from '../../../design-system/components/Dialog';
+import { Notice } from '../../../design-system/components/Notice';
+import { ProgressBar } from '../../../design-system/components/ProgressBar';
+import { flow } from '../../../design-system/layout';
+import { corners } from '../../../design-system/tokens/corners';
+import { sizes, space } from '../../../design-system/tokens/space';
+import { useAppNavigation } from '../../../navigation/routes';
+import { counted } from '../../../shared/ledger/text';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectAttached } from '../../../shared/redux/photoSlice';
+import { choosePhotos, removePhoto, type PhotoPlace } from '../../../shared/redux/photoThunks';
+import { photoSources } from '../../../shared/services/photos/sources';
+import type { CameraFeed, Chooser, Obstacle } from '../../../shared/services/photos/types';
+import { ObstacleNotice } from './ObstacleNotice';
+import { Thumbnails } from './Thumbnails';
+import { Viewfinder } from './Viewfinder';
+
+const slots = [
+  { label: 'Camera', glyph: Camera, chooser: photoSources.camera },
+  { label: 'Library', glyph: Images, chooser: photoSources.library },
+];
+
+/** A record's photos, with the ways to add, open and remove them. */
+export function Attachments(place: PhotoPlace) {
+  const { ownerId, keepForm } = place;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const ask = useAsk();
+  const photos = useAppSelector(state => selectAttached(state, ownerId));
+  const notes = useAppSelector(state => state.photos.notes[ownerId]);
+  const choosing = useAppSelector(state => state.photos.choosing !== null);
+  const [obstacle, setObstacle] = useState<Obstacle>();
+  const [feed, setFeed] = useState<CameraFeed>();
+  const copying = photos.filter(photo => photo.copying).length;
+
+  async function choose(chooser: Chooser) {
+    if (choosing) return;
+    Keyboard.dismiss();
+    const choice = await dispatch(choosePhotos(place, chooser));
+    setObstacle(choice.obstacle);
+    if (choice.feed || choice.obstacle) setFeed(choice.feed);
+  }
+
+  async function remove(photoId: string) {
+    const sure =
+      keepForm ??
+      (await ask({
+        title: 'Remove this photo?',
+        message: 'The record and its other photos stay.',
+        answers: [{ label: 'Remove', variant: 'danger' }],
+      }));
+    if (sure) dispatch(removePhoto(place, photoId));
+  }
+
+  function open(photoId: string) {
+    Keyboard.dismiss();
+    navigation.navigate('PhotoViewer', { photoId, ownerId });
+  }
+
+  const messages = notes?.map(note => <Notice key={note} tone="danger" message={note} />);
+  return (
+    <View style={styles.stack}>
+      {photos.length > 0 && <Thumbnails photos={photos} onOpen={open} onRemove={remove} />}
+      {copying > 0 && (
+        <ProgressBar
+          label={`Adding ${counted(copying, 'photo')}`}
+          fraction={1 - copying / photos.length}
+        />
+      )}
+      <View style={flow.wrap}>
+        {slots.map(({ label, glyph, chooser }) => (
+          <Button
+            key={label}
+            label={label}
+            glyph={glyph}
+            variant="outline"
+            size="small"
+            busy={choosing}
+            onPress={() => choose(chooser)}
+            style={styles.slot}
+          />
+        ))}
+      </View>
+      {obstacle && (
+        <ObstacleNotice
+          key={obstacle}
+          obstacle={obstacle}
+          beforeLeaving={keepForm}
+          onCleared={() => setObstacle(undefined)}
+        />
+      )}
+      {feed ? (
+        <Viewfinder
+          feed={feed}
+          photos={photos}
+          onSnap={() => choose(feed.snap)}
+          onClose={() => setFeed(undefined)}
+        >
+          {messages}
+        </Viewfinder>
+      ) : (
+        messages
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.sm },
+  slot: { flexGrow: 1, minHeight: sizes.field, borderStyle: 'dashed', borderRadius: corners.row },
+});

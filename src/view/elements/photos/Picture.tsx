@@ -1,0 +1,88 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { Icon } from '../../../design-system/components/Icon';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { usePalette } from '../../../design-system/palette';
+import { space } from '../../../design-system/tokens/space';
+import type { AttachedPhoto } from '../../../shared/redux/photoSlice';
+import { photoFiles } from '../../../shared/services/photos/files';
+import type { Rendition } from '../../../shared/services/photos/types';
+
+export const MISSING = 'Not on this device';
+
+interface Props {
+  photo: AttachedPhoto;
+  rendition: Rendition;
+  /** iOS decodes a photo at its frame's size, so one to zoom into gets a larger frame, scaled down. */
+  oversize?: number;
+  /** Called when the file turns out to be missing. */
+  onMissing?: () => void;
+}
+
+function StoredPicture({ photo: { fileName }, rendition, oversize = 1, onMissing }: Props) {
+  /** Undefined while it is looked for, and null when it is missing. */
+  const [uri, setUri] = useState<string | null>();
+  useEffect(() => {
+    let wanted = true;
+    const opening = photoFiles.open(fileName, rendition).catch(() => null);
+    opening.then(file => wanted && setUri(file?.uri ?? null));
+    return () => {
+      wanted = false;
+      opening.then(file => file?.release());
+    };
+  }, [fileName, rendition]);
+  useEffect(() => {
+    if (uri === null) onMissing?.();
+  }, [uri, onMissing]);
+
+  const full = rendition === 'full';
+  if (uri === undefined) return null;
+  if (uri === null) {
+    return (
+      <View testID="photo-missing" style={styles.missing}>
+        <Icon glyph={ImageOff} shade="inkSoft" size={full ? 48 : 20} />
+        {full && (
+          <>
+            <Txt type="title">{MISSING}</Txt>
+            <Txt shade="inkSoft" align="center">
+              Pictures stay on the device that took them. Sync carries only the record.
+            </Txt>
+          </>
+        )}
+      </View>
+    );
+  }
+  const side = `${100 * oversize}%` as const;
+  return (
+    <Image
+      source={{ uri }}
+      resizeMode={full ? 'contain' : 'cover'}
+      // On Android, a tile is decoded at its own size, and a photo to zoom into is decoded whole.
+      resizeMethod={full ? 'none' : 'resize'}
+      accessibilityIgnoresInvertColors
+      onError={() => setUri(null)}
+      style={{ width: side, height: side, transform: [{ scale: 1 / oversize }] }}
+    />
+  );
+}
+
+/** Fills its parent with a photo, or with a placeholder. The parent names it for screen readers. */
+export function Picture(props: Props) {
+  const { well, clear, link } = usePalette();
+  const backgroundColor = props.rendition === 'full' ? clear : well;
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, flow.center, { backgroundColor }]}>
+      {props.photo.copying ? (
+        <ActivityIndicator color={link} />
+      ) : (
+        <StoredPicture key={props.photo.fileName} {...props} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  missing: { ...flow.center, gap: space.sm, maxWidth: 280 },
+});
