@@ -1,0 +1,2 @@
+// Jest puts this in the package's place in every test.
+export { launchCamera, launchImageLibrary } from '../phoneCamera';

@@ -1,0 +1,2 @@
+// Jest puts this in the package's place in every test.
+export { check, PERMISSIONS, request } from '../phoneCamera';
