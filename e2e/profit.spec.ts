@@ -146,7 +146,7 @@ test('Undo returns a linked card, and profit can be hidden from customers', asyn
   await sell(page, 'chari');
   await done(page);
   await button(page, 'Undo').click();
-  await button(page, /^Hide profit/).click();
+  await button(page, /^Hide Profit/).click();
   await sell(page, 'chari');
   await expect(outcome(page)).toHaveText('••••');
   await done(page);

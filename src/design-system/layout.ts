@@ -11,8 +11,8 @@ export function useLayout() {
     height,
     tablet,
     textScale,
-    /** Text is so large for this width that things side by side should stack. */
-    cramped: width / textScale < 280,
+    /** Text is so large for this width, or a tablet's pane, that things side by side should stack. */
+    cramped: (tablet ? width / 2 : width) / textScale < 280,
     margin: tablet ? space.xl : width < 375 ? space.md : space.lg,
   };
 }

@@ -20,7 +20,11 @@ export function FloatingBar({ message, urgent, action }: Props) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <View
-      style={[styles.bar, { backgroundColor: hero, borderColor: urgent ? dangerFill : outline }]}
+      style={[
+        styles.bar,
+        !action && styles.seeThrough,
+        { backgroundColor: hero, borderColor: urgent ? dangerFill : outline },
+      ]}
     >
       <Txt role={urgent ? 'alert' : 'status'} type="strong" shade="onHero" style={styles.message}>
         {message}
@@ -46,6 +50,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
     boxShadow: shadows.floating,
   },
+  seeThrough: { pointerEvents: 'none' },
   message: { ...flow.fill, paddingVertical: 14 },
   action: { ...flow.center, alignSelf: 'stretch', paddingHorizontal: space.lg },
 });

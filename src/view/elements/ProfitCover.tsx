@@ -10,6 +10,9 @@ import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { changeSettings } from '../../shared/redux/settingsSlice';
 
 interface Props {
+  /** The words before and after the figure, as the children show them. */
+  caption: string;
+  note?: string | null;
   profit: string;
   shade: Shade;
   /** Draws the figure, or the dots that stand for it. */
@@ -17,12 +20,12 @@ interface Props {
 }
 
 /** A profit on a screen that customers see. A tap hides or shows all of them. */
-export function ProfitCover({ profit, shade, children }: Props) {
+export function ProfitCover({ caption, note, profit, shade, children }: Props) {
   const dispatch = useAppDispatch();
   const hidden = useAppSelector(state => state.settings.profitHidden);
   return (
     <Touch
-      label={hidden ? 'Show profit' : `Hide profit, ${profit}`}
+      label={[hidden ? 'Show' : 'Hide', caption, !hidden && profit, note].filter(Boolean).join(' ')}
       onPress={() => dispatch(changeSettings({ profitHidden: !hidden }))}
       style={flow.row}
     >

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../design-system/components/Badge';
+import { Platform, StyleSheet, View, type Role } from 'react-native';
 import { useSurface } from '../../design-system/components/Card';
 import { Touch } from '../../design-system/components/Touch';
 import { Txt } from '../../design-system/components/Txt';
@@ -11,10 +10,13 @@ import { space } from '../../design-system/tokens/space';
 import type { Stock } from '../../shared/ledger/stock';
 import { useMoney } from './useLedger';
 
+/** Browsers want options inside a listbox, a role that phones do not have. */
+const LIST_ROLE = (Platform.OS === 'web' ? 'listbox' : 'list') as Role;
+
 export function SuggestionList({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View
-      role={'listbox' as 'list'}
+      role={LIST_ROLE}
       aria-label={label}
       {...keepsFocus}
       style={[styles.list, useSurface('raised')]}
@@ -44,15 +46,14 @@ interface StockProps {
 export function StockSuggestion({ stock, role = 'option', onPick }: StockProps) {
   const { name, condition, setName, sellCents } = stock.item;
   const price = useMoney().show(sellCents);
-  const detail = [setName, `${stock.left} left`].filter(Boolean);
+  const detail = [condition, setName, `${stock.left} left`].filter(Boolean);
   return (
     <Touch
       role={role}
-      label={[name, condition, ...detail, price].join(', ')}
+      label={[name, ...detail, price].join(', ')}
       onPress={() => onPick(stock)}
       style={styles.option}
     >
-      <Badge text={condition} tone="blue" />
       <View style={flow.fill}>
         <Txt type="title">{name}</Txt>
         <Txt type="small" shade="inkSoft">

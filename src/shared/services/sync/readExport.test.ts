@@ -101,8 +101,9 @@ test('a byte-order mark, line ends, indentation, key order and escapes make no d
     `\ufeff${pretty.replaceAll('\n', '\r\n')}\r\n`,
     `\n ${pretty.replaceAll('\n', '\r')}`,
   ]) {
-    for (const piece of [1, 7, Infinity])
+    for (const piece of [1, 7, Infinity]) {
       expect((await read(text, piece)).entries).toEqual([['orders', sale]]);
+    }
   }
 });
 

@@ -49,11 +49,10 @@ export function Outcome({ form, dayKey }: Pick<EntryForm, 'form'> & { dayKey: Da
       : tradeGainOf(record) > 0
         ? ['Trade gain', tradeGainOf(record)]
         : ['New cards cost', costToPlace(record)];
+  const note = certaintyLabels[certaintyOf(record)];
   return (
-    <ProfitCover profit={money.show(cents)} shade="inkSoft">
-      {value => (
-        <FooterFigure caption={name} value={value} note={certaintyLabels[certaintyOf(record)]} />
-      )}
+    <ProfitCover caption={name} note={note} profit={money.show(cents)} shade="inkSoft">
+      {value => <FooterFigure caption={name} value={value} note={note} />}
     </ProfitCover>
   );
 }

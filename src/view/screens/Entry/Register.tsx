@@ -1,8 +1,8 @@
 import { memo, useCallback, useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { Choices } from '../../../design-system/components/Choices';
-import { FieldMessage, Input, Labelled } from '../../../design-system/components/Field';
+import { Input, Labelled } from '../../../design-system/components/Field';
 import { Keypad } from '../../../design-system/components/Keypad';
 import { Stepper } from '../../../design-system/components/Stepper';
 import { keepsFocus } from '../../../design-system/keys';
@@ -72,7 +72,10 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
       const keeps = key === 'backspace' || (typedInto.current === slot && !followsCards);
       const decimals = slot === 'amount' ? money.digits : 0;
       type(slot, afterKey(keeps ? values[slot] : '', key, decimals));
-      if (!inputs.current[slot]?.isFocused()) inputs.current[slot]?.focus();
+      if (inputs.current[slot]?.isFocused()) return;
+      // Android leaves another field's keyboard up when focus moves to one that has none.
+      Keyboard.dismiss();
+      inputs.current[slot]?.focus();
     },
     [form, money, slot, type],
   );
@@ -114,7 +117,7 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
       )}
       <View style={cramped ? flow.tight : styles.fields}>
         <View style={!cramped && flow.fill}>
-          <Labelled label={label}>
+          <Labelled label={label} error={errors.amount?.message}>
             <Input
               {...typable('amount')}
               autoFocus
@@ -128,7 +131,7 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
           </Labelled>
         </View>
         <View style={!cramped && styles.count}>
-          <Labelled label="Card count">
+          <Labelled label="Card count" error={errors.count?.message}>
             <Stepper
               {...typable('count')}
               label="Card count"
@@ -142,8 +145,6 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
           </Labelled>
         </View>
       </View>
-      <FieldMessage error={errors.amount?.message} />
-      <FieldMessage error={errors.count && `Card count: ${errors.count.message}`} />
       <View {...keepsFocus} style={styles.register}>
         <PaymentChoices form={form} change={change} />
         <Keypad

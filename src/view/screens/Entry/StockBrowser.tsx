@@ -22,7 +22,12 @@ function StockSheet({ linking, onClose }: { linking: Linking; onClose: () => voi
     query === '' ? 'No cards in stock — add them in Inventory' : 'No card in stock matches';
   return (
     <Sheet title={TITLE} onClose={onClose} tall ownScroll>
-      <SearchBox label="Search stock" placeholder="Card name" value={query} onChange={setQuery} />
+      <SearchBox
+        label="Search stock"
+        placeholder="Search by name"
+        value={query}
+        onChange={setQuery}
+      />
       {complete ? (
         <FlashList
           data={matches}

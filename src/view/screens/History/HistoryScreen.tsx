@@ -36,7 +36,7 @@ export function HistoryScreen() {
         <Choices label="Kind" look="segments" choices={segments} value={kind} onChange={setKind} />
         <SearchBox
           label="Search"
-          placeholder="Card name, method or note"
+          placeholder="Search names, methods, notes"
           value={query}
           onChange={setQuery}
         />

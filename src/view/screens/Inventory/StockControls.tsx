@@ -46,7 +46,7 @@ export function StockControls({ view, onChange, rows }: Props) {
     <View style={styles.controls}>
       <SearchBox
         label="Search inventory"
-        placeholder="Card name"
+        placeholder="Search by name"
         value={view.query}
         onChange={query => onChange({ ...view, query })}
       />

@@ -3,6 +3,7 @@ import { Hero, Rule } from '../../../design-system/components/Card';
 import { HeroFigure } from '../../../design-system/components/Figures';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectTodayReadable } from '../../../shared/redux/selectors';
 import { dayTally, tally, unknownCostNote } from '../../../shared/ledger/totals';
@@ -35,7 +36,11 @@ export function TodayStrip() {
           />
         </View>
         <View style={styles.figure}>
-          <ProfitCover profit={shown(money.show(sum.grossCents))} shade="onHeroSoft">
+          <ProfitCover
+            caption="Profit"
+            profit={shown(money.show(sum.grossCents))}
+            shade="onHeroSoft"
+          >
             {value => <HeroFigure label="Profit" value={value} testID="today-profit" />}
           </ProfitCover>
         </View>
@@ -50,6 +55,6 @@ export function TodayStrip() {
 }
 
 const styles = StyleSheet.create({
-  pair: flow.wrap,
+  pair: { ...flow.wrap, columnGap: space.xl },
   figure: { flexGrow: 1 },
 });

@@ -1,0 +1,32 @@
+import { expect, test } from '@playwright/test';
+import { axeProblems, enlargeText, layoutProblems, settle } from './support/audit';
+import { tour } from './support/tour';
+
+const setups = [
+  { name: 'a light phone', width: 390, height: 844, colorScheme: 'light', text: 1 },
+  { name: 'a dark phone, 320 wide', width: 320, height: 568, colorScheme: 'dark', text: 1 },
+  { name: 'a phone with 200% text', width: 360, height: 740, colorScheme: 'light', text: 2 },
+  { name: 'a dark tablet', width: 1024, height: 768, colorScheme: 'dark', text: 1 },
+  { name: 'an upright tablet with 200% text', width: 768, height: 1024, colorScheme: 'light', text: 2 },
+] as const;
+
+for (const { name, width, height, colorScheme, text } of setups) {
+  test(`every screen passes axe, fits and can be tapped on ${name}`, async ({ page, baseURL }) => {
+    test.setTimeout(400_000);
+    const elsewhere = [];
+    page.context().on('request', request => {
+      if (new URL(request.url()).origin !== baseURL) elsewhere.push(request.url());
+    });
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await enlargeText(page, text);
+    const problems = [];
+    await tour(page, async screen => {
+      await settle(page);
+      const found = [...(await axeProblems(page)), ...(await layoutProblems(page))];
+      problems.push(...found.map(problem => `${screen}: ${problem}`));
+    });
+    expect(problems).toEqual([]);
+    expect(elsewhere).toEqual([]);
+  });
+}

@@ -1,0 +1,100 @@
+import { expect, type Page } from '@playwright/test';
+import { generateEntries } from '../../test/generate';
+import {
+  button,
+  choice,
+  dayKey,
+  done,
+  field,
+  fillEntry,
+  linkCard,
+  openApp,
+  openTab,
+  rows,
+  sheet,
+} from './app';
+
+/** Walks through every screen of a shop with some history, calling `look` on each. */
+export async function tour(page: Page, look: (name: string) => Promise<void>) {
+  const tap = (name: string | RegExp) => button(page, name).first().click();
+  const tablet = (page.viewportSize()?.width ?? 0) >= 768;
+  const entries = generateEntries({ orders: 240, ordersPerDay: 40, items: 40, today: dayKey(), seed: 3 });
+  const stock = entries.find(([list]) => list === 'inventory')?.[1];
+  Object.assign(stock ?? {}, { name: 'Amber Drake ex', quantity: 12, acquiredAt: dayKey(75) });
+  await openApp(page, { entries });
+  await look('sell');
+
+  await tap('Complete Sale');
+  for (const key of ['4', '5']) await tap(key);
+  await look('sale');
+  await field(page, 'Card names').fill('amber');
+  await look('suggestions');
+  await linkCard(page, 'amber');
+  await fillEntry(page, { names: ['Tidal Oracle'], notes: 'Regular customer' });
+  await look('sale-cards');
+  await tap('Browse stock');
+  await look('stock-browser');
+  await button(sheet(page), 'Close').click();
+  await tap('Close');
+  await look('question');
+  await tap('Keep editing');
+  await done(page);
+  await look('toast');
+
+  await tap('Trade-in');
+  await tap('Done');
+  await look('trade');
+  await fillEntry(page, { direction: 'I paid them', amount: '30', names: ['Storm Titan', 'Iron Lynx'] });
+  await page.getByRole('switch').click();
+  await tap('Done');
+  await field(page, 'Sell price').first().fill('40');
+  await look('deal-cards');
+  await field(page, 'Sell price').last().fill('20');
+  await done(page);
+
+  await openTab(page, 'History');
+  await look('history');
+  await field(page, 'Search').fill('amber drake');
+  await rows(page).filter({ hasText: 'Tidal Oracle' }).click();
+  await look('record');
+  if (!tablet) await tap('Back');
+  await tap('Calendar');
+  await look('calendar');
+  await tap('Back');
+
+  await openTab(page, 'Inventory');
+  await look('inventory');
+  await tap(/^Amber Drake ex, /);
+  await look('item');
+  await tap('Edit');
+  await look('item-form');
+  await tap(/^Acquired date/);
+  await look('date-picker');
+  await button(sheet(page), 'Close').click();
+  await tap('Close');
+  if (!tablet) await tap('Back');
+
+  await openTab(page, 'Analytics');
+  await look('analytics');
+  await choice(page, 'Custom').click();
+  await page.getByRole('heading', { name: 'Most profitable cards' }).scrollIntoViewIfNeeded();
+  await look('analytics-ranking');
+  await tap(/daily costs/i);
+  await look('daily-costs');
+  await tap('Add cost');
+  await look('cost-form');
+  await tap('Close');
+  await tap('Back');
+
+  await openTab(page, 'More');
+  await look('more');
+  for (const name of ['Photo wall', 'Sync', 'Card database']) {
+    await tap(name);
+    await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    await look(name.toLowerCase().replace(' ', '-'));
+    await tap('Back');
+  }
+  await tap('Premium');
+  await tap(/^End /);
+  await look('paywall');
+}
