@@ -9,7 +9,7 @@ import {
   send,
 } from '../../../test/exports';
 import { link, Shop } from '../../../test/shop';
-import { allEntries } from './exportFile';
+import { Trader } from '../../../test/trading';
 import { listStock } from './inventory';
 import { itemsOfDeal } from './itemChanges';
 import { stillDue } from './merge';
@@ -208,31 +208,19 @@ describe('stock across devices', () => {
   });
 });
 
-/** One thing that a seller might do, to whichever record the number picks. */
-function act(shop: Shop, action: number, pick: number, cents: number) {
-  const live = allEntries(shop.ledger).filter(([, record]) => isLive(record));
-  const anyOf = (...lists: string[]) => {
-    const found = live.filter(([list]) => lists.includes(list));
-    return found[pick % found.length]?.[1];
-  };
-  const [item, deal, record] = [anyOf('inventory'), anyOf('deals'), anyOf('orders', 'deals')];
-  const links = item ? [link(item)] : [];
-  const actions = [
-    () => shop.addItem({ buyCents: cents, left: 1 + (pick % 3) }),
-    () => shop.sell(cents, { links }),
-    () => shop.sell(cents, { links, otherCostCents: pick }),
-    () => shop.buyIn(cents),
-    () => shop.trade(cents - 2000, { links }),
-    () => deal && shop.stock(deal, [{ quantity: 3 }, {}]),
-    () => record && shop.edit(record, { amountCents: cents }),
-    () => record && shop.remove(record),
-    () => item && shop.editItem(item, { buyCents: cents, correctPast: pick % 2 === 0 }),
-    () => item && shop.editItem(item, { left: pick % 3 }),
+/** One of the trader's random moves, or an edit of any item, which may be another device's. */
+function act(shop: Trader, pick: number) {
+  const items = shop.ledger.items.values().filter(isLive);
+  const item = items[pick % items.length];
+  const moves = [
+    ...Object.values(shop.moves),
+    shop.moves.sell,
+    shop.moves.stock,
+    () => item && shop.editItem(item, { left: pick % 3, sellCents: pick }),
     () => item && shop.removeItem(item),
-    () => shop.addCost(cents),
   ];
   try {
-    actions[action % actions.length]();
+    moves[pick % moves.length]();
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
   }
@@ -242,25 +230,24 @@ test('devices with skewed clocks that edit and swap files in any order end up th
   const step = fc.record({
     device: fc.nat(2),
     action: fc.nat(17),
-    pick: fc.nat(50),
-    cents: fc.nat(5000),
+    pick: fc.noBias(fc.nat(5000)),
   });
   const skews = fc.array(fc.integer({ min: -2000, max: 2000 }), { minLength: 2, maxLength: 3 });
   const steps = fc.array(step, { minLength: 20, maxLength: 70, size: 'max' });
   const converges = fc.asyncProperty(skews, steps, async (minutes, script) => {
     const shops = minutes.map((skew, at) => {
-      const shop = new Shop(`device-${at}`);
+      const shop = new Trader(`device-${at}`);
       shop.now += skew * 60_000 + at;
       return shop;
     });
     const files = [fileWith({ inventory: [plain.item] }), fileWith({ orders: [plain.order] })];
-    for (const { device, action, pick, cents } of script) {
+    for (const { device, action, pick } of script) {
       const shop = shops[device % shops.length];
       const file = files[pick % files.length];
-      if (action < 12) act(shop, action, pick, cents);
+      if (action < 12) act(shop, pick);
       else if (action < 14) files.push(await exportOf(shop.ledger));
       else if (action < 15) await send(shops[pick % shops.length], shop);
-      else await importInto(shop, file, action === 17 ? cents % 6 : undefined);
+      else await importInto(shop, file, action === 17 ? pick % 7 : undefined);
     }
 
     const versions = shops.flatMap(shop => shop.changes.flat().map(([, record]) => record));

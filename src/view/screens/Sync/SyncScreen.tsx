@@ -18,31 +18,11 @@ export function SyncScreen() {
   const lastExportAt = useAppSelector(({ settings }) => settings.lastExportAt);
   const instantText = useInstantText();
   const disabled = !complete || state.step === 'working';
-  const exporting = state.step === 'exported' || ('task' in state && state.task === 'export');
-  const importing = state.step !== 'idle' && !exporting;
+  const outcome = <Outcome state={state} />;
 
-  const importCard = (
-    <Card title="Get another device’s records">
-      {importing ? (
-        <Outcome state={state} />
-      ) : (
-        <Txt shade="inkSoft">
-          Choose a file that it exported. You see what will change first, and nothing is added
-          twice.
-        </Txt>
-      )}
-      <Button
-        label="Import"
-        variant="outline"
-        glyph={Download}
-        disabled={disabled}
-        onPress={startImport}
-      />
-    </Card>
-  );
-
+  // The key starts the summary, and what follows Apply, at the top of the page.
   return (
-    <Screen title="Sync" subtitle="Keep two devices in step with a file">
+    <Screen title="Sync" subtitle="Two devices, one file">
       {state.step === 'preview' ? (
         <ScreenScroll key="summary">
           <ImportSummary
@@ -54,6 +34,7 @@ export function SyncScreen() {
       ) : (
         <ScreenScroll>
           {!complete && <WaitingNotice />}
+          {state.task === 'apply' && <Card>{outcome}</Card>}
           <Card title="Send this device’s records">
             <Txt shade="inkSoft">
               One file holds every sale, deal, card and daily cost. Photo images are not in the
@@ -62,10 +43,23 @@ export function SyncScreen() {
             <Txt type="label">
               {lastExportAt ? `Last export: ${instantText(lastExportAt)}` : 'No export yet'}
             </Txt>
-            {exporting && <Outcome state={state} />}
+            {state.task === 'export' && outcome}
             <Button label="Export" glyph={Upload} disabled={disabled} onPress={startExport} />
           </Card>
-          {importCard}
+          <Card title="Get another device’s records">
+            <Txt shade="inkSoft">
+              Choose a file that it exported. You see what will change first, and nothing is added
+              twice.
+            </Txt>
+            {state.task === 'check' && outcome}
+            <Button
+              label="Import"
+              variant="outline"
+              glyph={Download}
+              disabled={disabled}
+              onPress={startImport}
+            />
+          </Card>
           <Txt type="small" shade="inkSoft">
             For both devices to match, export from each and import on the other. Where both changed
             a record, the later change is kept.

@@ -16,12 +16,12 @@ import type { Report } from '../../../shared/services/sync/pace';
 export type Task = 'export' | 'check' | 'apply';
 
 export type SyncState =
-  | { step: 'idle' }
+  | { step: 'idle'; task?: undefined }
   | { step: 'working'; task: Task; fraction: number }
   | { step: 'failed'; task: Task; message: string; cause?: string }
-  | { step: 'exported'; file: Exported }
-  | { step: 'preview'; preview: ImportPreview }
-  | { step: 'imported'; counts: MergeCounts };
+  | { step: 'exported'; task: 'export'; file: Exported }
+  | { step: 'preview'; task: 'check'; preview: ImportPreview }
+  | { step: 'imported'; task: 'apply'; counts: MergeCounts };
 
 const idle: SyncState = { step: 'idle' };
 
@@ -77,16 +77,18 @@ export function useSync() {
     startExport: () =>
       run('export', async report => ({
         step: 'exported',
+        task: 'export',
         file: await dispatch(exportLedger(report)),
       })),
     startImport: () =>
       run('check', async report => {
         const preview = await dispatch(previewImport(report));
-        return preview ? { step: 'preview', preview } : idle;
+        return preview ? { step: 'preview', task: 'check', preview } : idle;
       }),
     apply: (preview: ImportPreview) =>
       run('apply', async report => ({
         step: 'imported',
+        task: 'apply',
         counts: await dispatch(applyImport(preview, report)),
       })),
     cancel: () => setState(idle),
