@@ -22,9 +22,9 @@ import { failReads, failWrites } from './support/faults';
 
 /** `other` is a second device: a browser profile that shares no storage with that of `page`. */
 const test = base.extend<{ other: Page }>({
-  other: async ({ browser }, use) => {
+  other: async ({ browser }, provide) => {
     const profile = await browser.newContext();
-    await use(await profile.newPage());
+    await provide(await profile.newPage());
     await profile.close();
   },
 });
