@@ -24,7 +24,7 @@ export interface Addition extends Pending {
   dayKey: DayKey;
 }
 
-export interface Removal extends Pending {
+interface Removal extends Pending {
   action: 'remove';
   /** The record's `updatedAt` at the time. A later one shows that the form was saved. */
   ownerVersion: string | null;

@@ -48,7 +48,7 @@ export const restoreChanges = (): Thunk<Promise<PhotoChange[] | null>> => (dispa
 };
 
 /** If this fails, the changes still reach their record from memory. */
-export const storeChanges = (): Work => async (dispatch, getState) => {
+const storeChanges = (): Work => async (dispatch, getState) => {
   if (!(await dispatch(restoreChanges()))) return;
   await storedPhotoChanges.write(selectPhotoChanges(getState())).catch(() => undefined);
 };
@@ -58,7 +58,7 @@ export const report = (to: Pick<PhotoChange, 'ownerId' | 'confirmed'>, note: str
   to.confirmed ? showProblem(note) : photoActions.noteAdded({ ownerId: to.ownerId, note });
 
 /** Clears temporary storage of whatever no photo is waiting on. */
-export const sweepSources = (): Work => async (dispatch, getState) => {
+const sweepSources = (): Work => async (dispatch, getState) => {
   if (!(await dispatch(restoreChanges()))) return;
   const sources = await photoFiles.listSources().catch(() => []);
   const { changes, choosing } = getState().photos;

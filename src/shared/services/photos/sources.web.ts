@@ -84,11 +84,14 @@ export const photoSources: PhotoSources = {
   async camera({ mayLeave }) {
     await mayLeave;
     const video = { facingMode: 'environment', width: { ideal: LONG_SIDE } };
-    try {
-      return { feed: await feedOf(await navigator.mediaDevices.getUserMedia({ video })) };
-    } catch (error) {
-      return { obstacle: (error instanceof Error && obstacles[error.name]) || 'cameraFailed' };
-    }
+    const opening = navigator.mediaDevices
+      .getUserMedia({ video })
+      .then(feedOf)
+      .then(
+        feed => ({ feed }),
+        (error: Error) => ({ obstacle: obstacles[error.name] ?? 'cameraFailed' }),
+      );
+    return { opening };
   },
 
   // The chooser opens only within the tap itself, so the draft is stored while it opens.

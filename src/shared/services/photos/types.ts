@@ -17,7 +17,7 @@ export class PhotoError extends Error {
 }
 
 /** A chosen photo, waiting in temporary storage. */
-export type Picked = Pick<Addition, 'label' | 'source' | 'size'>;
+type Picked = Pick<Addition, 'label' | 'source' | 'size'>;
 
 /** Why the camera or the library gave nothing. */
 export type Obstacle = 'denied' | 'restricted' | 'noCamera' | 'cameraFailed' | 'libraryFailed';
@@ -37,7 +37,8 @@ export interface Choice {
   /** How many were chosen beyond the room that there was. */
   extra?: number;
   obstacle?: Obstacle;
-  feed?: CameraFeed;
+  /** A browser's camera. Its question can go unanswered for good, so nothing else waits on it. */
+  opening?: Promise<{ feed?: CameraFeed; obstacle?: Obstacle }>;
 }
 
 /** The app may be killed once it is out of sight, so it leaves only when `mayLeave` resolves. */

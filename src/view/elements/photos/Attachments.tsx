@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { useAsk } from '../../../design-system/components/Dialog';
@@ -25,6 +25,14 @@ const slots = [
   { label: 'Library', glyph: Images, chooser: photoSources.library },
 ];
 
+function CopyProgress({ left }: { left: number }) {
+  const [total, setTotal] = useState(left);
+  if (left > total) setTotal(left);
+  // The photo in hand counts as half done.
+  const fraction = (total - left + 0.5) / total;
+  return <ProgressBar label={`Adding ${counted(left, 'photo')}`} fraction={fraction} />;
+}
+
 /** A record's photos, with the ways to add, open and remove them. */
 export function Attachments(place: PhotoPlace) {
   const { ownerId, keepForm } = place;
@@ -36,6 +44,13 @@ export function Attachments(place: PhotoPlace) {
   const choosing = useAppSelector(state => state.photos.choosing !== null);
   const [obstacle, setObstacle] = useState<Obstacle>();
   const [feed, setFeed] = useState<CameraFeed>();
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
   const copying = photos.filter(photo => photo.copying).length;
 
   async function choose(chooser: Chooser) {
@@ -43,7 +58,13 @@ export function Attachments(place: PhotoPlace) {
     Keyboard.dismiss();
     const choice = await dispatch(choosePhotos(place, chooser));
     setObstacle(choice.obstacle);
-    if (choice.feed || choice.obstacle) setFeed(choice.feed);
+    if (choice.obstacle) setFeed(undefined);
+    const opened = await choice.opening;
+    if (!opened) return;
+    // A camera that is allowed after the form has closed must not stay on.
+    if (!mounted.current) return opened.feed?.stop();
+    setObstacle(opened.obstacle);
+    setFeed(opened.feed);
   }
 
   async function remove(photoId: string) {
@@ -66,26 +87,7 @@ export function Attachments(place: PhotoPlace) {
   return (
     <View style={styles.stack}>
       {photos.length > 0 && <Thumbnails photos={photos} onOpen={open} onRemove={remove} />}
-      {copying > 0 && (
-        <ProgressBar
-          label={`Adding ${counted(copying, 'photo')}`}
-          fraction={1 - copying / photos.length}
-        />
-      )}
-      <View style={flow.wrap}>
-        {slots.map(({ label, glyph, chooser }) => (
-          <Button
-            key={label}
-            label={label}
-            glyph={glyph}
-            variant="outline"
-            size="small"
-            busy={choosing}
-            onPress={() => choose(chooser)}
-            style={styles.slot}
-          />
-        ))}
-      </View>
+      {copying > 0 && <CopyProgress left={copying} />}
       {obstacle && (
         <ObstacleNotice
           key={obstacle}
@@ -106,6 +108,21 @@ export function Attachments(place: PhotoPlace) {
       ) : (
         messages
       )}
+      {/* Last, so that a message appears where the seller has just tapped, and not out of sight. */}
+      <View style={flow.wrap}>
+        {slots.map(({ label, glyph, chooser }) => (
+          <Button
+            key={label}
+            label={label}
+            glyph={glyph}
+            variant="outline"
+            size="small"
+            busy={choosing}
+            onPress={() => choose(chooser)}
+            style={styles.slot}
+          />
+        ))}
+      </View>
     </View>
   );
 }

@@ -5,8 +5,14 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { space } from '../../../design-system/tokens/space';
 
+interface Props {
+  edge: 'top' | 'bottom';
+  hidden?: boolean;
+  children: ReactNode;
+}
+
 /** Controls over the top or the bottom of a full-screen picture, clear of notches and bars. */
-export function EdgeBar({ edge, children }: { edge: 'top' | 'bottom'; children: ReactNode }) {
+export function EdgeBar({ edge, hidden, children }: Props) {
   const insets = useSafeAreaInsets();
   const place = {
     [edge]: 0,
@@ -15,7 +21,7 @@ export function EdgeBar({ edge, children }: { edge: 'top' | 'bottom'; children: 
     paddingRight: insets.right + space.lg,
     backgroundColor: usePalette().scrim,
   };
-  return <View style={[styles.bar, place]}>{children}</View>;
+  return hidden ? null : <View style={[styles.bar, place]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

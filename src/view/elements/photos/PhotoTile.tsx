@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSurface } from '../../../design-system/components/Card';
 import { Touch } from '../../../design-system/components/Touch';
 import { corners } from '../../../design-system/tokens/corners';
 import type { AttachedPhoto } from '../../../shared/redux/photoSlice';
@@ -22,7 +23,7 @@ export function PhotoTile({ photo, label, side, onPress }: Props) {
     <Touch
       label={state ? `${label}, ${state}` : label}
       onPress={onPress}
-      style={[styles.tile, { width: side, height: side }]}
+      style={[styles.tile, useSurface(), { width: side, height: side }]}
     >
       <Picture photo={photo} rendition="thumbnail" onMissing={onMissing} />
     </Touch>

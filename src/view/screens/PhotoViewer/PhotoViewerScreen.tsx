@@ -49,16 +49,19 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(positionOf(index + step));
   }
-  const moves = useStage({ stage, photo, has, onTurn, onClose: close });
+  /** A tap puts the controls away, as they can cover the photo's edges. */
+  const [bare, setBare] = useState(false);
+  const onTap = () => setBare(was => !was);
+  const moves = useStage({ stage, photo, has, onTurn, onClose: close, onTap });
   const { zoomed, turn, move, zoom } = moves;
 
-  // At either end a button is disabled, and would take the keyboard's focus away with it.
+  // A button that is disabled or put away would take the keyboard's focus with it.
   const frame = useRef<View>(null);
   const [first, last] = [!has(-1), !has(1)];
   const focused = useIsFocused();
   useEffect(() => {
     if (focused) frame.current?.focus();
-  }, [first, last, focused]);
+  }, [first, last, focused, bare]);
 
   const keys = onKeys({
     Escape: close,
@@ -98,7 +101,7 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
           <Pages photos={photos} index={index} stage={stage} moves={moves} />
         </View>
       </GestureDetector>
-      <EdgeBar edge="top">
+      <EdgeBar edge="top" hidden={bare}>
         <View aria-live="polite" style={flow.fill}>
           <Heading maxScale={1.5}>{positionOf(index)}</Heading>
           <Txt type="small" numberOfLines={2} maxScale={1.5}>
@@ -112,7 +115,7 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
         />
         <IconButton label="Close" glyph={X} onPress={close} />
       </EdgeBar>
-      <EdgeBar edge="bottom">
+      <EdgeBar edge="bottom" hidden={bare}>
         <IconButton
           label="Previous photo"
           glyph={ChevronLeft}

@@ -16,6 +16,7 @@ interface Options {
   has: (step: number) => boolean;
   onTurn: (step: number) => void;
   onClose: () => void;
+  onTap: () => void;
 }
 
 function glide(value: Animated.Value, toValue: number) {
@@ -25,7 +26,7 @@ function glide(value: Animated.Value, toValue: number) {
 }
 
 /** The viewer's movement: its gestures, the same moves for keys and buttons, and what to draw. */
-export function useStage({ stage, photo, has, onTurn, onClose }: Options) {
+export function useStage({ stage, photo, has, onTurn, onClose, onTap }: Options) {
   const [values] = useState(() => ({
     scale: new Animated.Value(1),
     x: new Animated.Value(0),
@@ -131,12 +132,17 @@ export function useStage({ stage, photo, has, onTurn, onClose }: Options) {
     .maxDistance(40)
     .onEnd(({ x, y }, completed) => completed && toggleZoom({ x, y }));
 
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(10)
+    .onEnd((_, completed) => completed && onTap());
+
   return {
     ...values,
     /** The place of the current photo in the row, counted from the one that was opened. */
     page,
     zoomed,
-    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), doubleTap),
+    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap)),
     turn,
     zoom,
     toggleZoom,

@@ -1,0 +1,314 @@
+import { chromium, expect, test, type Page } from '@playwright/test';
+import {
+  button,
+  confirmDelete,
+  done,
+  field,
+  fillEntry,
+  openApp,
+  openTab,
+  ring,
+  rows,
+  screen,
+  sheet,
+} from './support/app';
+import { phoneOptions } from './support/browser';
+import { failReads, failWrites } from './support/faults';
+import {
+  chooseFiles,
+  heldUpright,
+  imageFile,
+  pictureIn,
+  storedFiles,
+  thumbnails,
+  viewer,
+  withCamera,
+} from './support/photos';
+
+test.use({ launchOptions: withCamera });
+
+const DAY_MS = 86_400_000;
+
+async function startSale(page: Page, names: string[] = []) {
+  await button(page, 'Complete Sale').click();
+  await fillEntry(page, { amount: '45' });
+  if (names.length === 0) return;
+  const files = await Promise.all(names.map(name => imageFile(page, name)));
+  await chooseFiles(page, sheet(page), files);
+}
+
+async function sellWith(page: Page, names: string[]) {
+  await startSale(page, names);
+  await expect(thumbnails(sheet(page))).toHaveCount(names.length);
+  await done(page);
+  await expect(rows(page).first()).toHaveAccessibleName(new RegExp(`${names.length} photo`));
+}
+
+/** Resizing waits until `window.resume()` is called. */
+const holdResizing = (page: Page) =>
+  page.evaluate(() => {
+    const decode = window.createImageBitmap;
+    const resumed = new Promise(resolve => (window.resume = resolve));
+    window.createImageBitmap = blob => resumed.then(() => decode(blob));
+  });
+
+test('stores real files upright and at most 2,048 px, and names the ones that fail', async ({
+  page,
+}) => {
+  await openApp(page);
+  await startSale(page);
+  const large = await imageFile(page, 'large.jpg', 4000, 3000);
+  await chooseFiles(page, sheet(page), [
+    large,
+    { ...large, name: 'torn.jpg', buffer: large.buffer.subarray(0, 100) },
+    heldUpright({ ...large, name: 'upright.jpg' }),
+    { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') },
+    await imageFile(page, 'clear.png', 600, 900),
+  ]);
+  await expect(sheet(page).getByRole('alert')).toHaveText([
+    /^torn\.jpg was not added: it is damaged/,
+    /^notes\.jpg was not added/,
+  ]);
+  await expect(thumbnails(sheet(page))).toHaveCount(3);
+  await done(page);
+
+  await rows(page).first().click();
+  expect(await pictureIn(thumbnails(page).first())).toMatchObject({ width: 400, height: 300 });
+  await thumbnails(page).first().click();
+  for (const [at, picture] of [
+    { width: 2048, height: 1536, top: ['red', 'blue'] },
+    { width: 1536, height: 2048, top: ['blue', 'red'] },
+    { width: 600, height: 900, top: ['red', 'white'] },
+  ].entries()) {
+    await expect(viewer(page).getByRole('heading')).toHaveText(`${at + 1} of 3`);
+    expect(await pictureIn(page.getByTestId('viewer-photo'))).toEqual(picture);
+    await page.keyboard.press('ArrowRight');
+  }
+  await expect.poll(() => storedFiles(page, 'sources')).toEqual([]);
+});
+
+test('acceptance 11: a denied camera says so, and the sale still saves', async ({ page }) => {
+  await openApp(page);
+  await page.context().grantPermissions([]);
+  await startSale(page);
+  await button(page, 'Camera').click();
+  await expect(sheet(page).getByRole('alert')).toContainText('Camera access is off');
+  await button(page, 'Open Settings').click();
+  await expect(sheet(page).getByRole('alert')).toContainText('set Camera to Allow');
+  await done(page);
+  await expect(page.getByTestId('today-revenue')).toContainText('$45');
+});
+
+test('the message clears once the camera is allowed, and each shot is one tap', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.context().grantPermissions([]);
+  await startSale(page);
+  await button(page, 'Camera').click();
+  await expect(button(page, 'Open Settings')).toBeVisible();
+  await page.context().grantPermissions(['camera']);
+  await expect(button(page, 'Open Settings')).toBeHidden();
+
+  await button(page, 'Camera').click();
+  for (const text of ['1 photo attached', '2 photos attached']) {
+    await button(page, 'Take photo').click();
+    await expect(page.getByText(text)).toBeVisible();
+  }
+  const stream = await page.locator('video').evaluateHandle(video => video.srcObject);
+  await button(page, 'Close camera').click();
+  await expect.poll(() => stream.evaluate(feed => feed.active)).toBe(false);
+  await expect(thumbnails(sheet(page))).toHaveCount(2);
+  await done(page);
+  await expect(rows(page).first()).toHaveAccessibleName(/2 photos$/);
+});
+
+test('says when there is no camera, and nothing when the chooser is cancelled', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Requested device not found', 'NotFoundError'));
+  });
+  await button(page, 'Buy-in').click();
+  await button(page, 'Camera').click();
+  await expect(sheet(page).getByRole('alert')).toContainText('No camera was found');
+  await expect(button(page, 'Open Settings')).toBeHidden();
+
+  const opening = page.waitForEvent('filechooser');
+  await button(page, 'Library').click();
+  await (await opening).element().dispatchEvent('cancel');
+  await expect(sheet(page).getByRole('alert')).toHaveCount(0);
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('an unanswered camera question holds up nothing, and leaves no camera on', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.context().grantPermissions(['camera']);
+  await page.evaluate(async () => {
+    window.stream = await navigator.mediaDevices.getUserMedia({ video: true });
+    const answered = new Promise(resolve => (window.allow = () => resolve(window.stream)));
+    navigator.mediaDevices.getUserMedia = () => answered;
+  });
+  await startSale(page);
+  await button(page, 'Camera').click();
+  await chooseFiles(page, sheet(page), [await imageFile(page, 'a.jpg')]);
+  await done(page);
+  await expect(rows(page).first()).toHaveAccessibleName(/1 photo$/);
+  await page.evaluate(() => window.allow());
+  await expect.poll(() => page.evaluate(() => window.stream.active)).toBe(false);
+});
+
+test('Done does not wait for photos, which join the sale when ready', async ({ page }) => {
+  await openApp(page);
+  await holdResizing(page);
+  await startSale(page, ['a.jpg', 'b.jpg']);
+  await expect(page.getByRole('progressbar', { name: 'Adding 2 photos' })).toBeVisible();
+  await expect(button(page, /Being added$/)).toHaveCount(2);
+  await done(page);
+  await expect(page.getByTestId('today-revenue')).toContainText('$45');
+  await page.evaluate(() => window.resume());
+  await expect(rows(page).first()).toHaveAccessibleName(/2 photos$/);
+  await expect(rows(page).first().getByTestId('row-photo')).toHaveText('2');
+});
+
+test('photos that were still being copied survive a closed tab', async ({ page }) => {
+  await openApp(page);
+  await holdResizing(page);
+  await startSale(page, ['a.jpg', 'b.jpg']);
+  await expect(button(page, /Being added$/)).toHaveCount(2);
+  await done(page);
+  await page.reload();
+  await expect(rows(page).first()).toHaveAccessibleName(/2 photos$/);
+});
+
+test('a full disk names the photo and keeps the others', async ({ page }) => {
+  await openApp(page);
+  await startSale(page, ['a.jpg']);
+  await expect(thumbnails(sheet(page))).toHaveCount(1);
+  await failWrites(page, true);
+  await chooseFiles(page, sheet(page), [await imageFile(page, 'b.jpg')]);
+  await expect(sheet(page).getByRole('alert')).toContainText(/b\.jpg was not added.*Free some/);
+  await failWrites(page, false);
+  await done(page);
+  await expect(rows(page).first()).toHaveAccessibleName(/1 photo$/);
+});
+
+test('a sheet with only a photo is restored, and discarding it leaves nothing', async ({
+  page,
+}) => {
+  await openApp(page);
+  await button(page, 'Trade-in').click();
+  await chooseFiles(page, sheet(page), [await imageFile(page, 'a.jpg')]);
+  await expect(thumbnails(sheet(page))).toHaveCount(1);
+  await page.reload();
+  await expect(thumbnails(sheet(page))).toHaveCount(1);
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => storedFiles(page, 'photos')).toEqual([]);
+});
+
+test('changes in Edit wait for Done, and those on Record detail do not', async ({ page }) => {
+  await openApp(page);
+  await sellWith(page, ['a.jpg', 'b.jpg']);
+  await rows(page).first().click();
+  for (const [finish, left] of [
+    [['Close', 'Discard'], 2],
+    [['Done'], 1],
+  ] as const) {
+    await button(page, 'Edit').click();
+    await button(sheet(page), 'Remove photo 1').click();
+    await expect(thumbnails(sheet(page))).toHaveCount(1);
+    for (const name of finish) await button(page, name).click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(thumbnails(page)).toHaveCount(left);
+  }
+  await chooseFiles(page, screen(page), [await imageFile(page, 'c.png')]);
+  await expect(thumbnails(page)).toHaveCount(2);
+  await button(page, 'Remove photo 1').click();
+  await button(sheet(page), 'Remove').click();
+  await expect(thumbnails(page)).toHaveCount(1);
+  await button(page, 'Back').click();
+  await expect(rows(page).first()).toHaveAccessibleName(/1 photo$/);
+});
+
+test('an inventory card takes a photo, and its row shows it', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Inventory');
+  await button(page, 'Add card').first().click();
+  await field(page, 'Name').fill('Charizard');
+  await field(page, 'Buy price').fill('10');
+  await field(page, 'Sell price').fill('25');
+  await chooseFiles(page, sheet(page), [await imageFile(page, 'a.jpg')]);
+  await done(page);
+  const thumb = button(page, /^Charizard/).getByTestId('row-photo');
+  expect(await pictureIn(thumb)).toMatchObject({ top: ['red', 'blue'] });
+});
+
+test('a record takes 50 photos, and says how many were left out', async ({ page }) => {
+  await openApp(page);
+  await startSale(page);
+  await chooseFiles(page, sheet(page), Array(52).fill(await imageFile(page, 'a.jpg', 40, 30)));
+  await expect(sheet(page).getByRole('alert')).toContainText('2 photos left out');
+  await expect(thumbnails(sheet(page))).toHaveCount(50);
+  await button(page, 'Camera').click();
+  await expect(sheet(page).getByRole('alert')).toContainText('Remove one to add another');
+});
+
+test('photos are there after the browser restarts offline', async ({ baseURL }, info) => {
+  const start = (offline: boolean) =>
+    chromium.launchPersistentContext(info.outputPath('profile'), {
+      ...withCamera,
+      ...phoneOptions,
+      baseURL,
+      offline,
+    });
+  const online = await start(false);
+  const before = await online.newPage();
+  await openApp(before);
+  await sellWith(before, ['a.jpg']);
+  await before.evaluate(() => navigator.serviceWorker.ready);
+  await online.close();
+
+  const offline = await start(true);
+  const page = await offline.newPage();
+  await page.goto('/');
+  await rows(page).first().click();
+  await thumbnails(page).click();
+  expect(await pictureIn(page.getByTestId('viewer-photo'))).toMatchObject({ width: 800 });
+  await offline.close();
+});
+
+test('a file goes 30 days after its record, and only with the whole ledger', async ({ page }) => {
+  await openApp(page);
+  await sellWith(page, ['kept.jpg']);
+  const kept = await storedFiles(page, 'photos');
+  await sellWith(page, ['a.jpg', 'b.jpg']);
+  const all = await storedFiles(page, 'photos');
+  await rows(page).first().click();
+  await button(screen(page), 'Delete').click();
+  await confirmDelete(page);
+
+  /** A file that no row names shows that clean-up has run. */
+  async function relaunchIn(days: number) {
+    await page.goto('/privacy.html');
+    await storedFiles(page, 'photos', ['00000000-0000-4000-8000-000000000000.jpg']);
+    await page.clock.setSystemTime(Date.now() + days * DAY_MS);
+    await page.goto('/');
+  }
+  await relaunchIn(29.9);
+  await expect.poll(() => storedFiles(page, 'photos')).toEqual(all);
+
+  await failReads(page, 'inventory.jsonl');
+  await relaunchIn(30.1);
+  await button(page, 'Go on without them').click();
+  await ring(page, 'Complete Sale', { amount: '5' });
+  expect(await storedFiles(page, 'photos')).toHaveLength(4);
+  await page.evaluate(() => (window.unreadable = null));
+  await button(page, 'Retry').click();
+  await expect.poll(() => storedFiles(page, 'photos')).toEqual(kept);
+});
