@@ -28,7 +28,12 @@ const fresh = () => ({
   blackScreens: 0,
 });
 
-export const camera = { ...fresh(), reset: () => void Object.assign(camera, fresh()) };
+export const camera = {
+  ...fresh(),
+  reset() {
+    Object.assign(camera, fresh());
+  },
+};
 
 const onIos = () => phone.platform === 'ios';
 
@@ -67,7 +72,9 @@ function assetOf(shot: Shot, options: ImageLibraryOptions, fromLibrary: boolean)
   const scale = maxWidth && maxHeight ? Math.min(1, maxWidth / width, maxHeight / height) : 1;
   const side = (pixels: number) =>
     flaw === 'damaged' ? (onIos() ? 0 : -1) : Math.floor(pixels * scale);
-  const path = temporaryFile(flaw === 'unwritten' ? null : `${name} ${side(width)}x${side(height)}`);
+  const path = temporaryFile(
+    flaw === 'unwritten' ? null : `${name} ${side(width)}x${side(height)}`,
+  );
   if (fromLibrary && !onIos()) temporaryFile(`${name} at full size`);
   const fileName = fromLibrary && !onIos() ? name : path.split('/').pop();
   return { uri: encodeURI(`file://${path}`), fileName, width: side(width), height: side(height) };
