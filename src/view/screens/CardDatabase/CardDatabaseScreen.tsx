@@ -1,5 +1,6 @@
 import Database from 'lucide-react-native/icons/database';
 import { View } from 'react-native';
+import { Badge } from '../../../design-system/components/Badge';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { IconDisc } from '../../../design-system/components/Icon';
@@ -39,8 +40,12 @@ export function CardDatabaseScreen() {
                 label="Card names"
                 value={catalog.nameCount.toLocaleString(deviceLocale())}
               />
-              <FigureLine label="Games" value={catalog.games.join(', ')} />
               <FigureLine label="Version" value={version ?? ''} />
+              <View role="group" aria-label="Games" style={flow.wrap}>
+                {catalog.games.map(game => (
+                  <Badge key={game} text={game} tone="blue" />
+                ))}
+              </View>
             </>
           )}
         </Card>

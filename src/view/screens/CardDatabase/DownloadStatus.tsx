@@ -1,9 +1,8 @@
-import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
+import { Card } from '../../../design-system/components/Card';
 import { Notice } from '../../../design-system/components/Notice';
 import { ProgressBar } from '../../../design-system/components/ProgressBar';
 import { Txt } from '../../../design-system/components/Txt';
-import { flow } from '../../../design-system/layout';
 import { installCatalog } from '../../../shared/redux/catalogThunks';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 
@@ -13,12 +12,12 @@ export function DownloadStatus({ start }: { start?: string }) {
   const download = useAppSelector(state => state.catalog.download);
   if ('percent' in download) {
     return (
-      <View style={flow.tight}>
+      <Card>
         <ProgressBar label="Card database download" fraction={download.percent / 100} />
         <Txt type="label" shade="inkSoft" align="center">
           {download.phase === 'fetching' ? 'Downloading' : 'Preparing'}… {download.percent}%
         </Txt>
-      </View>
+      </Card>
     );
   }
   const label = download.phase === 'failed' ? 'Retry' : start;

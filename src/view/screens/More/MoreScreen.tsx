@@ -50,8 +50,6 @@ function PlanGroup() {
   const { link } = usePalette();
   const premium = useAppSelector(selectPremium);
   const { visit, busy, outcome, forget } = useStoreVisit();
-  // What the last Restore said stops being true once the plan changes.
-  const stale = outcome !== 'unavailable' && (outcome === 'active') !== premium;
   return (
     <MenuGroup title="Plan">
       <MenuLink
@@ -67,12 +65,12 @@ function PlanGroup() {
       />
       <MenuLink
         label="Restore purchases"
-        detail="If you subscribed before, or on another device"
+        detail="If you have subscribed before"
         glyph={RotateCcw}
         trailing={busy && <ActivityIndicator aria-label="Asking the store" color={link} />}
         onPress={() => visit('restore')}
       />
-      {outcome && !stale && (
+      {outcome && (
         <View style={styles.inset}>
           <StoreNotice outcome={outcome} />
         </View>

@@ -1,12 +1,14 @@
 import { useRef, useState } from 'react';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { buyPremium, restorePremium, type StoreOutcome } from '../../../shared/redux/premiumThunks';
+import { selectPremium } from '../../../shared/redux/selectors';
 
 const errands = { subscribe: buyPremium, restore: restorePremium };
 
 /** Subscribes or restores, one at a time, and remembers how the last try ended. */
 export function useStoreVisit() {
   const dispatch = useAppDispatch();
+  const premium = useAppSelector(selectPremium);
   const running = useRef(false);
   const [busy, setBusy] = useState<keyof typeof errands>();
   const [outcome, setOutcome] = useState<StoreOutcome>();
@@ -21,5 +23,7 @@ export function useStoreVisit() {
     running.current = false;
   }
 
-  return { visit, busy, outcome, forget: () => setOutcome(undefined) };
+  // What the store said stops being true once the plan changes.
+  const stale = outcome !== 'unavailable' && (outcome === 'active') !== premium;
+  return { visit, busy, outcome: stale ? undefined : outcome, forget: () => setOutcome(undefined) };
 }

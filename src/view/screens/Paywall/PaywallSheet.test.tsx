@@ -1,0 +1,71 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { Provider } from 'react-redux';
+import { createAppStore } from '../../../shared/redux/store';
+import { billing } from '../../../shared/services/billing/billing';
+import { PaywallSheet } from './PaywallSheet';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('../../../shared/services/billing/billing', () => ({
+  billing: { getPrice: jest.fn(), subscribe: jest.fn(), demo: null },
+}));
+
+const shop = jest.mocked(billing);
+const goBack = jest.fn();
+const press = (name: string, role = 'button') =>
+  act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
+
+async function openPaywall() {
+  render(
+    <Provider store={createAppStore()}>
+      <PaywallSheet navigation={{ goBack, isFocused: () => true }} route={{ params: {} }} />
+    </Provider>,
+  );
+  await act(async () => undefined);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  shop.getPrice.mockResolvedValue('4,99 €');
+});
+afterEach(() => jest.useRealTimers());
+
+test('on a phone, nothing is for sale until the store gives its price', async () => {
+  shop.getPrice.mockRejectedValueOnce(new Error('offline'));
+  await openPaywall();
+  expect(screen.getByText('Store unavailable, try again later')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+
+  await press('Retry');
+  expect(screen.getByText('4,99 € a month')).toBeVisible();
+  expect(screen.queryByText(/unavailable|demo/i)).toBeNull();
+});
+
+test('a double tap buys once, and a pending payment is neither a failure nor Premium', async () => {
+  let answer;
+  shop.subscribe.mockReturnValue(new Promise(resolve => (answer = resolve)));
+  await openPaywall();
+  await press('Subscribe');
+  await press('Subscribe');
+  await act(async () => answer('pending'));
+  expect(shop.subscribe).toHaveBeenCalledTimes(1);
+  expect(screen.getByText(/has yet to approve/)).toBeVisible();
+  expect(screen.queryByText(/unavailable/)).toBeNull();
+  expect(goBack).not.toHaveBeenCalled();
+});
+
+test('a release with no backend address still links to the store, and explains the rest', async () => {
+  await openPaywall();
+  const release = jest.replaceProperty(globalThis, '__DEV__', false);
+  await press('Privacy policy', 'link');
+  release.restore();
+  expect(screen.getByText('“Privacy policy” could not be opened')).toBeVisible();
+
+  await press('Manage subscription', 'link');
+  expect(jest.mocked(Linking.openURL).mock.calls).toEqual([
+    ['https://apps.apple.com/account/subscriptions'],
+  ]);
+});
