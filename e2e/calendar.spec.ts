@@ -20,6 +20,7 @@ import {
   swipeDelete,
 } from './support/app';
 import { failReads } from './support/faults';
+import { chooseFiles, imageFile, pictureIn, thumbnails } from './support/photos';
 
 const day = (page: Page, date: string) => button(page, new RegExp(`^${date}(,|$)`));
 const month = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
@@ -109,6 +110,38 @@ test('a show day lists its records in time order, and its totals equal Historyâ€
   await expect(totals).toContainText('Paid $140.00');
   await choice(page, 'Trade-ins').click();
   await expect(totals).toContainText('+$30.00');
+});
+
+test('each day of a show has the photos of its own sale, buy-in or trade-in', async ({ page }) => {
+  await openCalendar(page, show());
+  const file = await imageFile(page, 'card.jpg');
+  const days = [
+    ['January 1, 2027', 'Sale', 2],
+    ['January 2, 2027', 'Trade-in', 1],
+    ['January 3, 2027', 'Buy-in', 3],
+  ] as const;
+  for (const [date, kind, count] of days) {
+    await day(page, date).click();
+    await button(page, 'Add to this day').click();
+    await button(sheet(page), kind).click();
+    await fillEntry(page, {
+      amount: '9',
+      ...(kind === 'Trade-in' && { direction: 'I paid them' }),
+    });
+    await chooseFiles(page, sheet(page), Array(count).fill(file));
+    await expect(thumbnails(page)).toHaveCount(count);
+    await done(page);
+  }
+  for (const [date, kind, count] of days) {
+    await day(page, date).click();
+    await choice(page, `${kind}s`).click();
+    const thumb = button(page, new RegExp(`^${kind}, .*, ${count} photos?$`)).getByTestId(
+      'row-photo',
+    );
+    await thumb.scrollIntoViewIfNeeded();
+    expect((await pictureIn(thumb)).top).toEqual(['red', 'blue']);
+    await expect(screen(page).getByTestId('row-photo')).toHaveCount(1);
+  }
 });
 
 test('$500 of cash sales, a $140 buy-in and $30 from a trade leave $390 of net cash', async ({
@@ -228,6 +261,7 @@ test('a day of 1,000 records mounts few rows, and keeps its place after a detail
   const size = { orders: 1000, ordersPerDay: 1000, today: '2027-01-05' };
   await openCalendar(page, generateEntries(size));
   await day(page, 'January 5, 2027').click();
+  await expect(rows(page).first()).toBeVisible();
   await page.mouse.wheel(0, 20_000);
   await expect(month(page, 'January 2027')).not.toBeInViewport();
   await expect(button(page, /, 1[01]:\d\d.AM/).first()).toBeVisible();
