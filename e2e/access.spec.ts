@@ -7,7 +7,13 @@ const setups = [
   { name: 'a dark phone, 320 wide', width: 320, height: 568, colorScheme: 'dark', text: 1 },
   { name: 'a phone with 200% text', width: 360, height: 740, colorScheme: 'light', text: 2 },
   { name: 'a dark tablet', width: 1024, height: 768, colorScheme: 'dark', text: 1 },
-  { name: 'an upright tablet with 200% text', width: 768, height: 1024, colorScheme: 'light', text: 2 },
+  {
+    name: 'an upright tablet with 200% text',
+    width: 768,
+    height: 1024,
+    colorScheme: 'light',
+    text: 2,
+  },
 ] as const;
 
 for (const { name, width, height, colorScheme, text } of setups) {

@@ -144,7 +144,7 @@ test('longer ranges need Premium, and fall back when it ends', async ({ page }) 
   await expect(figure(page, 'Revenue', '$15.00')).toBeVisible();
 
   await openTab(page, 'More');
-  await button(page, 'Premium').click();
+  await button(page, /^Premium, /).click();
   await button(page, 'End demo subscription').click();
   await button(sheet(page), 'Close').click();
   await openTab(page, 'Analytics');

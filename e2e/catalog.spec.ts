@@ -23,7 +23,7 @@ async function firstLaunch(page: Page, origin = '') {
 
 async function openDatabase(page: Page) {
   await openTab(page, 'More');
-  await button(page, 'Card database').click();
+  await button(page, /^Card database, /).click();
 }
 
 /** Types a name in a new sale, and leaves the sheet open. */

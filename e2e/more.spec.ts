@@ -72,7 +72,7 @@ test('More leads to its screens and back, and says where records live', async ({
   await openApp(page);
   await openTab(page, 'More');
   for (const name of ['Photo wall', 'Sync', 'Card database']) {
-    await button(page, name).click();
+    await button(page, new RegExp(`^${name}`)).click();
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
     await button(page, 'Back').click();
   }

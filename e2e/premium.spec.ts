@@ -42,7 +42,7 @@ async function closePaywall(page: Page, saying: string) {
 
 async function openPaywall(page: Page) {
   await openTab(page, 'More');
-  await button(page, 'Premium').click();
+  await button(page, /^Premium, /).click();
 }
 
 test.describe('free limits', () => {
@@ -202,13 +202,13 @@ test.describe('billing', () => {
     await button(page, 'Restore purchases').click();
     await expect(page.getByRole('alert')).toHaveText('Store unavailable, try again later');
 
-    await button(page, 'Premium').click();
+    await button(page, /^Premium, /).click();
     await choice(page, 'Succeeds').click();
     await closePaywall(page, 'Demo store');
     await page.evaluate(() => localStorage.setItem('demo-store-subscribed', 'true'));
     await button(page, 'Restore purchases').click();
     await expect(screen(page)).toContainText('Your subscription is restored');
-    await expect(button(page, 'Premium')).toContainText('Active');
+    await expect(button(page, /^Premium, /)).toContainText('Active');
   });
 
   test('after a lapse, records stay in sight and editable, and only new ones stop', async ({
@@ -219,7 +219,7 @@ test.describe('billing', () => {
     await button(page, 'End demo subscription').click();
     await expect(figure(paywall(page), 'Orders', '5 of 3')).toBeVisible();
     await closePaywall(page, 'Sell without limits');
-    await expect(button(page, 'Premium')).toContainText('Free');
+    await expect(button(page, /^Premium, /)).toContainText('Free');
 
     await openTab(page, 'Inventory');
     await expect(button(page, /^Card \d, /)).toHaveCount(7);
@@ -256,7 +256,7 @@ test.describe('billing', () => {
   test('an expiry is noticed at launch', async ({ page }) => {
     await openApp(page, { premium: false, settings: { premiumActive: true } });
     await openTab(page, 'More');
-    await expect(button(page, 'Premium')).toContainText('Free');
+    await expect(button(page, /^Premium, /)).toContainText('Free');
   });
 
   test('the Paywall states the renewal and opens the privacy and terms pages', async ({ page }) => {

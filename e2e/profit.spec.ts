@@ -36,7 +36,7 @@ test('potential profit is the margin times the quantity, and a loss warns but sa
 }) => {
   await openApp(page);
   await addCard(page, 'Charizard', '10', '25', '2');
-  await expect(card(page, 'Charizard')).toHaveAccessibleName(/Potential profit \$30\.00/);
+  await expect(card(page, 'Charizard')).toHaveAccessibleName(/\$30\.00, potential/);
   await button(page, 'Add card').click();
   await field(page, 'Name').fill('Magikarp');
   await field(page, 'Buy price').fill('5');
@@ -199,7 +199,7 @@ test('a buy-in is spread by sell price, now or later, and follows a corrected am
   const costs = () =>
     Promise.all(
       ['Lugia', 'Ho-Oh', 'Celebi'].map(
-        async name => (await button(page, name).innerText()).split('cost ')[1],
+        async name => (await card(page, name).innerText()).split('cost ')[1],
       ),
     );
   await expect.poll(costs).toEqual(['$70.00', '$42.00', '$28.00']);
@@ -227,7 +227,7 @@ test('unnamed cards go in as one bulk row', async ({ page }) => {
   await done(page);
   await openTab(page, 'Inventory');
   await expect(card(page, 'Bulk cards')).toHaveAccessibleName(
-    /500 left.*Potential profit \$38\.00/,
+    /500 left, \$38\.00, potential/,
   );
 });
 

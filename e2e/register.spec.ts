@@ -26,7 +26,7 @@ test('a first sale on the free plan shows on Sell and in History', async ({ page
   await expect(page.getByTestId('today-cards')).toHaveText('3');
   await openTab(page, 'History');
   await expect(screen(page).getByRole('heading', { name: 'Today' })).toBeVisible();
-  await expect(rows(page)).toHaveAccessibleName(/3 cards, \$45\.00, Venmo.*cost unknown/);
+  await expect(rows(page)).toHaveAccessibleName(/3 cards, .*Venmo, cost unknown, \$45\.00/);
 });
 
 test('a $45 cash sale is four taps, another method five, and Cash comes back', async ({ page }) => {
@@ -93,7 +93,7 @@ test('an empty or out-of-range value gets a message, and a typed 0 saves', async
   await fillEntry(page, { amount: '0', count: '2' });
   await expect(page.getByRole('alert')).toHaveCount(0);
   await done(page);
-  await expect(rows(page)).toHaveAccessibleName(/2 cards, \$0\.00/);
+  await expect(rows(page)).toHaveAccessibleName(/2 cards, .*, \$0\.00/);
 });
 
 test('names raise the count until it is set, and text left in the field counts', async ({
@@ -105,7 +105,7 @@ test('names raise the count until it is set, and text left in the field counts',
   await expect(field(page, 'Card count')).toHaveValue('2');
   await field(page, 'Card names').fill('  <b>N</b> ');
   await done(page);
-  await expect(rows(page)).toHaveAccessibleName(/Borrowing 100,000 Arrows · Mew \+1 more, 3 cards/);
+  await expect(rows(page)).toHaveAccessibleName(/Borrowing 100,000 Arrows · Mew \+1 more, .*3 cards/);
   await ring(page, 'Complete Sale', { amount: '1', count: '7', names: ['Mew'] });
   await expect(page.getByTestId('today-cards')).toHaveText('10');
   await rows(page).last().click();
@@ -183,7 +183,7 @@ test('a half-entered record comes back after a restart, and a saved one does not
   await expect.poll(() => storedDraft(page)).toBeNull();
   await storedDraft(page, draft);
   await page.reload();
-  await expect(rows(page)).toHaveAccessibleName(/I paid them \$12\.50/);
+  await expect(rows(page)).toHaveAccessibleName(/^Trade-in, Mew, .*-\$12\.50/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -260,7 +260,7 @@ test('offline: record all three kinds, restart, then edit and delete them', asyn
     await done(page);
     await expect(figure(page, 'Payment method', 'Zelle')).toBeVisible();
     await button(page, 'Back').click();
-    await expect(rows(page)).toHaveAccessibleName(/\$30\.00, Zelle/);
+    await expect(rows(page)).toHaveAccessibleName(/Zelle, .*\$30\.00/);
     await rows(page).click();
     await button(page, 'Delete').click();
     await confirmDelete(page);

@@ -5,8 +5,6 @@ import { storedDraft } from './shared/services/drafts';
 import { defaultSettings, saveSettings } from './shared/services/settings';
 
 // The phone's own screens and services, on fakes of the native libraries.
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
-jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('./shared/services/billing/billing', () => ({

@@ -1,7 +1,7 @@
 import type { Ledger } from '../src/shared/ledger/book';
 import { allEntries } from '../src/shared/ledger/exportFile';
 import { clearMarks, planMerge, stillDue } from '../src/shared/ledger/merge';
-import { paced } from '../src/shared/services/sync/pace';
+import { paced } from '../src/shared/services/pace';
 import { readExport } from '../src/shared/services/sync/readExport';
 import { writeExport } from '../src/shared/services/sync/writeExport';
 import type { Shop } from './shop';

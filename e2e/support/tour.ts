@@ -13,12 +13,46 @@ import {
   rows,
   sheet,
 } from './app';
+import { chooseFiles, thumbnails, type ImageFile } from './photos';
+
+/** Three drawn cards on a table, standing in for photographs. */
+async function cardPhotos(page: Page): Promise<ImageFile[]> {
+  const urls = await page.evaluate(() =>
+    [25, 200, 280].map(hue => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 600, height: 800 });
+      const pen = canvas.getContext('2d');
+      const boxes = [
+        [0, 0, 600, 800, 10, 25],
+        [70, 70, 460, 660, 80, 60],
+        [100, 160, 400, 300, 60, 30],
+        [100, 500, 400, 200, 50, 90],
+        [100, 100, 260, 36, 50, 20],
+      ];
+      for (const [x, y, width, height, saturation, lightness] of boxes) {
+        pen.fillStyle = `hsl(${hue} ${saturation}% ${lightness}%)`;
+        pen.fillRect(x, y, width, height);
+      }
+      return canvas.toDataURL('image/jpeg');
+    }),
+  );
+  return urls.map((url, index) => ({
+    name: `card-${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(url.split(',')[1], 'base64'),
+  }));
+}
 
 /** Walks through every screen of a shop with some history, calling `look` on each. */
 export async function tour(page: Page, look: (name: string) => Promise<void>) {
   const tap = (name: string | RegExp) => button(page, name).first().click();
   const tablet = (page.viewportSize()?.width ?? 0) >= 768;
-  const entries = generateEntries({ orders: 240, ordersPerDay: 40, items: 40, today: dayKey(), seed: 3 });
+  const entries = generateEntries({
+    orders: 240,
+    ordersPerDay: 40,
+    items: 40,
+    today: dayKey(),
+    seed: 3,
+  });
   const stock = entries.find(([list]) => list === 'inventory')?.[1];
   Object.assign(stock ?? {}, { name: 'Amber Drake ex', quantity: 12, acquiredAt: dayKey(75) });
   await openApp(page, { entries });
@@ -31,6 +65,8 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await look('suggestions');
   await linkCard(page, 'amber');
   await fillEntry(page, { names: ['Tidal Oracle'], notes: 'Regular customer' });
+  await chooseFiles(page, sheet(page), await cardPhotos(page));
+  await expect(thumbnails(page)).toHaveCount(3);
   await look('sale-cards');
   await tap('Browse stock');
   await look('stock-browser');
@@ -44,7 +80,11 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await tap('Trade-in');
   await tap('Done');
   await look('trade');
-  await fillEntry(page, { direction: 'I paid them', amount: '30', names: ['Storm Titan', 'Iron Lynx'] });
+  await fillEntry(page, {
+    direction: 'I paid them',
+    amount: '30',
+    names: ['Storm Titan', 'Iron Lynx'],
+  });
   await page.getByRole('switch').click();
   await tap('Done');
   await field(page, 'Sell price').first().fill('40');
@@ -57,6 +97,9 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await field(page, 'Search').fill('amber drake');
   await rows(page).filter({ hasText: 'Tidal Oracle' }).click();
   await look('record');
+  await thumbnails(page).first().click();
+  await look('viewer');
+  await tap('Close');
   if (!tablet) await tap('Back');
   await tap('Calendar');
   await look('calendar');
@@ -89,12 +132,12 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await openTab(page, 'More');
   await look('more');
   for (const name of ['Photo wall', 'Sync', 'Card database']) {
-    await tap(name);
+    await tap(new RegExp(`^${name}`));
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
     await look(name.toLowerCase().replace(' ', '-'));
     await tap('Back');
   }
-  await tap('Premium');
+  await tap(/^Premium, /);
   await tap(/^End /);
   await look('paywall');
 }

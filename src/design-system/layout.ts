@@ -25,7 +25,6 @@ export const flow = StyleSheet.create({
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
   /** Side by side, with their tops level. */
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   stack: { gap: space.md },
   tight: { gap: 6 },
   center: { alignItems: 'center', justifyContent: 'center' },

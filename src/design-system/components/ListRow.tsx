@@ -5,18 +5,18 @@ import { usePalette } from '../palette';
 import type { Shade } from '../tokens/colors';
 import { corners } from '../tokens/corners';
 import { space } from '../tokens/space';
+import { Badges, type Flag } from './Badge';
 import { useSurface } from './Card';
 import { SwipeRow } from './SwipeRow';
 import { Txt } from './Txt';
 
 interface Props {
-  /** Everything that the row shows, as a screen reader should say it. */
-  label: string;
+  /** What `leading` shows, in words for a screen reader: before the row's text, and after it. */
+  spoken?: { first?: string; last?: string };
   leading: ReactNode;
   title: string;
   caption?: string;
-  /** Badges or thumbnails under the caption. */
-  children?: ReactNode;
+  flags?: readonly Flag[];
   amount: string;
   amountShade?: Shade;
   /** Small text under the amount. */
@@ -29,13 +29,24 @@ interface Props {
 
 /** A ledger row. In a recycling list, key it by its record, or an open swipe would be reused. */
 export function ListRow(props: Props) {
-  const { label, leading, title, caption, children, amount, amountShade, aside, selected } = props;
+  const {
+    spoken,
+    leading,
+    title,
+    caption,
+    flags = [],
+    amount,
+    amountShade,
+    aside,
+    selected,
+  } = props;
+  const shown = [title, caption, ...flags.map(flag => flag.text), amount, aside];
   const { cramped } = useLayout();
   const { link } = usePalette();
   const side = cramped ? 'left' : 'right';
   return (
     <SwipeRow
-      label={label}
+      label={[spoken?.first, ...shown, spoken?.last].filter(Boolean).join(', ')}
       onPress={props.onPress}
       onDelete={props.onDelete}
       style={[styles.row, useSurface(), selected && { borderColor: link }]}
@@ -51,7 +62,7 @@ export function ListRow(props: Props) {
               {caption}
             </Txt>
           )}
-          {children}
+          <Badges flags={flags} />
         </View>
         <View style={!cramped && styles.amounts}>
           <Txt type="amount" shade={amountShade} align={side}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { flow } from '../layout';
 import type { Tone } from '../tokens/colors';
 import { space } from '../tokens/space';
+import { Badge, type Flag } from './Badge';
 import { Card, Rule } from './Card';
 import { Icon, IconDisc, type Glyph } from './Icon';
 import { Touch } from './Touch';
@@ -35,14 +36,19 @@ interface Props {
   detail?: string;
   glyph: Glyph;
   tone?: Tone;
-  /** Shown before the chevron. */
+  flag?: Flag;
+  /** Shown before the chevron. It holds no text. */
   trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function MenuLink({ label, detail, glyph, tone = 'blue', trailing, onPress }: Props) {
+export function MenuLink({ label, detail, glyph, tone = 'blue', flag, trailing, onPress }: Props) {
   return (
-    <Touch label={label} accessibilityHint={detail} onPress={() => onPress()} style={styles.link}>
+    <Touch
+      label={[label, detail, flag?.text].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={styles.link}
+    >
       <IconDisc glyph={glyph} tone={tone} size={32} />
       <View style={flow.fill}>
         <Txt type="strong">{label}</Txt>
@@ -52,6 +58,7 @@ export function MenuLink({ label, detail, glyph, tone = 'blue', trailing, onPres
           </Txt>
         )}
       </View>
+      {flag && <Badge {...flag} />}
       {trailing}
       <Icon glyph={ChevronRight} shade="inkSoft" size={16} />
     </Touch>

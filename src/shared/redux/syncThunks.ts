@@ -4,7 +4,7 @@ import type { ExportHead } from '../ledger/exportFile';
 import { currencyToAdopt } from '../ledger/importCurrency';
 import { clearMarks, planMerge, stillDue, type MergeCounts, type MergePlan } from '../ledger/merge';
 import type { Currency } from '../ledger/money';
-import { paced, pacer, type Report } from '../services/sync/pace';
+import { paced, pacer, type Report } from '../services/pace';
 import { readExport } from '../services/sync/readExport';
 import { isOversized } from '../services/sync/sizeLimit';
 import { transfer } from '../services/sync/transfer';

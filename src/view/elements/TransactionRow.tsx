@@ -1,15 +1,12 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Badge } from '../../design-system/components/Badge';
 import { IconDisc } from '../../design-system/components/Icon';
 import { ListRow } from '../../design-system/components/ListRow';
-import { flow } from '../../design-system/layout';
 import { useAppNavigation } from '../../navigation/routes';
 import { cashFlowOf, certaintyLabels, certaintyOf, profitOf } from '../../shared/ledger/profit';
 import { kindLabels, methodLabels, methodOf, type Transaction } from '../../shared/ledger/records';
 import { counted } from '../../shared/ledger/text';
-import { RowThumb, usePhotoCount } from './photos/RowThumb';
-import { kindLooks, summaryOf, titleOf } from './transactionText';
+import { RowThumb, usePhotoWords } from './photos/RowThumb';
+import { kindLooks, titleOf } from './transactionText';
 import { useDelete } from './useDelete';
 import { useDates, useMoney } from './useLedger';
 
@@ -33,7 +30,7 @@ export const TransactionRow = memo(function Row(props: Props) {
   const dates = useDates();
   const { id, dayKey, kind } = record;
   const { glyph, tone } = kindLooks[kind];
-  const photos = usePhotoCount(id);
+  const photos = usePhotoWords(id);
   const flowCents = cashFlowOf(record);
   const even = kind === 'tradein' && flowCents === 0;
   const time = record.addedLater ? 'Added later' : dates.time(record.createdAt);
@@ -41,20 +38,10 @@ export const TransactionRow = memo(function Row(props: Props) {
   const count = record.cardNames.length > 0 && counted(record.cardCount, 'card');
   const profit = kind === 'sale' && !hideProfit && `Profit ${money.show(profitOf(record))}`;
   const doubt = !hideProfit && certaintyLabels[certaintyOf(record)];
-  const spoken = [
-    kindLabels[kind],
-    titleOf(record),
-    count,
-    summaryOf(record, money),
-    when,
-    profit,
-    doubt,
-    photos > 0 && counted(photos, 'photo'),
-  ];
   return (
     <ListRow
       key={id}
-      label={spoken.filter(Boolean).join(', ')}
+      spoken={{ first: kindLabels[kind], last: photos }}
       leading={<RowThumb ownerId={id} fallback={<IconDisc glyph={glyph} tone={tone} />} />}
       title={titleOf(record)}
       caption={[when, !even && methodLabels[methodOf(record)], count].filter(Boolean).join(' · ')}
@@ -64,12 +51,7 @@ export const TransactionRow = memo(function Row(props: Props) {
       selected={selected}
       onPress={() => (onOpen ? onOpen(record) : navigation.push('Record', { id, dayKey }))}
       onDelete={() => remove.transaction(record)}
-    >
-      {!!doubt && (
-        <View style={flow.badges}>
-          <Badge text={doubt} tone="warning" />
-        </View>
-      )}
-    </ListRow>
+      flags={doubt ? [{ text: doubt, tone: 'warning' }] : undefined}
+    />
   );
 });

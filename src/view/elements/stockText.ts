@@ -1,10 +1,11 @@
+import type { Flag } from '../../design-system/components/Badge';
 import type { Tone } from '../../design-system/tokens/colors';
 import { staleOn } from '../../shared/ledger/inventory';
 import type { DayKey } from '../../shared/ledger/records';
 import type { Stock } from '../../shared/ledger/stock';
 
 /** An item's badges: its condition, what is left, and whatever needs the owner's eye. */
-export function stockFlags(stock: Stock, today: DayKey): { text: string; tone: Tone }[] {
+export function stockFlags(stock: Stock, today: DayKey): Flag[] {
   const { item, left, oversold } = stock;
   const flags: [shown: boolean | undefined, text: string, tone: Tone][] = [
     [true, item.condition, 'blue'],

@@ -1,6 +1,6 @@
 import { indexCards, type CatalogCard, type CatalogIndex } from '../../ledger/catalogIndex';
 import { Refusal } from '../../ledger/records';
-import { paced, type Report } from '../sync/pace';
+import { paced, type Report } from '../pace';
 
 export interface Catalog {
   version: string;

@@ -4,7 +4,7 @@ import { allEntries, listNames, type ExportHead } from '../../ledger/exportFile'
 import { EXPORT_FORMAT } from '../../ledger/exportSchema';
 import { withStatus } from '../../ledger/stock';
 import { asciiJson, lineOf } from '../storage/lines';
-import { pacer, type Report } from './pace';
+import { pacer, type Report } from '../pace';
 import type { Append } from './transfer.types';
 
 const RECORDS_PER_WRITE = 500;

@@ -5,6 +5,7 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { photosOf } from '../../../shared/ledger/photos';
+import { counted } from '../../../shared/ledger/text';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectLedger } from '../../../shared/redux/selectors';
 import { Picture } from './Picture';
@@ -12,8 +13,10 @@ import { Picture } from './Picture';
 const usePhotos = (ownerId: string) =>
   useAppSelector(state => photosOf(selectLedger(state), ownerId));
 
-export function usePhotoCount(ownerId: string): number {
-  return usePhotos(ownerId).length;
+/** "2 photos", for the row's spoken label. */
+export function usePhotoWords(ownerId: string): string | undefined {
+  const { length } = usePhotos(ownerId);
+  return length > 0 ? counted(length, 'photo') : undefined;
 }
 
 /** A record's first photo and how many it has, or `fallback`. The row's label says the count. */

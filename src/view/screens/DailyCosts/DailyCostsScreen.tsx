@@ -50,7 +50,6 @@ export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'
               {costs.map(cost => (
                 <ListRow
                   key={cost.id}
-                  label={`${cost.label}, ${money.show(cost.amountCents)}`}
                   leading={<IconDisc glyph={Receipt} tone="gold" />}
                   title={cost.label}
                   amount={money.show(cost.amountCents)}

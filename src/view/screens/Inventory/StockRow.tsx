@@ -1,12 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { View } from 'react-native';
-import { Badge } from '../../../design-system/components/Badge';
 import { IconDisc } from '../../../design-system/components/Icon';
 import { ListRow } from '../../../design-system/components/ListRow';
-import { flow } from '../../../design-system/layout';
 import type { Stock } from '../../../shared/ledger/stock';
-import { counted } from '../../../shared/ledger/text';
-import { RowThumb, usePhotoCount } from '../../elements/photos/RowThumb';
+import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';
 import { stockFlags } from '../../elements/stockText';
 import { useDelete } from '../../elements/useDelete';
 import { useMoney, useToday } from '../../elements/useLedger';
@@ -21,22 +17,14 @@ export function StockRow({ stock, selected, onOpen }: Props) {
   const money = useMoney();
   const remove = useDelete();
   const { item, left } = stock;
-  const photos = usePhotoCount(item.id);
+  const photos = usePhotoWords(item.id);
   const flags = stockFlags(stock, useToday());
   const prices = `Buy ${money.show(item.buyCents)} · Sell ${money.show(item.sellCents)}`;
   const potential = money.show(stock.potentialCents);
-  const spoken = [
-    item.name,
-    item.setName,
-    ...flags.map(flag => flag.text),
-    prices,
-    left > 0 && `Potential profit ${potential}`,
-    photos > 0 && counted(photos, 'photo'),
-  ];
   return (
     <ListRow
       key={item.id}
-      label={spoken.filter(Boolean).join(', ')}
+      spoken={{ last: photos }}
       leading={<RowThumb ownerId={item.id} fallback={<IconDisc glyph={Layers} tone="blue" />} />}
       title={item.name}
       caption={[item.setName, prices].filter(Boolean).join('\n')}
@@ -46,12 +34,7 @@ export function StockRow({ stock, selected, onOpen }: Props) {
       selected={selected}
       onPress={() => onOpen(item.id)}
       onDelete={() => remove.item(item)}
-    >
-      <View style={flow.badges}>
-        {flags.map(flag => (
-          <Badge key={flag.text} {...flag} />
-        ))}
-      </View>
-    </ListRow>
+      flags={flags}
+    />
   );
 }

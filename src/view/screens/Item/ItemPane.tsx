@@ -1,7 +1,7 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../../design-system/components/Badge';
+import { Badges } from '../../../design-system/components/Badge';
 import { Button } from '../../../design-system/components/Button';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
@@ -61,11 +61,7 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
         <View style={flow.tight}>
           <Heading type="heading">{item.name}</Heading>
           {!!item.setName && <Txt shade="inkSoft">{item.setName}</Txt>}
-          <View style={flow.badges}>
-            {stockFlags(stock, today).map(flag => (
-              <Badge key={flag.text} {...flag} />
-            ))}
-          </View>
+          <Badges flags={stockFlags(stock, today)} />
         </View>
         <FigureLine label="Buy price" value={money.show(item.buyCents)} />
         <FigureLine label="Sell price" value={money.show(item.sellCents)} />

@@ -4,7 +4,6 @@ import Images from 'lucide-react-native/icons/images';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Badge } from '../../../design-system/components/Badge';
 import { Choices, type Choice } from '../../../design-system/components/Choices';
 import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
 import { Txt } from '../../../design-system/components/Txt';
@@ -54,10 +53,10 @@ function PlanGroup() {
     <MenuGroup title="Plan">
       <MenuLink
         label="Premium"
-        detail={premium ? 'Active, with no limits' : 'You are on the free plan'}
+        detail={premium ? 'No limits' : 'You are on the free plan'}
         glyph={Crown}
         tone="gold"
-        trailing={<Badge text={premium ? 'Active' : 'Free'} tone={premium ? 'gold' : 'blue'} />}
+        flag={premium ? { text: 'Active', tone: 'gold' } : { text: 'Free', tone: 'blue' }}
         onPress={() => {
           forget();
           navigation.navigate('Paywall', {});
@@ -65,7 +64,6 @@ function PlanGroup() {
       />
       <MenuLink
         label="Restore purchases"
-        detail="If you have subscribed before"
         glyph={RotateCcw}
         trailing={busy && <ActivityIndicator aria-label="Asking the store" color={link} />}
         onPress={() => visit('restore')}
@@ -88,16 +86,10 @@ export function MoreScreen() {
         <MenuGroup title="Your shop">
           <MenuLink
             label="Photo wall"
-            detail="Every card photo, by day"
             glyph={Images}
             onPress={() => navigation.navigate('PhotoWall')}
           />
-          <MenuLink
-            label="Sync"
-            detail="Export or import a file of your records"
-            glyph={RefreshCw}
-            onPress={() => navigation.navigate('Sync')}
-          />
+          <MenuLink label="Sync" glyph={RefreshCw} onPress={() => navigation.navigate('Sync')} />
           <MenuLink
             label="Card database"
             detail={catalogStatus}

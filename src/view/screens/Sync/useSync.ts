@@ -11,7 +11,7 @@ import {
   type ImportPreview,
 } from '../../../shared/redux/syncThunks';
 import { showProblem, showToast } from '../../../shared/redux/toastSlice';
-import type { Report } from '../../../shared/services/sync/pace';
+import type { Report } from '../../../shared/services/pace';
 
 export type Task = 'export' | 'check' | 'apply';
 
