@@ -226,9 +226,7 @@ test('unnamed cards go in as one bulk row', async ({ page }) => {
   await field(incoming(page, 'Bulk cards'), 'Sell price').fill('.10');
   await done(page);
   await openTab(page, 'Inventory');
-  await expect(card(page, 'Bulk cards')).toHaveAccessibleName(
-    /500 left, \$38\.00, potential/,
-  );
+  await expect(card(page, 'Bulk cards')).toHaveAccessibleName(/500 left, \$38\.00, potential/);
 });
 
 test('a trade carries the cost of the card given to the card coming in', async ({ page }) => {

@@ -105,7 +105,9 @@ test('names raise the count until it is set, and text left in the field counts',
   await expect(field(page, 'Card count')).toHaveValue('2');
   await field(page, 'Card names').fill('  <b>N</b> ');
   await done(page);
-  await expect(rows(page)).toHaveAccessibleName(/Borrowing 100,000 Arrows · Mew \+1 more, .*3 cards/);
+  await expect(rows(page)).toHaveAccessibleName(
+    /Borrowing 100,000 Arrows · Mew \+1 more, .*3 cards/,
+  );
   await ring(page, 'Complete Sale', { amount: '1', count: '7', names: ['Mew'] });
   await expect(page.getByTestId('today-cards')).toHaveText('10');
   await rows(page).last().click();

@@ -30,13 +30,7 @@ import {
   saveTransaction,
   type TransactionInput,
 } from '../src/shared/ledger/transactionChanges';
-
-/** Numbers in [0, 1) that are the same for the same seed. */
-export function seededRandom(seed: string | number) {
-  const modulus = 2 ** 31 - 1;
-  let state = [...`${seed}`].reduce((sum, char) => (sum * 7919 + char.charCodeAt(0)) % modulus, 1);
-  return () => (state = (state * 48271) % modulus) / modulus;
-}
+import { seededRandom } from './generate';
 
 /** So many units of an item, as `links` takes them. */
 export const link = (item: { id: string }, units = 1) => ({ itemId: item.id, units });

@@ -4,7 +4,7 @@ import { LedgerStore, unopened } from '../src/shared/services/storage/ledgerStor
 import { phone } from './fakes/phoneFiles';
 
 export const TODAY = '2027-01-06';
-export const DOLLARS = { code: 'USD', digits: 2 };
+const DOLLARS = { code: 'USD', digits: 2 };
 
 export const ledgerPath = (name: string) => `${phone.documents}/ledger/${name}`;
 

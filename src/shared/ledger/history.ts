@@ -1,7 +1,8 @@
 import type { Day, Ledger } from './book';
-import { transactionsOf } from './lookup';
+import { inTimeOrder, transactionsOf } from './lookup';
 import { perObject } from './memo';
 import { methodLabels, methodOf, type DayKey, type Kind, type Transaction } from './records';
+import type { Steps } from './steps';
 import { foldText } from './text';
 import { tally, type Tally } from './totals';
 
@@ -24,9 +25,9 @@ function searchText(record: Transaction): string {
     .join(FIELD_END);
 }
 
-/** A day's records as one folded string, made when a search first reaches the day. */
+/** A day's records as one folded string, in the order of its map. */
 const searchIndex = perObject((day: Day) =>
-  foldText(transactionsOf(day).map(searchText).join(RECORD_END)),
+  foldText(Array.from(day.transactions.values(), searchText).join(RECORD_END)),
 );
 
 function matches(day: Day, needle: string): Transaction[] {
@@ -34,12 +35,16 @@ function matches(day: Day, needle: string): Transaction[] {
   const index = searchIndex(day);
   if (!index.includes(needle)) return [];
   const texts = index.split(RECORD_END);
-  return transactionsOf(day).filter((_, at) => texts[at]?.includes(needle));
+  return inTimeOrder([...day.transactions.values()].filter((_, at) => texts[at]?.includes(needle)));
 }
 
-/** Builds a day's search index ahead of the first keystroke. */
-export function prepareSearch(day: Day): void {
-  searchIndex(day);
+/** Indexes each day, newest first, so that no keystroke has to. */
+export function* prepareSearch(ledger: Ledger): Steps<void> {
+  for (const [done, dayKey] of [...ledger.dayKeys].reverse().entries()) {
+    const day = ledger.days.get(dayKey);
+    if (day) searchIndex(day);
+    yield done / ledger.dayKeys.length;
+  }
 }
 
 /** The newest days that have matching records, stopping once `enough` records are found. */

@@ -7,7 +7,7 @@ import { stockOf, type Stock } from './stock';
 import type { Table } from './table';
 import { compareText, foldText } from './text';
 
-export const STALE_AFTER_DAYS = 60;
+const STALE_AFTER_DAYS = 60;
 
 export type StockFilter = 'all' | 'inStock' | 'sold' | 'stale';
 export type StockSort = 'age' | 'name' | 'profit';

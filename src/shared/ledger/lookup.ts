@@ -1,4 +1,3 @@
-import sortBy from 'lodash-es/sortBy';
 import sortedIndex from 'lodash-es/sortedIndex';
 import sortedLastIndex from 'lodash-es/sortedLastIndex';
 import type { Day, Ledger } from './book';
@@ -10,10 +9,14 @@ import {
   type Transaction,
   type TransactionRef,
 } from './records';
+import { compareText } from './text';
 
 /** The live records, oldest first, in the same order on every device. */
 export function inTimeOrder<T extends Stamped>(records: Iterable<T>): T[] {
-  return sortBy([...records].filter(isLive), [record => Date.parse(record.createdAt), 'id']);
+  // Times are stored in UTC, so they sort as text.
+  return Array.from(records)
+    .filter(isLive)
+    .sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id));
 }
 
 /** A day's live sales and deals, oldest first. */

@@ -2,7 +2,7 @@ import escapeRegExp from 'lodash-es/escapeRegExp';
 import type { Currency } from './money';
 import { bounds } from './records';
 
-export type TypedMoney = { cents: number } | { problem: string };
+type TypedMoney = { cents: number } | { problem: string };
 
 /** Prints and reads amounts of one currency in one locale. */
 export interface MoneyText {

@@ -1,10 +1,10 @@
 import orderBy from 'lodash-es/orderBy';
 import type { Day, Ledger } from './book';
-import { daysIn, transactionsOf } from './lookup';
+import { daysIn } from './lookup';
 import { perObject } from './memo';
 import { equalPart } from './money';
 import { certaintyOf, profitOf } from './profit';
-import type { DayKey } from './records';
+import { isLive, type DayKey } from './records';
 import { foldText } from './text';
 
 export interface CardEarnings {
@@ -30,8 +30,8 @@ function add(rows: Map<string, CardEarnings>, earnings: CardEarnings): void {
 
 const dayEarnings = perObject((day: Day) => {
   const rows = new Map<string, CardEarnings>();
-  for (const order of transactionsOf(day)) {
-    if (order.kind !== 'sale') continue;
+  for (const order of day.transactions.values()) {
+    if (order.kind !== 'sale' || !isLive(order)) continue;
     const names = order.cardNames.length > 0 ? order.cardNames : [''];
     const uncertain = certaintyOf(order) !== 'known';
     names.forEach((name, index) => {

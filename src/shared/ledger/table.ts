@@ -1,8 +1,8 @@
-const SHARDS = 128;
+const SHARDS = 1021;
 
 function shardOf(key: string): number {
   let hash = 0;
-  for (let at = Math.max(0, key.length - 4); at < key.length; at += 1) {
+  for (let at = Math.max(0, key.length - 8); at < key.length; at += 1) {
     hash = hash * 11 + key.charCodeAt(at);
   }
   return hash % SHARDS;
@@ -42,7 +42,7 @@ export class TableEdit<T> extends Table<T> {
   }
 
   set(key: string, value: T): void {
-    if (this.copies.size === 0) this.shards = [...this.shards];
+    if (this.copies.size === 0) this.shards = this.shards.slice();
     const index = shardOf(key);
     let shard = this.shards[index];
     if (!shard || !this.copies.has(shard)) {

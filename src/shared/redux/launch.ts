@@ -1,10 +1,12 @@
 import type { Ledger } from '../ledger/book';
 import { dayKeyAt } from '../ledger/days';
+import { prepareSearch } from '../ledger/history';
 import { findTransaction } from '../ledger/lookup';
 import { Refusal } from '../ledger/records';
 import { counted } from '../ledger/text';
 import { storedDraft, type DraftTarget } from '../services/drafts';
 import { deviceCurrency } from '../services/locale';
+import { paced } from '../services/pace';
 import { loadSettings } from '../services/settings';
 import { claimStorage } from '../services/storage/claim';
 import { selectLedger } from './selectors';
@@ -59,3 +61,9 @@ export const reportDamage = (): Thunk<void> => (dispatch, getState) => {
 export const retryUnreadable = (): Thunk<Promise<void>> => (_, __, store) => store.reload();
 
 export const refreshToday = () => sessionChanged({ today: dayKeyAt(Date.now()) });
+
+/** Readies search in short slices. Days that are already indexed cost nothing. */
+export const indexHistory = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(loadHistory());
+  await paced(prepareSearch(selectLedger(getState())), () => {});
+};

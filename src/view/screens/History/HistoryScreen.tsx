@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { IconButton } from '../../../design-system/components/Button';
@@ -10,6 +10,8 @@ import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Kind, TransactionRef } from '../../../shared/ledger/records';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { indexHistory } from '../../../shared/redux/launch';
 import { Panes } from '../../elements/Panes';
 import { Screen, ScreenScroll } from '../../elements/Screen';
 import { RecordPane } from '../Record/RecordPane';
@@ -21,7 +23,11 @@ const segments = [
   { value: 'tradein', label: 'Trade-ins' },
 ] as const;
 
+/** The list is drawn before search is readied. */
+const INDEX_DELAY_MS = 600;
+
 export function HistoryScreen() {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { tablet, margin } = useLayout();
   const [kind, setKind] = useState<Kind>('sale');
@@ -29,6 +35,11 @@ export function HistoryScreen() {
   const [shown, setShown] = useState<TransactionRef>();
   // The letter shows at once, and the results follow.
   const searched = useDeferredValue(query);
+
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(indexHistory()), INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch]);
 
   const list = (
     <>
