@@ -1,5 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { Point } from '../design-system/components/TapShield';
 import type { Limited } from '../shared/ledger/limits';
 import type { DayKey, Kind, TransactionRef } from '../shared/ledger/records';
 
@@ -13,14 +14,20 @@ interface Restorable {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** A new record, or `edit`. `forDay` adds one to a past day; `itemId` starts with a card linked. */
-  Entry: Restorable & { kind: Kind; edit?: TransactionRef; forDay?: DayKey; itemId?: string };
+  Entry: Restorable & {
+    kind: Kind;
+    edit?: TransactionRef;
+    forDay?: DayKey;
+    itemId?: string;
+    tappedAt?: Point;
+  };
   Record: TransactionRef;
   Item: { id: string };
   ItemForm: Restorable & { id?: string };
   DealCards: Restorable & { deal: TransactionRef };
   Calendar: undefined;
   DailyCosts: { dayKey?: DayKey };
-  CostForm: { dayKey: DayKey; id?: string };
+  CostForm: Restorable & { dayKey: DayKey; id?: string };
   PhotoWall: undefined;
   /** One record's photos, or all of them when there is no `ownerId`. */
   PhotoViewer: { photoId: string; ownerId?: string };

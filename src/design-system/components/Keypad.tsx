@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
+import { useRollover } from '../useRollover';
 import { Icon } from './Icon';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
@@ -18,6 +19,7 @@ interface Props {
 
 export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Props) {
   const { well, blueTint } = usePalette();
+  const pressing = useRollover();
   const rows = [[...'123'], [...'456'], [...'789'], [decimalMark ?? '00', '0', 'backspace']];
   return (
     <View role="group" aria-label="Keypad" style={flow.tight}>
@@ -29,7 +31,7 @@ export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Prop
               <Touch
                 key={key}
                 label={erases ? 'Backspace' : key === decimalMark ? 'Decimal point' : key}
-                onPress={() => onKey(key)}
+                {...pressing(() => onKey(key))}
                 onLongPress={erases ? () => onKey('clear') : undefined}
                 style={[
                   styles.key,

@@ -18,6 +18,7 @@ import { motion } from '../tokens/motion';
 import { sizes, space } from '../tokens/space';
 import { IconButton } from './Button';
 import { useSurface } from './Card';
+import { around, TapShield, type Point } from './TapShield';
 import { Heading } from './Txt';
 
 interface Props {
@@ -32,12 +33,14 @@ interface Props {
   /** The content is a list that scrolls by itself. */
   ownScroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Where the tap that opened the sheet landed. */
+  openedAt?: Point;
   children: ReactNode;
 }
 
 /** A form over the screen: from the bottom on a phone, centred on a tablet. */
 export function Sheet(props: Props) {
-  const { title, header, onClose, footer, tall, ownScroll, scrollRef, children } = props;
+  const { title, header, onClose, footer, tall, ownScroll, scrollRef, openedAt, children } = props;
   const { scrim, line } = usePalette();
   const { tablet, width } = useLayout();
   const insets = useSafeAreaInsets();
@@ -91,6 +94,7 @@ export function Sheet(props: Props) {
           )}
         </Animated.View>
       </View>
+      {openedAt && <TapShield area={around(openedAt)} />}
     </KeyboardAvoidingView>
   );
 }

@@ -31,5 +31,7 @@ export function correctionEffects([, ...others]: readonly Entry[]): string | nul
     const count = others.filter(entry => entry[0] === list && isLive(entry[1])).length;
     return count > 0 ? [counted(count, noun)] : [];
   });
-  return parts.length > 0 ? `This corrects the cost of ${parts.join(' and ')}.` : null;
+  return parts.length > 0
+    ? `This corrects the cost of ${parts.join(', ').replace(/, ([^,]*)$/, ' and $1')}.`
+    : null;
 }

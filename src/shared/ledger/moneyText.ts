@@ -91,7 +91,9 @@ export function moneyText(locale: string, { code, digits }: Currency): MoneyText
     if (!/^[\d.,'’ ]+$/.test(text) || !/\d/.test(text)) return malformed;
     const parts = split(text);
     if (!parts) {
-      return { problem: `“${text}” could mean two amounts. Leave out the thousands mark` };
+      return {
+        problem: `“${text}” could mean two amounts. Use no thousands mark, and at most ${digits} decimals`,
+      };
     }
     const [whole, fraction] = parts;
     if ((/\D/.test(whole) && !GROUPED.test(whole)) || /\D/.test(fraction)) return malformed;

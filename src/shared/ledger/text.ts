@@ -40,6 +40,10 @@ export function foldText(text: string): string {
   );
 }
 
+export function sameName(a: string, b: string): boolean {
+  return foldText(a) === foldText(b);
+}
+
 /** Orders folded text, day keys and ids. */
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;

@@ -1,7 +1,6 @@
 import type { Ledger } from '../ledger/book';
 import { dayKeyAt } from '../ledger/days';
 import { prepareSearch } from '../ledger/history';
-import { findTransaction } from '../ledger/lookup';
 import { Refusal } from '../ledger/records';
 import { counted } from '../ledger/text';
 import { storedDraft, type DraftTarget } from '../services/drafts';
@@ -17,7 +16,8 @@ import { showProblem } from './toastSlice';
 
 /** A form whose record has changed since it opened was saved just before the app stopped. */
 function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: DraftTarget): boolean {
-  const record = dayKey ? findTransaction(ledger, { id, dayKey }) : ledger.items.get(id);
+  const day = dayKey && ledger.days.get(dayKey);
+  const record = day ? (day.transactions.get(id) ?? day.costs.get(id)) : ledger.items.get(id);
   return (record?.updatedAt ?? null) !== updatedAt;
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Field, type FieldProps } from '../../design-system/components/Field';
 import { flow } from '../../design-system/layout';
 import type { Stock } from '../../shared/ledger/stock';
+import { sameName } from '../../shared/ledger/text';
 import { maxLengths } from './formRules';
 import { StockSuggestion, SuggestionList, TextSuggestion } from './Suggestion';
 import { useCatalogNames } from './useCatalog';
@@ -19,8 +20,11 @@ interface Props extends FieldProps {
 export function CardNameField({ onPickName, stock, onChangeText, ...field }: Props) {
   // The list does not close on blur, which would move it from under a finger or the Tab key.
   const [typing, setTyping] = useState(false);
-  const names = useCatalogNames(typing && onPickName ? field.value : '');
   const matches = stock?.matches ?? [];
+  // A name that is offered from stock is not offered again, unlinked.
+  const names = useCatalogNames(typing && onPickName ? field.value : '').filter(
+    name => !matches.some(match => sameName(match.item.name, name)),
+  );
   return (
     <View style={flow.tight}>
       <Field

@@ -11,8 +11,8 @@ interface Options<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** Names the form in the question asked on closing it: "sale", "card". */
   noun: string;
-  /** The record that saving will store. A form without one is guarded, but not kept. */
-  target?: (values: Values) => DraftTarget;
+  /** The record that saving will store. */
+  target: (values: Values) => DraftTarget;
   photoOwner?: PhotoOwner;
 }
 
@@ -34,7 +34,7 @@ export function useDraft<Values extends FieldValues>(options: Options<Values>) {
 
   /** Stores the draft now. The record itself is what matters, so a failure here is not shown. */
   async function keep() {
-    if (!target || finished.current) return;
+    if (finished.current) return;
     const values = form.getValues();
     await storedDraft
       .write({ route: { name: route.name, params }, values, target: target(values) })
@@ -42,7 +42,7 @@ export function useDraft<Values extends FieldValues>(options: Options<Values>) {
   }
 
   function forget() {
-    if (target) storedDraft.remove().catch(() => undefined);
+    storedDraft.remove().catch(() => undefined);
   }
 
   function close() {

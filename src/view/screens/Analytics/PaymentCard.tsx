@@ -64,11 +64,11 @@ export function PaymentCard({ totals: { byMethod } }: { totals: Totals }) {
                 <View>
                   <Txt type="strong">{methodLabels[method]}</Txt>
                   <Txt type="small" shade="inkSoft">
-                    {sales}
+                    {amount}
                   </Txt>
                 </View>
-                <Txt type="strong" style={styles.amount}>
-                  {amount}
+                <Txt type="strong" style={styles.count}>
+                  {sales}
                 </Txt>
               </View>
             );
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   body: { ...flow.wrap, justifyContent: 'center', gap: space.lg },
   legend: { flexGrow: 1, flexShrink: 1, gap: 6 },
   swatch: { width: 12, height: 12, borderRadius: corners.badge },
-  amount: { marginLeft: 'auto' },
+  count: { marginLeft: 'auto' },
 });

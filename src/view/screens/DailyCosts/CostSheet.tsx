@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as yup from 'yup';
@@ -11,12 +10,20 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeCost } from '../../../shared/redux/recordThunks';
 import { newId } from '../../../shared/services/ids';
 import { MoneyField, TextField } from '../../elements/FormFields';
-import { centsIn, moneyRule, nameRule } from '../../elements/formRules';
+import { centsIn, moneyRule, nameRule, resolverOf } from '../../elements/formRules';
 import { SaveFooter } from '../../elements/SaveFooter';
 import { useDraft } from '../../elements/useDraft';
 import { useDates, useLedger, useMoney } from '../../elements/useLedger';
 import { useSave } from '../../elements/useSave';
 import { useDeleteCost } from './useDeleteCost';
+
+interface CostValues {
+  id: string;
+  /** The version being edited; null for a new cost. */
+  updatedAt: string | null;
+  label: string;
+  amount: string;
+}
 
 export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
   const { dayKey } = route.params;
@@ -25,15 +32,23 @@ export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
   const dates = useDates();
   const ledger = useLedger();
   const remove = useDeleteCost();
-  const [id] = useState(() => route.params.id ?? newId());
-  const [cost] = useState(() => ledger.days.get(dayKey)?.costs.get(id));
-  const form = useForm({
-    defaultValues: { label: cost?.label ?? '', amount: cost ? money.typed(cost.amountCents) : '' },
-    resolver: yupResolver(
+  const [start] = useState((): CostValues => {
+    const id = route.params.id ?? newId();
+    const stored = ledger.days.get(dayKey)?.costs.get(id);
+    const amount = stored ? money.typed(stored.amountCents) : '';
+    const values = { id, updatedAt: stored?.updatedAt ?? null, label: stored?.label ?? '', amount };
+    return { ...values, ...route.params.restored };
+  });
+  const { id, updatedAt } = start;
+  const cost = updatedAt ? ledger.days.get(dayKey)?.costs.get(id) : undefined;
+  const form = useForm<CostValues>({
+    defaultValues: start,
+    resolver: resolverOf(() =>
       yup.object({ label: nameRule('Enter what the cost was for'), amount: moneyRule(money) }),
     ),
   });
-  const { finish } = useDraft({ form, noun: cost ? 'change' : 'cost' });
+  const noun = cost ? 'change' : 'cost';
+  const { finish } = useDraft({ form, noun, target: () => ({ id, dayKey, updatedAt }) });
   const { save, saving, failure } = useSave();
 
   const submit = form.handleSubmit(({ label, amount }) =>

@@ -2,16 +2,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../design-system/components/Button';
+import { Notice } from '../../../design-system/components/Notice';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
 import type { ScreenProps } from '../../../navigation/routes';
+import { freeLimits, usedSlots } from '../../../shared/ledger/limits';
 import { percentOf } from '../../../shared/ledger/money';
 import { untrackedOf } from '../../../shared/ledger/profit';
 import { kindLabels, Refusal, type Deal } from '../../../shared/ledger/records';
 import { spreadCost } from '../../../shared/ledger/spread';
 import { counted } from '../../../shared/ledger/text';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { storeDealItems } from '../../../shared/redux/recordThunks';
+import { selectPremium } from '../../../shared/redux/selectors';
 import { showToast } from '../../../shared/redux/toastSlice';
 import { resolverOf } from '../../elements/formRules';
 import { FooterFigure, SaveFooter } from '../../elements/SaveFooter';
@@ -56,6 +59,8 @@ function CardList({
   });
 
   const ledger = useLedger();
+  const premium = useAppSelector(selectPremium);
+  const [room] = useState(() => Math.max(0, freeLimits.item - usedSlots(ledger, 'item')));
   // Fixed when the list opens: saving places the cost, and the rows must not jump as it closes.
   const [totalCents] = useState(() => untrackedOf(ledger, deal));
   const spread = spreadCost(totalCents, incomingRows(useWatch({ control, name: 'rows' }), money));
@@ -103,6 +108,12 @@ function CardList({
         The {kindLabels[deal.kind].toLowerCase()} is saved. Its cost is spread by sell price; type a
         row’s cost to fix it.
       </Txt>
+      {!premium && fields.length > room && (
+        <Notice
+          tone="gold"
+          message={`The free plan has room for ${room} of these ${counted(fields.length, 'row')}. Remove some, or tap Done to see Premium`}
+        />
+      )}
       {fields.map((field, index) => (
         <IncomingCard
           key={field.itemId}

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../design-system/components/Button';
+import { Button, IconButton } from '../../../design-system/components/Button';
 import { Icon } from '../../../design-system/components/Icon';
+import { Notice } from '../../../design-system/components/Notice';
 import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { keepsFocus } from '../../../design-system/keys';
@@ -13,12 +13,13 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import type { DayKey } from '../../../shared/ledger/records';
 import { CardNameField } from '../../elements/CardNameField';
+import { useBoundText } from '../../elements/FormFields';
 import { WaitingNotice } from '../../elements/StorageNotice';
 import { useComplete } from '../../elements/useLedger';
 import { withName, type EntryForm } from './entryForm';
 import { LinkedCards } from './LinkedCards';
 import { StockBrowser } from './StockBrowser';
-import { useLinking } from './useLinking';
+import { useLinking, type Linking } from './useLinking';
 
 type Props = EntryForm & { dayKey: DayKey; onFocus: () => void };
 
@@ -43,6 +44,20 @@ function NameChips({ form, change }: EntryForm) {
       ))}
     </View>
   );
+}
+
+/** A typed name takes no stock and has no cost, so one that is in stock offers to link. */
+function UnlinkedNames({ form, linking }: EntryForm & { linking: Linking }) {
+  const names = useWatch({ control: form.control, name: 'names' });
+  return [...new Set(names)].map(name => {
+    const stock = linking.named(name);
+    if (!stock) return null;
+    return (
+      <Notice key={name} tone="gold" message={`${name} is in stock, and is not linked`}>
+        <Button label={`Link ${name}`} size="small" onPress={() => linking.link(stock)} />
+      </Notice>
+    );
+  });
 }
 
 /** The cards sold, or the cards coming in. On a sale, typing offers stock first. */
@@ -91,6 +106,7 @@ export function CardNames({ dayKey, onFocus, ...entry }: Props) {
       {selling && !complete && text !== '' && <WaitingNotice />}
       {selling && <LinkedCards {...entry} dayKey={dayKey} />}
       <NameChips {...entry} />
+      {selling && <UnlinkedNames {...entry} linking={linking} />}
     </>
   );
 }
@@ -99,13 +115,20 @@ export function CardNames({ dayKey, onFocus, ...entry }: Props) {
 export function CardsGiven({ dayKey, onFocus, ...entry }: Props) {
   const complete = useComplete();
   const linking = useLinking(entry, dayKey);
-  const [text, setText] = useState('');
+  const {
+    value: text,
+    ref,
+    error,
+  } = useBoundText({ control: entry.form.control, name: 'givenText' });
+  const setText = (givenText: string) => entry.change({ givenText });
   const matches = linking.suggest(text);
   const unmatched = complete && text.trim().length > 1 && matches.length === 0;
   return (
     <>
       <CardNameField
         label="Cards given"
+        ref={ref}
+        error={error}
         placeholder="Type a name, or browse stock"
         value={text}
         onChangeText={setText}

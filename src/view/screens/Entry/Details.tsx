@@ -43,7 +43,7 @@ export function Details(props: Props) {
       onFocus() {
         setRoomy(true);
         requestAnimationFrame(() =>
-          scroll.current?.scrollTo({ y: (tops.current[name] ?? 0) - space.xs }),
+          scroll.current?.scrollTo({ y: (tops.current[name] ?? 0) - space.xs, animated: false }),
         );
       },
     },

@@ -107,6 +107,7 @@ export function EntrySheet({ route: { params }, navigation }: ScreenProps<'Entry
       }
       onClose={navigation.goBack}
       scrollRef={scroll}
+      openedAt={params.restored ? undefined : params.tappedAt}
       footer={
         <SaveFooter saving={saving} failure={failure} onDone={done}>
           <Outcome form={form} dayKey={openedOn} />
@@ -114,7 +115,10 @@ export function EntrySheet({ route: { params }, navigation }: ScreenProps<'Entry
       }
     >
       {params.forDay && <Notice tone="gold" message={`Adding to ${dates.long(params.forDay)}`} />}
-      <Register {...entry} onDone={done} />
+      {params.restored && !params.edit && !params.forDay && (
+        <Notice message={`This ${noun} was left unsaved. Done adds it to today`} />
+      )}
+      <Register {...entry} restored={!!params.restored} onDone={done} />
       {detailed && (
         <Details
           {...entry}

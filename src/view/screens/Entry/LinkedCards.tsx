@@ -10,9 +10,10 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
+import { priceOfUnits } from '../../../shared/ledger/pricing';
 import type { DayKey } from '../../../shared/ledger/records';
 import { linkableUnits } from '../../../shared/ledger/transactionChanges';
-import { countIn, maxLengths } from '../../elements/formRules';
+import { centsIn, countIn, maxLengths } from '../../elements/formRules';
 import { useLedger, useMoney } from '../../elements/useLedger';
 import type { EntryForm, LinkedCard } from './entryForm';
 
@@ -65,7 +66,12 @@ function LinkedRow({ link, detail, most, onUnits, onRemove }: RowProps) {
 export function LinkedCards({ form, change, dayKey }: EntryForm & { dayKey: DayKey }) {
   const ledger = useLedger();
   const money = useMoney();
-  const [id, links] = useWatch({ control: form.control, name: ['id', 'links'] });
+  const [id, kind, links, amount] = useWatch({
+    control: form.control,
+    name: ['id', 'kind', 'links', 'amount'],
+  });
+  const priced = kind === 'sale' ? priceOfUnits(links) : 0;
+  const total = centsIn(money, amount) ?? priced;
   const { errors } = useFormState({ control: form.control, name: 'links' });
   return (
     <>
@@ -85,7 +91,14 @@ export function LinkedCards({ form, change, dayKey }: EntryForm & { dayKey: DayK
           />
         );
       })}
-      <FieldMessage error={errors.links?.message} />
+      <FieldMessage
+        error={errors.links?.message}
+        hint={
+          total < priced
+            ? `These are priced at ${money.show(priced)}. The total is ${money.show(total)}`
+            : undefined
+        }
+      />
     </>
   );
 }

@@ -26,20 +26,33 @@ const directionChoices = Object.entries(directionLabels).map(([value, label]) =>
 /** The height of everything in the fast path but the keypad's four rows. */
 const ROOM_BESIDE_KEYS = 440;
 
-const PaymentChoices = memo(function Payment({ form, change }: EntryForm) {
+const PaymentChoices = memo(function Payment({
+  form,
+  change,
+  onChosen,
+}: EntryForm & { onChosen: () => void }) {
   const method = useWatch({ control: form.control, name: 'method' });
   return (
     <Choices
       label="Payment method"
       choices={methodChoices}
       value={method}
-      onChange={value => change({ method: value })}
+      onChange={value => {
+        change({ method: value });
+        onChosen();
+      }}
     />
   );
 });
 
+interface Props extends EntryForm {
+  /** The amount was being typed when the app last stopped. */
+  restored: boolean;
+  onDone: () => void;
+}
+
 /** The fast path: amount, count, method and the keypad that types into the first two. */
-export function Register({ form, change, onDone }: EntryForm & { onDone: () => void }) {
+export function Register({ form, change, restored, onDone }: Props) {
   const money = useMoney();
   const { height, cramped } = useLayout();
   const { control } = form;
@@ -51,14 +64,16 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
   const inputs = useRef<Record<Slot, TextInput | null>>({ amount: null, count: null });
   const [slot, setSlot] = useState<Slot>('amount');
   // The first key replaces a value that the seller has not just typed, as on a till.
-  const typedInto = useRef<Slot | null>(null);
+  const typedInto = useRef<Slot | null>(restored ? 'amount' : null);
+  // Typing an amount into an even trade goes back to this.
+  const payer = useRef<Direction>(direction === 'paid' ? 'paid' : 'received');
 
   const type = useCallback(
     (into: Slot, text: string) => {
       typedInto.current = into;
       if (into === 'count') return change({ count: text, countSet: true });
       const values = form.getValues();
-      const direct = isEven(values) && { direction: 'received' as const };
+      const direct = isEven(values) && { direction: payer.current };
       // An emptied price follows cards linked later, but does not jump back while it is retyped.
       change({ amount: text, amountSet: text !== '' || values.links.length > 0, ...direct });
     },
@@ -79,6 +94,10 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
     },
     [form, money, slot, type],
   );
+
+  const askForAmount = useCallback(() => {
+    if (form.getValues('amount') === '') inputs.current.amount?.focus();
+  }, [form]);
 
   const typable = (into: Slot) => ({
     ref: (input: TextInput | null) => {
@@ -106,12 +125,13 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
             label="Who paid the difference"
             choices={directionChoices}
             value={direction}
-            onChange={value =>
-              change({
-                direction: value,
-                ...(value === 'even' && { amount: '', amountSet: false }),
-              })
-            }
+            onChange={value => {
+              if (value === 'even') {
+                return change({ direction: value, amount: '', amountSet: false });
+              }
+              payer.current = value;
+              change({ direction: value });
+            }}
           />
         </View>
       )}
@@ -146,7 +166,7 @@ export function Register({ form, change, onDone }: EntryForm & { onDone: () => v
         </View>
       </View>
       <View {...keepsFocus} style={styles.register}>
-        <PaymentChoices form={form} change={change} />
+        <PaymentChoices form={form} change={change} onChosen={askForAmount} />
         <Keypad
           decimalMark={money.digits > 0 ? money.decimalMark : null}
           keyHeight={Math.min(62, Math.max(44, Math.floor((height - ROOM_BESIDE_KEYS) / 4)))}

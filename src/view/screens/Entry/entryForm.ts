@@ -19,14 +19,7 @@ import { linesOf } from '../../../shared/ledger/stock';
 import { counted, tidyText } from '../../../shared/ledger/text';
 import type { Link, TransactionInput } from '../../../shared/ledger/transactionChanges';
 import { newId } from '../../../shared/services/ids';
-import {
-  centsIn,
-  countIn,
-  countProblem,
-  moneyProblem,
-  optionalMoneyRule,
-  textRule,
-} from '../../elements/formRules';
+import { centsIn, countIn, countProblem, moneyProblem, textRule } from '../../elements/formRules';
 import { directionOf, type Direction } from '../../elements/transactionText';
 
 export interface LinkedCard extends Link {
@@ -51,6 +44,10 @@ export interface EntryValues {
   names: string[];
   nameText: string;
   links: LinkedCard[];
+  /** Typed into Cards given, and not yet linked. */
+  givenText: string;
+  /** Linked units beyond the count when the sheet opened, as on a sale that was imported. */
+  uncountedUnits: number;
   otherCost: string;
   notes: string;
   addToInventory: boolean;
@@ -117,6 +114,8 @@ function valuesOf(ledger: Ledger, record: Transaction, money: MoneyText): EntryV
     names,
     nameText: '',
     links,
+    givenText: '',
+    uncountedUnits: Math.max(0, sumBy(links, link => link.units) - record.cardCount),
     otherCost: otherCost === undefined ? '' : money.typed(otherCost),
     notes: record.notes,
     addToInventory: false,
@@ -141,6 +140,8 @@ export function startingValues(ledger: Ledger, params: StackRoutes['Entry'], mon
     names: [],
     nameText: '',
     links: item ? withUnitOf([], item) : [],
+    givenText: '',
+    uncountedUnits: 0,
     otherCost: '',
     notes: '',
     addToInventory: false,
@@ -158,15 +159,25 @@ export function entrySchema(money: MoneyText) {
     ),
     count: textRule<EntryValues>((text, values) => {
       const linked = linkedUnits(values);
-      // An imported sale may take an item whole, whatever its count says.
-      const tooFew = values.updatedAt === null && (countIn(text) ?? 0) < linked;
+      const tooFew = (countIn(text) ?? 0) < linked - values.uncountedUnits;
       return countProblem(text) ?? (tooFew ? `${counted(linked, 'card')} are linked` : undefined);
     }),
-    otherCost: optionalMoneyRule(money),
+    // A field that the kind does not show is not checked, as its message could not be seen.
+    otherCost: textRule<EntryValues>((text, { kind }) =>
+      kind === 'buyin' || text.trim() === '' ? undefined : moneyProblem(money, text),
+    ),
+    givenText: textRule<EntryValues>((text, { kind }) =>
+      kind === 'tradein' && text.trim() !== ''
+        ? 'Tap the card to link it. If it is not in stock, clear this and enter Other cost'
+        : undefined,
+    ),
     links: yup
       .array()
-      .test('units', 'Enter how many of each card', (links?: LinkedCard[]) =>
-        (links ?? []).every(link => link.units > 0),
+      .test(
+        'units',
+        'Enter how many of each card',
+        (links: LinkedCard[] = [], { parent }) =>
+          parent.kind === 'buyin' || links.every(link => link.units > 0),
       ),
   });
 }

@@ -13,7 +13,7 @@ import {
   type EntryValues,
 } from './entryForm';
 
-const checked = ['amount', 'count', 'links'] as const;
+const checked = ['amount', 'count', 'links', 'givenText', 'otherCost'] as const;
 
 export function useEntryForm(params: StackRoutes['Entry']): EntryForm {
   const money = useMoney();

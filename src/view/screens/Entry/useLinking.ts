@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { suggestStock } from '../../../shared/ledger/inventory';
 import type { DayKey } from '../../../shared/ledger/records';
 import type { Stock } from '../../../shared/ledger/stock';
-import { foldText } from '../../../shared/ledger/text';
+import { foldText, sameName } from '../../../shared/ledger/text';
 import { linkableUnits } from '../../../shared/ledger/transactionChanges';
 import { useComplete, useLedger } from '../../elements/useLedger';
 import { withUnitOf, type EntryForm } from './entryForm';
@@ -29,9 +29,16 @@ export function useLinking({ form, change }: EntryForm, dayKey: DayKey) {
     return {
       browse: (typed: string) => find(typed, Infinity),
       suggest: (typed: string) => (foldText(typed).length < 2 ? [] : find(typed, MOST_SUGGESTIONS)),
-      link: (stock: Stock) => change({ links: withUnitOf(links, stock.item) }),
+      /** The oldest copy in stock that has just this name. */
+      named: (name: string) => find(name, 1).find(stock => sameName(stock.item.name, name)),
+      /** On a sale, the linked card takes the place of its name if that was typed before. */
+      link({ item }: Stock) {
+        const { kind, names } = form.getValues();
+        const typed = kind === 'sale' ? names.findIndex(name => sameName(name, item.name)) : -1;
+        change({ links: withUnitOf(links, item), names: names.filter((_, at) => at !== typed) });
+      },
     };
-  }, [change, complete, dayKey, id, ledger, links]);
+  }, [change, complete, dayKey, form, id, ledger, links]);
 }
 
 export type Linking = ReturnType<typeof useLinking>;

@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import Layers from 'lucide-react-native/icons/layers';
 import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
@@ -32,7 +33,7 @@ export function DealStock({ deal }: { deal: Deal }) {
       )}
       {items.length > 0 && (
         <MenuGroup title="Added to inventory">
-          {items.map(item => (
+          {sortBy(items, ['name', 'id']).map(item => (
             <MenuLink
               key={item.id}
               glyph={Layers}

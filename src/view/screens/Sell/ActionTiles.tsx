@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSurface } from '../../../design-system/components/Card';
 import { Icon, IconDisc } from '../../../design-system/components/Icon';
 import { Touch } from '../../../design-system/components/Touch';
@@ -8,6 +8,7 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { shadows } from '../../../design-system/tokens/shadows';
 import { space } from '../../../design-system/tokens/space';
+import type { Kind } from '../../../shared/ledger/records';
 import { kindLooks } from '../../elements/transactionText';
 import { useOpenNew } from '../../elements/useOpenNew';
 
@@ -16,11 +17,18 @@ export function ActionTiles() {
   const surface = useSurface();
   const { gold, goldRim, hero } = usePalette();
   const { sale } = kindLooks;
+  const start =
+    (kind: Kind) =>
+    ({ nativeEvent }: GestureResponderEvent) => {
+      // A key or a screen reader presses at no point.
+      const { pageX: x, pageY: y } = nativeEvent;
+      open.entry({ kind, tappedAt: x && y ? { x, y } : undefined });
+    };
   return (
     <View style={flow.stack}>
       <Touch
         label={sale.action}
-        onPress={() => open.entry({ kind: 'sale' })}
+        onPress={start('sale')}
         style={[styles.tile, styles.sale, surface, { backgroundColor: gold, borderColor: goldRim }]}
       >
         <View style={[styles.disc, { backgroundColor: hero }]}>
@@ -35,7 +43,7 @@ export function ActionTiles() {
           <Touch
             key={kind}
             label={kindLooks[kind].action}
-            onPress={() => open.entry({ kind })}
+            onPress={start(kind)}
             style={[styles.tile, flow.fill, surface]}
           >
             <IconDisc glyph={kindLooks[kind].glyph} tone={kindLooks[kind].tone} size={44} />
