@@ -32,6 +32,9 @@ import {
 } from '../src/shared/ledger/transactionChanges';
 import { seededRandom } from './generate';
 
+const seedOf = (text: string) =>
+  [...text].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 2 ** 31, 7);
+
 /** So many units of an item, as `links` takes them. */
 export const link = (item: { id: string }, units = 1) => ({ itemId: item.id, units });
 
@@ -52,7 +55,7 @@ export class Shop {
   /** Ids come from the seed, so two shops need different devices or seeds. */
   constructor(deviceId = 'device-a', seed: string | number = deviceId) {
     this.deviceId = deviceId;
-    this.random = seededRandom(seed);
+    this.random = seededRandom(seedOf(seed));
   }
 
   get moment(): Moment {
