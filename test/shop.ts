@@ -32,8 +32,8 @@ import {
 } from '../src/shared/ledger/transactionChanges';
 import { seededRandom } from './generate';
 
-const seedOf = (text: string) =>
-  [...text].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 2 ** 31, 7);
+const seedOf = (seed: string | number) =>
+  [...`${seed}`].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 2 ** 31, 7);
 
 /** So many units of an item, as `links` takes them. */
 export const link = (item: { id: string }, units = 1) => ({ itemId: item.id, units });

@@ -1,7 +1,9 @@
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { flow } from '../layout';
 import type { Shade } from '../tokens/colors';
 import { space } from '../tokens/space';
+import { Hero, Rule } from './Card';
 import { Txt } from './Txt';
 
 interface FigureProps {
@@ -22,6 +24,33 @@ export function HeroFigure({ label, value, main, testID }: FigureProps & { main?
         {value}
       </Txt>
     </View>
+  );
+}
+
+interface SummaryProps {
+  headline: ReactNode;
+  note?: string | null;
+  /** The lesser figures. */
+  children: ReactNode;
+}
+
+/** A headline figure, a row of lesser ones, and a note on them. */
+export function HeroSummary({ headline, note, children }: SummaryProps) {
+  return (
+    <Hero>
+      {headline}
+      <Rule onHero />
+      <View style={styles.lesser}>
+        {Children.map(children, figure => (
+          <View style={styles.lesserFigure}>{figure}</View>
+        ))}
+      </View>
+      {!!note && (
+        <Txt type="small" shade="gold">
+          {note}
+        </Txt>
+      )}
+    </Hero>
   );
 }
 
@@ -64,6 +93,8 @@ export function FigureLine({ label, value, total, shade, note, testID }: LinePro
 }
 
 const styles = StyleSheet.create({
+  lesser: { ...flow.wrap, columnGap: space.lg },
+  lesserFigure: { flexGrow: 1, flexShrink: 1 },
   line: { ...flow.wrap, alignItems: 'baseline', columnGap: space.md, rowGap: 0 },
   part: { flexShrink: 1 },
   value: { marginLeft: 'auto' },

@@ -1,9 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Hero, Rule } from '../../../design-system/components/Card';
-import { HeroFigure } from '../../../design-system/components/Figures';
-import { Txt } from '../../../design-system/components/Txt';
-import { flow } from '../../../design-system/layout';
-import { space } from '../../../design-system/tokens/space';
+import { View } from 'react-native';
+import { HeroFigure, HeroSummary } from '../../../design-system/components/Figures';
 import type { Totals } from '../../../shared/ledger/totals';
 import { useMoney } from '../useLedger';
 
@@ -14,36 +10,23 @@ interface Props {
   note?: string | null;
 }
 
-/** Revenue and cards sold, as the headline of a day or a range. */
-export function TotalsHero({ totals, figures = [], note }: Props) {
-  const money = useMoney();
-  const spoken = (label: string, value: string) =>
-    ({ accessible: true, role: 'group', 'aria-label': `${label}: ${value}` }) as const;
-  const revenue = money.show(totals.revenueCents);
-  const rest = [{ label: 'Cards sold', value: String(totals.cardsSold) }, ...figures];
+function SpokenFigure(figure: { label: string; value: string; main?: boolean }) {
   return (
-    <Hero>
-      <View {...spoken('Revenue', revenue)}>
-        <HeroFigure main label="Revenue" value={revenue} />
-      </View>
-      <Rule onHero />
-      <View style={styles.figures}>
-        {rest.map(({ label, value }) => (
-          <View key={label} {...spoken(label, value)} style={styles.figure}>
-            <HeroFigure label={label} value={value} />
-          </View>
-        ))}
-      </View>
-      {!!note && (
-        <Txt type="small" shade="gold">
-          {note}
-        </Txt>
-      )}
-    </Hero>
+    <View accessible role="group" aria-label={`${figure.label}: ${figure.value}`}>
+      <HeroFigure {...figure} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  figures: { ...flow.wrap, columnGap: space.md },
-  figure: { flexGrow: 1, flexShrink: 1 },
-});
+/** Revenue and cards sold, as the headline of a day or a range. */
+export function TotalsHero({ totals, figures = [], note }: Props) {
+  const revenue = useMoney().show(totals.revenueCents);
+  return (
+    <HeroSummary headline={<SpokenFigure main label="Revenue" value={revenue} />} note={note}>
+      <SpokenFigure label="Cards sold" value={String(totals.cardsSold)} />
+      {figures.map(figure => (
+        <SpokenFigure key={figure.label} {...figure} />
+      ))}
+    </HeroSummary>
+  );
+}
