@@ -51,7 +51,6 @@ export function ListRow(props: Props) {
       onDelete={props.onDelete}
       style={[styles.row, useSurface(), selected && { borderColor: link }]}
     >
-      {leading}
       <View style={[flow.fill, !cramped && flow.row]}>
         <View style={[styles.text, !cramped && flow.fill]}>
           <Txt type="title" numberOfLines={2}>
@@ -75,12 +74,20 @@ export function ListRow(props: Props) {
           )}
         </View>
       </View>
+      {/* Last in reading order, so that a photo's count is not heard as part of the title. */}
+      {leading}
     </SwipeRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...flow.row, gap: space.md, padding: space.md, borderRadius: corners.row },
+  row: {
+    ...flow.row,
+    flexDirection: 'row-reverse',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corners.row,
+  },
   text: { gap: 2 },
   amounts: { maxWidth: '62%' },
 });
