@@ -39,8 +39,12 @@ export function moneyProblem(money: MoneyText, text: string): string | undefined
 
 export const moneyRule = (money: MoneyText) => textRule(text => moneyProblem(money, text));
 
+export function optionalMoneyProblem(money: MoneyText, text: string): string | undefined {
+  return text.trim() === '' ? undefined : moneyProblem(money, text);
+}
+
 export const optionalMoneyRule = (money: MoneyText) =>
-  textRule(text => (text.trim() === '' ? undefined : moneyProblem(money, text)));
+  textRule(text => optionalMoneyProblem(money, text));
 
 /** The whole number in a field, or undefined. A thousands mark is fine. */
 export function countIn(text: string): number | undefined {

@@ -19,7 +19,14 @@ import { linesOf } from '../../../shared/ledger/stock';
 import { counted, tidyText } from '../../../shared/ledger/text';
 import type { Link, TransactionInput } from '../../../shared/ledger/transactionChanges';
 import { newId } from '../../../shared/services/ids';
-import { centsIn, countIn, countProblem, moneyProblem, textRule } from '../../elements/formRules';
+import {
+  centsIn,
+  countIn,
+  countProblem,
+  moneyProblem,
+  optionalMoneyProblem,
+  textRule,
+} from '../../elements/formRules';
 import { directionOf, type Direction } from '../../elements/transactionText';
 
 export interface LinkedCard extends Link {
@@ -164,7 +171,7 @@ export function entrySchema(money: MoneyText) {
     }),
     // A field that the kind does not show is not checked, as its message could not be seen.
     otherCost: textRule<EntryValues>((text, { kind }) =>
-      kind === 'buyin' || text.trim() === '' ? undefined : moneyProblem(money, text),
+      kind === 'buyin' ? undefined : optionalMoneyProblem(money, text),
     ),
     givenText: textRule<EntryValues>((text, { kind }) =>
       kind === 'tradein' && text.trim() !== ''
