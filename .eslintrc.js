@@ -6,7 +6,7 @@ const barrels = ['lodash-es', 'date-fns', 'lucide-react-native'].map(name => ({
   allowTypeImports: true,
 }));
 
-/** Imports run one way: view → redux → services → ledger, and view → design-system. */
+/** Imports run one way: view → redux → services → ledger → utils, and view → design-system. */
 const layer = (folder, forbidden) => ({
   files: [`src/${folder}/**`],
   excludedFiles: ['*.test.*'],
@@ -20,7 +20,17 @@ const layer = (folder, forbidden) => ({
     ],
   },
 });
-const screens = ['**/view/**', '**/navigation/**'];
+const screens = ['**/view/**', '**/navigation/**', '**/hooks/**'];
+const impure = [
+  ...screens,
+  '**/design-system/**',
+  '**/redux/**',
+  '**/services/**',
+  'react',
+  'react-*',
+  '@react-*',
+  'uuid',
+];
 
 module.exports = {
   root: true,
@@ -76,20 +86,13 @@ module.exports = {
         ],
       },
     },
-    layer('shared/ledger', [
-      ...screens,
-      '**/design-system/**',
-      '**/redux/**',
-      '**/services/**',
-      'react',
-      'react-*',
-      '@react-*',
-      'uuid',
-    ]),
+    layer('shared/utils', [...impure, '**/ledger/**']),
+    layer('shared/ledger', impure),
     layer('shared/services', [...screens, '**/design-system/**', '**/redux/**']),
     layer('shared/redux', [...screens, '**/design-system/**']),
     layer('design-system', [...screens, '**/shared/**']),
     layer('view', ['**/services/storage/**']),
+    layer('hooks', ['**/services/storage/**', '**/screens/**']),
     layer('navigation', ['**/services/**']),
     {
       files: ['*.test.*', 'test/**'],

@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import type { Entry } from '../src/shared/ledger/records';
+import type { Entry } from '../src/shared/ledger/model/records';
 import { generateEntries } from '../test/generate';
 import { link, Shop } from '../test/shop';
 import {

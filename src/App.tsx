@@ -7,7 +7,7 @@ import { DialogHost } from './design-system/components/Dialog';
 import { SchemeContext } from './design-system/palette';
 import { AppStack } from './navigation/AppStack';
 import { useAppSelector } from './shared/redux/hooks';
-import { launch } from './shared/redux/launch';
+import { launch } from './shared/redux/session/launch';
 import { createAppStore } from './shared/redux/store';
 import { LaunchGate } from './view/screens/Launch/LaunchGate';
 

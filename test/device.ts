@@ -1,7 +1,7 @@
-import type { Entry } from '../src/shared/ledger/records';
-import { launch, loadHistory } from '../src/shared/redux/launch';
+import type { Entry } from '../src/shared/ledger/model/records';
+import { applyImport, exportLedger, previewImport } from '../src/shared/redux/ledger/syncThunks';
+import { launch, loadHistory } from '../src/shared/redux/session/launch';
 import { createAppStore, type AppStore } from '../src/shared/redux/store';
-import { applyImport, exportLedger, previewImport } from '../src/shared/redux/syncThunks';
 import { phone } from './fakes/phoneFiles';
 import { sheets } from './fakes/phoneTransfer';
 

@@ -1,6 +1,6 @@
-import type { Ledger } from '../src/shared/ledger/book';
-import { allEntries } from '../src/shared/ledger/exportFile';
-import { clearMarks, planMerge, stillDue } from '../src/shared/ledger/merge';
+import { allEntries } from '../src/shared/ledger/exchange/exportFile';
+import { clearMarks, planMerge, stillDue } from '../src/shared/ledger/exchange/merge';
+import type { Ledger } from '../src/shared/ledger/model/ledger';
 import { paced } from '../src/shared/services/pace';
 import { readExport } from '../src/shared/services/sync/readExport';
 import { writeExport } from '../src/shared/services/sync/writeExport';

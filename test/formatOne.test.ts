@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { listStock } from '../src/shared/ledger/inventory';
-import { totalsIn } from '../src/shared/ledger/totals';
+import { listStock } from '../src/shared/ledger/reports/inventory';
+import { totalsIn } from '../src/shared/ledger/reports/totals';
 import { exportFrom, importTo, ledgerOf, openDevice } from './device';
 import { recordsOf } from './exports';
 import { phone } from './fakes/phoneFiles';

@@ -1,12 +1,11 @@
-import { addDays, utcOf } from '../src/shared/ledger/days';
 import {
   conditions,
   methods,
-  type DayKey,
   type Entry,
   type InventoryItem,
   type Line,
-} from '../src/shared/ledger/records';
+} from '../src/shared/ledger/model/records';
+import { addDays, utcOf, type DayKey } from '../src/shared/utils/days';
 
 /* eslint-disable no-bitwise */
 /** Mulberry32: the same numbers in [0, 1) for the same seed. */

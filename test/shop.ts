@@ -1,16 +1,21 @@
 import sumBy from 'lodash-es/sumBy';
-import { applyEntries, emptyLedger, type Ledger } from '../src/shared/ledger/book';
-import { saveCost } from '../src/shared/ledger/costChanges';
-import { dayKeyAt } from '../src/shared/ledger/days';
+import { saveCost } from '../src/shared/ledger/changes/dailyCosts';
 import {
   deleteItem,
   saveItem,
   stockDeal,
   type IncomingRow,
   type ItemInput,
-} from '../src/shared/ledger/itemChanges';
-import { findTransaction } from '../src/shared/ledger/lookup';
-import { cashFlowOf, otherCostOf, profitOf } from '../src/shared/ledger/profit';
+} from '../src/shared/ledger/changes/items';
+import {
+  deleteTransaction,
+  saveTransaction,
+  type TransactionInput,
+} from '../src/shared/ledger/changes/transactions';
+import { cashFlowOf, otherCostOf, profitOf } from '../src/shared/ledger/costing/profit';
+import { linesOf, stockOf } from '../src/shared/ledger/costing/stock';
+import { applyEntries, emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
+import { findTransaction } from '../src/shared/ledger/model/lookup';
 import {
   methodOf,
   type DailyCost,
@@ -21,15 +26,10 @@ import {
   type Order,
   type Transaction,
   type TransactionRef,
-} from '../src/shared/ledger/records';
-import type { Moment } from '../src/shared/ledger/stamps';
-import { linesOf, stockOf } from '../src/shared/ledger/stock';
-import { totalsIn } from '../src/shared/ledger/totals';
-import {
-  deleteTransaction,
-  saveTransaction,
-  type TransactionInput,
-} from '../src/shared/ledger/transactionChanges';
+} from '../src/shared/ledger/model/records';
+import type { Moment } from '../src/shared/ledger/model/stamps';
+import { totalsIn } from '../src/shared/ledger/reports/totals';
+import { dayKeyAt } from '../src/shared/utils/days';
 import { seededRandom } from './generate';
 
 const seedOf = (seed: string | number) =>

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
-import { addDays } from '../src/shared/ledger/days';
-import { itemsOfDeal } from '../src/shared/ledger/itemChanges';
-import { costToPlace } from '../src/shared/ledger/profit';
-import { isLive, methods, Refusal } from '../src/shared/ledger/records';
-import { linkableUnits } from '../src/shared/ledger/transactionChanges';
+import { itemsOfDeal } from '../src/shared/ledger/changes/items';
+import { linkableUnits } from '../src/shared/ledger/changes/transactions';
+import { costToPlace } from '../src/shared/ledger/costing/profit';
+import { isLive, methods } from '../src/shared/ledger/model/records';
+import { addDays } from '../src/shared/utils/days';
+import { Refusal } from '../src/shared/utils/refusal';
 import { link, Shop } from './shop';
 
 /** A shop that makes random moves, and keeps its own count of money without the ledger's help. */

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Entry, Photo } from '../../src/shared/ledger/records';
+import type { Entry, Photo } from '../../src/shared/ledger/model/records';
 import { button } from './app';
 import { launchOptions } from './browser';
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Entry } from '../../src/shared/ledger/records';
+import type { Entry } from '../../src/shared/ledger/model/records';
 import type { Settings } from '../../src/shared/services/settings';
 import { fileOf, HEADER_FILE, STORE_FORMAT } from '../../src/shared/services/storage/layout';
 import { lineOf } from '../../src/shared/services/storage/lines';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import * as v from 'valibot';
-import { foldText, tidyText } from '../../src/shared/ledger/text';
+import { foldText, tidyText } from '../../src/shared/utils/text';
 import { messageOf } from '../failure';
 
 const MAX_CATALOG_MB = 64;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TapShield } from '../design-system/components/TapShield';
 import { flow } from '../design-system/layout';
-import { CrashGuard } from '../view/elements/CrashGuard';
+import { CrashGuard } from '../view/elements/shell/CrashGuard';
 
 /** Keeps a route's crash to itself, and a covered route out of a keyboard's reach. */
 function RouteFrame({ shielded, children }: { shielded?: boolean; children: ReactElement }) {

@@ -1,8 +1,9 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { Point } from '../design-system/components/TapShield';
-import type { Limited } from '../shared/ledger/limits';
-import type { DayKey, Kind, TransactionRef } from '../shared/ledger/records';
+import type { Limited } from '../shared/ledger/changes/limits';
+import type { Kind, TransactionRef } from '../shared/ledger/model/records';
+import type { DayKey } from '../shared/utils/days';
 
 export type TabRoutes = Record<'Sell' | 'History' | 'Inventory' | 'Analytics' | 'More', undefined>;
 

@@ -6,12 +6,12 @@ import {
 } from '@reduxjs/toolkit';
 import { openFolder } from '../services/storage/folder';
 import { LedgerStore } from '../services/storage/ledgerStore';
-import { catalogSlice } from './catalogSlice';
-import { ledgerChanged, ledgerSlice } from './ledgerSlice';
-import { photoSlice } from './photoSlice';
-import { sessionSlice } from './sessionSlice';
-import { settingsSlice } from './settingsSlice';
-import { toastSlice } from './toastSlice';
+import { catalogSlice } from './catalog/catalogSlice';
+import { ledgerChanged, ledgerSlice } from './ledger/ledgerSlice';
+import { photoSlice } from './photos/photoSlice';
+import { sessionSlice } from './session/sessionSlice';
+import { settingsSlice } from './session/settingsSlice';
+import { toastSlice } from './session/toastSlice';
 
 const reducer = combineSlices(
   ledgerSlice,

@@ -1,4 +1,4 @@
-import type { DayKey } from '../ledger/records';
+import type { DayKey } from '../utils/days';
 import { storedValue } from './keyValue';
 
 /** The record that saving a form stores, and its version when the form opened. */

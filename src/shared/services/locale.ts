@@ -1,6 +1,6 @@
 import { getCurrencies, getLocales } from 'react-native-localize';
-import type { Currency } from '../ledger/money';
-import { currencyOf } from '../ledger/moneyText';
+import type { Currency } from '../utils/money';
+import { currencyOf } from '../utils/moneyText';
 
 export function deviceLocale(): string {
   return getLocales()[0]?.languageTag ?? 'en-US';

@@ -1,4 +1,4 @@
-import type { Steps } from '../ledger/steps';
+import type { Steps } from '../utils/steps';
 
 /** Hears how far a task is, from 0 to 1. If it throws, the task stops. */
 export type Report = (fraction: number) => void;

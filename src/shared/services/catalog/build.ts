@@ -1,5 +1,5 @@
-import { indexCards, type CatalogCard, type CatalogIndex } from '../../ledger/catalogIndex';
-import { Refusal } from '../../ledger/records';
+import { indexCards, type CatalogCard, type CatalogIndex } from '../../utils/catalogIndex';
+import { Refusal } from '../../utils/refusal';
 import { paced, type Report } from '../pace';
 
 export interface Catalog {

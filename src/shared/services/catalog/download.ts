@@ -1,5 +1,5 @@
 import { backendUrl } from '../../../config/backend';
-import { Refusal } from '../../ledger/records';
+import { Refusal } from '../../utils/refusal';
 
 const MAX_MB = 64;
 /** How long the server may stay silent. A download that keeps moving may take any time. */

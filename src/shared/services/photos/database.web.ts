@@ -1,6 +1,6 @@
 import { openDB, type DBSchema } from 'idb';
 import once from 'lodash-es/once';
-import type { PhotoSize } from '../../ledger/photos';
+import type { PhotoSize } from '../../ledger/photos/photos';
 import type { Rendition } from './types';
 
 interface PhotoSchema extends DBSchema {

@@ -9,7 +9,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-import { isPhotoFile } from '../../ledger/photos';
+import { isPhotoFile } from '../../ledger/photos/photos';
 import { openFolder } from '../storage/folder';
 import { PhotoError, type PhotoFiles } from './types';
 

@@ -1,4 +1,4 @@
-import type { PhotoChange } from '../../ledger/photoChanges';
+import type { PhotoChange } from '../../ledger/photos/photoChanges';
 import { storedValue } from '../keyValue';
 
 export const storedPhotoChanges = storedValue<PhotoChange[]>('photoChanges');

@@ -1,5 +1,5 @@
-import type { Addition } from '../../ledger/photoChanges';
-import type { PhotoSize } from '../../ledger/photos';
+import type { Addition } from '../../ledger/photos/photoChanges';
+import type { PhotoSize } from '../../ledger/photos/photos';
 
 /** The most pixels on a stored photo's long side. */
 export const LONG_SIDE = 2048;

@@ -1,5 +1,6 @@
-import type { Currency } from '../../ledger/money';
-import { methods, type DayKey, type Entry, type Method } from '../../ledger/records';
+import { methods, type Entry, type Method } from '../../ledger/model/records';
+import type { DayKey } from '../../utils/days';
+import type { Currency } from '../../utils/money';
 
 export const STORE_FORMAT = 1;
 

@@ -1,9 +1,9 @@
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { link, Shop } from '../../../../test/shop';
 import { asStored, launched, ledgerPath, StoreRun, TODAY } from '../../../../test/storeRig';
-import { addDays } from '../../ledger/days';
-import { Refusal } from '../../ledger/records';
-import { saveTransaction } from '../../ledger/transactionChanges';
+import { saveTransaction } from '../../ledger/changes/transactions';
+import { addDays } from '../../utils/days';
+import { Refusal } from '../../utils/refusal';
 import { lineOf } from './lines';
 
 const PAST = '2026-12-24';

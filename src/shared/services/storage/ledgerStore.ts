@@ -2,9 +2,11 @@ import chunk from 'lodash-es/chunk';
 import groupBy from 'lodash-es/groupBy';
 import sum from 'lodash-es/sum';
 import throttle from 'lodash-es/throttle';
-import { applyEntries, emptyLedger, type Ledger } from '../../ledger/book';
-import type { Currency } from '../../ledger/money';
-import { Refusal, type DayKey, type Entry } from '../../ledger/records';
+import { applyEntries, emptyLedger, type Ledger } from '../../ledger/model/ledger';
+import type { Entry } from '../../ledger/model/records';
+import type { DayKey } from '../../utils/days';
+import type { Currency } from '../../utils/money';
+import { Refusal } from '../../utils/refusal';
 import { createQueue } from '../queue';
 import type { Folder } from './folder.types';
 import {

@@ -1,4 +1,4 @@
-import { InvalidExport } from '../../ledger/exportFile';
+import { InvalidExport } from '../../ledger/exchange/exportFile';
 import { MEGABYTE } from './sizeLimit';
 
 const MAX_VALUE_MB = 4;

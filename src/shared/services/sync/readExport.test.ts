@@ -9,7 +9,7 @@ import {
   send,
 } from '../../../../test/exports';
 import { link, Shop } from '../../../../test/shop';
-import { InvalidExport } from '../../ledger/exportFile';
+import { InvalidExport } from '../../ledger/exchange/exportFile';
 import { ListParser } from './listParser';
 
 const order = (fields: object) => fileWith({ orders: [{ ...plain.order, ...fields }] });

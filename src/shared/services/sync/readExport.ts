@@ -1,6 +1,6 @@
-import { checkExport, type CheckedExport } from '../../ledger/exportFile';
-import { ListParser } from './listParser';
+import { checkExport, type CheckedExport } from '../../ledger/exchange/exportFile';
 import { paced, pacer, type Report } from '../pace';
+import { ListParser } from './listParser';
 import { refuseOversized } from './sizeLimit';
 import type { PickedFile } from './transfer.types';
 

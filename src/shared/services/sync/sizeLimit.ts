@@ -1,4 +1,4 @@
-import { Refusal } from '../../ledger/records';
+import { Refusal } from '../../utils/refusal';
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_IMPORT_MB = 128;

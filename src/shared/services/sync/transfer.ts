@@ -9,7 +9,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import { Refusal } from '../../ledger/records';
+import { Refusal } from '../../utils/refusal';
 import { refuseOversized } from './sizeLimit';
 import type { Transfer } from './transfer.types';
 

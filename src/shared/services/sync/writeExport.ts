@@ -1,10 +1,10 @@
 import chunk from 'lodash-es/chunk';
-import type { Ledger } from '../../ledger/book';
-import { allEntries, listNames, type ExportHead } from '../../ledger/exportFile';
-import { EXPORT_FORMAT } from '../../ledger/exportSchema';
-import { withStatus } from '../../ledger/stock';
-import { asciiJson, lineOf } from '../storage/lines';
+import { withStatus } from '../../ledger/costing/stock';
+import { allEntries, listNames, type ExportHead } from '../../ledger/exchange/exportFile';
+import type { Ledger } from '../../ledger/model/ledger';
+import { EXPORT_FORMAT } from '../../ledger/model/schemas';
 import { pacer, type Report } from '../pace';
+import { asciiJson, lineOf } from '../storage/lines';
 import type { Append } from './transfer.types';
 
 const RECORDS_PER_WRITE = 500;

@@ -3,9 +3,9 @@ import { Button } from '../../../design-system/components/Button';
 import { Overlay } from '../../../design-system/components/Overlay';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { flow } from '../../../design-system/layout';
-import { clampDay, type Span } from '../../../shared/ledger/calendarGrid';
-import type { DayKey } from '../../../shared/ledger/records';
-import { useToday } from '../useLedger';
+import { useToday } from '../../../hooks/useLedger';
+import type { DayKey } from '../../../shared/utils/days';
+import { clampDay, type Span } from '../../../shared/utils/monthGrid';
 import { MonthGrid, useGridBleed } from './MonthGrid';
 import { useMonthCursor } from './useMonthCursor';
 

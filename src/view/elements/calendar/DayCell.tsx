@@ -5,10 +5,10 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
-import { SHADES, type DayMark } from '../../../shared/ledger/calendarDays';
-import { dayOfMonth } from '../../../shared/ledger/calendarGrid';
-import type { DayKey } from '../../../shared/ledger/records';
-import { useDates } from '../useLedger';
+import { useDates } from '../../../hooks/useLedger';
+import { SHADES, type DayMark } from '../../../shared/ledger/reports/calendarDays';
+import type { DayKey } from '../../../shared/utils/days';
+import { dayOfMonth } from '../../../shared/utils/monthGrid';
 import { KindMark, MARK_SIZE } from './KindMark';
 
 /** Seven columns must fit across a phone, whatever the reader's text size. */

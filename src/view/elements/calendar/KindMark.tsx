@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../../design-system/palette';
-import type { Kind } from '../../../shared/ledger/records';
-import { kindLooks } from '../transactionText';
+import type { Kind } from '../../../shared/ledger/model/records';
+import { kindLooks } from '../records/transactionText';
 
 export const MARK_SIZE = 7;
 

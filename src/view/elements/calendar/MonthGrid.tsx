@@ -5,6 +5,9 @@ import { onKeys } from '../../../design-system/keys';
 import { flow, useLayout } from '../../../design-system/layout';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { typeScale } from '../../../design-system/tokens/type';
+import { useDates, useToday } from '../../../hooks/useLedger';
+import { deviceLocale } from '../../../shared/services/locale';
+import { addDays, type DayKey } from '../../../shared/utils/days';
 import {
   addMonths,
   clampDay,
@@ -12,12 +15,8 @@ import {
   overlaps,
   weekOf,
   weeksOf,
-} from '../../../shared/ledger/calendarGrid';
-import { addDays } from '../../../shared/ledger/days';
-import type { DayKey } from '../../../shared/ledger/records';
-import { firstWeekday } from '../../../shared/ledger/weekStart';
-import { deviceLocale } from '../../../shared/services/locale';
-import { useDates, useToday } from '../useLedger';
+} from '../../../shared/utils/monthGrid';
+import { firstWeekday } from '../../../shared/utils/weekStart';
 import { DayCell, MAX_GRID_SCALE, type DayNote } from './DayCell';
 import { MonthBar } from './MonthBar';
 import { MonthJump } from './MonthJump';

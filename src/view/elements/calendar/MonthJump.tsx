@@ -10,10 +10,10 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import { monthsOfYear, overlaps, type Span } from '../../../shared/ledger/calendarGrid';
-import type { DayKey } from '../../../shared/ledger/records';
-import { countIn } from '../formRules';
-import { useDates } from '../useLedger';
+import { useDates } from '../../../hooks/useLedger';
+import type { DayKey } from '../../../shared/utils/days';
+import { monthsOfYear, overlaps, type Span } from '../../../shared/utils/monthGrid';
+import { countIn } from '../forms/formRules';
 
 const yearOf = (dayKey: DayKey) => Number(dayKey.slice(0, 4));
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { clampDay, type Span } from '../../../shared/ledger/calendarGrid';
-import type { DayKey } from '../../../shared/ledger/records';
+import type { DayKey } from '../../../shared/utils/days';
+import { clampDay, type Span } from '../../../shared/utils/monthGrid';
 
 /** Where a month grid stands. The month in sight is the one that holds `day`. */
 export interface MonthCursor {

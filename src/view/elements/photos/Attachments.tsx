@@ -10,12 +10,16 @@ import { flow } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { useAppNavigation } from '../../../navigation/routes';
-import { counted } from '../../../shared/ledger/text';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { selectAttached } from '../../../shared/redux/photoSlice';
-import { choosePhotos, removePhoto, type PhotoPlace } from '../../../shared/redux/photoThunks';
+import { selectAttached } from '../../../shared/redux/photos/photoSlice';
+import {
+  choosePhotos,
+  removePhoto,
+  type PhotoPlace,
+} from '../../../shared/redux/photos/photoThunks';
 import { photoSources } from '../../../shared/services/photos/sources';
 import type { CameraFeed, Chooser, Obstacle } from '../../../shared/services/photos/types';
+import { counted } from '../../../shared/utils/text';
 import { ObstacleNotice } from './ObstacleNotice';
 import { Thumbnails } from './Thumbnails';
 import { Viewfinder } from './Viewfinder';

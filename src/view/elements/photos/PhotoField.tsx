@@ -1,5 +1,5 @@
 import { Labelled } from '../../../design-system/components/Field';
-import type { PhotoOwner } from '../../../shared/ledger/photos';
+import type { PhotoOwner } from '../../../shared/ledger/photos/photos';
 import { Attachments } from './Attachments';
 
 /** A form's photos. Changes take effect on Done. `beforeLeaving` stores the form's draft. */

@@ -1,5 +1,5 @@
 import { Card } from '../../../design-system/components/Card';
-import type { PhotoOwner } from '../../../shared/ledger/photos';
+import type { PhotoOwner } from '../../../shared/ledger/photos/photos';
 import { Attachments } from './Attachments';
 
 /** A saved record's photos. Changes take effect at once. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSurface } from '../../../design-system/components/Card';
 import { Touch } from '../../../design-system/components/Touch';
 import { corners } from '../../../design-system/tokens/corners';
-import type { AttachedPhoto } from '../../../shared/redux/photoSlice';
+import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
 import { MISSING, Picture } from './Picture';
 
 interface Props {

@@ -6,7 +6,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { space } from '../../../design-system/tokens/space';
-import type { AttachedPhoto } from '../../../shared/redux/photoSlice';
+import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
 import { photoFiles } from '../../../shared/services/photos/files';
 import type { Rendition } from '../../../shared/services/photos/types';
 

@@ -4,10 +4,10 @@ import { Txt } from '../../../design-system/components/Txt';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
-import { photosOf } from '../../../shared/ledger/photos';
-import { counted } from '../../../shared/ledger/text';
+import { photosOf } from '../../../shared/ledger/photos/photos';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectLedger } from '../../../shared/redux/selectors';
+import { selectLedger } from '../../../shared/redux/ledger/selectors';
+import { counted } from '../../../shared/utils/text';
 import { Picture } from './Picture';
 
 const usePhotos = (ownerId: string) =>

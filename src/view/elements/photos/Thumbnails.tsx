@@ -7,7 +7,7 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import type { AttachedPhoto } from '../../../shared/redux/photoSlice';
+import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
 import { PhotoTile } from './PhotoTile';
 
 const SIDE = 96;

@@ -9,10 +9,10 @@ import { flow } from '../../../design-system/layout';
 import { SchemeContext } from '../../../design-system/palette';
 import { palettes } from '../../../design-system/tokens/colors';
 import { corners } from '../../../design-system/tokens/corners';
-import { MAX_PHOTOS } from '../../../shared/ledger/photos';
-import { counted } from '../../../shared/ledger/text';
-import type { AttachedPhoto } from '../../../shared/redux/photoSlice';
+import { MAX_PHOTOS } from '../../../shared/ledger/photos/photos';
+import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
 import type { CameraFeed } from '../../../shared/services/photos/types';
+import { counted } from '../../../shared/utils/text';
 import { EdgeBar } from './EdgeBar';
 import { Picture } from './Picture';
 

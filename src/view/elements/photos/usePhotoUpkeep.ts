@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
+import { useToday } from '../../../hooks/useLedger';
+import { useOnReturn } from '../../../hooks/useOnReturn';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { selectWhole, tendPhotos } from '../../../shared/redux/photoUpkeep';
-import { advance } from '../../../shared/redux/photoWork';
-import { useToday } from '../useLedger';
-import { useOnReturn } from '../useOnReturn';
+import { selectWhole, tendPhotos } from '../../../shared/redux/photos/photoUpkeep';
+import { advance } from '../../../shared/redux/photos/photoWork';
 
 /** Recovers and cleans up after launch, when the ledger becomes whole, and on each new day. */
 export function usePhotoUpkeep(): void {

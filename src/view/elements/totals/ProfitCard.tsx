@@ -2,12 +2,12 @@ import once from 'lodash-es/once';
 import { Button } from '../../../design-system/components/Button';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
+import { useComplete, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
-import type { DayKey } from '../../../shared/ledger/records';
-import { unknownCostNote, type Totals } from '../../../shared/ledger/totals';
+import { unknownCostNote, type Totals } from '../../../shared/ledger/reports/totals';
 import { deviceLocale } from '../../../shared/services/locale';
-import { WaitingNotice } from '../StorageNotice';
-import { useComplete, useMoney } from '../useLedger';
+import type { DayKey } from '../../../shared/utils/days';
+import { WaitingNotice } from '../shell/StorageNotice';
 
 const percents = once(
   () => new Intl.NumberFormat(deviceLocale(), { style: 'percent', maximumFractionDigits: 1 }),

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { HeroFigure, HeroSummary } from '../../../design-system/components/Figures';
-import type { Totals } from '../../../shared/ledger/totals';
-import { useMoney } from '../useLedger';
+import { useMoney } from '../../../hooks/useLedger';
+import type { Totals } from '../../../shared/ledger/reports/totals';
 
 interface Props {
   totals: Totals;

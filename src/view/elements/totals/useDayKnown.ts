@@ -1,6 +1,10 @@
-import type { DayKey } from '../../../shared/ledger/records';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectComplete, selectToday, selectTodayReadable } from '../../../shared/redux/selectors';
+import {
+  selectComplete,
+  selectToday,
+  selectTodayReadable,
+} from '../../../shared/redux/ledger/selectors';
+import type { DayKey } from '../../../shared/utils/days';
 
 /** Whether a day's own records are in: today's from launch, any other's with all of history. */
 export function useDayKnown(dayKey: DayKey): boolean {

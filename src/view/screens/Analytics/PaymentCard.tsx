@@ -7,9 +7,9 @@ import { usePalette } from '../../../design-system/palette';
 import type { Shade } from '../../../design-system/tokens/colors';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import { methodLabels, methods, type Method } from '../../../shared/ledger/records';
-import { countedKind, type Totals } from '../../../shared/ledger/totals';
-import { useMoney } from '../../elements/useLedger';
+import { useMoney } from '../../../hooks/useLedger';
+import { methodLabels, methods, type Method } from '../../../shared/ledger/model/records';
+import { countedKind, type Totals } from '../../../shared/ledger/reports/totals';
 import { wedges } from './pie';
 
 const PIE_SIZE = 116;

@@ -5,8 +5,8 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import type { CardEarnings } from '../../../shared/ledger/ranking';
-import { useMoney } from '../../elements/useLedger';
+import { useMoney } from '../../../hooks/useLedger';
+import type { CardEarnings } from '../../../shared/ledger/reports/ranking';
 
 const DOUBT = 'includes cost unknown';
 

@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../../design-system/components/Button';
 import { useAsk } from '../../../design-system/components/Dialog';
-import { kindLabels, kinds, type DayKey } from '../../../shared/ledger/records';
-import { useDates, useToday } from '../../elements/useLedger';
-import { useOpenNew } from '../../elements/useOpenNew';
+import { useDates, useToday } from '../../../hooks/useLedger';
+import { useOpenNew } from '../../../hooks/useOpenNew';
+import { kindLabels, kinds } from '../../../shared/ledger/model/records';
+import type { DayKey } from '../../../shared/utils/days';
 
 /** Asks which kind of record was forgotten, and opens its sheet on this day. */
 export function AddToDay({ dayKey, main }: { dayKey: DayKey; main?: boolean }) {

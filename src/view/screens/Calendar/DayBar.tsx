@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { IconButton } from '../../../design-system/components/Button';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import type { Ledger } from '../../../shared/ledger/book';
-import { nearestRecordedDay } from '../../../shared/ledger/calendarDays';
-import type { DayKey } from '../../../shared/ledger/records';
-import { useComplete, useDates } from '../../elements/useLedger';
+import { useComplete, useDates } from '../../../hooks/useLedger';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { nearestRecordedDay } from '../../../shared/ledger/reports/calendarDays';
+import type { DayKey } from '../../../shared/utils/days';
 
 interface Props {
   ledger: Ledger;

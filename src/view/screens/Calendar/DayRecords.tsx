@@ -7,10 +7,15 @@ import { Choices, type Choice } from '../../../design-system/components/Choices'
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { kindLabels, kinds, type Kind, type Transaction } from '../../../shared/ledger/records';
-import { useScrollPadding } from '../../elements/Screen';
-import { TransactionRow } from '../../elements/TransactionRow';
-import { useToday } from '../../elements/useLedger';
+import { useToday } from '../../../hooks/useLedger';
+import {
+  kindLabels,
+  kinds,
+  type Kind,
+  type Transaction,
+} from '../../../shared/ledger/model/records';
+import { TransactionRow } from '../../elements/records/TransactionRow';
+import { useScrollPadding } from '../../elements/shell/Screen';
 import { AddToDay } from './AddToDay';
 import type { DayStory } from './useDay';
 

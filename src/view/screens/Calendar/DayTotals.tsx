@@ -2,10 +2,11 @@ import { Fragment } from 'react';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { Txt } from '../../../design-system/components/Txt';
-import { methodLabels, methods, type DayKey } from '../../../shared/ledger/records';
-import type { Totals } from '../../../shared/ledger/totals';
+import { useMoney } from '../../../hooks/useLedger';
+import { methodLabels, methods } from '../../../shared/ledger/model/records';
+import type { Totals } from '../../../shared/ledger/reports/totals';
+import type { DayKey } from '../../../shared/utils/days';
 import { ProfitCard } from '../../elements/totals/ProfitCard';
-import { useMoney } from '../../elements/useLedger';
 
 function MoneyMoved({ totals }: { totals: Totals }) {
   const { show, signed } = useMoney();

@@ -6,15 +6,16 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import type { Ledger } from '../../../shared/ledger/book';
-import { countedKinds, marksIn, SHADES } from '../../../shared/ledger/calendarDays';
-import { monthOf } from '../../../shared/ledger/calendarGrid';
-import { kindLabels, kinds, type DayKey } from '../../../shared/ledger/records';
+import { useComplete, useMoney } from '../../../hooks/useLedger';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { kindLabels, kinds } from '../../../shared/ledger/model/records';
+import { countedKinds, marksIn, SHADES } from '../../../shared/ledger/reports/calendarDays';
+import type { DayKey } from '../../../shared/utils/days';
+import { monthOf } from '../../../shared/utils/monthGrid';
 import { shadeColor, type DayNote } from '../../elements/calendar/DayCell';
 import { KindMark } from '../../elements/calendar/KindMark';
 import { MonthGrid, useGridBleed } from '../../elements/calendar/MonthGrid';
 import type { MonthCursor } from '../../elements/calendar/useMonthCursor';
-import { useComplete, useMoney } from '../../elements/useLedger';
 
 function Legend() {
   const { fill } = usePalette();

@@ -1,7 +1,8 @@
-import type { Ledger } from '../../../shared/ledger/book';
-import { transactionsOf } from '../../../shared/ledger/lookup';
-import type { DayKey, Transaction } from '../../../shared/ledger/records';
-import { totalsIn, type Totals } from '../../../shared/ledger/totals';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { transactionsOf } from '../../../shared/ledger/model/lookup';
+import type { Transaction } from '../../../shared/ledger/model/records';
+import { totalsIn, type Totals } from '../../../shared/ledger/reports/totals';
+import type { DayKey } from '../../../shared/utils/days';
 import { useDayKnown } from '../../elements/totals/useDayKnown';
 
 const NONE: Transaction[] = [];

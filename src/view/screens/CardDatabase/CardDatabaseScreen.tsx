@@ -6,10 +6,10 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { IconDisc } from '../../../design-system/components/Icon';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
+import { useCatalog } from '../../../hooks/useCatalog';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { deviceLocale } from '../../../shared/services/locale';
-import { Screen, ScreenScroll } from '../../elements/Screen';
-import { useCatalog } from '../../elements/useCatalog';
+import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { DownloadStatus } from './DownloadStatus';
 import { useCatalogStatus } from './useCatalogStatus';
 

@@ -3,7 +3,7 @@ import { Card } from '../../../design-system/components/Card';
 import { Notice } from '../../../design-system/components/Notice';
 import { ProgressBar } from '../../../design-system/components/ProgressBar';
 import { Txt } from '../../../design-system/components/Txt';
-import { installCatalog } from '../../../shared/redux/catalogThunks';
+import { installCatalog } from '../../../shared/redux/catalog/catalogThunks';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 
 /** A download's progress, or how it ended. `start` labels the button that begins one. */

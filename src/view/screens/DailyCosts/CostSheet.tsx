@@ -4,17 +4,17 @@ import * as yup from 'yup';
 import { Button } from '../../../design-system/components/Button';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
+import { useDraft } from '../../../hooks/useDraft';
+import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
-import { tidyText } from '../../../shared/ledger/text';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { storeCost } from '../../../shared/redux/recordThunks';
+import { storeCost } from '../../../shared/redux/ledger/recordThunks';
 import { newId } from '../../../shared/services/ids';
-import { MoneyField, TextField } from '../../elements/FormFields';
-import { centsIn, moneyRule, nameRule, resolverOf } from '../../elements/formRules';
-import { SaveFooter } from '../../elements/SaveFooter';
-import { useDraft } from '../../elements/useDraft';
-import { useDates, useLedger, useMoney } from '../../elements/useLedger';
-import { useSave } from '../../elements/useSave';
+import { tidyText } from '../../../shared/utils/text';
+import { MoneyField, TextField } from '../../elements/forms/FormFields';
+import { centsIn, moneyRule, nameRule, resolverOf } from '../../elements/forms/formRules';
+import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { useDeleteCost } from './useDeleteCost';
 
 interface CostValues {

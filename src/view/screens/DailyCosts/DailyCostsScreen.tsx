@@ -9,14 +9,14 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { IconDisc } from '../../../design-system/components/Icon';
 import { ListRow } from '../../../design-system/components/ListRow';
 import { flow } from '../../../design-system/layout';
+import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
-import { inTimeOrder } from '../../../shared/ledger/lookup';
-import { dayTally } from '../../../shared/ledger/totals';
-import { DateField } from '../../elements/DateField';
-import { Screen, ScreenScroll } from '../../elements/Screen';
-import { WaitingNotice } from '../../elements/StorageNotice';
+import { inTimeOrder } from '../../../shared/ledger/model/lookup';
+import { dayTally } from '../../../shared/ledger/reports/totals';
+import { DateField } from '../../elements/forms/DateField';
+import { Screen, ScreenScroll } from '../../elements/shell/Screen';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { useDayKnown } from '../../elements/totals/useDayKnown';
-import { useLedger, useMoney, useToday } from '../../elements/useLedger';
 import { useDeleteCost } from './useDeleteCost';
 
 export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'>) {

@@ -1,7 +1,7 @@
-import type { DailyCost } from '../../../shared/ledger/records';
-import { removeCost } from '../../../shared/redux/recordThunks';
-import { useDelete } from '../../elements/useDelete';
-import { useMoney } from '../../elements/useLedger';
+import { useDelete } from '../../../hooks/useDelete';
+import { useMoney } from '../../../hooks/useLedger';
+import type { DailyCost } from '../../../shared/ledger/model/records';
+import { removeCost } from '../../../shared/redux/ledger/recordThunks';
 
 /** Deletes a cost after a confirmation, and resolves with whether it is gone. */
 export function useDeleteCost() {

@@ -8,9 +8,14 @@ import { FieldMessage } from '../../../design-system/components/Field';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { ConditionChoices, MoneyField, NameField, TextField } from '../../elements/FormFields';
-import { maxLengths } from '../../elements/formRules';
-import { useMoney } from '../../elements/useLedger';
+import { useMoney } from '../../../hooks/useLedger';
+import {
+  ConditionChoices,
+  MoneyField,
+  NameField,
+  TextField,
+} from '../../elements/forms/FormFields';
+import { maxLengths } from '../../elements/forms/formRules';
 import type { DealCardsValues } from './dealCardsForm';
 
 interface Props {

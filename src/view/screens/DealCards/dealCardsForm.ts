@@ -1,10 +1,10 @@
 import groupBy from 'lodash-es/groupBy';
 import * as yup from 'yup';
-import type { IncomingRow } from '../../../shared/ledger/itemChanges';
-import type { MoneyText } from '../../../shared/ledger/moneyText';
-import type { Condition, Deal } from '../../../shared/ledger/records';
-import { foldText, tidyText } from '../../../shared/ledger/text';
+import type { IncomingRow } from '../../../shared/ledger/changes/items';
+import type { Condition, Deal } from '../../../shared/ledger/model/records';
 import { newId } from '../../../shared/services/ids';
+import type { MoneyText } from '../../../shared/utils/moneyText';
+import { foldText, tidyText } from '../../../shared/utils/text';
 import {
   centsIn,
   countIn,
@@ -12,7 +12,7 @@ import {
   nameRule,
   optionalMoneyRule,
   textRule,
-} from '../../elements/formRules';
+} from '../../elements/forms/formRules';
 
 interface RowValues {
   itemId: string;

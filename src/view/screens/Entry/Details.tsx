@@ -4,10 +4,10 @@ import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react
 import { Toggle } from '../../../design-system/components/Toggle';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import type { DayKey } from '../../../shared/ledger/records';
-import { MoneyField, NotesField } from '../../elements/FormFields';
+import type { PhotoOwner } from '../../../hooks/usePhotoDraft';
+import type { DayKey } from '../../../shared/utils/days';
+import { MoneyField, NotesField } from '../../elements/forms/FormFields';
 import { PhotoField } from '../../elements/photos/PhotoField';
-import type { PhotoOwner } from '../../elements/photos/usePhotoDraft';
 import { CardNames, CardsGiven } from './CardSections';
 import type { EntryForm } from './entryForm';
 

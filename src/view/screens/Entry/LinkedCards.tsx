@@ -10,11 +10,11 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import { priceOfUnits } from '../../../shared/ledger/pricing';
-import type { DayKey } from '../../../shared/ledger/records';
-import { linkableUnits } from '../../../shared/ledger/transactionChanges';
-import { centsIn, countIn, maxLengths } from '../../elements/formRules';
-import { useLedger, useMoney } from '../../elements/useLedger';
+import { useLedger, useMoney } from '../../../hooks/useLedger';
+import { linkableUnits } from '../../../shared/ledger/changes/transactions';
+import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
+import type { DayKey } from '../../../shared/utils/days';
+import { centsIn, countIn, maxLengths } from '../../elements/forms/formRules';
 import type { EntryForm, LinkedCard } from './entryForm';
 
 interface RowProps {

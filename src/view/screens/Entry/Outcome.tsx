@@ -1,19 +1,20 @@
 import { useWatch } from 'react-hook-form';
-import { share } from '../../../shared/ledger/money';
+import { useComplete, useLedger, useMoney } from '../../../hooks/useLedger';
+import { buildTransaction } from '../../../shared/ledger/changes/transactions';
 import {
   certaintyLabels,
   certaintyOf,
   costToPlace,
   profitOf,
   tradeGainOf,
-} from '../../../shared/ledger/profit';
-import { Refusal, type DayKey } from '../../../shared/ledger/records';
-import { buildTransaction } from '../../../shared/ledger/transactionChanges';
-import { momentOf } from '../../../shared/redux/commit';
+} from '../../../shared/ledger/costing/profit';
 import { useAppStore } from '../../../shared/redux/hooks';
-import { ProfitCover } from '../../elements/ProfitCover';
-import { FooterFigure } from '../../elements/SaveFooter';
-import { useComplete, useLedger, useMoney } from '../../elements/useLedger';
+import { momentOf } from '../../../shared/redux/ledger/commit';
+import type { DayKey } from '../../../shared/utils/days';
+import { share } from '../../../shared/utils/money';
+import { Refusal } from '../../../shared/utils/refusal';
+import { FooterFigure } from '../../elements/forms/SaveFooter';
+import { ProfitCover } from '../../elements/records/ProfitCover';
 import { inputOf, type EntryForm } from './entryForm';
 
 /** What the record will come to, worked out by the same code that saves it. */

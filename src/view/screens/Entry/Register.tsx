@@ -7,11 +7,11 @@ import { Keypad } from '../../../design-system/components/Keypad';
 import { Stepper } from '../../../design-system/components/Stepper';
 import { keepsFocus } from '../../../design-system/keys';
 import { flow, useLayout } from '../../../design-system/layout';
-import { methodLabels, methods } from '../../../shared/ledger/records';
-import { CurrencySymbol } from '../../elements/FormFields';
-import { maxLengths, stepped } from '../../elements/formRules';
-import { directionLabels, kindLooks, type Direction } from '../../elements/transactionText';
-import { useMoney } from '../../elements/useLedger';
+import { useMoney } from '../../../hooks/useLedger';
+import { methodLabels, methods } from '../../../shared/ledger/model/records';
+import { CurrencySymbol } from '../../elements/forms/FormFields';
+import { maxLengths, stepped } from '../../elements/forms/formRules';
+import { directionLabels, kindLooks, type Direction } from '../../elements/records/transactionText';
 import { isEven, type EntryForm } from './entryForm';
 import { afterKey } from './keypadText';
 

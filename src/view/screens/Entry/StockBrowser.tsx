@@ -7,9 +7,9 @@ import { Rule } from '../../../design-system/components/Card';
 import { Overlay } from '../../../design-system/components/Overlay';
 import { SearchBox } from '../../../design-system/components/SearchBox';
 import { Sheet } from '../../../design-system/components/Sheet';
-import { WaitingNotice } from '../../elements/StorageNotice';
-import { StockSuggestion } from '../../elements/Suggestion';
-import { useComplete } from '../../elements/useLedger';
+import { useComplete } from '../../../hooks/useLedger';
+import { StockSuggestion } from '../../elements/forms/Suggestion';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import type { Linking } from './useLinking';
 
 const TITLE = 'Browse stock';

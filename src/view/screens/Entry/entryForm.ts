@@ -2,23 +2,23 @@ import sumBy from 'lodash-es/sumBy';
 import type { UseFormReturn } from 'react-hook-form';
 import * as yup from 'yup';
 import type { StackRoutes } from '../../../navigation/routes';
-import type { Ledger } from '../../../shared/ledger/book';
-import { findTransaction } from '../../../shared/ledger/lookup';
-import { priceOfUnits } from '../../../shared/ledger/pricing';
-import type { MoneyText } from '../../../shared/ledger/moneyText';
-import { cashFlowOf, otherCostOf } from '../../../shared/ledger/profit';
+import type { Link, TransactionInput } from '../../../shared/ledger/changes/transactions';
+import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
+import { cashFlowOf, otherCostOf } from '../../../shared/ledger/costing/profit';
+import { linesOf } from '../../../shared/ledger/costing/stock';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
   methodOf,
-  type DayKey,
   type InventoryItem,
   type Kind,
   type Method,
   type Transaction,
-} from '../../../shared/ledger/records';
-import { linesOf } from '../../../shared/ledger/stock';
-import { counted, tidyText } from '../../../shared/ledger/text';
-import type { Link, TransactionInput } from '../../../shared/ledger/transactionChanges';
+} from '../../../shared/ledger/model/records';
 import { newId } from '../../../shared/services/ids';
+import type { DayKey } from '../../../shared/utils/days';
+import type { MoneyText } from '../../../shared/utils/moneyText';
+import { counted, tidyText } from '../../../shared/utils/text';
 import {
   centsIn,
   countIn,
@@ -26,8 +26,8 @@ import {
   moneyProblem,
   optionalMoneyProblem,
   textRule,
-} from '../../elements/formRules';
-import { directionOf, type Direction } from '../../elements/transactionText';
+} from '../../elements/forms/formRules';
+import { directionOf, type Direction } from '../../elements/records/transactionText';
 
 export interface LinkedCard extends Link {
   name: string;

@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useMoney } from '../../../hooks/useLedger';
 import type { StackRoutes } from '../../../navigation/routes';
 import { useAppStore } from '../../../shared/redux/hooks';
-import { selectLedger } from '../../../shared/redux/selectors';
-import { resolverOf } from '../../elements/formRules';
-import { useMoney } from '../../elements/useLedger';
+import { selectLedger } from '../../../shared/redux/ledger/selectors';
+import { resolverOf } from '../../elements/forms/formRules';
 import {
   entrySchema,
   followCards,

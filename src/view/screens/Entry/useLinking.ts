@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { suggestStock } from '../../../shared/ledger/inventory';
-import type { DayKey } from '../../../shared/ledger/records';
-import type { Stock } from '../../../shared/ledger/stock';
-import { foldText, sameName } from '../../../shared/ledger/text';
-import { linkableUnits } from '../../../shared/ledger/transactionChanges';
-import { useComplete, useLedger } from '../../elements/useLedger';
+import { useComplete, useLedger } from '../../../hooks/useLedger';
+import { linkableUnits } from '../../../shared/ledger/changes/transactions';
+import type { Stock } from '../../../shared/ledger/costing/stock';
+import { suggestStock } from '../../../shared/ledger/reports/inventory';
+import type { DayKey } from '../../../shared/utils/days';
+import { foldText, sameName } from '../../../shared/utils/text';
 import { withUnitOf, type EntryForm } from './entryForm';
 
 const MOST_SUGGESTIONS = 5;

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import type { HistoryDay } from '../../../shared/ledger/history';
-import type { Kind } from '../../../shared/ledger/records';
-import { counted } from '../../../shared/ledger/text';
-import { countedKind, unknownCostNote } from '../../../shared/ledger/totals';
-import { useDates, useMoney, useToday } from '../../elements/useLedger';
+import { useDates, useMoney, useToday } from '../../../hooks/useLedger';
+import type { Kind } from '../../../shared/ledger/model/records';
+import type { HistoryDay } from '../../../shared/ledger/reports/history';
+import { countedKind, unknownCostNote } from '../../../shared/ledger/reports/totals';
+import { counted } from '../../../shared/utils/text';
 
 interface Props {
   day: HistoryDay;

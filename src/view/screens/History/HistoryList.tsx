@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { space } from '../../../design-system/tokens/space';
-import { historyPage, type HistoryDay } from '../../../shared/ledger/history';
-import type { Kind, Transaction } from '../../../shared/ledger/records';
-import { useScrollPadding } from '../../elements/Screen';
-import { WaitingNotice } from '../../elements/StorageNotice';
-import { TransactionRow } from '../../elements/TransactionRow';
-import { useComplete, useLedger } from '../../elements/useLedger';
+import { useComplete, useLedger } from '../../../hooks/useLedger';
+import type { Kind, Transaction } from '../../../shared/ledger/model/records';
+import { historyPage, type HistoryDay } from '../../../shared/ledger/reports/history';
+import { TransactionRow } from '../../elements/records/TransactionRow';
+import { useScrollPadding } from '../../elements/shell/Screen';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { DayHeader } from './DayHeader';
 import { KindBlank } from './KindBlank';
 

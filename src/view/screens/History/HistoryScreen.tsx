@@ -9,11 +9,11 @@ import { SearchBox } from '../../../design-system/components/SearchBox';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useAppNavigation } from '../../../navigation/routes';
-import type { Kind, TransactionRef } from '../../../shared/ledger/records';
+import type { Kind, TransactionRef } from '../../../shared/ledger/model/records';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { indexHistory } from '../../../shared/redux/launch';
-import { Panes } from '../../elements/Panes';
-import { Screen, ScreenScroll } from '../../elements/Screen';
+import { indexHistory } from '../../../shared/redux/session/launch';
+import { Panes } from '../../elements/shell/Panes';
+import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { RecordPane } from '../Record/RecordPane';
 import { HistoryList } from './HistoryList';
 

@@ -1,8 +1,8 @@
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
-import { kindLabels, type Kind } from '../../../shared/ledger/records';
-import { kindLooks } from '../../elements/transactionText';
-import { useOpenNew } from '../../elements/useOpenNew';
+import { useOpenNew } from '../../../hooks/useOpenNew';
+import { kindLabels, type Kind } from '../../../shared/ledger/model/records';
+import { kindLooks } from '../../elements/records/transactionText';
 
 /** The empty state of a list of one kind of record. */
 export function KindBlank({ kind }: { kind: Kind }) {

@@ -6,10 +6,14 @@ import { SearchBox } from '../../../design-system/components/SearchBox';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { stockTotals, type StockFilter, type StockSort } from '../../../shared/ledger/inventory';
-import type { Stock } from '../../../shared/ledger/stock';
-import { counted } from '../../../shared/ledger/text';
-import { useMoney } from '../../elements/useLedger';
+import { useMoney } from '../../../hooks/useLedger';
+import type { Stock } from '../../../shared/ledger/costing/stock';
+import {
+  stockTotals,
+  type StockFilter,
+  type StockSort,
+} from '../../../shared/ledger/reports/inventory';
+import { counted } from '../../../shared/utils/text';
 
 interface StockView {
   filter: StockFilter;

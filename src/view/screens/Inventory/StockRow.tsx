@@ -1,11 +1,11 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { IconDisc } from '../../../design-system/components/Icon';
 import { ListRow } from '../../../design-system/components/ListRow';
-import type { Stock } from '../../../shared/ledger/stock';
+import { useDelete } from '../../../hooks/useDelete';
+import { useMoney, useToday } from '../../../hooks/useLedger';
+import type { Stock } from '../../../shared/ledger/costing/stock';
 import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';
-import { stockFlags } from '../../elements/stockText';
-import { useDelete } from '../../elements/useDelete';
-import { useMoney, useToday } from '../../elements/useLedger';
+import { stockFlags } from '../../elements/records/stockText';
 
 interface Props {
   stock: Stock;

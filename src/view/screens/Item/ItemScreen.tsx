@@ -1,7 +1,7 @@
+import { useComplete } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
-import { Screen, ScreenScroll } from '../../elements/Screen';
-import { WaitingNotice } from '../../elements/StorageNotice';
-import { useComplete } from '../../elements/useLedger';
+import { Screen, ScreenScroll } from '../../elements/shell/Screen';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { ItemPane } from './ItemPane';
 
 export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {

@@ -5,28 +5,28 @@ import { useAsk } from '../../../design-system/components/Dialog';
 import { FieldMessage, Labelled } from '../../../design-system/components/Field';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { flow } from '../../../design-system/layout';
+import { useDraft } from '../../../hooks/useDraft';
+import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
+import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
-import { stockOf } from '../../../shared/ledger/stock';
-import { counted } from '../../../shared/ledger/text';
-import { needEverything } from '../../../shared/redux/commit';
+import { stockOf } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
-import { storeItem } from '../../../shared/redux/recordThunks';
-import { selectLedger } from '../../../shared/redux/selectors';
-import { showToast } from '../../../shared/redux/toastSlice';
-import { DateField } from '../../elements/DateField';
+import { needEverything } from '../../../shared/redux/ledger/commit';
+import { storeItem } from '../../../shared/redux/ledger/recordThunks';
+import { selectLedger } from '../../../shared/redux/ledger/selectors';
+import { showToast } from '../../../shared/redux/session/toastSlice';
+import { counted } from '../../../shared/utils/text';
+import { DateField } from '../../elements/forms/DateField';
 import {
   ConditionChoices,
   MoneyField,
   NameField,
   NotesField,
   QuantityField,
-} from '../../elements/FormFields';
-import { centsIn, resolverOf } from '../../elements/formRules';
+} from '../../elements/forms/FormFields';
+import { centsIn, resolverOf } from '../../elements/forms/formRules';
+import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { PhotoField } from '../../elements/photos/PhotoField';
-import { SaveFooter } from '../../elements/SaveFooter';
-import { useDraft } from '../../elements/useDraft';
-import { useLedger, useMoney, useToday } from '../../elements/useLedger';
-import { useSave } from '../../elements/useSave';
 import { inputOf, itemSchema, leastQuantity, startingValues, type ItemValues } from './itemForm';
 import { SetField } from './SetField';
 

@@ -3,10 +3,10 @@ import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Field } from '../../../design-system/components/Field';
 import { flow } from '../../../design-system/layout';
-import { useBoundText } from '../../elements/FormFields';
-import { maxLengths } from '../../elements/formRules';
-import { SuggestionList, TextSuggestion } from '../../elements/Suggestion';
-import { useCatalogSets } from '../../elements/useCatalog';
+import { useCatalogSets } from '../../../hooks/useCatalog';
+import { useBoundText } from '../../elements/forms/FormFields';
+import { maxLengths } from '../../elements/forms/formRules';
+import { SuggestionList, TextSuggestion } from '../../elements/forms/Suggestion';
 import type { ItemValues } from './itemForm';
 
 /** The set, with the sets that the named card was printed in as suggestions. */

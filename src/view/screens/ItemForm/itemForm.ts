@@ -1,12 +1,13 @@
 import * as yup from 'yup';
 import type { StackRoutes } from '../../../navigation/routes';
-import type { Ledger } from '../../../shared/ledger/book';
-import type { ItemInput } from '../../../shared/ledger/itemChanges';
-import type { MoneyText } from '../../../shared/ledger/moneyText';
-import type { Condition, DayKey } from '../../../shared/ledger/records';
-import { stockOf } from '../../../shared/ledger/stock';
-import { tidyText } from '../../../shared/ledger/text';
+import type { ItemInput } from '../../../shared/ledger/changes/items';
+import { stockOf } from '../../../shared/ledger/costing/stock';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import type { Condition } from '../../../shared/ledger/model/records';
 import { newId } from '../../../shared/services/ids';
+import type { DayKey } from '../../../shared/utils/days';
+import type { MoneyText } from '../../../shared/utils/moneyText';
+import { tidyText } from '../../../shared/utils/text';
 import {
   centsIn,
   countIn,
@@ -14,7 +15,7 @@ import {
   moneyRule,
   nameRule,
   textRule,
-} from '../../elements/formRules';
+} from '../../elements/forms/formRules';
 
 export interface ItemValues {
   id: string;

@@ -3,8 +3,8 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 import { Button } from '../../../design-system/components/Button';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { launch } from '../../../shared/redux/launch';
-import { FullMessage } from '../../elements/FullMessage';
+import { launch } from '../../../shared/redux/session/launch';
+import { FullMessage } from '../../elements/shell/FullMessage';
 import { SetupGate } from '../Setup/SetupGate';
 import { Upkeep } from './Upkeep';
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { msUntilTomorrow } from '../../../shared/ledger/days';
+import { useOnReturn } from '../../../hooks/useOnReturn';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { loadHistory, refreshToday, reportDamage } from '../../../shared/redux/launch';
+import { loadHistory, refreshToday, reportDamage } from '../../../shared/redux/session/launch';
+import { msUntilTomorrow } from '../../../shared/utils/days';
 import { usePhotoUpkeep } from '../../elements/photos/usePhotoUpkeep';
-import { useOnReturn } from '../../elements/useOnReturn';
 import { usePremiumUpkeep } from '../Paywall/usePremiumUpkeep';
 import { useSyncUpkeep } from '../Sync/useSyncUpkeep';
 

@@ -6,7 +6,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectPremium } from '../../../shared/redux/selectors';
+import { selectPremium } from '../../../shared/redux/ledger/selectors';
 import { billing } from '../../../shared/services/billing/billing';
 import { DemoStore } from './DemoStore';
 import { PageLinks } from './PageLinks';

@@ -5,14 +5,14 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { Icon } from '../../../design-system/components/Icon';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
+import { useComplete, useLedger } from '../../../hooks/useLedger';
 import type { StackRoutes } from '../../../navigation/routes';
 import {
   FREE_ANALYTICS_DAYS,
   freeLimits,
   usedSlots,
   type Limited,
-} from '../../../shared/ledger/limits';
-import { useComplete, useLedger } from '../../elements/useLedger';
+} from '../../../shared/ledger/changes/limits';
 
 type Reason = StackRoutes['Paywall']['reason'];
 

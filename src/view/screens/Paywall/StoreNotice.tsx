@@ -1,6 +1,6 @@
 import { Notice } from '../../../design-system/components/Notice';
 import type { Tone } from '../../../design-system/tokens/colors';
-import type { StoreOutcome } from '../../../shared/redux/premiumThunks';
+import type { StoreOutcome } from '../../../shared/redux/session/premiumThunks';
 
 const notices: Record<StoreOutcome, { message: string; tone: Tone }> = {
   active: { message: 'Your subscription is restored', tone: 'success' },

@@ -1,7 +1,11 @@
 import { useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { buyPremium, restorePremium, type StoreOutcome } from '../../../shared/redux/premiumThunks';
-import { selectPremium } from '../../../shared/redux/selectors';
+import { selectPremium } from '../../../shared/redux/ledger/selectors';
+import {
+  buyPremium,
+  restorePremium,
+  type StoreOutcome,
+} from '../../../shared/redux/session/premiumThunks';
 
 const errands = { subscribe: buyPremium, restore: restorePremium };
 

@@ -1,6 +1,6 @@
 import { Animated, PixelRatio, StyleSheet, View } from 'react-native';
-import type { PhotoSize } from '../../../shared/ledger/photos';
-import type { AttachedPhoto } from '../../../shared/redux/photoSlice';
+import type { PhotoSize } from '../../../shared/ledger/photos/photos';
+import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
 import { LONG_SIDE } from '../../../shared/services/photos/types';
 import { Picture } from '../../elements/photos/Picture';
 import type { useStage } from './useStage';

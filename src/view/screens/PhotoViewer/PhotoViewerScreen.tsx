@@ -13,13 +13,18 @@ import { onKeys } from '../../../design-system/keys';
 import { flow, useLayout } from '../../../design-system/layout';
 import { SchemeContext } from '../../../design-system/palette';
 import { palettes } from '../../../design-system/tokens/colors';
+import { useDates, useLedger } from '../../../hooks/useLedger';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
-import { findOwner, ownerOf, photosByDay, type OwnerRecord } from '../../../shared/ledger/photos';
+import {
+  findOwner,
+  ownerOf,
+  photosByDay,
+  type OwnerRecord,
+} from '../../../shared/ledger/photos/photos';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectAttached, type AttachedPhoto } from '../../../shared/redux/photoSlice';
+import { selectAttached, type AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
 import { EdgeBar } from '../../elements/photos/EdgeBar';
 import { ownerText } from '../../elements/photos/ownerText';
-import { useDates, useLedger } from '../../elements/useLedger';
 import { Pages } from './Pages';
 import { useStage } from './useStage';
 

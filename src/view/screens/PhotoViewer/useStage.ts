@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { motion } from '../../../design-system/tokens/motion';
-import type { PhotoSize } from '../../../shared/ledger/photos';
+import type { PhotoSize } from '../../../shared/ledger/photos/photos';
 import { AT_REST, swipeOf, withinBounds, zoomedAbout, type Point, type Pose } from './zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;

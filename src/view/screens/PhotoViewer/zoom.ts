@@ -1,5 +1,5 @@
 import clamp from 'lodash-es/clamp';
-import type { PhotoSize } from '../../../shared/ledger/photos';
+import type { PhotoSize } from '../../../shared/ledger/photos/photos';
 
 const MAX_SCALE = 5;
 

@@ -8,12 +8,12 @@ import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { photosByDay } from '../../../shared/ledger/photos';
-import { counted } from '../../../shared/ledger/text';
-import { Screen, ScreenScroll, useScrollPadding } from '../../elements/Screen';
-import { WaitingNotice } from '../../elements/StorageNotice';
-import { useComplete, useLedger } from '../../elements/useLedger';
-import { useOpenNew } from '../../elements/useOpenNew';
+import { useComplete, useLedger } from '../../../hooks/useLedger';
+import { useOpenNew } from '../../../hooks/useOpenNew';
+import { photosByDay } from '../../../shared/ledger/photos/photos';
+import { counted } from '../../../shared/utils/text';
+import { Screen, ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { DayHeading, TILE_GAP, TileRow, type WallRow } from './WallRows';
 
 /** Columns are added so that tiles stay about this wide. */

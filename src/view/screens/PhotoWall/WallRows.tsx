@@ -4,14 +4,15 @@ import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
+import { useDates, useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
-import type { Ledger } from '../../../shared/ledger/book';
-import { ownerOf } from '../../../shared/ledger/photos';
-import type { DayKey, Photo } from '../../../shared/ledger/records';
-import { counted } from '../../../shared/ledger/text';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import type { Photo } from '../../../shared/ledger/model/records';
+import { ownerOf } from '../../../shared/ledger/photos/photos';
+import type { DayKey } from '../../../shared/utils/days';
+import { counted } from '../../../shared/utils/text';
 import { ownerText } from '../../elements/photos/ownerText';
 import { PhotoTile } from '../../elements/photos/PhotoTile';
-import { useDates, useToday } from '../../elements/useLedger';
 
 export const TILE_GAP = 6;
 

@@ -5,14 +5,14 @@ import { Card } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
 import { Notice } from '../../../design-system/components/Notice';
+import { useComplete, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useAppNavigation } from '../../../navigation/routes';
-import { itemsOfDeal } from '../../../shared/ledger/itemChanges';
-import { untrackedOf } from '../../../shared/ledger/profit';
-import type { Deal } from '../../../shared/ledger/records';
-import { stockOf } from '../../../shared/ledger/stock';
-import { WaitingNotice } from '../../elements/StorageNotice';
-import { useComplete, useLedger, useMoney } from '../../elements/useLedger';
-import { useOpenNew } from '../../elements/useOpenNew';
+import { itemsOfDeal } from '../../../shared/ledger/changes/items';
+import { untrackedOf } from '../../../shared/ledger/costing/profit';
+import { stockOf } from '../../../shared/ledger/costing/stock';
+import type { Deal } from '../../../shared/ledger/model/records';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
 
 /** Where a deal's cost went: onto items, or onto stock that is not tracked. */
 export function DealStock({ deal }: { deal: Deal }) {

@@ -1,25 +1,25 @@
 import { Card, Hero } from '../../../design-system/components/Card';
 import { FigureLine, HeroFigure } from '../../../design-system/components/Figures';
 import { Txt } from '../../../design-system/components/Txt';
+import { useDelete } from '../../../hooks/useDelete';
+import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
-import { dayKeyAt } from '../../../shared/ledger/days';
-import { findTransaction } from '../../../shared/ledger/lookup';
-import { cashFlowOf } from '../../../shared/ledger/profit';
+import { cashFlowOf } from '../../../shared/ledger/costing/profit';
+import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
   isLive,
   methodLabels,
   methodOf,
   type Transaction,
   type TransactionRef,
-} from '../../../shared/ledger/records';
+} from '../../../shared/ledger/model/records';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { loadHistory } from '../../../shared/redux/launch';
-import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/DetailParts';
+import { loadHistory } from '../../../shared/redux/session/launch';
+import { dayKeyAt } from '../../../shared/utils/days';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
-import { ScreenScroll } from '../../elements/Screen';
-import { directionLabels, directionOf, kindLooks } from '../../elements/transactionText';
-import { useDelete } from '../../elements/useDelete';
-import { useDates, useLedger, useMoney } from '../../elements/useLedger';
+import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
+import { directionLabels, directionOf, kindLooks } from '../../elements/records/transactionText';
+import { ScreenScroll } from '../../elements/shell/Screen';
 import { DealStock } from './DealStock';
 import { ItemsTaken, SaleWorking, TradeWorking } from './Working';
 

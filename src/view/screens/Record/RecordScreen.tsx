@@ -1,8 +1,8 @@
+import { useLedger } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
-import { findTransaction } from '../../../shared/ledger/lookup';
-import { kindLabels } from '../../../shared/ledger/records';
-import { Screen } from '../../elements/Screen';
-import { useLedger } from '../../elements/useLedger';
+import { findTransaction } from '../../../shared/ledger/model/lookup';
+import { kindLabels } from '../../../shared/ledger/model/records';
+import { Screen } from '../../elements/shell/Screen';
 import { RecordPane } from './RecordPane';
 
 export function RecordScreen({ route: { params }, navigation }: ScreenProps<'Record'>) {

@@ -2,6 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
+import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import {
   certaintyOf,
@@ -10,11 +11,15 @@ import {
   profitOf,
   tradeGainOf,
   type Certainty,
-} from '../../../shared/ledger/profit';
-import { isLive, type Deal, type Order, type Transaction } from '../../../shared/ledger/records';
-import { linesOf } from '../../../shared/ledger/stock';
-import { directionLabels, directionOf } from '../../elements/transactionText';
-import { useLedger, useMoney } from '../../elements/useLedger';
+} from '../../../shared/ledger/costing/profit';
+import { linesOf } from '../../../shared/ledger/costing/stock';
+import {
+  isLive,
+  type Deal,
+  type Order,
+  type Transaction,
+} from '../../../shared/ledger/model/records';
+import { directionLabels, directionOf } from '../../elements/records/transactionText';
 
 const doubts: Record<Certainty, string | null> = {
   known: null,

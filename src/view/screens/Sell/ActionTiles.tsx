@@ -8,9 +8,9 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { shadows } from '../../../design-system/tokens/shadows';
 import { space } from '../../../design-system/tokens/space';
-import type { Kind } from '../../../shared/ledger/records';
-import { kindLooks } from '../../elements/transactionText';
-import { useOpenNew } from '../../elements/useOpenNew';
+import { useOpenNew } from '../../../hooks/useOpenNew';
+import type { Kind } from '../../../shared/ledger/model/records';
+import { kindLooks } from '../../elements/records/transactionText';
 
 export function ActionTiles() {
   const open = useOpenNew();

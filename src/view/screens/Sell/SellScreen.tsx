@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
-import { transactionsOf } from '../../../shared/ledger/lookup';
+import { useDates, useToday } from '../../../hooks/useLedger';
+import { transactionsOf } from '../../../shared/ledger/model/lookup';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { Screen, ScreenScroll } from '../../elements/Screen';
-import { TransactionRow } from '../../elements/TransactionRow';
-import { useDates, useToday } from '../../elements/useLedger';
+import { TransactionRow } from '../../elements/records/TransactionRow';
+import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { ActionTiles } from './ActionTiles';
 import { TodayStrip } from './TodayStrip';
 

@@ -1,9 +1,9 @@
 import { HeroFigure, HeroSummary } from '../../../design-system/components/Figures';
+import { useMoney } from '../../../hooks/useLedger';
+import { dayTally, tally, unknownCostNote } from '../../../shared/ledger/reports/totals';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectTodayReadable } from '../../../shared/redux/selectors';
-import { dayTally, tally, unknownCostNote } from '../../../shared/ledger/totals';
-import { ProfitCover } from '../../elements/ProfitCover';
-import { useMoney } from '../../elements/useLedger';
+import { selectTodayReadable } from '../../../shared/redux/ledger/selectors';
+import { ProfitCover } from '../../elements/records/ProfitCover';
 
 export function TodayStrip() {
   const money = useMoney();

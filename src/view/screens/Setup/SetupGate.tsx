@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { loadCatalog } from '../../../shared/redux/catalogThunks';
+import { loadCatalog } from '../../../shared/redux/catalog/catalogThunks';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { SetupScreen } from './SetupScreen';
 

@@ -8,10 +8,10 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import { installCatalog } from '../../../shared/redux/catalogThunks';
+import { installCatalog } from '../../../shared/redux/catalog/catalogThunks';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { changeSettings } from '../../../shared/redux/settingsSlice';
-import { FullMessage } from '../../elements/FullMessage';
+import { changeSettings } from '../../../shared/redux/session/settingsSlice';
+import { FullMessage } from '../../elements/shell/FullMessage';
 import { DownloadStatus } from '../CardDatabase/DownloadStatus';
 
 /** Leaves by itself once the catalog is in. A skipped download goes on behind the app. */

@@ -5,12 +5,12 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import type { MergeCounts } from '../../../shared/ledger/merge';
-import { kindLabels } from '../../../shared/ledger/records';
-import { counted } from '../../../shared/ledger/text';
+import { useDates } from '../../../hooks/useLedger';
+import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
+import { kindLabels } from '../../../shared/ledger/model/records';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import type { ImportPreview } from '../../../shared/redux/syncThunks';
-import { useDates } from '../../elements/useLedger';
+import type { ImportPreview } from '../../../shared/redux/ledger/syncThunks';
+import { counted } from '../../../shared/utils/text';
 import { useInstantText } from './useInstantText';
 
 const MOST_NAMED = 5;

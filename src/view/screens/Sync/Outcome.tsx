@@ -3,9 +3,9 @@ import { Notice } from '../../../design-system/components/Notice';
 import { ProgressBar } from '../../../design-system/components/ProgressBar';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import { counted } from '../../../shared/ledger/text';
-import type { Exported } from '../../../shared/redux/syncThunks';
+import type { Exported } from '../../../shared/redux/ledger/syncThunks';
 import { MAX_IMPORT_MB } from '../../../shared/services/sync/sizeLimit';
+import { counted } from '../../../shared/utils/text';
 import { Counts } from './ImportSummary';
 import type { SyncState, Task } from './useSync';
 

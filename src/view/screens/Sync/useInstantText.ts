@@ -1,5 +1,5 @@
-import { dayKeyAt } from '../../../shared/ledger/days';
-import { useDates } from '../../elements/useLedger';
+import { useDates } from '../../../hooks/useLedger';
+import { dayKeyAt } from '../../../shared/utils/days';
 
 /** "Jan 6, 2027 at 2:14 PM". */
 export function useInstantText(): (instant: string) => string {

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { InvalidExport } from '../../../shared/ledger/exportFile';
-import type { MergeCounts } from '../../../shared/ledger/merge';
-import { Refusal } from '../../../shared/ledger/records';
+import { InvalidExport } from '../../../shared/ledger/exchange/exportFile';
+import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import {
   applyImport,
@@ -9,9 +8,10 @@ import {
   previewImport,
   type Exported,
   type ImportPreview,
-} from '../../../shared/redux/syncThunks';
-import { showProblem, showToast } from '../../../shared/redux/toastSlice';
+} from '../../../shared/redux/ledger/syncThunks';
+import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
 import type { Report } from '../../../shared/services/pace';
+import { Refusal } from '../../../shared/utils/refusal';
 
 export type Task = 'export' | 'check' | 'apply';
 

@@ -1,0 +1,24 @@
+import { useEffect, useMemo } from 'react';
+import { loadCatalog } from '../shared/redux/catalog/catalogThunks';
+import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+
+/** The installed catalog, read into memory once it is `wanted` if it is not there already. */
+export function useCatalog(wanted: boolean) {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (wanted) dispatch(loadCatalog());
+  }, [dispatch, wanted]);
+  return useAppSelector(state => (wanted ? state.catalog.search : null));
+}
+
+/** Up to 8 card names, from 2 typed characters. The first character starts the catalog loading. */
+export function useCatalogNames(typed: string): string[] {
+  const catalog = useCatalog(typed !== '');
+  return useMemo(() => catalog?.names(typed) ?? [], [catalog, typed]);
+}
+
+/** Up to 8 of the named card's sets that hold the typed text. */
+export function useCatalogSets(name: string, typed: string): string[] {
+  const catalog = useCatalog(name !== '');
+  return useMemo(() => catalog?.sets(name, typed) ?? [], [catalog, name, typed]);
+}

@@ -1,0 +1,25 @@
+import { useAppNavigation, type StackRoutes } from '../navigation/routes';
+import type { Limited } from '../shared/ledger/changes/limits';
+import type { TransactionRef } from '../shared/ledger/model/records';
+import { useAppDispatch } from '../shared/redux/hooks';
+import { hasRoomFor } from '../shared/redux/ledger/commit';
+
+/** Opens the form for a new record, or the Paywall where the free plan has no room for one. */
+export function useOpenNew() {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+
+  async function ifRoomFor(what: Limited, open: () => void) {
+    if (await dispatch(hasRoomFor(what))) open();
+    else navigation.navigate('Paywall', { reason: what });
+  }
+
+  return {
+    ifRoomFor,
+    entry: (params: Omit<StackRoutes['Entry'], 'edit' | 'restored'>) =>
+      ifRoomFor(params.kind, () => navigation.navigate('Entry', params)),
+    item: () => ifRoomFor('item', () => navigation.navigate('ItemForm', {})),
+    dealCards: ({ id, dayKey }: TransactionRef) =>
+      ifRoomFor('item', () => navigation.navigate('DealCards', { deal: { id, dayKey } })),
+  };
+}

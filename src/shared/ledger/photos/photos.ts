@@ -1,0 +1,69 @@
+import type { DayKey } from '../../utils/days';
+import { perObject } from '../../utils/memo';
+import type { Table } from '../../utils/table';
+import { stockOf } from '../costing/stock';
+import type { Day, Ledger } from '../model/ledger';
+import { inTimeOrder } from '../model/lookup';
+import { isLive, type InventoryItem, type Photo, type Transaction } from '../model/records';
+
+export const MAX_PHOTOS = 50;
+
+export type PhotoOwner = Pick<Photo, 'ownerType' | 'ownerId'>;
+export type PhotoSize = Pick<Photo, 'width' | 'height'>;
+export type OwnerRecord = Transaction | InventoryItem;
+
+export const fileNameOf = (photoId: string) => `${photoId}.jpg`;
+
+/** Whether the app could have chosen this name. No other name, as from an import, reaches a path. */
+export const isPhotoFile = (name: string) => /^[0-9a-f-]{36}\.jpg$/.test(name);
+
+/** The record that photos are being added to, deleted or not. It is nearly always a recent one. */
+export function findOwner(ledger: Ledger, owner: PhotoOwner): OwnerRecord | undefined {
+  const { ownerType, ownerId } = owner;
+  if (ownerType === 'inventory') return ledger.items.get(ownerId);
+  const on = (dayKey = '') => ledger.days.get(dayKey)?.transactions.get(ownerId);
+  return ledger.deals.get(ownerId) ?? on(ledger.dayKeys.findLast(on));
+}
+
+const transactionsById = perObject((days: Table<Day>) => {
+  const all = new Map<string, Transaction>();
+  for (const day of days.values()) day.transactions.forEach(record => all.set(record.id, record));
+  return all;
+});
+
+/** A photo's record, deleted or not. Only an imported photo can be on another day than its sale. */
+export function ownerOf(ledger: Ledger, photo: Photo): OwnerRecord | undefined {
+  const { ownerType, ownerId, dayKey } = photo;
+  if (ownerType === 'inventory') return ledger.items.get(ownerId);
+  return (
+    ledger.days.get(dayKey)?.transactions.get(ownerId) ??
+    ledger.deals.get(ownerId) ??
+    transactionsById(ledger.days).get(ownerId)
+  );
+}
+
+export function isShown(ledger: Ledger, owner: OwnerRecord): boolean {
+  return 'kind' in owner ? isLive(owner) : stockOf(ledger, owner).listed;
+}
+
+const NONE: Photo[] = [];
+const ordered = perObject((photos: Photo[]) => inTimeOrder(photos));
+
+/** A record's photos, oldest first. The list stays the same object until they change. */
+export function photosOf(ledger: Ledger, ownerId: string): Photo[] {
+  return ordered(ledger.ownerPhotos.get(ownerId) ?? NONE);
+}
+
+const newestFirst = perObject((day: Day) => inTimeOrder(day.photos.values()).reverse());
+
+/** The photos of every record that is shown, by day. Days and photos are newest first. */
+export const photosByDay = perObject((ledger: Ledger): { dayKey: DayKey; photos: Photo[] }[] =>
+  [...ledger.dayKeys].reverse().flatMap(dayKey => {
+    const day = ledger.days.get(dayKey);
+    const photos = (day ? newestFirst(day) : NONE).filter(photo => {
+      const owner = ownerOf(ledger, photo);
+      return owner && isShown(ledger, owner);
+    });
+    return photos.length > 0 ? [{ dayKey, photos }] : [];
+  }),
+);

@@ -1,0 +1,101 @@
+import { link, Shop } from '../../../../test/shop';
+import { foldText } from '../../utils/text';
+import { historyPage } from './history';
+
+let shop: Shop;
+beforeEach(() => {
+  shop = new Shop();
+});
+
+const page = (query, kind = 'sale', enough = 100) =>
+  historyPage(shop.ledger, { kind, query, enough });
+const found = (query, kind?) => page(query, kind).days.flatMap(day => day.records);
+
+describe('hard names', () => {
+  const names = [
+    ...['Flabébé', 'Nidoran♀', 'Nidoran♂', "Farfetch'd", 'Farfetch’d', 'Fire // Ice'],
+    ...[
+      'Borrowing 100,000 Arrows',
+      '"Ach! Hans, Run!"',
+      'Jarl Vetreiði',
+      'リザードンex',
+      'Æther Vial',
+    ],
+  ];
+
+  test.each([
+    ['FLABEBE', ['Flabébé']],
+    ['flabe\u0301b', ['Flabébé']],
+    ['nidoran', ['Nidoran♂', 'Nidoran♀']],
+    ['nidoran♀', ['Nidoran♀']],
+    ...["farfetch'd", 'farfetch’d', 'farfetchd', 'ｆａｒｆｅｔｃｈ＇ｄ'].map(query => [
+      query,
+      ['Farfetch’d', "Farfetch'd"],
+    ]),
+    ['  fire  //\u00a0ice ', ['Fire // Ice']],
+    ['100,000', ['Borrowing 100,000 Arrows']],
+    ['“ach! hans,', ['"Ach! Hans, Run!"']],
+    ['vetreidi', ['Jarl Vetreiði']],
+    ['リザードンEX', ['リザードンex']],
+    ['ﾘｻﾞｰﾄﾞﾝ', ['リザードンex']],
+    ['aether', ['Æther Vial']],
+    ['.*', []],
+    ['(', []],
+  ])('%j finds %j', (query, expected) => {
+    names.forEach(name => shop.sell(100, { cardNames: [name] }));
+    expect(found(query).map(record => record.cardNames[0])).toEqual(expected);
+  });
+
+  test('a one-letter name survives, and folding twice changes nothing', () => {
+    expect(foldText('N')).toBe('n');
+    const folded = [...names, 'Ｕｒｚａ＇ｓ'].map(foldText);
+    expect(folded.map(foldText)).toEqual(folded);
+  });
+});
+
+test('search reads names, the method and notes', () => {
+  const named = shop.sell(100, { cardNames: ['Mew', 'Lugia'] });
+  const paid = shop.sell(100, { method: 'paypal' });
+  const noted = shop.sell(100, { notes: 'For José,\nbooth 12' });
+  expect(['ugi', 'PayP', 'jose, booth'].map(query => found(query))).toEqual([
+    [named],
+    [paid],
+    [noted],
+  ]);
+});
+
+test('a match never runs across fields or records, whatever they hold', () => {
+  shop.sell(100, { cardNames: ['Mew', 'Two'], notes: 'end \ue001 of \ue000 it' });
+  const last = shop.sell(100, { cardNames: ['Start'] });
+  expect(['mewtwo', 'mew two', 'itstart', 'it start'].flatMap(query => found(query))).toEqual([]);
+  expect(found('start')).toEqual([last]);
+});
+
+test('deals are searched in their own segment, a trade by the cards given too', () => {
+  const buyIn = shop.buyIn(100, { cardNames: ['Charizard'] });
+  const trade = shop.trade(0, { cardNames: ['Mew'], links: [link(shop.addItem())] });
+  const kinds = ['sale', 'buyin', 'tradein'];
+  expect(kinds.map(kind => found('chari', kind))).toEqual([[], [buyIn], [trade]]);
+});
+
+test('search follows an edit and a delete', () => {
+  const sale = shop.sell(100, { notes: 'before' });
+  expect(found('before')).toEqual([sale]);
+  const edited = shop.edit(sale, { notes: 'after' });
+  expect([found('before'), found('after')]).toEqual([[], [edited]]);
+  shop.remove(sale);
+  expect(page('')).toEqual({ days: [], more: false });
+});
+
+test('pages are whole days, newest first, with the totals of the rows shown', () => {
+  for (const day of ['2027-01-02', '2026-12-31', '2027-01-05']) {
+    shop.on(day).sell(100);
+    shop.sell(250, { method: 'zelle' });
+  }
+  const { days, more } = page('', 'sale', 3);
+  expect([days.map(day => day.dayKey), more]).toEqual([['2027-01-05', '2027-01-02'], true]);
+  expect(days[0].records.map(record => record.totalCents)).toEqual([250, 100]);
+  expect(days[0].tally.revenueCents).toBe(350);
+  expect(page('zelle').days.map(day => day.tally.revenueCents)).toEqual([250, 250, 250]);
+  expect(page('', 'sale', 6).more).toBe(false);
+});

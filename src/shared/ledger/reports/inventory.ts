@@ -1,0 +1,87 @@
+import sumBy from 'lodash-es/sumBy';
+import { addDays, type DayKey } from '../../utils/days';
+import { perObject } from '../../utils/memo';
+import type { Table } from '../../utils/table';
+import { compareText, foldText } from '../../utils/text';
+import { stockOf, type Stock } from '../costing/stock';
+import type { Ledger } from '../model/ledger';
+import { isLive, type InventoryItem } from '../model/records';
+
+const STALE_AFTER_DAYS = 60;
+
+export type StockFilter = 'all' | 'inStock' | 'sold' | 'stale';
+export type StockSort = 'age' | 'name' | 'profit';
+
+const keyed = perObject((item: InventoryItem) => ({ item, key: foldText(item.name) }));
+
+const byAge = (a: InventoryItem, b: InventoryItem) =>
+  compareText(a.acquiredAt, b.acquiredAt) ||
+  compareText(a.createdAt, b.createdAt) ||
+  compareText(a.id, b.id);
+
+/** Live items by name, the older batch of a name first. A sale leaves this as it is. */
+const byName = perObject((items: Table<InventoryItem>) =>
+  items
+    .values()
+    .filter(isLive)
+    .map(keyed)
+    .sort((a, b) => compareText(a.key, b.key) || byAge(a.item, b.item)),
+);
+
+/** Tells whether stock has been held too long, as of a day. */
+export function staleOn(today: DayKey): (stock: Stock) => boolean {
+  const oldestFresh = addDays(today, -STALE_AFTER_DAYS);
+  return stock => stock.left > 0 && stock.item.acquiredAt < oldestFresh;
+}
+
+const listedStock = perObject((ledger: Ledger) =>
+  byName(ledger.items)
+    .map(({ item, key }) => ({ key, stock: stockOf(ledger, item) }))
+    .filter(({ stock }) => stock.listed),
+);
+
+export function countItems(ledger: Ledger): number {
+  return listedStock(ledger).length;
+}
+
+export function listStock(
+  ledger: Ledger,
+  view: { filter: StockFilter; sort: StockSort; query: string; today: DayKey },
+): Stock[] {
+  const needle = foldText(view.query);
+  const passes = {
+    all: () => true,
+    inStock: (stock: Stock) => stock.left > 0,
+    sold: (stock: Stock) => stock.left === 0,
+    stale: staleOn(view.today),
+  }[view.filter];
+  const rows = listedStock(ledger)
+    .filter(({ key, stock }) => key.includes(needle) && passes(stock))
+    .map(({ stock }) => stock);
+  if (view.sort === 'age') return rows.sort((a, b) => byAge(a.item, b.item));
+  return view.sort === 'profit' ? rows.sort((a, b) => b.potentialCents - a.potentialCents) : rows;
+}
+
+export function stockTotals(rows: readonly Stock[]) {
+  return {
+    units: sumBy(rows, stock => stock.left),
+    costCents: sumBy(rows, stock => stock.leftCents),
+    potentialCents: sumBy(rows, stock => stock.potentialCents),
+  };
+}
+
+/** In-stock items that match what was typed: names that start with it, then names that hold it. */
+export function suggestStock(ledger: Ledger, typed: string, limit: number): Stock[] {
+  const needle = foldText(typed);
+  const starts: Stock[] = [];
+  const holds: Stock[] = [];
+  for (const { item, key } of byName(ledger.items)) {
+    const at = key.indexOf(needle);
+    const found = at === 0 ? starts : holds;
+    if (at < 0 || found.length >= limit) continue;
+    const stock = stockOf(ledger, item);
+    if (stock.left > 0) found.push(stock);
+    if (starts.length >= limit) break;
+  }
+  return [...starts, ...holds].slice(0, limit);
+}

@@ -1,0 +1,61 @@
+import { hasFreeSlots, limitBrokenBy, type Limited } from '../../ledger/changes/limits';
+import type { Ledger } from '../../ledger/model/ledger';
+import type { Entry } from '../../ledger/model/records';
+import type { Moment } from '../../ledger/model/stamps';
+import { Refusal } from '../../utils/refusal';
+import { loadHistory } from '../session/launch';
+import type { AppState, Thunk } from '../store';
+import { selectComplete, selectLedger, selectPremium } from './selectors';
+
+/** The free plan has no room for a new record. */
+export class LimitReached extends Error {
+  readonly what: Limited;
+
+  constructor(what: Limited) {
+    super(`The free limit for ${what} is reached`);
+    this.what = what;
+  }
+}
+
+/** What to tell the seller when a change was not stored. */
+export function failureMessage(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  return 'Not saved: the device could not store it. Free some space and try again';
+}
+
+export function momentOf(state: AppState): Moment {
+  return { now: Date.now(), deviceId: state.settings.deviceId, random: Math.random };
+}
+
+/** Resolves once all of history is in memory, and refuses if part of it cannot be read. */
+export const needEverything = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(loadHistory());
+  if (!selectComplete(getState())) {
+    throw new Refusal(
+      'This needs all your records, and some cannot be read. See the notice at the top of Sell',
+    );
+  }
+};
+
+/** Stores one atomic change. Every change that a seller makes meets the free limits here. */
+export const commit =
+  (build: (ledger: Ledger, moment: Moment) => Entry[]): Thunk<Promise<Entry[]>> =>
+  async (dispatch, getState, store) => {
+    const free = !selectPremium(getState());
+    if (free) await dispatch(loadHistory());
+    return store.commit(ledger => {
+      const entries = build(ledger, momentOf(getState()));
+      const broken = free && limitBrokenBy(ledger, entries);
+      if (broken) throw new LimitReached(broken);
+      return entries;
+    });
+  };
+
+/** Whether the plan has room for one more, asked before the seller types anything. */
+export const hasRoomFor =
+  (what: Limited): Thunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    if (selectPremium(getState())) return true;
+    await dispatch(loadHistory());
+    return hasFreeSlots(selectLedger(getState()), what);
+  };

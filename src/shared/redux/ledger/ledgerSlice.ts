@@ -1,0 +1,12 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { unopened, type LedgerSnapshot } from '../../services/storage/ledgerStore';
+
+export const ledgerSlice = createSlice({
+  name: 'records',
+  initialState: unopened,
+  reducers: {
+    ledgerChanged: (_, action: PayloadAction<LedgerSnapshot>) => action.payload,
+  },
+});
+
+export const { ledgerChanged } = ledgerSlice.actions;

@@ -1,0 +1,20 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { deviceLocale } from '../../services/locale';
+import { dayFile } from '../../services/storage/layout';
+import { moneyText } from '../../utils/moneyText';
+import type { AppState } from '../store';
+
+export const selectLedger = (state: AppState) => state.records.ledger;
+export const selectToday = (state: AppState) => state.session.today;
+export const selectPremium = (state: AppState) => state.settings.premiumActive;
+
+/** Figures that depend on all of history may be shown as final. */
+export const selectComplete = ({ records, session }: AppState) =>
+  records.loaded && (records.unreadable.length === 0 || session.gapsAccepted);
+
+export const selectTodayReadable = ({ records, session }: AppState) =>
+  !records.unreadable.includes(dayFile(session.today));
+
+export const selectMoney = createSelector([(state: AppState) => state.records.currency], currency =>
+  moneyText(deviceLocale(), currency),
+);

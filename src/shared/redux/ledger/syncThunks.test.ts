@@ -1,0 +1,254 @@
+import fc from 'fast-check';
+import cloneDeep from 'lodash-es/cloneDeep';
+import set from 'lodash-es/set';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { choose, exportFrom, importTo, ledgerOf, openDevice } from '../../../../test/device';
+import { exportOf, fileWith, plain, recordsOf } from '../../../../test/exports';
+import { phone } from '../../../../test/fakes/phoneFiles';
+import { sheets } from '../../../../test/fakes/phoneTransfer';
+import { generateEntries } from '../../../../test/generate';
+import { Shop } from '../../../../test/shop';
+import { allEntries } from '../../ledger/exchange/exportFile';
+import { applyEntries, emptyLedger, type Ledger } from '../../ledger/model/ledger';
+import { kinds, type Entry } from '../../ledger/model/records';
+import { historyPage } from '../../ledger/reports/history';
+import { listStock, stockTotals } from '../../ledger/reports/inventory';
+import { rankCards } from '../../ledger/reports/ranking';
+import { totalsIn } from '../../ledger/reports/totals';
+import { transfer } from '../../services/sync/transfer';
+import { dateText } from '../../utils/dateText';
+import { Refusal } from '../../utils/refusal';
+import { sessionChanged } from '../session/sessionSlice';
+import { applyImport, exportLedger, previewImport } from './syncThunks';
+
+jest.mock(
+  '@react-native-documents/picker',
+  () => require('../../../../test/fakes/phoneTransfer').picker,
+);
+jest.mock('react-native-share', () => require('../../../../test/fakes/phoneTransfer').share);
+
+beforeEach(sheets.reset);
+
+const ignore = () => {};
+const history = (orders: number) =>
+  generateEntries({ orders, items: orders / 20, photos: orders / 20, today: '2026-12-01' });
+const recordsIn = (entries: Entry[]) => recordsOf(applyEntries(emptyLedger, entries));
+const cached = () =>
+  [...phone.files.keys(), ...phone.folders].filter(path => path.startsWith(phone.caches));
+const oneSale = () => {
+  const shop = new Shop().on('2026-12-01');
+  shop.sell(4500);
+  return shop.entries;
+};
+
+describe.each(['ios', 'android'] as const)('on %s', platform => {
+  beforeEach(() => phone.reset(platform));
+
+  test('an export reaches another phone whole, past the free limits, and stays after a relaunch', async () => {
+    const entries = history(1200);
+    const file = await exportFrom(await openDevice(entries));
+    phone.reset(platform);
+    const app = await openDevice();
+    expect(await importTo(app, file)).toEqual({ added: entries.length, updated: 0, skipped: 0 });
+    expect(await importTo(app, file)).toEqual({ added: 0, updated: 0, skipped: entries.length });
+    expect(recordsOf(ledgerOf(await openDevice()))).toEqual(recordsIn(entries));
+    expect(cached()).toEqual([]);
+  });
+
+  test('an empty file says so, and backing out of the picker says nothing', async () => {
+    const app = await openDevice();
+    expect(await app.dispatch(previewImport(ignore))).toBeNull();
+    await expect(choose(app, '')).rejects.toThrow('It is empty');
+  });
+
+  test('an export that cannot be written whole is not offered or kept', async () => {
+    const app = await openDevice(history(100));
+    phone.after = (_, path) => path.includes('/exports/') && phone.unwritable.add(path);
+    await expect(exportFrom(app)).rejects.toThrow();
+    phone.after = ignore;
+    phone.unwritable.clear();
+    phone.freeBytes = 5000;
+    await expect(exportFrom(app)).rejects.toThrow();
+    expect(sheets.shared).toEqual([]);
+    expect(cached()).toEqual([`${phone.caches}/exports`]);
+    expect(app.getState().settings.lastExportAt).toBeNull();
+  });
+});
+
+test('an export is dated, survives a closed share sheet, and is swept later', async () => {
+  sheets.dismissed = true;
+  const file = JSON.parse(await exportFrom(await openDevice(oneSale())));
+  const { deviceId, lastExportAt } = (await openDevice()).getState().settings;
+  expect(file).toMatchObject({ format: 1, deviceId, exportedAt: lastExportAt, currency: 'USD' });
+  await transfer.sweep();
+  expect(cached()).toEqual([]);
+});
+
+test('an oversized file is refused before it is copied, or before it is read', async () => {
+  const app = await openDevice();
+  sheets.reportedSize = 200 * 2 ** 20;
+  await expect(choose(app, '{}')).rejects.toThrow(/is 200 MB.*most.*128 MB/);
+  expect(sheets.copies).toBe(0);
+
+  Object.assign(sheets, { reportedSize: null });
+  phone.bytesRead = 0;
+  await expect(choose(app, Buffer.alloc(128 * 2 ** 20 + 1))).rejects.toThrow('is 129 MB');
+  expect([phone.bytesRead, cached()]).toEqual([0, []]);
+});
+
+describe('currency', () => {
+  const inYen = fileWith({ currency: 'JPY', orders: [plain.order] });
+
+  test('an empty ledger takes the file’s, but only at Apply', async () => {
+    const app = await openDevice();
+    expect((await choose(app, inYen)).adopting).toEqual({ code: 'JPY', digits: 0 });
+    expect(app.getState().records.currency.code).toBe('USD');
+    await importTo(app, inYen);
+    expect((await openDevice()).getState().records.currency).toEqual({ code: 'JPY', digits: 0 });
+  });
+
+  test('any other ledger refuses it, naming both, even if its first sale came after the summary', async () => {
+    const app = await openDevice();
+    const preview = await choose(app, inYen);
+    await app.dispatch((_, __, store) => store.commit(oneSale));
+    await expect(app.dispatch(applyImport(preview, ignore))).rejects.toThrow(/in JPY.*in USD/);
+    await expect(choose(app, inYen)).rejects.toThrow(/in JPY.*in USD/);
+    await expect(choose(app, fileWith({ currency: 'USD', currencyDigits: 0 }))).rejects.toThrow(
+      /USD with 0 decimals.*USD with 2 decimals/,
+    );
+  });
+});
+
+test('with a file unreadable, both refuse until the gaps are accepted, and the export is partial', async () => {
+  await openDevice(oneSale());
+  phone.unreadable.add(`${phone.documents}/ledger/2026-12-01.jsonl`);
+  const app = await openDevice();
+  await expect(exportFrom(app)).rejects.toThrow('some cannot be read');
+  await expect(choose(app, fileWith({}))).rejects.toThrow('some cannot be read');
+
+  app.dispatch(sessionChanged({ gapsAccepted: true }));
+  expect((await choose(app, await exportFrom(app))).head.partial).toBe(true);
+  expect(sheets.shared).toEqual([expect.stringMatching(/-partial\.json$/)]);
+  await expect(choose(app, fileWith({ currency: 'EUR' }))).rejects.toThrow('in EUR');
+});
+
+test.each(['stepsUntilKill', 'freeBytes'] as const)(
+  'an import stopped by %s leaves whole records, and repeating it finishes',
+  async limit => {
+    const entries = history(1000);
+    const all = recordsIn(entries);
+    const file = await exportOf(applyEntries(emptyLedger, entries));
+    for (const part of [0.2, 0.6, 1.1, 1.5, 1.95]) {
+      phone.reset();
+      const app = await openDevice();
+      const preview = await choose(app, file);
+      phone[limit] = Math.round(part * file.length);
+      await expect(app.dispatch(applyImport(preview, ignore))).rejects.toThrow();
+      await new Promise(resolve => setImmediate(resolve));
+      phone.relaunch();
+      phone.freeBytes = Infinity;
+
+      const again = await openDevice();
+      const kept = recordsOf(ledgerOf(again));
+      expect(all).toMatchObject(kept);
+      expect((await importTo(again, file)).skipped).toBe(Object.keys(kept).length);
+      const last = await openDevice();
+      expect(recordsOf(ledgerOf(last))).toEqual(all);
+      expect(last.getState().records.damagedLines).toBe(0);
+    }
+  },
+);
+
+test('a sale made while an export is written is not half in it', async () => {
+  const entries = history(100);
+  const app = await openDevice(entries);
+  const ringUp = jest.fn(() => app.dispatch((_, __, store) => store.commit(oneSale)));
+  expect((await app.dispatch(exportLedger(ringUp))).records).toBe(entries.length);
+  expect(allEntries(ledgerOf(app))).toHaveLength(entries.length + 1);
+});
+
+describe('damaged exports', () => {
+  const sound = readFileSync(join(__dirname, '../../../test/fixtures/format-1/export.json'));
+  const parsed = JSON.parse(sound.toString());
+  const pathsIn = (value: unknown): string[][] =>
+    typeof value === 'object' && value !== null
+      ? Object.entries(value).flatMap(([key, inner]) => [
+          [key],
+          ...pathsIn(inner).map(path => [key, ...path]),
+        ])
+      : [];
+  const odd = fc.oneof(
+    fc.constantFrom(undefined, null, -1, 0, 0.5, 1e15, 1e300, '', '..', '__proto__', 'order-1'),
+    fc.constantFrom(
+      '0000-01-01',
+      '9999-12-31',
+      '0000-01-01T00:00:00+14:00',
+      'sold',
+      'tradein',
+      [],
+      {},
+    ),
+    fc.jsonValue({ maxDepth: 1 }),
+  );
+  const damaged = fc.oneof(
+    {
+      weight: 4,
+      arbitrary: fc
+        .tuple(fc.constantFrom(...pathsIn(parsed)), odd)
+        .map(([path, value]) => JSON.stringify(set(cloneDeep(parsed), path, value))),
+    },
+    fc.nat(sound.length).map(end => sound.subarray(0, end)),
+    fc
+      .tuple(fc.nat(sound.length), fc.nat(20), fc.uint8Array({ maxLength: 2 }))
+      .map(([at, cut, bytes]) =>
+        Buffer.concat([sound.subarray(0, at), bytes, sound.subarray(at + cut)]),
+      ),
+  );
+
+  /** Works out what the screens show, and gives the amounts among it. */
+  function amountsShown(ledger: Ledger) {
+    const dates = dateText('en-US');
+    for (const kind of kinds) {
+      for (const day of historyPage(ledger, { kind, query: 'a', enough: 100 }).days) {
+        dates.withWeekday(day.dayKey);
+        day.records.forEach(record => dates.time(record.createdAt));
+      }
+    }
+    const range = ['0000-01-01', '9999-12-31'] as const;
+    const { netWithTradesCents, untrackedCents, netCashCents } = totalsIn(ledger, ...range);
+    const stock = listStock(ledger, { filter: 'all', sort: 'age', query: '', today: '2027-01-06' });
+    const ranked = rankCards(ledger, ...range).map(row => row.profitCents);
+    return [
+      netWithTradesCents,
+      untrackedCents,
+      netCashCents,
+      ...ranked,
+      ...Object.values(stockTotals(stock)),
+    ];
+  }
+
+  test('change nothing when checked, and are either refused in words or safe to keep', async () => {
+    const outcomes = new Set();
+    const holds = fc.asyncProperty(damaged, async content => {
+      phone.reset();
+      const app = await openDevice(oneSale());
+      const before = [new Map(phone.files), app.getState()];
+      const preview = await choose(app, content).catch(error => {
+        if (!(error instanceof Refusal)) throw error;
+      });
+      expect(phone.files).toEqual(before[0]);
+      expect(app.getState()).toBe(before[1]);
+      outcomes.add(preview ? 'accepted' : 'refused');
+      if (!preview) return;
+
+      await app.dispatch(applyImport(preview, ignore));
+      const reopened = await openDevice();
+      expect(recordsOf(ledgerOf(reopened))).toEqual(recordsOf(ledgerOf(app)));
+      expect(amountsShown(ledgerOf(reopened)).every(Number.isSafeInteger)).toBe(true);
+      expect((await choose(reopened, await exportFrom(reopened))).plan.changes).toEqual([]);
+    });
+    await fc.assert(holds, { seed: 6, numRuns: 300 });
+    expect(outcomes.size).toBe(2);
+  });
+});

@@ -1,0 +1,49 @@
+import partition from 'lodash-es/partition';
+import { outlivesForm } from '../../ledger/photos/photoChanges';
+import { filesToKeep } from '../../ledger/photos/photoRetention';
+import { fileNameOf } from '../../ledger/photos/photos';
+import { photoFiles } from '../../services/photos/files';
+import { selectLedger } from '../ledger/selectors';
+import { loadHistory } from '../session/launch';
+import type { AppState, Thunk } from '../store';
+import { isAmong, photoActions, selectPhotoChanges } from './photoSlice';
+import { abandon, advance, restoreChanges } from './photoWork';
+
+/** Every record is in memory, so one that cannot be found does not exist. */
+export const selectWhole = ({ records }: AppState) =>
+  records.loaded && records.unreadable.length === 0 && records.damagedLines === 0;
+
+/** Settles what the last run left, except the changes of a form that came back with it. */
+const recover = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const found = (await dispatch(restoreChanges())) ?? [];
+  await Promise.all([dispatch(advance()), dispatch(loadHistory())]);
+  const state = getState();
+  const reopened = state.session.draft?.target.id;
+  const left = selectPhotoChanges(state).filter(
+    change => isAmong(found, change) && change.ownerId !== reopened,
+  );
+  if (left.length === 0) return;
+  const [wanted, unwanted] = partition(left, change => outlivesForm(selectLedger(state), change));
+  dispatch(photoActions.changesConfirmed(wanted));
+  if (selectWhole(state)) await dispatch(abandon(unwanted));
+  await dispatch(advance());
+};
+
+/** Removes the files that no photo needs. Names come from the folder, never from a row. */
+const cleanUp = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  if (!(await dispatch(restoreChanges()))) return;
+  // Listed before the state is read, so that a photo added meanwhile is in neither or in both.
+  const names = await photoFiles.list().catch(() => []);
+  const state = getState();
+  if (names.length === 0 || !selectWhole(state)) return;
+  const keep = filesToKeep(selectLedger(state), Date.now());
+  for (const { id } of selectPhotoChanges(state)) keep.add(fileNameOf(id));
+  for (const name of names.filter(each => !keep.has(each))) {
+    await photoFiles.remove(name).catch(() => undefined);
+  }
+};
+
+export const tendPhotos = (): Thunk<Promise<void>> => async dispatch => {
+  await dispatch(recover());
+  await dispatch(cleanUp());
+};

@@ -1,0 +1,148 @@
+import {
+  isAddition,
+  joinChanges,
+  type Addition,
+  type PhotoChange,
+} from '../../ledger/photos/photoChanges';
+import { fileNameOf } from '../../ledger/photos/photos';
+import { photoFiles } from '../../services/photos/files';
+import { storedPhotoChanges } from '../../services/photos/pending';
+import { PhotoError, type PhotoFault } from '../../services/photos/types';
+import { createQueue } from '../../services/queue';
+import { perObject } from '../../utils/memo';
+import { commit } from '../ledger/commit';
+import { loadHistory } from '../session/launch';
+import { dismissProblem, showProblem } from '../session/toastSlice';
+import type { Thunk } from '../store';
+import { photoActions, selectPhotoChanges } from './photoSlice';
+
+type Work = Thunk<Promise<void>>;
+
+const NOT_JOINED =
+  'Photo changes are kept, but could not be stored with their record yet. Free some space';
+
+const faultTexts: Record<PhotoFault, string> = {
+  unreadable: 'it could not be read',
+  notImage: 'it is damaged, or not a picture that this device can open',
+  tooLarge: 'it is larger than 64 MB',
+  noSpace: 'the device could not store it. Free some space and add it again',
+  lost: 'it did not reach the app. Check for free space and add it again',
+};
+
+export const faultMessage = (label: string, fault: PhotoFault) =>
+  `${label} was not added: ${faultTexts[fault]}`;
+
+/** One for each store. Files and rows have a queue each, so that neither holds up the other. */
+const workshopOf = perObject((_store: object) => ({
+  fileQueue: createQueue(),
+  rowQueue: createQueue(),
+  restoring: undefined as Promise<PhotoChange[] | null> | undefined,
+}));
+
+/** Reads back, once, the changes that the last run left. Null while they cannot be read. */
+export const restoreChanges = (): Thunk<Promise<PhotoChange[] | null>> => (dispatch, _, store) => {
+  const workshop = workshopOf(store);
+  workshop.restoring ??= storedPhotoChanges.read().then(
+    found => dispatch(photoActions.changesStaged(found ?? [])).payload,
+    () => {
+      workshop.restoring = undefined;
+      return null;
+    },
+  );
+  return workshop.restoring;
+};
+
+/** If this fails, the changes still reach their record from memory. */
+const storeChanges = (): Work => async (dispatch, getState) => {
+  if (!(await dispatch(restoreChanges()))) return;
+  await storedPhotoChanges.write(selectPhotoChanges(getState())).catch(() => undefined);
+};
+
+/** Tells the seller inside the form while it is open, and on the screen in front otherwise. */
+export const report = (to: Pick<PhotoChange, 'ownerId' | 'confirmed'>, note: string) =>
+  to.confirmed ? showProblem(note) : photoActions.noteAdded({ ownerId: to.ownerId, note });
+
+/** Clears temporary storage of whatever no photo is waiting on. */
+const sweepSources = (): Work => async (dispatch, getState) => {
+  if (!(await dispatch(restoreChanges()))) return;
+  const sources = await photoFiles.listSources().catch(() => []);
+  const { changes, choosing } = getState().photos;
+  if (choosing) return;
+  const waiting = changes.filter(isAddition).filter(addition => !addition.ready);
+  for (const source of sources.filter(name => !waiting.some(photo => photo.source === name))) {
+    await photoFiles.removeSource(source).catch(() => undefined);
+  }
+};
+
+/** Forgets changes that never reached the ledger, and the files of their photos. */
+export const abandon =
+  (changes: PhotoChange[]): Work =>
+  async (dispatch, _, store) => {
+    dispatch(photoActions.changesDropped(changes));
+    await dispatch(storeChanges());
+    await workshopOf(store).fileQueue(async () => {
+      for (const { id } of changes.filter(isAddition)) {
+        // Clean-up finds a file that will not go now.
+        await photoFiles.remove(fileNameOf(id)).catch(() => undefined);
+      }
+      await dispatch(sweepSources());
+    });
+  };
+
+/** Stores the confirmed changes that are ready. Those that fail stay for the next try. */
+const joinRecords = (): Work => (dispatch, getState, store) =>
+  workshopOf(store).rowQueue(async () => {
+    if (!selectPhotoChanges(getState()).some(change => change.confirmed)) return;
+    await dispatch(loadHistory());
+    let finished: PhotoChange[] = [];
+    try {
+      await dispatch(
+        commit((ledger, moment) => {
+          const joined = joinChanges(ledger, selectPhotoChanges(getState()), moment);
+          finished = joined.finished;
+          return joined.entries;
+        }),
+      );
+    } catch {
+      dispatch(showProblem(NOT_JOINED));
+      return;
+    }
+    if (finished.length === 0) return;
+    dispatch(dismissProblem(NOT_JOINED));
+    dispatch(photoActions.changesDropped(finished));
+    await dispatch(storeChanges());
+  });
+
+const takeIn =
+  (addition: Addition): Work =>
+  async (dispatch, getState) => {
+    const { id, label } = addition;
+    try {
+      const size = await photoFiles.takeIn(addition, fileNameOf(id));
+      dispatch(photoActions.photoReady({ id, size }));
+    } catch (error) {
+      const current = selectPhotoChanges(getState()).find(change => change.id === id);
+      const fault = error instanceof PhotoError ? error.fault : 'unreadable';
+      if (current) dispatch(report(current, faultMessage(label, fault)));
+      dispatch(photoActions.changesDropped([addition]));
+    }
+    await dispatch(storeChanges());
+  };
+
+/** Moves every change on as far as it can go: into the photo folder, then onto its record. */
+export const advance = (): Work => async (dispatch, getState, store) => {
+  await dispatch(storeChanges());
+  const joins = [dispatch(joinRecords())];
+  const next = () =>
+    selectPhotoChanges(getState())
+      .filter(isAddition)
+      .find(addition => !addition.ready);
+  await workshopOf(store).fileQueue(async () => {
+    for (let addition = next(); addition; addition = next()) {
+      await dispatch(takeIn(addition));
+      joins.push(dispatch(joinRecords()));
+    }
+    await dispatch(sweepSources());
+  });
+  await Promise.all(joins);
+};

@@ -1,0 +1,69 @@
+import type { Ledger } from '../../ledger/model/ledger';
+import { prepareSearch } from '../../ledger/reports/history';
+import { storedDraft, type DraftTarget } from '../../services/drafts';
+import { deviceCurrency } from '../../services/locale';
+import { paced } from '../../services/pace';
+import { loadSettings } from '../../services/settings';
+import { claimStorage } from '../../services/storage/claim';
+import { dayKeyAt } from '../../utils/days';
+import { Refusal } from '../../utils/refusal';
+import { counted } from '../../utils/text';
+import { selectLedger } from '../ledger/selectors';
+import type { Thunk } from '../store';
+import { sessionChanged } from './sessionSlice';
+import { applySettings, changeSettings } from './settingsSlice';
+import { showProblem } from './toastSlice';
+
+/** A form whose record has changed since it opened was saved just before the app stopped. */
+function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: DraftTarget): boolean {
+  const day = dayKey && ledger.days.get(dayKey);
+  const record = day ? (day.transactions.get(id) ?? day.costs.get(id)) : ledger.items.get(id);
+  return (record?.updatedAt ?? null) !== updatedAt;
+}
+
+/** Reads just enough to sell: the settings, today, and any form that was left open. */
+export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, store) => {
+  try {
+    await claimStorage(() => dispatch(sessionChanged({ phase: 'otherTab' })));
+    const [settings, found] = await Promise.all([loadSettings(), storedDraft.read()]);
+    dispatch(applySettings(settings));
+    const today = dayKeyAt(Date.now());
+    await store.open(
+      { days: [today, found?.target.dayKey ?? today], inventory: !!found && !found.target.dayKey },
+      deviceCurrency,
+    );
+    const draft = found && !wasSaved(selectLedger(getState()), found.target) ? found : null;
+    if (found && !draft) storedDraft.remove().catch(() => undefined);
+    dispatch(sessionChanged({ phase: 'open', today, draft }));
+  } catch (error) {
+    const failure =
+      error instanceof Refusal
+        ? error.message
+        : 'Storage could not be read or written. Nothing was changed. Free some space, then retry';
+    dispatch(sessionChanged({ phase: 'failed', failure }));
+  }
+};
+
+/** Starts reading the rest of history, if that has not begun, and resolves when it is done. */
+export const loadHistory = (): Thunk<Promise<void>> => (_, __, store) => store.loadAll();
+
+/** Tells the seller of damaged lines, once each time that their number grows. */
+export const reportDamage = (): Thunk<void> => (dispatch, getState) => {
+  const { damagedLines } = getState().records;
+  if (damagedLines <= getState().settings.damagedLinesReported) return;
+  const lines = counted(damagedLines, 'damaged line');
+  dispatch(
+    showProblem(`Storage holds ${lines}, left in place. Check History for a missing record`),
+  );
+  dispatch(changeSettings({ damagedLinesReported: damagedLines }));
+};
+
+export const retryUnreadable = (): Thunk<Promise<void>> => (_, __, store) => store.reload();
+
+export const refreshToday = () => sessionChanged({ today: dayKeyAt(Date.now()) });
+
+/** Readies search in short slices. Days that are already indexed cost nothing. */
+export const indexHistory = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(loadHistory());
+  await paced(prepareSearch(selectLedger(getState())), () => {});
+};

@@ -1,0 +1,31 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { applyAppearance } from '../../services/appearance';
+import { defaultSettings, saveSettings, type Settings } from '../../services/settings';
+import type { Thunk } from '../store';
+import { showProblem } from './toastSlice';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: defaultSettings,
+  reducers: {
+    settingsChanged(state, action: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, action.payload);
+    },
+  },
+});
+
+export const applySettings =
+  (settings: Partial<Settings>): Thunk<void> =>
+  dispatch => {
+    dispatch(settingsSlice.actions.settingsChanged(settings));
+    if (settings.appearance) applyAppearance(settings.appearance);
+  };
+
+export const changeSettings =
+  (settings: Partial<Settings>): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    dispatch(applySettings(settings));
+    await saveSettings(getState().settings).catch(() =>
+      dispatch(showProblem('The setting could not be stored. Free some space and set it again')),
+    );
+  };

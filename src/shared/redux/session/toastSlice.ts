@@ -1,0 +1,44 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TransactionRef } from '../../ledger/model/records';
+
+const TOAST_MS = 5000;
+
+interface Toast {
+  message: string;
+  /** The new record that Undo deletes. */
+  undo?: TransactionRef;
+  until: number;
+}
+
+interface Toasts {
+  /** The latest confirmation, which leaves by itself. */
+  toast: Toast | null;
+  /** What went wrong out of sight. Each stays until it is dismissed. */
+  problems: string[];
+}
+
+export const toastSlice = createSlice({
+  name: 'toasts',
+  initialState: { toast: null, problems: [] } as Toasts,
+  reducers: {
+    showToast: {
+      prepare: (message: string, undo?: TransactionRef) => ({
+        payload: { message, undo, until: Date.now() + TOAST_MS },
+      }),
+      reducer(state, action: PayloadAction<Toast>) {
+        state.toast = action.payload;
+      },
+    },
+    hideToast(state) {
+      state.toast = null;
+    },
+    showProblem(state, { payload }: PayloadAction<string>) {
+      if (!state.problems.includes(payload)) state.problems.push(payload);
+    },
+    dismissProblem(state, { payload }: PayloadAction<string>) {
+      state.problems = state.problems.filter(problem => problem !== payload);
+    },
+  },
+});
+
+export const { showToast, hideToast, showProblem, dismissProblem } = toastSlice.actions;

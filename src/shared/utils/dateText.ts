@@ -1,0 +1,42 @@
+import once from 'lodash-es/once';
+import { addDays, utcOf, type DayKey } from './days';
+
+/** Prints days and times in one locale. Formatters are slow to make, so each is made on first use. */
+export function dateText(locale: string) {
+  function dayFormat(options: Intl.DateTimeFormatOptions) {
+    // The month grid is Gregorian, so its dates are too where the locale has another calendar.
+    const fixed = { timeZone: 'UTC', calendar: 'gregory' };
+    const format = once(() => new Intl.DateTimeFormat(locale, { ...options, ...fixed }));
+    return (dayKey: DayKey) => format().format(utcOf(dayKey));
+  }
+  const clock = once(() => new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' }));
+  const withWeekday = dayFormat({
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    year: 'numeric',
+  });
+  return {
+    /** "January 6, 2027". */
+    long: dayFormat({ month: 'long', day: 'numeric', year: 'numeric' }),
+    /** "Jan 6, 2027". */
+    short: dayFormat({ month: 'short', day: 'numeric', year: 'numeric' }),
+    /** "Wed, Jan 6, 2027". */
+    withWeekday,
+    /** "January 2027". */
+    month: dayFormat({ month: 'long', year: 'numeric' }),
+    /** "January". */
+    monthName: dayFormat({ month: 'long' }),
+    /** "Wed". */
+    weekday: dayFormat({ weekday: 'short' }),
+    /** "W". */
+    weekdayLetter: dayFormat({ weekday: 'narrow' }),
+    /** "Today", "Yesterday", or as `withWeekday`. */
+    heading(dayKey: DayKey, today: DayKey) {
+      if (dayKey === today) return 'Today';
+      return dayKey === addDays(today, -1) ? 'Yesterday' : withWeekday(dayKey);
+    },
+    /** "2:14 PM", in the device's time zone. */
+    time: (instant: string) => clock().format(Date.parse(instant)),
+  };
+}

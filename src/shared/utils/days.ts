@@ -1,0 +1,36 @@
+/** A calendar day, `YYYY-MM-DD`. */
+export type DayKey = string;
+
+const DAY_MS = 86_400_000;
+
+/** The day that the device's own clock and time zone show at an instant. */
+export function dayKeyAt(time: number): DayKey {
+  const local = new Date(time);
+  return dayKeyOfUtc(Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()));
+}
+
+/** A day's start in UTC, where no day is short, long or skipped. Day arithmetic is done there. */
+export function utcOf(dayKey: DayKey): number {
+  return Date.parse(`${dayKey.slice(0, 10)}T00:00:00.000Z`);
+}
+
+export function dayKeyOfUtc(time: number): DayKey {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
+export function isDayKey(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && !isNaN(utcOf(text)) && dayKeyOfUtc(utcOf(text)) === text;
+}
+
+export function addDays(dayKey: DayKey, days: number): DayKey {
+  return dayKeyOfUtc(utcOf(dayKey) + days * DAY_MS);
+}
+
+export function daysBetween(from: DayKey, to: DayKey): number {
+  return (utcOf(to) - utcOf(from)) / DAY_MS;
+}
+
+export function msUntilTomorrow(time: number): number {
+  const local = new Date(time);
+  return new Date(local.getFullYear(), local.getMonth(), local.getDate() + 1).getTime() - time;
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
+import { Notice } from '../../../design-system/components/Notice';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+
+interface Props {
+  saving: boolean;
+  failure: string | undefined;
+  onDone: () => void;
+  /** What the form comes to, left of the button. */
+  children?: ReactNode;
+}
+
+/** A form's Done button, under the reason why the last try was not saved. */
+export function SaveFooter({ saving, failure, onDone, children }: Props) {
+  return (
+    <>
+      {failure !== undefined && <Notice tone="danger" message={failure} />}
+      <View style={styles.footer}>
+        {!!children && <View style={flow.fill}>{children}</View>}
+        <Button
+          label="Done"
+          variant="gold"
+          size="large"
+          busy={saving}
+          onPress={onDone}
+          style={styles.done}
+        />
+      </View>
+    </>
+  );
+}
+
+export function FooterFigure(props: { caption: string; value: string; note?: string | null }) {
+  return (
+    <>
+      <Txt type="caption" shade="inkSoft" maxScale={1.3}>
+        {props.caption}
+      </Txt>
+      <Txt type="heading" maxScale={1.2} testID="form-figure">
+        {props.value}
+      </Txt>
+      {!!props.note && (
+        <Txt type="caption" shade="warningInk" maxScale={1.3}>
+          {props.note}
+        </Txt>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { ...flow.row, minHeight: 56, gap: space.md },
+  done: { flex: 1, paddingHorizontal: space.sm },
+});

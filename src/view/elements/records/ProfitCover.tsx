@@ -1,0 +1,36 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../design-system/components/Icon';
+import { Touch } from '../../../design-system/components/Touch';
+import { flow } from '../../../design-system/layout';
+import type { Shade } from '../../../design-system/tokens/colors';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { changeSettings } from '../../../shared/redux/session/settingsSlice';
+
+interface Props {
+  /** The words before and after the figure, as the children show them. */
+  caption: string;
+  note?: string | null;
+  profit: string;
+  shade: Shade;
+  /** Draws the figure, or the dots that stand for it. */
+  children: (value: string) => ReactNode;
+}
+
+/** A profit on a screen that customers see. A tap hides or shows all of them. */
+export function ProfitCover({ caption, note, profit, shade, children }: Props) {
+  const dispatch = useAppDispatch();
+  const hidden = useAppSelector(state => state.settings.profitHidden);
+  return (
+    <Touch
+      label={[hidden ? 'Show' : 'Hide', caption, !hidden && profit, note].filter(Boolean).join(' ')}
+      onPress={() => dispatch(changeSettings({ profitHidden: !hidden }))}
+      style={flow.row}
+    >
+      <View style={flow.shrink}>{children(hidden ? '••••' : profit)}</View>
+      <Icon glyph={hidden ? EyeOff : Eye} shade={shade} size={18} />
+    </Touch>
+  );
+}

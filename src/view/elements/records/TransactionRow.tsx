@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { IconDisc } from '../../../design-system/components/Icon';
+import { ListRow } from '../../../design-system/components/ListRow';
+import { useDelete } from '../../../hooks/useDelete';
+import { useDates, useMoney } from '../../../hooks/useLedger';
+import { useAppNavigation } from '../../../navigation/routes';
+import {
+  cashFlowOf,
+  certaintyLabels,
+  certaintyOf,
+  profitOf,
+} from '../../../shared/ledger/costing/profit';
+import {
+  kindLabels,
+  methodLabels,
+  methodOf,
+  type Transaction,
+} from '../../../shared/ledger/model/records';
+import { counted } from '../../../shared/utils/text';
+import { RowThumb, usePhotoWords } from '../photos/RowThumb';
+import { kindLooks, titleOf } from './transactionText';
+
+interface Props {
+  record: Transaction;
+  selected?: boolean;
+  /** By default a press opens Record detail. */
+  onOpen?: (record: Transaction) => void;
+  /** For a screen that customers see. */
+  hideProfit?: boolean;
+  /** Shows the day in place of the time, in a list that has no day headers. */
+  dated?: boolean;
+}
+
+/** A sale, buy-in or trade-in in a list. Swiping deletes it. */
+export const TransactionRow = memo(function Row(props: Props) {
+  const { record, selected, onOpen, hideProfit, dated } = props;
+  const navigation = useAppNavigation();
+  const remove = useDelete();
+  const money = useMoney();
+  const dates = useDates();
+  const { id, dayKey, kind } = record;
+  const { glyph, tone } = kindLooks[kind];
+  const photos = usePhotoWords(id);
+  const flowCents = cashFlowOf(record);
+  const even = kind === 'tradein' && flowCents === 0;
+  const time = record.addedLater ? 'Added later' : dates.time(record.createdAt);
+  const when = dated ? dates.short(dayKey) : time;
+  const count = record.cardNames.length > 0 && counted(record.cardCount, 'card');
+  const profit = kind === 'sale' && !hideProfit && `Profit ${money.show(profitOf(record))}`;
+  const doubt = !hideProfit && certaintyLabels[certaintyOf(record)];
+  return (
+    <ListRow
+      key={id}
+      spoken={{ first: kindLabels[kind], last: photos }}
+      leading={<RowThumb ownerId={id} fallback={<IconDisc glyph={glyph} tone={tone} />} />}
+      title={titleOf(record)}
+      caption={[when, !even && methodLabels[methodOf(record)], count].filter(Boolean).join(' · ')}
+      amount={even ? 'Even' : kind === 'sale' ? money.show(flowCents) : money.signed(flowCents)}
+      amountShade={flowCents > 0 ? 'successInk' : 'ink'}
+      aside={profit || kindLabels[kind]}
+      selected={selected}
+      onPress={() => (onOpen ? onOpen(record) : navigation.push('Record', { id, dayKey }))}
+      onDelete={() => remove.transaction(record)}
+      flags={doubt ? [{ text: doubt, tone: 'warning' }] : undefined}
+    />
+  );
+});

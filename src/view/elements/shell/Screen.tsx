@@ -1,0 +1,48 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Page, type PageProps } from '../../../design-system/components/Page';
+import { flow, useLayout } from '../../../design-system/layout';
+import { sizes, space } from '../../../design-system/tokens/space';
+import { useAppNavigation } from '../../../navigation/routes';
+import { StorageNotice } from './StorageNotice';
+import { Toasts } from './Toasts';
+
+const useInTabs = () => useContext(BottomTabBarHeightContext) !== undefined;
+
+/** The height at the bottom that the home bar and the tab bar take. */
+function useClearance(): number {
+  const { bottom } = useSafeAreaInsets();
+  return Math.max(bottom, space.md) + (useInTabs() ? sizes.tabBar + space.md : 0);
+}
+
+/** Padding for what scrolls on a `Screen`, so that its end clears the bars and a toast. */
+export function useScrollPadding() {
+  const { margin } = useLayout();
+  return { paddingHorizontal: margin, paddingTop: space.md, paddingBottom: useClearance() + 48 };
+}
+
+/** A tab or a pushed page, with its header, storage trouble and toasts. */
+export function Screen({ children, ...page }: Omit<PageProps, 'onBack'>) {
+  const navigation = useAppNavigation();
+  return (
+    <Page {...page} onBack={useInTabs() ? undefined : navigation.goBack}>
+      <StorageNotice />
+      {children}
+      <Toasts bottom={useClearance()} />
+    </Page>
+  );
+}
+
+export function ScreenScroll({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[flow.stack, useScrollPadding()]}
+    >
+      {children}
+    </ScrollView>
+  );
+}

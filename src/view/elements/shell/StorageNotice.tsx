@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
+import { Notice } from '../../../design-system/components/Notice';
+import { useLayout } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import { useComplete } from '../../../hooks/useLedger';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { retryUnreadable } from '../../../shared/redux/session/launch';
+import { sessionChanged } from '../../../shared/redux/session/sessionSlice';
+
+/** Says, on every screen, that part of the ledger cannot be read. */
+export function StorageNotice() {
+  const dispatch = useAppDispatch();
+  const { margin } = useLayout();
+  const complete = useComplete();
+  const missing = useAppSelector(({ records: { unreadable } }) => {
+    const named = unreadable.slice(0, 2).map(name => name.replace('.jsonl', ''));
+    return named.join(', ') + (unreadable.length > 2 ? ` and ${unreadable.length - 2} more` : '');
+  });
+  if (missing === '') return null;
+  return (
+    <View style={{ marginHorizontal: margin, marginTop: space.md }}>
+      <Notice
+        tone="danger"
+        message={`Some records cannot be read (${missing}), so totals and stock leave them out. Nothing was erased, and you can keep selling.`}
+      >
+        <Button label="Retry" size="small" onPress={() => dispatch(retryUnreadable())} />
+        {!complete && (
+          <Button
+            label="Go on without them"
+            size="small"
+            variant="outline"
+            onPress={() => dispatch(sessionChanged({ gapsAccepted: true }))}
+          />
+        )}
+      </Notice>
+    </View>
+  );
+}
+
+/** Stands where a figure or list that needs all of history will be. */
+export function WaitingNotice() {
+  const loaded = useAppSelector(state => state.records.loaded);
+  return (
+    <Notice
+      busy={!loaded}
+      message={loaded ? 'This needs the records that cannot be read' : 'Reading older records…'}
+    />
+  );
+}
