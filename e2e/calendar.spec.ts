@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
-import type { Entry } from '../src/shared/ledger/model/records';
-import { generateEntries } from '../test/generate';
+import type { StoredRecord } from '../src/shared/ledger/model/records';
+import { generateRecords } from '../test/generate';
 import { link, Shop } from '../test/shop';
 import {
   button,
@@ -31,7 +31,7 @@ async function showCalendar(page: Page) {
   await button(page, 'Calendar').click();
 }
 
-async function openCalendar(page: Page, entries: Entry[] = [], premium = true) {
+async function openCalendar(page: Page, entries: StoredRecord[] = [], premium = true) {
   await openApp(page, { entries, premium });
   await showCalendar(page);
   await expect(screen(page).getByText('Reading older records…')).toHaveCount(0);
@@ -259,7 +259,7 @@ test('a day of 1,000 records mounts few rows, and keeps its place after a detail
   page,
 }) => {
   const size = { orders: 1000, ordersPerDay: 1000, today: '2027-01-05' };
-  await openCalendar(page, generateEntries(size));
+  await openCalendar(page, generateRecords(size));
   await day(page, 'January 5, 2027').click();
   await expect(rows(page).first()).toBeVisible();
   await page.mouse.wheel(0, 20_000);

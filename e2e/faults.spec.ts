@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { generateEntries } from '../test/generate';
+import { generateRecords } from '../test/generate';
 import { button, dayKey, field, openApp, openTab, ring, rows, screen } from './support/app';
 import { failReads } from './support/faults';
 import { seedStorage } from './support/seed';
 
-const threeDays = () => generateEntries({ orders: 3, ordersPerDay: 1, today: dayKey() });
+const threeDays = () => generateRecords({ orders: 3, ordersPerDay: 1, today: dayKey() });
 
 test('an unreadable day is named, is never shown as empty, and stops no sale', async ({ page }) => {
   await failReads(page, `${dayKey()}.jsonl`);

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { generateEntries } from '../test/generate';
+import { generateRecords } from '../test/generate';
 import {
   button,
   choice,
@@ -77,7 +77,7 @@ test('with 100,000 orders History scrolls on few rows, and search reaches the ol
   page,
 }) => {
   test.slow();
-  const entries = generateEntries({ orders: 100_000, today: dayKey() });
+  const entries = generateRecords({ orders: 100_000, today: dayKey() });
   entries.findLast(([list]) => list === 'orders')[1].notes = 'the very first customer';
   await openApp(page, { entries });
   await openTab(page, 'History');

@@ -1,7 +1,7 @@
 import { chromium, expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { generateEntries, seededRandom } from '../test/generate';
+import { generateRecords, seededRandom } from '../test/generate';
 import { button, dayKey, fillEntry, figure, linkCard, openApp, openTab } from './support/app';
 import { launchOptions, phoneOptions } from './support/browser';
 
@@ -70,7 +70,7 @@ test('killed at random moments, the browser keeps each confirmed record once', a
     return next;
   }
 
-  const entries = generateEntries({ orders: 0, items: 1, today: dayKey() });
+  const entries = generateRecords({ orders: 0, items: 1, today: dayKey() });
   Object.assign(entries[0][1], CARD);
   let browser = await start();
   await openApp(browser.page, { entries });

@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { generateEntries } from '../test/generate';
+import { generateRecords } from '../test/generate';
 import { button, confirmDelete, dayKey, drag, openTab, screen } from './support/app';
 import { photoRows, pictureIn, pinch, storedFiles, viewer, wallTiles } from './support/photos';
 import { seedStorage } from './support/seed';
@@ -8,7 +8,7 @@ const MIDDLE = { x: 195, y: 422 };
 
 /** Opens the wall of a shop with one photo to each sale. The first `files` have their pictures. */
 async function openWall(page: Page, photos: number, { perDay = 8, files = photos } = {}) {
-  const entries = generateEntries({
+  const entries = generateRecords({
     orders: photos,
     photos,
     ordersPerDay: perDay,

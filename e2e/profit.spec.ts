@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { generateEntries } from '../test/generate';
+import { generateRecords } from '../test/generate';
 import {
   addCard,
   button,
@@ -52,7 +52,7 @@ test('potential profit is the margin times the quantity, and a loss warns but sa
 test('Stale holds a card of 61 days and not one of 60; search and sorts order the list', async ({
   page,
 }) => {
-  const entries = generateEntries({ orders: 0, items: 2, today: dayKey() });
+  const entries = generateRecords({ orders: 0, items: 2, today: dayKey() });
   Object.assign(entries[0][1], { name: 'Zubat', acquiredAt: dayKey(61), sellCents: 90_000 });
   Object.assign(entries[1][1], { name: 'Abra', acquiredAt: dayKey(60) });
   await openApp(page, { entries });

@@ -1,4 +1,4 @@
-import type { Entry } from '../src/shared/ledger/model/records';
+import type { StoredRecord } from '../src/shared/ledger/model/records';
 import { applyImport, exportLedger, previewImport } from '../src/shared/redux/ledger/syncThunks';
 import { launch, loadHistory } from '../src/shared/redux/session/launch';
 import { createAppStore, type AppStore } from '../src/shared/redux/store';
@@ -8,7 +8,7 @@ import { sheets } from './fakes/phoneTransfer';
 const ignore = () => {};
 
 /** Launches the app on the phone's files, stores these entries, and reads all of history. */
-export async function openDevice(entries: Entry[] = []) {
+export async function openDevice(entries: StoredRecord[] = []) {
   const app = createAppStore();
   await app.dispatch(launch());
   await app.dispatch((_, __, store) => store.commit(() => entries));

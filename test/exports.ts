@@ -1,4 +1,4 @@
-import { allEntries } from '../src/shared/ledger/exchange/exportFile';
+import { allRecords } from '../src/shared/ledger/exchange/exportFile';
 import { clearMarks, planMerge, stillDue } from '../src/shared/ledger/exchange/merge';
 import type { Ledger } from '../src/shared/ledger/model/ledger';
 import { paced } from '../src/shared/services/pace';
@@ -47,7 +47,7 @@ export const send = async (from: Shop, to: Shop) => importInto(to, await exportO
 
 /** Every record by id, as it would be stored. */
 export function recordsOf(ledger: Ledger) {
-  const byId = Object.fromEntries(allEntries(ledger).map(entry => [entry[1].id, entry]));
+  const byId = Object.fromEntries(allRecords(ledger).map(entry => [entry[1].id, entry]));
   return JSON.parse(JSON.stringify(byId));
 }
 

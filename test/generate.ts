@@ -1,7 +1,7 @@
 import {
   conditions,
   methods,
-  type Entry,
+  type StoredRecord,
   type InventoryItem,
   type Line,
 } from '../src/shared/ledger/model/records';
@@ -41,7 +41,7 @@ export interface LedgerSize {
  * A made-up shop's history, newest day first. A fifth of its sales link stock while any is left,
  * and each day has a few deals and a cost. Photos are rows only, with no files.
  */
-export function generateEntries(size: LedgerSize): Entry[] {
+export function generateRecords(size: LedgerSize): StoredRecord[] {
   const { orders, today, items = 0, photos = 0, ordersPerDay = 100, seed = 1 } = size;
   const random = seededRandom(seed);
   const below = (limit: number) => Math.floor(random() * limit);
@@ -76,7 +76,7 @@ export function generateEntries(size: LedgerSize): Entry[] {
     };
     return { item, left: item.quantity };
   });
-  const entries: Entry[] = [];
+  const entries: StoredRecord[] = [];
 
   function takeLines(): Line[] {
     const shelf = random() < 0.2 ? stock[below(items)] : undefined;
@@ -125,5 +125,5 @@ export function generateEntries(size: LedgerSize): Entry[] {
       ]);
     }
   }
-  return [...entries, ...stock.map(({ item }): Entry => ['inventory', item])];
+  return [...entries, ...stock.map(({ item }): StoredRecord => ['inventory', item])];
 }

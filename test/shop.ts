@@ -14,13 +14,13 @@ import {
 } from '../src/shared/ledger/changes/transactions';
 import { cashFlowOf, otherCostOf, profitOf } from '../src/shared/ledger/costing/profit';
 import { linesOf, stockOf } from '../src/shared/ledger/costing/stock';
-import { applyEntries, emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
+import { withRecords, emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
 import { findTransaction } from '../src/shared/ledger/model/lookup';
 import {
   methodOf,
   type DailyCost,
   type Deal,
-  type Entry,
+  type StoredRecord,
   type InventoryItem,
   type Kind,
   type Order,
@@ -47,7 +47,7 @@ type Fields = Partial<TransactionInput>;
 export class Shop {
   ledger: Ledger = emptyLedger;
   /** Every change so far, oldest first. */
-  changes: Entry[][] = [];
+  changes: StoredRecord[][] = [];
   now = new Date(2027, 0, 6, 12).getTime();
   deviceId: string;
   random: () => number;
@@ -67,7 +67,7 @@ export class Shop {
   }
 
   /** The latest version of every record, deleted ones included. */
-  get entries(): Entry[] {
+  get entries(): StoredRecord[] {
     return [...new Map(this.changes.flat().map(entry => [entry[1].id, entry])).values()];
   }
 
@@ -82,8 +82,8 @@ export class Shop {
     return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, digit);
   }
 
-  apply(entries: Entry[]) {
-    this.ledger = applyEntries(this.ledger, entries);
+  apply(entries: StoredRecord[]) {
+    this.ledger = withRecords(this.ledger, entries);
     this.changes.push(entries);
     this.now += 1000;
     return entries;

@@ -30,7 +30,7 @@ export class StoreRun {
     }
   }
 
-  /** Every record in memory, comparable with `asStored`. */
+  /** Every record in memory, comparable with `storedText`. */
   get records() {
     const { days, items } = this.snapshot.ledger;
     const dated = days
@@ -41,7 +41,7 @@ export class StoreRun {
 }
 
 /** What `records` is once these changes are stored. */
-export function asStored(...changes) {
+export function storedText(...changes) {
   const latest = new Map(changes.flat().map(([, record]) => [record.id, record]));
   return JSON.stringify(sortBy([...latest.values()], 'id'));
 }

@@ -40,7 +40,7 @@ export async function done(page: Page) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-export interface Rung {
+export interface SheetValues {
   amount?: string;
   count?: string;
   method?: string;
@@ -50,30 +50,30 @@ export interface Rung {
 }
 
 /** Fills the entry sheet that is open. */
-export async function fillEntry(page: Page, rung: Rung) {
-  if (rung.direction) await choice(page, rung.direction).click();
-  if (rung.amount) {
+export async function fillEntry(page: Page, values: SheetValues) {
+  if (values.direction) await choice(page, values.direction).click();
+  if (values.amount) {
     await page
       .getByRole('textbox', { name: /Total price|Amount paid|Trade difference/ })
-      .fill(rung.amount);
+      .fill(values.amount);
   }
-  if (rung.count) await field(page, 'Card count').fill(rung.count);
-  if (rung.method) await choice(page, rung.method).click();
-  for (const name of rung.names ?? []) {
+  if (values.count) await field(page, 'Card count').fill(values.count);
+  if (values.method) await choice(page, values.method).click();
+  for (const name of values.names ?? []) {
     await field(page, 'Card names').fill(name);
     await field(page, 'Card names').press('Enter');
   }
-  if (rung.notes) await field(page, 'Notes').fill(rung.notes);
+  if (values.notes) await field(page, 'Notes').fill(values.notes);
 }
 
 /** Records a sale or deal from Sell. */
 export async function ring(
   page: Page,
   action: 'Complete Sale' | 'Buy-in' | 'Trade-in',
-  rung: Rung,
+  values: SheetValues,
 ) {
   await button(page, action).click();
-  await fillEntry(page, rung);
+  await fillEntry(page, values);
   await done(page);
 }
 

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Entry, Photo } from '../../src/shared/ledger/model/records';
+import type { StoredRecord, Photo } from '../../src/shared/ledger/model/records';
 import { button } from './app';
 import { launchOptions } from './browser';
 
@@ -103,7 +103,7 @@ export function storedFiles(page: Page, store: 'photos' | 'sources', add: string
   );
 }
 
-export const photoRows = (entries: Entry[]) =>
+export const photoRows = (entries: StoredRecord[]) =>
   entries.flatMap(([list, record]) => (list === 'photos' ? [record as Photo] : []));
 
 /** Moves two real fingers apart, or together, about a point. */

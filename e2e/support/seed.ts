@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Entry } from '../../src/shared/ledger/model/records';
+import type { StoredRecord } from '../../src/shared/ledger/model/records';
 import type { Settings } from '../../src/shared/services/settings';
 import { fileOf, HEADER_FILE, STORE_FORMAT } from '../../src/shared/services/storage/layout';
 import { lineOf } from '../../src/shared/services/storage/lines';
@@ -7,7 +7,7 @@ import { lineOf } from '../../src/shared/services/storage/lines';
 export interface Seed {
   /** Premium, unless this is false. */
   premium?: boolean;
-  entries?: Entry[];
+  entries?: StoredRecord[];
   /** Ledger files by name, as they would be on disk. */
   files?: Record<string, string>;
   settings?: Partial<Settings>;
@@ -15,7 +15,7 @@ export interface Seed {
   origin?: string;
 }
 
-function filesOf(entries: Entry[]): Record<string, string> {
+function filesOf(entries: StoredRecord[]): Record<string, string> {
   const currency = { code: 'USD', digits: 2 };
   const files = { [HEADER_FILE]: lineOf({ format: STORE_FORMAT, currency }) } as Record<
     string,

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { generateEntries } from '../../test/generate';
+import { generateRecords } from '../../test/generate';
 import {
   button,
   choice,
@@ -46,7 +46,7 @@ async function cardPhotos(page: Page): Promise<ImageFile[]> {
 export async function tour(page: Page, look: (name: string) => Promise<void>) {
   const tap = (name: string | RegExp) => button(page, name).first().click();
   const tablet = (page.viewportSize()?.width ?? 0) >= 768;
-  const entries = generateEntries({
+  const entries = generateRecords({
     orders: 240,
     ordersPerDay: 40,
     items: 40,

@@ -3,7 +3,7 @@ import once from 'lodash-es/once';
 import type { Ledger } from '../shared/ledger/model/ledger';
 import { useAppSelector } from '../shared/redux/hooks';
 import {
-  selectComplete,
+  selectHistoryReady,
   selectLedger,
   selectMoney,
   selectToday,
@@ -18,7 +18,7 @@ export function useLedger(): Ledger {
 }
 
 /** All of history is in, so figures that depend on it are final. */
-export const useComplete = () => useAppSelector(selectComplete);
+export const useHistoryReady = () => useAppSelector(selectHistoryReady);
 
 export const useToday = () => useAppSelector(selectToday);
 

@@ -2,7 +2,7 @@ import sumBy from 'lodash-es/sumBy';
 import { counted } from '../../utils/text';
 import { linesOf, stockOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
-import { isLive, type Entry, type Transaction } from '../model/records';
+import { isLive, type StoredRecord, type Transaction } from '../model/records';
 import { itemsOfDeal } from './items';
 
 /** What deleting a record does to stock, in sentences for its confirmation. */
@@ -20,7 +20,7 @@ export function deletionEffects(ledger: Ledger, record: Transaction): string[] {
 }
 
 /** What an edit changes besides its own record, which is the first entry. Null when nothing. */
-export function correctionEffects([, ...others]: readonly Entry[]): string | null {
+export function correctionEffects([, ...others]: readonly StoredRecord[]): string | null {
   const parts = (
     [
       ['inventory', 'inventory item'],

@@ -9,7 +9,7 @@ import {
   isLive,
   type Condition,
   type Deal,
-  type Entry,
+  type StoredRecord,
   type InventoryItem,
 } from '../model/records';
 import { revised, stamp, tombstone, type Moment } from '../model/stamps';
@@ -49,7 +49,7 @@ function costFields(stock: Stock, input: ItemInput, quantity: number): Partial<I
   };
 }
 
-export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Entry[] {
+export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): StoredRecord[] {
   const { left, correctPast, ...typed } = input;
   const previous = ledger.items.get(input.id);
   const inStock = { status: 'in_stock', soldOrderId: null } as const;
@@ -78,7 +78,7 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Entr
   return correction.entries;
 }
 
-export function deleteItem(ledger: Ledger, id: string, moment: Moment): Entry[] {
+export function deleteItem(ledger: Ledger, id: string, moment: Moment): StoredRecord[] {
   const item = ledger.items.get(id);
   return item && isLive(item) ? [['inventory', tombstone(item, moment)]] : [];
 }
@@ -100,7 +100,7 @@ export function stockDeal(
   ledger: Ledger,
   { dealId, batchId, rows }: { dealId: string; batchId: string; rows: IncomingRow[] },
   moment: Moment,
-): Entry[] {
+): StoredRecord[] {
   const deal = ledger.deals.get(dealId);
   if (!deal || !isLive(deal)) throw new Refusal('This deal has been deleted');
   const { items } = itemsOfDeal(ledger, deal);
@@ -110,7 +110,7 @@ export function stockDeal(
   const { claims, costs, overCents, unpriced } = spreadCost(untrackedOf(ledger, deal), rows);
   if (overCents > 0) throw new Refusal('The costs add up to more than the deal cost');
   if (unpriced.length > 0) throw new Refusal('Give every card a sell price or a cost');
-  return rows.map(({ id, name, condition, quantity, sellCents }, index): Entry => {
+  return rows.map(({ id, name, condition, quantity, sellCents }, index): StoredRecord => {
     const claim = claims[index];
     const item: InventoryItem = {
       ...stamp(id, undefined, moment),

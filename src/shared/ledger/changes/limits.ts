@@ -1,6 +1,6 @@
 import type { Ledger } from '../model/ledger';
 import { findTransaction } from '../model/lookup';
-import { isLive, type Entry, type Kind } from '../model/records';
+import { isLive, type StoredRecord, type Kind } from '../model/records';
 import { countItems } from '../reports/inventory';
 
 /** What the free plan counts. */
@@ -19,7 +19,7 @@ export function hasFreeSlots(ledger: Ledger, what: Limited, wanted = 1): boolean
   return usedSlots(ledger, what) + wanted <= freeLimits[what];
 }
 
-function slotTakenBy(ledger: Ledger, [list, record]: Entry): Limited | undefined {
+function slotTakenBy(ledger: Ledger, [list, record]: StoredRecord): Limited | undefined {
   if (!isLive(record)) return undefined;
   if (list === 'photos' || list === 'dailyCosts') return undefined;
   const before =
@@ -29,7 +29,10 @@ function slotTakenBy(ledger: Ledger, [list, record]: Entry): Limited | undefined
 }
 
 /** The free limit that a change would break. Edits and deletes break none. */
-export function limitBrokenBy(ledger: Ledger, entries: readonly Entry[]): Limited | undefined {
+export function limitBrokenBy(
+  ledger: Ledger,
+  entries: readonly StoredRecord[],
+): Limited | undefined {
   const slots = entries.flatMap(entry => slotTakenBy(ledger, entry) ?? []);
   return slots.find(
     what => !hasFreeSlots(ledger, what, slots.filter(slot => slot === what).length),

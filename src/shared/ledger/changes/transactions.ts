@@ -6,9 +6,9 @@ import { costOfUnits, linesOf, stockOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
 import { findTransaction } from '../model/lookup';
 import {
-  entryOf,
+  asStored,
   isLive,
-  type Entry,
+  type StoredRecord,
   type Kind,
   type Line,
   type Method,
@@ -133,16 +133,24 @@ export function buildTransaction(
 }
 
 /** A new or edited record, then whatever its corrected cost changes. */
-export function saveTransaction(ledger: Ledger, input: TransactionInput, moment: Moment): Entry[] {
+export function saveTransaction(
+  ledger: Ledger,
+  input: TransactionInput,
+  moment: Moment,
+): StoredRecord[] {
   const record = buildTransaction(ledger, input, moment);
-  if (!ledger.dealItems.get(record.id)) return [entryOf(record)];
+  if (!ledger.dealItems.get(record.id)) return [asStored(record)];
   const correction = new Correction(ledger, moment);
   correction.putTransaction(record);
   return correction.entries;
 }
 
 /** Stock follows from the tombstone: linked units return, and a deal's unsold items leave. */
-export function deleteTransaction(ledger: Ledger, ref: TransactionRef, moment: Moment): Entry[] {
+export function deleteTransaction(
+  ledger: Ledger,
+  ref: TransactionRef,
+  moment: Moment,
+): StoredRecord[] {
   const record = findTransaction(ledger, ref);
-  return record && isLive(record) ? [entryOf(tombstone(record, moment))] : [];
+  return record && isLive(record) ? [asStored(tombstone(record, moment))] : [];
 }

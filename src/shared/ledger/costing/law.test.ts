@@ -1,7 +1,7 @@
 import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 import { afterEveryMove, type Move, type Trader } from '../../../../test/trading';
-import { applyEntries, emptyLedger } from '../model/ledger';
+import { withRecords, emptyLedger } from '../model/ledger';
 import { rankCards } from '../reports/ranking';
 
 const trading: Move[] = [
@@ -55,8 +55,8 @@ test('the indexes equal a rebuild in any order, and earlier ledgers do not chang
   let earlier = { ledger: emptyLedger, entries: [], answers: answers(emptyLedger, []) };
   const matchesRebuild = ({ ledger, entries, changes }: Trader) => {
     const now = answers(ledger, entries);
-    expect(answers(applyEntries(emptyLedger, [...entries].reverse()), entries)).toBe(now);
-    expect(answers(applyEntries(emptyLedger, changes.flat()), entries)).toBe(now);
+    expect(answers(withRecords(emptyLedger, [...entries].reverse()), entries)).toBe(now);
+    expect(answers(withRecords(emptyLedger, changes.flat()), entries)).toBe(now);
     expect(answers(earlier.ledger, earlier.entries)).toBe(earlier.answers);
     earlier = { ledger, entries, answers: now };
   };

@@ -3,13 +3,13 @@ import groupBy from 'lodash-es/groupBy';
 import isEqual from 'lodash-es/isEqual';
 import sortBy from 'lodash-es/sortBy';
 import { allocate, share } from '../../utils/money';
-import { applyEntries, type Ledger } from '../model/ledger';
+import { withRecords, type Ledger } from '../model/ledger';
 import { findTransaction } from '../model/lookup';
 import {
-  entryOf,
+  asStored,
   isLive,
   type Deal,
-  type Entry,
+  type StoredRecord,
   type InventoryItem,
   type Line,
   type Transaction,
@@ -40,7 +40,7 @@ export const unknownMark = (unknown: boolean | undefined) => (unknown ? { costUn
 export class Correction {
   private ledger: Ledger;
   private readonly moment: Moment;
-  private readonly changed = new Map<string, Entry>();
+  private readonly changed = new Map<string, StoredRecord>();
   /** Deals being corrected now. Merged edits could make two trades feed each other. */
   private readonly path = new Set<string>();
 
@@ -49,19 +49,19 @@ export class Correction {
     this.moment = moment;
   }
 
-  get entries(): Entry[] {
+  get entries(): StoredRecord[] {
     return [...this.changed.values()];
   }
 
-  put(entry: Entry): void {
+  put(entry: StoredRecord): void {
     this.changed.set(entry[1].id, entry);
-    this.ledger = applyEntries(this.ledger, [entry]);
+    this.ledger = withRecords(this.ledger, [entry]);
   }
 
   /** Stores a sale or deal. A deal whose cost has changed spreads it again. */
   putTransaction(record: Transaction): void {
     const before = findTransaction(this.ledger, record);
-    this.put(entryOf(record));
+    this.put(asStored(record));
     if (record.kind === 'sale' || !before || before.kind === 'sale') return;
     const same =
       costToPlace(before) === costToPlace(record) && certaintyOf(before) === certaintyOf(record);

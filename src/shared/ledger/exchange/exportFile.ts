@@ -3,12 +3,12 @@ import * as v from 'valibot';
 import { Refusal } from '../../utils/refusal';
 import { inSlices, type Steps } from '../../utils/steps';
 import type { Ledger } from '../model/ledger';
-import { entryOf, type Entry } from '../model/records';
+import { asStored, type StoredRecord } from '../model/records';
 import { EXPORT_FORMAT, headSchema, recordSchemas } from '../model/schemas';
 
 export const listNames = ['orders', 'deals', 'inventory', 'photos', 'dailyCosts'] as const;
 type ListName = (typeof listNames)[number];
-type RecordIn<List extends ListName> = Extract<Entry, [List, unknown]>[1];
+type RecordIn<List extends ListName> = Extract<StoredRecord, [List, unknown]>[1];
 
 /** Typed so that a field added to a record must be added to its schema. */
 const schemas: { [List in ListName]: v.GenericSchema<unknown, Complete<RecordIn<List>>> } =
@@ -35,18 +35,18 @@ export interface ExportHead {
 
 export interface CheckedExport {
   head: ExportHead;
-  entries: Entry[];
+  entries: StoredRecord[];
 }
 
 /** A damaged or foreign file. Its message is the cause. */
 export class InvalidExport extends Refusal {}
 
 /** Every record as it is stored, deleted ones included, oldest day first. */
-export function allEntries(ledger: Ledger): Entry[] {
-  const entries: Entry[] = [];
+export function allRecords(ledger: Ledger): StoredRecord[] {
+  const entries: StoredRecord[] = [];
   for (const dayKey of ledger.dayKeys) {
     const day = ledger.days.get(dayKey);
-    day?.transactions.forEach(record => entries.push(entryOf(record)));
+    day?.transactions.forEach(record => entries.push(asStored(record)));
     day?.costs.forEach(cost => entries.push(['dailyCosts', cost]));
     day?.photos.forEach(photo => entries.push(['photos', photo]));
   }
@@ -78,14 +78,14 @@ export function* checkExport(file: Record<string, unknown>): Steps<CheckedExport
   refuseNewerFormat(file.format);
   const fields = checked(headSchema, file, 'The file');
   const total = listNames.reduce((sum, list) => sum + fields[list].length, 0);
-  const entries: Entry[] = [];
+  const entries: StoredRecord[] = [];
   for (const list of listNames) {
     const values = fields[list];
     const end = entries.length + values.length;
     yield* inSlices(values, [entries.length / total, end / total], (slice, start) =>
       slice.forEach((value, at) => {
         const where = `${recordLabels[list]} ${start + at + 1}`;
-        entries.push([list, checked<unknown>(schemas[list], value, where)] as Entry);
+        entries.push([list, checked<unknown>(schemas[list], value, where)] as StoredRecord);
       }),
     );
     // The checked copies take the place of these.

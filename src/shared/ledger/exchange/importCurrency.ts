@@ -3,7 +3,7 @@ import { currencyOf } from '../../utils/moneyText';
 import { Refusal } from '../../utils/refusal';
 import type { Ledger } from '../model/ledger';
 import { isLive } from '../model/records';
-import { allEntries, type ExportHead } from './exportFile';
+import { allRecords, type ExportHead } from './exportFile';
 
 interface Books {
   ledger: Ledger;
@@ -19,7 +19,7 @@ export function currencyToAdopt(books: Books, head: ExportHead): Currency | unde
   const digits = head.currencyDigits ?? (code === own.code ? own : currencyOf(code)).digits;
   if (code === own.code && digits === own.digits) return undefined;
   const empty =
-    books.unreadable.length === 0 && !allEntries(books.ledger).some(entry => isLive(entry[1]));
+    books.unreadable.length === 0 && !allRecords(books.ledger).some(entry => isLive(entry[1]));
   if (empty) return { code, digits };
   const [theirs, ours] = [{ code, digits }, own].map(currency =>
     code === own.code ? `${code} with ${currency.digits} decimals` : currency.code,

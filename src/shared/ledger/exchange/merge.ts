@@ -4,10 +4,16 @@ import { inSlices, type Steps } from '../../utils/steps';
 import { itemsOfDeal } from '../changes/items';
 import { cashFlowOf } from '../costing/profit';
 import { stockOf, type Stock } from '../costing/stock';
-import { applyEntries, type Ledger } from '../model/ledger';
+import { withRecords, type Ledger } from '../model/ledger';
 import { findTransaction } from '../model/lookup';
-import { isLive, type Deal, type Entry, type InventoryItem, type Stamped } from '../model/records';
-import { allEntries, InvalidExport, recordLabels } from './exportFile';
+import {
+  isLive,
+  type Deal,
+  type StoredRecord,
+  type InventoryItem,
+  type Stamped,
+} from '../model/records';
+import { allRecords, InvalidExport, recordLabels } from './exportFile';
 
 /** A total may add several of a record's amounts, and must still be an exact integer. */
 const MOST_IN_ALL = Number.MAX_SAFE_INTEGER / 4;
@@ -20,7 +26,7 @@ export interface MergeCounts {
 
 export interface MergePlan extends MergeCounts {
   /** The records to store, in an order that leaves a sane ledger wherever it stops. */
-  changes: Entry[];
+  changes: StoredRecord[];
   /** Sales and trades that will be here, and that an item's stored `sold` mark is waiting for. */
   awaited: Set<string>;
   /** Of those added, how many are already deleted. */
@@ -35,13 +41,13 @@ export interface MergePlan extends MergeCounts {
 
 const isNewer = (a: Stamped, b: Stamped) => Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
 
-const unmarked = (item: InventoryItem): Entry => [
+const unmarked = (item: InventoryItem): StoredRecord => [
   'inventory',
   { ...item, status: 'in_stock', soldOrderId: null },
 ];
 
 /** No less than a record can add to any total. */
-function magnitudeOf([list, record]: Entry): number {
+function magnitudeOf([list, record]: StoredRecord): number {
   if (list === 'photos') return 0;
   if (list === 'dailyCosts') return record.amountCents;
   if (list === 'inventory') {
@@ -56,21 +62,21 @@ function magnitudeOf([list, record]: Entry): number {
   );
 }
 
-function refuseSharedId(entry: Entry, other: Entry | undefined): void {
+function refuseSharedId(entry: StoredRecord, other: StoredRecord | undefined): void {
   if (!other || other[0] === entry[0]) return;
   const [first, second] = [other, entry].map(([list]) => recordLabels[list].toLowerCase());
   throw new InvalidExport(`Two records (${first} and ${second}) have the id “${entry[1].id}”`);
 }
 
 /** A record stays on the day where this device has it. */
-function onDayOf(held: Entry | undefined, entry: Entry): Entry {
+function onDayOf(held: StoredRecord | undefined, entry: StoredRecord): StoredRecord {
   if (!held || held[0] === 'inventory' || entry[0] === 'inventory') return entry;
   const { dayKey } = held[1];
-  return dayKey === entry[1].dayKey ? entry : ([entry[0], { ...entry[1], dayKey }] as Entry);
+  return dayKey === entry[1].dayKey ? entry : ([entry[0], { ...entry[1], dayKey }] as StoredRecord);
 }
 
 /** Sales and deals, then the items that they explain, then photos. Each day's stay together. */
-function inWritingOrder(changes: Entry[]): Entry[] {
+function inWritingOrder(changes: StoredRecord[]): StoredRecord[] {
   const groups = groupBy(changes, ([list, record]) =>
     list === 'inventory' ? '2' : `${list === 'photos' ? 3 : 1} ${record.dayKey}`,
   );
@@ -97,15 +103,15 @@ function conflictsBetween(before: Ledger, after: Ledger) {
 }
 
 /** Works out what importing these records would do, and changes nothing. */
-export function* planMerge(ledger: Ledger, incoming: readonly Entry[]): Steps<MergePlan> {
-  const held = new Map<string, Entry>();
+export function* planMerge(ledger: Ledger, incoming: readonly StoredRecord[]): Steps<MergePlan> {
+  const held = new Map<string, StoredRecord>();
   let magnitude = 0;
-  yield* inSlices(allEntries(ledger), [0, 0.2], slice => {
+  yield* inSlices(allRecords(ledger), [0, 0.2], slice => {
     for (const entry of slice) held.set(entry[1].id, entry);
     magnitude += sumBy(slice, magnitudeOf);
   });
 
-  const newest = new Map<string, Entry>();
+  const newest = new Map<string, StoredRecord>();
   yield* inSlices(incoming, [0.2, 0.4], slice => {
     for (const entry of slice) {
       const twin = newest.get(entry[1].id);
@@ -121,7 +127,7 @@ export function* planMerge(ledger: Ledger, incoming: readonly Entry[]): Steps<Me
   }
 
   const counts = { added: 0, updated: 0, addedDeleted: 0, deleting: 0 };
-  const winners: Entry[] = [];
+  const winners: StoredRecord[] = [];
   const mostInAll = Math.max(MOST_IN_ALL, magnitude);
   yield* inSlices([...newest.values()], [0.4, 0.6], slice => {
     for (const entry of slice) {
@@ -143,7 +149,7 @@ export function* planMerge(ledger: Ledger, incoming: readonly Entry[]): Steps<Me
   const changes = inWritingOrder(winners);
   let after = ledger;
   yield* inSlices(changes, [0.6, 1], slice => {
-    after = applyEntries(after, slice);
+    after = withRecords(after, slice);
   });
   const waiting = ledger.items.values().filter(saleIsHere);
   return {
@@ -155,14 +161,14 @@ export function* planMerge(ledger: Ledger, incoming: readonly Entry[]): Steps<Me
   };
 }
 
-function heldVersion(ledger: Ledger, [list, record]: Entry): Stamped | undefined {
+function heldVersion(ledger: Ledger, [list, record]: StoredRecord): Stamped | undefined {
   if (list === 'inventory') return ledger.items.get(record.id);
   if (list === 'orders' || list === 'deals') return findTransaction(ledger, record);
   return ledger.days.get(record.dayKey)?.[list === 'photos' ? 'photos' : 'costs'].get(record.id);
 }
 
 /** The planned changes that are still due, since the seller may have edited a record meanwhile. */
-export function stillDue(ledger: Ledger, planned: readonly Entry[]) {
+export function stillDue(ledger: Ledger, planned: readonly StoredRecord[]) {
   let added = 0;
   const entries = planned.filter(entry => {
     const mine = heldVersion(ledger, entry);
@@ -173,7 +179,7 @@ export function stillDue(ledger: Ledger, planned: readonly Entry[]) {
 }
 
 /** Drops the `sold` marks whose sales have arrived. It is no edit, so the stamps stay. */
-export function clearMarks(ledger: Ledger, { awaited }: MergePlan): Entry[] {
+export function clearMarks(ledger: Ledger, { awaited }: MergePlan): StoredRecord[] {
   return ledger.items
     .values()
     .filter(item => item.soldOrderId !== null && awaited.has(item.soldOrderId))

@@ -4,7 +4,7 @@ import {
   isLive,
   type DailyCost,
   type Deal,
-  type Entry,
+  type StoredRecord,
   type InventoryItem,
   type Kind,
   type Photo,
@@ -61,7 +61,7 @@ function linkedIds(record: Transaction): Iterable<string> {
 }
 
 /** The ledger with these records put in, each replacing any earlier version of itself. */
-export function applyEntries(ledger: Ledger, entries: readonly Entry[]): Ledger {
+export function withRecords(ledger: Ledger, entries: readonly StoredRecord[]): Ledger {
   const days = ledger.days.edit();
   const items = ledger.items.edit();
   const deals = ledger.deals.edit();

@@ -37,7 +37,7 @@ export interface Line {
   costUnknown?: boolean;
 }
 
-interface Rung extends Stamped {
+interface TransactionFields extends Stamped {
   cardCount: number;
   cardNames: string[];
   notes: string;
@@ -49,7 +49,7 @@ interface Rung extends Stamped {
   addedLater?: boolean;
 }
 
-export interface Order extends Rung {
+export interface Order extends TransactionFields {
   kind: 'sale';
   totalCents: number;
   method: Method;
@@ -57,7 +57,7 @@ export interface Order extends Rung {
   costBasisCents: number;
 }
 
-export interface Deal extends Rung {
+export interface Deal extends TransactionFields {
   kind: 'buyin' | 'tradein';
   paidCents: number;
   /** Positive when the seller received money. */
@@ -113,14 +113,14 @@ export interface DailyCost extends Stamped {
 }
 
 /** A whole record under the name of its list in an export. Every change is a list of these. */
-export type Entry =
+export type StoredRecord =
   | ['orders', Order]
   | ['deals', Deal]
   | ['inventory', InventoryItem]
   | ['photos', Photo]
   | ['dailyCosts', DailyCost];
 
-export function entryOf(record: Transaction): Entry {
+export function asStored(record: Transaction): StoredRecord {
   return record.kind === 'sale' ? ['orders', record] : ['deals', record];
 }
 

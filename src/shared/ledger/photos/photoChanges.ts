@@ -1,6 +1,6 @@
 import type { DayKey } from '../../utils/days';
 import type { Ledger } from '../model/ledger';
-import type { Entry, Photo } from '../model/records';
+import type { StoredRecord, Photo } from '../model/records';
 import { stamp, tombstone, type Moment } from '../model/stamps';
 import { fileNameOf, findOwner, type PhotoOwner, type PhotoSize } from './photos';
 
@@ -54,7 +54,7 @@ export function rowOf(addition: Addition, dayKey: DayKey, deviceId: string): Pho
 export function joinChanges(ledger: Ledger, changes: readonly PhotoChange[], moment: Moment) {
   const due = changes.filter(change => change.confirmed);
   const removed = removedIds(due);
-  const entries: Entry[] = [];
+  const entries: StoredRecord[] = [];
   const finished = due.filter(change => {
     const owner = findOwner(ledger, change);
     if (!owner) return false;

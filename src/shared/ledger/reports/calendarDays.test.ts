@@ -1,7 +1,7 @@
-import { generateEntries } from '../../../../test/generate';
+import { generateRecords } from '../../../../test/generate';
 import { Shop } from '../../../../test/shop';
 import { monthOf } from '../../utils/monthGrid';
-import { applyEntries, emptyLedger } from '../model/ledger';
+import { withRecords, emptyLedger } from '../model/ledger';
 import { countedKinds, marksIn, nearestRecordedDay } from './calendarDays';
 import { totalsIn } from './totals';
 
@@ -40,9 +40,9 @@ test('a day with only a cost or deleted records has no mark, and is stepped over
 });
 
 test('with 100,000 orders, a month reads its own days and a day reads itself', () => {
-  const ledger = applyEntries(
+  const ledger = withRecords(
     emptyLedger,
-    generateEntries({ orders: 100_000, today: '2027-01-06' }),
+    generateRecords({ orders: 100_000, today: '2027-01-06' }),
   );
   const reads = jest.spyOn(ledger.days, 'get');
   expect(marksIn(ledger, monthOf('2025-06-15')).size).toBe(30);

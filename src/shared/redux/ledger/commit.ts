@@ -1,11 +1,11 @@
 import { hasFreeSlots, limitBrokenBy, type Limited } from '../../ledger/changes/limits';
 import type { Ledger } from '../../ledger/model/ledger';
-import type { Entry } from '../../ledger/model/records';
+import type { StoredRecord } from '../../ledger/model/records';
 import type { Moment } from '../../ledger/model/stamps';
 import { Refusal } from '../../utils/refusal';
 import { loadHistory } from '../session/launch';
 import type { AppState, Thunk } from '../store';
-import { selectComplete, selectLedger, selectPremium } from './selectors';
+import { selectHistoryReady, selectLedger, selectPremium } from './selectors';
 
 /** The free plan has no room for a new record. */
 export class LimitReached extends Error {
@@ -30,7 +30,7 @@ export function momentOf(state: AppState): Moment {
 /** Resolves once all of history is in memory, and refuses if part of it cannot be read. */
 export const needEverything = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(loadHistory());
-  if (!selectComplete(getState())) {
+  if (!selectHistoryReady(getState())) {
     throw new Refusal(
       'This needs all your records, and some cannot be read. See the notice at the top of Sell',
     );
@@ -39,7 +39,7 @@ export const needEverything = (): Thunk<Promise<void>> => async (dispatch, getSt
 
 /** Stores one atomic change. Every change that a seller makes meets the free limits here. */
 export const commit =
-  (build: (ledger: Ledger, moment: Moment) => Entry[]): Thunk<Promise<Entry[]>> =>
+  (build: (ledger: Ledger, moment: Moment) => StoredRecord[]): Thunk<Promise<StoredRecord[]>> =>
   async (dispatch, getState, store) => {
     const free = !selectPremium(getState());
     if (free) await dispatch(loadHistory());

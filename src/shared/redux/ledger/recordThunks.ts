@@ -7,13 +7,13 @@ import {
   type TransactionInput,
 } from '../../ledger/changes/transactions';
 import { findTransaction } from '../../ledger/model/lookup';
-import type { DailyCost, Entry, TransactionRef } from '../../ledger/model/records';
+import type { DailyCost, StoredRecord, TransactionRef } from '../../ledger/model/records';
 import { hideToast, showProblem, showToast } from '../session/toastSlice';
 import type { Thunk } from '../store';
 import { commit, momentOf, needEverything } from './commit';
 import { selectLedger } from './selectors';
 
-type Change = Thunk<Promise<Entry[]>>;
+type Change = Thunk<Promise<StoredRecord[]>>;
 
 /** A change that reads stock, which only the whole ledger can tell. */
 const withStock =

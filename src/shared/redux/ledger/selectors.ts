@@ -9,7 +9,7 @@ export const selectToday = (state: AppState) => state.session.today;
 export const selectPremium = (state: AppState) => state.settings.premiumActive;
 
 /** Figures that depend on all of history may be shown as final. */
-export const selectComplete = ({ records, session }: AppState) =>
+export const selectHistoryReady = ({ records, session }: AppState) =>
   records.loaded && (records.unreadable.length === 0 || session.gapsAccepted);
 
 export const selectTodayReadable = ({ records, session }: AppState) =>

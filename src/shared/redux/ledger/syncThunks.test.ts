@@ -7,11 +7,11 @@ import { choose, exportFrom, importTo, ledgerOf, openDevice } from '../../../../
 import { exportOf, fileWith, plain, recordsOf } from '../../../../test/exports';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { sheets } from '../../../../test/fakes/phoneTransfer';
-import { generateEntries } from '../../../../test/generate';
+import { generateRecords } from '../../../../test/generate';
 import { Shop } from '../../../../test/shop';
-import { allEntries } from '../../ledger/exchange/exportFile';
-import { applyEntries, emptyLedger, type Ledger } from '../../ledger/model/ledger';
-import { kinds, type Entry } from '../../ledger/model/records';
+import { allRecords } from '../../ledger/exchange/exportFile';
+import { withRecords, emptyLedger, type Ledger } from '../../ledger/model/ledger';
+import { kinds, type StoredRecord } from '../../ledger/model/records';
 import { historyPage } from '../../ledger/reports/history';
 import { listStock, stockTotals } from '../../ledger/reports/inventory';
 import { rankCards } from '../../ledger/reports/ranking';
@@ -32,8 +32,8 @@ beforeEach(sheets.reset);
 
 const ignore = () => {};
 const history = (orders: number) =>
-  generateEntries({ orders, items: orders / 20, photos: orders / 20, today: '2026-12-01' });
-const recordsIn = (entries: Entry[]) => recordsOf(applyEntries(emptyLedger, entries));
+  generateRecords({ orders, items: orders / 20, photos: orders / 20, today: '2026-12-01' });
+const recordsIn = (entries: StoredRecord[]) => recordsOf(withRecords(emptyLedger, entries));
 const cached = () =>
   [...phone.files.keys(), ...phone.folders].filter(path => path.startsWith(phone.caches));
 const oneSale = () => {
@@ -138,7 +138,7 @@ test.each(['stepsUntilKill', 'freeBytes'] as const)(
   async limit => {
     const entries = history(1000);
     const all = recordsIn(entries);
-    const file = await exportOf(applyEntries(emptyLedger, entries));
+    const file = await exportOf(withRecords(emptyLedger, entries));
     for (const part of [0.2, 0.6, 1.1, 1.5, 1.95]) {
       phone.reset();
       const app = await openDevice();
@@ -165,11 +165,11 @@ test('a sale made while an export is written is not half in it', async () => {
   const app = await openDevice(entries);
   const ringUp = jest.fn(() => app.dispatch((_, __, store) => store.commit(oneSale)));
   expect((await app.dispatch(exportLedger(ringUp))).records).toBe(entries.length);
-  expect(allEntries(ledgerOf(app))).toHaveLength(entries.length + 1);
+  expect(allRecords(ledgerOf(app))).toHaveLength(entries.length + 1);
 });
 
 describe('damaged exports', () => {
-  const sound = readFileSync(join(__dirname, '../../../test/fixtures/format-1/export.json'));
+  const sound = readFileSync(join(__dirname, '../../../../test/fixtures/format-1/export.json'));
   const parsed = JSON.parse(sound.toString());
   const pathsIn = (value: unknown): string[][] =>
     typeof value === 'object' && value !== null

@@ -10,7 +10,7 @@ import { isAmong, photoActions, selectPhotoChanges } from './photoSlice';
 import { abandon, advance, restoreChanges } from './photoWork';
 
 /** Every record is in memory, so one that cannot be found does not exist. */
-export const selectWhole = ({ records }: AppState) =>
+export const selectNothingMissing = ({ records }: AppState) =>
   records.loaded && records.unreadable.length === 0 && records.damagedLines === 0;
 
 /** Settles what the last run left, except the changes of a form that came back with it. */
@@ -25,7 +25,7 @@ const recover = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   if (left.length === 0) return;
   const [wanted, unwanted] = partition(left, change => outlivesForm(selectLedger(state), change));
   dispatch(photoActions.changesConfirmed(wanted));
-  if (selectWhole(state)) await dispatch(abandon(unwanted));
+  if (selectNothingMissing(state)) await dispatch(abandon(unwanted));
   await dispatch(advance());
 };
 
@@ -35,7 +35,7 @@ const cleanUp = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   // Listed before the state is read, so that a photo added meanwhile is in neither or in both.
   const names = await photoFiles.list().catch(() => []);
   const state = getState();
-  if (names.length === 0 || !selectWhole(state)) return;
+  if (names.length === 0 || !selectNothingMissing(state)) return;
   const keep = filesToKeep(selectLedger(state), Date.now());
   for (const { id } of selectPhotoChanges(state)) keep.add(fileNameOf(id));
   for (const name of names.filter(each => !keep.has(each))) {
@@ -43,7 +43,7 @@ const cleanUp = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   }
 };
 
-export const tendPhotos = (): Thunk<Promise<void>> => async dispatch => {
+export const recoverAndCleanPhotos = (): Thunk<Promise<void>> => async dispatch => {
   await dispatch(recover());
   await dispatch(cleanUp());
 };

@@ -33,7 +33,7 @@ export const faultMessage = (label: string, fault: PhotoFault) =>
   `${label} was not added: ${faultTexts[fault]}`;
 
 /** One for each store. Files and rows have a queue each, so that neither holds up the other. */
-const workshopOf = perObject((_store: object) => ({
+const photoQueuesOf = perObject((_store: object) => ({
   fileQueue: createQueue(),
   rowQueue: createQueue(),
   restoring: undefined as Promise<PhotoChange[] | null> | undefined,
@@ -41,15 +41,15 @@ const workshopOf = perObject((_store: object) => ({
 
 /** Reads back, once, the changes that the last run left. Null while they cannot be read. */
 export const restoreChanges = (): Thunk<Promise<PhotoChange[] | null>> => (dispatch, _, store) => {
-  const workshop = workshopOf(store);
-  workshop.restoring ??= storedPhotoChanges.read().then(
+  const queues = photoQueuesOf(store);
+  queues.restoring ??= storedPhotoChanges.read().then(
     found => dispatch(photoActions.changesStaged(found ?? [])).payload,
     () => {
-      workshop.restoring = undefined;
+      queues.restoring = undefined;
       return null;
     },
   );
-  return workshop.restoring;
+  return queues.restoring;
 };
 
 /** If this fails, the changes still reach their record from memory. */
@@ -80,7 +80,7 @@ export const abandon =
   async (dispatch, _, store) => {
     dispatch(photoActions.changesDropped(changes));
     await dispatch(storeChanges());
-    await workshopOf(store).fileQueue(async () => {
+    await photoQueuesOf(store).fileQueue(async () => {
       for (const { id } of changes.filter(isAddition)) {
         // Clean-up finds a file that will not go now.
         await photoFiles.remove(fileNameOf(id)).catch(() => undefined);
@@ -91,7 +91,7 @@ export const abandon =
 
 /** Stores the confirmed changes that are ready. Those that fail stay for the next try. */
 const joinRecords = (): Work => (dispatch, getState, store) =>
-  workshopOf(store).rowQueue(async () => {
+  photoQueuesOf(store).rowQueue(async () => {
     if (!selectPhotoChanges(getState()).some(change => change.confirmed)) return;
     await dispatch(loadHistory());
     let finished: PhotoChange[] = [];
@@ -137,7 +137,7 @@ export const advance = (): Work => async (dispatch, getState, store) => {
     selectPhotoChanges(getState())
       .filter(isAddition)
       .find(addition => !addition.ready);
-  await workshopOf(store).fileQueue(async () => {
+  await photoQueuesOf(store).fileQueue(async () => {
     for (let addition = next(); addition; addition = next()) {
       await dispatch(takeIn(addition));
       joins.push(dispatch(joinRecords()));

@@ -14,7 +14,7 @@ import { launch } from '../session/launch';
 import { createAppStore } from '../store';
 import { selectAttached } from './photoSlice';
 import { choosePhotos, closePhotoForm, removePhoto } from './photoThunks';
-import { tendPhotos } from './photoUpkeep';
+import { recoverAndCleanPhotos } from './photoUpkeep';
 
 const DAY_MS = 86_400_000;
 const shots = (...names) => names.map(name => ({ name }));
@@ -32,7 +32,7 @@ async function start() {
   phone.relaunch();
   app = createAppStore();
   await app.dispatch(launch());
-  await app.dispatch(tendPhotos());
+  await app.dispatch(recoverAndCleanPhotos());
   await idle();
 }
 

@@ -1,6 +1,6 @@
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { link, Shop } from '../../../../test/shop';
-import { asStored, launched, ledgerPath, StoreRun, TODAY } from '../../../../test/storeRig';
+import { storedText, launched, ledgerPath, StoreRun, TODAY } from '../../../../test/storeRig';
 
 jest.setTimeout(120_000);
 
@@ -14,8 +14,8 @@ shop.edit(deal, { amountCents: 6000 });
 shop.sell(900);
 const [correction, nextSale] = shop.changes.slice(-2);
 
-const before = asStored(earlier);
-const after = asStored(earlier, correction);
+const before = storedText(earlier);
+const after = storedText(earlier, correction);
 
 /** Notes the files as they are now, and returns a way back to them. */
 function checkpoint() {
@@ -65,7 +65,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
       outcomes.add(kept.length);
       // What a torn write left behind must not swallow the next record.
       await run.save(nextSale);
-      await expectSound([asStored(earlier, kept, nextSale)]);
+      await expectSound([storedText(earlier, kept, nextSale)]);
     }
     expect([...outcomes]).toEqual([0, 3]);
   });
@@ -95,7 +95,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
       phone.stepsUntilKill = steps;
       await new StoreRun().open().catch(() => undefined);
       killed = phone.killed;
-      expect((await expectSound([asStored()])).snapshot.currency.code).toBe('USD');
+      expect((await expectSound([storedText()])).snapshot.currency.code).toBe('USD');
     }
   });
 });

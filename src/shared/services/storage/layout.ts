@@ -1,4 +1,4 @@
-import { methods, type Entry, type Method } from '../../ledger/model/records';
+import { methods, type StoredRecord, type Method } from '../../ledger/model/records';
 import type { DayKey } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 
@@ -11,7 +11,7 @@ export const INVENTORY_FILE = 'inventory.jsonl';
 export const dayFile = (dayKey: DayKey) => `${dayKey}.jsonl`;
 export const isDayFile = (name: string) => /^\d{4}-\d\d-\d\d\.jsonl$/.test(name);
 
-export function fileOf(entry: Entry): string {
+export function fileOf(entry: StoredRecord): string {
   return entry[0] === 'inventory' ? INVENTORY_FILE : dayFile(entry[1].dayKey);
 }
 
@@ -69,7 +69,7 @@ const essentials = new Map<unknown, (record: Fields) => boolean>(
   }),
 );
 
-export function isEntry(value: unknown): value is Entry {
+export function isStoredRecord(value: unknown): value is StoredRecord {
   if (!Array.isArray(value)) return false;
   const record: Fields = value[1] ?? {};
   return (
@@ -81,6 +81,6 @@ export function isEntry(value: unknown): value is Entry {
   );
 }
 
-export function isChange(value: unknown): value is Entry[] {
-  return Array.isArray(value) && value.every(isEntry);
+export function isChange(value: unknown): value is StoredRecord[] {
+  return Array.isArray(value) && value.every(isStoredRecord);
 }

@@ -1,6 +1,6 @@
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { link, Shop } from '../../../../test/shop';
-import { asStored, launched, ledgerPath, StoreRun, TODAY } from '../../../../test/storeRig';
+import { storedText, launched, ledgerPath, StoreRun, TODAY } from '../../../../test/storeRig';
 import { saveTransaction } from '../../ledger/changes/transactions';
 import { addDays } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
@@ -15,7 +15,7 @@ const addTo = (path, text) => phone.put(path, (phone.text(path) ?? '') + text);
 describe.each(['ios', 'android'] as const)('on %s', platform => {
   let shop: Shop, run: StoreRun, item, oldSale;
   const latest = () => shop.changes.at(-1);
-  const everything = () => asStored(shop.entries);
+  const everything = () => storedText(shop.entries);
 
   beforeEach(async () => {
     phone.reset(platform);
@@ -36,7 +36,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
 
   test('opening reads today, and says that the rest is still to come', async () => {
     run = await new StoreRun().open();
-    expect([run.records, run.snapshot.loaded]).toEqual([asStored(latest()), false]);
+    expect([run.records, run.snapshot.loaded]).toEqual([storedText(latest()), false]);
     await run.store.loadAll();
     expect([run.records, run.snapshot.loaded]).toEqual([everything(), true]);
   });
@@ -92,7 +92,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
       const saved = await save();
       await run.save([]);
       for (const { records, snapshot } of [run, await launched()]) {
-        expect(records).toBe(asStored(shop.entries, saved));
+        expect(records).toBe(storedText(shop.entries, saved));
         expect([snapshot.ledger.liveCounts.sale, snapshot.damagedLines]).toEqual([2, 0]);
       }
     });

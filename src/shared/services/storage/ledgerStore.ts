@@ -2,8 +2,8 @@ import chunk from 'lodash-es/chunk';
 import groupBy from 'lodash-es/groupBy';
 import sum from 'lodash-es/sum';
 import throttle from 'lodash-es/throttle';
-import { applyEntries, emptyLedger, type Ledger } from '../../ledger/model/ledger';
-import type { Entry } from '../../ledger/model/records';
+import { withRecords, emptyLedger, type Ledger } from '../../ledger/model/ledger';
+import type { StoredRecord } from '../../ledger/model/records';
 import type { DayKey } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
@@ -16,7 +16,7 @@ import {
   INVENTORY_FILE,
   isChange,
   isDayFile,
-  isEntry,
+  isStoredRecord,
   isHeader,
   JOURNAL_FILE,
   STORE_FORMAT,
@@ -58,7 +58,7 @@ export class LedgerStore {
   private readonly filesRead = new Map<string, number>();
   private journalMayExist = true;
   /** Committed, but not yet known to be in their own files. */
-  private unfiled: Entry[] = [];
+  private unfiled: StoredRecord[] = [];
   /** While set, the files may be in a newer format, so nothing is written. */
   private headerFailure: unknown;
   private loading: Promise<void> | undefined;
@@ -106,7 +106,7 @@ export class LedgerStore {
    * Stores what `build` makes of the current ledger, whole or not at all, and resolves once it is
    * durable. After a rejection it may still have landed, so a retry must reuse its ids.
    */
-  commit(build: (ledger: Ledger) => Entry[]): Promise<Entry[]> {
+  commit(build: (ledger: Ledger) => StoredRecord[]): Promise<StoredRecord[]> {
     const committed = this.enqueue(async () => {
       if (this.headerFailure) throw this.headerFailure;
       await this.readJournal();
@@ -162,9 +162,9 @@ export class LedgerStore {
     this.snapshot = { ...this.snapshot, currency };
   }
 
-  private take(entries: Entry[]) {
+  private take(entries: StoredRecord[]) {
     this.unfiled = entries;
-    this.snapshot = { ...this.snapshot, ledger: applyEntries(this.snapshot.ledger, entries) };
+    this.snapshot = { ...this.snapshot, ledger: withRecords(this.snapshot.ledger, entries) };
     this.publish();
   }
 
@@ -196,7 +196,7 @@ export class LedgerStore {
           // Read as it will be once filed, so that a line torn by a full disk is not damage.
           const toCome = (unfiled[name] ?? []).map(lineOf).join('');
           const text = ((await this.folder.read(name)) ?? '') + toCome;
-          const { values, damaged } = readLines(text, isEntry);
+          const { values, damaged } = readLines(text, isStoredRecord);
           this.filesRead.set(name, damaged);
           return values;
         } catch {
@@ -208,7 +208,7 @@ export class LedgerStore {
     const { ledger, unreadable } = this.snapshot;
     this.snapshot = {
       ...this.snapshot,
-      ledger: applyEntries(ledger, ([] as Entry[]).concat(...files)),
+      ledger: withRecords(ledger, ([] as StoredRecord[]).concat(...files)),
       unreadable: [...unreadable.filter(name => !names.includes(name)), ...failed],
     };
   }

@@ -1,6 +1,6 @@
 import chunk from 'lodash-es/chunk';
 import { withStatus } from '../../ledger/costing/stock';
-import { allEntries, listNames, type ExportHead } from '../../ledger/exchange/exportFile';
+import { allRecords, listNames, type ExportHead } from '../../ledger/exchange/exportFile';
 import type { Ledger } from '../../ledger/model/ledger';
 import { EXPORT_FORMAT } from '../../ledger/model/schemas';
 import { pacer, type Report } from '../pace';
@@ -16,7 +16,7 @@ export async function writeExport(
   append: Append,
   report: Report,
 ): Promise<number> {
-  const entries = allEntries(ledger);
+  const entries = allRecords(ledger);
   const pause = pacer(report);
   let written = 0;
   await append(asciiJson({ format: EXPORT_FORMAT, ...head }).slice(0, -1));

@@ -13,7 +13,7 @@ import { space } from '../../../design-system/tokens/space';
 import { useDates } from '../../../hooks/useLedger';
 import type { DayKey } from '../../../shared/utils/days';
 import { monthsOfYear, overlaps, type Span } from '../../../shared/utils/monthGrid';
-import { countIn } from '../forms/formRules';
+import { typedCount } from '../forms/formRules';
 
 const yearOf = (dayKey: DayKey) => Number(dayKey.slice(0, 4));
 
@@ -29,7 +29,7 @@ export function MonthJump({ shown, within, onJump }: Props) {
   const { fill, well } = usePalette();
   const [text, setText] = useState(String(yearOf(shown.from)));
   const [first, last] = [yearOf(within.from), yearOf(within.to)];
-  const typed = countIn(text) ?? 0;
+  const typed = typedCount(text) ?? 0;
   const valid = typed >= first && typed <= last;
   const year = valid ? typed : yearOf(shown.from);
   const wrong = !valid && text.length >= 4;

@@ -27,7 +27,7 @@ export function textRule<Values>(problemOf: (text: string, values: Values) => st
 }
 
 /** The cents in a field, or undefined while it is empty or wrong. */
-export function centsIn(money: MoneyText, text: string): number | undefined {
+export function typedCents(money: MoneyText, text: string): number | undefined {
   const typed = money.read(text);
   return 'cents' in typed ? typed.cents : undefined;
 }
@@ -47,20 +47,20 @@ export const optionalMoneyRule = (money: MoneyText) =>
   textRule(text => optionalMoneyProblem(money, text));
 
 /** The whole number in a field, or undefined. A thousands mark is fine. */
-export function countIn(text: string): number | undefined {
+export function typedCount(text: string): number | undefined {
   const plain = text.normalize('NFKC').trim();
   return /^(\d+|[1-9][,. ]\d{3})$/.test(plain) ? Number(plain.replace(/\D/g, '')) : undefined;
 }
 
 export function countProblem(text: string, least = 1): string | undefined {
-  const count = countIn(text);
+  const count = typedCount(text);
   if (count !== undefined && count >= least && count <= bounds.maxCards) return undefined;
   return `Enter a whole number from ${least} to 9,999`;
 }
 
 /** The text of a count field after its plus or minus button. */
 export function stepped(text: string, by: number, least = 1): string {
-  return String(Math.min(bounds.maxCards, Math.max(least, (countIn(text) ?? 0) + by)));
+  return String(Math.min(bounds.maxCards, Math.max(least, (typedCount(text) ?? 0) + by)));
 }
 
 export const nameRule = (missing: string) =>

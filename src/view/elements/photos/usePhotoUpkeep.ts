@@ -2,16 +2,19 @@ import { useEffect } from 'react';
 import { useToday } from '../../../hooks/useLedger';
 import { useOnReturn } from '../../../hooks/useOnReturn';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { selectWhole, tendPhotos } from '../../../shared/redux/photos/photoUpkeep';
+import {
+  selectNothingMissing,
+  recoverAndCleanPhotos,
+} from '../../../shared/redux/photos/photoUpkeep';
 import { advance } from '../../../shared/redux/photos/photoWork';
 
 /** Recovers and cleans up after launch, when the ledger becomes whole, and on each new day. */
 export function usePhotoUpkeep(): void {
   const dispatch = useAppDispatch();
-  const whole = useAppSelector(selectWhole);
+  const whole = useAppSelector(selectNothingMissing);
   const today = useToday();
   useEffect(() => {
-    const timer = setTimeout(() => dispatch(tendPhotos()));
+    const timer = setTimeout(() => dispatch(recoverAndCleanPhotos()));
     return () => clearTimeout(timer);
   }, [dispatch, whole, today]);
 

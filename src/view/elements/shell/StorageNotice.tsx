@@ -3,7 +3,7 @@ import { Button } from '../../../design-system/components/Button';
 import { Notice } from '../../../design-system/components/Notice';
 import { useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useComplete } from '../../../hooks/useLedger';
+import { useHistoryReady } from '../../../hooks/useLedger';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { retryUnreadable } from '../../../shared/redux/session/launch';
 import { sessionChanged } from '../../../shared/redux/session/sessionSlice';
@@ -12,7 +12,7 @@ import { sessionChanged } from '../../../shared/redux/session/sessionSlice';
 export function StorageNotice() {
   const dispatch = useAppDispatch();
   const { margin } = useLayout();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const missing = useAppSelector(({ records: { unreadable } }) => {
     const named = unreadable.slice(0, 2).map(name => name.replace('.jsonl', ''));
     return named.join(', ') + (unreadable.length > 2 ? ` and ${unreadable.length - 2} more` : '');

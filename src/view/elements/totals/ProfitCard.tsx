@@ -2,7 +2,7 @@ import once from 'lodash-es/once';
 import { Button } from '../../../design-system/components/Button';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
-import { useComplete, useMoney } from '../../../hooks/useLedger';
+import { useHistoryReady, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import { unknownCostNote, type Totals } from '../../../shared/ledger/reports/totals';
 import { deviceLocale } from '../../../shared/services/locale';
@@ -56,7 +56,7 @@ function ProfitLines({ totals }: { totals: Totals }) {
 export function ProfitCard({ totals, costsDay }: { totals: Totals; costsDay: DayKey }) {
   const navigation = useAppNavigation();
   // What a deal spent on untracked stock depends on inventory, and on the sales of any day.
-  const complete = useComplete();
+  const complete = useHistoryReady();
   return (
     <Card title="Profit">
       {complete ? <ProfitLines totals={totals} /> : <WaitingNotice />}

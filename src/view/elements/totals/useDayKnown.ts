@@ -1,6 +1,6 @@
 import { useAppSelector } from '../../../shared/redux/hooks';
 import {
-  selectComplete,
+  selectHistoryReady,
   selectToday,
   selectTodayReadable,
 } from '../../../shared/redux/ledger/selectors';
@@ -9,6 +9,7 @@ import type { DayKey } from '../../../shared/utils/days';
 /** Whether a day's own records are in: today's from launch, any other's with all of history. */
 export function useDayKnown(dayKey: DayKey): boolean {
   return useAppSelector(
-    state => selectComplete(state) || (dayKey === selectToday(state) && selectTodayReadable(state)),
+    state =>
+      selectHistoryReady(state) || (dayKey === selectToday(state) && selectTodayReadable(state)),
   );
 }

@@ -6,7 +6,7 @@ import { Button } from '../../../design-system/components/Button';
 import { Heading } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useComplete, useDates, useLedger } from '../../../hooks/useLedger';
+import { useHistoryReady, useDates, useLedger } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { rankCards, type CardEarnings } from '../../../shared/ledger/reports/ranking';
 import { totalsIn } from '../../../shared/ledger/reports/totals';
@@ -37,7 +37,7 @@ function NoSales() {
 
 export function AnalyticsScreen() {
   const ledger = useLedger();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const dates = useDates();
   const range = useRange();
   const { from, to } = range.span;

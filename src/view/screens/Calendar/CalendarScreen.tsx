@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useComplete, useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
+import { useHistoryReady, useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import type { Transaction } from '../../../shared/ledger/model/records';
 import { countedKinds } from '../../../shared/ledger/reports/calendarDays';
 import { unknownCostNote, type Totals } from '../../../shared/ledger/reports/totals';
@@ -35,7 +35,7 @@ export function CalendarScreen() {
   const ledger = useLedger();
   const today = useToday();
   const dates = useDates();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const { tablet } = useLayout();
   const [selected, setSelected] = useState(today);
   const [unfolded, setUnfolded] = useState(false);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../design-system/components/Button';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import { useComplete, useDates } from '../../../hooks/useLedger';
+import { useHistoryReady, useDates } from '../../../hooks/useLedger';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { nearestRecordedDay } from '../../../shared/ledger/reports/calendarDays';
 import type { DayKey } from '../../../shared/utils/days';
@@ -20,7 +20,7 @@ interface Props {
 export function DayBar({ ledger, dayKey, caption, onSelect }: Props) {
   const dates = useDates();
   // With part of history unread, a step could pass over a day.
-  const complete = useComplete();
+  const complete = useHistoryReady();
 
   function step(by: 1 | -1) {
     const target = complete ? nearestRecordedDay(ledger, dayKey, by) : undefined;

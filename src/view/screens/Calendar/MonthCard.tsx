@@ -6,7 +6,7 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import { useComplete, useMoney } from '../../../hooks/useLedger';
+import { useHistoryReady, useMoney } from '../../../hooks/useLedger';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { kindLabels, kinds } from '../../../shared/ledger/model/records';
 import { countedKinds, marksIn, SHADES } from '../../../shared/ledger/reports/calendarDays';
@@ -53,7 +53,7 @@ interface Props {
 /** The month grid with each day's dots and shade, over its legend. */
 export function MonthCard({ ledger, ...grid }: Props) {
   const money = useMoney();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const marks = marksIn(ledger, monthOf(grid.cursor.day));
 
   function noteOf(dayKey: DayKey): DayNote {

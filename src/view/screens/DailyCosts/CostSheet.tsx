@@ -13,7 +13,7 @@ import { storeCost } from '../../../shared/redux/ledger/recordThunks';
 import { newId } from '../../../shared/services/ids';
 import { tidyText } from '../../../shared/utils/text';
 import { MoneyField, TextField } from '../../elements/forms/FormFields';
-import { centsIn, moneyRule, nameRule, resolverOf } from '../../elements/forms/formRules';
+import { typedCents, moneyRule, nameRule, resolverOf } from '../../elements/forms/formRules';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { useDeleteCost } from './useDeleteCost';
 
@@ -53,7 +53,7 @@ export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
 
   const submit = form.handleSubmit(({ label, amount }) =>
     save(async () => {
-      const amountCents = centsIn(money, amount) ?? 0;
+      const amountCents = typedCents(money, amount) ?? 0;
       await dispatch(storeCost({ id, dayKey, label: tidyText(label), amountCents }));
       finish();
     }),

@@ -6,7 +6,7 @@ import { Notice } from '../../../design-system/components/Notice';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
 import { useDraft } from '../../../hooks/useDraft';
-import { useComplete, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
 import { freeLimits, usedSlots } from '../../../shared/ledger/changes/limits';
@@ -131,7 +131,7 @@ function CardList({
 }
 
 export function DealCardsSheet({ route: { params }, navigation }: ScreenProps<'DealCards'>) {
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const deal = useLedger().deals.get(params.deal.id);
   if (complete && deal) {
     return <CardList deal={deal} restored={params.restored} onClose={navigation.goBack} />;

@@ -6,8 +6,8 @@ import { newId } from '../../../shared/services/ids';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { foldText, tidyText } from '../../../shared/utils/text';
 import {
-  centsIn,
-  countIn,
+  typedCents,
+  typedCount,
   countProblem,
   nameRule,
   optionalMoneyRule,
@@ -57,8 +57,8 @@ export function incomingRows(rows: RowValues[], money: MoneyText): IncomingRow[]
     id: row.itemId,
     name: tidyText(row.name),
     condition: row.condition,
-    quantity: countIn(row.quantity) ?? 1,
-    sellCents: centsIn(money, row.sell) ?? 0,
-    fixedCents: centsIn(money, row.cost),
+    quantity: typedCount(row.quantity) ?? 1,
+    sellCents: typedCents(money, row.sell) ?? 0,
+    fixedCents: typedCents(money, row.cost),
   }));
 }

@@ -11,7 +11,7 @@ import { keepsFocus } from '../../../design-system/keys';
 import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
-import { useComplete } from '../../../hooks/useLedger';
+import { useHistoryReady } from '../../../hooks/useLedger';
 import type { DayKey } from '../../../shared/utils/days';
 import { CardNameField } from '../../elements/forms/CardNameField';
 import { useBoundText } from '../../elements/forms/FormFields';
@@ -63,7 +63,7 @@ function UnlinkedNames({ form, linking }: EntryForm & { linking: Linking }) {
 /** The cards sold, or the cards coming in. On a sale, typing offers stock first. */
 export function CardNames({ dayKey, onFocus, ...entry }: Props) {
   const { form, change } = entry;
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const linking = useLinking(entry, dayKey);
   const [kind, text] = useWatch({ control: form.control, name: ['kind', 'nameText'] });
   const selling = kind === 'sale';
@@ -113,7 +113,7 @@ export function CardNames({ dayKey, onFocus, ...entry }: Props) {
 
 /** The cards that a trade gives away, which can only come from stock. */
 export function CardsGiven({ dayKey, onFocus, ...entry }: Props) {
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const linking = useLinking(entry, dayKey);
   const {
     value: text,

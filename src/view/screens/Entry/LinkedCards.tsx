@@ -14,7 +14,7 @@ import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { linkableUnits } from '../../../shared/ledger/changes/transactions';
 import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
 import type { DayKey } from '../../../shared/utils/days';
-import { centsIn, countIn, maxLengths } from '../../elements/forms/formRules';
+import { typedCents, typedCount, maxLengths } from '../../elements/forms/formRules';
 import type { EntryForm, LinkedCard } from './entryForm';
 
 interface RowProps {
@@ -49,7 +49,7 @@ function LinkedRow({ link, detail, most, onUnits, onRemove }: RowProps) {
               label={`Units of ${link.name}`}
               value={link.units > 0 ? String(link.units) : ''}
               maxLength={maxLengths.count}
-              onChangeText={text => setUnits(countIn(text) ?? 0)}
+              onChangeText={text => setUnits(typedCount(text) ?? 0)}
               stepLabels={[`One ${link.name} fewer`, `One ${link.name} more`]}
               onStep={by => setUnits(Math.max(1, link.units + by))}
             />
@@ -71,7 +71,7 @@ export function LinkedCards({ form, change, dayKey }: EntryForm & { dayKey: DayK
     name: ['id', 'kind', 'links', 'amount'],
   });
   const priced = kind === 'sale' ? priceOfUnits(links) : 0;
-  const total = centsIn(money, amount) ?? priced;
+  const total = typedCents(money, amount) ?? priced;
   const { errors } = useFormState({ control: form.control, name: 'links' });
   return (
     <>

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { useComplete, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger, useMoney } from '../../../hooks/useLedger';
 import { buildTransaction } from '../../../shared/ledger/changes/transactions';
 import {
   certaintyLabels,
@@ -20,7 +20,7 @@ import { inputOf, type EntryForm } from './entryForm';
 /** What the record will come to, worked out by the same code that saves it. */
 export function Outcome({ form, dayKey }: Pick<EntryForm, 'form'> & { dayKey: DayKey }) {
   const ledger = useLedger();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const money = useMoney();
   const store = useAppStore();
   const input = inputOf(

@@ -7,7 +7,7 @@ import { Rule } from '../../../design-system/components/Card';
 import { Overlay } from '../../../design-system/components/Overlay';
 import { SearchBox } from '../../../design-system/components/SearchBox';
 import { Sheet } from '../../../design-system/components/Sheet';
-import { useComplete } from '../../../hooks/useLedger';
+import { useHistoryReady } from '../../../hooks/useLedger';
 import { StockSuggestion } from '../../elements/forms/Suggestion';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import type { Linking } from './useLinking';
@@ -15,7 +15,7 @@ import type { Linking } from './useLinking';
 const TITLE = 'Browse stock';
 
 function StockSheet({ linking, onClose }: { linking: Linking; onClose: () => void }) {
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => linking.browse(query), [linking, query]);
   const hint =

@@ -20,8 +20,8 @@ import type { DayKey } from '../../../shared/utils/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { counted, tidyText } from '../../../shared/utils/text';
 import {
-  centsIn,
-  countIn,
+  typedCents,
+  typedCount,
   countProblem,
   moneyProblem,
   optionalMoneyProblem,
@@ -166,7 +166,7 @@ export function entrySchema(money: MoneyText) {
     ),
     count: textRule<EntryValues>((text, values) => {
       const linked = linkedUnits(values);
-      const tooFew = (countIn(text) ?? 0) < linked - values.uncountedUnits;
+      const tooFew = (typedCount(text) ?? 0) < linked - values.uncountedUnits;
       return countProblem(text) ?? (tooFew ? `${counted(linked, 'card')} are linked` : undefined);
     }),
     // A field that the kind does not show is not checked, as its message could not be seen.
@@ -192,7 +192,7 @@ export function entrySchema(money: MoneyText) {
 /** What the values say so far. A field that is empty or wrong counts as nothing. */
 export function inputOf(values: EntryValues, dayKey: DayKey, money: MoneyText): TransactionInput {
   const { id, kind, method } = values;
-  const cents = isEven(values) ? 0 : (centsIn(money, values.amount) ?? 0);
+  const cents = isEven(values) ? 0 : (typedCents(money, values.amount) ?? 0);
   const links = values.links.filter(link => link.units > 0);
   const linkedNames = links.filter(link => kind === 'sale' && link.named).map(link => link.name);
   return {
@@ -200,11 +200,11 @@ export function inputOf(values: EntryValues, dayKey: DayKey, money: MoneyText): 
     dayKey,
     kind,
     method,
-    cardCount: countIn(values.count) ?? 1,
+    cardCount: typedCount(values.count) ?? 1,
     amountCents: kind === 'tradein' && values.direction === 'paid' ? 0 - cents : cents,
     cardNames: [...linkedNames, ...values.names],
     links: links.map(({ itemId, units }) => ({ itemId, units })),
-    otherCostCents: centsIn(money, values.otherCost),
+    otherCostCents: typedCents(money, values.otherCost),
     notes: values.notes.trim(),
   };
 }

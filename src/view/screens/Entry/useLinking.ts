@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useComplete, useLedger } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import { linkableUnits } from '../../../shared/ledger/changes/transactions';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { suggestStock } from '../../../shared/ledger/reports/inventory';
@@ -13,7 +13,7 @@ const MOST_SUGGESTIONS = 5;
 /** Finds cards in stock that this record can still take, and links them. */
 export function useLinking({ form, change }: EntryForm, dayKey: DayKey) {
   const ledger = useLedger();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const [id, links] = useWatch({ control: form.control, name: ['id', 'links'] });
   return useMemo(() => {
     function find(typed: string, limit: number): Stock[] {

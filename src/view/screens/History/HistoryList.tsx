@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { space } from '../../../design-system/tokens/space';
-import { useComplete, useLedger } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import type { Kind, Transaction } from '../../../shared/ledger/model/records';
 import { historyPage, type HistoryDay } from '../../../shared/ledger/reports/history';
 import { TransactionRow } from '../../elements/records/TransactionRow';
@@ -31,7 +31,7 @@ interface Props {
 export const HistoryList = memo(function List(props: Props) {
   const { kind, query, onClearSearch, selectedId, onOpen } = props;
   const ledger = useLedger();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const list = useRef<FlashListRef<Row>>(null);
   const view = `${kind} ${query}`;
   const [reach, setReach] = useState({ view, enough: FIRST_PAGE });

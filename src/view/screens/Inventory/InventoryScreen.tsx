@@ -7,7 +7,7 @@ import { Blank } from '../../../design-system/components/Blank';
 import { Button, IconButton } from '../../../design-system/components/Button';
 import { useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useComplete, useLedger, useToday } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useAppNavigation } from '../../../navigation/routes';
 import { countItems, listStock } from '../../../shared/ledger/reports/inventory';
@@ -57,7 +57,7 @@ function StockList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: s
 export function InventoryScreen() {
   const navigation = useAppNavigation();
   const open = useOpenNew();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const { tablet } = useLayout();
   const [shownId, setShownId] = useState<string>();
   const onOpen = tablet ? setShownId : (id: string) => navigation.navigate('Item', { id });

@@ -1,4 +1,4 @@
-import { useComplete } from '../../../hooks/useLedger';
+import { useHistoryReady } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
@@ -7,7 +7,7 @@ import { ItemPane } from './ItemPane';
 export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
   return (
     <Screen title="Card">
-      {useComplete() ? (
+      {useHistoryReady() ? (
         <ItemPane id={route.params.id} onDeleted={navigation.goBack} />
       ) : (
         <ScreenScroll>

@@ -24,7 +24,7 @@ import {
   NotesField,
   QuantityField,
 } from '../../elements/forms/FormFields';
-import { centsIn, resolverOf } from '../../elements/forms/formRules';
+import { typedCents, resolverOf } from '../../elements/forms/formRules';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { PhotoField } from '../../elements/photos/PhotoField';
 import { inputOf, itemSchema, leastQuantity, startingValues, type ItemValues } from './itemForm';
@@ -51,7 +51,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
   const noun = updatedAt ? 'edit' : 'card';
   const draft = useDraft({ form, noun, photoOwner, target: () => ({ id, updatedAt }) });
   const [buy, sell, acquiredAt] = useWatch({ control, name: ['buy', 'sell', 'acquiredAt'] });
-  const atALoss = (centsIn(money, sell) ?? Infinity) < (centsIn(money, buy) ?? 0);
+  const atALoss = (typedCents(money, sell) ?? Infinity) < (typedCents(money, buy) ?? 0);
   const lotCents = ledger.items.get(id)?.lotCents;
 
   async function record(values: ItemValues) {

@@ -9,8 +9,8 @@ import type { DayKey } from '../../../shared/utils/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { tidyText } from '../../../shared/utils/text';
 import {
-  centsIn,
-  countIn,
+  typedCents,
+  typedCount,
   countProblem,
   moneyRule,
   nameRule,
@@ -70,9 +70,9 @@ export function inputOf(values: ItemValues, money: MoneyText): ItemInput {
     name: tidyText(values.name),
     setName: tidyText(values.setName) || null,
     condition: values.condition,
-    buyCents: centsIn(money, values.buy) ?? 0,
-    sellCents: centsIn(money, values.sell) ?? 0,
-    left: countIn(values.quantity) ?? 0,
+    buyCents: typedCents(money, values.buy) ?? 0,
+    sellCents: typedCents(money, values.sell) ?? 0,
+    left: typedCount(values.quantity) ?? 0,
     acquiredAt: values.acquiredAt,
     notes: values.notes.trim(),
   };

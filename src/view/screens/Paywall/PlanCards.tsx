@@ -5,7 +5,7 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { Icon } from '../../../design-system/components/Icon';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import { useComplete, useLedger } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import type { StackRoutes } from '../../../navigation/routes';
 import {
   FREE_ANALYTICS_DAYS,
@@ -66,7 +66,7 @@ export function Offer(props: { reason: Reason; premium: boolean; price: string }
 /** The free limits, and how much of each is used. */
 export function FreePlan({ reason }: { reason: Reason }) {
   const ledger = useLedger();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const shadeOf = (what: Reason) => (what === reason ? 'warningInk' : undefined);
   return (
     <Card title="Free plan">

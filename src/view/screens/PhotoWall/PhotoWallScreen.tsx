@@ -8,7 +8,7 @@ import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useComplete, useLedger } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { photosByDay } from '../../../shared/ledger/photos/photos';
 import { counted } from '../../../shared/utils/text';
@@ -24,7 +24,7 @@ type Days = ReturnType<typeof photosByDay>;
 
 function Grid({ days, width }: { days: Days; width: number }) {
   const ledger = useLedger();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const { margin } = useLayout();
   const { paddingBottom } = useScrollPadding();
   const inner = width - 2 * margin;
@@ -65,7 +65,7 @@ function Grid({ days, width }: { days: Days; width: number }) {
 
 export function PhotoWallScreen() {
   const days = photosByDay(useLedger());
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const openNew = useOpenNew();
   const [width, setWidth] = useState(0);
   const total = sumBy(days, day => day.photos.length);

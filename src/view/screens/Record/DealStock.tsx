@@ -5,7 +5,7 @@ import { Card } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
 import { Notice } from '../../../design-system/components/Notice';
-import { useComplete, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useAppNavigation } from '../../../navigation/routes';
 import { itemsOfDeal } from '../../../shared/ledger/changes/items';
@@ -20,7 +20,7 @@ export function DealStock({ deal }: { deal: Deal }) {
   const open = useOpenNew();
   const ledger = useLedger();
   const money = useMoney();
-  if (!useComplete()) return <WaitingNotice />;
+  if (!useHistoryReady()) return <WaitingNotice />;
   const { items, addedTwice } = itemsOfDeal(ledger, deal);
   const untracked = untrackedOf(ledger, deal);
   return (

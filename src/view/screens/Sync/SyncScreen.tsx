@@ -3,7 +3,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
 import { Txt } from '../../../design-system/components/Txt';
-import { useComplete } from '../../../hooks/useLedger';
+import { useHistoryReady } from '../../../hooks/useLedger';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
@@ -14,7 +14,7 @@ import { useSync } from './useSync';
 
 export function SyncScreen() {
   const { state, startExport, startImport, apply, cancel } = useSync();
-  const complete = useComplete();
+  const complete = useHistoryReady();
   const lastExportAt = useAppSelector(({ settings }) => settings.lastExportAt);
   const instantText = useInstantText();
   const disabled = !complete || state.step === 'working';
