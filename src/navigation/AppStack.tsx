@@ -6,17 +6,25 @@ import { usePalette, useScheme } from '../design-system/palette';
 import { useAppSelector } from '../shared/redux/hooks';
 import { CalendarScreen } from '../view/screens/Calendar/CalendarScreen';
 import { CardDatabaseScreen } from '../view/screens/CardDatabase/CardDatabaseScreen';
+import { CashBoxScreen } from '../view/screens/CashBox/CashBoxScreen';
 import { CostSheet } from '../view/screens/DailyCosts/CostSheet';
 import { DailyCostsScreen } from '../view/screens/DailyCosts/DailyCostsScreen';
 import { DealCardsSheet } from '../view/screens/DealCards/DealCardsSheet';
 import { EntrySheet } from '../view/screens/Entry/EntrySheet';
+import { ImportCardsScreen } from '../view/screens/ImportCards/ImportCardsScreen';
 import { ItemScreen } from '../view/screens/Item/ItemScreen';
 import { ItemSheet } from '../view/screens/ItemForm/ItemSheet';
+import { NeedsCostScreen } from '../view/screens/NeedsCost/NeedsCostScreen';
 import { PaywallSheet } from '../view/screens/Paywall/PaywallSheet';
 import { PhotoViewerScreen } from '../view/screens/PhotoViewer/PhotoViewerScreen';
 import { PhotoWallScreen } from '../view/screens/PhotoWall/PhotoWallScreen';
 import { RecordScreen } from '../view/screens/Record/RecordScreen';
+import { RefundSheet } from '../view/screens/Refund/RefundSheet';
+import { ShowScreen } from '../view/screens/Shows/ShowScreen';
+import { ShowSheet } from '../view/screens/Shows/ShowSheet';
+import { ShowsScreen } from '../view/screens/Shows/ShowsScreen';
 import { SyncScreen } from '../view/screens/Sync/SyncScreen';
+import { UntrackedScreen } from '../view/screens/Untracked/UntrackedScreen';
 import { AppTabs } from './AppTabs';
 import { stackFrame } from './RouteFrame';
 import type { StackRoutes } from './routes';
@@ -62,6 +70,12 @@ export function AppStack() {
         <Stack.Screen name="Item" component={ItemScreen} />
         <Stack.Screen name="Calendar" component={CalendarScreen} />
         <Stack.Screen name="DailyCosts" component={DailyCostsScreen} />
+        <Stack.Screen name="NeedsCost" component={NeedsCostScreen} />
+        <Stack.Screen name="Untracked" component={UntrackedScreen} />
+        <Stack.Screen name="ImportCards" component={ImportCardsScreen} />
+        <Stack.Screen name="CashBox" component={CashBoxScreen} />
+        <Stack.Screen name="Shows" component={ShowsScreen} />
+        <Stack.Screen name="Show" component={ShowScreen} />
         <Stack.Screen name="PhotoWall" component={PhotoWallScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="CardDatabase" component={CardDatabaseScreen} />
@@ -70,6 +84,8 @@ export function AppStack() {
           <Stack.Screen name="ItemForm" component={ItemSheet} />
           <Stack.Screen name="DealCards" component={DealCardsSheet} />
           <Stack.Screen name="CostForm" component={CostSheet} />
+          <Stack.Screen name="ShowForm" component={ShowSheet} />
+          <Stack.Screen name="Refund" component={RefundSheet} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen name="Paywall" component={PaywallSheet} />
         </Stack.Group>

@@ -29,6 +29,14 @@ export type StackRoutes = {
   Calendar: undefined;
   DailyCosts: { dayKey?: DayKey };
   CostForm: Restorable & { dayKey: DayKey; id?: string };
+  NeedsCost: { from: DayKey; to: DayKey };
+  Untracked: { from: DayKey; to: DayKey };
+  ImportCards: undefined;
+  CashBox: { dayKey: DayKey };
+  Shows: undefined;
+  Show: { id: string };
+  ShowForm: Restorable & { id?: string; dayKey?: DayKey };
+  Refund: Restorable & { order: TransactionRef };
   PhotoWall: undefined;
   /** One record's photos, or all of them when there is no `ownerId`. */
   PhotoViewer: { photoId: string; ownerId?: string };

@@ -1,0 +1,3 @@
+export function CashBoxScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ImportCardsScreen() {
+  return null;
+}

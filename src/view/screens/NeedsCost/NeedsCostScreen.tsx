@@ -1,0 +1,3 @@
+export function NeedsCostScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShowSheet() {
+  return null;
+}

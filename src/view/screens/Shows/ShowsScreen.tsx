@@ -1,0 +1,3 @@
+export function ShowsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UntrackedScreen() {
+  return null;
+}
