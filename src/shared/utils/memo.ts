@@ -10,3 +10,13 @@ export function perObject<K extends object, V>(compute: (key: K) => V): (key: K)
     return result;
   };
 }
+
+/** Remembers a result for each text, for as long as the function that it returns is in use. */
+export function perText<V>(compute: (text: string) => V): (text: string) => V {
+  const results = new Map<string, V>();
+  return text => {
+    let result = results.get(text);
+    if (result === undefined && !results.has(text)) results.set(text, (result = compute(text)));
+    return result as V;
+  };
+}

@@ -1,0 +1,25 @@
+import { perText } from '../../../utils/memo';
+import { foldText } from '../../../utils/text';
+import type { Condition } from '../../model/records';
+
+/** What tells one card from another, in a list and in stock. */
+export interface Identity {
+  name: string;
+  setName: string | null;
+  number?: string;
+  variant?: string;
+  condition: Condition;
+}
+
+/** A spreadsheet drops the zeros that lead a number. */
+const numberKey = (number: string) => foldText(number).replace(/(^|\D)0+(?=\d)/g, '$1');
+
+/** The same words in any order, since columns come in any order. */
+const variantKey = (variant: string) => foldText(variant).split(/[ ,]+/).sort().join(' ');
+
+/** Gives equal keys to the same card, however it is spelled. Lists repeat themselves, so it remembers. */
+export function keyMaker(): (card: Identity) => string {
+  const [set, number, variant] = [perText(foldText), perText(numberKey), perText(variantKey)];
+  return card =>
+    `${foldText(card.name)}\n${set(card.setName ?? '')}\n${number(card.number ?? '')}\n${variant(card.variant ?? '')}\n${card.condition}`;
+}
