@@ -1,6 +1,7 @@
 import sumBy from 'lodash-es/sumBy';
 import { addDays, type DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
+import { searchFor, searchKey } from '../../utils/search';
 import type { Table } from '../../utils/table';
 import { compareText, foldText } from '../../utils/text';
 import { stockOf, type Stock } from '../costing/stock';
@@ -14,6 +15,10 @@ export type StockSort = 'age' | 'name' | 'profit';
 
 const keyed = perObject((item: InventoryItem) => ({ item, key: foldText(item.name) }));
 
+const searchKeyOf = perObject((item: InventoryItem) =>
+  searchKey(item.name, item.setName, item.notes),
+);
+
 const byAge = (a: InventoryItem, b: InventoryItem) =>
   compareText(a.acquiredAt, b.acquiredAt) ||
   compareText(a.createdAt, b.createdAt) ||
@@ -25,7 +30,8 @@ const byName = perObject((items: Table<InventoryItem>) =>
     .values()
     .filter(isLive)
     .map(keyed)
-    .sort((a, b) => compareText(a.key, b.key) || byAge(a.item, b.item)),
+    .sort((a, b) => compareText(a.key, b.key) || byAge(a.item, b.item))
+    .map(({ item }) => item),
 );
 
 /** Tells whether stock has been held too long, as of a day. */
@@ -36,8 +42,8 @@ export function staleOn(today: DayKey): (stock: Stock) => boolean {
 
 const listedStock = perObject((ledger: Ledger) =>
   byName(ledger.items)
-    .map(({ item, key }) => ({ key, stock: stockOf(ledger, item) }))
-    .filter(({ stock }) => stock.listed),
+    .map(item => stockOf(ledger, item))
+    .filter(stock => stock.listed),
 );
 
 export function countItems(ledger: Ledger): number {
@@ -48,16 +54,16 @@ export function listStock(
   ledger: Ledger,
   view: { filter: StockFilter; sort: StockSort; query: string; today: DayKey },
 ): Stock[] {
-  const needle = foldText(view.query);
+  const { words, matches } = searchFor(view.query);
   const passes = {
     all: () => true,
     inStock: (stock: Stock) => stock.left > 0,
     sold: (stock: Stock) => stock.left === 0,
     stale: staleOn(view.today),
   }[view.filter];
-  const rows = listedStock(ledger)
-    .filter(({ key, stock }) => key.includes(needle) && passes(stock))
-    .map(({ stock }) => stock);
+  const rows = listedStock(ledger).filter(
+    stock => passes(stock) && (words.length === 0 || matches(searchKeyOf(stock.item))),
+  );
   if (view.sort === 'age') return rows.sort((a, b) => byAge(a.item, b.item));
   return view.sort === 'profit' ? rows.sort((a, b) => b.potentialCents - a.potentialCents) : rows;
 }
@@ -70,18 +76,19 @@ export function stockTotals(rows: readonly Stock[]) {
   };
 }
 
-/** In-stock items that match what was typed: names that start with it, then names that hold it. */
-export function suggestStock(ledger: Ledger, typed: string, limit: number): Stock[] {
-  const needle = foldText(typed);
+/** In-stock items that match what was typed: names that start with it, then the other matches. */
+export function suggestStock(ledger: Ledger, typed: string, limit = Infinity): Stock[] {
+  const search = searchFor(typed);
   const starts: Stock[] = [];
-  const holds: Stock[] = [];
-  for (const { item, key } of byName(ledger.items)) {
-    const at = key.indexOf(needle);
-    const found = at === 0 ? starts : holds;
-    if (at < 0 || found.length >= limit) continue;
+  const others: Stock[] = [];
+  for (const item of byName(ledger.items)) {
+    const key = searchKeyOf(item);
+    if (!search.matches(key)) continue;
+    const found = search.starts(key) ? starts : others;
+    if (found.length >= limit) continue;
     const stock = stockOf(ledger, item);
     if (stock.left > 0) found.push(stock);
     if (starts.length >= limit) break;
   }
-  return [...starts, ...holds].slice(0, limit);
+  return [...starts, ...others].slice(0, limit);
 }
