@@ -1,4 +1,5 @@
 import type { DayKey } from '../utils/days';
+import { DRAFT_VERSION, upgradeDraft } from './draftUpgrade';
 import { storedValue } from './keyValue';
 
 /** The record that saving a form stores, and its version when the form opened. */
@@ -9,11 +10,30 @@ export interface DraftTarget {
   updatedAt: string | null;
 }
 
-/** The form that is open, as far as it has been filled in. */
+/** A form, as far as it has been filled in. */
 export interface Draft {
   route: { name: string; params?: object };
   values: object;
   target: DraftTarget;
 }
 
-export const storedDraft = storedValue<Draft>('draft');
+/** The first release stored no version. */
+export type VersionedDraft = Draft & { version?: number };
+
+const open = storedValue<VersionedDraft>('draft');
+const held = storedValue<VersionedDraft[]>('held');
+
+const versioned = (draft: Draft): VersionedDraft => ({ ...draft, version: DRAFT_VERSION });
+
+/** The form that is open. */
+export const storedDraft = {
+  read: () => open.read().then(found => found && upgradeDraft(found)),
+  write: (draft: Draft) => open.write(versioned(draft)),
+  remove: open.remove,
+};
+
+/** The sales and deals that are on hold, oldest first. */
+export const storedHolds = {
+  read: () => held.read().then(found => (found ?? []).flatMap(one => upgradeDraft(one) ?? [])),
+  write: (drafts: readonly Draft[]) => held.write(drafts.map(versioned)),
+};

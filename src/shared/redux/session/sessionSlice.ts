@@ -1,6 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Kind, TransactionRef } from '../../ledger/model/records';
 import type { Draft } from '../../services/drafts';
 import type { DayKey } from '../../utils/days';
+
+/** What the entry sheet opens on: a new record, or `edit`. */
+export interface EntryRequest {
+  kind: Kind;
+  edit?: TransactionRef;
+  /** Adds the record to this day, whenever it is finished. */
+  forDay?: DayKey;
+  /** Starts with this card linked. */
+  itemId?: string;
+  /** The values that it held at the last launch, or when it was put on hold. */
+  restored?: object;
+  /** The record's id, if it comes from hold. */
+  heldId?: string;
+}
 
 interface Session {
   phase: 'opening' | 'otherTab' | 'failed' | 'open';
@@ -8,6 +23,10 @@ interface Session {
   today: DayKey;
   /** The unsaved form found at launch. */
   draft: Draft | null;
+  /** Sales and deals on hold, oldest first. */
+  held: Draft[];
+  /** The entry sheet, which is open while it has a request. `turn` counts its closings. */
+  entry: { request: EntryRequest | null; turn: number };
   /** The seller chose to go on without the files that cannot be read. */
   gapsAccepted: boolean;
 }
@@ -17,6 +36,8 @@ const initialState: Session = {
   failure: '',
   today: '',
   draft: null,
+  held: [],
+  entry: { request: null, turn: 0 },
   gapsAccepted: false,
 };
 
@@ -27,7 +48,14 @@ export const sessionSlice = createSlice({
     sessionChanged(state, action: PayloadAction<Partial<Session>>) {
       Object.assign(state, action.payload);
     },
+    /** A sheet that is already open keeps what it holds. */
+    openEntry({ entry }, action: PayloadAction<EntryRequest>) {
+      entry.request ??= action.payload;
+    },
+    closeEntry(state) {
+      state.entry = { request: null, turn: state.entry.turn + 1 };
+    },
   },
 });
 
-export const { sessionChanged } = sessionSlice.actions;
+export const { sessionChanged, openEntry, closeEntry } = sessionSlice.actions;

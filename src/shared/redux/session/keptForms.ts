@@ -1,0 +1,70 @@
+import { storedDraft, storedHolds, type Draft } from '../../services/drafts';
+import type { AppState, Thunk } from '../store';
+import { openEntry, sessionChanged, type EntryRequest } from './sessionSlice';
+
+/** The name under which the entry sheet's draft is stored. */
+export const ENTRY_FORM = 'Entry';
+
+const requestOf = ({ route, values }: Draft) =>
+  ({ ...route.params, restored: values }) as EntryRequest;
+
+const without = (held: readonly Draft[], id: string | undefined) =>
+  held.filter(draft => draft.target.id !== id);
+
+/** The records whose forms are open or on hold, and whose photos must therefore wait. */
+export function selectKeptFormIds({ session: { draft, held, entry } }: AppState): string[] {
+  const ids = [draft?.target.id, entry.request?.heldId, ...held.map(({ target }) => target.id)];
+  return ids.filter(id => id !== undefined);
+}
+
+/**
+ * Brings back, at launch, what was on hold and the form that was open. A sheet is stored in its new
+ * place before it leaves the old one, so one that is found in both counts as open.
+ */
+export const restoreForms =
+  (found: Draft | null, wasSaved: boolean): Thunk<Promise<void>> =>
+  async dispatch => {
+    const stored = await storedHolds.read();
+    const held = without(stored, found?.target.id);
+    const draft = wasSaved ? null : found;
+    dispatch(sessionChanged({ draft, held }));
+    if (draft?.route.name === ENTRY_FORM) dispatch(openEntry(requestOf(draft)));
+    const tidy = async () => {
+      if (held.length < stored.length) await storedHolds.write(held);
+      if (wasSaved) await storedDraft.remove();
+    };
+    await tidy().catch(() => undefined);
+  };
+
+/** Stores what is on hold now. */
+export const storeHolds = (): Thunk<Promise<void>> => (_, getState) =>
+  storedHolds.write(getState().session.held);
+
+/** Puts the open sheet aside, or rejects if that cannot be stored. */
+export const holdEntry =
+  (draft: Draft): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const others = without(getState().session.held, draft.target.id);
+    dispatch(sessionChanged({ held: [...others, draft] }));
+    try {
+      await dispatch(storeHolds());
+    } catch (error) {
+      dispatch(sessionChanged({ held: others }));
+      throw error;
+    }
+  };
+
+/** Opens a sheet that is on hold. If the move cannot be stored, a restart finds it still held. */
+export const resumeEntry =
+  (id: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const { held, entry } = getState().session;
+    const draft = held.find(({ target }) => target.id === id);
+    if (!draft || entry.request) return;
+    dispatch(openEntry({ ...requestOf(draft), heldId: id }));
+    dispatch(sessionChanged({ held: without(held, id) }));
+    await storedDraft
+      .write(draft)
+      .then(() => dispatch(storeHolds()))
+      .catch(() => undefined);
+  };
