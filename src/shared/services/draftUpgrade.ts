@@ -19,6 +19,6 @@ export function upgradeDraft({ version = 1, ...draft }: VersionedDraft): Draft |
   if (version > DRAFT_VERSION) return null;
   const values = steps
     .slice(version - 1)
-    .reduce((older, step) => step[draft.route.name]?.(older) ?? older, { ...draft.values });
+    .reduce<Values>((older, step) => step[draft.route.name]?.(older) ?? older, { ...draft.values });
   return { ...draft, values };
 }
