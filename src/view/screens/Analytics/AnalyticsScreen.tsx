@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
@@ -11,6 +10,7 @@ import { useOpenNew } from '../../../hooks/useOpenNew';
 import { rankCards, type CardEarnings } from '../../../shared/ledger/reports/ranking';
 import { totalsIn } from '../../../shared/ledger/reports/totals';
 import { kindLooks } from '../../elements/records/transactionText';
+import { LongList } from '../../elements/shell/LongList';
 import { Screen, useScrollPadding } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { ProfitCard } from '../../elements/totals/ProfitCard';
@@ -67,13 +67,12 @@ export function AnalyticsScreen() {
       title="Analytics"
       subtitle={from === to ? dates.withWeekday(to) : `${dates.short(from)} – ${dates.short(to)}`}
     >
-      <FlashList
+      <LongList
         data={report?.cards}
         keyExtractor={keyOf}
         renderItem={renderCard}
         ListHeaderComponent={header}
         contentContainerStyle={useScrollPadding()}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
   );

@@ -1,0 +1,37 @@
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export type LongListRef<Row> = FlashListRef<Row>;
+
+/** A row's size is reported after it is drawn, by when the list may have become too short for it. */
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number; ref?: Ref<View> }) {
+  const list = useFlashListContext();
+  return (
+    <View {...view} onLayout={event => list?.getRef()?.getLayout(index) && onLayout?.(event)} />
+  );
+}
+
+const unanchored = { disabled: true };
+
+/**
+ * FlashList, kept from reading past its last row, where it throws. It changes its own layouts while
+ * it renders, so `data` must never come from a render that React may abandon: see `useTrailing`.
+ */
+export function LongList<Row>(props: FlashListProps<Row> & { ref?: Ref<LongListRef<Row>> }) {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={unanchored}
+      {...props}
+      CellRendererComponent={Cell}
+      // A spare row can keep an index that a filter has taken away.
+      maxItemsInRecyclePool={0}
+    />
+  );
+}
