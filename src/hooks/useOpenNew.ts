@@ -3,15 +3,16 @@ import type { Limited } from '../shared/ledger/changes/limits';
 import type { TransactionRef } from '../shared/ledger/model/records';
 import { useAppDispatch } from '../shared/redux/hooks';
 import { hasRoomFor } from '../shared/redux/ledger/commit';
+import { usePaywall } from './usePaywall';
 
-/** Opens the form for a new record, or the Paywall where the free plan has no room for one. */
+/** Opens the form for a new record, by way of the Paywall where the free plan has no room. */
 export function useOpenNew() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const offerPremium = usePaywall();
 
   async function ifRoomFor(what: Limited, open: () => void) {
-    if (await dispatch(hasRoomFor(what))) open();
-    else navigation.navigate('Paywall', { reason: what });
+    if ((await dispatch(hasRoomFor(what))) || (await offerPremium({ reason: what }))) open();
   }
 
   return {

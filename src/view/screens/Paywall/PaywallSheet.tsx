@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
+import { Notice } from '../../../design-system/components/Notice';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
+import { usePaywallAnswer } from '../../../hooks/usePaywall';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAppSelector } from '../../../shared/redux/hooks';
+import { useAppSelector, useAppStore } from '../../../shared/redux/hooks';
 import { selectPremium } from '../../../shared/redux/ledger/selectors';
 import { billing } from '../../../shared/services/billing/billing';
 import { DemoStore } from './DemoStore';
@@ -25,6 +27,15 @@ function usePrice() {
   return { price, ask };
 }
 
+/** The confirmation that was showing as the Paywall opened over it, such as "Buy-in saved". */
+function useCoveredMessage() {
+  const store = useAppStore();
+  return useState(() => {
+    const { toast } = store.getState().toasts;
+    return toast && toast.until > Date.now() ? toast.message : null;
+  })[0];
+}
+
 export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
   const { reason } = route.params;
   const premium = useAppSelector(selectPremium);
@@ -39,6 +50,8 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
   useEffect(() => {
     if (openedFree && premium) close();
   }, [openedFree, premium, close]);
+  usePaywallAnswer();
+  const covered = useCoveredMessage();
 
   function retry() {
     forget();
@@ -73,12 +86,13 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
 
   return (
     <Sheet title="Premium" onClose={close} footer={!premium && footer}>
+      {reason && covered && <Notice tone="success" message={covered} />}
       <Offer
         reason={reason}
         premium={premium}
         price={price ? `${price} a month${billing.demo ? ' (demo)' : ''}` : 'Monthly subscription'}
       />
-      {!premium && <FreePlan reason={reason} />}
+      {!premium && <FreePlan {...route.params} />}
       <View>
         <Txt type="small" shade="inkSoft" align="center">
           Premium is charged to your store account and renews every month until you cancel it in the

@@ -13,6 +13,7 @@ import {
   usedSlots,
   type Limited,
 } from '../../../shared/ledger/changes/limits';
+import { wayToFit } from './wayToFit';
 
 type Reason = StackRoutes['Paywall']['reason'];
 
@@ -63,13 +64,18 @@ export function Offer(props: { reason: Reason; premium: boolean; price: string }
   );
 }
 
-/** The free limits, and how much of each is used. */
-export function FreePlan({ reason }: { reason: Reason }) {
+/** The free limits, how much of each is used, and what it would take to stay within them. */
+export function FreePlan({ reason }: StackRoutes['Paywall']) {
   const ledger = useLedger();
   const complete = useHistoryReady();
   const shadeOf = (what: Reason) => (what === reason ? 'warningInk' : undefined);
   return (
     <Card title="Free plan">
+      {complete && reason && reason !== 'analytics' && (
+        <Txt type="strong" shade="warningInk">
+          {wayToFit(reason, usedSlots(ledger, reason))}
+        </Txt>
+      )}
       <View style={flow.tight}>
         {(Object.keys(limited) as Limited[]).map(what => (
           <FigureLine
