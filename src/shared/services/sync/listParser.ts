@@ -1,4 +1,5 @@
 import { InvalidExport } from '../../ledger/exchange/exportFile';
+import { textOfUtf8 } from '../../utils/utf8';
 import { MEGABYTE } from './sizeLimit';
 
 const MAX_VALUE_MB = 4;
@@ -12,9 +13,7 @@ const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT
 
 function parse(bytes: string): unknown {
   try {
-    // Hermes has no TextDecoder.
-    const text = bytes.replace(/[\x80-\xff]+/g, run => decodeURIComponent(escape(run)));
-    return JSON.parse(text.replace(/^\ufeff/, ''));
+    return JSON.parse(textOfUtf8(bytes).replace(/^\ufeff/, ''));
   } catch (error) {
     throw new InvalidExport(error instanceof URIError ? NOT_UTF8 : NOT_JSON);
   }

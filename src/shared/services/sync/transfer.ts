@@ -1,17 +1,27 @@
 import {
   appendFile,
   CachesDirectoryPath,
+  exists,
   mkdir,
   read,
+  readdir,
   stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import Share from 'react-native-share';
+import { utf8Of } from '../../utils/bytes';
 import { Refusal } from '../../utils/refusal';
+import { typeOfFile } from './fileTypes';
 import { refuseOversized } from './sizeLimit';
-import type { Transfer } from './transfer.types';
+import type { Transfer, Write } from './transfer.types';
 
 const COPY_NAME = 'import.json';
 
@@ -19,19 +29,69 @@ const COPY_NAME = 'import.json';
 const exportsFolder = () => `${CachesDirectoryPath}/exports`;
 const discard = (path: string) => unlink(path).catch(() => undefined);
 const sizeOf = async (path: string) => Number((await stat(path)).size);
+const wasCancelled = (error: unknown) =>
+  isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
 
 /** Any type of file, because a mail or chat app may have renamed it. */
 async function choose() {
   try {
     return (await pick())[0];
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    if (wasCancelled(error)) return null;
     throw error;
   }
 }
 
 // Bytes go through as base64, because the file library's own UTF-8 conversion is slow JavaScript.
+async function writeWhole(path: string, write: Write) {
+  let size = 0;
+  const appendBytes = (bytes: string) => {
+    size += bytes.length;
+    return appendFile(path, btoa(bytes), 'base64');
+  };
+  try {
+    await mkdir(exportsFolder());
+    await writeFile(path, '', 'base64');
+    await write(text => appendBytes(utf8Of(text)), appendBytes);
+    // iOS resolves without writing when it cannot open the file.
+    if ((await sizeOf(path)) !== size) throw new Error(`${path} could not be written`);
+  } catch (error) {
+    await discard(path);
+    throw error;
+  }
+}
+
+/** The app that takes the file may read it later, so it stays until the next launch. */
+async function share(path: string, name: string): Promise<boolean> {
+  const options = { url: `file://${encodeURI(path)}`, type: typeOfFile(name), failOnCancel: false };
+  const { success } = await Share.open(options).catch(() => {
+    throw new Refusal('The file could not be shared. Try again, and choose another app');
+  });
+  return success;
+}
+
+async function save(path: string, name: string): Promise<boolean> {
+  try {
+    const [{ error }] = await saveDocuments({
+      sourceUris: [`file://${encodeURI(path)}`],
+      fileName: name,
+      mimeType: typeOfFile(name),
+    });
+    if (error) throw new Error(error);
+  } catch (error) {
+    if (wasCancelled(error)) return false;
+    throw new Refusal(
+      'The file could not be saved there. Free some space or choose another place, and try again',
+    );
+  }
+  // iOS has moved the file, and Android has copied it.
+  await discard(path);
+  return true;
+}
+
 export const transfer: Transfer = {
+  hasShareSheet: true,
+
   async pick() {
     const chosen = await choose();
     if (!chosen) return null;
@@ -43,6 +103,7 @@ export const transfer: Transfer = {
     if (copy.status !== 'success') {
       // Android will not copy an empty file.
       if (chosen.size === 0) return { size: 0, read: async () => '', close: async () => {} };
+      await discardCopies();
       throw new Refusal(
         'The file could not be opened. Save it to this device, free some space, and try again',
       );
@@ -51,36 +112,28 @@ export const transfer: Transfer = {
     return {
       size: await sizeOf(path),
       read: async (position, length) => atob(await read(path, length, position, 'base64')),
-      // The picker gives each copy a folder of its own.
       close: () => discard(path.slice(0, path.lastIndexOf('/'))),
     };
   },
 
-  async send(name, write) {
+  async make(name, write) {
     const path = `${exportsFolder()}/${name}`;
-    try {
-      let size = 0;
-      await mkdir(exportsFolder());
-      await writeFile(path, '', 'base64');
-      await write(text => {
-        size += text.length;
-        return appendFile(path, btoa(text), 'base64');
-      });
-      // iOS resolves without writing when it cannot open the file.
-      if ((await sizeOf(path)) !== size) throw new Error(`${name} could not be written`);
-    } catch (error) {
-      await discard(path);
-      throw error;
-    }
-    // The app that takes the file may read it later, so it stays until the next launch.
-    await Share.open({
-      url: `file://${path}`,
-      type: 'application/json',
-      failOnCancel: false,
-    }).catch(() => {
-      throw new Refusal('The file could not be shared. Export again and choose another app');
-    });
+    await writeWhole(path, write);
+    return to => (to === 'share' ? share : save)(path, name);
   },
 
-  sweep: () => discard(exportsFolder()),
+  send: async (name, write, to = 'share') => (await transfer.make(name, write))(to),
+
+  async sweep() {
+    await discard(exportsFolder());
+    await discardCopies();
+  },
 };
+
+/** The picker gives each copy a folder of its own, which a kill or a full disk leaves behind. */
+async function discardCopies() {
+  for (const name of await readdir(CachesDirectoryPath).catch(() => [])) {
+    const folder = `${CachesDirectoryPath}/${name}`;
+    if (await exists(`${folder}/${COPY_NAME}`).catch(() => false)) await discard(folder);
+  }
+}

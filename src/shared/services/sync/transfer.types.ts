@@ -1,21 +1,40 @@
-/** A file that the seller chose. */
-export interface PickedFile {
+/** Bytes that can be read in any order. */
+export interface ByteSource {
   size: number;
   /** Up to `length` bytes, one character each, from a position before the end. */
   read(position: number, length: number): Promise<string>;
+}
+
+/** A file that the seller chose. */
+export interface PickedFile extends ByteSource {
   /** Never rejects. */
   close(): Promise<void>;
 }
 
-/** Adds ASCII text to the end of a file. */
+/** Adds text to the end of a file, as UTF-8. */
 export type Append = (text: string) => Promise<void>;
+
+/** Adds bytes, one character each. A browser that already stores them refers to `stored`. */
+export type AppendBytes = (bytes: string, stored?: Blob) => Promise<void>;
+
+export type Write = (append: Append, appendBytes: AppendBytes) => Promise<void>;
+
+/** The share sheet, or "Save to device". A browser has one way out: a download. */
+export type Destination = 'share' | 'device';
+
+/** Offers a written file, and resolves with whether it left. If not, it can be offered again. */
+export type Offer = (to: Destination) => Promise<boolean>;
 
 /** How files leave and enter the device. */
 export interface Transfer {
+  /** Whether the two destinations differ here. */
+  hasShareSheet: boolean;
   /** Null when the seller backs out. */
   pick(): Promise<PickedFile | null>;
-  /** Makes a file of what `write` appends and offers it, unless any of it could not be written. */
-  send(name: string, write: (append: Append) => Promise<void>): Promise<void>;
+  /** Makes a file of what `write` appends, or nothing if any of it could not be written. */
+  make(name: string, write: Write): Promise<Offer>;
+  /** Makes a file and offers it. False when the seller closed the sheet, so it went nowhere. */
+  send(name: string, write: Write, to?: Destination): Promise<boolean>;
   /** Removes the files of earlier launches. Never rejects. */
   sweep(): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import { blobOfBytes, bytesOfBlob } from './blobs.web';
+import { typeOfFile } from './fileTypes';
 import type { Transfer } from './transfer.types';
 
 /** A download has long begun by then. */
@@ -12,35 +14,41 @@ function choose(): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
-function bytesOf(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsBinaryString(blob);
-  });
-}
-
 export const transfer: Transfer = {
+  hasShareSheet: false,
+
   async pick() {
     const file = await choose();
     if (!file) return null;
     return {
       size: file.size,
-      read: (position, length) => bytesOf(file.slice(position, position + length)),
+      read: (position, length) => bytesOfBlob(file.slice(position, position + length)),
       close: async () => {},
     };
   },
 
-  async send(name, write) {
+  async make(name, write) {
     const parts: Blob[] = [];
-    await write(async text => {
-      parts.push(new Blob([text]));
-    });
-    const href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), KEEP_URL_MS);
+    const add = async (part: Blob) => {
+      parts.push(part);
+    };
+    await write(
+      text => add(new Blob([text])),
+      (bytes, stored) => add(stored ?? blobOfBytes(bytes)),
+    );
+    const file = new Blob(parts, { type: typeOfFile(name) });
+    // A blob for which there was no room says so only when it is read.
+    await file.slice(-1).arrayBuffer();
+    // A page is never told what became of a download.
+    return async () => {
+      const href = URL.createObjectURL(file);
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+      setTimeout(() => URL.revokeObjectURL(href), KEEP_URL_MS);
+      return true;
+    };
   },
+
+  send: async (name, write) => (await transfer.make(name, write))('device'),
 
   sweep: async () => {},
 };
