@@ -4,6 +4,7 @@ import { filesToKeep } from '../../ledger/photos/photoRetention';
 import { fileNameOf } from '../../ledger/photos/photos';
 import { photoFiles } from '../../services/photos/files';
 import { selectLedger } from '../ledger/selectors';
+import { selectKeptFormIds } from '../session/keptForms';
 import { loadHistory } from '../session/launch';
 import type { AppState, Thunk } from '../store';
 import { isAmong, photoActions, selectPhotoChanges } from './photoSlice';
@@ -18,9 +19,9 @@ const recover = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const found = (await dispatch(restoreChanges())) ?? [];
   await Promise.all([dispatch(advance()), dispatch(loadHistory())]);
   const state = getState();
-  const reopened = state.session.draft?.target.id;
+  const kept = selectKeptFormIds(state);
   const left = selectPhotoChanges(state).filter(
-    change => isAmong(found, change) && change.ownerId !== reopened,
+    change => isAmong(found, change) && !kept.includes(change.ownerId),
   );
   if (left.length === 0) return;
   const [wanted, unwanted] = partition(left, change => outlivesForm(selectLedger(state), change));

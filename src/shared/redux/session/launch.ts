@@ -10,6 +10,7 @@ import { Refusal } from '../../utils/refusal';
 import { counted } from '../../utils/text';
 import { selectLedger } from '../ledger/selectors';
 import type { Thunk } from '../store';
+import { restoreForms } from './keptForms';
 import { sessionChanged } from './sessionSlice';
 import { applySettings, changeSettings } from './settingsSlice';
 import { showProblem } from './toastSlice';
@@ -32,9 +33,9 @@ export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, sto
       { days: [today, found?.target.dayKey ?? today], inventory: !!found && !found.target.dayKey },
       deviceCurrency,
     );
-    const draft = found && !wasSaved(selectLedger(getState()), found.target) ? found : null;
-    if (found && !draft) storedDraft.remove().catch(() => undefined);
-    dispatch(sessionChanged({ phase: 'open', today, draft }));
+    const saved = !!found && wasSaved(selectLedger(getState()), found.target);
+    await dispatch(restoreForms(found, saved));
+    dispatch(sessionChanged({ phase: 'open', today }));
   } catch (error) {
     const failure =
       error instanceof Refusal
