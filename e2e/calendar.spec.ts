@@ -26,6 +26,14 @@ const day = (page: Page, date: string) => button(page, new RegExp(`^${date}(,|$)
 const month = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
+const unfold = (page: Page) => button(page, /show the whole month$/).click();
+
+/** Chooses a day of the month that a folded calendar is on. */
+async function choose(page: Page, date: string) {
+  await unfold(page);
+  await day(page, date).click();
+}
+
 async function showCalendar(page: Page) {
   await openTab(page, 'History');
   await button(page, 'Calendar').click();
@@ -115,13 +123,14 @@ test('a show day lists its records in time order, and its totals equal Historyâ€
 test('each day of a show has the photos of its own sale, buy-in or trade-in', async ({ page }) => {
   await openCalendar(page, show());
   const file = await imageFile(page, 'card.jpg');
+  await button(page, 'Today').click();
   const days = [
     ['January 1, 2027', 'Sale', 2],
     ['January 2, 2027', 'Trade-in', 1],
     ['January 3, 2027', 'Buy-in', 3],
   ] as const;
   for (const [date, kind, count] of days) {
-    await day(page, date).click();
+    await choose(page, date);
     await button(page, 'Add to this day').click();
     await button(sheet(page), kind).click();
     await fillEntry(page, {
@@ -133,8 +142,7 @@ test('each day of a show has the photos of its own sale, buy-in or trade-in', as
     await done(page);
   }
   for (const [date, kind, count] of days) {
-    await day(page, date).click();
-    await choice(page, `${kind}s`).click();
+    await choose(page, date);
     const thumb = button(page, new RegExp(`^${kind}, .*, ${count} photos?$`)).getByTestId(
       'row-photo',
     );
@@ -183,6 +191,50 @@ test('a forgotten sale goes on its past day, and stays there when edited', async
   await expect(button(page, 'Add to this day')).toHaveCount(0);
 });
 
+test('on the smallest phone, a dayâ€™s figures and first record are in sight', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { entries: show() });
+  await ring(page, 'Complete Sale', { amount: '45' });
+  await showCalendar(page);
+  await expect(figure(page, 'Revenue', '$45.00')).toBeInViewport({ ratio: 1 });
+  await expect(rows(page)).toBeInViewport({ ratio: 1 });
+  await choose(page, 'January 2, 2027');
+  await expect(figure(page, 'Net cash', '$390.00')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, /, 9:05.AM/)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the kind filter hides no new record, and stays behind with its day', async ({ page }) => {
+  await openCalendar(page, show());
+  await day(page, 'January 2, 2027').click();
+  await choice(page, 'Buy-ins').click();
+  await button(page, 'Add to this day').click();
+  await expect(sheet(page).getByRole('button')).toHaveText(['', 'Sale', 'Buy-in', 'Trade-in']);
+  await button(sheet(page), 'Sale').click();
+  await fillEntry(page, { amount: '7' });
+  await done(page);
+  await expect(choice(page, 'All')).toBeChecked();
+  await expect(button(page, /^Sale, .*Added later/)).toBeVisible();
+
+  await choice(page, 'Buy-ins').click();
+  await day(page, 'January 1, 2027').click();
+  await expect(rows(page)).toHaveText([/Eevee/]);
+  await day(page, 'January 2, 2027').click();
+  await expect(rows(page)).toHaveCount(6);
+});
+
+test('a record begun for today before midnight stays on that day', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-06T23:50-05:00');
+  await openCalendar(page);
+  await button(page, 'Add to this day').click();
+  await button(sheet(page), 'Sale').click();
+  await fillEntry(page, { amount: '45' });
+  await page.clock.fastForward('15:00');
+  await done(page);
+  await expect(day(page, 'January 6, 2027')).toHaveAccessibleName(/1 sale, revenue \$45.00$/);
+  await expect(day(page, 'January 7, 2027')).toHaveAccessibleName(/no records, today$/);
+  await expect(rows(page)).toBeInViewport({ ratio: 1 });
+});
+
 test('a past day is no way round the free limit', async ({ page }) => {
   await openCalendar(page, show(), false);
   await day(page, 'January 4, 2027').click();
@@ -220,8 +272,12 @@ test('arrows, swipes, the jump and the day steps move about', async ({ page }) =
   await button(page, 'February 2000').click();
   await expect(month(page, 'February 2000').getByRole('button')).toHaveCount(29);
 
+  await button(page, /choose month and year$/).click();
   await button(page, 'Today').click();
-  await expect(month(page, 'January 2027')).toBeVisible();
+  await expect(field(page, 'Year')).toHaveCount(0);
+  await expect(month(page, 'January 2027').getByRole('button')).toHaveCount(7);
+  await drag(page, { x: 100, y: 175 }, { x: 180, y: 0 });
+  await expect(day(page, 'January 2, 2027')).toHaveAccessibleName(/3 sales/);
   await expect(button(page, 'Next day with records')).toBeDisabled();
   for (const name of ['Sun, Jan 3', 'Sat, Jan 2', 'Fri, Jan 1', 'Sat, Nov 14']) {
     await button(page, 'Previous day with records').click();
@@ -251,6 +307,7 @@ test('the keyboard moves through the grid, across months', async ({ page }) => {
   }
   await page.keyboard.press('Enter');
   await expect(heading(page, 'Sat, Jan 2, 2027')).toBeVisible();
+  await expect(day(page, 'January 2, 2027')).toBeFocused();
   await page.keyboard.press('Tab');
   await expect(button(page, 'Previous day with records')).toBeFocused();
 });
@@ -261,17 +318,27 @@ test('a day of 1,000 records mounts few rows, and keeps its place after a detail
   const size = { orders: 1000, ordersPerDay: 1000, today: '2027-01-05' };
   await openCalendar(page, generateRecords(size));
   await day(page, 'January 5, 2027').click();
-  await expect(rows(page).first()).toBeVisible();
+  await rows(page).first().hover();
   await page.mouse.wheel(0, 20_000);
   await expect(month(page, 'January 2027')).not.toBeInViewport();
   await expect(button(page, /, 1[01]:\d\d.AM/).first()).toBeVisible();
-  const row = button(page, (await rows(page).first().getAttribute('aria-label')) ?? '').first();
-  await row.click({ trial: true });
-  const place = await row.boundingBox();
+  const label = await rows(page).evaluateAll(
+    all => all.find(each => Math.abs(each.getBoundingClientRect().y - 250) < 70)?.ariaLabel,
+  );
+  const row = button(page, label ?? '');
+  const top = async () => (await row.boundingBox())?.y ?? NaN;
+  // Scrolling back meets rows whose heights were only guessed, and must move by what is asked.
+  const place = (await top()) + 400;
+  const expectAt = (left: number) =>
+    expect.poll(async () => Math.abs((await top()) + left - place)).toBeLessThan(4);
+  for (const left of [300, 200, 100, 0]) {
+    await page.mouse.wheel(0, -100);
+    await expectAt(left);
+  }
   await row.click();
   await expect(button(page, 'Edit')).toBeVisible();
   await button(page, 'Back').click();
-  await expect.poll(() => row.boundingBox()).toEqual(place);
+  await expectAt(0);
   await expect(screen(page).getByText('Jan 5, 2027', { exact: true })).toBeInViewport();
   expect(await rows(page).count()).toBeLessThan(80);
 

@@ -9,24 +9,26 @@ import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
+import type { GridView } from './useMonthCursor';
 
 interface Props {
   title: string;
-  jumping: boolean;
-  onToggleJump: () => void;
+  view: GridView;
+  onView: (view: GridView) => void;
   canTurn: (step: 1 | -1) => boolean;
   onTurn: (step: 1 | -1) => void;
 }
 
-/** The month's name, which opens the jump to any other, and the two arrows. */
-export function MonthBar({ title, jumping, onToggleJump, canTurn, onTurn }: Props) {
+/** The month's name, which unfolds a week or opens the jump to any month, and the two arrows. */
+export function MonthBar({ title, view, onView, canTurn, onTurn }: Props) {
+  const jumping = view === 'year';
   const arrow = (step: 1 | -1) => ({ disabled: !canTurn(step), onPress: () => onTurn(step) });
   return (
     <View style={styles.bar}>
       <Touch
-        label={`${title}, choose month and year`}
+        label={`${title}, ${view === 'week' ? 'show the whole month' : 'choose month and year'}`}
         aria-expanded={jumping}
-        onPress={onToggleJump}
+        onPress={() => onView(view === 'month' ? 'year' : 'month')}
         style={styles.title}
       >
         <Txt type="header" maxScale={1.2} aria-live="polite" style={flow.shrink}>

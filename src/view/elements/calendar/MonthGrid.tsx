@@ -37,14 +37,15 @@ interface Props {
   autoFocus?: boolean;
 }
 
-/** A month of days to choose from: the calendar's, and the date picker's. */
+/** A month or a week of days to choose from: the calendar's, and the date picker's. */
 export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = false }: Props) {
-  const { day, within, moveTo } = cursor;
+  const { day, view, within, moveTo } = cursor;
   const dates = useDates();
   const today = useToday();
   const { textScale } = useLayout();
   const [weekStart] = useState(() => firstWeekday(deviceLocale()));
-  const [jumping, setJumping] = useState(false);
+  const folded = view === 'week';
+  const jumping = view === 'year';
   const cursorCell = useRef<View>(null);
   const wantsFocus = useRef(autoFocus);
   useEffect(() => {
@@ -56,15 +57,19 @@ export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = fals
   const canTurn = (step: number) => overlaps(monthOf(day, step), within);
 
   function turn(step: number) {
-    if (canTurn(step)) moveTo(addMonths(day, step));
-    setJumping(false);
+    if (canTurn(step)) moveTo(addMonths(day, step), 'month');
     return canTurn(step);
+  }
+
+  function turnWeek(step: number) {
+    const next = clampDay(addDays(day, 7 * step), within);
+    moveTo(next, 'week');
+    return next !== day;
   }
 
   function focus(dayKey: DayKey = day) {
     wantsFocus.current = jumping || clampDay(dayKey, within) !== day;
-    moveTo(dayKey);
-    setJumping(false);
+    moveTo(dayKey, folded ? 'week' : 'month');
   }
 
   const keys = onKeys({
@@ -93,16 +98,16 @@ export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = fals
 
   // Shorter months stretch to the height of six weeks, so that nothing moves under the thumb.
   const growth = typeScale.body.line * (Math.min(textScale, MAX_GRID_SCALE) - 1);
-  const height = 6 * (sizes.target + Math.max(0, growth)) + WEEKDAYS_HEIGHT;
+  const height = (folded ? 1 : 6) * (sizes.target + Math.max(0, growth)) + WEEKDAYS_HEIGHT;
   const title = dates.month(day);
   // Some languages' short weekdays are whole words.
   const letters = textScale > 1.3 || week.some(dayKey => dates.weekday(dayKey).length > 4);
   return (
-    <View style={styles.grid}>
+    <View style={!folded && styles.grid}>
       <MonthBar
         title={title}
-        jumping={jumping}
-        onToggleJump={() => setJumping(!jumping)}
+        view={view}
+        onView={next => moveTo(day, next)}
         canTurn={canTurn}
         onTurn={turn}
       />
@@ -126,9 +131,10 @@ export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = fals
               </Txt>
             ))}
           </View>
-          <MonthSwipe onTurn={turn}>
-            {weeksOf(day, weekStart).map((days, row) => (
-              <View key={row} style={styles.week}>
+          <MonthSwipe onTurn={folded ? turnWeek : turn}>
+            {(folded ? [week] : weeksOf(day, weekStart)).map(days => (
+              // A week keeps its key as the month folds, and so the keyboard's focus.
+              <View key={weekOf(days.find(Boolean) ?? day, weekStart)[0]} style={styles.week}>
                 {days.map((dayKey, at) =>
                   dayKey ? cell(dayKey) : <View key={at} style={flow.fill} />,
                 )}

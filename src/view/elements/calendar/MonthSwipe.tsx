@@ -10,12 +10,12 @@ const TURN_DP = 48;
 const FOLLOW = 0.4;
 
 interface Props {
-  /** Turns to the previous (-1) or next (1) month, and says whether there was one. */
+  /** Turns to the previous (-1) or next (1) page, and says whether there was one. */
   onTurn: (step: 1 | -1) => boolean;
   children: ReactNode;
 }
 
-/** A sideways swipe turns the month. An upward one is left to the page. */
+/** A sideways swipe turns the month or week. An upward one is left to the page. */
 export function MonthSwipe({ onTurn, children }: Props) {
   const [shift] = useState(() => new Animated.Value(0));
   const pan = Gesture.Pan()

@@ -1,39 +1,69 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Button } from '../../../design-system/components/Button';
-import { useAsk } from '../../../design-system/components/Dialog';
+import { useState } from 'react';
+import { Button, IconButton } from '../../../design-system/components/Button';
+import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
+import { Overlay } from '../../../design-system/components/Overlay';
+import { Sheet } from '../../../design-system/components/Sheet';
+import { Txt } from '../../../design-system/components/Txt';
 import { useDates, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
-import { kindLabels, kinds } from '../../../shared/ledger/model/records';
+import { kindLabels, kinds, type Kind } from '../../../shared/ledger/model/records';
 import type { DayKey } from '../../../shared/utils/days';
+import { kindLooks } from '../../elements/records/transactionText';
+
+const LABEL = 'Add to this day';
+
+interface Props {
+  dayKey: DayKey;
+  /** Drawn as the screen's main action. */
+  main?: boolean;
+  onAdding: () => void;
+}
 
 /** Asks which kind of record was forgotten, and opens its sheet on this day. */
-export function AddToDay({ dayKey, main }: { dayKey: DayKey; main?: boolean }) {
-  const ask = useAsk();
+export function AddToDay({ dayKey, main, onAdding }: Props) {
   const open = useOpenNew();
   const dates = useDates();
   const today = useToday();
+  const [asking, setAsking] = useState(false);
   if (dayKey > today) return null;
-  const past = dayKey < today;
+  const title = `Add to ${dates.withWeekday(dayKey)}`;
+  const ask = () => setAsking(true);
+  const close = () => setAsking(false);
 
-  async function add() {
-    const answer = await ask({
-      title: `Add to ${past ? dates.withWeekday(dayKey) : 'today'}`,
-      message: past
-        ? 'The record will count on that day, marked as added later.'
-        : 'Which kind of record is it?',
-      answers: kinds.map(kind => ({ label: kindLabels[kind] })),
-    });
-    const kind = kinds.find(each => kindLabels[each] === answer);
-    if (kind) await open.entry({ kind, ...(past && { forDay: dayKey }) });
+  function add(kind: Kind) {
+    close();
+    onAdding();
+    open.entry({ kind, forDay: dayKey });
   }
 
   return (
-    <Button
-      label="Add to this day"
-      glyph={Plus}
-      variant={main ? 'blue' : 'text'}
-      size={main ? 'medium' : 'small'}
-      onPress={add}
-    />
+    <>
+      {main ? (
+        <Button label={LABEL} glyph={Plus} onPress={ask} />
+      ) : (
+        <IconButton label={LABEL} glyph={Plus} look="blue" onPress={ask} />
+      )}
+      {asking && (
+        <Overlay label={title} onClose={close}>
+          <Sheet title={title} onClose={close}>
+            {dayKey < today && (
+              <Txt shade="inkSoft">The record will count on that day, marked as added later.</Txt>
+            )}
+            <MenuGroup>
+              {kinds.map(kind => (
+                <MenuLink
+                  key={kind}
+                  label={kindLabels[kind]}
+                  glyph={kindLooks[kind].glyph}
+                  tone={kindLooks[kind].tone}
+                  onPress={() => add(kind)}
+                />
+              ))}
+            </MenuGroup>
+          </Sheet>
+        </Overlay>
+      )}
+    </>
   );
 }

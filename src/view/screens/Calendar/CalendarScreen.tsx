@@ -1,35 +1,25 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useHistoryReady, useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
+import { useHistoryReady, useDates, useLedger, useToday } from '../../../hooks/useLedger';
 import type { Transaction } from '../../../shared/ledger/model/records';
 import { countedKinds } from '../../../shared/ledger/reports/calendarDays';
-import { unknownCostNote, type Totals } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
 import { allDays } from '../../../shared/utils/monthGrid';
 import { useMonthCursor } from '../../elements/calendar/useMonthCursor';
+import type { LongListRef } from '../../elements/shell/LongList';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
-import { TotalsHero } from '../../elements/totals/TotalsHero';
+import { AddToDay } from './AddToDay';
 import { DayBar } from './DayBar';
+import { DayHero } from './DayHero';
+import { DayLink, DayLinks } from './DayLinks';
 import { DayRecords } from './DayRecords';
 import { DayTotals } from './DayTotals';
 import { MonthCard } from './MonthCard';
 import { useDay } from './useDay';
-
-function DayHero({ totals }: { totals: Totals }) {
-  const { show } = useMoney();
-  const figures = [
-    { label: 'Gross profit', value: show(totals.grossCents) },
-    { label: 'Net cash', value: show(totals.netCashCents) },
-  ];
-  return <TotalsHero totals={totals} figures={figures} note={unknownCostNote(totals, show)} />;
-}
 
 export function CalendarScreen() {
   const ledger = useLedger();
@@ -38,23 +28,28 @@ export function CalendarScreen() {
   const complete = useHistoryReady();
   const { tablet } = useLayout();
   const [selected, setSelected] = useState(today);
-  const [unfolded, setUnfolded] = useState(false);
-  const cursor = useMonthCursor(today, allDays);
+  const [itemised, setItemised] = useState(false);
   const day = useDay(ledger, selected);
-  const { totals } = day;
+  const { totals, records } = day;
+  const cursor = useMonthCursor(today, allDays, totals ? 'week' : 'month');
+  // A tablet has room for the month beside the day.
+  const view = tablet && cursor.view === 'week' ? 'month' : cursor.view;
+  const list = useRef<LongListRef<Transaction>>(null);
 
-  const list = useRef<FlashListRef<Transaction>>(null);
-
-  // On a phone the grid is in the list, and must stay under the thumb that chose the day.
-  function select(dayKey: DayKey, toTop = tablet) {
+  function select(dayKey: DayKey) {
     setSelected(dayKey);
-    cursor.moveTo(dayKey);
-    if (toTop) list.current?.scrollToOffset({ offset: 0, animated: false });
+    cursor.moveTo(dayKey, 'week');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   const month = (
     <>
-      <MonthCard ledger={ledger} cursor={cursor} selected={selected} onSelect={select} />
+      <MonthCard
+        ledger={ledger}
+        cursor={{ ...cursor, view }}
+        selected={selected}
+        onSelect={select}
+      />
       {!complete && <WaitingNotice />}
     </>
   );
@@ -63,21 +58,22 @@ export function CalendarScreen() {
     ...(selected === today ? ['Today'] : []),
     ...(totals ? countedKinds(totals) : []),
   ];
+  const empty = records.length === 0;
+  const add = <AddToDay main={empty} dayKey={selected} onAdding={() => select(selected)} />;
   const story = (
-    <DayRecords day={day} listRef={list}>
+    <DayRecords day={day} listRef={list} add={add}>
       {!tablet && month}
       <DayBar ledger={ledger} dayKey={selected} caption={caption.join(' · ')} onSelect={select} />
       {totals && <DayHero totals={totals} />}
-      {!tablet && lines && (
-        <Button
-          label={unfolded ? 'Hide cash and profit' : 'Show cash and profit'}
-          variant="outline"
-          size="small"
-          glyph={unfolded ? ChevronUp : ChevronDown}
-          onPress={() => setUnfolded(!unfolded)}
-        />
-      )}
-      {!tablet && unfolded && lines}
+      <DayLinks dayKey={selected}>
+        {!tablet && lines && (
+          <DayLink
+            label={itemised ? 'Hide cash and profit' : 'Show cash and profit'}
+            onPress={() => setItemised(!itemised)}
+          />
+        )}
+      </DayLinks>
+      {!tablet && itemised && lines}
     </DayRecords>
   );
   return (
@@ -86,7 +82,10 @@ export function CalendarScreen() {
       subtitle={dates.short(selected)}
       wide={tablet}
       actions={
-        <Button label="Today" variant="text" size="small" onPress={() => select(today, true)} />
+        <View style={styles.actions}>
+          <Button label="Today" variant="text" size="small" onPress={() => select(today)} />
+          {!empty && add}
+        </View>
       }
     >
       <View style={styles.panes}>
@@ -106,6 +105,7 @@ export function CalendarScreen() {
 
 // Not `Panes`: here it is the right side that a phone keeps, and that must outlast a rotation.
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
   panes: { flex: 1, flexDirection: 'row' },
   month: { ...flow.fill, marginRight: -space.xl },
 });

@@ -1,35 +1,20 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Choices, type Choice } from '../../../design-system/components/Choices';
-import { Heading, Txt } from '../../../design-system/components/Txt';
-import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useToday } from '../../../hooks/useLedger';
-import {
-  kindLabels,
-  kinds,
-  type Kind,
-  type Transaction,
-} from '../../../shared/ledger/model/records';
+import { useTrailing } from '../../../hooks/useTrailing';
+import { kindLabels, type Transaction } from '../../../shared/ledger/model/records';
 import { TransactionRow } from '../../elements/records/TransactionRow';
+import { LongList, type LongListRef } from '../../elements/shell/LongList';
 import { useScrollPadding } from '../../elements/shell/Screen';
-import { AddToDay } from './AddToDay';
 import type { DayStory } from './useDay';
+import { useKindFilter, type KindFilter } from './useKindFilter';
 
-/** The first rows lie below the grid and the totals, and should be there before a scroll. */
-const DRAW_AHEAD_DP = 600;
-
-type Filter = Kind | 'all';
-
-const filters: Choice<Filter>[] = [
-  { value: 'all', label: 'All' },
-  ...kinds.map(kind => ({ value: kind, label: `${kindLabels[kind]}s` })),
-];
-
-const keyOf = (record: Transaction) => record.id;
+/** Rows that a fling skipped have guessed heights. Measuring them must not move those in sight. */
+const anchored = { disabled: false };
 
 const renderRecord = ({ item }: { item: Transaction }) => (
   <View style={styles.row}>
@@ -39,73 +24,62 @@ const renderRecord = ({ item }: { item: Transaction }) => (
 
 interface Props {
   day: DayStory;
-  listRef: Ref<FlashListRef<Transaction>>;
+  listRef: Ref<LongListRef<Transaction>>;
+  /** The button that fills an empty day. */
+  add: ReactNode;
   children: ReactNode;
 }
 
 /** A day's records in time order, below `children`, with which they scroll. */
-export function DayRecords({ day, listRef, children }: Props) {
+export function DayRecords({ day, listRef, add, children }: Props) {
   const { dayKey, known, records } = day;
   const future = dayKey > useToday();
-  const [filter, setFilter] = useState<Filter>('all');
-  const shown = useMemo(
-    () => (filter === 'all' ? records : records.filter(record => record.kind === filter)),
-    [records, filter],
-  );
+  const { filter, choose, present, shown } = useKindFilter(records);
+  const choices: Choice<KindFilter>[] = [
+    { value: 'all', label: 'All' },
+    ...present.map(kind => ({ value: kind, label: `${kindLabels[kind]}s` })),
+  ];
 
   // The grid and the totals answer a tap at once, and the rows follow.
-  const rows = useDeferredValue(shown);
+  const list = useTrailing(useMemo(() => ({ rows: shown, filter }), [shown, filter]));
 
   const header = (
     <View style={styles.header}>
       {children}
-      {records.length > 0 && (
-        <View style={flow.tight}>
-          <View style={styles.title}>
-            <Heading type="action">Records</Heading>
-            <AddToDay dayKey={dayKey} />
-          </View>
-          <Choices
-            label="Kind of record"
-            look="segments"
-            choices={filters}
-            value={filter}
-            onChange={setFilter}
-          />
-        </View>
-      )}
-      {filter !== 'all' && records.length > 0 && shown.length === 0 && (
-        <Txt shade="inkSoft" align="center">
-          No {kindLabels[filter].toLowerCase()}s on this day
-        </Txt>
+      {present.length > 1 && (
+        <Choices
+          label="Kind of record"
+          look="segments"
+          choices={choices}
+          value={filter}
+          onChange={choose}
+        />
       )}
       {known && records.length === 0 && (
         <Blank
           glyph={CalendarDays}
           hint={future ? 'This day is still to come' : 'No sales or deals on this day'}
         >
-          {!future && <AddToDay main dayKey={dayKey} />}
+          {!future && add}
         </Blank>
       )}
     </View>
   );
   return (
-    <FlashList
+    <LongList
       ref={listRef}
-      drawDistance={DRAW_AHEAD_DP}
-      data={rows}
-      keyExtractor={keyOf}
+      data={list.rows}
+      // With the filter in the key, the list does not follow a row from one filter to the next.
+      keyExtractor={record => `${list.filter} ${record.id}`}
       renderItem={renderRecord}
       ListHeaderComponent={header}
       contentContainerStyle={useScrollPadding()}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={anchored}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { ...flow.stack, paddingBottom: space.sm },
-  title: { ...flow.wrap, justifyContent: 'space-between', rowGap: 0 },
+  header: { gap: space.sm, paddingBottom: space.sm },
   row: { paddingBottom: space.sm },
 });

@@ -1,4 +1,5 @@
 import times from 'lodash-es/times';
+import uniq from 'lodash-es/uniq';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../design-system/components/Card';
 import { Txt } from '../../../design-system/components/Txt';
@@ -10,7 +11,7 @@ import { useHistoryReady, useMoney } from '../../../hooks/useLedger';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { kindLabels, kinds } from '../../../shared/ledger/model/records';
 import { countedKinds, marksIn, SHADES } from '../../../shared/ledger/reports/calendarDays';
-import type { DayKey } from '../../../shared/utils/days';
+import { addDays, type DayKey } from '../../../shared/utils/days';
 import { monthOf } from '../../../shared/utils/monthGrid';
 import { shadeColor, type DayNote } from '../../elements/calendar/DayCell';
 import { KindMark } from '../../elements/calendar/KindMark';
@@ -54,7 +55,11 @@ interface Props {
 export function MonthCard({ ledger, ...grid }: Props) {
   const money = useMoney();
   const complete = useHistoryReady();
-  const marks = marksIn(ledger, monthOf(grid.cursor.day));
+  const { day, view } = grid.cursor;
+  const folded = view === 'week';
+  // A week can reach into the next or the last month, whose days keep their own month's shades.
+  const months = uniq((folded ? [-6, 0, 6] : [0]).map(by => monthOf(addDays(day, by)).from));
+  const marks = new Map(months.flatMap(first => [...marksIn(ledger, monthOf(first))]));
 
   function noteOf(dayKey: DayKey): DayNote {
     const mark = marks.get(dayKey);
@@ -65,15 +70,16 @@ export function MonthCard({ ledger, ...grid }: Props) {
   }
 
   return (
-    <Card style={[styles.card, useGridBleed()]}>
+    <Card style={[styles.card, folded && styles.folded, useGridBleed()]}>
       <MonthGrid {...grid} noteOf={noteOf} />
-      <Legend />
+      {!folded && <Legend />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, paddingVertical: space.md, paddingHorizontal: space.sm, gap: space.sm },
+  folded: { paddingVertical: space.xs },
   legend: { ...flow.wrap, justifyContent: 'center', columnGap: space.md, rowGap: space.xs },
   key: { ...flow.row, gap: 6 },
   shades: { flexDirection: 'row', borderRadius: corners.badge, overflow: 'hidden' },
