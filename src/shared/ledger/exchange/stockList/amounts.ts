@@ -78,16 +78,19 @@ export function readAmount(cell: string, books: Books, listMark?: string) {
   return Math.round(Number(`0${whole.replace(/\D/g, '')}.${fraction}e${shift}`));
 }
 
+export const badCount = new Fault('is not a whole number from 0 to 9,999');
+
+const TIMES = /^[x×] ?| ?(?:[x×]|pcs?\.?|cards?|copies)$/gi;
+
 /** A cell's number of copies, which may be negative; undefined when it is blank. */
 export function readCount(cell: string): number | Fault | undefined {
   const text = plain(cell);
   if (text === '') return undefined;
-  const [, figure] =
-    /^[x×]? ?([+-]?(?:[1-9],\d{3}|\d+))(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|cards?|copies)?$/i.exec(
-      text,
-    ) ?? [];
-  const count = Number(figure?.replace(',', ''));
-  return Math.abs(count) <= bounds.maxCards ? count : badCount;
+  const figure = text
+    .replace(TIMES, '')
+    .replace(/^([1-9])[, ](\d{3})$/, '$1$2')
+    .replace(',', '.');
+  // "1.000" is a thousand in some countries and one in others.
+  const count = /^[+-]?\d+(?:\.\d\d?|\.\d{4,})?(?:e\+?\d+)?$/i.test(figure) ? Number(figure) : NaN;
+  return Number.isInteger(count) && Math.abs(count) <= bounds.maxCards ? count : badCount;
 }
-
-export const badCount = new Fault('is not a whole number from 0 to 9,999');

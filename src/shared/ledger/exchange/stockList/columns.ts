@@ -17,7 +17,7 @@ export const wordKey = (text: string) => foldText(text).replace(/[^\p{L}\d#]/gu,
 
 /** "Market Price (As of 2026-03-15)" and "Price USD" are still prices. */
 export const headerKey = (header: string) =>
-  wordKey(withoutCurrency(header.replace(/[([].*/s, '')));
+  wordKey(withoutCurrency(foldText(header).replace(/[([].*/, '')));
 
 export function recognise(header: readonly string[]): { roles: Roles; source?: Source } {
   const keys = header.map(headerKey);

@@ -7,7 +7,7 @@ import { currencyIn } from './currencies';
 import { readDay, type DateOrder } from './dates';
 import type { Identity } from './identity';
 import { roleLabels, type Role, type Source } from './layouts';
-import { cellLine, cellText, isWished, readCondition, readVariant } from './wording';
+import { cellLine, cellText, isWished, readCondition, readNumber, readVariant } from './wording';
 
 /** As much as the card's form takes. */
 const MAX_NAME = 200;
@@ -106,7 +106,7 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
     const isCode = source?.setIsCode || headerKey(title).endsWith('code');
     return checked(isCode ? cellLine(cell).toUpperCase() : cellLine(cell));
   });
-  const number = column('number', cell => checked(cellLine(cell).replace(/^#\s*|\.0$/g, '')));
+  const number = column('number', cell => checked(readNumber(cell)));
   const condition = column('condition', cell => readCondition(cell, source));
   const quantity = column('quantity', readCount);
   const added = column('addedQuantity', readCount);

@@ -17,6 +17,12 @@ export function cellText(cell: string): string {
 
 export const cellLine = (cell: string) => tidyText(cellText(cell));
 
+/** A card's number, without what a spreadsheet adds when it takes one for an amount. */
+export const readNumber = (cell: string) =>
+  cellLine(cell)
+    .replace(/^#\s*|[.,]0$/g, '')
+    .replace(/^([1-9]\d?)[., ](\d{3})$/, '$1$2');
+
 const spelled = (text: string) => variantWords.get(wordKey(text)) ?? text;
 
 /** What a cell adds to the variant. A yes stands for its column's header. */
