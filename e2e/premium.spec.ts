@@ -140,7 +140,7 @@ test.describe('free limits', () => {
     await button(page, 'Done').click();
     await expect(paywall(page)).toContainText('Buy-in saved: $30.00');
     await button(page, 'Subscribe').click();
-    await expect(page.getByRole('textbox', { name: /name/i }).first()).toHaveValue('Mew');
+    await expect(field(page, 'Card name 1')).toHaveValue('Mew');
     await button(page, 'Close').click();
     await expect(rows(page)).toHaveAccessibleName(/^Buy-in.*Mew/);
   });
@@ -151,17 +151,17 @@ test.describe('free limits', () => {
     await fillEntry(page, { amount: '30', count: '2', names: ['Mew', 'Eevee'] });
     await page.getByRole('switch', { name: 'Add cards to inventory' }).click();
     await button(page, 'Done').click();
-    const price = (name: string) => field(page.getByRole('group', { name }), 'Sell price');
-    await price('Mew').fill('40');
-    await price('Eevee').fill('20');
+    await field(page, 'Value 1').fill('40');
+    await field(page, 'Value 2').fill('20');
+    await expect(sheet(page)).toContainText('room in inventory for 1 more row');
     await button(page, 'Done').click();
     await expect(figure(paywall(page), 'Inventory cards', '4 of 5')).toBeVisible();
     await closePaywall(page, 'holds 5 inventory cards');
-    await expect(price('Mew')).toHaveValue(/^40/);
+    await expect(field(page, 'Value 1')).toHaveValue('40');
 
     await button(page, 'Done').click();
     await button(page, 'Subscribe').click();
-    await expect(screen(page)).toContainText('2 items added to inventory');
+    await expect(screen(page)).toContainText('2 cards added to inventory');
     await openTab(page, 'Inventory');
     await expect(button(page, /^(Card \d|Mew|Eevee), /)).toHaveCount(6);
   });

@@ -87,9 +87,9 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   });
   await page.getByRole('switch').click();
   await tap('Done');
-  await field(page, 'Sell price').first().fill('40');
+  await field(page, 'Value 1').fill('40');
   await look('deal-cards');
-  await field(page, 'Sell price').last().fill('20');
+  await field(page, 'Value 2').fill('20');
   await done(page);
 
   await openTab(page, 'History');

@@ -1,140 +1,113 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { Button } from '../../../design-system/components/Button';
-import { Notice } from '../../../design-system/components/Notice';
+import { useCallback, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
 import { useDraft } from '../../../hooks/useDraft';
 import { useHistoryReady, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
-import { freeLimits, usedSlots } from '../../../shared/ledger/changes/limits';
-import { untrackedOf } from '../../../shared/ledger/costing/profit';
+import { costToPlace } from '../../../shared/ledger/costing/profit';
 import { spreadCost } from '../../../shared/ledger/costing/spread';
 import { kindLabels, type Deal } from '../../../shared/ledger/model/records';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeDealItems } from '../../../shared/redux/ledger/recordThunks';
-import { selectPremium } from '../../../shared/redux/ledger/selectors';
 import { showToast } from '../../../shared/redux/session/toastSlice';
+import { newId } from '../../../shared/services/ids';
 import { percentOf } from '../../../shared/utils/money';
 import { Refusal } from '../../../shared/utils/refusal';
 import { counted } from '../../../shared/utils/text';
-import { resolverOf } from '../../elements/forms/formRules';
 import { FooterFigure, SaveFooter } from '../../elements/forms/SaveFooter';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
-import {
-  dealCardsSchema,
-  incomingRows,
-  newRow,
-  startingValues,
-  type DealCardsValues,
-} from './dealCardsForm';
-import { IncomingCard } from './IncomingCard';
+import { CardList } from './CardList';
+import { packRows, problemOf, readRows, rowsFor, unpackRows, type ReadRows } from './cardRows';
+import { overText, rateText } from './dealText';
+import { FreeRoom } from './FreeRoom';
+import { ListHeader } from './ListHeader';
 
 const TITLE = 'Add cards to inventory';
 
-function CardList({
-  deal,
-  restored,
-  onClose,
-}: {
-  deal: Deal;
-  restored?: object;
-  onClose: () => void;
-}) {
+interface Values {
+  batchId: string;
+  /** See `packRows`. */
+  rows: string;
+}
+
+function Stocking(props: { deal: Deal; restored?: object; onClose: () => void }) {
+  const { deal, restored, onClose } = props;
   const dispatch = useAppDispatch();
   const money = useMoney();
-  const { save, saving, failure } = useSave();
-  const [start] = useState(() => (restored as DealCardsValues | undefined) ?? startingValues(deal));
-  const form = useForm<DealCardsValues>({
-    defaultValues: start,
-    resolver: resolverOf(() => dealCardsSchema(money)),
-  });
-  const { control } = form;
-  const { fields, append, remove } = useFieldArray({ control, name: 'rows' });
-  const draft = useDraft({
-    form,
-    noun: 'list',
-    target: ({ rows }) => ({ id: rows[0]?.itemId ?? '', updatedAt: null }),
-  });
+  const [defaultValues] = useState(
+    () =>
+      (restored as Values | undefined) ?? {
+        batchId: newId(),
+        rows: packRows(rowsFor(deal.cardNames, deal.cardCount)),
+      },
+  );
+  const form = useForm<Values>({ defaultValues });
+  const { batchId } = defaultValues;
+  const { save, saving, failure } = useSave(form);
+  const draft = useDraft({ form, noun: 'list', target: () => ({ id: batchId, updatedAt: null }) });
+  const [refusals, setRefusals] = useState(0);
 
-  const ledger = useLedger();
-  const premium = useAppSelector(selectPremium);
-  const [room] = useState(() => Math.max(0, freeLimits.item - usedSlots(ledger, 'item')));
-  // Fixed when the list opens: saving places the cost, and the rows must not jump as it closes.
-  const [totalCents] = useState(() => untrackedOf(ledger, deal));
-  const spread = spreadCost(totalCents, incomingRows(useWatch({ control, name: 'rows' }), money));
-  const percent = percentOf(totalCents, spread.sellTotalCents);
-  const remark =
-    spread.overCents > 0
-      ? `Costs are ${money.show(spread.overCents)} over`
-      : spread.untrackedCents > 0
-        ? `${money.show(spread.untrackedCents)} left untracked`
-        : null;
+  const rows = unpackRows(useWatch({ control: form.control, name: 'rows' }));
+  const read = readRows(rows, money);
+  const needs = { name: true, value: read.valueCents > 0 };
+  const totalCents = costToPlace(deal);
+  const costsOf = useCallback(
+    (cards: ReadRows['cards']) => spreadCost(totalCents, cards).costs,
+    [totalCents],
+  );
+  const rate = percentOf(totalCents, read.valueCents);
 
-  async function record({ batchId, rows }: DealCardsValues) {
-    const incoming = incomingRows(rows, money);
-    const unpriced = incoming[spread.unpriced[0] ?? -1];
-    if (unpriced) throw new Refusal(`Give ${unpriced.name} a sell price or a cost`);
+  async function record() {
+    if (rows.some(row => problemOf(row, needs, money))) return setRefusals(refusals + 1);
+    if (read.cards.length === 0) throw new Refusal('Enter a card, or close the list');
+    const { overCents } = spreadCost(totalCents, read.cards);
+    if (overCents > 0) throw new Refusal(overText(deal.kind, overCents, money));
+    const incoming = read.cards.map((card, at) => ({ ...card, id: at ? newId() : batchId }));
     await dispatch(storeDealItems({ dealId: deal.id, batchId, rows: incoming }));
-    dispatch(showToast(`${counted(rows.length, 'item')} added to inventory`));
+    dispatch(showToast(`${counted(read.count, 'card')} added to inventory`));
     draft.finish();
   }
 
   return (
     <Sheet
       tall
+      ownScroll
       title={TITLE}
+      header={<ListHeader title={TITLE} read={read} />}
       onClose={onClose}
       footer={
-        <SaveFooter
-          saving={saving}
-          failure={failure}
-          onDone={() => save(form.handleSubmit(record))}
-        >
+        <SaveFooter saving={saving} failure={failure} onDone={() => save(record)}>
           <FooterFigure
-            caption={
-              percent === null
-                ? 'Cost to spread'
-                : `${percent}% of ${money.show(spread.sellTotalCents)} sell total`
-            }
+            caption={rate === null ? 'Cost to spread' : rateText(rate, read.valueCents, money)}
             value={money.show(totalCents)}
-            note={remark}
           />
         </SaveFooter>
       }
     >
-      <Txt shade="inkSoft">
-        The {kindLabels[deal.kind].toLowerCase()} is saved. Its cost is spread by sell price; type a
-        row’s cost to fix it.
-      </Txt>
-      {!premium && fields.length > room && (
-        <Notice
-          tone="gold"
-          message={`The free plan has room for ${room} of these ${counted(fields.length, 'row')}. Remove some, or tap Done to see Premium`}
-        />
-      )}
-      {fields.map((field, index) => (
-        <IncomingCard
-          key={field.itemId}
-          control={control}
-          index={index}
-          onRemove={fields.length > 1 ? remove : undefined}
-          costCents={spread.costs[index] ?? 0}
-          unpriced={spread.unpriced.includes(index)}
-        />
-      ))}
-      <Button label="Add a row" glyph={Plus} variant="outline" onPress={() => append(newRow())} />
+      <CardList
+        {...{ rows, costsOf, needs, refusals }}
+        onChange={next => form.setValue('rows', packRows(next))}
+        tools={
+          <Txt type="small" shade="inkSoft" maxScale={1.2}>
+            The {kindLabels[deal.kind].toLowerCase()} is saved. Its cost is spread by value, which
+            becomes each card’s sell price.
+          </Txt>
+        }
+      >
+        <FreeRoom rows={read.cards.length} />
+      </CardList>
     </Sheet>
   );
 }
 
+/** The cards of a deal that is already stored. */
 export function DealCardsSheet({ route: { params }, navigation }: ScreenProps<'DealCards'>) {
   const complete = useHistoryReady();
   const deal = useLedger().deals.get(params.deal.id);
   if (complete && deal) {
-    return <CardList deal={deal} restored={params.restored} onClose={navigation.goBack} />;
+    return <Stocking deal={deal} restored={params.restored} onClose={navigation.goBack} />;
   }
   return (
     <Sheet title={TITLE} onClose={navigation.goBack}>

@@ -1,0 +1,28 @@
+import { percentOf, share } from '../../utils/money';
+
+/** The offers that every vendor makes, as percentages of what the cards are worth. */
+export const usualRates = [60, 70, 80] as const;
+
+/** What each party brings to a deal, at full value. In a buy-in the seller brings nothing. */
+export interface Sides {
+  theirsCents: number;
+  mineCents: number;
+}
+
+/** The money that settles a deal with their cards taken at `rate` percent: positive if they pay. */
+export function differenceAt({ theirsCents, mineCents }: Sides, rate: number): number {
+  return mineCents - share(theirsCents, Math.round(rate * 10), 1000);
+}
+
+/** The other way round: what an agreed difference allows for their cards, and at what rate. */
+export function offerOf({ theirsCents, mineCents }: Sides, differenceCents: number) {
+  const cents = mineCents - differenceCents;
+  return cents < 0 || theirsCents === 0 ? null : { cents, rate: percentOf(cents, theirsCents) };
+}
+
+/** A rate as a seller types it, from 1 to 100 with at most one decimal: "65", "62,5 %". */
+export function typedRate(text: string): number | undefined {
+  const figure = /^\s*(\d+(?:[.,]\d?)?)\s*%?\s*$/.exec(text.normalize('NFKC'))?.[1];
+  const rate = Number(figure?.replace(',', '.'));
+  return rate >= 1 && rate <= 100 ? rate : undefined;
+}
