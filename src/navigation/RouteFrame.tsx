@@ -1,35 +1,29 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TapShield } from '../design-system/components/TapShield';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { flow } from '../design-system/layout';
+import { Layer } from '../design-system/touch/Layer';
 import { CrashGuard } from '../view/elements/shell/CrashGuard';
 
+interface Framed {
+  children: ReactElement;
+}
+
 /** Keeps a route's crash to itself, and a covered route out of a keyboard's reach. */
-function RouteFrame({ shielded, children }: { shielded?: boolean; children: ReactElement }) {
+function RouteFrame({ underTabs, children }: Framed & { underTabs?: boolean }) {
   const navigation = useNavigation();
-  const covered = !useIsFocused();
-  const [wasCovered, setWasCovered] = useState(covered);
-  if (shielded && covered && !wasCovered) setWasCovered(true);
+  const focused = useIsFocused();
   return (
-    <View style={flow.fill} {...{ inert: covered }}>
-      <CrashGuard onLeave={() => navigation.canGoBack() && navigation.goBack()}>
-        {children}
-      </CrashGuard>
-      {/* A sheet's Done lies over the tab bar. */}
-      {shielded && wasCovered && !covered && <TapShield area={styles.tabBar} />}
+    <View style={flow.fill} {...{ inert: !focused }}>
+      <Layer shown={focused} partial={underTabs}>
+        <CrashGuard onLeave={() => navigation.canGoBack() && navigation.goBack()}>
+          {children}
+        </CrashGuard>
+      </Layer>
     </View>
   );
 }
 
-type Framed = { route: { name: string }; children: ReactElement };
+export const tabFrame = ({ children }: Framed) => <RouteFrame underTabs>{children}</RouteFrame>;
 
-export const tabFrame = ({ children }: Framed) => <RouteFrame>{children}</RouteFrame>;
-
-export const stackFrame = ({ route, children }: Framed) => (
-  <RouteFrame shielded={route.name === 'Tabs'}>{children}</RouteFrame>
-);
-
-const styles = StyleSheet.create({
-  tabBar: { left: 0, right: 0, bottom: 0, height: 84 },
-});
+export const stackFrame = ({ children }: Framed) => <RouteFrame>{children}</RouteFrame>;

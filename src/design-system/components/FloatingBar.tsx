@@ -30,7 +30,13 @@ export function FloatingBar({ message, urgent, action }: Props) {
         {message}
       </Txt>
       {action && (
-        <Touch label={action.label} onPress={action.onPress} style={styles.action}>
+        <Touch
+          label={action.label}
+          identity={message}
+          floats
+          onPress={action.onPress}
+          style={styles.action}
+        >
           <Txt type="action" shade="gold" maxScale={1.5}>
             {action.label}
           </Txt>

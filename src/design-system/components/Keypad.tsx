@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
-import { useRollover } from '../useRollover';
+import { useRollover } from '../touch/useRollover';
 import { Icon } from './Icon';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
@@ -19,10 +19,10 @@ interface Props {
 
 export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Props) {
   const { well, blueTint } = usePalette();
-  const pressing = useRollover();
+  const rollover = useRollover(onKey);
   const rows = [[...'123'], [...'456'], [...'789'], [decimalMark ?? '00', '0', 'backspace']];
   return (
-    <View role="group" aria-label="Keypad" style={flow.tight}>
+    <View role="group" aria-label="Keypad" style={flow.tight} {...rollover.pad}>
       {rows.map(row => (
         <View key={row[1]} style={styles.row}>
           {row.map(key => {
@@ -31,8 +31,7 @@ export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Prop
               <Touch
                 key={key}
                 label={erases ? 'Backspace' : key === decimalMark ? 'Decimal point' : key}
-                {...pressing(() => onKey(key))}
-                onLongPress={erases ? () => onKey('clear') : undefined}
+                {...rollover.key(key, erases ? 'clear' : undefined)}
                 style={[
                   styles.key,
                   { height: keyHeight, backgroundColor: /\d/.test(key) ? blueTint : well },

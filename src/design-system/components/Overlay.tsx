@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Layer } from '../touch/Layer';
+import { TapGuard } from '../touch/TapGuard';
 
 interface Props {
   label: string;
@@ -20,7 +22,11 @@ export function Overlay({ label, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView>
+        <TapGuard>
+          <Layer key={label}>{children}</Layer>
+        </TapGuard>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -10,5 +10,5 @@ export const sizes = {
   sheet: 560,
   /** The widest that a one-column page gets. */
   column: 720,
-  tablet: 768,
+  tablet: 744,
 } as const;
