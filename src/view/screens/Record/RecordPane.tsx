@@ -3,7 +3,7 @@ import { FigureLine, HeroFigure } from '../../../design-system/components/Figure
 import { Txt } from '../../../design-system/components/Txt';
 import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
-import { useAppNavigation } from '../../../navigation/routes';
+import { openEntry } from '../../../shared/redux/session/sessionSlice';
 import { cashFlowOf } from '../../../shared/ledger/costing/profit';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
@@ -44,7 +44,6 @@ function Headline({ record }: { record: Transaction }) {
 
 export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDeleted: () => void }) {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const remove = useDelete();
   const record = findTransaction(useLedger(), { id, dayKey });
   if (!record || !isLive(record)) return <DeletedBlank noun="record" onLeave={onDeleted} />;
@@ -55,7 +54,7 @@ export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDelet
     if (record?.kind === 'sale' && record.inventoryItemIds.length > 0) {
       await dispatch(loadHistory());
     }
-    navigation.navigate('Entry', { kind, edit: { id, dayKey } });
+    dispatch(openEntry({ kind, edit: { id, dayKey } }));
   }
 
   return (
