@@ -1,16 +1,18 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { flow } from '../design-system/layout';
 import { usePalette, useScheme } from '../design-system/palette';
-import { useAppSelector } from '../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+import { ENTRY_FORM } from '../shared/redux/session/keptForms';
+import { openEntry } from '../shared/redux/session/sessionSlice';
 import { CalendarScreen } from '../view/screens/Calendar/CalendarScreen';
 import { CardDatabaseScreen } from '../view/screens/CardDatabase/CardDatabaseScreen';
 import { CashBoxScreen } from '../view/screens/CashBox/CashBoxScreen';
 import { CostSheet } from '../view/screens/DailyCosts/CostSheet';
 import { DailyCostsScreen } from '../view/screens/DailyCosts/DailyCostsScreen';
 import { DealCardsSheet } from '../view/screens/DealCards/DealCardsSheet';
-import { EntrySheet } from '../view/screens/Entry/EntrySheet';
+import { EntryLayer } from '../view/screens/Entry/EntryLayer';
 import { ImportCardsScreen } from '../view/screens/ImportCards/ImportCardsScreen';
 import { ItemScreen } from '../view/screens/Item/ItemScreen';
 import { ItemSheet } from '../view/screens/ItemForm/ItemSheet';
@@ -27,7 +29,7 @@ import { SyncScreen } from '../view/screens/Sync/SyncScreen';
 import { UntrackedScreen } from '../view/screens/Untracked/UntrackedScreen';
 import { AppTabs } from './AppTabs';
 import { stackFrame } from './RouteFrame';
-import type { StackRoutes } from './routes';
+import type { ScreenProps, StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
 
@@ -46,6 +48,19 @@ const sheets: StackNavigationOptions = {
   cardOverlayEnabled: false,
 };
 
+const underEntry = ({ state, children }: { state: { index: number }; children: ReactNode }) => (
+  <EntryLayer depth={state.index}>{children}</EntryLayer>
+);
+
+function ToEntry({ navigation, route }: ScreenProps<'Entry'>) {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    navigation.goBack();
+    dispatch(openEntry(route.params));
+  }, [dispatch, navigation, route.params]);
+  return null;
+}
+
 export function AppStack() {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
@@ -54,17 +69,18 @@ export function AppStack() {
     [base, page],
   );
   const draft = useAppSelector(state => state.session.draft);
-  const reopened = draft && {
-    name: draft.route.name,
-    params: { ...draft.route.params, restored: draft.values },
-  };
+  const reopened = draft &&
+    draft.route.name !== ENTRY_FORM && {
+      name: draft.route.name,
+      params: { ...draft.route.params, restored: draft.values },
+    };
   return (
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
       initialState={reopened ? { routes: [{ name: 'Tabs' }, reopened] } : undefined}
     >
-      <Stack.Navigator screenOptions={pages} screenLayout={stackFrame}>
+      <Stack.Navigator screenOptions={pages} screenLayout={stackFrame} layout={underEntry}>
         <Stack.Screen name="Tabs" component={AppTabs} />
         <Stack.Screen name="Record" component={RecordScreen} />
         <Stack.Screen name="Item" component={ItemScreen} />
@@ -80,7 +96,7 @@ export function AppStack() {
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="CardDatabase" component={CardDatabaseScreen} />
         <Stack.Group screenOptions={sheets}>
-          <Stack.Screen name="Entry" component={EntrySheet} />
+          <Stack.Screen name="Entry" component={ToEntry} />
           <Stack.Screen name="ItemForm" component={ItemSheet} />
           <Stack.Screen name="DealCards" component={DealCardsSheet} />
           <Stack.Screen name="CostForm" component={CostSheet} />

@@ -1,8 +1,8 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { Point } from '../design-system/components/TapShield';
 import type { Limited } from '../shared/ledger/changes/limits';
-import type { Kind, TransactionRef } from '../shared/ledger/model/records';
+import type { TransactionRef } from '../shared/ledger/model/records';
+import type { EntryRequest } from '../shared/redux/session/sessionSlice';
 import type { DayKey } from '../shared/utils/days';
 
 export type TabRoutes = Record<'Sell' | 'History' | 'Inventory' | 'Analytics' | 'More', undefined>;
@@ -14,14 +14,7 @@ interface Restorable {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** A new record, or `edit`. `forDay` adds one to a past day; `itemId` starts with a card linked. */
-  Entry: Restorable & {
-    kind: Kind;
-    edit?: TransactionRef;
-    forDay?: DayKey;
-    itemId?: string;
-    tappedAt?: Point;
-  };
+  Entry: EntryRequest;
   Record: TransactionRef;
   Item: { id: string };
   ItemForm: Restorable & { id?: string };
@@ -42,7 +35,7 @@ export type StackRoutes = {
   PhotoViewer: { photoId: string; ownerId?: string };
   Sync: undefined;
   CardDatabase: undefined;
-  Paywall: { reason?: Limited | 'analytics' };
+  Paywall: { reason?: Limited | 'analytics'; wanted?: number };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

@@ -5,6 +5,7 @@ import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
 import { sizes, space } from '../tokens/space';
 import type { TypeName } from '../tokens/type';
+import { ErrorSpot } from './FormScroll';
 import { fontOf, Txt } from './Txt';
 
 interface LabelledProps {
@@ -32,7 +33,7 @@ export function Labelled({ label, error, warning, hint, children }: LabelledProp
 export function FieldMessage({ error, warning, hint }: Omit<LabelledProps, 'label' | 'children'>) {
   const message = error ?? warning ?? hint;
   if (!message) return null;
-  return (
+  const text = (
     <Txt
       type="small"
       role={error || warning ? 'alert' : undefined}
@@ -41,6 +42,7 @@ export function FieldMessage({ error, warning, hint }: Omit<LabelledProps, 'labe
       {message}
     </Txt>
   );
+  return error ? <ErrorSpot>{text}</ErrorSpot> : text;
 }
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {

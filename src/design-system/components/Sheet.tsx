@@ -5,9 +5,9 @@ import {
   Easing,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onEscape } from '../keys';
@@ -18,7 +18,7 @@ import { motion } from '../tokens/motion';
 import { sizes, space } from '../tokens/space';
 import { IconButton } from './Button';
 import { useSurface } from './Card';
-import { around, TapShield, type Point } from './TapShield';
+import { FormScroll, ErrorScope } from './FormScroll';
 import { Heading } from './Txt';
 
 interface Props {
@@ -30,19 +30,22 @@ interface Props {
   footer?: ReactNode;
   /** Takes the most height from the start, so that nothing moves as content comes and goes. */
   tall?: boolean;
+  /** Has room for two panes. */
+  wide?: boolean;
   /** The content is a list that scrolls by itself. */
   ownScroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Where the tap that opened the sheet landed. */
-  openedAt?: Point;
   children: ReactNode;
 }
 
+const LEAST_HEIGHT_TO_FLOAT = 600;
+
 /** A form over the screen: from the bottom on a phone, centred on a tablet. */
 export function Sheet(props: Props) {
-  const { title, header, onClose, footer, tall, ownScroll, scrollRef, openedAt, children } = props;
+  const { title, header, onClose, footer, tall, wide, ownScroll, scrollRef, children } = props;
   const { scrim, line } = usePalette();
-  const { tablet, width } = useLayout();
+  const { tablet, width, height } = useLayout();
+  const floats = tablet && height >= LEAST_HEIGHT_TO_FLOAT;
   const insets = useSafeAreaInsets();
   // A tall sheet is in place from its first frame, so a thumb on its way to a key finds it there.
   const [rise] = useState(() => new Animated.Value(tall ? 0 : 24));
@@ -56,11 +59,16 @@ export function Sheet(props: Props) {
   }, [rise, tall]);
 
   const sides = { paddingHorizontal: width < 375 ? space.md : 20 };
-  const bottom = { paddingBottom: Math.max(tablet ? 0 : insets.bottom, space.md) };
+  const bottom = { paddingBottom: Math.max(floats ? 0 : insets.bottom, space.md) };
+  const clear = {
+    marginTop: insets.top + space.md,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={[flow.fill, { backgroundColor: scrim }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <View style={[styles.stage, tablet && styles.centered, { marginTop: insets.top + space.md }]}>
+      <View style={[styles.stage, floats && styles.centered, clear]}>
         <Animated.View
           role="dialog"
           aria-modal
@@ -69,8 +77,9 @@ export function Sheet(props: Props) {
           style={[
             styles.sheet,
             useSurface(),
-            tablet ? styles.floating : styles.docked,
+            floats ? styles.floating : styles.docked,
             tall && styles.tall,
+            wide && styles.wide,
             { transform: [{ translateY: rise }] },
           ]}
         >
@@ -78,30 +87,27 @@ export function Sheet(props: Props) {
             <View style={flow.fill}>{header ?? <Heading maxScale={1.5}>{title}</Heading>}</View>
             <IconButton label="Close" glyph={X} onPress={onClose} />
           </View>
-          {ownScroll ? (
-            <View style={[flow.fill, flow.stack, sides, !footer && bottom]}>{children}</View>
-          ) : (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, sides, !footer && bottom]}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {!!footer && (
-            <View style={[styles.footer, sides, bottom, { borderColor: line }]}>{footer}</View>
-          )}
+          <ErrorScope>
+            {ownScroll ? (
+              <View style={[flow.fill, flow.stack, sides, !footer && bottom]}>{children}</View>
+            ) : (
+              <FormScroll ref={scrollRef} contentStyle={[sides, !footer && bottom]}>
+                {children}
+              </FormScroll>
+            )}
+            {!!footer && (
+              <View style={[styles.footer, sides, bottom, { borderColor: line }]}>{footer}</View>
+            )}
+          </ErrorScope>
         </Animated.View>
       </View>
-      {openedAt && <TapShield area={around(openedAt)} />}
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centered: { justifyContent: 'center', marginBottom: space.xl },
+  centered: { justifyContent: 'center', marginBottom: space.xl, paddingHorizontal: space.md },
   sheet: { width: '100%', maxWidth: sizes.sheet, flexShrink: 1, overflow: 'hidden' },
   docked: {
     borderTopLeftRadius: corners.sheet,
@@ -109,8 +115,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
   },
   floating: { borderRadius: corners.sheet, maxHeight: 880 },
+  wide: { maxWidth: 1000 },
   tall: { flexGrow: 1, flexBasis: 0 },
   header: { ...flow.row, paddingTop: space.md, paddingBottom: space.xs },
-  content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.lg },
   footer: { gap: space.sm, paddingTop: 10, borderTopWidth: sizes.border },
 });

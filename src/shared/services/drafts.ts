@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { DayKey } from '../utils/days';
 import { DRAFT_VERSION, upgradeDraft } from './draftUpgrade';
 import { storedValue } from './keyValue';
@@ -20,8 +21,25 @@ export interface Draft {
 /** The first release stored no version. */
 export type VersionedDraft = Draft & { version?: number };
 
-const open = storedValue<VersionedDraft>('draft');
-const held = storedValue<VersionedDraft[]>('held');
+const draftShape = v.object({
+  version: v.optional(v.pipe(v.number(), v.integer(), v.minValue(1))),
+  route: v.object({ name: v.string(), params: v.optional(v.looseObject({})) }),
+  values: v.looseObject({}),
+  target: v.object({
+    id: v.string(),
+    dayKey: v.optional(v.string()),
+    updatedAt: v.nullable(v.string()),
+  }),
+});
+
+const open = storedValue<VersionedDraft>('draft', {
+  check: stored => v.parse(draftShape, stored),
+  whenDamaged: 'The form that was open could not be brought back. Your records are intact',
+});
+const held = storedValue<VersionedDraft[]>('held', {
+  check: stored => v.parse(v.array(draftShape), stored),
+  whenDamaged: 'What was on hold could not be brought back. Your records are intact',
+});
 
 const versioned = (draft: Draft): VersionedDraft => ({ ...draft, version: DRAFT_VERSION });
 

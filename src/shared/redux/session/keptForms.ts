@@ -1,6 +1,6 @@
 import { storedDraft, storedHolds, type Draft } from '../../services/drafts';
 import type { AppState, Thunk } from '../store';
-import { openEntry, sessionChanged, type EntryRequest } from './sessionSlice';
+import { closeEntry, openEntry, sessionChanged, type EntryRequest } from './sessionSlice';
 
 /** The name under which the entry sheet's draft is stored. */
 export const ENTRY_FORM = 'Entry';
@@ -28,6 +28,7 @@ export const restoreForms =
     const held = without(stored, found?.target.id);
     const draft = wasSaved ? null : found;
     dispatch(sessionChanged({ draft, held }));
+    dispatch(closeEntry());
     if (draft?.route.name === ENTRY_FORM) dispatch(openEntry(requestOf(draft)));
     const tidy = async () => {
       if (held.length < stored.length) await storedHolds.write(held);

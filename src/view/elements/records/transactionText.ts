@@ -34,7 +34,10 @@ export function directionOf(flowCents: number): Direction {
 }
 
 /** Two names, then how many more; or the count where there are no names. */
-export function titleOf({ cardNames, cardCount }: Transaction): string {
+export function titleOf({
+  cardNames,
+  cardCount,
+}: Pick<Transaction, 'cardNames' | 'cardCount'>): string {
   if (cardNames.length === 0) return counted(cardCount, 'card');
   const more = cardNames.length > 2 ? ` +${cardNames.length - 2} more` : '';
   return cardNames.slice(0, 2).join(' · ') + more;

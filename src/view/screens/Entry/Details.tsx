@@ -5,6 +5,8 @@ import { Toggle } from '../../../design-system/components/Toggle';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import type { PhotoOwner } from '../../../hooks/usePhotoDraft';
+import { useAppStore } from '../../../shared/redux/hooks';
+import { changeSettings } from '../../../shared/redux/session/settingsSlice';
 import type { DayKey } from '../../../shared/utils/days';
 import { MoneyField, NotesField } from '../../elements/forms/FormFields';
 import { PhotoField } from '../../elements/photos/PhotoField';
@@ -17,9 +19,10 @@ interface Props extends EntryForm, PhotoOwner {
   keepDraft: () => Promise<void>;
 }
 
-/** Everything below the keypad, out of the fast path. */
+/** Everything below or beside the keypad, out of the fast path. */
 export function Details(props: Props) {
   const { form, change, dayKey, scroll, keepDraft, ownerType, ownerId } = props;
+  const store = useAppStore();
   const { control } = form;
   const [kind, updatedAt, addToInventory] = useWatch({
     control,
@@ -57,7 +60,11 @@ export function Details(props: Props) {
         <Toggle
           label="Add cards to inventory"
           value={addToInventory}
-          onChange={value => change({ addToInventory: value })}
+          onChange={value => {
+            change({ addToInventory: value });
+            const remembered = store.getState().settings.addToInventory;
+            store.dispatch(changeSettings({ addToInventory: { ...remembered, [kind]: value } }));
+          }}
         />
       )}
       <View {...names.frame}>

@@ -1,133 +1,97 @@
-import { useDeferredValue, useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
-import { Choices } from '../../../design-system/components/Choices';
-import { useAsk } from '../../../design-system/components/Dialog';
-import { Notice } from '../../../design-system/components/Notice';
+import { useDeferredValue, useRef } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { FormScroll } from '../../../design-system/components/FormScroll';
 import { Sheet } from '../../../design-system/components/Sheet';
-import { useDraft } from '../../../hooks/useDraft';
-import { useDates, useMoney } from '../../../hooks/useLedger';
-import { useOpenNew } from '../../../hooks/useOpenNew';
-import { useSave } from '../../../hooks/useSave';
-import type { ScreenProps } from '../../../navigation/routes';
-import { findTransaction } from '../../../shared/ledger/model/lookup';
-import { kindLabels, type Kind } from '../../../shared/ledger/model/records';
-import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
-import { previewCorrection, storeTransaction } from '../../../shared/redux/ledger/recordThunks';
-import { selectLedger } from '../../../shared/redux/ledger/selectors';
-import { showToast } from '../../../shared/redux/session/toastSlice';
-import { dayKeyAt, type DayKey } from '../../../shared/utils/days';
-import { SaveFooter } from '../../elements/forms/SaveFooter';
-import { summaryOf } from '../../elements/records/transactionText';
+import { flow } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import { useToday } from '../../../hooks/useLedger';
+import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { Details } from './Details';
-import { inputOf, withName, type EntryValues } from './entryForm';
-import { Outcome } from './Outcome';
-import { Register } from './Register';
+import { EntryHeader } from './EntryHeader';
+import { BackButton } from './inFront';
+import { DueFooter } from './till/DueFooter';
+import { useTill } from './till/useTill';
+import { TillFields, TillKeys } from './till/Register';
+import { useTillLayout } from './till/useTillLayout';
+import { useEntryActions } from './useEntryActions';
 import { useEntryForm } from './useEntryForm';
 
-const dealChoices = (['buyin', 'tradein'] as const).map(value => ({
-  value,
-  label: kindLabels[value],
-}));
+/** Room for a field's focus ring, which a pane would cut off. */
+const FOCUS_RING = 2;
 
-export function EntrySheet({ route: { params }, navigation }: ScreenProps<'Entry'>) {
-  const dispatch = useAppDispatch();
-  const store = useAppStore();
-  const money = useMoney();
-  const dates = useDates();
-  const ask = useAsk();
-  const open = useOpenNew();
-  const { save, saving, failure } = useSave();
-  const entry = useEntryForm(params);
-  const { form, change } = entry;
-  const [id, kind] = useWatch({ control: form.control, name: ['id', 'kind'] });
+/** A sale, buy-in or trade-in: the till, and below or beside it the cards, photos and notes. */
+export function EntrySheet({ request }: { request: EntryRequest }) {
+  const today = useToday();
+  const dayKey = request.edit?.dayKey ?? request.forDay ?? today;
+  const entry = useEntryForm(request, dayKey);
+  const actions = useEntryActions(entry, request);
+  const { kind, saving, failure, done, close } = actions;
+  const till = useTill(entry);
+  const { arrangement, keyHeight } = useTillLayout(kind);
   const scroll = useRef<ScrollView>(null);
   // The fast path is drawn first, and the rest straight after.
   const detailed = useDeferredValue(true, false);
 
-  // A record takes the day of its first Done, and keeps it, since a failed write may have landed.
-  const fixedDay = useRef(params.edit?.dayKey ?? params.forDay);
-  const dayNow = (): DayKey => fixedDay.current ?? dayKeyAt(Date.now());
-  const [openedOn] = useState(dayNow);
-  const noun = kindLabels[kind].toLowerCase();
-  const photoOwner = { ownerType: kind === 'sale' ? 'order' : 'deal', ownerId: id } as const;
-  const draft = useDraft({
-    form,
-    noun: params.edit ? 'edit' : noun,
-    photoOwner,
-    target: ({ updatedAt }) => ({ id, dayKey: dayNow(), updatedAt }),
-  });
-
-  async function record(values: EntryValues) {
-    const dayKey = dayNow();
-    fixedDay.current = dayKey;
-    // The next launch must look for the record on its own day before it restores the draft.
-    if (dayKey !== openedOn || params.restored) await draft.keep();
-    const addedLater = params.forDay !== undefined && dayKey !== dayKeyAt(Date.now());
-    const input = { ...inputOf(values, dayKey, money), addedLater };
-    const effects = params.edit && kind !== 'sale' && (await dispatch(previewCorrection(input)));
-    if (effects) {
-      const message = `${effects} Cards already sold or traded take the new cost too.`;
-      if (!(await ask({ title: 'Correct the costs?', message, answers: [{ label: 'Correct' }] }))) {
-        return;
-      }
-    }
-    await dispatch(storeTransaction(input));
-    const stored = findTransaction(selectLedger(store.getState()), input);
-    const message = `${kindLabels[kind]} saved: ${stored ? summaryOf(stored, money) : ''}`;
-    dispatch(showToast(message, params.edit ? undefined : { id, dayKey }));
-    draft.finish();
-    if (values.addToInventory) await open.dealCards(input);
-  }
-
-  const done = () =>
-    save(() => {
-      change(withName(form.getValues(), form.getValues('nameText')));
-      return form.handleSubmit(record, errors => {
-        if (errors.amount || errors.count) scroll.current?.scrollTo({ y: 0 });
-      })();
-    });
-
-  const switchTo = (next: Kind) => open.ifRoomFor(next, () => change({ kind: next }));
+  const title = `${request.edit ? 'Edit' : 'New'} ${actions.noun}`;
+  const fields = <TillFields {...entry} till={till} kind={kind} dayKey={dayKey} onDone={done} />;
+  const keys = <TillKeys till={till} keyHeight={keyHeight} />;
+  const footer = (
+    <DueFooter form={entry.form} dayKey={dayKey} saving={saving} failure={failure} onDone={done} />
+  );
+  const details = detailed && (
+    <Details
+      {...entry}
+      {...actions.photoOwner}
+      dayKey={dayKey}
+      scroll={scroll}
+      keepDraft={actions.keepDraft}
+    />
+  );
+  const frame = {
+    tall: true,
+    title,
+    header: <EntryHeader {...entry} {...{ title, kind, request }} onHold={actions.hold} />,
+    onClose: close,
+  };
 
   return (
-    <Sheet
-      tall
-      title={`${params.edit ? 'Edit' : 'New'} ${noun}`}
-      header={
-        kind !== 'sale' && !params.edit ? (
-          <Choices
-            label="Type"
-            look="segments"
-            choices={dealChoices}
-            value={kind}
-            onChange={switchTo}
-          />
-        ) : undefined
-      }
-      onClose={navigation.goBack}
-      scrollRef={scroll}
-      openedAt={params.restored ? undefined : params.tappedAt}
-      footer={
-        <SaveFooter saving={saving} failure={failure} onDone={done}>
-          <Outcome form={form} dayKey={openedOn} />
-        </SaveFooter>
-      }
-    >
-      {params.forDay && <Notice tone="gold" message={`Adding to ${dates.long(params.forDay)}`} />}
-      {params.restored && !params.edit && !params.forDay && (
-        <Notice message={`This ${noun} was left unsaved. Done adds it to today`} />
+    <>
+      <BackButton onPress={close} />
+      {arrangement === 'column' ? (
+        <Sheet {...frame} scrollRef={scroll} footer={footer}>
+          <View style={styles.till}>
+            {fields}
+            {keys}
+          </View>
+          {details}
+        </Sheet>
+      ) : (
+        <Sheet {...frame} wide ownScroll>
+          <View style={styles.panes}>
+            <View style={flow.fill}>
+              <FormScroll ref={scroll} contentStyle={styles.scroll}>
+                {arrangement === 'low' && fields}
+                {details}
+              </FormScroll>
+            </View>
+            <View style={[flow.fill, styles.tillPane]}>
+              <FormScroll contentStyle={[styles.scroll, styles.tillScroll]}>
+                {arrangement === 'panes' && fields}
+                {keys}
+              </FormScroll>
+              {footer}
+            </View>
+          </View>
+        </Sheet>
       )}
-      <Register {...entry} restored={!!params.restored} onDone={done} />
-      {detailed && (
-        <Details
-          {...entry}
-          {...photoOwner}
-          dayKey={openedOn}
-          scroll={scroll}
-          keepDraft={draft.keep}
-        />
-      )}
-    </Sheet>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  till: { gap: space.sm },
+  panes: { flex: 1, flexDirection: 'row', gap: space.lg, marginHorizontal: -FOCUS_RING },
+  scroll: { paddingHorizontal: FOCUS_RING },
+  tillPane: { gap: space.sm, maxWidth: 460 },
+  tillScroll: { gap: space.sm, paddingBottom: 0 },
+});

@@ -10,22 +10,24 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import { useLedger, useMoney } from '../../../hooks/useLedger';
+import { useDates, useMoney } from '../../../hooks/useLedger';
 import { linkableUnits } from '../../../shared/ledger/changes/transactions';
-import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
 import type { DayKey } from '../../../shared/utils/days';
-import { typedCents, typedCount, maxLengths } from '../../elements/forms/formRules';
+import { typedCount, maxLengths } from '../../elements/forms/formRules';
 import type { EntryForm, LinkedCard } from './entryForm';
+import { linkTrouble } from './linkTrouble';
+import { useWholeLedger } from './useLinking';
 
 interface RowProps {
   link: LinkedCard;
   detail: string;
   most: number;
+  warning?: string;
   onUnits: (units: number) => void;
   onRemove: () => void;
 }
 
-function LinkedRow({ link, detail, most, onUnits, onRemove }: RowProps) {
+function LinkedRow({ link, detail, most, warning, onUnits, onRemove }: RowProps) {
   const { blueTint } = usePalette();
   const [tooMany, setTooMany] = useState(false);
 
@@ -57,33 +59,30 @@ function LinkedRow({ link, detail, most, onUnits, onRemove }: RowProps) {
           <IconButton label={`Unlink ${link.name}`} glyph={X} look="bare" onPress={onRemove} />
         </View>
       </View>
-      <FieldMessage error={tooMany ? `Only ${most} in stock` : undefined} />
+      <FieldMessage error={tooMany ? `Only ${most} in stock` : undefined} warning={warning} />
     </View>
   );
 }
 
 /** The cards from stock that this sale or trade takes. */
 export function LinkedCards({ form, change, dayKey }: EntryForm & { dayKey: DayKey }) {
-  const ledger = useLedger();
+  const ledger = useWholeLedger();
+  const dates = useDates();
   const money = useMoney();
-  const [id, kind, links, amount] = useWatch({
-    control: form.control,
-    name: ['id', 'kind', 'links', 'amount'],
-  });
-  const priced = kind === 'sale' ? priceOfUnits(links) : 0;
-  const total = typedCents(money, amount) ?? priced;
+  const [id, links] = useWatch({ control: form.control, name: ['id', 'links'] });
   const { errors } = useFormState({ control: form.control, name: 'links' });
   return (
     <>
       {links.map(link => {
-        const item = ledger.items.get(link.itemId);
+        const item = ledger?.items.get(link.itemId);
         const detail = [item?.condition, item?.setName, item && money.show(link.sellCents)];
         return (
           <LinkedRow
             key={link.itemId}
             link={link}
             detail={detail.filter(Boolean).join(' · ')}
-            most={linkableUnits(ledger, { id, dayKey }, link.itemId)}
+            most={ledger ? linkableUnits(ledger, { id, dayKey }, link.itemId) : link.units}
+            warning={ledger ? linkTrouble(ledger, { id, dayKey }, [link], dates) : undefined}
             onUnits={units =>
               change({ links: links.map(one => (one === link ? { ...link, units } : one)) })
             }
@@ -91,14 +90,7 @@ export function LinkedCards({ form, change, dayKey }: EntryForm & { dayKey: DayK
           />
         );
       })}
-      <FieldMessage
-        error={errors.links?.message}
-        hint={
-          total < priced
-            ? `These are priced at ${money.show(priced)}. The total is ${money.show(total)}`
-            : undefined
-        }
-      />
+      <FieldMessage error={errors.links?.message} />
     </>
   );
 }

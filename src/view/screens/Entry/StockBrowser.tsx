@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Layers from 'lucide-react-native/icons/layers';
 import { useMemo, useState } from 'react';
 import { Blank } from '../../../design-system/components/Blank';
@@ -8,60 +7,69 @@ import { Overlay } from '../../../design-system/components/Overlay';
 import { SearchBox } from '../../../design-system/components/SearchBox';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { useHistoryReady } from '../../../hooks/useLedger';
+import type { Stock } from '../../../shared/ledger/costing/stock';
 import { StockSuggestion } from '../../elements/forms/Suggestion';
+import { LongList } from '../../elements/shell/LongList';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import type { Linking } from './useLinking';
 
 const TITLE = 'Browse stock';
 
-function StockSheet({ linking, onClose }: { linking: Linking; onClose: () => void }) {
+interface Props {
+  title: string;
+  find: (typed: string) => Stock[];
+  onPick: (stock: Stock) => void;
+  onClose: () => void;
+}
+
+/** A list of stock over the sheet, to search and pick one card from. */
+export function StockSheet({ title, find, onPick, onClose }: Props) {
   const complete = useHistoryReady();
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => linking.browse(query), [linking, query]);
+  const matches = useMemo(() => find(query), [find, query]);
   const hint =
     query === '' ? 'No cards in stock — add them in Inventory' : 'No card in stock matches';
   return (
-    <Sheet title={TITLE} onClose={onClose} tall ownScroll>
-      <SearchBox
-        label="Search stock"
-        placeholder="Search by name"
-        value={query}
-        onChange={setQuery}
-      />
-      {complete ? (
-        <FlashList
-          data={matches}
-          keyExtractor={stock => stock.item.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          ItemSeparatorComponent={Rule}
-          ListEmptyComponent={
-            <Blank glyph={Layers} hint={hint}>
-              <Button label="Back to the sheet" variant="outline" onPress={onClose} />
-            </Blank>
-          }
-          renderItem={({ item }) => (
-            <StockSuggestion
-              role="button"
-              stock={item}
-              onPick={stock => {
-                linking.link(stock);
-                onClose();
-              }}
-            />
-          )}
+    <Overlay label={title} onClose={onClose}>
+      <Sheet title={title} onClose={onClose} tall ownScroll>
+        <SearchBox
+          label="Search stock"
+          placeholder="Search by name or set"
+          value={query}
+          onChange={setQuery}
         />
-      ) : (
-        <WaitingNotice />
-      )}
-    </Sheet>
+        {complete ? (
+          <LongList
+            data={matches}
+            keyExtractor={stock => stock.item.id}
+            ItemSeparatorComponent={Rule}
+            ListEmptyComponent={
+              <Blank glyph={Layers} hint={hint}>
+                <Button label="Back to the sheet" variant="outline" onPress={onClose} />
+              </Blank>
+            }
+            renderItem={({ item }) => (
+              <StockSuggestion
+                role="button"
+                stock={item}
+                onPick={stock => {
+                  onPick(stock);
+                  onClose();
+                }}
+              />
+            )}
+          />
+        ) : (
+          <WaitingNotice />
+        )}
+      </Sheet>
+    </Overlay>
   );
 }
 
 /** A button that opens all of stock, to link a card without typing its name. */
 export function StockBrowser({ linking }: { linking: Linking }) {
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
   return (
     <>
       <IconButton
@@ -72,9 +80,12 @@ export function StockBrowser({ linking }: { linking: Linking }) {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Overlay label={TITLE} onClose={close}>
-          <StockSheet linking={linking} onClose={close} />
-        </Overlay>
+        <StockSheet
+          title={TITLE}
+          find={linking.browse}
+          onPick={linking.link}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -1,9 +1,7 @@
 import sumBy from 'lodash-es/sumBy';
 import type { UseFormReturn } from 'react-hook-form';
 import * as yup from 'yup';
-import type { StackRoutes } from '../../../navigation/routes';
 import type { Link, TransactionInput } from '../../../shared/ledger/changes/transactions';
-import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
 import { cashFlowOf, otherCostOf } from '../../../shared/ledger/costing/profit';
 import { linesOf } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
@@ -15,6 +13,7 @@ import {
   type Method,
   type Transaction,
 } from '../../../shared/ledger/model/records';
+import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { newId } from '../../../shared/services/ids';
 import type { DayKey } from '../../../shared/utils/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
@@ -36,6 +35,9 @@ export interface LinkedCard extends Link {
   named: boolean;
 }
 
+/** The fields that the keypad types into. */
+export type Slot = 'amount' | 'count';
+
 export interface EntryValues {
   id: string;
   /** The version being edited; null for a new record. */
@@ -46,6 +48,7 @@ export interface EntryValues {
   amountSet: boolean;
   count: string;
   countSet: boolean;
+  slot: Slot;
   direction: Direction;
   method: Method;
   names: string[];
@@ -53,7 +56,7 @@ export interface EntryValues {
   links: LinkedCard[];
   /** Typed into Cards given, and not yet linked. */
   givenText: string;
-  /** Linked units beyond the count when the sheet opened, as on a sale that was imported. */
+  /** Listed cards beyond the count when the sheet opened, as on a sale that was imported. */
   uncountedUnits: number;
   otherCost: string;
   notes: string;
@@ -66,18 +69,13 @@ export interface EntryForm {
   change: (patch: Partial<EntryValues>) => void;
 }
 
-const linkedUnits = (values: EntryValues) =>
-  values.kind === 'sale' ? sumBy(values.links, link => link.units) : 0;
+type Cards = Pick<EntryValues, 'kind' | 'links' | 'names'>;
 
-export function followCards(values: EntryValues, money: MoneyText): EntryValues {
-  const next = { ...values };
-  if (!values.countSet) next.count = String(Math.max(1, linkedUnits(values) + values.names.length));
-  if (!values.amountSet && values.kind === 'sale') {
-    const price = priceOfUnits(values.links);
-    next.amount = price > 0 ? money.typed(price) : '';
-  }
-  return next;
-}
+export const linkedUnits = ({ kind, links }: Cards) =>
+  kind === 'sale' ? sumBy(links, link => link.units) : 0;
+
+/** The cards in the count that the sheet names, linked or not. */
+export const listedCards = (values: Cards) => linkedUnits(values) + values.names.length;
 
 export function withName({ names }: EntryValues, text: string): Partial<EntryValues> {
   const name = tidyText(text);
@@ -116,25 +114,30 @@ function valuesOf(ledger: Ledger, record: Transaction, money: MoneyText): EntryV
     amountSet: true,
     count: String(record.cardCount),
     countSet: true,
+    slot: 'amount',
     direction: directionOf(cashFlowOf(record)),
     method: methodOf(record),
     names,
     nameText: '',
     links,
     givenText: '',
-    uncountedUnits: Math.max(0, sumBy(links, link => link.units) - record.cardCount),
+    uncountedUnits: Math.max(0, listedCards({ ...record, links, names }) - record.cardCount),
     otherCost: otherCost === undefined ? '' : money.typed(otherCost),
     notes: record.notes,
     addToInventory: false,
   };
 }
 
-export function startingValues(ledger: Ledger, params: StackRoutes['Entry'], money: MoneyText) {
+/** The values that the sheet opens with, if it opens on something that exists. */
+export function savedValues(ledger: Ledger, params: EntryRequest, money: MoneyText) {
   if (params.restored) return params.restored as EntryValues;
   const record = params.edit && findTransaction(ledger, params.edit);
-  if (record) return valuesOf(ledger, record, money);
+  return record && valuesOf(ledger, record, money);
+}
+
+export function newValues(ledger: Ledger, params: EntryRequest): EntryValues {
   const item = params.itemId === undefined ? undefined : ledger.items.get(params.itemId);
-  const blank: EntryValues = {
+  return {
     id: newId(),
     updatedAt: null,
     kind: params.kind,
@@ -142,6 +145,7 @@ export function startingValues(ledger: Ledger, params: StackRoutes['Entry'], mon
     amountSet: false,
     count: '1',
     countSet: false,
+    slot: 'amount',
     direction: 'received',
     method: 'cash',
     names: [],
@@ -153,7 +157,6 @@ export function startingValues(ledger: Ledger, params: StackRoutes['Entry'], mon
     notes: '',
     addToInventory: false,
   };
-  return followCards(blank, money);
 }
 
 export const isEven = (values: Pick<EntryValues, 'kind' | 'direction'>) =>
@@ -165,9 +168,10 @@ export function entrySchema(money: MoneyText) {
       isEven(values) ? undefined : moneyProblem(money, text),
     ),
     count: textRule<EntryValues>((text, values) => {
-      const linked = linkedUnits(values);
-      const tooFew = (typedCount(text) ?? 0) < linked - values.uncountedUnits;
-      return countProblem(text) ?? (tooFew ? `${counted(linked, 'card')} are linked` : undefined);
+      const listed = listedCards(values);
+      const tooFew = (typedCount(text) ?? 0) < listed - values.uncountedUnits;
+      const how = listed === linkedUnits(values) ? 'linked' : 'named';
+      return countProblem(text) ?? (tooFew ? `${counted(listed, 'card')} are ${how}` : undefined);
     }),
     // A field that the kind does not show is not checked, as its message could not be seen.
     otherCost: textRule<EntryValues>((text, { kind }) =>

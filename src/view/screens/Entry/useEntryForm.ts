@@ -1,39 +1,58 @@
 import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useMoney } from '../../../hooks/useLedger';
-import type { StackRoutes } from '../../../navigation/routes';
+import { linkableUnits } from '../../../shared/ledger/changes/transactions';
+import type { TransactionRef } from '../../../shared/ledger/model/records';
 import { useAppStore } from '../../../shared/redux/hooks';
-import { selectLedger } from '../../../shared/redux/ledger/selectors';
-import { resolverOf } from '../../elements/forms/formRules';
 import {
-  entrySchema,
-  followCards,
-  startingValues,
-  type EntryForm,
-  type EntryValues,
-} from './entryForm';
+  selectHistoryReady,
+  selectLedger,
+  selectMoney,
+} from '../../../shared/redux/ledger/selectors';
+import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
+import type { AppState } from '../../../shared/redux/store';
+import type { DayKey } from '../../../shared/utils/days';
+import { resolverOf } from '../../elements/forms/formRules';
+import { entrySchema, newValues, savedValues, type EntryForm, type EntryValues } from './entryForm';
+import { afterChange, type Surroundings } from './followCards';
 
 const checked = ['amount', 'count', 'links', 'givenText', 'otherCost'] as const;
 
-export function useEntryForm(params: StackRoutes['Entry']): EntryForm {
-  const money = useMoney();
+function surroundings(state: AppState, record: TransactionRef): Surroundings {
+  return {
+    money: selectMoney(state),
+    most: itemId =>
+      selectHistoryReady(state) ? linkableUnits(selectLedger(state), record, itemId) : 0,
+    addToInventory: state.settings.addToInventory,
+  };
+}
+
+function startingValues(state: AppState, request: EntryRequest, dayKey: DayKey): EntryValues {
+  const ledger = selectLedger(state);
+  const saved = savedValues(ledger, request, selectMoney(state));
+  if (saved) return saved;
+  const blank = newValues(ledger, request);
+  return afterChange(blank, { kind: request.kind }, surroundings(state, { id: blank.id, dayKey }));
+}
+
+export function useEntryForm(request: EntryRequest, dayKey: DayKey): EntryForm {
   const store = useAppStore();
   const [options] = useState(() => ({
-    defaultValues: startingValues(selectLedger(store.getState()), params, money),
-    resolver: resolverOf<EntryValues>(() => entrySchema(money)),
+    defaultValues: startingValues(store.getState(), request, dayKey),
+    resolver: resolverOf<EntryValues>(() => entrySchema(selectMoney(store.getState()))),
   }));
   const form = useForm<EntryValues>(options);
   const change = useCallback(
     (patch: Partial<EntryValues>) => {
-      const before = form.getValues();
-      const after = followCards({ ...before, ...patch }, money);
+      const before = { ...form.getValues() };
+      const around = surroundings(store.getState(), { id: before.id, dayKey });
+      const after = afterChange(before, patch, around);
       for (const name of Object.keys(after) as (keyof EntryValues)[]) {
         if (after[name] !== before[name]) form.setValue(name, after[name]);
       }
       // An error that Done has shown clears as soon as the field is right.
       if (checked.some(name => form.getFieldState(name).invalid)) form.trigger();
     },
-    [form, money],
+    [dayKey, form, store],
   );
   return { form, change };
 }

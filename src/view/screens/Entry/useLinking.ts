@@ -1,44 +1,68 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import { linkableUnits } from '../../../shared/ledger/changes/transactions';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import { linesOf, stockOf, type Stock } from '../../../shared/ledger/costing/stock';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { findTransaction } from '../../../shared/ledger/model/lookup';
+import type { TransactionRef } from '../../../shared/ledger/model/records';
 import { suggestStock } from '../../../shared/ledger/reports/inventory';
+import { stockAtPrice } from '../../../shared/ledger/reports/stickers';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectHistoryReady, selectLedger } from '../../../shared/redux/ledger/selectors';
 import type { DayKey } from '../../../shared/utils/days';
+import { searchFor, searchKey } from '../../../shared/utils/search';
 import { foldText, sameName } from '../../../shared/utils/text';
-import { withUnitOf, type EntryForm } from './entryForm';
+import type { EntryForm } from './entryForm';
+import { withCard } from './followCards';
 
-const MOST_SUGGESTIONS = 5;
+/** The ledger once stock can be told from it. Until then nothing redraws as history comes in. */
+export const useWholeLedger = () =>
+  useAppSelector(state => (selectHistoryReady(state) ? selectLedger(state) : null));
+
+/** The cards that a record took when it was saved, which an edit may unlink and link again. */
+export function heldStock(ledger: Ledger, ref: TransactionRef): Stock[] {
+  const record = findTransaction(ledger, ref);
+  return (record ? linesOf(ledger, record) : []).flatMap(({ itemId }) => {
+    const item = ledger.items.get(itemId);
+    return item ? stockOf(ledger, item) : [];
+  });
+}
+
+function matching(stocks: Stock[], typed: string): Stock[] {
+  const { words, matches } = searchFor(typed);
+  if (words.length === 0) return stocks;
+  return stocks.filter(({ item }) => matches(searchKey(item.name, item.setName, item.notes)));
+}
 
 /** Finds cards in stock that this record can still take, and links them. */
 export function useLinking({ form, change }: EntryForm, dayKey: DayKey) {
-  const ledger = useLedger();
-  const complete = useHistoryReady();
+  const ledger = useWholeLedger();
   const [id, links] = useWatch({ control: form.control, name: ['id', 'links'] });
   return useMemo(() => {
-    function find(typed: string, limit: number): Stock[] {
-      if (!complete) return [];
-      return suggestStock(ledger, typed, limit + links.length)
-        .map(stock => {
-          const linked = links.find(link => link.itemId === stock.item.id)?.units ?? 0;
-          return { ...stock, left: linkableUnits(ledger, { id, dayKey }, stock.item.id) - linked };
-        })
-        .filter(stock => stock.left > 0)
-        .slice(0, limit);
+    const record = { id, dayKey };
+    function takeable(found: (whole: Ledger) => Stock[]): Stock[] {
+      if (!ledger) return [];
+      return found(ledger).flatMap(stock => {
+        const linked = links.find(link => link.itemId === stock.item.id)?.units ?? 0;
+        const left = linkableUnits(ledger, record, stock.item.id) - linked;
+        return left > 0 ? { ...stock, left } : [];
+      });
     }
+    const browse = (typed: string) =>
+      takeable(whole => [
+        ...matching(heldStock(whole, record), typed).filter(stock => stock.left === 0),
+        ...suggestStock(whole, typed, Infinity),
+      ]);
     return {
-      browse: (typed: string) => find(typed, Infinity),
-      suggest: (typed: string) => (foldText(typed).length < 2 ? [] : find(typed, MOST_SUGGESTIONS)),
+      browse,
+      suggest: (typed: string) => (foldText(typed).length < 2 ? [] : browse(typed)),
+      atPrice: (cents: number, typed: string) =>
+        takeable(whole => matching(stockAtPrice(whole, cents), typed)),
       /** The oldest copy in stock that has just this name. */
-      named: (name: string) => find(name, 1).find(stock => sameName(stock.item.name, name)),
-      /** On a sale, the linked card takes the place of its name if that was typed before. */
-      link({ item }: Stock) {
-        const { kind, names } = form.getValues();
-        const typed = kind === 'sale' ? names.findIndex(name => sameName(name, item.name)) : -1;
-        change({ links: withUnitOf(links, item), names: names.filter((_, at) => at !== typed) });
-      },
+      named: (name: string) => browse(name).find(stock => sameName(stock.item.name, name)),
+      link: ({ item }: Stock) => change(withCard(form.getValues(), item)),
     };
-  }, [change, complete, dayKey, form, id, ledger, links]);
+  }, [change, dayKey, form, id, ledger, links]);
 }
 
 export type Linking = ReturnType<typeof useLinking>;

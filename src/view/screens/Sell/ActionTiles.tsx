@@ -1,4 +1,4 @@
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSurface } from '../../../design-system/components/Card';
 import { Icon, IconDisc } from '../../../design-system/components/Icon';
 import { Touch } from '../../../design-system/components/Touch';
@@ -17,13 +17,7 @@ export function ActionTiles() {
   const surface = useSurface();
   const { gold, goldRim, hero } = usePalette();
   const { sale } = kindLooks;
-  const start =
-    (kind: Kind) =>
-    ({ nativeEvent }: GestureResponderEvent) => {
-      // A key or a screen reader presses at no point.
-      const { pageX: x, pageY: y } = nativeEvent;
-      open.entry({ kind, tappedAt: x && y ? { x, y } : undefined });
-    };
+  const start = (kind: Kind) => () => open.entry({ kind });
   return (
     <View style={flow.stack}>
       <Touch

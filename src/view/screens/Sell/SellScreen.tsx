@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import { TransactionRow } from '../../elements/records/TransactionRow';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { ActionTiles } from './ActionTiles';
+import { HeldChips } from './HeldChips';
 import { TodayStrip } from './TodayStrip';
 
 function Latest({ count }: { count: number }) {
@@ -32,6 +33,7 @@ export function SellScreen() {
         <View style={tablet ? flow.columns : flow.stack}>
           <View style={[flow.stack, tablet && flow.fill]}>
             <ActionTiles />
+            <HeldChips />
             <TodayStrip />
           </View>
           <View style={tablet && flow.fill}>

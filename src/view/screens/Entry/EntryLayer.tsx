@@ -1,0 +1,56 @@
+import isEqual from 'lodash-es/isEqual';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { flow } from '../../../design-system/layout';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
+import { CrashGuard } from '../../elements/shell/CrashGuard';
+import { EntrySheet } from './EntrySheet';
+import { InFront } from './inFront';
+
+const NEW_SALE: EntryRequest = { kind: 'sale' };
+
+/** Props that put a layer out of the reach of fingers, keyboards and screen readers. */
+const outOfReach = (out: boolean) => ({ inert: out, 'aria-hidden': out, collapsable: false });
+
+function useSheet() {
+  const dispatch = useAppDispatch();
+  const entry = useAppSelector(state => state.session.entry);
+  const request = !entry.request || isEqual(entry.request, NEW_SALE) ? NEW_SALE : entry.request;
+  const key = request === NEW_SALE ? `sale ${entry.turn}` : `other ${entry.turn}`;
+  const sheet = useMemo(
+    () => (
+      <CrashGuard key={key} onLeave={() => dispatch(closeEntry())}>
+        <EntrySheet request={request} />
+      </CrashGuard>
+    ),
+    [dispatch, key, request],
+  );
+  // The next blank sale is built after the frame that shows Sell, at launch and after each Done.
+  const waiting = useDeferredValue<ReactNode>(sheet, null);
+  return { open: entry.request !== null, sheet: entry.request ? sheet : waiting };
+}
+
+/**
+ * The entry sheet, over the stack. A blank sale always waits here out of sight, so Complete Sale
+ * draws nothing new. The sheet steps aside for a route that is pushed while it is open.
+ */
+export function EntryLayer({ depth, children }: { depth: number; children: ReactNode }) {
+  const { open, sheet } = useSheet();
+  const [openedOver, setOpenedOver] = useState(depth);
+  if (open ? depth < openedOver : depth !== openedOver) setOpenedOver(depth);
+  const inFront = open && depth <= openedOver;
+  useEffect(() => (inFront ? Keyboard.dismiss : undefined), [inFront]);
+  return (
+    <>
+      <View style={flow.fill} {...outOfReach(inFront)}>
+        {children}
+      </View>
+      <View style={[StyleSheet.absoluteFill, !inFront && styles.away]} {...outOfReach(!inFront)}>
+        <InFront value={inFront}>{sheet}</InFront>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ away: { opacity: 0, pointerEvents: 'none' } });

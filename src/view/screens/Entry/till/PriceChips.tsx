@@ -1,0 +1,106 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useMoney } from '../../../../hooks/useLedger';
+import type { InventoryItem } from '../../../../shared/ledger/model/records';
+import { prepareStickers, stockAtPrice } from '../../../../shared/ledger/reports/stickers';
+import { useAppSelector, useAppStore } from '../../../../shared/redux/hooks';
+import { selectLedger } from '../../../../shared/redux/ledger/selectors';
+import { linkableUnits } from '../../../../shared/ledger/changes/transactions';
+import type { DayKey } from '../../../../shared/utils/days';
+import { typedCents } from '../../../elements/forms/formRules';
+import { StockChips } from '../../../elements/forms/StockChips';
+import type { EntryForm } from '../entryForm';
+import { withChip, withoutChip } from '../followCards';
+import { StockSheet } from '../StockBrowser';
+import { heldStock, useLinking, useWholeLedger } from '../useLinking';
+
+/** More cards than this at one price are behind "Show all". */
+const MOST_AT_PRICE = 3;
+
+type Props = EntryForm & { dayKey: DayKey };
+
+function AllAtPrice(
+  props: Props & { cents: number; onPick: (item: InventoryItem) => void; onClose: () => void },
+) {
+  const { cents, dayKey, onPick, onClose } = props;
+  const linking = useLinking(props, dayKey);
+  return (
+    <StockSheet
+      title={`In stock at ${useMoney().show(cents)}`}
+      find={typed => linking.atPrice(cents, typed)}
+      onPick={stock => onPick(stock.item)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** A sale's linked cards, then the cards at the typed price, or the pinned ones before there is one. */
+export function PriceChips(props: Props) {
+  const { form, change, dayKey } = props;
+  const store = useAppStore();
+  const money = useMoney();
+  const ledger = useWholeLedger();
+  const pinnedIds = useAppSelector(state => state.settings.pinnedIds);
+  const [id, amount, amountSet, links] = useWatch({
+    control: form.control,
+    name: ['id', 'amount', 'amountSet', 'links'],
+  });
+  const [showingAll, setShowingAll] = useState(false);
+  useEffect(() => {
+    if (ledger) prepareStickers(ledger);
+  }, [ledger]);
+
+  const onPick = useCallback(
+    (item: InventoryItem) => {
+      const state = store.getState();
+      const values = form.getValues();
+      const most = linkableUnits(selectLedger(state), { id: values.id, dayKey }, item.id);
+      const pinned = state.settings.pinnedIds.includes(item.id);
+      change(withChip(values, item, { money, most, pinned }));
+    },
+    [change, dayKey, form, money, store],
+  );
+  const onDrop = useCallback(
+    (item: InventoryItem) => {
+      const pinned = store.getState().settings.pinnedIds.includes(item.id);
+      change(withoutChip(form.getValues(), item, pinned));
+    },
+    [change, form, store],
+  );
+
+  const cents = amountSet ? typedCents(money, amount) : undefined;
+  const priced = ledger && cents !== undefined ? stockAtPrice(ledger, cents) : [];
+  const pinned = pinnedIds.filter(pin => ledger && linkableUnits(ledger, { id, dayKey }, pin) > 0);
+  const offered =
+    priced.length > 0 ? priced.slice(0, MOST_AT_PRICE).map(({ item }) => item.id) : pinned;
+  // What is offered keeps its place when it is tapped.
+  const taken = [
+    ...links.map(link => link.itemId),
+    ...(ledger ? heldStock(ledger, { id, dayKey }) : []).map(({ item }) => item.id),
+  ].filter(itemId => !offered.includes(itemId));
+  const chips = [...new Set([...taken, ...offered])].flatMap(itemId => {
+    const item = ledger?.items.get(itemId);
+    return item ? { item, linked: links.find(link => link.itemId === itemId)?.units } : [];
+  });
+
+  const hint = !ledger
+    ? 'Reading stock…'
+    : cents === undefined
+      ? 'Type a price to see the cards in stock at that price'
+      : `No card in stock at ${money.show(cents)}`;
+  const more = priced.length > MOST_AT_PRICE;
+  return (
+    <>
+      <StockChips
+        chips={chips}
+        hint={hint}
+        all={more ? { count: priced.length, onPress: () => setShowingAll(true) } : undefined}
+        onPick={onPick}
+        onDrop={onDrop}
+      />
+      {showingAll && cents !== undefined && (
+        <AllAtPrice {...props} cents={cents} onPick={onPick} onClose={() => setShowingAll(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  buildTransaction,
+  type TransactionInput,
+} from '../../../../shared/ledger/changes/transactions';
+import { discountOn } from '../../../../shared/ledger/reports/stickers';
+import {
+  certaintyLabels,
+  certaintyOf,
+  costToPlace,
+  profitOf,
+  tradeGainOf,
+} from '../../../../shared/ledger/costing/profit';
+import type { Ledger } from '../../../../shared/ledger/model/ledger';
+import { methodLabels } from '../../../../shared/ledger/model/records';
+import type { Moment } from '../../../../shared/ledger/model/stamps';
+import { changeFrom } from '../../../../shared/utils/change';
+import { share } from '../../../../shared/utils/money';
+import type { MoneyText } from '../../../../shared/utils/moneyText';
+import { Refusal } from '../../../../shared/utils/refusal';
+import { counted } from '../../../../shared/utils/text';
+import { isEven, linkedUnits, listedCards, type EntryValues } from '../entryForm';
+import type { OutcomeText } from './Outcome';
+
+const customerPays = ({ kind, direction }: EntryValues) =>
+  kind === 'sale' || (kind === 'tradein' && direction === 'received');
+
+/** "Due · Cash", "You pay · Venmo", "Even trade". */
+export function dueCaption(values: EntryValues): string {
+  if (isEven(values)) return 'Even trade';
+  return `${customerPays(values) ? 'Due' : 'You pay'} · ${methodLabels[values.method]}`;
+}
+
+/** "Change: $5 from $50 · $15 from $60", where the customer pays cash. */
+export function changeLine(values: EntryValues, input: TransactionInput, money: MoneyText) {
+  const cash = customerPays(values) && values.method === 'cash' ? input.amountCents : 0;
+  const noCents = money.decimalMark + '0'.repeat(money.digits);
+  const brief = (cents: number) =>
+    money.digits > 0 ? money.show(cents).replace(noCents, '') : money.show(cents);
+  const options = changeFrom(cash, money.digits).map(
+    ({ givenCents, changeCents }) => `${brief(changeCents)}\u00a0from\u00a0${brief(givenCents)}`,
+  );
+  return options.length > 0 ? `Change: ${options.join(' · ')}` : null;
+}
+
+/** Where the count or the price differs from the cards that the sheet lists. */
+export function cardsLine(values: EntryValues, input: TransactionInput, money: MoneyText) {
+  const [linked, listed] = [linkedUnits(values), listedCards(values)];
+  if (listed > 0 && listed !== input.cardCount) {
+    const how = listed === linked ? 'linked' : 'named';
+    return listed < input.cardCount
+      ? `${listed} of ${input.cardCount} cards ${how}`
+      : `${counted(listed, 'card')} ${how}, and ${input.cardCount} counted`;
+  }
+  if (linked === 0 || values.amount === '') return null;
+  const { stickerCents, offCents } = discountOn(values.links, input.amountCents);
+  const sticker = `Sticker ${money.show(stickerCents)}`;
+  if (offCents > 0) return `${sticker} · ${money.show(offCents)} off`;
+  return offCents < 0 && linked === listed && stickerCents > 0 ? sticker : null;
+}
+
+/** What the record will come to, worked out by the same code that saves it. */
+export function outcomeOf(
+  ledger: Ledger,
+  input: TransactionInput,
+  moment: Moment,
+  money: MoneyText,
+): OutcomeText | null {
+  let record;
+  try {
+    record = buildTransaction(ledger, input, moment);
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
+  }
+  const [caption, cents] =
+    record.kind === 'sale'
+      ? ['Profit', profitOf(record)]
+      : record.kind === 'buyin'
+        ? ['Per card', share(record.paidCents, 1, Math.max(1, record.cardCount))]
+        : tradeGainOf(record) > 0
+          ? ['Trade gain', tradeGainOf(record)]
+          : ['New cards cost', costToPlace(record)];
+  return { caption, value: money.show(cents), note: certaintyLabels[certaintyOf(record)] };
+}
