@@ -21,18 +21,23 @@ export type StackRoutes = {
   DealCards: Restorable & { deal: TransactionRef };
   Calendar: undefined;
   DailyCosts: { dayKey?: DayKey };
-  CostForm: Restorable & { dayKey: DayKey; id?: string };
+  CostForm: Restorable & { dayKey: DayKey; id?: string; fromBox?: boolean };
   NeedsCost: { from: DayKey; to: DayKey };
   Untracked: { from: DayKey; to: DayKey };
   ImportCards: undefined;
   CashBox: { dayKey: DayKey };
-  Shows: undefined;
+  Shows: { dayKey?: DayKey };
   Show: { id: string };
   ShowForm: Restorable & { id?: string; dayKey?: DayKey };
   Refund: Restorable & { order: TransactionRef };
   PhotoWall: undefined;
   /** One record's photos, or all of them when there is no `ownerId`. */
-  PhotoViewer: { photoId: string; ownerId?: string };
+  PhotoViewer: {
+    photoId: string;
+    ownerId?: string;
+    /** Opened from a card that came from the owner, so the owner is not underneath. */
+    fromCard?: boolean;
+  };
   Sync: undefined;
   CardDatabase: undefined;
   Paywall: { reason?: Limited | 'analytics'; wanted?: number };

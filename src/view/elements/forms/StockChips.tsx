@@ -10,6 +10,7 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
 import type { InventoryItem } from '../../../shared/ledger/model/records';
+import { cardDetails } from '../records/cardText';
 
 export interface StockChip {
   item: InventoryItem;
@@ -25,7 +26,7 @@ interface Actions {
 
 const Chip = memo(function Card({ item, linked, onPick, onDrop }: StockChip & Actions) {
   const { fill, goldTint, goldRim } = usePalette();
-  const detail = [linked && `${linked} linked`, item.condition, item.setName].filter(Boolean);
+  const detail = [linked && `${linked} linked`, item.condition, cardDetails(item)].filter(Boolean);
   const colors = linked
     ? { backgroundColor: fill, borderColor: fill }
     : { backgroundColor: goldTint, borderColor: goldRim };

@@ -14,6 +14,7 @@ import { useDates, useMoney } from '../../../hooks/useLedger';
 import { linkableUnits } from '../../../shared/ledger/changes/transactions';
 import type { DayKey } from '../../../shared/utils/days';
 import { typedCount, maxLengths } from '../../elements/forms/formRules';
+import { cardDetails } from '../../elements/records/cardText';
 import type { EntryForm, LinkedCard } from './entryForm';
 import { linkTrouble } from './linkTrouble';
 import { useWholeLedger } from './useLinking';
@@ -75,7 +76,11 @@ export function LinkedCards({ form, change, dayKey }: EntryForm & { dayKey: DayK
     <>
       {links.map(link => {
         const item = ledger?.items.get(link.itemId);
-        const detail = [item?.condition, item?.setName, item && money.show(link.sellCents)];
+        const detail = [
+          item?.condition,
+          item && cardDetails(item),
+          item && money.show(link.sellCents),
+        ];
         return (
           <LinkedRow
             key={link.itemId}
