@@ -26,7 +26,7 @@ export type StackRoutes = {
   Untracked: { from: DayKey; to: DayKey };
   ImportCards: undefined;
   CashBox: { dayKey: DayKey };
-  Shows: { dayKey?: DayKey };
+  Shows: { dayKey?: DayKey } | undefined;
   Show: { id: string };
   ShowForm: Restorable & { id?: string; dayKey?: DayKey };
   Refund: Restorable & { order: TransactionRef };

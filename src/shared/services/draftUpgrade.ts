@@ -8,7 +8,20 @@ type Step = Partial<Record<string, (values: Values) => Values>>;
 /** The first step turns a form's values from version 1 into version 2, and so on. */
 const steps: Step[] = [
   {
-    Entry: values => ({ ...values, slot: 'amount' }),
+    Entry: values => ({ ...values, slot: 'amount', pricing: null }),
+    DealCards: ({ batchId, rows }) => ({
+      batchId,
+      rows: JSON.stringify(
+        (rows as Values[]).map(({ name, condition, quantity, sell, cost }) => ({
+          name,
+          setName: '',
+          condition,
+          quantity,
+          value: sell,
+          cost,
+        })),
+      ),
+    }),
   },
 ];
 
