@@ -2,6 +2,7 @@ import isEqual from 'lodash-es/isEqual';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { flow } from '../../../design-system/layout';
+import { Layer } from '../../../design-system/touch/Layer';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { CrashGuard } from '../../elements/shell/CrashGuard';
@@ -44,10 +45,12 @@ export function EntryLayer({ depth, children }: { depth: number; children: React
   return (
     <>
       <View style={flow.fill} {...outOfReach(inFront)}>
-        {children}
+        <Layer shown={!inFront}>{children}</Layer>
       </View>
       <View style={[StyleSheet.absoluteFill, !inFront && styles.away]} {...outOfReach(!inFront)}>
-        <InFront value={inFront}>{sheet}</InFront>
+        <Layer shown={inFront}>
+          <InFront value={inFront}>{sheet}</InFront>
+        </Layer>
       </View>
     </>
   );
