@@ -16,6 +16,8 @@ export interface StockChip {
   item: InventoryItem;
   /** The copies that the record has taken, if any. */
   linked?: number;
+  /** It is tapped once for each copy, so a quick second tap counts. */
+  repeats?: boolean;
 }
 
 interface Actions {
@@ -24,7 +26,8 @@ interface Actions {
   onDrop?: (item: InventoryItem) => void;
 }
 
-const Chip = memo(function Card({ item, linked, onPick, onDrop }: StockChip & Actions) {
+const Chip = memo(function Card(props: StockChip & Actions) {
+  const { item, linked, repeats, onPick, onDrop } = props;
   const { fill, goldTint, goldRim } = usePalette();
   const detail = [linked && `${linked} linked`, item.condition, cardDetails(item)].filter(Boolean);
   const colors = linked
@@ -34,6 +37,7 @@ const Chip = memo(function Card({ item, linked, onPick, onDrop }: StockChip & Ac
     <>
       <Touch
         label={[item.name, ...detail].join(', ')}
+        identity={repeats ? item.id : undefined}
         onPress={() => onPick(item)}
         style={[styles.chip, colors, !!linked && styles.joined]}
       >
@@ -77,7 +81,7 @@ export function StockChips({ chips, all, hint, onPick, onDrop }: Props) {
       >
         {chips.map((chip, at) => (
           // By place, so that each key of a price redraws the chips and does not rebuild them.
-          <Chip key={chip.linked ? chip.item.id : at} {...chip} onPick={onPick} onDrop={onDrop} />
+          <Chip key={at} {...chip} onPick={onPick} onDrop={onDrop} />
         ))}
       </ScrollView>
       {chips.length === 0 && (

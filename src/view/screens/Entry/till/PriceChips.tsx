@@ -80,7 +80,8 @@ export function PriceChips(props: Props) {
   ].filter(itemId => !offered.includes(itemId));
   const chips = [...new Set([...taken, ...offered])].flatMap(itemId => {
     const item = ledger?.items.get(itemId);
-    return item ? { item, linked: links.find(link => link.itemId === itemId)?.units } : [];
+    const linked = links.find(link => link.itemId === itemId)?.units;
+    return item ? { item, linked, repeats: pinnedIds.includes(itemId) } : [];
   });
 
   const hint = !ledger
