@@ -19,7 +19,7 @@ export type StackRoutes = {
   Item: { id: string };
   ItemForm: Restorable & { id?: string };
   DealCards: Restorable & { deal: TransactionRef };
-  Calendar: undefined;
+  Calendar: { dayKey?: DayKey } | undefined;
   DailyCosts: { dayKey?: DayKey };
   CostForm: Restorable & { dayKey: DayKey; id?: string; fromBox?: boolean };
   NeedsCost: { from: DayKey; to: DayKey };
