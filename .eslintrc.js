@@ -29,7 +29,6 @@ const impure = [
   'react',
   'react-*',
   '@react-*',
-  'uuid',
 ];
 
 module.exports = {
@@ -87,7 +86,7 @@ module.exports = {
       },
     },
     layer('shared/utils', [...impure, '**/ledger/**']),
-    layer('shared/ledger', impure),
+    layer('shared/ledger', [...impure, 'uuid']),
     layer('shared/services', [...screens, '**/design-system/**', '**/redux/**']),
     layer('shared/redux', [...screens, '**/design-system/**']),
     layer('design-system', [...screens, '**/shared/**']),

@@ -1,6 +1,6 @@
-import { allRecords } from '../src/shared/ledger/exchange/exportFile';
 import { clearMarks, planMerge, stillDue } from '../src/shared/ledger/exchange/merge';
 import type { Ledger } from '../src/shared/ledger/model/ledger';
+import { allRecords } from '../src/shared/ledger/model/lookup';
 import { paced } from '../src/shared/services/pace';
 import { readExport } from '../src/shared/services/sync/readExport';
 import { writeExport } from '../src/shared/services/sync/writeExport';
@@ -31,15 +31,15 @@ export function read(content: string | Buffer, piece = Infinity) {
   return readExport(file, ignore);
 }
 
-export async function planOf(ledger: Ledger, content: string | Buffer) {
-  return paced(planMerge(ledger, (await read(content)).entries), ignore);
+export async function planOf(ledger: Ledger, content: string | Buffer, now = Date.parse(AT)) {
+  return paced(planMerge(ledger, (await read(content)).entries, now), ignore);
 }
 
 /** Imports a file, or stops dead after storing `stopAfter` records. */
 export async function importInto(shop: Shop, content: string, stopAfter?: number) {
-  const plan = await planOf(shop.ledger, content);
-  shop.apply(stillDue(shop.ledger, plan.changes.slice(0, stopAfter)).entries);
-  if (stopAfter === undefined) shop.apply(clearMarks(shop.ledger, plan));
+  const plan = await planOf(shop.ledger, content, shop.now);
+  shop.merge(stillDue(shop.ledger, plan.changes.slice(0, stopAfter)).records);
+  if (stopAfter === undefined) shop.merge(clearMarks(shop.ledger, plan));
   return plan;
 }
 

@@ -1,29 +1,33 @@
 import sumBy from 'lodash-es/sumBy';
+import { Change, deleteRecord, undoChange } from '../src/shared/ledger/changes/change';
 import { saveCost } from '../src/shared/ledger/changes/dailyCosts';
+import { stockDeal, type IncomingRow } from '../src/shared/ledger/changes/dealCards';
 import {
   deleteItem,
   saveItem,
-  stockDeal,
-  type IncomingRow,
+  shownBuyCents,
   type ItemInput,
 } from '../src/shared/ledger/changes/items';
-import {
-  deleteTransaction,
-  saveTransaction,
-  type TransactionInput,
-} from '../src/shared/ledger/changes/transactions';
-import { cashFlowOf, otherCostOf, profitOf } from '../src/shared/ledger/costing/profit';
-import { linesOf, stockOf } from '../src/shared/ledger/costing/stock';
-import { withRecords, emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
+import { refundable, saveRefund, type RefundInput } from '../src/shared/ledger/changes/refunds';
+import { saveTransaction, type TransactionInput } from '../src/shared/ledger/changes/transactions';
+import { linesOf } from '../src/shared/ledger/costing/lines';
+import { cashFlowOf, profitOf } from '../src/shared/ledger/costing/profit';
+import { recost } from '../src/shared/ledger/costing/recost';
+import { everyScope, settle } from '../src/shared/ledger/costing/settle';
+import { stockOf } from '../src/shared/ledger/costing/stock';
+import { emptyLedger, withRecords, type Ledger } from '../src/shared/ledger/model/ledger';
 import { findTransaction } from '../src/shared/ledger/model/lookup';
 import {
+  asStored,
   methodOf,
   type DailyCost,
   type Deal,
-  type StoredRecord,
   type InventoryItem,
   type Kind,
   type Order,
+  type Refund,
+  type StockEvent,
+  type StoredRecord,
   type Transaction,
   type TransactionRef,
 } from '../src/shared/ledger/model/records';
@@ -48,6 +52,8 @@ export class Shop {
   ledger: Ledger = emptyLedger;
   /** Every change so far, oldest first. */
   changes: StoredRecord[][] = [];
+  /** What Undo would take back. */
+  last = new Change([]);
   now = new Date(2027, 0, 6, 12).getTime();
   deviceId: string;
   random: () => number;
@@ -82,17 +88,37 @@ export class Shop {
     return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, digit);
   }
 
-  apply(entries: StoredRecord[]) {
-    this.ledger = withRecords(this.ledger, entries);
-    this.changes.push(entries);
+  /** Stores a change as the app does, and gives its records, then those whose costs it moved. */
+  apply(change: StoredRecord[]) {
+    const { ledger, records } = settle(this.ledger, change);
+    this.last = Change.to(this.ledger, change);
+    this.ledger = ledger;
+    this.changes.push(records);
     this.now += 1000;
-    return entries;
+    return records;
+  }
+
+  /** Stores records as an import does. */
+  merge(records: StoredRecord[]) {
+    this.ledger = withRecords(this.ledger, records);
+    this.changes.push(records);
+    for (const scope of everyScope(this.ledger)) {
+      const { ledger, refreshed } = recost(this.ledger, scope);
+      this.ledger = ledger;
+      if (refreshed.length > 0) this.changes.push(refreshed);
+    }
+    this.now += 1000;
+  }
+
+  undo(change = this.last) {
+    return this.apply(undoChange(this.ledger, change, this.moment));
   }
 
   /** One Charizard bought at $10 to sell at $25, unless the fields say otherwise. */
   addItem(fields: Partial<ItemInput> = {}) {
     const input: ItemInput = {
       id: this.newId(),
+      formId: this.newId(),
       name: 'Charizard',
       setName: null,
       condition: 'NM',
@@ -109,14 +135,22 @@ export class Shop {
 
   /** Opens the item's form, changes these fields and saves. */
   editItem(ref: { id: string }, fields: Partial<ItemInput>) {
-    const { item, left } = this.stockOf(ref);
-    const { id, name, setName, condition, buyCents, sellCents, acquiredAt, notes } = item;
-    const form = { id, name, setName, condition, buyCents, sellCents, acquiredAt, notes, left };
-    return this.addItem({ ...form, ...fields });
+    const stock = this.stockOf(ref);
+    const { id, name, setName, number, variant, condition, sellCents, acquiredAt, notes } =
+      stock.item;
+    const details = { id, name, setName, number, variant, condition, sellCents, acquiredAt, notes };
+    return this.addItem({
+      ...details,
+      buyCents: shownBuyCents(stock),
+      left: stock.left,
+      ...fields,
+    });
   }
 
-  removeItem(ref: { id: string }) {
-    return this.apply(deleteItem(this.ledger, ref.id, this.moment));
+  /** Deletes an item as entered by mistake, unless its units were lost. */
+  removeItem({ id }: { id: string }, lost = false) {
+    const lossId = lost ? this.newId() : undefined;
+    return this.apply(deleteItem(this.ledger, { id, lossId }, this.moment));
   }
 
   /** A filled-in sheet, not yet saved. A sale's count and names follow its links. */
@@ -163,24 +197,34 @@ export class Shop {
       amountCents: record.kind === 'buyin' ? record.paidCents : cashFlowOf(record),
       method: methodOf(record),
       links: linesOf(this.ledger, record).map(({ itemId, units }) => ({ itemId, units })),
-      otherCostCents: otherCostOf(record),
+      otherCostCents: record.otherCostCents,
+      payments: 'amountCents' in fields ? undefined : record.payments,
       ...fields,
     }) as T;
   }
 
-  remove(ref: TransactionRef) {
-    return this.apply(deleteTransaction(this.ledger, ref, this.moment));
+  remove(record: StockEvent) {
+    return this.apply(deleteRecord(this.ledger, asStored(record), this.moment));
+  }
+
+  /** All that is left of a sale comes back, by its method, unless the fields say otherwise. */
+  refund(sale: Order, fields: Partial<RefundInput> = {}) {
+    const { cents: amountCents, links, otherCards } = refundable(this.ledger, this.record(sale));
+    const whole = { amountCents, links, otherCards, method: sale.method, order: sale };
+    const input = { id: this.newId(), dayKey: this.today, ...whole, ...fields };
+    return this.apply(saveRefund(this.ledger, input, this.moment))[0][1] as Refund;
   }
 
   /** "Add cards to inventory": each row is one unpriced card unless it says otherwise. */
   stock(deal: Deal, rows: Partial<IncomingRow>[]) {
     const filled = rows.map((row, at): IncomingRow => {
       const name = `Card ${at + 1}`;
-      return { id: this.newId(), name, condition: 'NM', quantity: 1, sellCents: 0, ...row };
+      return { name, condition: 'NM', quantity: 1, sellCents: 0, ...row };
     });
     const batch = { dealId: deal.id, batchId: this.newId(), rows: filled };
-    this.apply(stockDeal(this.ledger, batch, this.moment));
-    return filled.map(row => this.item(row));
+    const items = stockDeal(this.ledger, batch, this.moment);
+    this.apply(items);
+    return items.map(([, item]) => this.item(item));
   }
 
   addCost(amountCents: number, label = 'Table', dayKey = this.today) {

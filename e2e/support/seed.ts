@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
+import { formatOfAll } from '../../src/shared/ledger/model/formats';
 import type { StoredRecord } from '../../src/shared/ledger/model/records';
 import type { Settings } from '../../src/shared/services/settings';
-import { fileOf, HEADER_FILE, STORE_FORMAT } from '../../src/shared/services/storage/layout';
+import { fileOf, HEADER_FILE } from '../../src/shared/services/storage/layout';
 import { lineOf } from '../../src/shared/services/storage/lines';
 
 export interface Seed {
@@ -17,7 +18,7 @@ export interface Seed {
 
 function filesOf(entries: StoredRecord[]): Record<string, string> {
   const currency = { code: 'USD', digits: 2 };
-  const files = { [HEADER_FILE]: lineOf({ format: STORE_FORMAT, currency }) } as Record<
+  const files = { [HEADER_FILE]: lineOf({ format: formatOfAll(entries), currency }) } as Record<
     string,
     string
   >;

@@ -1,61 +1,131 @@
+import sumBy from 'lodash-es/sumBy';
 import { useAsk } from '../design-system/components/Dialog';
-import { deletionEffects } from '../shared/ledger/changes/consequences';
-import { kindLabels, type InventoryItem, type Transaction } from '../shared/ledger/model/records';
+import { deleteRecord, type Change } from '../shared/ledger/changes/change';
+import { costSentences, stockSentences } from '../shared/ledger/changes/consequences';
+import { itemsOfDeal } from '../shared/ledger/changes/dealCards';
+import { deleteItem } from '../shared/ledger/changes/items';
+import { stockOf } from '../shared/ledger/costing/stock';
+import { lists } from '../shared/ledger/model/lists';
+import {
+  asStored,
+  isDeal,
+  kindLabels,
+  type InventoryItem,
+  type StoredRecord,
+  type Transaction,
+} from '../shared/ledger/model/records';
 import { useAppDispatch, useAppStore } from '../shared/redux/hooks';
-import { failureMessage, needEverything } from '../shared/redux/ledger/commit';
-import { removeItem, removeTransaction } from '../shared/redux/ledger/recordThunks';
+import { failureMessage } from '../shared/redux/ledger/commit';
+import { preview, removeItem, removeRecord } from '../shared/redux/ledger/recordThunks';
 import { selectLedger, selectMoney } from '../shared/redux/ledger/selectors';
 import { showProblem, showToast } from '../shared/redux/session/toastSlice';
-import type { Thunk } from '../shared/redux/store';
-import { summaryOf } from '../view/elements/records/transactionText';
+import { newId } from '../shared/services/ids';
+import { counted } from '../shared/utils/text';
+import { summaryOf, titleOf } from '../view/elements/records/transactionText';
+import { useEditEntry } from './useEditEntry';
+import { useDates } from './useLedger';
 
-/** Deletes after a confirmation. Each call resolves with whether the record is gone. */
+const DELETE = { label: 'Delete', variant: 'danger' } as const;
+const EDIT = { label: 'Edit' };
+const LOST = { label: 'Lost or damaged', variant: 'danger' } as const;
+const MISTAKE = { label: 'Entered by mistake', variant: 'danger' } as const;
+
+/** Deletes after a question, and offers Undo. Each call resolves with whether the record is gone. */
 export function useDelete() {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const ask = useAsk();
+  const dates = useDates();
+  const edit = useEditEntry();
+  const ledger = () => selectLedger(store.getState());
+  const money = () => selectMoney(store.getState());
 
-  async function confirmed(
-    noun: string,
-    describe: () => string | Promise<string>,
-    remove: Thunk<Promise<unknown>>,
-  ): Promise<boolean> {
+  async function deleting(noun: string, task: () => Promise<Change | null>): Promise<boolean> {
     try {
-      const sure = await ask({
-        title: `Delete this ${noun.toLowerCase()}?`,
-        message: await describe(),
-        answers: [{ label: 'Delete', variant: 'danger' }],
-      });
-      if (!sure) return false;
-      await dispatch(remove);
-      dispatch(showToast(`${noun} deleted`));
-      return true;
+      const change = await task();
+      if (change) dispatch(showToast(`${noun} deleted`, change));
+      return change !== null;
     } catch (error) {
       dispatch(showProblem(failureMessage(error)));
       return false;
     }
   }
 
-  async function describeTransaction(record: Transaction) {
-    if (record.kind !== 'sale') await dispatch(needEverything());
-    const state = store.getState();
-    const effects = deletionEffects(selectLedger(state), record);
-    return [`${summaryOf(record, selectMoney(state))}.`, ...effects].join(' ');
+  /** What deleting a record does to the others. One that no other depends on need not wait. */
+  async function effectsOfDeleting(stored: StoredRecord): Promise<string[]> {
+    const [list, record] = stored;
+    const alone =
+      list === 'orders'
+        ? record.inventoryItemIds.length === 0 && !ledger().orderRefunds.get(record.id)
+        : list !== 'deals' && list !== 'refunds' && list !== 'stockChanges';
+    if (alone) return [];
+    const effects = await dispatch(preview((now, moment) => deleteRecord(now, stored, moment)));
+    return [...stockSentences(effects), ...costSentences(effects, money().show)];
   }
 
-  return {
-    confirmed,
-    transaction: (record: Transaction) =>
-      confirmed(
-        kindLabels[record.kind],
-        () => describeTransaction(record),
-        removeTransaction(record),
-      ),
-    item: (item: InventoryItem) =>
-      confirmed(
-        'Card',
-        () => `${item.name} will leave inventory. Past sales keep their cost and profit.`,
-        removeItem(item.id),
-      ),
-  };
+  const question = (noun: string, sentences: (string | false)[]) => ({
+    title: `Delete this ${noun.toLowerCase()}?`,
+    message: sentences.filter(Boolean).join(' '),
+  });
+
+  /** Any record, which `description` names in a sentence. */
+  const record = (
+    stored: StoredRecord,
+    description: string,
+    noun: string = lists[stored[0]].label,
+  ) =>
+    deleting(noun, async () => {
+      const sentences = [description, ...(await effectsOfDeleting(stored))];
+      const sure = await ask({ ...question(noun, sentences), answers: [DELETE] });
+      return sure ? dispatch(removeRecord(stored)) : null;
+    });
+
+  const transaction = (held: Transaction) =>
+    deleting(kindLabels[held.kind], async () => {
+      const effects = await effectsOfDeleting(asStored(held));
+      const stocks = isDeal(held)
+        ? itemsOfDeal(ledger(), held).map(each => stockOf(ledger(), each))
+        : [];
+      const gone = sumBy(stocks, stock => stock.sold + stock.traded);
+      const answer = await ask({
+        ...question(kindLabels[held.kind], [
+          `${titleOf(held)}, ${dates.short(held.dayKey)}: ${summaryOf(held, money())}.`,
+          ...effects,
+          gone > 0 &&
+            `${counted(gone, 'card')} from it ${gone === 1 ? 'has' : 'have'} been sold or traded, and will keep that cost. If the amount is wrong, edit it instead.`,
+        ]),
+        answers: gone > 0 ? [EDIT, DELETE] : [DELETE],
+      });
+      if (answer === EDIT.label) await edit(held);
+      return answer === DELETE.label ? dispatch(removeRecord(asStored(held))) : null;
+    });
+
+  const item = (held: InventoryItem) =>
+    deleting('Card', async () => {
+      const { id, name } = held;
+      const { show } = money();
+      const effects = await dispatch(preview((now, moment) => deleteItem(now, { id }, moment)));
+      const { left, leftCents, costUnknown } = stockOf(ledger(), ledger().items.get(id) ?? held);
+      const ifMistaken = costSentences(effects, show).join(' ') || 'No profit changes.';
+      const ifLost = costUnknown
+        ? 'Their cost is not known.'
+        : `${show(leftCents)} comes off today’s profit.`;
+      const answer = await ask(
+        left === 0
+          ? {
+              ...question('Card', [`${name} will leave inventory.`, ifMistaken]),
+              answers: [DELETE],
+            }
+          : {
+              ...question('Card', [
+                `${name} has ${left} left.\n\n${LOST.label}: ${ifLost}\n\n${MISTAKE.label}: ${ifMistaken}`,
+              ]),
+              answers: [LOST, MISTAKE],
+            },
+      );
+      if (!answer) return null;
+      return dispatch(removeItem({ id, lossId: answer === LOST.label ? newId() : undefined }));
+    });
+
+  return { record, transaction, item };
 }

@@ -1,37 +1,117 @@
 import sumBy from 'lodash-es/sumBy';
 import { counted } from '../../utils/text';
-import { linesOf, stockOf } from '../costing/stock';
+import { movementOf } from '../costing/movements';
+import { untrackedOf } from '../costing/profit';
+import { settle } from '../costing/settle';
+import { stockOf, type Stock } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
-import { isLive, type StoredRecord, type Transaction } from '../model/records';
-import { itemsOfDeal } from './items';
+import { heldVersion } from '../model/lookup';
+import { isLive, type StoredRecord } from '../model/records';
 
-/** What deleting a record does to stock, in sentences for its confirmation. */
-export function deletionEffects(ledger: Ledger, record: Transaction): string[] {
-  const returned = sumBy(linesOf(ledger, record), line => line.units);
-  const items = record.kind === 'sale' ? [] : itemsOfDeal(ledger, record).items;
-  const stocks = items.map(item => stockOf(ledger, item));
-  const leaving = sumBy(stocks, stock => stock.left);
-  const gone = sumBy(stocks, stock => stock.taken);
-  return [
-    returned > 0 && `${counted(returned, 'card')} will return to stock.`,
-    leaving > 0 && `${counted(leaving, 'unsold card')} will leave inventory.`,
-    gone > 0 && `The cost and profit of the ${gone} already sold or traded will not change.`,
-  ].filter(sentence => sentence !== false);
+/** What a change does besides storing its own records, from the ledger before and after it. */
+export interface Effects {
+  /** Units that come back to stock, and units that leave it. */
+  returning: number;
+  leaving: number;
+  /** How many more units are oversold. Below zero for fewer. */
+  oversold: number;
+  /** How many other records get another cost. */
+  recosted: { items: number; sales: number; trades: number; losses: number };
+  /** How the profit of those records moves. */
+  profitCents: number;
+  /** Cost that is on no card afterwards, and was on one before. */
+  untrackedCents: number;
+  voidedRefunds: number;
+  /** The cost of the units that it writes off. */
+  lossCents: number;
 }
 
-/** What an edit changes besides its own record, which is the first entry. Null when nothing. */
-export function correctionEffects([, ...others]: readonly StoredRecord[]): string | null {
-  const parts = (
-    [
-      ['inventory', 'inventory item'],
-      ['orders', 'past sale'],
-      ['deals', 'past trade'],
-    ] as const
-  ).flatMap(([list, noun]) => {
-    const count = others.filter(entry => entry[0] === list && isLive(entry[1])).length;
-    return count > 0 ? [counted(count, noun)] : [];
+function profitOf(stored: StoredRecord | undefined): number {
+  const {
+    soldCostCents = 0,
+    lossCents = 0,
+    tradeGainCents = 0,
+  } = (stored && movementOf(stored))?.figures ?? {};
+  return tradeGainCents - soldCostCents - lossCents;
+}
+
+export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effects {
+  const { ledger: after, records, reached } = settle(ledger, change);
+  const own = new Set(change.map(stored => stored[1].id));
+  const stocks = [...reached].flatMap(id => {
+    const [was, now] = [ledger.items.get(id), after.items.get(id)];
+    return was && now ? [{ was: stockOf(ledger, was), now: stockOf(after, now) }] : [];
   });
-  return parts.length > 0
-    ? `This corrects the cost of ${parts.join(', ').replace(/, ([^,]*)$/, ' and $1')}.`
-    : null;
+  const growth = (of: (stock: Stock) => number) => stocks.map(({ was, now }) => of(now) - of(was));
+  const others = records.filter(([, record]) => !own.has(record.id) && isLive(record));
+  const voided = others.filter(([list, record]) => list === 'refunds' && record.voided);
+  const recosted = others.filter(stored => !voided.includes(stored));
+  const countOf = (name: StoredRecord[0]) => recosted.filter(([list]) => list === name).length;
+  const dealIds = new Set(stocks.flatMap(({ now }) => now.item.dealId ?? []));
+  const untrackedIn = (each: Ledger, id: string) => {
+    const deal = each.deals.get(id);
+    return deal && isLive(deal) && !own.has(id) ? untrackedOf(each, deal) : 0;
+  };
+  return {
+    returning: sumBy(
+      growth(stock => stock.left),
+      units => Math.max(0, units),
+    ),
+    leaving: sumBy(
+      growth(stock => stock.left),
+      units => Math.max(0, -units),
+    ),
+    oversold: sumBy(growth(stock => stock.oversold)),
+    recosted: {
+      items: recosted.filter(
+        ([list, record]) => list === 'inventory' && stockOf(after, record).listed,
+      ).length,
+      sales: countOf('orders'),
+      trades: countOf('deals'),
+      losses: countOf('stockChanges'),
+    },
+    profitCents: sumBy(
+      recosted,
+      stored => profitOf(stored) - profitOf(heldVersion(ledger, stored)),
+    ),
+    untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
+    voidedRefunds: voided.length,
+    lossCents: sumBy(
+      records,
+      stored => (own.has(stored[1].id) && movementOf(stored)?.figures.lossCents) || 0,
+    ),
+  };
+}
+
+type Show = (cents: number) => string;
+
+const sentences = (all: (string | false)[]) => all.filter(sentence => sentence !== false);
+
+/** What a change does to other records' costs, in sentences. */
+export function costSentences(effects: Effects, show: Show): string[] {
+  const { recosted, profitCents, untrackedCents } = effects;
+  const parts = sentences([
+    recosted.items > 0 && counted(recosted.items, 'inventory item'),
+    recosted.sales > 0 && counted(recosted.sales, 'past sale'),
+    recosted.trades > 0 && counted(recosted.trades, 'past trade'),
+    recosted.losses > 0 && counted(recosted.losses, 'write-off'),
+  ]);
+  return sentences([
+    parts.length > 0 &&
+      `This corrects the cost of ${parts.join(', ').replace(/, ([^,]*)$/, ' and $1')}.`,
+    profitCents !== 0 &&
+      `Past profit ${profitCents > 0 ? 'rises' : 'falls'} by ${show(Math.abs(profitCents))}.`,
+    untrackedCents > 0 && `${show(untrackedCents)} will count as spent on untracked stock.`,
+  ]);
+}
+
+/** What a change does to stock and to refunds, in sentences. */
+export function stockSentences({ returning, leaving, oversold, voidedRefunds }: Effects): string[] {
+  return sentences([
+    returning > 0 && `${counted(returning, 'card')} will return to stock.`,
+    leaving > 0 && `${counted(leaving, 'unsold card')} will leave inventory.`,
+    oversold > 0 && `${counted(oversold, 'card')} will be oversold.`,
+    oversold < 0 && `${counted(-oversold, 'card')} will no longer be oversold.`,
+    voidedRefunds > 0 && `Its ${voidedRefunds === 1 ? 'refund' : 'refunds'} will no longer count.`,
+  ]);
 }

@@ -1,134 +1,138 @@
-import type { DayKey } from '../../utils/days';
+import { dayKeyAt, type DayKey } from '../../utils/days';
+import { derivedId } from '../../utils/derivedId';
 import { Refusal } from '../../utils/refusal';
-import { certaintyOf, untrackedOf } from '../costing/profit';
-import { Correction, lotFields, unknownMark, withLines } from '../costing/recost';
-import { spreadCost, type LotRow } from '../costing/spread';
-import { linesOf, stockOf, takersOf, type Stock } from '../costing/stock';
-import type { Ledger } from '../model/ledger';
-import {
-  isLive,
-  type Condition,
-  type Deal,
-  type StoredRecord,
-  type InventoryItem,
-} from '../model/records';
-import { revised, stamp, tombstone, type Moment } from '../model/stamps';
+import { dealOf } from '../costing/holding';
+import { stockOf, type Stock } from '../costing/stock';
+import { withRecords, type Ledger } from '../model/ledger';
+import { isLive, type Condition, type InventoryItem, type StoredRecord } from '../model/records';
+import { revised, stamp, type Moment } from '../model/stamps';
+import { deleteRecord } from './change';
+import { changeStock, type StockChangeInput } from './stockChanges';
 
-export interface ItemInput {
-  id: string;
+/** What the item itself holds. Its quantity and buy price change through stock changes. */
+interface Details {
   name: string;
   setName: string | null;
+  number?: string;
+  variant?: string;
   condition: Condition;
-  buyCents: number;
   sellCents: number;
-  /** Units in stock now. Those already sold or traded are added to make the quantity. */
-  left: number;
   acquiredAt: DayKey;
   notes: string;
-  /** Give the units already sold or traded the new buy price as well. */
+}
+
+export type CountReason = 'bought' | 'lost' | 'recount';
+
+/** An item's form, as the seller left it. */
+export interface ItemInput extends Details {
+  id: string;
+  /** Minted when the form opens. The ids of its stock changes follow from it. */
+  formId: string;
+  /** Null when it is not known. */
+  buyCents: number | null;
+  /** Units in stock now. */
+  left: number;
+  /** Why `left` is not what the ledger has. */
+  reason?: CountReason;
+  /** Give the units that have already left the new buy price as well. */
   correctPast?: boolean;
 }
 
-/** An item from a deal keeps that deal's exact cost until the seller types another buy price. */
-function costFields(stock: Stock, input: ItemInput, quantity: number): Partial<InventoryItem> {
-  const { item, takenCents } = stock;
-  const repriced = input.buyCents !== item.buyCents;
-  if (item.lotCents === undefined) return repriced ? { costUnknown: undefined } : {};
-  if (!repriced) {
-    if (quantity === item.quantity) return {};
-    if (input.left > 0 && stock.left > 0) return lotFields(item.lotCents, quantity);
-    // Emptied, or restocked from empty: no cost is left to share, so new units cost the buy price.
-    return { lotCents: takenCents + item.buyCents * input.left, lotWeight: undefined };
-  }
+/** An item added by hand. */
+export function newItem(
+  fields: Details & { id: string; buyCents: number | null; quantity: number },
+  moment: Moment,
+): InventoryItem {
   return {
-    lotCents: input.correctPast
-      ? input.buyCents * quantity
-      : takenCents + input.buyCents * input.left,
-    lotWeight: undefined,
-    costUnknown: undefined,
+    ...stamp(fields.id, undefined, moment),
+    ...fields,
+    buyCents: fields.buyCents ?? 0,
+    status: 'in_stock',
+    soldOrderId: null,
+    ...(fields.buyCents === null && { costUnknown: true }),
   };
 }
 
-export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): StoredRecord[] {
-  const { left, correctPast, ...typed } = input;
-  const previous = ledger.items.get(input.id);
-  const inStock = { status: 'in_stock', soldOrderId: null } as const;
-  if (!previous) {
-    const stamps = stamp(input.id, undefined, moment);
-    return [['inventory', { ...stamps, ...typed, quantity: left, ...inStock }]];
+/** The buy price that an item's form opens with. */
+export const shownBuyCents = (stock: Stock) => (stock.costUnknown ? null : stock.buyCents);
+
+/** More of a deal's card is a batch of its own, which is no part of that deal. */
+export const makesBatch = (stock: Stock, input: Pick<ItemInput, 'reason'>) =>
+  input.reason === 'bought' && stock.item.dealId !== undefined;
+
+function stockChangesOf(stock: Stock, input: ItemInput): StockChangeInput[] {
+  const { formId, buyCents, left, reason = left === stock.left ? undefined : 'recount' } = input;
+  const changes: StockChangeInput[] = [];
+  const idOf = (what: string) => derivedId(formId, what);
+  if (buyCents !== null && buyCents !== shownBuyCents(stock)) {
+    const correctsPast = input.correctPast || stock.costUnknown || undefined;
+    changes.push({ id: idOf('price'), kind: 'price', buyCents, correctsPast });
   }
+  const units = reason === 'lost' ? stock.left - left : left - stock.left;
+  // With none left the count may stand below zero, or above it under an imported mark.
+  const startsAfresh = reason === 'bought' && (stock.oversold > 0 || stock.item.status === 'sold');
+  if (reason === 'recount' || startsAfresh) {
+    changes.push({ id: idOf('recount'), kind: 'recount', units: startsAfresh ? 0 : left });
+  }
+  if (reason && reason !== 'recount' && units > 0) {
+    changes.push({ id: idOf(reason), kind: reason, units });
+  }
+  return changes;
+}
+
+/** A new item, or the records for what changed: the item only if one of its details did. */
+export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): StoredRecord[] {
+  const { id, formId, buyCents, left, name, setName, number, variant, condition } = input;
+  const { sellCents, acquiredAt, notes } = input;
+  const details = { name, setName, number, variant, condition, sellCents, acquiredAt, notes };
+  const previous = ledger.items.get(id);
+  if (!previous)
+    return [['inventory', newItem({ ...details, id, buyCents, quantity: left }, moment)]];
 
   const stock = stockOf(ledger, previous);
-  const recounted = left !== stock.left;
-  if (recounted && previous.dealId && ledger.deals.get(previous.dealId)?.deletedAt) {
+  const batched = makesBatch(stock, input);
+  const changes = batched ? [] : stockChangesOf(stock, input);
+  const counts = changes.some(change => change.kind !== 'price');
+  if (counts && dealOf(ledger, previous)?.deletedAt) {
     throw new Refusal('The deal that these came from was deleted. Add them as a new card');
   }
-  const quantity = recounted ? left + stock.taken : previous.quantity;
-  const fields = { ...typed, quantity, ...(recounted && inStock) };
-  const item = revised(previous, { ...fields, ...costFields(stock, input, quantity) }, moment);
 
-  const correction = new Correction(ledger, moment);
-  // An imported order that takes the item whole must not grow with it.
-  for (const taker of recounted ? takersOf(ledger, item.id) : []) {
-    if (taker.lines) continue;
-    correction.putTransaction(revised(withLines(taker, linesOf(ledger, taker)), {}, moment));
+  const unmarks = counts && previous.status === 'sold';
+  const edited = (Object.keys(details) as (keyof Details)[]).some(
+    field => details[field] !== previous[field],
+  );
+  const fields = {
+    ...details,
+    ...(unmarks && ({ status: 'in_stock', soldOrderId: null } as const)),
+  };
+  const item =
+    edited || unmarks || !isLive(previous) ? revised(previous, fields, moment) : previous;
+  const records: StoredRecord[] = item === previous ? [] : [['inventory', item]];
+  for (const change of changes) {
+    records.push(...changeStock(withRecords(ledger, records), item, change, moment));
   }
-  if (correctPast && input.buyCents !== previous.buyCents) correction.putItemAndRecost(item);
-  else correction.put(['inventory', item]);
-  return correction.entries;
+  if (batched && left > stock.left) {
+    const batchId = derivedId(formId, 'batch');
+    const bought = { id: batchId, buyCents, quantity: left - stock.left };
+    const batch = newItem({ ...details, ...bought, acquiredAt: dayKeyAt(moment.now) }, moment);
+    const stamps = stamp(batchId, ledger.items.get(batchId), moment);
+    records.push(['inventory', { ...batch, ...stamps, restockOf: id }]);
+  }
+  return records;
 }
 
-export function deleteItem(ledger: Ledger, id: string, moment: Moment): StoredRecord[] {
-  const item = ledger.items.get(id);
-  return item && isLive(item) ? [['inventory', tombstone(item, moment)]] : [];
-}
-
-export interface IncomingRow extends LotRow {
-  id: string;
-  name: string;
-  condition: Condition;
-}
-
-/** A deal's live items, and whether two devices each added them. */
-export function itemsOfDeal(ledger: Ledger, deal: Deal) {
-  const items = (ledger.dealItems.get(deal.id) ?? []).filter(isLive);
-  return { items, addedTwice: new Set(items.map(item => item.batchId)).size > 1 };
-}
-
-/** Adds a deal's incoming cards to inventory, with its cost spread over them. */
-export function stockDeal(
+/** Deletes an item. Its units left were lost, where `lossId` is given, or else were never there. */
+export function deleteItem(
   ledger: Ledger,
-  { dealId, batchId, rows }: { dealId: string; batchId: string; rows: IncomingRow[] },
+  { id, lossId }: { id: string; lossId?: string },
   moment: Moment,
 ): StoredRecord[] {
-  const deal = ledger.deals.get(dealId);
-  if (!deal || !isLive(deal)) throw new Refusal('This deal has been deleted');
-  const { items } = itemsOfDeal(ledger, deal);
-  if (items.some(item => item.batchId === batchId)) return [];
-  if (items.length > 0) throw new Refusal('These cards are already in inventory');
-
-  const { claims, costs, overCents, unpriced } = spreadCost(untrackedOf(ledger, deal), rows);
-  if (overCents > 0) throw new Refusal('The costs add up to more than the deal cost');
-  if (unpriced.length > 0) throw new Refusal('Give every card a sell price or a cost');
-  return rows.map(({ id, name, condition, quantity, sellCents }, index): StoredRecord => {
-    const claim = claims[index];
-    const item: InventoryItem = {
-      ...stamp(id, undefined, moment),
-      name,
-      setName: null,
-      condition,
-      sellCents,
-      quantity,
-      acquiredAt: deal.dayKey,
-      status: 'in_stock',
-      soldOrderId: null,
-      notes: '',
-      dealId,
-      batchId,
-      ...lotFields(costs[index] ?? 0, quantity),
-      ...(claim && 'weight' in claim && { lotWeight: claim.weight }),
-      ...unknownMark(certaintyOf(deal) !== 'known'),
-    };
-    return ['inventory', item];
-  });
+  const item = ledger.items.get(id);
+  if (!item) return [];
+  const { left: units } = stockOf(ledger, item);
+  const loss =
+    lossId !== undefined && units > 0
+      ? changeStock(ledger, item, { id: lossId, kind: 'lost', units }, moment)
+      : [];
+  return [...deleteRecord(ledger, ['inventory', item], moment), ...loss];
 }

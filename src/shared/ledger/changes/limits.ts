@@ -1,40 +1,51 @@
+import { perObject } from '../../utils/memo';
+import { stockOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
-import { findTransaction } from '../model/lookup';
-import { isLive, type StoredRecord, type Kind } from '../model/records';
-import { countItems } from '../reports/inventory';
+import { lists, type Limited } from '../model/lists';
+import { heldVersion } from '../model/lookup';
+import { isLive, type InventoryItem, type StoredRecord } from '../model/records';
 
-/** What the free plan counts. */
-export type Limited = Kind | 'item';
+export type { Limited };
 
-export const freeLimits: Record<Limited, number> = { sale: 3, item: 5, buyin: 3, tradein: 3 };
+export const freeLimits: Record<Limited, number> = {
+  ...lists.orders.free,
+  ...lists.deals.free,
+  ...lists.inventory.free,
+};
 
 /** The Analytics ranges of the free plan, in days up to today. */
 export const FREE_ANALYTICS_DAYS = 7;
 
+/** More of a deal's card is a stock change, though it is kept as a batch of its own. */
+const takesSlot = (item: InventoryItem) => item.restockOf === undefined;
+
+const itemSlots = perObject(
+  (ledger: Ledger) =>
+    ledger.items.values().filter(item => takesSlot(item) && stockOf(ledger, item).listed).length,
+);
+
 export function usedSlots(ledger: Ledger, what: Limited): number {
-  return what === 'item' ? countItems(ledger) : ledger.liveCounts[what];
+  return what === 'item' ? itemSlots(ledger) : ledger.liveCounts[what];
 }
 
 export function hasFreeSlots(ledger: Ledger, what: Limited, wanted = 1): boolean {
   return usedSlots(ledger, what) + wanted <= freeLimits[what];
 }
 
-function slotTakenBy(ledger: Ledger, [list, record]: StoredRecord): Limited | undefined {
+function slotOf([list, record]: StoredRecord): Limited | undefined {
   if (!isLive(record)) return undefined;
-  if (list === 'photos' || list === 'dailyCosts') return undefined;
-  const before =
-    list === 'inventory' ? ledger.items.get(record.id) : findTransaction(ledger, record);
-  if (before && isLive(before)) return undefined;
-  return list === 'inventory' ? 'item' : record.kind;
+  if (list === 'orders' || list === 'deals') return record.kind;
+  return list === 'inventory' && takesSlot(record) ? 'item' : undefined;
 }
 
-/** The free limit that a change would break. Edits and deletes break none. */
-export function limitBrokenBy(
-  ledger: Ledger,
-  entries: readonly StoredRecord[],
-): Limited | undefined {
-  const slots = entries.flatMap(entry => slotTakenBy(ledger, entry) ?? []);
-  return slots.find(
-    what => !hasFreeSlots(ledger, what, slots.filter(slot => slot === what).length),
-  );
+/** The free limit that a change would break, and the slots it wants. Edits and deletes want none. */
+export function limitBrokenBy(ledger: Ledger, records: readonly StoredRecord[]) {
+  const slots = new Map<Limited, number>();
+  for (const stored of records) {
+    const [what, held] = [slotOf(stored), heldVersion(ledger, stored)];
+    if (what && !(held && isLive(held[1]))) slots.set(what, (slots.get(what) ?? 0) + 1);
+  }
+  return [...slots]
+    .map(([what, wanted]) => ({ what, wanted }))
+    .find(({ what, wanted }) => !hasFreeSlots(ledger, what, wanted));
 }

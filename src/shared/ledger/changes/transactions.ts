@@ -1,21 +1,28 @@
+import maxBy from 'lodash-es/maxBy';
+import sumBy from 'lodash-es/sumBy';
 import { dayKeyAt } from '../../utils/days';
 import { share } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
-import { Correction, unknownMark, withLines } from '../costing/recost';
-import { costOfUnits, linesOf, stockOf } from '../costing/stock';
+import { cameFrom } from '../costing/ancestry';
+import { linesOf, savedCostOf, withLines } from '../costing/lines';
+import { costedAsLatest, settle } from '../costing/settle';
+import { stockOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
-import { findTransaction } from '../model/lookup';
+import { findTransaction, refundsOf } from '../model/lookup';
 import {
   asStored,
   isLive,
-  type StoredRecord,
+  methods,
   type Kind,
   type Line,
   type Method,
+  type Payment,
+  type StoredRecord,
   type Transaction,
   type TransactionRef,
 } from '../model/records';
-import { stamp, tombstone, type Moment } from '../model/stamps';
+import { stamp, type Moment } from '../model/stamps';
+import { afterStockChanges } from './stockChanges';
 
 export interface Link {
   itemId: string;
@@ -29,25 +36,14 @@ export interface TransactionInput extends TransactionRef {
   /** The total price, the amount paid, or the signed trade difference. */
   amountCents: number;
   method: Method;
+  /** The parts of a split payment, which then stand in for `method`. */
+  payments?: Payment[];
   cardNames: string[];
   /** The stock that a sale sold or a trade gave away. */
   links: Link[];
   otherCostCents?: number;
   notes: string;
   addedLater?: boolean;
-}
-
-function cameFrom(
-  ledger: Ledger,
-  itemId: string,
-  dealId: string,
-  seen = new Set<string>(),
-): boolean {
-  const source = ledger.items.get(itemId)?.dealId;
-  if (source === undefined || seen.has(source)) return false;
-  seen.add(source);
-  const given = ledger.deals.get(source)?.lines ?? [];
-  return source === dealId || given.some(line => cameFrom(ledger, line.itemId, dealId, seen));
 }
 
 function heldLine(ledger: Ledger, ref: TransactionRef, itemId: string): Line | undefined {
@@ -64,55 +60,62 @@ export function linkableUnits(ledger: Ledger, ref: TransactionRef, itemId: strin
   return held + stockOf(ledger, item).left;
 }
 
-/** A line that is not changed keeps the cost that it was saved with. */
+/** A line is saved at its card's own buy price, and the costing works out the rest. */
 function lineFor(ledger: Ledger, ref: TransactionRef, { itemId, units }: Link): Line {
   const held = heldLine(ledger, ref, itemId);
   if (held?.units === units) return held;
+  if (held && units < held.units) {
+    const costCents = share(savedCostOf(held), units, held.units);
+    return { ...held, units, costCents, savedCents: undefined };
+  }
   const item = ledger.items.get(itemId);
   const most = linkableUnits(ledger, ref, itemId);
-  if (held && units < held.units) {
-    return { ...held, units, costCents: share(held.costCents, units, held.units) };
-  }
   if (!item || units > most) {
     const name = item?.name ?? held?.name ?? 'that card';
     throw new Refusal(
       most > 0 ? `Only ${most} of ${name} left in stock` : `No ${name} left in stock`,
     );
   }
-  const added = costOfUnits(item, units - (held?.units ?? 0), stockOf(ledger, item));
-  return {
-    itemId,
-    name: item.name,
-    units,
-    costCents: (held?.costCents ?? 0) + added,
-    ...unknownMark(item.costUnknown || held?.costUnknown),
-  };
+  const costCents = (held ? savedCostOf(held) : 0) + item.buyCents * (units - (held?.units ?? 0));
+  return { itemId, name: held?.name ?? item.name, units, costCents };
 }
 
 /** One link per item, so that each is checked against the stock once. */
-function merged(links: readonly Link[]): Link[] {
+export function mergedLinks(links: readonly Link[]): Link[] {
   const totals = new Map<string, number>();
   for (const { itemId, units } of links) totals.set(itemId, (totals.get(itemId) ?? 0) + units);
   return [...totals].flatMap(([itemId, units]) => (units > 0 ? [{ itemId, units }] : []));
 }
 
-/** The record that saving this input would store. */
-export function buildTransaction(
-  ledger: Ledger,
-  input: TransactionInput,
-  moment: Moment,
-): Transaction {
-  const { id, kind, dayKey, amountCents, method, cardCount, cardNames, notes } = input;
+/** One part for each method that was used. A split with one part left is a plain payment. */
+function paidBy({ method, payments, amountCents }: TransactionInput) {
+  if (!payments) return { method, payments };
+  const parts = methods
+    .map(each => ({
+      method: each,
+      cents: sumBy(payments, part => (part.method === each ? part.cents : 0)),
+    }))
+    .filter(part => part.cents > 0);
+  if (sumBy(parts, 'cents') !== Math.abs(amountCents)) {
+    throw new Refusal('The parts of the split must add up to the total');
+  }
+  const largest = maxBy(parts, 'cents')?.method ?? method;
+  return { method: largest, payments: parts.length > 1 ? parts : undefined };
+}
+
+function typedRecord(ledger: Ledger, input: TransactionInput, moment: Moment): Transaction {
+  const { id, kind, dayKey, amountCents, cardCount, cardNames, notes } = input;
   const previous = findTransaction(ledger, input);
   if (!previous && input.addedLater && dayKey > dayKeyAt(moment.now)) {
     throw new Refusal('A future day cannot take a record');
   }
   const gives = kind !== 'buyin';
+  const lines = gives ? mergedLinks(input.links).map(link => lineFor(ledger, input, link)) : [];
   const common = {
     ...previous,
-    ...stamp(id, previous, moment),
+    ...stamp(id, previous, afterStockChanges(ledger, { lines, dayKey }, moment)),
+    ...paidBy(input),
     dayKey,
-    method,
     cardCount,
     cardNames,
     notes,
@@ -128,29 +131,34 @@ export function buildTransaction(
           paidCents: kind === 'buyin' ? amountCents : 0,
           tradeDiffCents: kind === 'tradein' ? amountCents : 0,
         };
-  const lines = gives ? merged(input.links).map(link => lineFor(ledger, input, link)) : [];
   return withLines(record, lines);
 }
 
-/** A new or edited record, then whatever its corrected cost changes. */
+/** The record that saving this input would store, with its costs worked out. */
+export function buildTransaction(
+  ledger: Ledger,
+  input: TransactionInput,
+  moment: Moment,
+): Transaction {
+  const record = typedRecord(ledger, input, moment);
+  const [lines, held] = [record.lines ?? [], findTransaction(ledger, record)?.lines ?? []];
+  if (lines.length === held.length && lines.every(line => held.includes(line))) return record;
+  return (
+    costedAsLatest(ledger, record) ??
+    findTransaction(settle(ledger, [asStored(record)]).ledger, record) ??
+    record
+  );
+}
+
 export function saveTransaction(
   ledger: Ledger,
   input: TransactionInput,
   moment: Moment,
 ): StoredRecord[] {
-  const record = buildTransaction(ledger, input, moment);
-  if (!ledger.dealItems.get(record.id)) return [asStored(record)];
-  const correction = new Correction(ledger, moment);
-  correction.putTransaction(record);
-  return correction.entries;
-}
-
-/** Stock follows from the tombstone: linked units return, and a deal's unsold items leave. */
-export function deleteTransaction(
-  ledger: Ledger,
-  ref: TransactionRef,
-  moment: Moment,
-): StoredRecord[] {
-  const record = findTransaction(ledger, ref);
-  return record && isLive(record) ? [asStored(tombstone(record, moment))] : [];
+  const previous = findTransaction(ledger, input);
+  const lowered = previous?.kind === 'sale' && input.amountCents < previous.totalCents;
+  if (lowered && input.amountCents < sumBy(refundsOf(ledger, input.id), 'amountCents')) {
+    throw new Refusal('More than this has been refunded. Delete the refund first');
+  }
+  return [asStored(typedRecord(ledger, input, moment))];
 }

@@ -1,13 +1,9 @@
 import sumBy from 'lodash-es/sumBy';
 import type { Ledger } from '../model/ledger';
-import {
-  isLive,
-  type Deal,
-  type InventoryItem,
-  type Order,
-  type Transaction,
-} from '../model/records';
-import { costOfLines, stockOf } from './stock';
+import { methodOf, type Deal, type Order, type Payment, type Transaction } from '../model/records';
+import { holdingOf } from './holding';
+import { costOfLines } from './lines';
+import { stockOf } from './stock';
 
 export type Certainty = 'known' | 'partly' | 'unknown';
 
@@ -27,16 +23,16 @@ export function cashFlowOf(record: Transaction): number {
   return record.kind === 'buyin' ? 0 - record.paidCents : record.tradeDiffCents;
 }
 
-/** The cost typed in for cards outside inventory. An imported order may only have a cost basis. */
-export function otherCostOf(record: Transaction): number | undefined {
-  const unexplained =
-    record.kind === 'sale' && record.inventoryItemIds.length === 0 && record.costBasisCents > 0;
-  return unexplained ? record.costBasisCents : record.otherCostCents;
+/** How a sale or deal was paid: its parts, or the whole amount by its one method. */
+export function paymentsOf(record: Transaction): Payment[] {
+  return record.payments ?? [{ method: methodOf(record), cents: Math.abs(cashFlowOf(record)) }];
 }
+
+export const otherCostOf = (record: Transaction) => record.otherCostCents;
 
 export function certaintyOf(record: Transaction): Certainty {
   if (record.kind === 'buyin') return 'known';
-  const hasOtherCost = otherCostOf(record) !== undefined;
+  const hasOtherCost = record.otherCostCents !== undefined;
   if (!record.lines?.length) {
     const linkedWhole = record.kind === 'sale' && record.inventoryItemIds.length > 0;
     return hasOtherCost || linkedWhole ? 'known' : 'unknown';
@@ -62,14 +58,11 @@ export function tradeGainOf(deal: Deal): number {
   return Math.max(0, 0 - netCostOf(deal));
 }
 
-/** The cost that landed on these items. A deleted item holds only that of the units it sold. */
-export function placedOn(ledger: Ledger, items: readonly InventoryItem[]): number {
-  return sumBy(items, item =>
-    isLive(item) ? (item.lotCents ?? 0) : stockOf(ledger, item).takenCents,
-  );
-}
-
-/** The part of a deal's cost that is on no item. */
+/** The part of a deal's cost that is on no unit: none in stock, and none that has left it. */
 export function untrackedOf(ledger: Ledger, deal: Deal): number {
-  return Math.max(0, costToPlace(deal) - placedOn(ledger, ledger.dealItems.get(deal.id) ?? []));
+  const placed = sumBy(ledger.dealItems.get(deal.id), item => {
+    const stranded = holdingOf(ledger, item).pool.cents - stockOf(ledger, item).leftCents;
+    return (item.lotCents ?? 0) - stranded;
+  });
+  return costToPlace(deal) - placed;
 }

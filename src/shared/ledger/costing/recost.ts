@@ -1,137 +1,176 @@
-import difference from 'lodash-es/difference';
-import groupBy from 'lodash-es/groupBy';
-import isEqual from 'lodash-es/isEqual';
-import sortBy from 'lodash-es/sortBy';
-import { allocate, share } from '../../utils/money';
+import sumBy from 'lodash-es/sumBy';
+import { share } from '../../utils/money';
 import { withRecords, type Ledger } from '../model/ledger';
-import { findTransaction } from '../model/lookup';
+import { refundsOf, saleOf } from '../model/lookup';
 import {
   asStored,
+  isDeal,
   isLive,
   type Deal,
-  type StoredRecord,
   type InventoryItem,
   type Line,
-  type Transaction,
+  type Refund,
+  type StockEvent,
+  type StoredRecord,
 } from '../model/records';
-import { revised, type Moment } from '../model/stamps';
-import { certaintyOf, costToPlace, placedOn } from './profit';
-import { settleClaims } from './spread';
-import { costOfLines, costOfUnits, linesOf, stockOf, takersOf } from './stock';
+import { closesCircle } from './ancestry';
+import { replay } from './holding';
+import { costOfLines, linesOf, savedCostOf, withLines } from './lines';
+import type { Cost } from './pool';
+import { certaintyOf, costToPlace } from './profit';
+import { claimsOn, fixedWhenStocked, spreadOver } from './spread';
 
-/** The record with these lines, and an order's summary of them to match. */
-export function withLines<T extends Transaction>(record: T, lines: Line[]): T {
-  const linked = { ...record, lines: lines.length > 0 ? lines : undefined };
-  if (record.kind !== 'sale') return linked;
-  return {
-    ...linked,
-    inventoryItemIds: lines.map(line => line.itemId),
-    costBasisCents: costOfLines(lines) + (record.otherCostCents ?? 0),
-  };
+// Each function here gives back the very record that it was handed while its caches are right.
+
+function updated<T extends object>(record: T, caches: Partial<T>): T {
+  const stale = (Object.keys(caches) as (keyof T)[]).some(name => record[name] !== caches[name]);
+  return stale ? { ...record, ...caches } : record;
 }
 
-export function lotFields(lotCents: number, quantity: number) {
-  return { lotCents, buyCents: quantity > 0 ? share(lotCents, 1, quantity) : 0 };
+function mapLines<T extends StockEvent>(event: T, update: (line: Line) => Line): T {
+  const held: StockEvent = event;
+  if (!('lines' in held) || !held.lines) return event;
+  const lines = held.lines.map(update);
+  if (lines.every((line, at) => line === held.lines?.[at])) return event;
+  return (held.kind === 'refund' ? { ...held, lines } : withLines(held, lines)) as T;
 }
 
-export const unknownMark = (unknown: boolean | undefined) => (unknown ? { costUnknown: true } : {});
+/** An event with the cost of its units of one item. */
+export function withCost<T extends StockEvent>(event: T, item: InventoryItem, cost: Cost): T {
+  const caches = { costCents: cost.cents, costUnknown: cost.unknown || undefined };
+  const held: StockEvent = event;
+  if (held.kind === 'lost') return updated(held, caches) as T;
+  const keepsSaved = item.dealId === undefined && event.kind !== 'refund';
+  return mapLines(event, line => {
+    if (line.itemId !== item.id) return line;
+    const savedCents = keepsSaved ? savedCostOf(line) : cost.cents;
+    return updated(line, {
+      ...caches,
+      savedCents: savedCents === cost.cents ? undefined : savedCents,
+    });
+  });
+}
 
-/** One atomic change that follows a corrected cost into the items, sales and trades it reached. */
-export class Correction {
-  private ledger: Ledger;
-  private readonly moment: Moment;
-  private readonly changed = new Map<string, StoredRecord>();
-  /** Deals being corrected now. Merged edits could make two trades feed each other. */
-  private readonly path = new Set<string>();
+/** A deal's items with their shares of its cost. */
+function withShares(ledger: Ledger, deal: Deal): InventoryItem[] {
+  const claims = claimsOn(ledger, deal.id);
+  const { costs } = spreadOver(costToPlace(deal), claims);
+  const unknown = certaintyOf(deal) !== 'known';
+  return claims.map(({ item, units, fixedCents }, at) => {
+    const lotCents = costs[at] ?? 0;
+    const typed = fixedWhenStocked(item);
+    return updated(item, {
+      lotCents,
+      buyCents: units > 0 ? share(lotCents, 1, units) : 0,
+      fixedCents: typed === lotCents ? undefined : typed,
+      // A cost that the seller typed is known.
+      costUnknown: (unknown && fixedCents === undefined) || undefined,
+    });
+  });
+}
 
-  constructor(ledger: Ledger, moment: Moment) {
-    this.ledger = ledger;
-    this.moment = moment;
+/** A sale's refunds with the cost that each returns. Unlinked cards share the sale's other cost. */
+function withReturnedCosts(ledger: Ledger, orderId: string): Refund[] {
+  const refunds = refundsOf(ledger, orderId);
+  const sale = refunds[0] && saleOf(ledger, refunds[0]);
+  if (!sale || !isLive(sale)) {
+    return refunds.map(each =>
+      updated(each, { costBasisCents: 0, costUnknown: undefined, voided: true }),
+    );
+  }
+  let cards = Math.max(0, sale.cardCount - sumBy(linesOf(ledger, sale), 'units'));
+  let cents = sale.otherCostCents ?? 0;
+  return refunds.map(refund => {
+    const back = Math.min(cards, Math.max(0, refund.cardCount - sumBy(refund.lines, 'units')));
+    const otherCents = back > 0 ? share(cents, back, cards) : 0;
+    cards -= back;
+    cents -= otherCents;
+    return updated(refund, {
+      costBasisCents: costOfLines(refund.lines) + otherCents,
+      costUnknown: certaintyOf(sale) !== 'known' || undefined,
+      voided: undefined,
+    });
+  });
+}
+
+/** The ids of what may be out of date. */
+export interface Scope {
+  items: Iterable<string>;
+  deals: Iterable<string>;
+  orders: Iterable<string>;
+}
+
+export interface Recosted {
+  ledger: Ledger;
+  /** The records whose caches changed. Their stamps are as they were. */
+  refreshed: StoredRecord[];
+  /** The ids of the items that were worked out again. */
+  reached: Set<string>;
+}
+
+/**
+ * Brings the caches in a scope up to date, and all that depends on them. A deal's cost passes to
+ * its cards, theirs to the trades that gave them away, and so on until nothing moves.
+ */
+export function recost(start: Ledger, scope: Scope): Recosted {
+  let ledger = start;
+  const refreshed = new Map<string, StoredRecord>();
+  const reached = new Set<string>();
+  const [items, deals, orders] = [
+    new Set(scope.items),
+    new Set(scope.deals),
+    new Set(scope.orders),
+  ];
+  const heldDeals = () => [...deals].flatMap(id => ledger.deals.get(id) ?? []);
+
+  function put(records: StoredRecord[]) {
+    if (records.length === 0) return;
+    ledger = withRecords(ledger, records);
+    for (const stored of records) refreshed.set(stored[1].id, stored);
   }
 
-  get entries(): StoredRecord[] {
-    return [...this.changed.values()];
-  }
+  const cut = heldDeals()
+    .filter(isLive)
+    .map(deal =>
+      mapLines(deal, line =>
+        updated(line, { circular: closesCircle(ledger, deal, line) || undefined }),
+      ),
+    )
+    .filter(deal => deal !== ledger.deals.get(deal.id));
+  put(cut.map(asStored));
+  for (const deal of cut) deal.lines?.forEach(line => items.add(line.itemId));
+  for (const id of items) deals.add(ledger.items.get(id)?.dealId ?? '');
 
-  put(entry: StoredRecord): void {
-    this.changed.set(entry[1].id, entry);
-    this.ledger = withRecords(this.ledger, [entry]);
-  }
+  while (items.size + deals.size > 0) {
+    const respread = heldDeals()
+      .flatMap(deal => withShares(ledger, deal))
+      .filter(item => item !== ledger.items.get(item.id));
+    put(respread.map(item => ['inventory', item]));
+    for (const item of respread) items.add(item.id);
+    deals.clear();
 
-  /** Stores a sale or deal. A deal whose cost has changed spreads it again. */
-  putTransaction(record: Transaction): void {
-    const before = findTransaction(this.ledger, record);
-    this.put(asStored(record));
-    if (record.kind === 'sale' || !before || before.kind === 'sale') return;
-    const same =
-      costToPlace(before) === costToPlace(record) && certaintyOf(before) === certaintyOf(record);
-    if (same || this.path.has(record.id)) return;
-    this.path.add(record.id);
-    this.respread(record);
-    this.path.delete(record.id);
-  }
-
-  /** Stores an item and gives the units already taken its cost. */
-  putItemAndRecost(item: InventoryItem): void {
-    this.put(['inventory', item]);
-    const stock = { left: item.quantity, takenCents: 0 };
-    for (const taker of takersOf(this.ledger, item.id)) {
-      const record = findTransaction(this.ledger, taker) ?? taker;
-      const before = linesOf(this.ledger, record);
-      const lines = before.map(line => {
-        if (line.itemId !== item.id) return line;
-        const next = { ...line, costCents: costOfUnits(item, line.units, stock) };
-        delete next.costUnknown;
-        stock.left -= line.units;
-        stock.takenCents += next.costCents;
-        return { ...next, ...unknownMark(item.costUnknown) };
-      });
-      if (isEqual(lines, before)) continue;
-      this.putTransaction(revised(withLines(record, lines), {}, this.moment));
+    const events = new Map<string, StockEvent>();
+    for (const item of [...items].flatMap(id => ledger.items.get(id) ?? [])) {
+      reached.add(item.id);
+      const { moves, costs } = replay(ledger, item);
+      for (const { event } of moves) {
+        const cost = costs.get(event.id);
+        const costed = cost && withCost(events.get(event.id) ?? event, item, cost);
+        if (costed && costed !== event) events.set(event.id, costed);
+      }
+    }
+    items.clear();
+    put([...events.values()].map(asStored));
+    for (const event of events.values()) {
+      if (isDeal(event)) deals.add(event.id);
+      else orders.add(event.kind === 'refund' ? event.orderId : event.id);
     }
   }
 
-  private respread(deal: Deal): void {
-    const all = sortBy(this.ledger.dealItems.get(deal.id) ?? [], ['createdAt', 'id']);
-    const batches = Object.values(groupBy(all, item => item.batchId));
-    const live = batches.filter(batch => batch.some(isLive));
-    // Clearing out a deal's items does not cut their sales off from its cost.
-    const current = live.length > 0 ? live : batches.slice(-1);
-    const replaced = difference(batches, current).flat();
-    const restCents = costToPlace(deal) - placedOn(this.ledger, replaced);
-    if (restCents < 0) this.shrinkSold(replaced, costToPlace(deal));
-    const unknown = certaintyOf(deal) !== 'known';
-    for (const batch of current) {
-      const lots = settleClaims(
-        Math.max(0, restCents),
-        batch.map(({ lotWeight, lotCents = 0 }) =>
-          lotWeight === undefined ? { fixedCents: lotCents } : { weight: lotWeight },
-        ),
-      );
-      batch.forEach((item, index) => {
-        const lotCents = lots[index] ?? 0;
-        // A cost that the seller typed stays known.
-        const costUnknown = unknown && (item.lotWeight !== undefined || item.costUnknown);
-        if (lotCents === item.lotCents && !costUnknown === !item.costUnknown) return;
-        this.recostLot(item, lotCents, { costUnknown: costUnknown || undefined });
-      });
-    }
-  }
-
-  /** Fits the units that deleted items sold into a deal that now cost less than they did. */
-  private shrinkSold(deleted: InventoryItem[], totalCents: number): void {
-    const stocks = deleted.map(item => stockOf(this.ledger, item));
-    const lots = allocate(
-      totalCents,
-      stocks.map(stock => stock.takenCents),
-    );
-    stocks.forEach(({ item, taken }, index) =>
-      this.recostLot({ ...item, quantity: taken }, lots[index] ?? 0),
-    );
-  }
-
-  private recostLot(item: InventoryItem, lotCents: number, more?: Partial<InventoryItem>): void {
-    const fields = { ...lotFields(lotCents, item.quantity), ...more };
-    this.putItemAndRecost({ ...revised(item, fields, this.moment), deletedAt: item.deletedAt });
-  }
+  const refunds = [...orders].flatMap(id => {
+    const held = ledger.orderRefunds.get(id);
+    return held ? withReturnedCosts(ledger, id).filter(refund => !held.includes(refund)) : [];
+  });
+  put(refunds.map(asStored));
+  return { ledger, refreshed: [...refreshed.values()], reached };
 }

@@ -1,55 +1,61 @@
 import sum from 'lodash-es/sum';
-import { allocate } from '../../utils/money';
+import { allocate, share } from '../../utils/money';
+import { compareText } from '../../utils/text';
+import type { Ledger } from '../model/ledger';
+import type { InventoryItem } from '../model/records';
+import { holdingOf } from './holding';
 
-/** An incoming card's claim on a deal's cost: an amount that the seller fixed, or a weight. */
-export type Claim = { fixedCents: number } | { weight: number };
-
-const fixedOf = (claim: Claim) => ('fixedCents' in claim ? claim.fixedCents : 0);
-
-/** Gives each fixed claim its amount and spreads the rest. Fixed claims shrink to fit the total. */
-export function settleClaims(totalCents: number, claims: readonly Claim[]): number[] {
-  const fixed = claims.map(fixedOf);
-  if (sum(fixed) > totalCents) return allocate(totalCents, fixed);
-  const weights = claims.flatMap(claim => ('weight' in claim ? [claim.weight] : []));
-  const shares = allocate(totalCents - sum(fixed), weights).reverse();
-  return claims.map(claim => ('weight' in claim ? (shares.pop() ?? 0) : claim.fixedCents));
-}
-
-export interface LotRow {
-  quantity: number;
-  /** Zero when the row has no price. */
-  sellCents: number;
-  /** The cost of all the row's units, where the seller fixed it. */
-  fixedCents?: number;
+/** A card's claim on its deal's cost: an amount that the seller fixed, or else a weight. */
+export interface Claim {
+  units: number;
+  weight: number;
+  fixedCents: number | undefined;
 }
 
 export interface Spread {
-  claims: Claim[];
+  /** One for each claim. */
   costs: number[];
-  sellTotalCents: number;
-  /** Left over when every row's cost is fixed. */
+  /** Left over when no card shares the rest. */
   untrackedCents: number;
-  /** By how much the fixed costs exceed the total. */
+  /** By how much the fixed costs exceed the total. They then count pro rata. */
   overCents: number;
-  /** Rows that need a price or a cost, because others have a price. */
-  unpriced: number[];
 }
 
-/** Spreads a cost in proportion to sell price times quantity, or per unit where none is priced. */
-export function spreadCost(totalCents: number, rows: readonly LotRow[]): Spread {
-  const open = (row: LotRow) => row.fixedCents === undefined;
-  const byPrice = rows.some(row => open(row) && row.sellCents > 0);
-  const claims = rows.map(({ fixedCents, sellCents, quantity }): Claim => {
-    if (fixedCents !== undefined) return { fixedCents };
-    return { weight: byPrice ? sellCents * quantity : quantity };
-  });
-  const costs = settleClaims(totalCents, claims);
-  return {
-    claims,
-    costs,
-    sellTotalCents: sum(rows.map(row => row.sellCents * row.quantity)),
-    untrackedCents: totalCents - sum(costs),
-    overCents: Math.max(0, sum(claims.map(fixedOf)) - totalCents),
-    unpriced: rows.flatMap((row, index) => (byPrice && open(row) && !row.sellCents ? [index] : [])),
-  };
+/** Gives each fixed claim its amount, and spreads the rest by weight, or by units without any. */
+export function spreadOver(totalCents: number, claims: readonly Claim[]): Spread {
+  const fixed = claims.map(claim => (claim.units > 0 ? (claim.fixedCents ?? 0) : 0));
+  const restCents = totalCents - sum(fixed);
+  if (restCents < 0) {
+    return { costs: allocate(totalCents, fixed), untrackedCents: 0, overCents: -restCents };
+  }
+  const shares = (claim: Claim) => claim.fixedCents === undefined && claim.units > 0;
+  if (!claims.some(shares)) return { costs: fixed, untrackedCents: restCents, overCents: 0 };
+  const by = claims.some(claim => shares(claim) && claim.weight > 0) ? 'weight' : 'units';
+  const parts = allocate(
+    restCents,
+    claims.map(claim => (shares(claim) ? claim[by] : 0)),
+  );
+  const costs = parts.map((cents, at) => cents + (fixed[at] ?? 0));
+  return { costs, untrackedCents: 0, overCents: 0 };
+}
+
+/** The cost that the seller fixed for a deal's card when it was stocked. */
+export function fixedWhenStocked(item: InventoryItem): number | undefined {
+  return item.lotWeight === undefined ? (item.fixedCents ?? item.lotCents) : undefined;
+}
+
+/** A deal's items, deleted ones included, each with its claim, in the order of their stocking. */
+export function claimsOn(ledger: Ledger, dealId: string): (Claim & { item: InventoryItem })[] {
+  return [...(ledger.dealItems.get(dealId) ?? [])]
+    .sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id))
+    .map(item => {
+      const { lotUnits: units, typedCents } = holdingOf(ledger, item);
+      const { lotWeight = 0, quantity } = item;
+      return {
+        item,
+        units,
+        weight: units === quantity ? lotWeight : share(lotWeight, units, Math.max(1, quantity)),
+        fixedCents: typedCents === undefined ? fixedWhenStocked(item) : typedCents * units,
+      };
+    });
 }

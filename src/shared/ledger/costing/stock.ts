@@ -1,93 +1,67 @@
-import sumBy from 'lodash-es/sumBy';
-import { allocate, share } from '../../utils/money';
+import { share } from '../../utils/money';
 import type { Ledger } from '../model/ledger';
-import { inTimeOrder } from '../model/lookup';
-import { isLive, type InventoryItem, type Line, type Transaction } from '../model/records';
+import { isLive, type InventoryItem } from '../model/records';
+import { dealOf, holdingOf } from './holding';
+import { eventsOf } from './moves';
+
+export { linesOf } from './lines';
 
 export interface Stock {
   item: InventoryItem;
   left: number;
-  /** Units sold beyond the quantity, as when two phones each sell the last copy. */
+  /** The true quantity, those that have left included. */
+  acquired: number;
+  sold: number;
+  traded: number;
+  lost: number;
+  /** Units gone beyond the quantity, as when two phones each sell the last copy. */
   oversold: number;
-  taken: number;
-  takenCents: number;
-  /** The cost of the units left. */
+  /** What a copy that is left costs, to the nearest cent. With none left, what one did. */
+  buyCents: number;
+  /** The exact cost of the units left. */
   leftCents: number;
+  /** The cost figures are not to be trusted: no cost was given, or it came in such a trade. */
+  costUnknown: boolean;
   potentialCents: number;
-  /** Shown in inventory: not deleted, and not an unsold item of a deleted deal. */
+  dealDeleted: boolean;
+  /** Shown in inventory: not deleted, and not an untouched item of a deleted deal. */
   listed: boolean;
 }
 
-/** What a record took from stock. An imported order with no lines takes its items whole. */
-export function linesOf(ledger: Ledger, record: Transaction): Line[] {
-  if (record.lines) return record.lines;
-  if (record.kind !== 'sale' || record.inventoryItemIds.length === 0) return [];
-  const linked = [...new Set(record.inventoryItemIds)].map(id => ({ id, ...ledger.items.get(id) }));
-  const costs = allocate(
-    record.costBasisCents,
-    linked.map(item => item.buyCents ?? 0),
-  );
-  return linked.map((item, index) => ({
-    itemId: item.id,
-    name: item.name ?? 'Card not on this device',
-    units: item.quantity ?? 1,
-    costCents: costs[index] ?? 0,
-  }));
-}
-
-/** An item's stock, worked out from the live lines, leaving out those of the record `exceptId`. */
-export function stockOf(ledger: Ledger, item: InventoryItem, exceptId?: string): Stock {
-  let taken = 0;
-  let takenCents = 0;
-  for (const record of ledger.takers.get(item.id) ?? []) {
-    if (record.id === exceptId) continue;
-    for (const line of linesOf(ledger, record)) {
-      if (line.itemId !== item.id) continue;
-      taken += line.units;
-      takenCents += line.costCents;
-    }
-  }
-  const deal = item.dealId === undefined ? undefined : ledger.deals.get(item.dealId);
-  const dealDeleted = deal !== undefined && !isLive(deal);
+/** An item's stock, worked out from what was typed. */
+export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
+  const { count, pool } = holdingOf(ledger, item);
+  const { acquired, sold, traded, lost, onHand } = count;
+  const dealDeleted = !!dealOf(ledger, item)?.deletedAt;
   const gone = !isLive(item) || dealDeleted || item.status === 'sold';
-  const left = gone ? 0 : Math.max(0, item.quantity - taken);
-  const leftCents = costOfUnits(item, left, { left, takenCents });
+  const left = gone ? 0 : Math.max(0, onHand);
+  const leftCents = left > 0 ? pool.cents : 0;
+  const usual = item.dealId === undefined ? pool.price : item.buyCents;
   return {
-    item,
-    left,
-    oversold: Math.max(0, taken - item.quantity),
-    taken,
-    takenCents,
-    leftCents,
+    ...{ item, left, acquired, sold, traded, lost, leftCents, dealDeleted },
+    oversold: Math.max(0, 0 - onHand),
+    buyCents: leftCents === usual * left ? usual : share(leftCents, 1, left),
+    costUnknown: pool.unknown,
     potentialCents: item.sellCents * left - leftCents,
-    listed: isLive(item) && (!dealDeleted || taken > 0),
+    listed: isLive(item) && (!dealDeleted || sold + traded + lost > 0),
   };
 }
 
-/** The cost of the next units. In a lot they take their share of what is left, the last the rest. */
-export function costOfUnits(
-  item: InventoryItem,
-  units: number,
-  { left, takenCents }: Pick<Stock, 'left' | 'takenCents'>,
-): number {
-  if (item.lotCents === undefined) return item.buyCents * units;
-  if (units === 0) return 0;
-  return share(Math.max(0, item.lotCents - takenCents), units, Math.max(left, units));
-}
-
-/** The live sales and trades that took units of an item, oldest first. */
-export function takersOf(ledger: Ledger, itemId: string): Transaction[] {
-  return inTimeOrder(ledger.takers.get(itemId) ?? []);
-}
-
-/** The item with `status` and `soldOrderId` as they follow from its lines, for an export. */
-export function withStatus(ledger: Ledger, item: InventoryItem): InventoryItem {
-  if (item.status === 'sold') return item;
-  const last = takersOf(ledger, item.id).at(-1);
-  if (!last || stockOf(ledger, item).left > 0) return item;
-  return { ...item, status: 'sold', soldOrderId: last.id };
-}
-
-export function costOfLines(lines: readonly Line[]): number {
-  return sumBy(lines, line => line.costCents);
+/** The item with the spec's fields as they follow from its events, for an export. */
+export function asExported(ledger: Ledger, item: InventoryItem): InventoryItem {
+  if (!ledger.trails.get(item.id)) return item;
+  const { count, pool } = holdingOf(ledger, item);
+  const quantity = Math.max(0, count.acquired - count.lost);
+  const buyCents = item.dealId === undefined ? pool.price : item.buyCents;
+  const soldOut = item.status !== 'sold' && stockOf(ledger, item).left === 0;
+  const last =
+    soldOut &&
+    count.sold + count.traded > 0 &&
+    eventsOf(ledger, item.id).findLast(event => 'cardNames' in event);
+  return {
+    ...item,
+    ...(quantity !== item.quantity && { quantity, firstQuantity: item.quantity }),
+    ...(buyCents !== item.buyCents && { buyCents, firstBuyCents: item.buyCents }),
+    ...(last && { status: 'sold', soldOrderId: last.id }),
+  };
 }

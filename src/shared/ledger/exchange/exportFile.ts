@@ -2,36 +2,42 @@ import truncate from 'lodash-es/truncate';
 import * as v from 'valibot';
 import { Refusal } from '../../utils/refusal';
 import { inSlices, type Steps } from '../../utils/steps';
-import type { Ledger } from '../model/ledger';
-import { asStored, type StoredRecord } from '../model/records';
-import { EXPORT_FORMAT, headSchema, recordSchemas } from '../model/schemas';
+import {
+  anyList,
+  extra,
+  flag,
+  instant,
+  oneOf,
+  or,
+  shape,
+  text,
+  textThat,
+  whole,
+  type Field,
+} from '../model/fields';
+import { NEWEST_FORMAT, upgraded } from '../model/formats';
+import { listNames, lists, type ListName } from '../model/lists';
+import type { StoredRecord } from '../model/records';
 
-export const listNames = ['orders', 'deals', 'inventory', 'photos', 'dailyCosts'] as const;
-type ListName = (typeof listNames)[number];
-type RecordIn<List extends ListName> = Extract<StoredRecord, [List, unknown]>[1];
-
-/** Typed so that a field added to a record must be added to its schema. */
-const schemas: { [List in ListName]: v.GenericSchema<unknown, Complete<RecordIn<List>>> } =
-  recordSchemas;
-type Complete<T> = T & Record<keyof T, unknown>;
-
-export const recordLabels: Record<ListName, string> = {
-  orders: 'Order',
-  deals: 'Deal',
-  inventory: 'Inventory item',
-  photos: 'Photo',
-  dailyCosts: 'Daily cost',
-};
-
-/** What an export says of itself. Other writers may give only the first two. */
-export interface ExportHead {
-  exportedAt: string;
-  deviceId: string;
-  currency?: string;
-  currencyDigits?: number;
+const headFields = {
+  exportedAt: instant,
+  deviceId: text,
+  currency: extra(textThat(code => /^[A-Z]{3}$/.test(code), 'a currency code such as USD')),
+  currencyDigits: extra(whole(0, 4)),
   /** Made while some of the device's records could not be read. */
-  partial?: boolean;
-}
+  partial: extra(flag),
+};
+const headSchema = shape(headFields);
+
+/** What an export says of itself. Other writers may give only the first two fields. */
+export type ExportHead = v.InferOutput<typeof headSchema>;
+
+/** The spec's five lists must be there. */
+const listFields = Object.fromEntries(
+  listNames.map(list => [list, lists[list].format === 1 ? anyList : or(anyList, undefined)]),
+) as Record<ListName, Field<unknown[] | undefined>>;
+
+const fileSchema = shape({ format: oneOf([1, NEWEST_FORMAT]), ...headFields, ...listFields });
 
 export interface CheckedExport {
   head: ExportHead;
@@ -40,19 +46,6 @@ export interface CheckedExport {
 
 /** A damaged or foreign file. Its message is the cause. */
 export class InvalidExport extends Refusal {}
-
-/** Every record as it is stored, deleted ones included, oldest day first. */
-export function allRecords(ledger: Ledger): StoredRecord[] {
-  const entries: StoredRecord[] = [];
-  for (const dayKey of ledger.dayKeys) {
-    const day = ledger.days.get(dayKey);
-    day?.transactions.forEach(record => entries.push(asStored(record)));
-    day?.costs.forEach(cost => entries.push(['dailyCosts', cost]));
-    day?.photos.forEach(photo => entries.push(['photos', photo]));
-  }
-  for (const item of ledger.items.values()) entries.push(['inventory', item]);
-  return entries;
-}
 
 function checked<T>(schema: v.GenericSchema<unknown, T>, value: unknown, where: string): T {
   const result = v.safeParse(schema, value, { abortEarly: true });
@@ -67,7 +60,7 @@ function checked<T>(schema: v.GenericSchema<unknown, T>, value: unknown, where: 
 }
 
 function refuseNewerFormat(format: unknown): void {
-  if (!Number.isInteger(format) || Number(format) <= EXPORT_FORMAT) return;
+  if (!Number.isInteger(format) || Number(format) <= NEWEST_FORMAT) return;
   throw new Refusal(
     `This file is in format ${format}, from a newer version of the app. Update the app, then import it again`,
   );
@@ -76,19 +69,21 @@ function refuseNewerFormat(format: unknown): void {
 /** Checks a whole parsed file, and gives its records in the form that the ledger trusts. */
 export function* checkExport(file: Record<string, unknown>): Steps<CheckedExport> {
   refuseNewerFormat(file.format);
-  const fields = checked(headSchema, file, 'The file');
-  const total = listNames.reduce((sum, list) => sum + fields[list].length, 0);
+  const fields = checked(fileSchema, file, 'The file');
+  const total = listNames.reduce((sum, list) => sum + (fields[list]?.length ?? 0), 0);
   const entries: StoredRecord[] = [];
   for (const list of listNames) {
-    const values = fields[list];
+    const values = fields[list] ?? [];
+    const { schema, label } = lists[list];
     const end = entries.length + values.length;
     yield* inSlices(values, [entries.length / total, end / total], (slice, start) =>
       slice.forEach((value, at) => {
-        const where = `${recordLabels[list]} ${start + at + 1}`;
-        entries.push([list, checked<unknown>(schemas[list], value, where)] as StoredRecord);
+        const record = schema.holds(value)
+          ? value
+          : checked<unknown>(schema, value, `${label} ${start + at + 1}`);
+        entries.push(upgraded([list, record] as StoredRecord));
       }),
     );
-    // The checked copies take the place of these.
     values.length = 0;
   }
   const { exportedAt, deviceId, currency, currencyDigits, partial } = fields;

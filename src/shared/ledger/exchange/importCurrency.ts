@@ -2,8 +2,9 @@ import type { Currency } from '../../utils/money';
 import { currencyOf } from '../../utils/moneyText';
 import { Refusal } from '../../utils/refusal';
 import type { Ledger } from '../model/ledger';
+import { allRecords } from '../model/lookup';
 import { isLive } from '../model/records';
-import { allRecords, type ExportHead } from './exportFile';
+import type { ExportHead } from './exportFile';
 
 interface Books {
   ledger: Ledger;

@@ -1,35 +1,46 @@
 import type { DayKey } from '../../utils/days';
-import { Table } from '../../utils/table';
+import { Table, type TableEdit } from '../../utils/table';
+import {
+  datedLists,
+  isDated,
+  lists,
+  type DatedList,
+  type DatedRecord,
+  type HeldIn,
+  type HomeOf,
+  type UndatedList,
+} from './lists';
 import {
   isLive,
-  type DailyCost,
   type Deal,
-  type StoredRecord,
   type InventoryItem,
   type Kind,
   type Photo,
-  type Transaction,
+  type Refund,
+  type Stamped,
+  type StoredRecord,
 } from './records';
+import { TrailsEdit, type Trail } from './trails';
 
 /** One day's records by id, deleted ones included. */
-export interface Day {
-  dayKey: DayKey;
-  transactions: Map<string, Transaction>;
-  costs: Map<string, DailyCost>;
-  photos: Map<string, Photo>;
-}
+export type Day = { dayKey: DayKey } & {
+  [Home in HomeOf<DatedList>]: ReadonlyMap<string, HeldIn<Home>>;
+};
+
+type Undated = { [Home in HomeOf<UndatedList>]: Table<HeldIn<Home>> };
 
 /** Every record, with the indexes that keep a change independent of how many there are. */
-export interface Ledger {
+export interface Ledger extends Undated {
   days: Table<Day>;
   /** Oldest first. */
   dayKeys: readonly DayKey[];
-  items: Table<InventoryItem>;
   deals: Table<Deal>;
-  /** By item id: the live sales and trades that took units of it. */
-  takers: Table<Transaction[]>;
+  /** By item id: the live records that move its units or its cost. */
+  trails: Table<Trail | null>;
   /** By deal id: the items added from it, deleted ones included. */
   dealItems: Table<InventoryItem[]>;
+  /** By order id: its live refunds. */
+  orderRefunds: Table<Refund[]>;
   /** By owner id: its live photos. */
   ownerPhotos: Table<Photo[]>;
   liveCounts: Record<Kind, number>;
@@ -39,97 +50,103 @@ export const emptyLedger: Ledger = {
   days: new Table(),
   dayKeys: [],
   items: new Table(),
+  shows: new Table(),
   deals: new Table(),
-  takers: new Table(),
+  trails: new Table(),
   dealItems: new Table(),
+  orderRefunds: new Table(),
   ownerPhotos: new Table(),
   liveCounts: { sale: 0, buyin: 0, tradein: 0 },
 };
 
+const emptyDay = Object.fromEntries(datedLists.map(list => [lists[list].home, new Map()]));
+
 const copyList = <T>(list: T[] | undefined) => (list ? list.slice() : []);
 
-function drop<T>(list: T[], value: T): void {
-  const at = list.indexOf(value);
-  if (at >= 0) list.splice(at, 1);
+/** Moves a record from the group of its old version to its own. No key means no group. */
+function regroup<T>(
+  groups: TableEdit<T[]>,
+  [old, record]: [T | undefined, T],
+  keyOf: (member: T) => string | false | undefined,
+): void {
+  const [from, to] = [old && keyOf(old), keyOf(record)];
+  if (old && from) {
+    const group = groups.own(from, copyList);
+    group.splice(group.indexOf(old), 1);
+  }
+  if (to) groups.own(to, copyList).push(record);
 }
 
-function linkedIds(record: Transaction): Iterable<string> {
-  const ids =
-    record.lines?.map(line => line.itemId) ??
-    (record.kind === 'sale' ? record.inventoryItemIds : []);
-  return ids.length > 1 ? new Set(ids) : ids;
-}
-
-/** The ledger with these records put in, each replacing any earlier version of itself. */
-export function withRecords(ledger: Ledger, entries: readonly StoredRecord[]): Ledger {
+/** The ledger with these records put in. Each replaces its held version, unless that is newer. */
+export function withRecords(ledger: Ledger, records: readonly StoredRecord[]): Ledger {
   const days = ledger.days.edit();
-  const items = ledger.items.edit();
+  const undated = { items: ledger.items.edit(), shows: ledger.shows.edit() };
   const deals = ledger.deals.edit();
-  const takers = ledger.takers.edit();
+  const trails = new TrailsEdit(ledger.trails);
   const dealItems = ledger.dealItems.edit();
+  const orderRefunds = ledger.orderRefunds.edit();
   const ownerPhotos = ledger.ownerPhotos.edit();
   const liveCounts = { ...ledger.liveCounts };
   const newDays: DayKey[] = [];
-  let lastDay: Day | undefined;
+  const copies = new Set<unknown>();
+  let day: Day | undefined;
 
-  function dayOf(dayKey: DayKey): Day {
-    if (lastDay?.dayKey === dayKey) return lastDay;
-    lastDay = days.own(dayKey, day => {
-      if (!day) newDays.push(dayKey);
-      return {
-        dayKey,
-        transactions: new Map(day?.transactions),
-        costs: new Map(day?.costs),
-        photos: new Map(day?.photos),
-      };
-    });
-    return lastDay;
-  }
-
-  function putTransaction(record: Transaction) {
-    const { transactions } = dayOf(record.dayKey);
-    const old = transactions.get(record.id);
-    transactions.set(record.id, record);
-    if (record.kind !== 'sale') deals.set(record.id, record);
-    if (old && isLive(old)) {
-      liveCounts[old.kind] -= 1;
-      for (const itemId of linkedIds(old)) drop(takers.own(itemId, copyList), old);
+  function homeOnDay([list, { dayKey }]: DatedRecord): Map<string, Stamped> {
+    if (day?.dayKey !== dayKey) {
+      day = days.own(dayKey, held => {
+        if (!held) newDays.push(dayKey);
+        return { ...(held ?? emptyDay), dayKey } as Day;
+      });
     }
-    if (isLive(record)) {
-      liveCounts[record.kind] += 1;
-      for (const itemId of linkedIds(record)) takers.own(itemId, copyList).push(record);
+    const { home } = lists[list];
+    if (!copies.has(day[home])) {
+      Object.assign(day, { [home]: new Map<string, Stamped>(day[home]) });
+      copies.add(day[home]);
+    }
+    return day[home] as Map<string, HeldIn<typeof home>>;
+  }
+
+  function index([list, record]: StoredRecord, held: Stamped | undefined) {
+    const versions = <T>(now: T): [T | undefined, T] => [held as T | undefined, now];
+    if (list === 'orders' || list === 'deals') {
+      const [old] = versions(record);
+      if (old && isLive(old)) liveCounts[old.kind] -= 1;
+      if (isLive(record)) liveCounts[record.kind] += 1;
+      if (list === 'deals') deals.set(record.id, record);
+      trails.replace(old, record);
+    } else if (list === 'refunds') {
+      regroup(orderRefunds, versions(record), refund => isLive(refund) && refund.orderId);
+      trails.replace(...versions(record));
+    } else if (list === 'stockChanges') {
+      trails.replace(...versions(record));
+    } else if (list === 'inventory') {
+      regroup(dealItems, versions(record), item => item.dealId);
+    } else if (list === 'photos') {
+      regroup(ownerPhotos, versions(record), photo => isLive(photo) && photo.ownerId);
     }
   }
 
-  function putItem(item: InventoryItem) {
-    const old = items.get(item.id);
-    items.set(item.id, item);
-    if (old?.dealId) drop(dealItems.own(old.dealId, copyList), old);
-    if (item.dealId) dealItems.own(item.dealId, copyList).push(item);
-  }
-
-  function putPhoto(photo: Photo) {
-    const { photos } = dayOf(photo.dayKey);
-    const old = photos.get(photo.id);
-    photos.set(photo.id, photo);
-    if (old) drop(ownerPhotos.own(old.ownerId, copyList), old);
-    if (isLive(photo)) ownerPhotos.own(photo.ownerId, copyList).push(photo);
-  }
-
-  for (const entry of entries) {
-    if (entry[0] === 'inventory') putItem(entry[1]);
-    else if (entry[0] === 'photos') putPhoto(entry[1]);
-    else if (entry[0] === 'dailyCosts') dayOf(entry[1].dayKey).costs.set(entry[1].id, entry[1]);
-    else putTransaction(entry[1]);
+  for (const stored of records) {
+    const record = stored[1];
+    const home: Pick<TableEdit<Stamped>, 'get' | 'set'> = isDated(stored)
+      ? homeOnDay(stored)
+      : undated[lists[stored[0]].home];
+    const held = home.get(record.id);
+    // Times are stored in UTC, so they compare as text.
+    if (held && (held === record || held.updatedAt > record.updatedAt)) continue;
+    home.set(record.id, record);
+    index(stored, held);
   }
 
   return {
     days: days.done(),
     dayKeys: newDays.length > 0 ? [...newDays, ...ledger.dayKeys].sort() : ledger.dayKeys,
-    items: items.done(),
+    items: undated.items.done(),
+    shows: undated.shows.done(),
     deals: deals.done(),
-    takers: takers.done(),
+    trails: trails.done(),
     dealItems: dealItems.done(),
+    orderRefunds: orderRefunds.done(),
     ownerPhotos: ownerPhotos.done(),
     liveCounts,
   };

@@ -4,7 +4,17 @@ import type { DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
 import { compareText } from '../../utils/text';
 import type { Day, Ledger } from './ledger';
-import { isLive, type Stamped, type Transaction, type TransactionRef } from './records';
+import { datedLists, isDated, lists, undatedLists } from './lists';
+import {
+  isDeal,
+  isLive,
+  type Order,
+  type Refund,
+  type Stamped,
+  type StoredRecord,
+  type Transaction,
+  type TransactionRef,
+} from './records';
 
 /** The live records, oldest first, in the same order on every device. */
 export function inTimeOrder<T extends Stamped>(records: Iterable<T>): T[] {
@@ -28,4 +38,50 @@ export function daysIn(ledger: Ledger, from: DayKey, to: DayKey): Day[] {
   return dayKeys
     .slice(sortedIndex(dayKeys, from), sortedLastIndex(dayKeys, to))
     .flatMap(dayKey => days.get(dayKey) ?? []);
+}
+
+/** The sale that a refund is of, deleted or not. */
+export function saleOf(ledger: Ledger, { orderId, orderDayKey }: Refund): Order | undefined {
+  const record = findTransaction(ledger, { id: orderId, dayKey: orderDayKey });
+  return record?.kind === 'sale' ? record : undefined;
+}
+
+/** A sale's live refunds, oldest first. */
+export function refundsOf(ledger: Ledger, orderId: string): Refund[] {
+  return inTimeOrder(ledger.orderRefunds.get(orderId) ?? []);
+}
+
+/** The version of a record that the ledger holds, deleted or not. */
+export function heldVersion<T extends StoredRecord>(ledger: Ledger, stored: T): T | undefined {
+  const either: StoredRecord = stored;
+  const home = isDated(either)
+    ? ledger.days.get(either[1].dayKey)?.[lists[either[0]].home]
+    : ledger[lists[either[0]].home];
+  const record = home?.get(stored[1].id);
+  return record && ([stored[0], record] as T);
+}
+
+/** A day's records, deleted ones included. */
+export function recordsOn(day: Day, into: StoredRecord[] = []): StoredRecord[] {
+  day.transactions.forEach(record =>
+    into.push(isDeal(record) ? ['deals', record] : ['orders', record]),
+  );
+  for (const list of datedLists) {
+    const { home } = lists[list];
+    if (home === 'transactions') continue;
+    day[home].forEach(record => into.push([list, record] as StoredRecord));
+  }
+  return into;
+}
+
+/** Every record, deleted ones included, oldest day first. */
+export function allRecords(ledger: Ledger): StoredRecord[] {
+  const records: StoredRecord[] = [];
+  for (const day of daysIn(ledger, '', '9999-12-31')) recordsOn(day, records);
+  for (const list of undatedLists) {
+    for (const record of ledger[lists[list].home].values()) {
+      records.push([list, record] as StoredRecord);
+    }
+  }
+  return records;
 }

@@ -1,94 +1,32 @@
-import memoize from 'lodash-es/memoize';
-import * as v from 'valibot';
+import sumBy from 'lodash-es/sumBy';
 import { bounds } from '../../utils/bounds';
-import { isDayKey } from '../../utils/days';
+import {
+  byKind,
+  day,
+  dayOfTime,
+  extra,
+  flag,
+  id,
+  instant,
+  listOf,
+  oneOf,
+  or,
+  shape,
+  text,
+  textThat,
+  whole,
+  withRule,
+  type Field,
+} from './fields';
 import { conditions, methods } from './records';
 
-// What each field of an export may hold. A message finishes the sentence "It must be …".
+// The shape of each record. A field marked "worked out" is a cache of the costing.
 
-export const EXPORT_FORMAT = 1;
-
-const MAX_TEXT = 20_000;
-const MAX_ID = 200;
-
-const textThat = (passes: (text: string) => boolean, expected: string) =>
-  v.custom<string>(value => typeof value === 'string' && passes(value), expected);
-
-const whole = (least: number, most = Number.MAX_SAFE_INTEGER) =>
-  v.custom<number>(
-    value => Number.isInteger(value) && Number(value) >= least && Number(value) <= most,
-    most === Number.MAX_SAFE_INTEGER
-      ? `a whole number, ${least} or more`
-      : `a whole number from ${least} to ${most}`,
-  );
-
-const oneOf = <const T extends readonly string[]>(options: T) =>
-  v.picklist(options, options.map(option => `"${option}"`).join(' or '));
-
-const listOf = <T extends v.GenericSchema>(member: T) => v.array(member, 'a list');
-
-/** Fields that this version does not know are kept. */
-const shape = <T extends v.ObjectEntries>(fields: T) => v.looseObject(fields, 'an object');
-
-/** Absent and null both give the fallback. */
-const or = <T extends v.GenericSchema, const F>(schema: T, fallback: F) =>
-  v.optional(
-    v.pipe(
-      v.nullable(schema),
-      v.transform(value => (value ?? fallback) as NonNullable<v.InferOutput<T>> | F),
-    ),
-    fallback === undefined ? undefined : null,
-  ) as v.GenericSchema<unknown, v.InferOutput<T> | F>;
-
-const extra = <T extends v.GenericSchema>(schema: T) => or(schema, undefined);
-
-const isDay = memoize(isDayKey);
-const OWN_INSTANT = /^[\d-]{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const ISO_INSTANT =
-  /^([\d-]{10})[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
-
-/** An ISO time as this app writes it, in UTC, or '' when it names no instant. */
-function inUtc(text: string): string {
-  if (!isDay(text.slice(0, 10))) return '';
-  if (OWN_INSTANT.test(text)) return text;
-  const [, day, clock, seconds = '00', fraction = '', hours = '+00', minutes = '00'] =
-    ISO_INSTANT.exec(text) ?? [];
-  const millis = fraction.padEnd(3, '0').slice(0, 3);
-  const time = day ? Date.parse(`${day}T${clock}:${seconds}.${millis}${hours}:${minutes}`) : NaN;
-  return isNaN(time) ? '' : new Date(time).toISOString();
-}
-
-const AN_INSTANT = 'a date and time with its zone, such as 2027-01-06T14:30:00Z';
-const instant = v.pipe(
-  v.string(AN_INSTANT),
-  v.transform(inUtc),
-  // An edit is stamped after the version that it replaces, so the last year leaves no room.
-  v.check(utc => utc >= '0' && utc < '9999', AN_INSTANT),
-);
-
-const A_DAY = 'a date such as 2027-01-06';
-const day = textThat(isDay, A_DAY);
-const dayOfTime = v.pipe(
-  v.string(A_DAY),
-  v.transform(text => text.replace(/^(.{10})[T ]\d\d:\d\d.*/i, '$1')),
-  day,
-);
-
-const text = textThat(value => value.length <= MAX_TEXT, `text of up to ${MAX_TEXT} characters`);
-const id = textThat(
-  value => value !== '' && value.length <= MAX_ID,
-  `text of 1 to ${MAX_ID} characters`,
-);
-const plainFileName = textThat(
-  // eslint-disable-next-line no-control-regex
-  name => /^[^/\\\x00-\x1f]{1,255}$/.test(name) && !/^\.+$/.test(name),
-  'a file name with no folder',
-);
-const flag = v.boolean('true or false');
 const price = whole(0, bounds.maxCents);
 const difference = whole(-bounds.maxCents, bounds.maxCents);
-/** Worked out from typed numbers, so it may pass what a form takes. */
-const derived = whole(0);
+/** Made from typed numbers, so it may pass what a form takes. */
+const amount = whole(0);
+const method = oneOf(methods);
 
 const stamps = {
   id,
@@ -97,96 +35,196 @@ const stamps = {
   deletedAt: or(instant, null),
   deviceId: text,
 };
+export const stamped = shape(stamps);
 
-const line = shape({
+const dated = { ...stamps, dayKey: day };
+
+/** Units of one item that a sale or trade took, or that a refund brought back. */
+export const line = shape({
   itemId: id,
   name: text,
-  units: derived,
-  costCents: derived,
+  units: amount,
+  /** Worked out, for all the units. */
+  costCents: amount,
+  /** Worked out. */
   costUnknown: extra(flag),
+  /** For a card added by hand: the cost that the line was saved with, while `costCents` differs. */
+  savedCents: extra(amount),
+  /** Worked out: the card came from this very trade, as edits on two phones can bring about. */
+  circular: extra(flag),
 });
 
-const rung = {
-  ...stamps,
-  dayKey: day,
+export const payment = shape({ method, cents: whole(1, bounds.maxCents) });
+
+const transaction = {
+  ...dated,
   cardCount: whole(1, bounds.maxCards),
   cardNames: listOf(text),
   notes: or(text, ''),
   lines: extra(listOf(line)),
-  otherCostCents: extra(derived),
+  /** The cost of cards that were not in inventory. Zero is a known cost. */
+  otherCostCents: extra(amount),
+  /** Entered on a later day than `dayKey`. */
   addedLater: extra(flag),
+  /** The parts of a split payment. `method` is then that of the largest. */
+  payments: extra(listOf(payment)),
 };
 
-const deal = { ...rung, method: extra(oneOf(methods)) };
+const paidInParts = <T extends { payments?: { cents: number }[] }>(
+  record: Field<T>,
+  totalOf: (value: T) => number,
+) =>
+  withRule(
+    record,
+    'payments',
+    value => !value.payments || sumBy(value.payments, 'cents') === Math.abs(totalOf(value)),
+    'parts that add up to the amount',
+  );
 
-export const recordSchemas = {
-  orders: shape({
+export const order = paidInParts(
+  shape({
     kind: oneOf(['sale']),
-    ...rung,
+    ...transaction,
     totalCents: price,
-    method: oneOf(methods),
+    method,
     inventoryItemIds: listOf(id),
-    costBasisCents: derived,
+    /** Worked out: the cost of the lines, plus `otherCostCents`. */
+    costBasisCents: amount,
   }),
-  deals: v.pipe(
-    shape({ kind: oneOf(['buyin', 'tradein']) }),
-    v.variant('kind', [
-      shape({
-        kind: v.literal('buyin'),
-        ...deal,
-        paidCents: price,
-        tradeDiffCents: or(difference, 0),
-      }),
-      shape({
-        kind: v.literal('tradein'),
-        ...deal,
-        paidCents: or(price, 0),
-        tradeDiffCents: difference,
-      }),
-    ]),
-  ),
-  inventory: shape({
-    ...stamps,
-    name: text,
-    setName: or(text, null),
-    condition: oneOf(conditions),
-    buyCents: derived,
-    sellCents: price,
-    quantity: derived,
-    acquiredAt: dayOfTime,
-    status: oneOf(['in_stock', 'sold']),
-    soldOrderId: or(id, null),
-    notes: or(text, ''),
-    dealId: extra(id),
-    batchId: extra(id),
-    lotCents: extra(derived),
-    lotWeight: extra(derived),
-    costUnknown: extra(flag),
-  }),
-  photos: shape({
-    ...stamps,
-    ownerType: oneOf(['order', 'deal', 'inventory']),
-    ownerId: id,
-    fileName: plainFileName,
-    width: derived,
-    height: derived,
-    dayKey: day,
-  }),
-  dailyCosts: shape({ ...stamps, dayKey: day, label: text, amountCents: price }),
-};
+  sale => sale.totalCents,
+);
 
-const anyList = v.custom<unknown[]>(Array.isArray, 'a list');
+const dealWith = (paidCents: Field<number>, tradeDiffCents: Field<number>) =>
+  paidInParts(
+    shape({
+      kind: oneOf(['buyin', 'tradein']),
+      ...transaction,
+      method: extra(method),
+      paidCents,
+      /** Positive when the seller received money. */
+      tradeDiffCents,
+    }),
+    deal => (deal.kind === 'buyin' ? deal.paidCents : deal.tradeDiffCents),
+  );
 
-export const headSchema = shape({
-  format: v.literal(EXPORT_FORMAT, `the number ${EXPORT_FORMAT}`),
-  exportedAt: instant,
-  deviceId: text,
-  currency: extra(textThat(code => /^[A-Z]{3}$/.test(code), 'a currency code such as USD')),
-  currencyDigits: extra(whole(0, 4)),
-  partial: extra(flag),
-  orders: anyList,
-  deals: anyList,
-  inventory: anyList,
-  photos: anyList,
-  dailyCosts: anyList,
+export const deal = byKind({
+  buyin: dealWith(price, or(difference, 0)),
+  tradein: dealWith(or(price, 0), difference),
 });
+
+export const item = shape({
+  ...stamps,
+  name: text,
+  setName: or(text, null),
+  /** The collector number. */
+  number: extra(text),
+  /** Such as Foil or PSA 9. */
+  variant: extra(text),
+  condition: oneOf(conditions),
+  /** As first typed, or worked out for a card from a deal. `stockOf` has what a copy costs now. */
+  buyCents: amount,
+  sellCents: price,
+  /** As first typed. `stockOf` has the units left. */
+  quantity: amount,
+  acquiredAt: dayOfTime,
+  /** Stored as `sold` only for an imported item whose sale this ledger does not have. */
+  status: oneOf(['in_stock', 'sold']),
+  soldOrderId: or(id, null),
+  notes: or(text, ''),
+  dealId: extra(id),
+  /** Shared by the items that were added in one go. */
+  batchId: extra(id),
+  /** The exact cost of all its units. Worked out for a card from a deal. */
+  lotCents: extra(amount),
+  /** Its sell price when stocked, times `quantity`. Absent where the seller fixed its cost. */
+  lotWeight: extra(amount),
+  /** The cost that the seller fixed, while `lotCents` differs from it. */
+  fixedCents: extra(amount),
+  /** Worked out for a card from a deal. */
+  costUnknown: extra(flag),
+  /** The deal's card that this is a later batch of. */
+  restockOf: extra(id),
+  /** Deleted by the undoing of a stock list's import, so a later import may bring it back. */
+  undone: extra(flag),
+  /** Only in an export, whose `quantity` and `buyCents` follow the stock changes. */
+  firstQuantity: extra(amount),
+  firstBuyCents: extra(amount),
+});
+
+const unitChange = shape({
+  kind: oneOf(['bought', 'lost', 'recount']),
+  ...dated,
+  itemId: id,
+  /** How many were bought or lost, or were on hand at a recount. */
+  units: amount,
+  /** Worked out, for a loss. */
+  costCents: extra(amount),
+  costUnknown: extra(flag),
+});
+
+export const stockChange = byKind({
+  bought: unitChange,
+  lost: unitChange,
+  recount: unitChange,
+  price: shape({
+    kind: oneOf(['price']),
+    ...dated,
+    itemId: id,
+    buyCents: price,
+    /** Units that left before it take the price too. */
+    correctsPast: extra(flag),
+  }),
+});
+
+export const refund = shape({
+  kind: oneOf(['refund']),
+  ...dated,
+  orderId: id,
+  orderDayKey: day,
+  amountCents: price,
+  method,
+  /** The cards that came back, linked or not. */
+  cardCount: whole(0, bounds.maxCards),
+  lines: listOf(line),
+  /** Worked out: the cost that returns to profit. */
+  costBasisCents: amount,
+  /** Worked out: its sale's cost is wholly or partly unknown. */
+  costUnknown: extra(flag),
+  /** Worked out: its sale is deleted, so it counts for nothing. */
+  voided: extra(flag),
+});
+
+export const photo = shape({
+  ...stamps,
+  ownerType: oneOf(['order', 'deal', 'inventory']),
+  ownerId: id,
+  fileName: textThat(
+    // eslint-disable-next-line no-control-regex
+    name => /^[^/\\\x00-\x1f]{1,255}$/.test(name) && !/^\.+$/.test(name),
+    'a file name with no folder',
+  ),
+  width: amount,
+  height: amount,
+  dayKey: day,
+});
+
+export const dailyCost = shape({
+  ...dated,
+  label: text,
+  amountCents: price,
+  /** Paid from the cash box. */
+  fromBox: extra(flag),
+});
+
+export const cashCount = shape({
+  ...dated,
+  floatCents: or(price, null),
+  countedCents: or(price, null),
+});
+
+export const show = withRule(
+  shape({ ...stamps, name: text, from: day, to: day }),
+  'to',
+  ({ from, to }) => from <= to,
+  'no earlier than “from”',
+);

@@ -10,7 +10,7 @@ export interface Moment {
 
 /**
  * The stamps of a new or edited record. An edit is always later than the version it replaces, even
- * on a slow clock; the step is random because a merge skips ties.
+ * on a slow clock; the step is random, so that two phones seldom make the same stamp.
  */
 export function stamp(id: string, previous: Stamped | undefined, moment: Moment): Stamped {
   const earliest = previous
@@ -33,4 +33,13 @@ export function revised<T extends Stamped>(record: T, fields: Partial<T>, moment
 export function tombstone<T extends Stamped>(record: T, moment: Moment): T {
   const stamps = stamp(record.id, record, moment);
   return { ...record, ...stamps, deletedAt: stamps.updatedAt };
+}
+
+/** The moment, moved past these records where a slow clock would put it before one of them. */
+export function momentAfter(moment: Moment, records: readonly Stamped[]): Moment {
+  const now = records.reduce(
+    (latest, record) => Math.max(latest, Date.parse(record.createdAt) + 1),
+    moment.now,
+  );
+  return { ...moment, now };
 }

@@ -5,8 +5,8 @@ import { equalPart } from '../../utils/money';
 import { foldText } from '../../utils/text';
 import { certaintyOf, profitOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
-import { daysIn } from '../model/lookup';
-import { isLive } from '../model/records';
+import { daysIn, saleOf } from '../model/lookup';
+import { isLive, type Order } from '../model/records';
 
 export interface CardEarnings {
   key: string;
@@ -17,7 +17,10 @@ export interface CardEarnings {
   uncertain: boolean;
 }
 
-function add(rows: Map<string, CardEarnings>, earnings: CardEarnings): void {
+/** Earnings under a name as it was typed. One that was linked follows its item's name. */
+type Share = CardEarnings & { itemId?: string };
+
+function add<T extends CardEarnings>(rows: Map<string, T>, earnings: T): void {
   const row = rows.get(earnings.key);
   if (!row) {
     rows.set(earnings.key, { ...earnings });
@@ -29,23 +32,46 @@ function add(rows: Map<string, CardEarnings>, earnings: CardEarnings): void {
   if (earnings.name < row.name) row.name = earnings.name;
 }
 
-const dayEarnings = perObject((day: Day) => {
-  const rows = new Map<string, CardEarnings>();
+/** Splits a gain or loss equally over a sale's names. */
+function sharesOf(order: Order, cents: number): Share[] {
+  const names = order.cardNames.length > 0 ? order.cardNames : [''];
+  const uncertain = certaintyOf(order) !== 'known';
+  const unnamed = [...(order.lines ?? [])];
+  return names.map((name, index) => {
+    const at = unnamed.findIndex(line => line.name === name);
+    const itemId = at < 0 ? undefined : unnamed.splice(at, 1)[0]?.itemId;
+    const key = itemId === undefined ? foldText(name) : `\n${itemId}`;
+    return { key, itemId, name, uncertain, profitCents: equalPart(cents, names.length, index) };
+  });
+}
+
+const saleShares = perObject((day: Day) => {
+  const rows = new Map<string, Share>();
   for (const order of day.transactions.values()) {
     if (order.kind !== 'sale' || !isLive(order)) continue;
-    const names = order.cardNames.length > 0 ? order.cardNames : [''];
-    const uncertain = certaintyOf(order) !== 'known';
-    names.forEach((name, index) => {
-      const profitCents = equalPart(profitOf(order), names.length, index);
-      add(rows, { key: foldText(name), name, profitCents, uncertain });
-    });
+    for (const each of sharesOf(order, profitOf(order))) add(rows, each);
   }
   return [...rows.values()];
 });
 
+function refundShares(ledger: Ledger, day: Day): Share[] {
+  return [...day.refunds.values()].flatMap(refund => {
+    const sale = isLive(refund) && !refund.voided && saleOf(ledger, refund);
+    return sale ? sharesOf(sale, refund.costBasisCents - refund.amountCents) : [];
+  });
+}
+
 /** Card names by the profit of their sales, highest first. The rows add up to gross profit. */
 export function rankCards(ledger: Ledger, from: DayKey, to: DayKey): CardEarnings[] {
+  const shares = new Map<string, Share>();
+  for (const day of daysIn(ledger, from, to)) {
+    for (const each of saleShares(day)) add(shares, each);
+    for (const each of refundShares(ledger, day)) add(shares, each);
+  }
   const rows = new Map<string, CardEarnings>();
-  for (const day of daysIn(ledger, from, to)) dayEarnings(day).forEach(row => add(rows, row));
+  for (const { itemId, ...earnings } of shares.values()) {
+    const name = ledger.items.get(itemId ?? '')?.name ?? earnings.name;
+    add(rows, itemId === undefined ? earnings : { ...earnings, name, key: foldText(name) });
+  }
   return orderBy([...rows.values()], ['profitCents', 'key'], ['desc', 'asc']);
 }

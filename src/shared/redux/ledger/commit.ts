@@ -1,3 +1,4 @@
+import type { Change } from '../../ledger/changes/change';
 import { hasFreeSlots, limitBrokenBy, type Limited } from '../../ledger/changes/limits';
 import type { Ledger } from '../../ledger/model/ledger';
 import type { StoredRecord } from '../../ledger/model/records';
@@ -10,10 +11,13 @@ import { selectHistoryReady, selectLedger, selectPremium } from './selectors';
 /** The free plan has no room for a new record. */
 export class LimitReached extends Error {
   readonly what: Limited;
+  /** How many new records of that kind the change holds. */
+  readonly wanted: number;
 
-  constructor(what: Limited) {
+  constructor(what: Limited, wanted = 1) {
     super(`The free limit for ${what} is reached`);
     this.what = what;
+    this.wanted = wanted;
   }
 }
 
@@ -39,16 +43,24 @@ export const needEverything = (): Thunk<Promise<void>> => async (dispatch, getSt
 
 /** Stores one atomic change. Every change that a seller makes meets the free limits here. */
 export const commit =
-  (build: (ledger: Ledger, moment: Moment) => StoredRecord[]): Thunk<Promise<StoredRecord[]>> =>
+  (build: (ledger: Ledger, moment: Moment) => StoredRecord[]): Thunk<Promise<Change>> =>
   async (dispatch, getState, store) => {
     const free = !selectPremium(getState());
     if (free) await dispatch(loadHistory());
     return store.commit(ledger => {
-      const entries = build(ledger, momentOf(getState()));
-      const broken = free && limitBrokenBy(ledger, entries);
-      if (broken) throw new LimitReached(broken);
-      return entries;
+      const records = build(ledger, momentOf(getState()));
+      const broken = free && limitBrokenBy(ledger, records);
+      if (broken) throw new LimitReached(broken.what, broken.wanted);
+      return records;
     });
+  };
+
+/** A change that reads stock, which only the whole ledger can tell. */
+export const commitWithStock =
+  (build: Parameters<typeof commit>[0]): Thunk<Promise<Change>> =>
+  async dispatch => {
+    await dispatch(needEverything());
+    return dispatch(commit(build));
   };
 
 /** Whether the plan has room for one more, asked before the seller types anything. */

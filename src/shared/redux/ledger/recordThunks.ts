@@ -1,70 +1,98 @@
-import { correctionEffects } from '../../ledger/changes/consequences';
-import { deleteCost, saveCost, type CostInput } from '../../ledger/changes/dailyCosts';
-import { deleteItem, saveItem, stockDeal, type ItemInput } from '../../ledger/changes/items';
-import {
-  deleteTransaction,
-  saveTransaction,
-  type TransactionInput,
-} from '../../ledger/changes/transactions';
+import chunk from 'lodash-es/chunk';
+import { Change, deleteRecord, undoChange } from '../../ledger/changes/change';
+import { costSentences, effectsOf, type Effects } from '../../ledger/changes/consequences';
+import { saveCost, type CostInput } from '../../ledger/changes/dailyCosts';
+import { saveDealWithCards, stockDeal, type IncomingList } from '../../ledger/changes/dealCards';
+import { deleteItem, saveItem, type ItemInput } from '../../ledger/changes/items';
+import { saveRefund, type RefundInput } from '../../ledger/changes/refunds';
+import { saveTransaction, type TransactionInput } from '../../ledger/changes/transactions';
 import { findTransaction } from '../../ledger/model/lookup';
-import type { DailyCost, StoredRecord, TransactionRef } from '../../ledger/model/records';
+import type { StoredRecord } from '../../ledger/model/records';
+import { pacer } from '../../services/pace';
+import { Refusal } from '../../utils/refusal';
 import { hideToast, showProblem, showToast } from '../session/toastSlice';
 import type { Thunk } from '../store';
-import { commit, momentOf, needEverything } from './commit';
-import { selectLedger } from './selectors';
+import { commit, commitWithStock, LimitReached, momentOf, needEverything } from './commit';
+import { selectLedger, selectMoney } from './selectors';
 
-type Change = Thunk<Promise<StoredRecord[]>>;
+type Storing = Thunk<Promise<Change>>;
+type Build = Parameters<typeof commit>[0];
 
-/** A change that reads stock, which only the whole ledger can tell. */
-const withStock =
-  (change: Change): Change =>
-  async dispatch => {
-    await dispatch(needEverything());
-    return dispatch(change);
-  };
+/** More than this many records, as of a stock list, are undone in parts. */
+const STEPS_PER_UNDO = 1000;
 
+/** Stores a sale or deal, and with `cards` the cards that a deal brings in, as one change. */
 export const storeTransaction =
-  (input: TransactionInput): Change =>
+  (input: TransactionInput, cards?: IncomingList): Storing =>
   (dispatch, getState) => {
-    const change = commit((ledger, moment) => saveTransaction(ledger, input, moment));
+    const build: Build = (ledger, moment) =>
+      cards
+        ? saveDealWithCards(ledger, input, cards, moment)
+        : saveTransaction(ledger, input, moment);
     const correctsDeal = input.kind !== 'sale' && findTransaction(selectLedger(getState()), input);
-    return dispatch(input.links.length > 0 || correctsDeal ? withStock(change) : change);
+    const readsStock = input.links.length > 0 || cards || correctsDeal;
+    return dispatch(readsStock ? commitWithStock(build) : commit(build));
   };
 
-/** What saving an edited deal would correct besides the deal itself, or null. */
+/** What a change would do, without making it. */
+export const preview =
+  (build: Build): Thunk<Promise<Effects>> =>
+  async (dispatch, getState) => {
+    await dispatch(needEverything());
+    const ledger = selectLedger(getState());
+    return effectsOf(ledger, build(ledger, momentOf(getState())));
+  };
+
+/** What saving an edit would do to other records' costs, in whole sentences. Null when nothing. */
 export const previewCorrection =
   (input: TransactionInput): Thunk<Promise<string | null>> =>
   async (dispatch, getState) => {
-    await dispatch(needEverything());
-    return correctionEffects(
-      saveTransaction(selectLedger(getState()), input, momentOf(getState())),
+    const effects = await dispatch(
+      preview((ledger, moment) => saveTransaction(ledger, input, moment)),
     );
+    return costSentences(effects, selectMoney(getState()).show).join(' ') || null;
   };
 
-export const removeTransaction = (ref: TransactionRef): Change =>
-  commit((ledger, moment) => deleteTransaction(ledger, ref, moment));
+export const removeRecord = (stored: StoredRecord): Storing =>
+  commit((ledger, moment) => deleteRecord(ledger, stored, moment));
 
-export const undoTransaction =
-  (ref: TransactionRef): Thunk<Promise<void>> =>
-  async dispatch => {
-    dispatch(hideToast());
-    await dispatch(removeTransaction(ref)).then(
-      () => dispatch(showToast('Undone')),
-      () => dispatch(showProblem('Undo could not be stored, so the record is still in History')),
-    );
-  };
+export const storeItem = (input: ItemInput): Storing =>
+  commitWithStock((ledger, moment) => saveItem(ledger, input, moment));
 
-export const storeItem = (input: ItemInput): Change =>
-  withStock(commit((ledger, moment) => saveItem(ledger, input, moment)));
+export const removeItem = (input: Parameters<typeof deleteItem>[1]): Storing =>
+  commitWithStock((ledger, moment) => deleteItem(ledger, input, moment));
 
-export const removeItem = (id: string): Change =>
-  commit((ledger, moment) => deleteItem(ledger, id, moment));
+export const storeDealItems = (list: Parameters<typeof stockDeal>[1]): Storing =>
+  commitWithStock((ledger, moment) => stockDeal(ledger, list, moment));
 
-export const storeDealItems = (batch: Parameters<typeof stockDeal>[1]): Change =>
-  withStock(commit((ledger, moment) => stockDeal(ledger, batch, moment)));
+export const storeRefund = (input: RefundInput): Storing =>
+  commitWithStock((ledger, moment) => saveRefund(ledger, input, moment));
 
-export const storeCost = (input: CostInput): Change =>
+export const storeCost = (input: CostInput): Storing =>
   commit((ledger, moment) => saveCost(ledger, input, moment));
 
-export const removeCost = (cost: DailyCost): Change =>
-  commit((ledger, moment) => deleteCost(ledger, cost, moment));
+function undoFailure(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  return error instanceof LimitReached
+    ? 'The free plan has no room to bring it back'
+    : 'Undo could not be stored, so the change stands';
+}
+
+/** Takes a change back, and offers to take that back in turn. */
+export const undo =
+  (change: Change, redoing = false): Thunk<Promise<void>> =>
+  async dispatch => {
+    dispatch(hideToast());
+    const done: Change[] = [];
+    const pause = pacer(() => {});
+    try {
+      for (const steps of chunk(change.steps, STEPS_PER_UNDO)) {
+        if (done.length > 0) await pause(0);
+        const part = new Change(steps);
+        done.push(await dispatch(commit((ledger, moment) => undoChange(ledger, part, moment))));
+      }
+      dispatch(showToast(redoing ? 'Redone' : 'Undone', Change.of(done), !redoing));
+    } catch (error) {
+      dispatch(showProblem(undoFailure(error)));
+    }
+  };

@@ -88,7 +88,7 @@ export const previewImport =
     );
     await dispatch(needEverything());
     const adopting = currencyToAdopt(getState().records, head);
-    const plan = await paced(planMerge(selectLedger(getState()), entries), part =>
+    const plan = await paced(planMerge(selectLedger(getState()), entries, Date.now()), part =>
       report(READING + part * (1 - READING)),
     );
     return { head, plan, adopting };
@@ -104,16 +104,20 @@ export const applyImport =
     const pause = pacer(report);
     const counts = { added: 0, updated: 0, skipped: plan.skipped };
     const slices = chunk(plan.changes, RECORDS_PER_CHANGE);
-    for (const [at, slice] of slices.entries()) {
-      await pause(at / slices.length);
-      await store.commit(ledger => {
-        const { entries, added } = stillDue(ledger, slice);
-        counts.added += added;
-        counts.updated += entries.length - added;
-        counts.skipped += slice.length - entries.length;
-        return entries;
-      });
+    try {
+      for (const [at, slice] of slices.entries()) {
+        await pause(at / slices.length);
+        await store.merge(ledger => {
+          const { records, added } = stillDue(ledger, slice);
+          counts.added += added;
+          counts.updated += records.length - added;
+          counts.skipped += slice.length - records.length;
+          return records;
+        });
+      }
+      await store.merge(ledger => clearMarks(ledger, plan));
+    } finally {
+      await store.recostAll();
     }
-    await store.commit(ledger => clearMarks(ledger, plan));
     return counts;
   };

@@ -1,12 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { TransactionRef } from '../../ledger/model/records';
+import type { Change } from '../../ledger/changes/change';
 
 const TOAST_MS = 5000;
 
 interface Toast {
   message: string;
-  /** The new record that Undo deletes. */
-  undo?: TransactionRef;
+  /** What its button takes back. */
+  change?: Change;
+  /** That change was itself an Undo. */
+  undone?: boolean;
   until: number;
 }
 
@@ -22,12 +24,10 @@ export const toastSlice = createSlice({
   initialState: { toast: null, problems: [] } as Toasts,
   reducers: {
     showToast: {
-      prepare: (message: string, undo?: TransactionRef) => ({
-        payload: { message, undo, until: Date.now() + TOAST_MS },
+      prepare: (message: string, change?: Change, undone?: boolean) => ({
+        payload: { message, change, undone, until: Date.now() + TOAST_MS },
       }),
-      reducer(state, action: PayloadAction<Toast>) {
-        state.toast = action.payload;
-      },
+      reducer: (state, action: PayloadAction<Toast>) => ({ ...state, toast: action.payload }),
     },
     hideToast(state) {
       state.toast = null;

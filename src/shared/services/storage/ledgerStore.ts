@@ -2,24 +2,28 @@ import chunk from 'lodash-es/chunk';
 import groupBy from 'lodash-es/groupBy';
 import sum from 'lodash-es/sum';
 import throttle from 'lodash-es/throttle';
-import { withRecords, emptyLedger, type Ledger } from '../../ledger/model/ledger';
+import { Change } from '../../ledger/changes/change';
+import { recost } from '../../ledger/costing/recost';
+import { everyScope, settle } from '../../ledger/costing/settle';
+import { formatOfAll, NEWEST_FORMAT, upgraded } from '../../ledger/model/formats';
+import { emptyLedger, withRecords, type Ledger } from '../../ledger/model/ledger';
+import { isStoredRecord } from '../../ledger/model/lists';
 import type { StoredRecord } from '../../ledger/model/records';
 import type { DayKey } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
+import { pacer } from '../pace';
 import { createQueue } from '../queue';
 import type { Folder } from './folder.types';
 import {
   dayFile,
   fileOf,
   HEADER_FILE,
-  INVENTORY_FILE,
   isChange,
   isDayFile,
-  isStoredRecord,
   isHeader,
   JOURNAL_FILE,
-  STORE_FORMAT,
+  UNDATED_FILES,
 } from './layout';
 import { lineOf, readLines } from './lines';
 
@@ -61,6 +65,9 @@ export class LedgerStore {
   private unfiled: StoredRecord[] = [];
   /** While set, the files may be in a newer format, so nothing is written. */
   private headerFailure: unknown;
+  private format = 1;
+  /** Costs are worked out only from the whole of history. Until it is read, their caches stand. */
+  private allTried = false;
   private loading: Promise<void> | undefined;
 
   constructor(folder: Folder, onChange: (snapshot: LedgerSnapshot) => void) {
@@ -81,10 +88,7 @@ export class LedgerStore {
       await this.readJournal();
       // On a full disk the journal stays, and its records are shown all the same.
       await this.fileJournal().catch(() => undefined);
-      await this.readFiles([
-        ...first.days.map(dayFile),
-        ...(first.inventory ? [INVENTORY_FILE] : []),
-      ]);
+      await this.readFiles([...first.days.map(dayFile), ...(first.inventory ? UNDATED_FILES : [])]);
       this.publish();
     });
   }
@@ -103,33 +107,38 @@ export class LedgerStore {
   }
 
   /**
-   * Stores what `build` makes of the current ledger, whole or not at all, and resolves once it is
-   * durable. After a rejection it may still have landed, so a retry must reuse its ids.
+   * Stores what `build` makes of the current ledger, with every cost that depends on it, whole or
+   * not at all. It resolves once that is durable. After a rejection it may still have landed, so a
+   * retry must reuse its ids.
    */
-  commit(build: (ledger: Ledger) => StoredRecord[]): Promise<StoredRecord[]> {
-    const committed = this.enqueue(async () => {
-      if (this.headerFailure) throw this.headerFailure;
-      await this.readJournal();
-      await this.fileJournal();
-      const entries = build(this.snapshot.ledger);
-      if (entries.length === 0) return entries;
-      // It would be confirmed now and skipped as damage at the next launch.
-      if (!isChange(entries)) throw new Refusal('Not saved: this record is incomplete');
-      this.journalMayExist = true;
-      try {
-        await this.folder.append(JOURNAL_FILE, lineOf(entries));
-      } catch (error) {
-        await this.fileJournal().catch(() => undefined);
-        throw error;
-      }
-      this.take(entries);
-      return entries;
+  commit(build: (ledger: Ledger) => StoredRecord[]): Promise<Change> {
+    return this.inTurn(async ledger => {
+      const records = build(ledger);
+      const settled = this.allTried ? settle(ledger, records) : { records, ledger: undefined };
+      await this.write(settled.records, settled.ledger);
+      return Change.to(ledger, records);
     });
-    // Filing does not hold up the answer. If it fails, the next change or launch does it.
-    this.enqueue(async () => (this.unfiled.length > 0 ? this.fileJournal() : undefined)).catch(
-      () => undefined,
-    );
-    return committed;
+  }
+
+  /** Stores part of an import as it is. `recostAll` must follow the last part. */
+  merge(build: (ledger: Ledger) => StoredRecord[]): Promise<void> {
+    return this.inTurn(ledger => this.write(build(ledger)));
+  }
+
+  /** Works every cost out again, in short slices, and stores the caches that were out of date. */
+  async recostAll(): Promise<void> {
+    if (this.snapshot.unreadable.length > 0) return;
+    const pause = pacer(() => {});
+    for (const scope of everyScope(this.snapshot.ledger)) {
+      await pause(0);
+      await this.inTurn(async before => {
+        const { ledger, refreshed } = recost(before, scope);
+        await this.write(refreshed, ledger);
+      }).catch(() =>
+        // On a full disk the figures are right all the same, and the next launch stores them.
+        this.enqueue(async () => this.show(recost(this.snapshot.ledger, scope).ledger)),
+      );
+    }
   }
 
   adoptCurrency(currency: Currency): Promise<void> {
@@ -142,6 +151,42 @@ export class LedgerStore {
 
   private publish = () => this.onChange(this.snapshot);
 
+  private show(ledger: Ledger) {
+    this.snapshot = { ...this.snapshot, ledger };
+    this.publish();
+  }
+
+  /** Runs a task that writes, once the change before it is filed. */
+  private inTurn<T>(task: (ledger: Ledger) => Promise<T>): Promise<T> {
+    const done = this.enqueue(async () => {
+      if (this.headerFailure) throw this.headerFailure;
+      await this.readJournal();
+      await this.fileJournal();
+      return task(this.snapshot.ledger);
+    });
+    // Filing does not hold up the answer. If it fails, the next change or launch does it.
+    this.enqueue(async () => (this.unfiled.length > 0 ? this.fileJournal() : undefined)).catch(
+      () => undefined,
+    );
+    return done;
+  }
+
+  private async write(records: StoredRecord[], after?: Ledger) {
+    if (records.length === 0) return;
+    // It would be confirmed now and skipped as damage at the next launch.
+    if (!isChange(records)) throw new Refusal('Not saved: this record is incomplete');
+    const format = formatOfAll(records);
+    if (format > this.format) await this.writeHeader(this.snapshot.currency, format);
+    this.journalMayExist = true;
+    try {
+      await this.folder.append(JOURNAL_FILE, lineOf(records));
+    } catch (error) {
+      await this.fileJournal().catch(() => undefined);
+      throw error;
+    }
+    this.take(records, after);
+  }
+
   private async readHeader(newCurrency: () => Currency) {
     const read = async () => readLines(await this.folder.read(HEADER_FILE), isHeader);
     let lines = await read();
@@ -149,37 +194,38 @@ export class LedgerStore {
     if (!header) {
       await this.writeHeader(newCurrency());
       lines = await read();
-    } else if (header.format > STORE_FORMAT) {
+    } else if (header.format > NEWEST_FORMAT) {
       throw new Refusal('These records were saved by a newer version. Update the app to open them');
     } else {
+      this.format = header.format;
       this.snapshot = { ...this.snapshot, currency: header.currency };
     }
     this.filesRead.set(HEADER_FILE, lines.damaged);
   }
 
-  private async writeHeader(currency: Currency) {
-    await this.folder.append(HEADER_FILE, lineOf({ format: STORE_FORMAT, currency }));
+  private async writeHeader(currency: Currency, format = this.format) {
+    await this.folder.append(HEADER_FILE, lineOf({ format, currency }));
+    this.format = format;
     this.snapshot = { ...this.snapshot, currency };
   }
 
-  private take(entries: StoredRecord[]) {
-    this.unfiled = entries;
-    this.snapshot = { ...this.snapshot, ledger: withRecords(this.snapshot.ledger, entries) };
-    this.publish();
+  private take(records: StoredRecord[], after = withRecords(this.snapshot.ledger, records)) {
+    this.unfiled = records;
+    this.show(after);
   }
 
   private async readJournal() {
     if (!this.journalMayExist) return;
     const text = await this.folder.read(JOURNAL_FILE);
     this.journalMayExist = text !== null;
-    const entries = readLines(text, isChange).values.flat();
-    if (entries.length > 0) this.take(entries);
+    const records = readLines(text, isChange).values.flat();
+    if (records.length > 0) this.take(records.map(upgraded));
   }
 
   private async fileJournal() {
     if (!this.journalMayExist) return;
-    for (const [name, entries] of Object.entries(groupBy(this.unfiled, fileOf))) {
-      await this.folder.append(name, entries.map(lineOf).join(''));
+    for (const [name, records] of Object.entries(groupBy(this.unfiled, fileOf))) {
+      await this.folder.append(name, records.map(lineOf).join(''));
     }
     await this.folder.remove(JOURNAL_FILE);
     this.unfiled = [];
@@ -198,7 +244,7 @@ export class LedgerStore {
           const text = ((await this.folder.read(name)) ?? '') + toCome;
           const { values, damaged } = readLines(text, isStoredRecord);
           this.filesRead.set(name, damaged);
-          return values;
+          return values.map(upgraded);
         } catch {
           failed.push(name);
           return [];
@@ -214,6 +260,7 @@ export class LedgerStore {
   }
 
   private async readRemaining() {
+    this.allTried = false;
     const showProgress = throttle(this.publish, PROGRESS_EVERY_MS);
     const listing = await this.folder.list().catch(() => null);
     const retries = this.snapshot.unreadable.filter(name => name !== FOLDER_LISTING);
@@ -223,11 +270,13 @@ export class LedgerStore {
       unreadable: listing ? retries : [...retries, FOLDER_LISTING],
     };
     const days = (listing ?? []).filter(isDayFile).sort().reverse();
-    for (const names of [[INVENTORY_FILE, ...retries], ...chunk(days, FILES_PER_SLICE)]) {
+    for (const names of [[...UNDATED_FILES, ...retries], ...chunk(days, FILES_PER_SLICE)]) {
       await this.enqueue(() => this.readFiles(names));
       showProgress();
     }
     showProgress.cancel();
+    this.allTried = true;
+    await this.recostAll();
     const damagedLines = sum([...this.filesRead.values()]);
     this.snapshot = { ...this.snapshot, loaded: true, damagedLines };
     this.publish();

@@ -1,8 +1,10 @@
 import chunk from 'lodash-es/chunk';
-import { withStatus } from '../../ledger/costing/stock';
-import { allRecords, listNames, type ExportHead } from '../../ledger/exchange/exportFile';
+import { asExported } from '../../ledger/costing/stock';
+import type { ExportHead } from '../../ledger/exchange/exportFile';
+import { formatOfAll } from '../../ledger/model/formats';
 import type { Ledger } from '../../ledger/model/ledger';
-import { EXPORT_FORMAT } from '../../ledger/model/schemas';
+import { listNames, lists } from '../../ledger/model/lists';
+import { allRecords } from '../../ledger/model/lookup';
 import { pacer, type Report } from '../pace';
 import { asciiJson, lineOf } from '../storage/lines';
 import type { Append } from './transfer.types';
@@ -18,16 +20,17 @@ export async function writeExport(
 ): Promise<number> {
   const entries = allRecords(ledger);
   const pause = pacer(report);
+  const format = formatOfAll(entries);
   let written = 0;
-  await append(asciiJson({ format: EXPORT_FORMAT, ...head }).slice(0, -1));
-  for (const name of listNames) {
+  await append(asciiJson({ format, ...head }).slice(0, -1));
+  for (const name of listNames.filter(list => lists[list].format <= format)) {
     await append(`,\n"${name}":[`);
     const members = entries.filter(entry => entry[0] === name);
     let separator = '';
     for (const slice of chunk(members, RECORDS_PER_WRITE)) {
       await pause(written / entries.length);
       const lines = slice.map(([list, record]) =>
-        lineOf(list === 'inventory' ? withStatus(ledger, record) : record),
+        lineOf(list === 'inventory' ? asExported(ledger, record) : record),
       );
       await append(separator + lines.join(','));
       separator = ',';

@@ -5,7 +5,7 @@ import { FloatingBar } from '../../../design-system/components/FloatingBar';
 import { useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { undoTransaction } from '../../../shared/redux/ledger/recordThunks';
+import { undo } from '../../../shared/redux/ledger/recordThunks';
 import { dismissProblem, hideToast } from '../../../shared/redux/session/toastSlice';
 
 function Bars({ bottom }: { bottom: number }) {
@@ -18,7 +18,7 @@ function Bars({ bottom }: { bottom: number }) {
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
-  const undo = toast?.undo;
+  const { change, undone } = toast ?? {};
   return (
     <View style={[styles.stack, { bottom, left: margin, right: margin }]}>
       {problems.map(message => (
@@ -32,7 +32,11 @@ function Bars({ bottom }: { bottom: number }) {
       {toast && toast.until > Date.now() && (
         <FloatingBar
           message={toast.message}
-          action={undo && { label: 'Undo', onPress: () => dispatch(undoTransaction(undo)) }}
+          action={
+            change?.steps.length
+              ? { label: undone ? 'Redo' : 'Undo', onPress: () => dispatch(undo(change, undone)) }
+              : undefined
+          }
         />
       )}
     </View>

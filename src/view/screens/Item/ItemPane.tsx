@@ -5,15 +5,15 @@ import { Badges } from '../../../design-system/components/Badge';
 import { Button } from '../../../design-system/components/Button';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
-import { Notice } from '../../../design-system/components/Notice';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useAppNavigation } from '../../../navigation/routes';
-import { stockOf, takersOf } from '../../../shared/ledger/costing/stock';
+import { stockOf } from '../../../shared/ledger/costing/stock';
 import { isLive, type Transaction } from '../../../shared/ledger/model/records';
+import { salesAndTrades } from '../../../shared/ledger/reports/stockHistory';
 import { daysBetween } from '../../../shared/utils/days';
 import { counted } from '../../../shared/utils/text';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
@@ -21,6 +21,8 @@ import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/D
 import { stockFlags } from '../../elements/records/stockText';
 import { TransactionRow } from '../../elements/records/TransactionRow';
 import { ScreenScroll } from '../../elements/shell/Screen';
+import { Oversold } from './Oversold';
+import { StockHistory } from './StockHistory';
 
 const PAGE = 20;
 
@@ -53,6 +55,8 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
   if (!item || !stock?.listed) return <DeletedBlank noun="card" onLeave={onDeleted} />;
 
   const source = item.dealId === undefined ? undefined : ledger.deals.get(item.dealId);
+  const cost = (cents: number) =>
+    stock.costUnknown && cents === 0 ? 'Unknown' : money.show(cents);
   const held =
     stock.left > 0 ? ` (${counted(daysBetween(item.acquiredAt, today), 'day')} ago)` : '';
   return (
@@ -63,24 +67,24 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
           {!!item.setName && <Txt shade="inkSoft">{item.setName}</Txt>}
           <Badges flags={stockFlags(stock, today)} />
         </View>
-        <FigureLine label="Buy price" value={money.show(item.buyCents)} />
+        <FigureLine label="Buy price" value={cost(stock.buyCents)} />
         <FigureLine label="Sell price" value={money.show(item.sellCents)} />
-        <FigureLine label="Left" value={`${stock.left} of ${item.quantity}`} />
-        <FigureLine label="Cost of those left" value={money.show(stock.leftCents)} />
+        <FigureLine label="Left" value={`${stock.left} of ${stock.acquired}`} />
+        <FigureLine label="Cost of those left" value={cost(stock.leftCents)} />
         <FigureLine
           label="Acquired"
           value={dates.short(item.acquiredAt) + (item.acquiredAt < today ? held : '')}
         />
         <NotesText notes={item.notes} />
         <Rule />
-        <FigureLine total label="Potential profit" value={money.show(stock.potentialCents)} />
-      </Card>
-      {stock.oversold > 0 && (
-        <Notice
-          tone="danger"
-          message={`Oversold by ${stock.oversold}: more were sold than were in stock. Edit one of the sales below.`}
+        <FigureLine
+          total
+          label="Potential profit"
+          value={money.show(stock.potentialCents)}
+          note={stock.costUnknown && stock.left > 0 ? 'Its cost is unknown' : null}
         />
-      )}
+      </Card>
+      {stock.oversold > 0 && <Oversold stock={stock} />}
       {stock.left > 0 && (
         <Button
           label="Sell"
@@ -95,8 +99,9 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
         onDelete={async () => (await remove.item(item)) && onDeleted()}
       />
       <PhotoStrip ownerType="inventory" ownerId={id} />
+      <StockHistory item={item} />
       <Records title="Came from" records={source && isLive(source) ? [source] : []} />
-      <Records title="Sold or traded in" records={takersOf(ledger, id).reverse()} />
+      <Records title="Sold or traded in" records={salesAndTrades(ledger, item)} />
     </ScreenScroll>
   );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useAsk } from '../../../design-system/components/Dialog';
 import { FieldMessage, Labelled } from '../../../design-system/components/Field';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { flow } from '../../../design-system/layout';
@@ -9,13 +8,13 @@ import { useDraft } from '../../../hooks/useDraft';
 import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
+import { makesBatch } from '../../../shared/ledger/changes/items';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { needEverything } from '../../../shared/redux/ledger/commit';
 import { storeItem } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { showToast } from '../../../shared/redux/session/toastSlice';
-import { counted } from '../../../shared/utils/text';
 import { DateField } from '../../elements/forms/DateField';
 import {
   ConditionChoices,
@@ -29,22 +28,21 @@ import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { PhotoField } from '../../elements/photos/PhotoField';
 import { inputOf, itemSchema, leastQuantity, startingValues, type ItemValues } from './itemForm';
 import { SetField } from './SetField';
-
-const CORRECT_PAST = 'Correct past sales';
+import { useItemQuestions } from './useItemQuestions';
 
 export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemForm'>) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const ask = useAsk();
+  const answered = useItemQuestions();
   const ledger = useLedger();
   const money = useMoney();
   const today = useToday();
-  const { save, saving, failure } = useSave();
   const [start] = useState(() => startingValues(ledger, params, { money, today }));
   const form = useForm<ItemValues>({
     defaultValues: start,
     resolver: resolverOf(() => itemSchema(money)),
   });
+  const { save, saving, failure } = useSave(form);
   const { control } = form;
   const { id, updatedAt } = start;
   const photoOwner = { ownerType: 'inventory', ownerId: id } as const;
@@ -52,25 +50,18 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
   const draft = useDraft({ form, noun, photoOwner, target: () => ({ id, updatedAt }) });
   const [buy, sell, acquiredAt] = useWatch({ control, name: ['buy', 'sell', 'acquiredAt'] });
   const atALoss = (typedCents(money, sell) ?? Infinity) < (typedCents(money, buy) ?? 0);
-  const lotCents = ledger.items.get(id)?.lotCents;
 
   async function record(values: ItemValues) {
-    const input = inputOf(values, money);
     await dispatch(needEverything());
     const now = selectLedger(store.getState());
-    const before = now.items.get(id);
-    const gone = before && before.buyCents !== input.buyCents ? stockOf(now, before).taken : 0;
-    if (gone > 0) {
-      const answer = await ask({
-        title: 'Correct past sales too?',
-        message: `${counted(gone, 'card')} already sold or traded at the old buy price. Correcting changes their profit. Cards still in stock cost ${money.show(input.buyCents)} either way.`,
-        answers: [{ label: 'Leave past sales', variant: 'outline' }, { label: CORRECT_PAST }],
-      });
-      if (!answer) return;
-      input.correctPast = answer === CORRECT_PAST;
-    }
-    await dispatch(storeItem(input));
-    dispatch(showToast(`${input.name} saved`));
+    const item = now.items.get(id);
+    const stock = item && stockOf(now, item);
+    const typed = inputOf(values, money, stock);
+    const input = stock && updatedAt ? await answered(stock, typed) : typed;
+    if (!input) return;
+    const change = await dispatch(storeItem(input));
+    const batched = stock && makesBatch(stock, input);
+    dispatch(showToast(`${input.name} ${batched ? 'added as a new batch' : 'saved'}`, change));
     draft.finish();
   }
 
@@ -108,16 +99,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
           hint="Both are per card."
         />
       </View>
-      <QuantityField
-        control={control}
-        name="quantity"
-        least={leastQuantity(start)}
-        hint={
-          lotCents === undefined
-            ? undefined
-            : `These came in a deal for ${money.show(lotCents)} together. A new count shares that cost.`
-        }
-      />
+      <QuantityField control={control} name="quantity" least={leastQuantity(start)} />
       <DateField
         label="Acquired date"
         value={acquiredAt}

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import type { StackRoutes } from '../../../navigation/routes';
-import type { ItemInput } from '../../../shared/ledger/changes/items';
-import { stockOf } from '../../../shared/ledger/costing/stock';
+import { shownBuyCents, type ItemInput } from '../../../shared/ledger/changes/items';
+import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Condition } from '../../../shared/ledger/model/records';
 import { newId } from '../../../shared/services/ids';
@@ -12,6 +12,7 @@ import {
   typedCents,
   typedCount,
   countProblem,
+  moneyProblem,
   moneyRule,
   nameRule,
   textRule,
@@ -21,6 +22,9 @@ export interface ItemValues {
   id: string;
   /** The version being edited; null for a new item. */
   updatedAt: string | null;
+  formId: string;
+  /** The fields as the form opened. One that is left alone follows the ledger. */
+  opened: { buy: string; quantity: string };
   name: string;
   setName: string;
   condition: Condition;
@@ -38,15 +42,22 @@ export function startingValues(
 ): ItemValues {
   if (params.restored) return params.restored as ItemValues;
   const item = params.id === undefined ? undefined : ledger.items.get(params.id);
+  const stock = item && stockOf(ledger, item);
+  const buyCents = stock ? shownBuyCents(stock) : null;
+  const opened = {
+    buy: buyCents === null ? '' : money.typed(buyCents),
+    quantity: String(stock?.left ?? 1),
+  };
   return {
+    ...opened,
+    opened,
+    formId: newId(),
     id: item?.id ?? newId(),
     updatedAt: item?.updatedAt ?? null,
     name: item?.name ?? '',
     setName: item?.setName ?? '',
     condition: item?.condition ?? 'NM',
-    buy: item ? money.typed(item.buyCents) : '',
     sell: item ? money.typed(item.sellCents) : '',
-    quantity: String(item ? stockOf(ledger, item).left : 1),
     acquiredAt: item?.acquiredAt ?? today,
     notes: item?.notes ?? '',
   };
@@ -58,21 +69,28 @@ export const leastQuantity = ({ updatedAt }: Pick<ItemValues, 'updatedAt'>) => (
 export function itemSchema(money: MoneyText) {
   return yup.object({
     name: nameRule('Enter the card’s name'),
-    buy: moneyRule(money),
+    // A card whose cost is not known can be edited without one.
+    buy: textRule<ItemValues>((text, { updatedAt, opened }) =>
+      updatedAt && text === opened.buy ? undefined : moneyProblem(money, text),
+    ),
     sell: moneyRule(money),
     quantity: textRule<ItemValues>((text, values) => countProblem(text, leastQuantity(values))),
   });
 }
 
-export function inputOf(values: ItemValues, money: MoneyText): ItemInput {
+export function inputOf(values: ItemValues, money: MoneyText, stock?: Stock): ItemInput {
+  const { id, formId, opened, buy, quantity } = values;
   return {
-    id: values.id,
+    id,
+    formId,
+    number: stock?.item.number,
+    variant: stock?.item.variant,
     name: tidyText(values.name),
     setName: tidyText(values.setName) || null,
     condition: values.condition,
-    buyCents: typedCents(money, values.buy) ?? 0,
+    buyCents: stock && buy === opened.buy ? shownBuyCents(stock) : (typedCents(money, buy) ?? null),
     sellCents: typedCents(money, values.sell) ?? 0,
-    left: typedCount(values.quantity) ?? 0,
+    left: stock && quantity === opened.quantity ? stock.left : (typedCount(quantity) ?? 0),
     acquiredAt: values.acquiredAt,
     notes: values.notes.trim(),
   };

@@ -5,26 +5,24 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import { useDates } from '../../../hooks/useLedger';
+import { useDates, useMoney } from '../../../hooks/useLedger';
 import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
-import { kindLabels } from '../../../shared/ledger/model/records';
+import type { Order } from '../../../shared/ledger/model/records';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import type { ImportPreview } from '../../../shared/redux/ledger/syncThunks';
 import { counted } from '../../../shared/utils/text';
+import { Overwrites } from './Overwrites';
+import { nameOf, type Wording } from './overwriteText';
 import { useInstantText } from './useInstantText';
 
 const MOST_NAMED = 5;
 
-interface CountsProps {
-  counts: MergeCounts;
-  notes?: Partial<Record<'added' | 'updated', string | null>>;
-}
-
-export function Counts({ counts, notes }: CountsProps) {
+/** What an import did. */
+export function Counts({ counts }: { counts: MergeCounts }) {
   return (
     <View style={flow.tight}>
-      <FigureLine label="Added" value={String(counts.added)} note={notes?.added} />
-      <FigureLine label="Updated" value={String(counts.updated)} note={notes?.updated} />
+      <FigureLine label="Added" value={String(counts.added)} />
+      <FigureLine label="Updated" value={String(counts.updated)} />
       <FigureLine label="Skipped" value={String(counts.skipped)} />
     </View>
   );
@@ -35,27 +33,32 @@ function firstFew<T>(list: T[], describe: (member: T) => string): string {
   return [...list.slice(0, MOST_NAMED).map(describe), ...more].join('; ');
 }
 
-function useWarnings({ head, plan, adopting }: ImportPreview): string[] {
-  const dates = useDates();
+function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording): string[] {
+  const instantText = useInstantText();
   const gaps = useAppSelector(state => state.records.unreadable.length > 0);
   const oversold = firstFew(
     plan.oversold,
     stock => `${stock.item.name} is oversold by ${stock.oversold}`,
   );
-  const twice = firstFew(
-    plan.addedTwice,
-    deal => `${kindLabels[deal.kind]} of ${dates.short(deal.dayKey)}`,
+  const sales = (orders: Order[]) => firstFew(orders, order => nameOf(['orders', order], wording));
+  const [dealless, overRefunded] = [sales(plan.fromDeletedDeals), sales(plan.overRefunded)];
+  const future = firstFew(
+    plan.fromTheFuture,
+    stored => `${nameOf(stored, wording)} (stamped ${instantText(stored[1].updatedAt)})`,
   );
   return [
     head.partial &&
       'This export is partial: the device that made it could not read all its records.',
-    gaps &&
-      'Records that this device cannot read count as added, and the file’s copies replace them.',
+    gaps && 'Records that this device cannot read count as added. The newer copy of each is kept.',
     adopting &&
       `This device has no records, so it will keep its books in ${adopting.code}, as the file does.`,
     oversold && `${oversold}. Every sale is kept, so check the count in Inventory.`,
-    twice &&
-      `Added to inventory on two devices: ${twice}. Both sets are kept, so delete the extra cards.`,
+    dealless &&
+      `Sold from a deal that was deleted: ${dealless}. Each sale keeps its cost, but the money paid for the cards is no longer in the books.`,
+    overRefunded &&
+      `Refunded for more than was sold: ${overRefunded}. Every refund is kept, so delete any that is there twice.`,
+    future &&
+      `Stamped in the future: ${future}. The clock on one of the devices is wrong, so an older edit can win over a newer one.`,
   ].flatMap(warning => warning || []);
 }
 
@@ -69,6 +72,7 @@ interface Props {
 export function ImportSummary({ preview, onApply, onCancel }: Props) {
   const { head, plan } = preview;
   const when = useInstantText()(head.exportedAt);
+  const wording = { ledger: plan.after, money: useMoney(), dates: useDates() };
   const deleted = (count: number, what: string) =>
     count > 0 ? `Includes ${counted(count, 'record')} ${what}` : null;
   return (
@@ -79,14 +83,20 @@ export function ImportSummary({ preview, onApply, onCancel }: Props) {
           ? 'Nothing changes until you tap Apply.'
           : 'This device already has everything in it.'}
       </Txt>
-      <Counts
-        counts={plan}
-        notes={{
-          added: deleted(plan.addedDeleted, 'already deleted, which will stay hidden'),
-          updated: deleted(plan.deleting, 'that will be deleted here'),
-        }}
-      />
-      {useWarnings(preview).map(warning => (
+      <View style={flow.tight}>
+        <FigureLine
+          label="Added"
+          value={String(plan.added)}
+          note={deleted(plan.addedDeleted, 'already deleted, which will stay hidden')}
+        />
+        <Overwrites
+          overwrites={plan.overwrites}
+          note={deleted(plan.deleting, 'that will be deleted here')}
+          wording={wording}
+        />
+        <FigureLine label="Skipped" value={String(plan.skipped)} />
+      </View>
+      {useWarnings(preview, wording).map(warning => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}
       <Button label="Apply" variant="gold" onPress={onApply} />

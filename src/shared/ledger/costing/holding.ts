@@ -1,0 +1,95 @@
+import type { Ledger } from '../model/ledger';
+import type { Deal, InventoryItem, StockEvent } from '../model/records';
+import type { Trail } from '../model/trails';
+import { countMove, movesOf, placeOf, type Count } from './moves';
+import { costMoves, costTake, type Cost, type Pool } from './pool';
+
+/** Where an item's events have left it. */
+export interface Holding {
+  item: InventoryItem;
+  /** The item is deleted, and what it had left was never there. */
+  mistaken: boolean;
+  count: Count;
+  pool: Pool;
+  /** The units that a deal's cost is spread over. */
+  lotUnits: number;
+  /** The last buy price that was typed after the item was added. */
+  typedCents: number | undefined;
+  lastPlace: string;
+  /** The last event that set its quantity or its buy price. */
+  lastChange: StockEvent | undefined;
+}
+
+export function dealOf(ledger: Ledger, { dealId }: InventoryItem): Deal | undefined {
+  return dealId === undefined ? undefined : ledger.deals.get(dealId);
+}
+
+/** Units that had already gone, with their deal or to a sale that is not here, were no mistake. */
+function isMistaken(ledger: Ledger, item: InventoryItem): boolean {
+  if (item.deletedAt === null || item.status === 'sold') return false;
+  const dealDeletedAt = dealOf(ledger, item)?.deletedAt;
+  return !dealDeletedAt || dealDeletedAt > item.deletedAt;
+}
+
+const remembered = new WeakMap<Trail | InventoryItem, Holding>();
+
+/** Works an item out from its first event to its last, with the cost of each by its id. */
+export function replay(ledger: Ledger, item: InventoryItem) {
+  const { moves, count } = movesOf(ledger, item);
+  const mistaken = isMistaken(ledger, item);
+  const trueUnits = mistaken ? Math.min(count.acquired, count.mostOut) : count.acquired;
+  const lotUnits = Math.max(0, trueUnits - count.circular);
+  const byHand = item.dealId === undefined;
+  const pool: Pool = {
+    units: byHand ? item.quantity : lotUnits,
+    cents: item.lotCents ?? item.buyCents * item.quantity,
+    price: byHand ? item.buyCents : 0,
+    unknown: item.costUnknown === true,
+  };
+  const costs = costMoves(pool, item, moves);
+  const holding: Holding = {
+    ...{ item, mistaken, count, pool, lotUnits },
+    ...{ typedCents: undefined, lastPlace: '', lastChange: undefined },
+  };
+  for (const move of moves) {
+    if (move.does === 'reprice') holding.typedCents = move.event.buyCents;
+    if (move.does === 'reprice' || move.does === 'add') holding.lastChange = move.event;
+    const place = placeOf(move.event);
+    if (place > holding.lastPlace) holding.lastPlace = place;
+  }
+  remembered.set(ledger.trails.get(item.id) ?? item, holding);
+  return { holding, moves, costs };
+}
+
+/** One more sale or trade, where it is the latest event and so can change no earlier cost. */
+export function afterLatest(
+  ledger: Ledger,
+  before: Holding,
+  event: StockEvent,
+): { holding: Holding; cost: Cost } | undefined {
+  const { item } = before;
+  const lastPlace = placeOf(event);
+  if (before.mistaken || lastPlace <= before.lastPlace) return undefined;
+  const [count, pool] = [{ ...before.count }, { ...before.pool }];
+  const move = countMove(ledger, item.id, event, { count, sold: new Map() });
+  if (move.does !== 'take' || move.line?.circular) return undefined;
+  const cost = costTake(pool, item, move);
+  return { holding: { ...before, count, pool, lastPlace }, cost };
+}
+
+/** An item as its events leave it. After a sale, this goes on from where it was before. */
+export function holdingOf(ledger: Ledger, item: InventoryItem): Holding {
+  const trail = ledger.trails.get(item.id);
+  function recall(key: Trail | null | undefined) {
+    const holding = remembered.get(key ?? item);
+    const current = holding?.item === item && holding.mistaken === isMistaken(ledger, item);
+    return current ? holding : undefined;
+  }
+  const known = recall(trail);
+  if (known) return known;
+  const before = trail && recall(trail.earlier);
+  const next = before && afterLatest(ledger, before, trail.event);
+  if (!trail || !next) return replay(ledger, item).holding;
+  remembered.set(trail, next.holding);
+  return next.holding;
+}

@@ -1,0 +1,133 @@
+import clamp from 'lodash-es/clamp';
+import { share } from '../../utils/money';
+import type { InventoryItem } from '../model/records';
+import { savedCostOf } from './lines';
+import type { Move } from './moves';
+
+/** The units of an item that are in stock, and what they cost together. */
+export interface Pool {
+  /** Below zero when more have left than there were. */
+  units: number;
+  cents: number;
+  /** What a unit costs that is added, or taken when there is none. Zero in a deal's lot. */
+  price: number;
+  unknown: boolean;
+}
+
+export interface Cost {
+  cents: number;
+  unknown: boolean;
+}
+
+type Take = Extract<Move, { does: 'take' }>;
+
+const part = (cents: number, units: number, of: number) =>
+  units === of ? cents : units === 0 ? 0 : share(cents, units, of);
+
+/** Units take their share of what is left, so the last takes the remainder. */
+function takeOut(pool: Pool, units: number): number {
+  const held = clamp(pool.units, 0, units);
+  const cents = held > 0 ? part(pool.cents, held, pool.units) : 0;
+  pool.units -= units;
+  pool.cents -= cents;
+  return cents + (units - held) * pool.price;
+}
+
+/** Units that only make up for an oversell never reach the shelf, and nor does their cost. */
+function putIn(pool: Pool, units: number, cents: number): void {
+  pool.units += units;
+  pool.cents += part(cents, clamp(pool.units, 0, units), units);
+}
+
+/** The cost that a line keeps, since it was saved at another price than its card has. */
+function keptCost(item: InventoryItem, { line }: Take): number | undefined {
+  if (!line || item.dealId !== undefined) return undefined;
+  return savedCostOf(line) === item.buyCents * line.units ? undefined : savedCostOf(line);
+}
+
+/** Takes a move's units from the pool, and gives their cost. */
+export function costTake(pool: Pool, item: InventoryItem, take: Take, corrected = false): Cost {
+  const { event, line, units } = take;
+  if (line?.circular) return { cents: 0, unknown: true };
+  const cents = takeOut(pool, units);
+  // An imported order with no lines keeps its cost basis.
+  if (line && event.kind === 'sale' && !event.lines) {
+    return { cents: line.costCents, unknown: false };
+  }
+  const kept = corrected ? undefined : keptCost(item, take);
+  return kept === undefined ? { cents, unknown: pool.unknown } : { cents: kept, unknown: false };
+}
+
+/** What a sale, trade or loss took that has not come back. */
+interface Out {
+  cost: Cost;
+  units: number;
+  cents: number;
+  /** Units that a lot did not have. They cost nothing until one comes back to make up for them. */
+  short: number;
+}
+
+/** Returns units at the cost that they left with. */
+function giveBack(pool: Pool, from: Out, returned: number, oversold: readonly Out[]): number {
+  const neverThere = Math.min(returned, from.short);
+  let units = returned - neverThere;
+  const credit = units > 0 ? part(from.cents, units, from.units - neverThere) : 0;
+  from.short -= neverThere;
+  from.units -= returned;
+  from.cents -= credit;
+  let cents = credit;
+  for (const out of oversold) {
+    const filled = Math.min(units, out.short);
+    if (filled === 0) continue;
+    const cost = part(cents, filled, units);
+    out.short -= filled;
+    out.cents += cost;
+    out.cost.cents += cost;
+    units -= filled;
+    cents -= cost;
+  }
+  pool.units += returned - units;
+  putIn(pool, units, cents);
+  return credit;
+}
+
+function reprice(pool: Pool, price: number): void {
+  Object.assign(pool, { price, cents: price * Math.max(0, pool.units), unknown: false });
+}
+
+/**
+ * Runs an item's moves over its pool, and gives the cost of each by its event's id. A deal's lot
+ * starts with its true quantity and its share, so only a card added by hand grows or is repriced.
+ */
+export function costMoves(pool: Pool, item: InventoryItem, moves: readonly Move[]) {
+  const byHand = item.dealId === undefined;
+  const corrects = (move: Move) => move.does === 'reprice' && move.event.correctsPast;
+  const correctedUpTo = byHand ? moves.findLastIndex(corrects) : -1;
+  const correction = moves[correctedUpTo];
+  if (correction?.does === 'reprice') reprice(pool, correction.event.buyCents);
+
+  const costs = new Map<string, Cost>();
+  const outs = new Map<string, Out>();
+  const oversold: Out[] = [];
+  moves.forEach((move, at) => {
+    if (move.does === 'take') {
+      const before = pool.units;
+      const cost = costTake(pool, item, move, at < correctedUpTo);
+      const short = byHand ? 0 : clamp(-pool.units, 0, before - pool.units);
+      const out = { cost, units: move.units, cents: cost.cents, short };
+      costs.set(move.event.id, cost);
+      outs.set(move.event.id, out);
+      if (short > 0) oversold.push(out);
+    } else if (move.does === 'return') {
+      const from = outs.get(move.event.orderId);
+      const cents = from ? giveBack(pool, from, move.units, oversold) : 0;
+      costs.set(move.event.id, { cents, unknown: from?.cost.unknown ?? false });
+    } else if (byHand && move.does === 'add') {
+      if (move.units < 0) takeOut(pool, -move.units);
+      else putIn(pool, move.units, move.units * pool.price);
+    } else if (byHand && move.does === 'reprice' && at >= correctedUpTo) {
+      reprice(pool, move.event.buyCents);
+    }
+  });
+  return costs;
+}

@@ -1,0 +1,90 @@
+import type { InferOutput } from 'valibot';
+import type { Field } from './fields';
+import type { Kind, StoredRecord } from './records';
+import * as schemas from './schemas';
+
+/** What the free plan counts. */
+export type Limited = Kind | 'item';
+
+interface Described {
+  schema: Field<unknown>;
+  label: string;
+  /** The first format that has it. */
+  format: 1 | 2;
+  /** Where the ledger in memory holds it: on its day, or in a table of its own. */
+  home: string;
+  /** Absent for a list whose records go in the file of their day. */
+  file?: string;
+  /** How many the free plan holds, of each kind. */
+  free?: Partial<Record<Limited, number>>;
+}
+
+/** Every list of records, in the order of an export. */
+export const lists = {
+  orders: {
+    schema: schemas.order,
+    label: 'Order',
+    format: 1,
+    home: 'transactions',
+    free: { sale: 3 },
+  },
+  deals: {
+    schema: schemas.deal,
+    label: 'Deal',
+    format: 1,
+    home: 'transactions',
+    free: { buyin: 3, tradein: 3 },
+  },
+  inventory: {
+    schema: schemas.item,
+    label: 'Inventory item',
+    format: 1,
+    home: 'items',
+    file: 'inventory.jsonl',
+    free: { item: 5 },
+  },
+  photos: { schema: schemas.photo, label: 'Photo', format: 1, home: 'photos' },
+  dailyCosts: { schema: schemas.dailyCost, label: 'Daily cost', format: 1, home: 'costs' },
+  stockChanges: {
+    schema: schemas.stockChange,
+    label: 'Stock change',
+    format: 2,
+    home: 'stockChanges',
+  },
+  refunds: { schema: schemas.refund, label: 'Refund', format: 2, home: 'refunds' },
+  cashCounts: { schema: schemas.cashCount, label: 'Cash count', format: 2, home: 'cashCounts' },
+  shows: { schema: schemas.show, label: 'Show', format: 2, home: 'shows', file: 'shows.jsonl' },
+} as const satisfies Record<string, Described>;
+
+type Lists = typeof lists;
+export type ListName = keyof Lists;
+export type RecordIn<List extends ListName> = InferOutput<Lists[List]['schema']>;
+
+export const listNames = Object.keys(lists) as ListName[];
+
+export type UndatedList = {
+  [List in ListName]: Lists[List] extends { file: string } ? List : never;
+}[ListName];
+export type DatedList = Exclude<ListName, UndatedList>;
+
+export const datedLists = listNames.filter(list => !('file' in lists[list])) as DatedList[];
+export const undatedLists = listNames.filter(list => 'file' in lists[list]) as UndatedList[];
+
+export type DatedRecord = Extract<StoredRecord, [DatedList, unknown]>;
+
+export function isDated(stored: StoredRecord): stored is DatedRecord {
+  return !('file' in lists[stored[0]]);
+}
+
+/** The name under which the ledger holds a list. */
+export type HomeOf<List extends ListName> = Lists[List]['home'];
+/** The records that the ledger holds under a name. */
+export type HeldIn<Home> = {
+  [List in ListName]: HomeOf<List> extends Home ? RecordIn<List> : never;
+}[ListName];
+
+/** Whether a value is a record in just the form that the app stores. */
+export function isStoredRecord(value: unknown): value is StoredRecord {
+  if (!Array.isArray(value) || !listNames.includes(value[0])) return false;
+  return lists[value[0] as ListName].schema.holds(value[1]);
+}
