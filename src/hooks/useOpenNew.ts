@@ -1,8 +1,9 @@
-import { useAppNavigation, type StackRoutes } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/routes';
 import type { Limited } from '../shared/ledger/changes/limits';
 import type { TransactionRef } from '../shared/ledger/model/records';
 import { useAppDispatch } from '../shared/redux/hooks';
 import { hasRoomFor } from '../shared/redux/ledger/commit';
+import { openEntry, type EntryRequest } from '../shared/redux/session/sessionSlice';
 import { usePaywall } from './usePaywall';
 
 /** Opens the form for a new record, by way of the Paywall where the free plan has no room. */
@@ -17,8 +18,8 @@ export function useOpenNew() {
 
   return {
     ifRoomFor,
-    entry: (params: Omit<StackRoutes['Entry'], 'edit' | 'restored'>) =>
-      ifRoomFor(params.kind, () => navigation.navigate('Entry', params)),
+    entry: (request: Omit<EntryRequest, 'edit' | 'restored'>) =>
+      ifRoomFor(request.kind, () => dispatch(openEntry(request))),
     item: () => ifRoomFor('item', () => navigation.navigate('ItemForm', {})),
     dealCards: ({ id, dayKey }: TransactionRef) =>
       ifRoomFor('item', () => navigation.navigate('DealCards', { deal: { id, dayKey } })),

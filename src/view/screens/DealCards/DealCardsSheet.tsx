@@ -1,15 +1,17 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Button } from '../../../design-system/components/Button';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
 import { useDraft } from '../../../hooks/useDraft';
+import { useEditEntry } from '../../../hooks/useEditEntry';
 import { useHistoryReady, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
+import { itemIdsFor, itemsOfDeal, spreadRows } from '../../../shared/ledger/changes/dealCards';
 import { costToPlace } from '../../../shared/ledger/costing/profit';
-import { spreadCost } from '../../../shared/ledger/costing/spread';
 import { kindLabels, type Deal } from '../../../shared/ledger/model/records';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { storeDealItems } from '../../../shared/redux/ledger/recordThunks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { newId } from '../../../shared/services/ids';
@@ -19,8 +21,16 @@ import { counted } from '../../../shared/utils/text';
 import { FooterFigure, SaveFooter } from '../../elements/forms/SaveFooter';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { CardList } from './CardList';
-import { packRows, problemOf, readRows, rowsFor, unpackRows, type ReadRows } from './cardRows';
-import { overText, rateText } from './dealText';
+import {
+  isCard,
+  packRows,
+  problemOf,
+  readRows,
+  rowsFor,
+  unpackRows,
+  type ReadRows,
+} from './cardRows';
+import { rateText } from './dealText';
 import { FreeRoom } from './FreeRoom';
 import { ListHeader } from './ListHeader';
 
@@ -36,37 +46,53 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
   const { deal, restored, onClose } = props;
   const dispatch = useAppDispatch();
   const money = useMoney();
+  const ledger = useLedger();
+  const editEntry = useEditEntry();
+  const [held] = useState(() => itemsOfDeal(ledger, deal));
   const [defaultValues] = useState(
     () =>
       (restored as Values | undefined) ?? {
         batchId: newId(),
-        rows: packRows(rowsFor(deal.cardNames, deal.cardCount)),
+        rows: packRows(held.length > 0 ? [] : rowsFor(deal.cardNames, deal.cardCount)),
       },
   );
   const form = useForm<Values>({ defaultValues });
-  const { batchId } = defaultValues;
   const { save, saving, failure } = useSave(form);
-  const draft = useDraft({ form, noun: 'list', target: () => ({ id: batchId, updatedAt: null }) });
+  const draft = useDraft({
+    form,
+    noun: 'list',
+    target(values) {
+      const name = unpackRows(values.rows).find(isCard)?.name ?? '';
+      return { id: itemIdsFor(ledger, deal.id, [name])[0] ?? '', updatedAt: null };
+    },
+  });
   const [refusals, setRefusals] = useState(0);
+
+  // Only one form is kept at a time, so an edit of the deal takes this list's place until it ends.
+  const editing = useAppSelector(state => state.session.entry.request !== null);
+  const keepAgain = useEffectEvent(() => {
+    draft.keep();
+  });
+  useEffect(() => (editing ? () => keepAgain() : undefined), [editing]);
 
   const rows = unpackRows(useWatch({ control: form.control, name: 'rows' }));
   const read = readRows(rows, money);
-  const needs = { name: true, value: read.valueCents > 0 };
+  const needs = { name: true, value: read.valueCents > 0 || held.some(item => item.sellCents > 0) };
   const totalCents = costToPlace(deal);
   const costsOf = useCallback(
-    (cards: ReadRows['cards']) => spreadCost(totalCents, cards).costs,
-    [totalCents],
+    (cards: ReadRows['cards']) => spreadRows(ledger, deal, cards).costs,
+    [deal, ledger],
   );
-  const rate = percentOf(totalCents, read.valueCents);
+  const rate = held.length > 0 ? null : percentOf(totalCents, read.valueCents);
 
   async function record() {
     if (rows.some(row => problemOf(row, needs, money))) return setRefusals(refusals + 1);
     if (read.cards.length === 0) throw new Refusal('Enter a card, or close the list');
-    const { overCents } = spreadCost(totalCents, read.cards);
-    if (overCents > 0) throw new Refusal(overText(deal.kind, overCents, money));
-    const incoming = read.cards.map((card, at) => ({ ...card, id: at ? newId() : batchId }));
-    await dispatch(storeDealItems({ dealId: deal.id, batchId, rows: incoming }));
-    dispatch(showToast(`${counted(read.count, 'card')} added to inventory`));
+    // The next launch knows a stored list by its first card, so the draft must be up to date.
+    await draft.keep();
+    const list = { dealId: deal.id, batchId: defaultValues.batchId, rows: read.cards };
+    const change = await dispatch(storeDealItems(list));
+    dispatch(showToast(`${counted(read.count, 'card')} added to inventory`, change));
     draft.finish();
   }
 
@@ -91,12 +117,21 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
         onChange={next => form.setValue('rows', packRows(next))}
         tools={
           <Txt type="small" shade="inkSoft" maxScale={1.2}>
-            The {kindLabels[deal.kind].toLowerCase()} is saved. Its cost is spread by value, which
-            becomes each card’s sell price.
+            {held.length > 0
+              ? `These join the ${counted(held.length, 'item')} that the deal already has. Its cost is spread again over them all.`
+              : `The ${kindLabels[deal.kind].toLowerCase()} is saved. Its cost is spread by value, which becomes each card’s sell price.`}
           </Txt>
         }
       >
         <FreeRoom rows={read.cards.length} />
+        {deal.kind === 'tradein' && (
+          <Button
+            label="Edit the trade"
+            variant="outline"
+            size="small"
+            onPress={() => editEntry(deal)}
+          />
+        )}
       </CardList>
     </Sheet>
   );

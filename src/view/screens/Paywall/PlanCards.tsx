@@ -65,7 +65,7 @@ export function Offer(props: { reason: Reason; premium: boolean; price: string }
 }
 
 /** The free limits, how much of each is used, and what it would take to stay within them. */
-export function FreePlan({ reason }: StackRoutes['Paywall']) {
+export function FreePlan({ reason, wanted }: StackRoutes['Paywall']) {
   const ledger = useLedger();
   const complete = useHistoryReady();
   const shadeOf = (what: Reason) => (what === reason ? 'warningInk' : undefined);
@@ -73,7 +73,7 @@ export function FreePlan({ reason }: StackRoutes['Paywall']) {
     <Card title="Free plan">
       {complete && reason && reason !== 'analytics' && (
         <Txt type="strong" shade="warningInk">
-          {wayToFit(reason, usedSlots(ledger, reason))}
+          {wayToFit(reason, usedSlots(ledger, reason), wanted)}
         </Txt>
       )}
       <View style={flow.tight}>
