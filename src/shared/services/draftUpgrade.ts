@@ -9,6 +9,13 @@ type Step = Partial<Record<string, (values: Values) => Values>>;
 const steps: Step[] = [
   {
     Entry: values => ({ ...values, slot: 'amount', pricing: null }),
+    ItemForm: values => ({
+      ...values,
+      formId: `${values.id} ${values.updatedAt}`,
+      opened: { buy: '', quantity: '' },
+      number: '',
+      variant: '',
+    }),
     DealCards: ({ batchId, rows }) => ({
       batchId,
       rows: JSON.stringify(

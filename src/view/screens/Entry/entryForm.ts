@@ -2,8 +2,8 @@ import sumBy from 'lodash-es/sumBy';
 import type { UseFormReturn } from 'react-hook-form';
 import * as yup from 'yup';
 import type { Link, TransactionInput } from '../../../shared/ledger/changes/transactions';
-import { cashFlowOf, otherCostOf } from '../../../shared/ledger/costing/profit';
-import { linesOf } from '../../../shared/ledger/costing/stock';
+import { cashFlowOf } from '../../../shared/ledger/costing/profit';
+import { linesOf } from '../../../shared/ledger/costing/lines';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
@@ -105,7 +105,7 @@ function valuesOf(ledger: Ledger, record: Transaction, money: MoneyText): EntryV
       sellCents: ledger.items.get(itemId)?.sellCents ?? 0,
     };
   });
-  const otherCost = otherCostOf(record);
+  const otherCost = record.otherCostCents;
   return {
     id: record.id,
     updatedAt: record.updatedAt,

@@ -68,16 +68,12 @@ export function useEntryActions({ form, change }: EntryForm, request: EntryReque
     const input = { ...inputOf(values, dayKey, money), addedLater };
     const effects =
       request.edit && values.kind !== 'sale' && (await dispatch(previewCorrection(input)));
-    if (effects) {
-      const message = `${effects} Cards already sold or traded take the new cost too.`;
-      if (!(await ask({ title: 'Correct the costs?', message, answers: [{ label: 'Correct' }] }))) {
-        return;
-      }
-    }
-    await dispatch(storeTransaction(input));
+    const answers = [{ label: 'Correct' }];
+    if (effects && !(await ask({ title: 'Correct the costs?', message: effects, answers }))) return;
+    const saved = await dispatch(storeTransaction(input));
     const stored = findTransaction(selectLedger(store.getState()), input);
     const message = `${kindLabels[values.kind]} saved: ${stored ? summaryOf(stored, money) : ''}`;
-    dispatch(showToast(message, request.edit ? undefined : { id, dayKey }));
+    dispatch(showToast(message, saved));
     draft.finish();
     if (values.kind !== 'sale' && values.addToInventory) await open.dealCards(input);
   }

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { linkableUnits } from '../../../shared/ledger/changes/transactions';
-import { linesOf, stockOf, type Stock } from '../../../shared/ledger/costing/stock';
+import { linesOf } from '../../../shared/ledger/costing/lines';
+import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import type { TransactionRef } from '../../../shared/ledger/model/records';

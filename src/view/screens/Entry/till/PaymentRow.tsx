@@ -2,10 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Choices } from '../../../../design-system/components/Choices';
 import { keepsFocus } from '../../../../design-system/keys';
-import { methodLabels, methods } from '../../../../shared/ledger/model/records';
+import { mainMethods, methodLabels } from '../../../../shared/ledger/model/records';
 import type { EntryForm } from '../entryForm';
 
-const methodChoices = methods.map(value => ({ value, label: methodLabels[value] }));
+const methodChoices = mainMethods.map(value => ({ value, label: methodLabels[value] }));
 
 export function PaymentRow({ form, change, onChosen }: EntryForm & { onChosen: () => void }) {
   const method = useWatch({ control: form.control, name: 'method' });
