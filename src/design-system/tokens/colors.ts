@@ -42,6 +42,9 @@ const light = {
   pieBlue: '#2563EB',
   pieViolet: '#8B5CF6',
   pieGold: '#D97706',
+  pieRose: '#E11D48',
+  pieCyan: '#0891B2',
+  pieSlate: '#64748B',
 };
 
 export type Palette = typeof light;
@@ -78,6 +81,9 @@ const dark: Palette = {
   pieBlue: '#3B82F6',
   pieViolet: '#8B5CF6',
   pieGold: '#F6C453',
+  pieRose: '#FB7185',
+  pieCyan: '#22D3EE',
+  pieSlate: '#94A3B8',
 };
 
 export const palettes: Record<Scheme, Palette> = { light, dark };

@@ -1,5 +1,6 @@
 import once from 'lodash-es/once';
 import { addDays, utcOf, type DayKey } from './days';
+import type { Span } from './monthGrid';
 
 /** Prints days and times in one locale. Formatters are slow to make, so each is made on first use. */
 export function dateText(locale: string) {
@@ -16,11 +17,14 @@ export function dateText(locale: string) {
     day: 'numeric',
     year: 'numeric',
   });
+  const short = dayFormat({ month: 'short', day: 'numeric', year: 'numeric' });
   return {
     /** "January 6, 2027". */
     long: dayFormat({ month: 'long', day: 'numeric', year: 'numeric' }),
     /** "Jan 6, 2027". */
-    short: dayFormat({ month: 'short', day: 'numeric', year: 'numeric' }),
+    short,
+    /** "Jan 1, 2027 – Jan 3, 2027", or as `short` for one day. */
+    span: ({ from, to }: Span) => (from === to ? short(to) : `${short(from)} – ${short(to)}`),
     /** "Wed, Jan 6, 2027". */
     withWeekday,
     /** "January 2027". */

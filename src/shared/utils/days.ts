@@ -9,6 +9,12 @@ export function dayKeyAt(time: number): DayKey {
   return dayKeyOfUtc(Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()));
 }
 
+/** The time of day that the device shows at an instant, as `HH:MM`. */
+export function clockAt(time: number): string {
+  const local = new Date(time);
+  return [local.getHours(), local.getMinutes()].map(part => `${part}`.padStart(2, '0')).join(':');
+}
+
 /** A day's start in UTC, where no day is short, long or skipped. Day arithmetic is done there. */
 export function utcOf(dayKey: DayKey): number {
   return Date.parse(`${dayKey.slice(0, 10)}T00:00:00.000Z`);

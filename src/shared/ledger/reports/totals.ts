@@ -20,7 +20,7 @@ import {
 } from '../model/records';
 
 /** A sale counts once under each method that it used. Refunds come off a method's revenue. */
-const noMoney = () => ({ sales: 0, revenueCents: 0, inCents: 0, outCents: 0 });
+const noMoney = () => ({ sales: 0, revenueCents: 0, refundCents: 0, inCents: 0, outCents: 0 });
 
 /** What a set of records adds up to. Every total in the app comes from here. */
 export interface Tally extends Figures {
@@ -38,6 +38,31 @@ export interface Totals extends Tally {
   netWithTradesCents: number;
   untrackedCents: number;
   netCashCents: number;
+}
+
+export const grossOf = (figures: Figures) => figures.revenueCents - figures.soldCostCents;
+export const netOf = (figures: Figures) =>
+  grossOf(figures) - figures.costsCents - figures.lossCents;
+
+/** What came in by a method, less what went out: for cash, that includes costs paid from the box. */
+export function netBy(sum: Tally, method: Method): number {
+  const { inCents, outCents } = sum.byMethod[method];
+  return inCents - outCents - (method === 'cash' ? sum.boxCostsCents : 0);
+}
+
+/** The methods besides cash by which any money moved. */
+export function otherMethodsUsed({ byMethod }: Tally): Method[] {
+  return methods.filter(
+    each => each !== 'cash' && byMethod[each].inCents + byMethod[each].outCents > 0,
+  );
+}
+
+/** Whether there is nothing to add up. */
+export function isQuiet(sum: Tally): boolean {
+  return (
+    kinds.every(kind => sum.counts[kind] === 0) &&
+    sum.refunds + sum.cardsLost + sum.costsCents === 0
+  );
 }
 
 function add<T extends Record<string, number>>(sum: T, more: Partial<T>): void {
@@ -61,10 +86,10 @@ function addUp(records: readonly StoredRecord[]): Tally {
       money[received ? 'inCents' : 'outCents'] += cents;
       if (revenue) money.revenueCents += received ? cents : -cents;
       if (revenue && received) money.sales += 1;
+      if (revenue && !received) money.refundCents += cents;
     }
   }
-  const grossCents = figures.revenueCents - figures.soldCostCents;
-  return { ...figures, grossCents, counts, byMethod, deals };
+  return { ...figures, grossCents: grossOf(figures), counts, byMethod, deals };
 }
 
 export const tally = (records: Iterable<StockEvent>) => addUp(Array.from(records, asStored));
@@ -82,14 +107,14 @@ export function totalsIn(ledger: Ledger, from: DayKey, to: DayKey): Totals {
     for (const method of methods) add(sum.byMethod[method], day.byMethod[method]);
     for (const deal of day.deals) sum.deals.push(deal);
   }
-  const netCents = sum.grossCents - sum.costsCents - sum.lossCents;
+  const netCents = netOf(sum);
   return {
     ...sum,
     netCents,
     margin: sum.revenueCents > 0 ? percentOf(netCents, sum.revenueCents) : null,
     netWithTradesCents: netCents + sum.tradeGainCents,
     untrackedCents: sumBy(sum.deals, deal => untrackedOf(ledger, deal)),
-    netCashCents: sum.byMethod.cash.inCents - sum.byMethod.cash.outCents,
+    netCashCents: netBy(sum, 'cash'),
   };
 }
 

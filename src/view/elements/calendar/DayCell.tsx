@@ -25,6 +25,8 @@ export function shadeColor(fill: string, shade: number): string {
 export interface DayNote {
   spoken?: string;
   mark?: DayMark;
+  /** It is a day of a show, whose band may begin or end on it. */
+  band?: { first: boolean; last: boolean };
 }
 
 interface Props {
@@ -39,7 +41,7 @@ interface Props {
 }
 
 export function DayCell({ dayKey, note, today, selected, disabled, cursorRef, onPress }: Props) {
-  const { fill, link, gold, clear } = usePalette();
+  const { fill, link, gold, pieGold, clear } = usePalette();
   const spoken = [useDates().long(dayKey), note?.spoken, today && 'today'];
   const colors = {
     backgroundColor: selected ? fill : shadeColor(fill, note?.mark?.shade ?? 0),
@@ -75,6 +77,17 @@ export function DayCell({ dayKey, note, today, selected, disabled, cursorRef, on
           </View>
         )}
       </View>
+      {note?.band && (
+        <View
+          testID="show-band"
+          style={[
+            styles.band,
+            { backgroundColor: pieGold },
+            note.band.first && styles.bandStart,
+            note.band.last && styles.bandEnd,
+          ]}
+        />
+      )}
     </Touch>
   );
 }
@@ -89,5 +102,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: corners.control,
   },
-  marks: { flexDirection: 'row', gap: 3, height: MARK_SIZE },
+  band: { position: 'absolute', top: 0, left: 0, right: 0, height: 4 },
+  bandStart: { left: 6, borderTopLeftRadius: 2, borderBottomLeftRadius: 2 },
+  bandEnd: { right: 6, borderTopRightRadius: 2, borderBottomRightRadius: 2 },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: 3, height: MARK_SIZE },
 });

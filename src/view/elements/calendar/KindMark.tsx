@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../../design-system/palette';
-import type { Kind } from '../../../shared/ledger/model/records';
+import type { ListedKind } from '../../../shared/ledger/reports/dayRecords';
+import { refundLook } from '../records/RefundRow';
 import { kindLooks } from '../records/transactionText';
 
 export const MARK_SIZE = 7;
 
-/** A kind's dot: a disc, a square or a hollow diamond, so that colour is not needed to tell. */
-export function KindMark({ kind, onFill }: { kind: Kind; onFill?: boolean }) {
-  const color = usePalette()[onFill ? 'onFill' : (`${kindLooks[kind].tone}Ink` as const)];
+/** A kind's dot: a disc, a square, a hollow diamond or a dash, so that colour is not needed. */
+export function KindMark({ kind, onFill }: { kind: ListedKind; onFill?: boolean }) {
+  const { tone } = kind === 'refund' ? refundLook : kindLooks[kind];
+  const color = usePalette()[onFill ? 'onFill' : (`${tone}Ink` as const)];
   const paint = kind === 'tradein' ? { borderColor: color } : { backgroundColor: color };
   return <View testID={`mark-${kind}`} style={[styles[kind], paint]} />;
 }
@@ -15,6 +17,7 @@ export function KindMark({ kind, onFill }: { kind: Kind; onFill?: boolean }) {
 const styles = StyleSheet.create({
   sale: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: MARK_SIZE },
   buyin: { width: MARK_SIZE, height: MARK_SIZE },
+  refund: { width: MARK_SIZE, height: 3 },
   tradein: {
     width: MARK_SIZE,
     height: MARK_SIZE,

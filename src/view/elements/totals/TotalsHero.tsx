@@ -20,10 +20,12 @@ function SpokenFigure(figure: { label: string; value: string; main?: boolean }) 
 
 /** Revenue and cards sold, as the headline of a day or a range. */
 export function TotalsHero({ totals, figures = [], note }: Props) {
-  const revenue = useMoney().show(totals.revenueCents);
+  const { show } = useMoney();
+  const revenue = show(totals.revenueCents);
   return (
     <HeroSummary headline={<SpokenFigure main label="Revenue" value={revenue} />} note={note}>
       <SpokenFigure label="Cards sold" value={String(totals.cardsSold)} />
+      {totals.refunds > 0 && <SpokenFigure label="Refunded" value={show(totals.refundCents)} />}
       {figures.map(figure => (
         <SpokenFigure key={figure.label} {...figure} />
       ))}

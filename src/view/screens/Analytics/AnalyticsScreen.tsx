@@ -14,10 +14,12 @@ import { LongList } from '../../elements/shell/LongList';
 import { Screen, useScrollPadding } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { ProfitCard } from '../../elements/totals/ProfitCard';
+import { RankRow } from '../../elements/totals/RankRow';
+import { ShareReport } from '../../elements/totals/ShareReport';
 import { TotalsHero } from '../../elements/totals/TotalsHero';
 import { PaymentCard } from './PaymentCard';
-import { RangePicker, useRange } from './RangePicker';
-import { RankRow } from './RankRow';
+import { RangePicker } from './RangePicker';
+import { useRange } from './useRange';
 
 const keyOf = (card: CardEarnings) => `card ${card.key}`;
 
@@ -39,7 +41,7 @@ export function AnalyticsScreen() {
   const ledger = useLedger();
   const complete = useHistoryReady();
   const dates = useDates();
-  const range = useRange();
+  const range = useRange(ledger);
   const { from, to } = range.span;
   const report = useMemo(
     () =>
@@ -52,8 +54,9 @@ export function AnalyticsScreen() {
       {report ? (
         <>
           <TotalsHero totals={report.totals} />
-          <ProfitCard totals={report.totals} costsDay={to} />
+          <ProfitCard totals={report.totals} span={range.span} />
           <PaymentCard totals={report.totals} />
+          <ShareReport span={range.span} />
           <Heading>Most profitable cards</Heading>
           {report.cards.length === 0 && <NoSales />}
         </>
@@ -65,7 +68,7 @@ export function AnalyticsScreen() {
   return (
     <Screen
       title="Analytics"
-      subtitle={from === to ? dates.withWeekday(to) : `${dates.short(from)} – ${dates.short(to)}`}
+      subtitle={from === to ? dates.withWeekday(to) : dates.span(range.span)}
     >
       <LongList
         data={report?.cards}

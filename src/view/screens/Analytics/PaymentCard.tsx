@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Card } from '../../../design-system/components/Card';
+import { Card, Rule } from '../../../design-system/components/Card';
+import { FigureLine } from '../../../design-system/components/Figures';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
@@ -8,8 +9,13 @@ import type { Shade } from '../../../design-system/tokens/colors';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
-import { methodLabels, methods, type Method } from '../../../shared/ledger/model/records';
-import { countedKind, type Totals } from '../../../shared/ledger/reports/totals';
+import {
+  mainMethods,
+  methodLabels,
+  methods,
+  type Method,
+} from '../../../shared/ledger/model/records';
+import { countedKind, netBy, type Totals } from '../../../shared/ledger/reports/totals';
 import { wedges } from './pie';
 
 const PIE_SIZE = 116;
@@ -19,14 +25,44 @@ const slices: Record<Method, Shade> = {
   venmo: 'pieBlue',
   zelle: 'pieViolet',
   paypal: 'pieGold',
+  card: 'pieRose',
+  cashapp: 'pieCyan',
+  other: 'pieSlate',
 };
 
-/** How often each method paid for a sale, and how much it brought. */
-export function PaymentCard({ totals: { byMethod } }: { totals: Totals }) {
+/** Where deals or costs from the box moved a method's money too, what is left after them. */
+function NetLines({ totals }: { totals: Totals }) {
+  const { show } = useMoney();
+  const moved = methods.filter(each => netBy(totals, each) !== totals.byMethod[each].revenueCents);
+  if (moved.length === 0) return null;
+  return (
+    <>
+      <Rule />
+      <Txt type="small" shade="inkSoft">
+        After deals and costs from the box
+      </Txt>
+      {moved.map(method => (
+        <FigureLine
+          key={method}
+          label={method === 'cash' ? 'Net cash' : `Net ${methodLabels[method]}`}
+          value={show(netBy(totals, method))}
+        />
+      ))}
+    </>
+  );
+}
+
+/** How often each method paid for a sale, and how much it brought, less its refunds. */
+export function PaymentCard({ totals }: { totals: Totals }) {
+  const { byMethod } = totals;
   const palette = usePalette();
   const money = useMoney();
   const { textScale } = useLayout();
   const paths = wedges(methods.map(method => byMethod[method].sales));
+  const listed = methods.filter(
+    (method, at) =>
+      at < mainMethods.length || byMethod[method].sales + byMethod[method].refundCents > 0,
+  );
   return (
     <Card title="Payment breakdown">
       <View style={styles.body}>
@@ -49,15 +85,17 @@ export function PaymentCard({ totals: { byMethod } }: { totals: Totals }) {
           </Svg>
         </View>
         <View style={[styles.legend, { flexBasis: 170 * textScale }]}>
-          {methods.map(method => {
+          {listed.map(method => {
             const sales = countedKind(byMethod[method].sales, 'sale');
             const amount = money.show(byMethod[method].revenueCents);
+            const { refundCents } = byMethod[method];
+            const refunded = refundCents > 0 && `After ${money.show(refundCents)} refunded`;
             return (
               <View
                 key={method}
                 accessible
                 role="group"
-                aria-label={`${methodLabels[method]}: ${sales}, ${amount}`}
+                aria-label={`${methodLabels[method]}: ${sales}, ${amount}${refunded ? `. ${refunded}` : ''}`}
                 style={flow.wrap}
               >
                 <View style={[styles.swatch, { backgroundColor: palette[slices[method]] }]} />
@@ -66,6 +104,11 @@ export function PaymentCard({ totals: { byMethod } }: { totals: Totals }) {
                   <Txt type="small" shade="inkSoft">
                     {amount}
                   </Txt>
+                  {refunded && (
+                    <Txt type="small" shade="dangerInk">
+                      {refunded}
+                    </Txt>
+                  )}
                 </View>
                 <Txt type="strong" style={styles.count}>
                   {sales}
@@ -75,6 +118,7 @@ export function PaymentCard({ totals: { byMethod } }: { totals: Totals }) {
           })}
         </View>
       </View>
+      <NetLines totals={totals} />
     </Card>
   );
 }

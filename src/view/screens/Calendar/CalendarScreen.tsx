@@ -4,8 +4,10 @@ import { Button } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady, useDates, useLedger, useToday } from '../../../hooks/useLedger';
-import type { Transaction } from '../../../shared/ledger/model/records';
+import type { ScreenProps } from '../../../navigation/routes';
 import { countedKinds } from '../../../shared/ledger/reports/calendarDays';
+import type { Listed } from '../../../shared/ledger/reports/dayRecords';
+import { showsIn } from '../../../shared/ledger/reports/shows';
 import type { DayKey } from '../../../shared/utils/days';
 import { allDays } from '../../../shared/utils/monthGrid';
 import { useMonthCursor } from '../../elements/calendar/useMonthCursor';
@@ -21,20 +23,20 @@ import { DayTotals } from './DayTotals';
 import { MonthCard } from './MonthCard';
 import { useDay } from './useDay';
 
-export function CalendarScreen() {
+export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
   const ledger = useLedger();
   const today = useToday();
   const dates = useDates();
   const complete = useHistoryReady();
   const { tablet } = useLayout();
-  const [selected, setSelected] = useState(today);
+  const [selected, setSelected] = useState(route.params?.dayKey ?? today);
   const [itemised, setItemised] = useState(false);
   const day = useDay(ledger, selected);
   const { totals, records } = day;
-  const cursor = useMonthCursor(today, allDays, totals ? 'week' : 'month');
+  const cursor = useMonthCursor(selected, allDays, totals ? 'week' : 'month');
   // A tablet has room for the month beside the day.
   const view = tablet && cursor.view === 'week' ? 'month' : cursor.view;
-  const list = useRef<LongListRef<Transaction>>(null);
+  const list = useRef<LongListRef<Listed>>(null);
 
   function select(dayKey: DayKey) {
     setSelected(dayKey);
@@ -65,7 +67,10 @@ export function CalendarScreen() {
       {!tablet && month}
       <DayBar ledger={ledger} dayKey={selected} caption={caption.join(' · ')} onSelect={select} />
       {totals && <DayHero totals={totals} />}
-      <DayLinks dayKey={selected}>
+      <DayLinks
+        dayKey={selected}
+        shows={view === 'week' ? showsIn(ledger, { from: selected, to: selected }) : []}
+      >
         {!tablet && lines && (
           <DayLink
             label={itemised ? 'Hide cash and profit' : 'Show cash and profit'}

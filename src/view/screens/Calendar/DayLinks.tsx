@@ -1,17 +1,36 @@
+import Flag from 'lucide-react-native/icons/flag';
+import truncate from 'lodash-es/truncate';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
+import type { Glyph } from '../../../design-system/components/Icon';
 import { space } from '../../../design-system/tokens/space';
 import { useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
+import type { Show } from '../../../shared/ledger/model/records';
 import type { DayKey } from '../../../shared/utils/days';
 
-export function DayLink(props: { label: string; onPress: () => void }) {
+const LONGEST_NAME = 30;
+
+export function DayLink(props: { label: string; glyph?: Glyph; onPress: () => void }) {
   return <Button {...props} variant="outline" size="small" style={styles.link} />;
 }
 
+export function ShowLink({ show: { id, name } }: { show: Show }) {
+  const navigation = useAppNavigation();
+  const label = truncate(name, { length: LONGEST_NAME, omission: '…' });
+  return <DayLink label={label} glyph={Flag} onPress={() => navigation.push('Show', { id })} />;
+}
+
+interface Props {
+  dayKey: DayKey;
+  /** Those that the day belongs to, where the month does not list them. */
+  shows: Show[];
+  children: ReactNode;
+}
+
 /** The ways on from a day, in one row however narrow the phone. */
-export function DayLinks({ dayKey, children }: { dayKey: DayKey; children: ReactNode }) {
+export function DayLinks({ dayKey, shows, children }: Props) {
   const navigation = useAppNavigation();
   const today = useToday();
   return (
@@ -23,13 +42,16 @@ export function DayLinks({ dayKey, children }: { dayKey: DayKey; children: React
       {dayKey <= today && (
         <DayLink label="Cash box" onPress={() => navigation.navigate('CashBox', { dayKey })} />
       )}
-      <DayLink label="Shows" onPress={() => navigation.navigate('Shows')} />
+      {shows.map(show => (
+        <ShowLink key={show.id} show={show} />
+      ))}
       {children}
+      <DayLink label="Shows" onPress={() => navigation.navigate('Shows', { dayKey })} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, gap: 6 },
-  link: { flexGrow: 1, paddingHorizontal: space.sm },
+  link: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
 });

@@ -6,7 +6,8 @@ import { Choices, type Choice } from '../../../design-system/components/Choices'
 import { space } from '../../../design-system/tokens/space';
 import { useToday } from '../../../hooks/useLedger';
 import { useTrailing } from '../../../hooks/useTrailing';
-import { kindLabels, type Transaction } from '../../../shared/ledger/model/records';
+import { listedLabels, type Listed } from '../../../shared/ledger/reports/dayRecords';
+import { RefundRow } from '../../elements/records/RefundRow';
 import { TransactionRow } from '../../elements/records/TransactionRow';
 import { LongList, type LongListRef } from '../../elements/shell/LongList';
 import { useScrollPadding } from '../../elements/shell/Screen';
@@ -16,15 +17,15 @@ import { useKindFilter, type KindFilter } from './useKindFilter';
 /** Rows that a fling skipped have guessed heights. Measuring them must not move those in sight. */
 const anchored = { disabled: false };
 
-const renderRecord = ({ item }: { item: Transaction }) => (
+const renderRecord = ({ item }: { item: Listed }) => (
   <View style={styles.row}>
-    <TransactionRow record={item} />
+    {item.kind === 'refund' ? <RefundRow refund={item} /> : <TransactionRow record={item} />}
   </View>
 );
 
 interface Props {
   day: DayStory;
-  listRef: Ref<LongListRef<Transaction>>;
+  listRef: Ref<LongListRef<Listed>>;
   /** The button that fills an empty day. */
   add: ReactNode;
   children: ReactNode;
@@ -37,7 +38,7 @@ export function DayRecords({ day, listRef, add, children }: Props) {
   const { filter, choose, present, shown } = useKindFilter(records);
   const choices: Choice<KindFilter>[] = [
     { value: 'all', label: 'All' },
-    ...present.map(kind => ({ value: kind, label: `${kindLabels[kind]}s` })),
+    ...present.map(kind => ({ value: kind, label: `${listedLabels[kind]}s` })),
   ];
 
   // The grid and the totals answer a tap at once, and the rows follow.

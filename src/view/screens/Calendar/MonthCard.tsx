@@ -9,24 +9,32 @@ import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady, useMoney } from '../../../hooks/useLedger';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
-import { kindLabels, kinds } from '../../../shared/ledger/model/records';
-import { countedKinds, marksIn, SHADES } from '../../../shared/ledger/reports/calendarDays';
+import { kinds } from '../../../shared/ledger/model/records';
+import {
+  countedKinds,
+  marksIn,
+  SHADES,
+  type DayMark,
+} from '../../../shared/ledger/reports/calendarDays';
+import { listedKinds, listedLabels } from '../../../shared/ledger/reports/dayRecords';
+import { showsIn } from '../../../shared/ledger/reports/shows';
 import { addDays, type DayKey } from '../../../shared/utils/days';
-import { monthOf } from '../../../shared/utils/monthGrid';
+import { clampDay, monthOf } from '../../../shared/utils/monthGrid';
 import { shadeColor, type DayNote } from '../../elements/calendar/DayCell';
 import { KindMark } from '../../elements/calendar/KindMark';
 import { MonthGrid, useGridBleed } from '../../elements/calendar/MonthGrid';
 import type { MonthCursor } from '../../elements/calendar/useMonthCursor';
+import { ShowLink } from './DayLinks';
 
-function Legend() {
+function Legend({ refunds }: { refunds: boolean }) {
   const { fill } = usePalette();
   return (
     <View style={styles.legend}>
-      {kinds.map(kind => (
+      {(refunds ? listedKinds : kinds).map(kind => (
         <View key={kind} style={styles.key}>
           <KindMark kind={kind} />
           <Txt type="small" shade="inkSoft">
-            {kindLabels[kind]}
+            {listedLabels[kind]}
           </Txt>
         </View>
       ))}
@@ -51,7 +59,7 @@ interface Props {
   onSelect: (dayKey: DayKey) => void;
 }
 
-/** The month grid with each day's dots and shade, over its legend. */
+/** The month grid with each day's dots, shade and band, over its legend and its shows. */
 export function MonthCard({ ledger, ...grid }: Props) {
   const money = useMoney();
   const complete = useHistoryReady();
@@ -61,18 +69,38 @@ export function MonthCard({ ledger, ...grid }: Props) {
   const months = uniq((folded ? [-6, 0, 6] : [0]).map(by => monthOf(addDays(day, by)).from));
   const marks = new Map(months.flatMap(first => [...marksIn(ledger, monthOf(first))]));
 
+  const shows = showsIn(
+    ledger,
+    folded ? { from: addDays(day, -6), to: addDays(day, 6) } : monthOf(day),
+  );
+
+  function heldBy(mark: DayMark | undefined): string[] {
+    if (!mark) return complete ? ['no records'] : [];
+    const { tally } = mark;
+    const sold = tally.counts.sale + tally.refunds > 0;
+    return [...countedKinds(tally), ...(sold ? [`revenue ${money.show(tally.revenueCents)}`] : [])];
+  }
+
   function noteOf(dayKey: DayKey): DayNote {
     const mark = marks.get(dayKey);
-    if (!mark) return { spoken: complete ? 'no records' : undefined };
-    const { tally } = mark;
-    const revenue = tally.counts.sale > 0 ? [`revenue ${money.show(tally.revenueCents)}`] : [];
-    return { mark, spoken: [...countedKinds(tally), ...revenue].join(', ') };
+    const its = shows.filter(show => clampDay(dayKey, show) === dayKey);
+    const first = its.every(show => show.from === dayKey);
+    const last = its.every(show => show.to === dayKey);
+    const spoken = [...its.map(show => show.name), ...heldBy(mark)].join(', ');
+    return { mark, spoken, band: its.length > 0 ? { first, last } : undefined };
   }
 
   return (
     <Card style={[styles.card, folded && styles.folded, useGridBleed()]}>
       <MonthGrid {...grid} noteOf={noteOf} />
-      {!folded && <Legend />}
+      {!folded && <Legend refunds={[...marks.values()].some(mark => mark.tally.refunds > 0)} />}
+      {!folded && shows.length > 0 && (
+        <View style={styles.legend}>
+          {shows.map(show => (
+            <ShowLink key={show.id} show={show} />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

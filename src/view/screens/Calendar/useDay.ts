@@ -1,18 +1,17 @@
 import type { Ledger } from '../../../shared/ledger/model/ledger';
-import { transactionsOf } from '../../../shared/ledger/model/lookup';
-import type { Transaction } from '../../../shared/ledger/model/records';
-import { totalsIn, type Totals } from '../../../shared/ledger/reports/totals';
+import { listedOn, type Listed } from '../../../shared/ledger/reports/dayRecords';
+import { isQuiet, totalsIn, type Totals } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
 import { useDayKnown } from '../../elements/totals/useDayKnown';
 
-const NONE: Transaction[] = [];
+const NONE: Listed[] = [];
 
 export interface DayStory {
   dayKey: DayKey;
   /** False while the day's file may still be unread. */
   known: boolean;
   /** Oldest first. */
-  records: Transaction[];
+  records: Listed[];
   /** Null where there is nothing to add up. */
   totals: Totals | null;
 }
@@ -20,8 +19,7 @@ export interface DayStory {
 export function useDay(ledger: Ledger, dayKey: DayKey): DayStory {
   const known = useDayKnown(dayKey);
   const day = known ? ledger.days.get(dayKey) : undefined;
-  const records = day ? transactionsOf(day) : NONE;
+  const records = day ? listedOn(day) : NONE;
   const totals = day ? totalsIn(ledger, dayKey, dayKey) : null;
-  const empty = records.length === 0 && !totals?.costsCents;
-  return { dayKey, known, records, totals: empty ? null : totals };
+  return { dayKey, known, records, totals: totals && !isQuiet(totals) ? totals : null };
 }

@@ -1,16 +1,20 @@
 import { useMemo, useState } from 'react';
-import { kinds, type Kind, type Transaction } from '../../../shared/ledger/model/records';
+import {
+  listedKinds,
+  type Listed,
+  type ListedKind,
+} from '../../../shared/ledger/reports/dayRecords';
 
-export type KindFilter = Kind | 'all';
+export type KindFilter = ListedKind | 'all';
 
 /**
  * Narrows a day's records to one kind. The choice is about the records that were there to see: it
  * ends when another joins them, as on a new day, or when the last of its kind has gone.
  */
-export function useKindFilter(records: Transaction[]) {
-  const [chosen, setChosen] = useState<{ kind: Kind; among: Set<string> }>();
+export function useKindFilter(records: Listed[]) {
+  const [chosen, setChosen] = useState<{ kind: ListedKind; among: Set<string> }>();
   const present = useMemo(
-    () => kinds.filter(kind => records.some(record => record.kind === kind)),
+    () => listedKinds.filter(kind => records.some(record => record.kind === kind)),
     [records],
   );
   const holds =

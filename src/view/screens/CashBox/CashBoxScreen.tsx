@@ -1,3 +1,100 @@
-export function CashBoxScreen() {
-  return null;
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Save from 'lucide-react-native/icons/save';
+import { View } from 'react-native';
+import { Card } from '../../../design-system/components/Card';
+import { FigureLine } from '../../../design-system/components/Figures';
+import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
+import { Txt } from '../../../design-system/components/Txt';
+import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
+import { methodLabels } from '../../../shared/ledger/model/records';
+import {
+  netBy,
+  otherMethodsUsed,
+  totalsIn,
+  type Totals,
+} from '../../../shared/ledger/reports/totals';
+import type { DayKey } from '../../../shared/utils/days';
+import { Screen, ScreenScroll } from '../../elements/shell/Screen';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
+import { useDayKnown } from '../../elements/totals/useDayKnown';
+import { BoxCount } from './BoxCount';
+
+/** What each payment app should show for the day. */
+function OtherMethods({ totals }: { totals: Totals }) {
+  const { show } = useMoney();
+  const used = otherMethodsUsed(totals);
+  if (used.length === 0) return null;
+  return (
+    <Card title="Other methods">
+      {used.map(method => {
+        const { inCents, outCents } = totals.byMethod[method];
+        return (
+          <View key={method}>
+            <FigureLine label={methodLabels[method]} value={show(netBy(totals, method))} />
+            {outCents > 0 && (
+              <Txt type="small" shade="inkSoft">
+                {show(inCents)} in, {show(outCents)} out
+              </Txt>
+            )}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+function LooseEnds({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
+  const navigation = useAppNavigation();
+  const { show } = useMoney();
+  const { costsCents, boxCostsCents, unknownRevenueCents } = totals;
+  const costs = `${show(costsCents)}, with ${show(boxCostsCents)} from the box`;
+  return (
+    <MenuGroup title="Before you pack up">
+      <MenuLink
+        glyph={Receipt}
+        tone="gold"
+        label="Daily costs"
+        detail={costsCents > 0 ? costs : 'Add what you paid from the box'}
+        onPress={() =>
+          costsCents > 0
+            ? navigation.navigate('DailyCosts', { dayKey })
+            : navigation.navigate('CostForm', { dayKey, fromBox: true })
+        }
+      />
+      {unknownRevenueCents > 0 && (
+        <MenuLink
+          glyph={CircleQuestionMark}
+          tone="warning"
+          label="Needs cost"
+          detail={`${show(unknownRevenueCents)} of sales`}
+          onPress={() => navigation.navigate('NeedsCost', { from: dayKey, to: dayKey })}
+        />
+      )}
+      <MenuLink glyph={Save} label="Back up" onPress={() => navigation.navigate('Sync')} />
+    </MenuGroup>
+  );
+}
+
+export function CashBoxScreen({ route }: ScreenProps<'CashBox'>) {
+  const { dayKey } = route.params;
+  const ledger = useLedger();
+  const known = useDayKnown(dayKey);
+  const totals = totalsIn(ledger, dayKey, dayKey);
+  return (
+    <Screen title="Cash box" subtitle={useDates().withWeekday(dayKey)}>
+      <ScreenScroll>
+        {known ? (
+          <>
+            <BoxCount ledger={ledger} dayKey={dayKey} netCashCents={totals.netCashCents} />
+            <OtherMethods totals={totals} />
+            <LooseEnds dayKey={dayKey} totals={totals} />
+          </>
+        ) : (
+          <WaitingNotice />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import * as yup from 'yup';
 import { Button } from '../../../design-system/components/Button';
 import { Sheet } from '../../../design-system/components/Sheet';
+import { Toggle } from '../../../design-system/components/Toggle';
 import { Txt } from '../../../design-system/components/Txt';
 import { useDraft } from '../../../hooks/useDraft';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
@@ -23,6 +24,7 @@ interface CostValues {
   updatedAt: string | null;
   label: string;
   amount: string;
+  fromBox: boolean;
 }
 
 export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
@@ -37,7 +39,8 @@ export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
     const stored = ledger.days.get(dayKey)?.costs.get(id);
     const amount = stored ? money.typed(stored.amountCents) : '';
     const values = { id, updatedAt: stored?.updatedAt ?? null, label: stored?.label ?? '', amount };
-    return { ...values, ...route.params.restored };
+    const fromBox = (stored ?? route.params).fromBox ?? false;
+    return { ...values, fromBox, ...route.params.restored };
   });
   const { id, updatedAt } = start;
   const cost = updatedAt ? ledger.days.get(dayKey)?.costs.get(id) : undefined;
@@ -49,12 +52,21 @@ export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
   });
   const noun = cost ? 'change' : 'cost';
   const { finish } = useDraft({ form, noun, target: () => ({ id, dayKey, updatedAt }) });
-  const { save, saving, failure } = useSave();
+  const { save, saving, failure } = useSave(form);
+  const { field: box } = useController({ control: form.control, name: 'fromBox' });
 
-  const submit = form.handleSubmit(({ label, amount }) =>
+  const submit = form.handleSubmit(({ label, amount, fromBox }) =>
     save(async () => {
       const amountCents = typedCents(money, amount) ?? 0;
-      await dispatch(storeCost({ id, dayKey, label: tidyText(label), amountCents }));
+      await dispatch(
+        storeCost({
+          id,
+          dayKey,
+          label: tidyText(label),
+          amountCents,
+          fromBox: fromBox || undefined,
+        }),
+      );
       finish();
     }),
   );
@@ -82,6 +94,7 @@ export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
         label="Amount"
         onSubmitEditing={() => submit()}
       />
+      <Toggle label="Paid from the cash box" value={box.value} onChange={box.onChange} />
       {cost && (
         <Button
           label="Delete"

@@ -52,6 +52,7 @@ export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'
                   key={cost.id}
                   leading={<IconDisc glyph={Receipt} tone="gold" />}
                   title={cost.label}
+                  caption={cost.fromBox ? 'From the cash box' : undefined}
                   amount={money.show(cost.amountCents)}
                   onPress={() => navigation.navigate('CostForm', { dayKey, id: cost.id })}
                   onDelete={() => remove(cost)}

@@ -2,8 +2,8 @@ import { Card, Hero } from '../../../design-system/components/Card';
 import { FigureLine, HeroFigure } from '../../../design-system/components/Figures';
 import { Txt } from '../../../design-system/components/Txt';
 import { useDelete } from '../../../hooks/useDelete';
+import { useEditEntry } from '../../../hooks/useEditEntry';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
-import { openEntry } from '../../../shared/redux/session/sessionSlice';
 import { cashFlowOf } from '../../../shared/ledger/costing/profit';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
@@ -13,14 +13,13 @@ import {
   type Transaction,
   type TransactionRef,
 } from '../../../shared/ledger/model/records';
-import { useAppDispatch } from '../../../shared/redux/hooks';
-import { loadHistory } from '../../../shared/redux/session/launch';
 import { dayKeyAt } from '../../../shared/utils/days';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
 import { directionLabels, directionOf, kindLooks } from '../../elements/records/transactionText';
 import { ScreenScroll } from '../../elements/shell/Screen';
 import { DealStock } from './DealStock';
+import { SaleRefunds } from './SaleRefunds';
 import { ItemsTaken, SaleWorking, TradeWorking } from './Working';
 
 function Headline({ record }: { record: Transaction }) {
@@ -42,30 +41,35 @@ function Headline({ record }: { record: Transaction }) {
   );
 }
 
+/** The one method, or each part of a split. An even trade has neither. */
+function Payments({ record }: { record: Transaction }) {
+  const { show } = useMoney();
+  if (record.kind === 'tradein' && cashFlowOf(record) === 0) return null;
+  if (!record.payments) {
+    return <FigureLine label="Payment method" value={methodLabels[methodOf(record)]} />;
+  }
+  return record.payments.map(({ method, cents }) => (
+    <FigureLine key={method} label={`Paid by ${methodLabels[method]}`} value={show(cents)} />
+  ));
+}
+
 export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDeleted: () => void }) {
-  const dispatch = useAppDispatch();
+  const edit = useEditEntry();
   const remove = useDelete();
   const record = findTransaction(useLedger(), { id, dayKey });
   if (!record || !isLive(record)) return <DeletedBlank noun="record" onLeave={onDeleted} />;
   const { kind, cardNames } = record;
 
-  async function edit() {
-    // The sheet starts from the linked items, which an imported sale knows only by id.
-    if (record?.kind === 'sale' && record.inventoryItemIds.length > 0) {
-      await dispatch(loadHistory());
-    }
-    dispatch(openEntry({ kind, edit: { id, dayKey } }));
-  }
-
   return (
     <ScreenScroll>
       <Headline record={record} />
       <EditAndDelete
-        onEdit={edit}
+        onEdit={() => edit(record)}
         onDelete={async () => (await remove.transaction(record)) && onDeleted()}
       />
+      {record.kind === 'sale' && <SaleRefunds order={record} />}
       <Card title="Details">
-        <FigureLine label="Payment method" value={methodLabels[methodOf(record)]} />
+        <Payments record={record} />
         <FigureLine
           label={kind === 'sale' ? 'Card count' : 'Cards in'}
           value={String(record.cardCount)}

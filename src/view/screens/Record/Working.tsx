@@ -7,12 +7,11 @@ import { useAppNavigation } from '../../../navigation/routes';
 import {
   certaintyOf,
   costToPlace,
-  otherCostOf,
   profitOf,
   tradeGainOf,
   type Certainty,
 } from '../../../shared/ledger/costing/profit';
-import { linesOf } from '../../../shared/ledger/costing/stock';
+import { linesOf } from '../../../shared/ledger/costing/lines';
 import {
   isLive,
   type Deal,
@@ -29,7 +28,7 @@ const doubts: Record<Certainty, string | null> = {
 
 /** The cost of each card that left, as a deduction on a sale and an addition on a trade. */
 function CostLines({ record, show }: { record: Transaction; show: (cents: number) => string }) {
-  const other = otherCostOf(record);
+  const other = record.otherCostCents;
   return (
     <>
       {linesOf(useLedger(), record).map(line => (

@@ -1,0 +1,115 @@
+import sumBy from 'lodash-es/sumBy';
+import truncate from 'lodash-es/truncate';
+import type { CsvCell } from '../../utils/csv';
+import { clockAt } from '../../utils/days';
+import { compareText } from '../../utils/text';
+import { movementOf, noFigures, type Figures, type Movement } from '../costing/movements';
+import { certaintyLabels, certaintyOf, untrackedOf } from '../costing/profit';
+import type { Day, Ledger } from '../model/ledger';
+import { recordsOn, saleOf } from '../model/lookup';
+import {
+  kindLabels,
+  methodLabels,
+  methods,
+  type Method,
+  type StoredRecord,
+} from '../model/records';
+import { grossOf, netOf } from '../reports/totals';
+
+/** A spreadsheet's cell holds 32,767 characters, and spills the rest into another row. */
+const LONGEST_CELL = 32_000;
+
+interface Words {
+  kind: string;
+  cards?: string[];
+  /** Said of a cost that is wholly or partly unknown. */
+  doubt?: string | null;
+  notes?: string;
+  /** It was not made at the time that its stamp says. */
+  untimed?: boolean;
+}
+
+function wordsOf(ledger: Ledger, [list, record]: StoredRecord): Words | undefined {
+  const doubt = 'costUnknown' in record && record.costUnknown ? certaintyLabels.unknown : null;
+  switch (list) {
+    case 'orders':
+    case 'deals':
+      return {
+        kind: kindLabels[record.kind],
+        cards: record.cardNames,
+        doubt: certaintyLabels[certaintyOf(record)],
+        notes: record.notes,
+        untimed: record.addedLater,
+      };
+    case 'refunds': {
+      const cards = saleOf(ledger, record)?.cardNames;
+      return { kind: 'Refund', cards, doubt, notes: `Of a sale on ${record.orderDayKey}` };
+    }
+    case 'stockChanges':
+      return { kind: 'Loss', cards: [ledger.items.get(record.itemId)?.name ?? ''], doubt };
+    case 'dailyCosts':
+      return { kind: 'Daily cost', notes: record.label, untimed: true };
+    case 'inventory':
+    case 'photos':
+    case 'cashCounts':
+    case 'shows':
+      return undefined;
+  }
+}
+
+/** What came in by a method, or below zero went out. */
+function moneyBy(method: Method, { money, figures }: Movement): number {
+  const moved = sumBy(money?.parts, part => (part.method === method ? part.cents : 0));
+  return (
+    (money?.received ? moved : -moved) - (method === 'cash' ? (figures.boxCostsCents ?? 0) : 0)
+  );
+}
+
+/** Each is named as its figure is on screen. */
+const amounts: [heading: string, cents: (figures: Figures) => number][] = [
+  ['Revenue', figures => figures.revenueCents],
+  ['Cost of cards sold', figures => figures.soldCostCents],
+  ['Gross profit', grossOf],
+  ['Daily costs', figures => figures.costsCents],
+  ['Losses', figures => figures.lossCents],
+  ['Net profit', netOf],
+  ['Paid for buy-ins', figures => figures.paidCents],
+  ['Trade differences', figures => figures.tradeDiffCents],
+  ['Trade gains', figures => figures.tradeGainCents],
+];
+
+export const reportHeadings = [
+  ...['Date', 'Time', 'Kind', 'Cards', 'Cards sold', 'Cards in', 'Cards lost'],
+  ...methods.map(method => methodLabels[method]),
+  ...amounts.map(([heading]) => heading),
+  ...['Spent on untracked stock', 'Cost note', 'Notes'],
+];
+
+const amountCell = (cents: number): CsvCell => (cents === 0 ? null : { cents });
+
+function rowOf(ledger: Ledger, day: Day, stored: StoredRecord): CsvCell[] | undefined {
+  const movement = movementOf(stored);
+  const words = movement && wordsOf(ledger, stored);
+  if (!words) return undefined;
+  const figures = { ...noFigures(), ...movement.figures };
+  return [
+    day.dayKey,
+    words.untimed ? null : clockAt(Date.parse(stored[1].createdAt)),
+    words.kind,
+    truncate(words.cards?.join('; '), { length: LONGEST_CELL }),
+    ...[figures.cardsSold, figures.cardsIn, figures.cardsLost].map(count => count || null),
+    ...methods.map(method => amountCell(moneyBy(method, movement))),
+    ...amounts.map(([, centsOf]) => amountCell(centsOf(figures))),
+    stored[0] === 'deals' ? amountCell(untrackedOf(ledger, stored[1])) : null,
+    words.doubt,
+    words.notes,
+  ];
+}
+
+/** A row for each sale, refund, deal, loss and daily cost of a day, oldest first. */
+export function reportRows(ledger: Ledger, day: Day): CsvCell[][] {
+  return recordsOn(day)
+    .sort(([, a], [, b]) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id))
+    .map(stored => rowOf(ledger, day, stored))
+    .filter(row => row !== undefined);
+}

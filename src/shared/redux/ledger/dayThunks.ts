@@ -1,0 +1,50 @@
+import { saveBoxField, type BoxInput } from '../../ledger/changes/cashCounts';
+import { saveShow, type ShowInput } from '../../ledger/changes/shows';
+import { reportHeadings, reportRows } from '../../ledger/exchange/report';
+import { daysIn } from '../../ledger/model/lookup';
+import { pacer } from '../../services/pace';
+import { transfer } from '../../services/sync/transfer';
+import type { Destination } from '../../services/sync/transfer.types';
+import { csvLines, csvText } from '../../utils/csv';
+import type { Span } from '../../utils/monthGrid';
+import type { Thunk } from '../store';
+import { commit, needEverything } from './commit';
+import { selectLedger, selectMoney } from './selectors';
+
+const CHARACTERS_PER_WRITE = 200_000;
+
+export const storeBoxField = (input: BoxInput) =>
+  commit((ledger, moment) => saveBoxField(ledger, input, moment));
+
+export const storeShow = (input: ShowInput) =>
+  commit((ledger, moment) => saveShow(ledger, input, moment));
+
+/** Writes a span's report, as the ledger is at the start. Resolves with whether the file left. */
+export const shareReport =
+  ({ from, to }: Span, destination: Destination): Thunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    await dispatch(needEverything());
+    const ledger = selectLedger(getState());
+    const money = selectMoney(getState());
+    const partial = getState().records.unreadable.length > 0 ? '-partial' : '';
+    const name = `card-shop-point-report-${from === to ? from : `${from}-to-${to}`}${partial}.csv`;
+    const pause = pacer(() => {});
+    return transfer.send(
+      name,
+      async append => {
+        let text = csvText([reportHeadings], money);
+        for (const day of daysIn(ledger, from, to)) {
+          await pause(0);
+          const rows = reportRows(ledger, day);
+          if (rows.length === 0) continue;
+          if (text.length >= CHARACTERS_PER_WRITE) {
+            await append(text);
+            text = '';
+          }
+          text += csvLines(rows, money);
+        }
+        await append(text);
+      },
+      destination,
+    );
+  };

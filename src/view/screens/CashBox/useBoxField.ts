@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useMoney } from '../../../hooks/useLedger';
+import { typedInBox, type BoxField } from '../../../shared/ledger/changes/cashCounts';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { failureMessage } from '../../../shared/redux/ledger/commit';
+import { storeBoxField } from '../../../shared/redux/ledger/dayThunks';
+import type { DayKey } from '../../../shared/utils/days';
+import { optionalMoneyProblem, typedCents } from '../../elements/forms/formRules';
+
+/** The float or the count of a day, stored as it is typed. */
+export function useBoxField(ledger: Ledger, dayKey: DayKey, field: BoxField) {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const stored = typedInBox(ledger.days.get(dayKey), field);
+  const [typed, setTyped] = useState<string>();
+  const [focused, setFocused] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const text = typed ?? (stored === null ? '' : money.typed(stored));
+  const problem = optionalMoneyProblem(money, text);
+  const cents = typedCents(money, text) ?? null;
+
+  // Once typing is over and stored, the field follows the ledger, which an import may change.
+  if (typed !== undefined && !focused && !problem && cents === stored) setTyped(undefined);
+
+  function change(next: string) {
+    setTyped(next);
+    if (optionalMoneyProblem(money, next)) return;
+    dispatch(storeBoxField({ dayKey, field, cents: typedCents(money, next) ?? null })).then(
+      () => setFailure(undefined),
+      error => setFailure(failureMessage(error)),
+    );
+  }
+
+  return {
+    /** Null while it is empty or wrong. */
+    cents,
+    wrong: problem !== undefined,
+    failure,
+    retry: () => change(text),
+    input: {
+      value: text,
+      error: problem,
+      onChangeText: change,
+      onFocus: () => setFocused(true),
+      onBlur: () => setFocused(false),
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../../design-system/components/Button';
+import { Card, Rule } from '../../../design-system/components/Card';
+import { FigureLine } from '../../../design-system/components/Figures';
+import { Notice } from '../../../design-system/components/Notice';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useAppNavigation } from '../../../navigation/routes';
+import { isOverRefunded } from '../../../shared/ledger/changes/refunds';
+import { refundsOf } from '../../../shared/ledger/model/lookup';
+import { methodLabels, type Order, type Refund } from '../../../shared/ledger/model/records';
+import { tally } from '../../../shared/ledger/reports/totals';
+import { refundLook, returnedText, useDeleteRefund } from '../../elements/records/RefundRow';
+import { leftOf } from '../Refund/refundForm';
+
+const TOO_MUCH = 'More has been refunded than was sold. Delete the refund that is one too many.';
+
+function RefundLine({ refund }: { refund: Refund }) {
+  const remove = useDeleteRefund();
+  const day = useDates().short(refund.dayKey);
+  const amount = useMoney().show(refund.amountCents);
+  const names = refund.lines.map(line => `${line.units} × ${line.name}`);
+  return (
+    <View style={flow.row}>
+      <View style={flow.fill}>
+        <FigureLine label={`Refunded ${day}`} value={amount} />
+        <Txt type="small" shade="inkSoft">
+          {[methodLabels[refund.method], returnedText(refund.cardCount), ...names].join(' · ')}
+        </Txt>
+      </View>
+      <IconButton
+        label={`Remove the refund of ${amount} on ${day}`}
+        glyph={Trash}
+        shade="dangerInk"
+        onPress={() => remove(refund)}
+      />
+    </View>
+  );
+}
+
+/** The way to refund what is left of a sale, and the refunds that it has had. */
+export function SaleRefunds({ order }: { order: Order }) {
+  const navigation = useAppNavigation();
+  const ledger = useLedger();
+  const { show } = useMoney();
+  const refunds = refundsOf(ledger, order.id);
+  const left = leftOf(ledger, order);
+  const { id, dayKey } = order;
+  return (
+    <>
+      {(left.cents > 0 || left.cards.length > 0) && (
+        <Button
+          label="Refund"
+          glyph={refundLook.glyph}
+          variant="outline"
+          onPress={() => navigation.navigate('Refund', { order: { id, dayKey } })}
+        />
+      )}
+      {refunds.length > 0 && (
+        <Card title="Refunds">
+          {isOverRefunded(ledger, order) && <Notice tone="warning" message={TOO_MUCH} />}
+          {refunds.map(refund => (
+            <RefundLine key={refund.id} refund={refund} />
+          ))}
+          <Rule />
+          <FigureLine
+            total
+            label="Profit after refunds"
+            value={show(tally([order, ...refunds]).grossCents)}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
