@@ -1,11 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { flow } from '../design-system/layout';
 import { usePalette, useScheme } from '../design-system/palette';
-import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+import { useAppSelector } from '../shared/redux/hooks';
 import { ENTRY_FORM } from '../shared/redux/session/keptForms';
-import { openEntry } from '../shared/redux/session/sessionSlice';
 import { CalendarScreen } from '../view/screens/Calendar/CalendarScreen';
 import { CardDatabaseScreen } from '../view/screens/CardDatabase/CardDatabaseScreen';
 import { CashBoxScreen } from '../view/screens/CashBox/CashBoxScreen';
@@ -29,7 +28,7 @@ import { SyncScreen } from '../view/screens/Sync/SyncScreen';
 import { UntrackedScreen } from '../view/screens/Untracked/UntrackedScreen';
 import { AppTabs } from './AppTabs';
 import { stackFrame } from './RouteFrame';
-import type { ScreenProps, StackRoutes } from './routes';
+import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
 
@@ -51,15 +50,6 @@ const sheets: StackNavigationOptions = {
 const underEntry = ({ state, children }: { state: { index: number }; children: ReactNode }) => (
   <EntryLayer depth={state.index}>{children}</EntryLayer>
 );
-
-function ToEntry({ navigation, route }: ScreenProps<'Entry'>) {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    navigation.goBack();
-    dispatch(openEntry(route.params));
-  }, [dispatch, navigation, route.params]);
-  return null;
-}
 
 export function AppStack() {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -96,7 +86,6 @@ export function AppStack() {
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="CardDatabase" component={CardDatabaseScreen} />
         <Stack.Group screenOptions={sheets}>
-          <Stack.Screen name="Entry" component={ToEntry} />
           <Stack.Screen name="ItemForm" component={ItemSheet} />
           <Stack.Screen name="DealCards" component={DealCardsSheet} />
           <Stack.Screen name="CostForm" component={CostSheet} />

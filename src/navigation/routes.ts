@@ -2,7 +2,6 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { Limited } from '../shared/ledger/changes/limits';
 import type { TransactionRef } from '../shared/ledger/model/records';
-import type { EntryRequest } from '../shared/redux/session/sessionSlice';
 import type { DayKey } from '../shared/utils/days';
 
 export type TabRoutes = Record<'Sell' | 'History' | 'Inventory' | 'Analytics' | 'More', undefined>;
@@ -14,7 +13,6 @@ interface Restorable {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Entry: EntryRequest;
   Record: TransactionRef;
   Item: { id: string };
   ItemForm: Restorable & { id?: string };

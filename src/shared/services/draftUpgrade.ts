@@ -8,7 +8,7 @@ type Step = Partial<Record<string, (values: Values) => Values>>;
 /** The first step turns a form's values from version 1 into version 2, and so on. */
 const steps: Step[] = [
   {
-    Entry: values => ({ ...values, slot: 'amount', pricing: null }),
+    Entry: values => ({ ...values, slot: 'amount', parts: [], pricing: null }),
     ItemForm: values => ({
       ...values,
       formId: `${values.id} ${values.updatedAt}`,

@@ -1,3 +1,5 @@
+import sum from 'lodash-es/sum';
+
 /** The notes that people hand over, in whole units of a currency that has cents. */
 const NOTES = [5, 10, 20, 50, 100];
 const MOST = 3;
@@ -13,3 +15,7 @@ export function changeFrom(dueCents: number, digits: number) {
     .slice(0, MOST)
     .map(givenCents => ({ givenCents, changeCents: givenCents - dueCents }));
 }
+
+/** What is still to be paid after these parts. Below zero when they come to too much. */
+export const remainderOf = (dueCents: number, partCents: readonly number[]) =>
+  dueCents - sum(partCents);

@@ -8,6 +8,7 @@ import {
   methodLabels,
   methodOf,
   type Kind,
+  type Payment,
   type Transaction,
 } from '../../../shared/ledger/model/records';
 import type { MoneyText } from '../../../shared/utils/moneyText';
@@ -43,10 +44,18 @@ export function titleOf({
   return cardNames.slice(0, 2).join(' · ') + more;
 }
 
+export const partsText = (parts: readonly Payment[], show: (cents: number) => string) =>
+  parts.map(({ method, cents }) => `${methodLabels[method]} ${show(cents)}`).join(' + ');
+
+/** "Venmo"; "Cash $115.00 + Venmo $115.00". */
+function paymentText(record: Transaction, money: MoneyText): string {
+  return record.payments ? partsText(record.payments, money.show) : methodLabels[methodOf(record)];
+}
+
 /** "$45.00, Venmo"; "They paid me $30.00, Cash"; "Even trade". */
 export function summaryOf(record: Transaction, money: MoneyText): string {
   const flow = cashFlowOf(record);
-  const paid = `${money.show(Math.abs(flow))}, ${methodLabels[methodOf(record)]}`;
+  const paid = `${money.show(Math.abs(flow))}, ${paymentText(record, money)}`;
   if (record.kind !== 'tradein') return paid;
   return flow === 0 ? 'Even trade' : `${directionLabels[directionOf(flow)]} ${paid}`;
 }

@@ -27,6 +27,7 @@ import {
   textRule,
 } from '../../elements/forms/formRules';
 import { directionOf, type Direction } from '../../elements/records/transactionText';
+import { paymentsIn, splitOf, splitProblem, type Part } from './split';
 
 export interface LinkedCard extends Link {
   name: string;
@@ -51,6 +52,8 @@ export interface EntryValues {
   slot: Slot;
   direction: Direction;
   method: Method;
+  /** Empty unless the payment is split. */
+  parts: Part[];
   names: string[];
   nameText: string;
   links: LinkedCard[];
@@ -117,6 +120,7 @@ function valuesOf(ledger: Ledger, record: Transaction, money: MoneyText): EntryV
     slot: 'amount',
     direction: directionOf(cashFlowOf(record)),
     method: methodOf(record),
+    parts: splitOf(record.payments ?? [], money),
     names,
     nameText: '',
     links,
@@ -148,6 +152,7 @@ export function newValues(ledger: Ledger, params: EntryRequest): EntryValues {
     slot: 'amount',
     direction: 'received',
     method: 'cash',
+    parts: [],
     names: [],
     nameText: '',
     links: item ? withUnitOf([], item) : [],
@@ -162,6 +167,10 @@ export function newValues(ledger: Ledger, params: EntryRequest): EntryValues {
 export const isEven = (values: Pick<EntryValues, 'kind' | 'direction'>) =>
   values.kind === 'tradein' && values.direction === 'even';
 
+/** The money that changes hands, whichever way. */
+export const dueCents = (values: EntryValues, money: MoneyText) =>
+  isEven(values) ? 0 : (typedCents(money, values.amount) ?? 0);
+
 export function entrySchema(money: MoneyText) {
   return yup.object({
     amount: textRule<EntryValues>((text, values) =>
@@ -172,6 +181,12 @@ export function entrySchema(money: MoneyText) {
       const tooFew = (typedCount(text) ?? 0) < listed - values.uncountedUnits;
       const how = listed === linkedUnits(values) ? 'linked' : 'named';
       return countProblem(text) ?? (tooFew ? `${counted(listed, 'card')} are ${how}` : undefined);
+    }),
+    parts: yup.array().test((_, { parent, createError }) => {
+      const values: EntryValues = parent;
+      const due = dueCents(values, money);
+      const problem = due > 0 && splitProblem(values.parts, due, money);
+      return !problem || createError({ message: () => problem });
     }),
     // A field that the kind does not show is not checked, as its message could not be seen.
     otherCost: textRule<EntryValues>((text, { kind }) =>
@@ -196,7 +211,8 @@ export function entrySchema(money: MoneyText) {
 /** What the values say so far. A field that is empty or wrong counts as nothing. */
 export function inputOf(values: EntryValues, dayKey: DayKey, money: MoneyText): TransactionInput {
   const { id, kind, method } = values;
-  const cents = isEven(values) ? 0 : (typedCents(money, values.amount) ?? 0);
+  const cents = dueCents(values, money);
+  const split = cents > 0 && values.parts.length > 0;
   const links = values.links.filter(link => link.units > 0);
   const linkedNames = links.filter(link => kind === 'sale' && link.named).map(link => link.name);
   return {
@@ -204,6 +220,7 @@ export function inputOf(values: EntryValues, dayKey: DayKey, money: MoneyText): 
     dayKey,
     kind,
     method,
+    payments: split ? paymentsIn(values.parts, cents, money) : undefined,
     cardCount: typedCount(values.count) ?? 1,
     amountCents: kind === 'tradein' && values.direction === 'paid' ? 0 - cents : cents,
     cardNames: [...linkedNames, ...values.names],

@@ -15,7 +15,7 @@ import { resolverOf } from '../../elements/forms/formRules';
 import { entrySchema, newValues, savedValues, type EntryForm, type EntryValues } from './entryForm';
 import { afterChange, type Surroundings } from './followCards';
 
-const checked = ['amount', 'count', 'links', 'givenText', 'otherCost'] as const;
+const checked = ['amount', 'count', 'parts', 'links', 'givenText', 'otherCost'] as const;
 
 function surroundings(state: AppState, record: TransactionRef): Surroundings {
   return {

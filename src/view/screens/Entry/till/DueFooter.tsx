@@ -31,8 +31,8 @@ function AmountDue(props: Watched) {
   const due = money.show(Math.abs(input.amountCents));
   return (
     <>
-      <Txt type="label" shade="inkSoft" maxScale={1.2} numberOfLines={1}>
-        {dueCaption(values)}
+      <Txt type="label" shade="inkSoft" maxScale={1.2} numberOfLines={2}>
+        {dueCaption(values, input, money)}
       </Txt>
       <Txt
         type={due.length > 9 ? 'figure' : 'metric'}

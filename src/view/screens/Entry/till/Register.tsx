@@ -99,12 +99,13 @@ function WhoPaid({ form, till }: Props) {
 
 /** The row under the two fields. Their errors take it over, so that the keypad stays where it is. */
 function UnderFields({ form, children }: Pick<Props, 'form'> & { children: ReactNode }) {
-  const { errors } = useFormState({ control: form.control, name: ['amount', 'count'] });
+  const { errors } = useFormState({ control: form.control, name: ['amount', 'count', 'parts'] });
   return (
     <View style={styles.under}>
       <FieldMessage error={errors.amount?.message} />
       <FieldMessage error={errors.count?.message} />
-      {!errors.amount && !errors.count && children}
+      <FieldMessage error={errors.parts?.message} />
+      {!errors.amount && !errors.count && !errors.parts && children}
     </View>
   );
 }

@@ -18,26 +18,35 @@ import { share } from '../../../../shared/utils/money';
 import type { MoneyText } from '../../../../shared/utils/moneyText';
 import { Refusal } from '../../../../shared/utils/refusal';
 import { counted } from '../../../../shared/utils/text';
+import { partsText } from '../../../elements/records/transactionText';
 import { isEven, linkedUnits, listedCards, type EntryValues } from '../entryForm';
 import type { OutcomeText } from './Outcome';
+
+/** An amount without its cents, if it has none. */
+function brief(cents: number, money: MoneyText): string {
+  const noCents = money.decimalMark + '0'.repeat(money.digits);
+  return money.digits > 0 ? money.show(cents).replace(noCents, '') : money.show(cents);
+}
 
 const customerPays = ({ kind, direction }: EntryValues) =>
   kind === 'sale' || (kind === 'tradein' && direction === 'received');
 
 /** "Due · Cash", "You pay · Venmo", "Even trade". */
-export function dueCaption(values: EntryValues): string {
+export function dueCaption(values: EntryValues, input: TransactionInput, money: MoneyText) {
   if (isEven(values)) return 'Even trade';
-  return `${customerPays(values) ? 'Due' : 'You pay'} · ${methodLabels[values.method]}`;
+  const how = input.payments
+    ? partsText(input.payments, cents => brief(cents, money))
+    : methodLabels[values.method];
+  return `${customerPays(values) ? 'Due' : 'You pay'} · ${how}`;
 }
 
 /** "Change: $5 from $50 · $15 from $60", where the customer pays cash. */
 export function changeLine(values: EntryValues, input: TransactionInput, money: MoneyText) {
-  const cash = customerPays(values) && values.method === 'cash' ? input.amountCents : 0;
-  const noCents = money.decimalMark + '0'.repeat(money.digits);
-  const brief = (cents: number) =>
-    money.digits > 0 ? money.show(cents).replace(noCents, '') : money.show(cents);
+  const { method, amountCents: cents, payments = [{ method, cents }] } = input;
+  const cash = (customerPays(values) && payments.find(part => part.method === 'cash')?.cents) || 0;
   const options = changeFrom(cash, money.digits).map(
-    ({ givenCents, changeCents }) => `${brief(changeCents)}\u00a0from\u00a0${brief(givenCents)}`,
+    ({ givenCents, changeCents }) =>
+      `${brief(changeCents, money)}\u00a0from\u00a0${brief(givenCents, money)}`,
   );
   return options.length > 0 ? `Change: ${options.join(' · ')}` : null;
 }
