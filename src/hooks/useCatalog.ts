@@ -1,6 +1,8 @@
 import { useEffect, useMemo } from 'react';
+import { suggestNames } from '../shared/ledger/reports/usedNames';
 import { loadCatalog } from '../shared/redux/catalog/catalogThunks';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+import { selectLedger } from '../shared/redux/ledger/selectors';
 
 /** The installed catalog, read into memory once it is `wanted` if it is not there already. */
 export function useCatalog(wanted: boolean) {
@@ -11,10 +13,14 @@ export function useCatalog(wanted: boolean) {
   return useAppSelector(state => (wanted ? state.catalog.search : null));
 }
 
-/** Up to 8 card names, from 2 typed characters. The first character starts the catalog loading. */
+/** Up to 8 names, the seller's own among them. The first character starts the catalog loading. */
 export function useCatalogNames(typed: string): string[] {
   const catalog = useCatalog(typed !== '');
-  return useMemo(() => catalog?.names(typed) ?? [], [catalog, typed]);
+  const ledger = useAppSelector(state => (typed === '' ? null : selectLedger(state)));
+  return useMemo(
+    () => (ledger ? suggestNames(ledger, catalog, typed) : []),
+    [catalog, ledger, typed],
+  );
 }
 
 /** Up to 8 of the named card's sets that hold the typed text. */

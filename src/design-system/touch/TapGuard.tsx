@@ -11,6 +11,7 @@ import {
   touchMoved,
   type Guard,
 } from './doubleTap';
+import { fingerLanded, fingerLifted } from './finger';
 
 function Guards() {
   const guards = useSyncExternalStore(onGuardsChange, currentGuards);
@@ -39,14 +40,27 @@ const overhear = (tell: (point: Point) => void) => (event: GestureResponderEvent
   return false;
 };
 
+function begin(point: Point) {
+  fingerLanded();
+  touchBegan(point);
+}
+
+function cancel() {
+  fingerLifted();
+  forgetTouch();
+}
+
 /** Applies the double-tap rule to a window. It goes at the root of the app, and of each modal. */
 export function TapGuard({ children }: { children: ReactNode }) {
   return (
     <View
       style={flow.fill}
-      onStartShouldSetResponderCapture={overhear(touchBegan)}
+      onStartShouldSetResponderCapture={overhear(begin)}
       onMoveShouldSetResponderCapture={overhear(touchMoved)}
-      onTouchCancel={forgetTouch}
+      onTouchEnd={fingerLifted}
+      onTouchCancel={cancel}
+      // A mouse sends no touch events.
+      onPointerUp={fingerLifted}
     >
       <View collapsable={false} style={styles.app}>
         {children}

@@ -1,9 +1,7 @@
-import sortedIndex from 'lodash-es/sortedIndex';
+import { searchKey } from './search';
 import { inSlices, type Steps } from './steps';
-import { compareText, foldText, tidyText } from './text';
+import { compareText, tidyText } from './text';
 
-const MIN_TYPED = 2;
-const MAX_SUGGESTIONS = 8;
 const SORTING_STARTS = 0.7;
 const CONTROLS = /[^ -~\u00a0-\uffff]/g;
 
@@ -14,11 +12,11 @@ export interface CatalogCard {
 }
 
 /**
- * The catalog, ready to search. `keys`, `names` and `setIds` have one line for each distinct name,
- * in the order of `keys`. They are single strings because those load far faster than arrays.
+ * The catalog as it is stored. `keys`, `names` and `setIds` have one line for each distinct name,
+ * the most printed first. They are single strings because those load far faster than arrays.
  */
 export interface CatalogIndex {
-  /** The names, folded. Spellings such as "Mew ex" and "Mew EX" share a key. */
+  /** The names' search keys. Spellings such as "Mew ex" and "Mew EX" share one. */
   keys: string;
   names: string;
   /** Places in `sets`, with commas between. */
@@ -45,7 +43,7 @@ export function* indexCards(cards: readonly CatalogCard[]): Steps<CatalogIndex> 
     const name = oneLine(card.name).replace(/[‘’]/g, "'");
     let spelling = spellings.get(name);
     if (!spelling) {
-      spelling = { key: foldText(name), name, setIds: new Set() };
+      spelling = { key: searchKey(name), name, setIds: new Set() };
       if (!spelling.key) return;
       spellings.set(name, spelling);
       const group = byInitial.get(spelling.key.charAt(0)) ?? [];
@@ -59,93 +57,35 @@ export function* indexCards(cards: readonly CatalogCard[]): Steps<CatalogIndex> 
   }
   yield* inSlices(cards, [0, SORTING_STARTS], slice => slice.forEach(add));
 
-  const columns: Record<'keys' | 'names' | 'setIds', string[]> = {
-    keys: [],
-    names: [],
-    setIds: [],
-  };
+  const byPrintings: Spelling[][] = [];
+  let sorted = 0;
   for (const initial of [...byInitial.keys()].sort()) {
     const group = byInitial.get(initial) ?? [];
     group.sort((a, b) => compareText(a.key, b.key) || compareText(a.name, b.name));
-    for (const spelling of group) {
-      columns.keys.push(spelling.key);
-      columns.names.push(spelling.name);
-      columns.setIds.push([...spelling.setIds].join());
-    }
-    yield SORTING_STARTS + ((1 - SORTING_STARTS) * columns.keys.length) / spellings.size;
+    for (const spelling of group) (byPrintings[spelling.setIds.size] ??= []).push(spelling);
+    sorted += group.length;
+    yield SORTING_STARTS + ((1 - SORTING_STARTS) * sorted) / spellings.size;
   }
+  const lines = byPrintings.reverse().flat();
   return {
-    keys: columns.keys.join('\n'),
-    names: columns.names.join('\n'),
-    setIds: columns.setIds.join('\n'),
+    keys: lines.map(line => line.key).join('\n'),
+    names: lines.map(line => line.name).join('\n'),
+    setIds: lines.map(line => [...line.setIds].join()).join('\n'),
     sets: [...setIds.keys()].map(oneLine),
     games: [...games].map(oneLine).filter(Boolean).sort(),
   };
 }
 
-export interface CatalogSearch {
-  nameCount: number;
-  games: string[];
-  /** Names that start with the typed text, then names that hold it. */
-  names(typed: string): string[];
-  /** The sets of the card with this name, in the same order. */
-  sets(name: string, typed: string): string[];
-}
-
-export function searchOf(index: CatalogIndex): CatalogSearch {
-  const keys = index.keys.split('\n');
-  const names = index.names.split('\n');
+/** Builds an index again from its own names and sets, whatever its keys and order were. */
+export function* reindex(index: CatalogIndex): Steps<CatalogIndex> {
   const setIds = index.setIds.split('\n');
-
-  /** The lines whose keys fit, from where `start` belongs in the order. */
-  function linesFrom(start: string, fits: (key: string) => boolean): number[] {
-    const lines: number[] = [];
-    for (let line = sortedIndex(keys, start); lines.length < MAX_SUGGESTIONS; line += 1) {
-      const key = keys[line];
-      if (key === undefined || !fits(key)) break;
-      lines.push(line);
-    }
-    return lines;
-  }
-  const linesOf = (key: string) => linesFrom(key, other => other === key);
-
-  return {
-    nameCount: names.length,
-    games: index.games,
-
-    names(typed) {
-      const wanted = foldText(typed);
-      // Folding drops an apostrophe and splits a kana from its mark, so count what was typed.
-      if (!wanted || [...typed.trim()].length < MIN_TYPED) return [];
-      const lines = new Set(linesFrom(wanted, key => key.startsWith(wanted)));
-      for (let from = 0; lines.size < MAX_SUGGESTIONS;) {
-        const at = index.keys.indexOf(wanted, from);
-        if (at < 0) break;
-        const end = index.keys.indexOf('\n', at);
-        from = end < 0 ? index.keys.length : end;
-        const key = index.keys.slice(index.keys.lastIndexOf('\n', at) + 1, from);
-        for (const line of linesOf(key)) lines.add(line);
+  const cards: CatalogCard[] = [];
+  yield* inSlices(index.names.split('\n'), [0, 0], (names, start) =>
+    names.forEach((name, at) => {
+      for (const id of setIds[start + at]?.split(',') ?? []) {
+        cards.push({ name, game: '', setName: index.sets[Number(id)] ?? '' });
       }
-      return [...lines].slice(0, MAX_SUGGESTIONS).flatMap(line => names[line] ?? []);
-    },
-
-    sets(name, typed) {
-      const alike = linesOf(foldText(name));
-      const exact = alike.filter(line => names[line] === tidyText(name));
-      const ids = (exact.length > 0 ? exact : alike).flatMap(
-        line => setIds[line]?.split(',') ?? [],
-      );
-      const wanted = foldText(typed);
-      return [...new Set(ids.flatMap(id => index.sets[Number(id)] || []))]
-        .map(set => ({ set, key: foldText(set) }))
-        .filter(({ key }) => key.includes(wanted))
-        .sort(
-          (a, b) =>
-            Number(b.key.startsWith(wanted)) - Number(a.key.startsWith(wanted)) ||
-            compareText(a.key, b.key),
-        )
-        .slice(0, MAX_SUGGESTIONS)
-        .map(({ set }) => set);
-    },
-  };
+    }),
+  );
+  return { ...(yield* indexCards(cards)), games: index.games };
 }

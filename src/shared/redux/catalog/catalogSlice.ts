@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CatalogSearch } from '../../utils/catalogIndex';
+import type { CatalogSearch } from '../../utils/catalogSearch';
 
 interface CatalogState {
   /** Whether the installed catalog has been looked for. Launch does not wait for that. */

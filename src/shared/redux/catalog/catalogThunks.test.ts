@@ -1,5 +1,7 @@
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { downloadCatalog } from '../../services/catalog/download';
+import { openFolder } from '../../services/storage/folder';
+import { lineOf } from '../../services/storage/lines';
 import { launch } from '../session/launch';
 import { createAppStore } from '../store';
 import { installCatalog, loadCatalog } from './catalogThunks';
@@ -121,4 +123,32 @@ test('two taps start one download', async () => {
   jest.mocked(downloadCatalog).mockClear();
   await Promise.all([1, 2].map(() => app.install(bodyOf('new', 'Flareon'))));
   expect(downloadCatalog).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['with room', Infinity, '2.json'],
+  ['on a full disk', 0, '1.json'],
+])('a catalog that the first release stored still suggests offline, %s', async (_, free, kept) => {
+  await appWithCatalog();
+  const index = {
+    keys: 'flabebe\nflareon\nmr. mime',
+    names: 'Flabébé\nFlareon\nMr. Mime',
+    setIds: '0\n0,1\n1',
+    sets: ['Flashfire', 'Jungle'],
+    games: ['Pokémon'],
+  };
+  const folder = openFolder('catalog', { backedUp: false });
+  await folder.remove('1.json');
+  await folder.append('1.json', lineOf({ format: 1, version: 'old', index }));
+  phone.freeBytes = free;
+  for (const app of [await openApp(), await openApp()]) {
+    const { search } = app.store.getState().catalog;
+    expect(app.installed).toEqual(['old', 'Flareon', 'Flabébé']);
+    expect([search?.names('mr mime'), search?.sets('Mr. Mime', ''), search?.games]).toEqual([
+      ['Mr. Mime'],
+      ['Jungle'],
+      ['Pokémon'],
+    ]);
+  }
+  expect(catalogFiles()).toEqual([`${phone.documents}/catalog/${kept}`]);
 });

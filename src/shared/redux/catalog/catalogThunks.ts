@@ -1,8 +1,12 @@
+import { prepareUsedNames } from '../../ledger/reports/usedNames';
 import { buildCatalog, type Catalog } from '../../services/catalog/build';
 import { readCatalog, writeCatalog } from '../../services/catalog/catalogFiles';
 import { downloadCatalog } from '../../services/catalog/download';
-import { searchOf } from '../../utils/catalogIndex';
+import { paced } from '../../services/pace';
+import { createQueue } from '../../services/queue';
+import { searchOf } from '../../utils/catalogSearch';
 import { Refusal } from '../../utils/refusal';
+import { selectLedger } from '../ledger/selectors';
 import { changeSettings } from '../session/settingsSlice';
 import type { Thunk } from '../store';
 import { catalogChanged } from './catalogSlice';
@@ -10,11 +14,15 @@ import { catalogChanged } from './catalogSlice';
 /** How much of the progress bar the download takes. Building the index takes the rest. */
 const FETCH_PERCENT = 80;
 
+/** A small download must not overtake the large catalog that it replaces. */
+const inTurn = createQueue();
+
 /** The files have the last word: a phone restored from a backup has the setting but no catalog. */
 const adopt =
   (catalog: Catalog | null): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    dispatch(catalogChanged({ stored: 'read', search: catalog && searchOf(catalog.index) }));
+    const search = await inTurn(async () => catalog && paced(searchOf(catalog.index), () => {}));
+    dispatch(catalogChanged({ stored: 'read', search }));
     const catalogVersion = catalog?.version ?? null;
     if (catalogVersion === getState().settings.catalogVersion) return;
     await dispatch(changeSettings({ catalogVersion }));
@@ -30,6 +38,12 @@ export const loadCatalog = (): Thunk<Promise<void>> => async (dispatch, getState
   } catch {
     dispatch(catalogChanged({ stored: 'unreadable' }));
   }
+};
+
+/** Readies both sources of suggested names, in short slices. */
+export const prepareSuggestions = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(loadCatalog());
+  await paced(prepareUsedNames(selectLedger(getState())), () => {});
 };
 
 /** Downloads the catalog. The installed one stays in use until the new one is stored whole. */

@@ -1,17 +1,21 @@
 import once from 'lodash-es/once';
+import { reindex } from '../../utils/catalogIndex';
+import { paced } from '../pace';
 import { createQueue } from '../queue';
 import { openFolder } from '../storage/folder';
 import { lineOf, readLines } from '../storage/lines';
 import type { Catalog } from './build';
 
-/** Raise it when the index or `foldText` changes: an older file then counts as not installed. */
-const FORMAT = 1;
+/** Raise it when the keys or their order change: an older file is then indexed again. */
+const FORMAT = 2;
+
+type StoredCatalog = Catalog & { format: number };
 
 const folder = once(() => openFolder('catalog', { backedUp: false }));
 const enqueue = createQueue();
 
-const isCurrent = (value: unknown): value is Catalog =>
-  (value as { format?: unknown } | null | undefined)?.format === FORMAT;
+const isKnown = (value: unknown): value is StoredCatalog =>
+  ((value as Partial<StoredCatalog> | null | undefined)?.format ?? Infinity) <= FORMAT;
 
 /** Each download gets the next number, as in `3.json`. */
 async function newestFirst(): Promise<number[]> {
@@ -25,26 +29,34 @@ const discard = (number: number) =>
     .remove(`${number}.json`)
     .catch(() => undefined);
 
+/** Older files go only once the new one is whole, so a failure at any point leaves a good one. */
+async function write(catalog: Catalog) {
+  const older = await newestFirst();
+  const fresh = (older[0] ?? 0) + 1;
+  try {
+    await folder().append(`${fresh}.json`, lineOf({ format: FORMAT, ...catalog }));
+  } catch (error) {
+    await discard(fresh);
+    throw error;
+  }
+  await Promise.all(older.map(discard));
+}
+
+export const writeCatalog = (catalog: Catalog) => enqueue(() => write(catalog));
+
+async function upgrade({ version, index }: Catalog): Promise<Catalog> {
+  const catalog = { version, index: await paced(reindex(index), () => {}) };
+  // On a full disk the old file stays, and is indexed again at the next launch.
+  await write(catalog).catch(() => undefined);
+  return catalog;
+}
+
 /** The newest catalog that was written whole, if any. Rejects when storage cannot be read. */
 export const readCatalog = () =>
   enqueue<Catalog | null>(async () => {
     for (const number of await newestFirst()) {
-      const [catalog] = readLines(await folder().read(`${number}.json`), isCurrent).values;
-      if (catalog) return catalog;
+      const [stored] = readLines(await folder().read(`${number}.json`), isKnown).values;
+      if (stored) return stored.format === FORMAT ? stored : upgrade(stored);
     }
     return null;
-  });
-
-/** Older files go only once the new one is whole, so a failure at any point leaves a good one. */
-export const writeCatalog = (catalog: Catalog) =>
-  enqueue(async () => {
-    const older = await newestFirst();
-    const fresh = (older[0] ?? 0) + 1;
-    try {
-      await folder().append(`${fresh}.json`, lineOf({ format: FORMAT, ...catalog }));
-    } catch (error) {
-      await discard(fresh);
-      throw error;
-    }
-    await Promise.all(older.map(discard));
   });

@@ -9,6 +9,7 @@ import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
 import type { Stock } from '../../../shared/ledger/costing/stock';
+import { cardDetails } from '../records/cardText';
 
 /** Browsers want options inside a listbox, a role that phones do not have. */
 const LIST_ROLE = (Platform.OS === 'web' ? 'listbox' : 'list') as Role;
@@ -26,10 +27,17 @@ export function SuggestionList({ label, children }: { label: string; children: R
   );
 }
 
-export function TextSuggestion({ text, onPick }: { text: string; onPick: (text: string) => void }) {
+interface TextProps {
+  text: string;
+  /** It leads to more, and fills nothing in. */
+  link?: boolean;
+  onPick: (text: string) => void;
+}
+
+export function TextSuggestion({ text, link, onPick }: TextProps) {
   return (
     <Touch role="option" label={text} onPress={() => onPick(text)} style={styles.option}>
-      <Txt type="input" style={flow.fill}>
+      <Txt type={link ? 'action' : 'input'} shade={link ? 'link' : 'ink'} style={flow.fill}>
         {text}
       </Txt>
     </Touch>
@@ -44,9 +52,9 @@ interface StockProps {
 
 /** A card in stock, with what a seller needs to tell one copy from another. */
 export function StockSuggestion({ stock, role = 'option', onPick }: StockProps) {
-  const { name, condition, setName, sellCents } = stock.item;
+  const { name, condition, sellCents } = stock.item;
   const price = useMoney().show(sellCents);
-  const detail = [condition, setName, `${stock.left} left`].filter(Boolean);
+  const detail = [condition, cardDetails(stock.item), `${stock.left} left`].filter(Boolean);
   return (
     <Touch
       role={role}

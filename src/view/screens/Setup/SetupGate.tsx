@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { loadCatalog } from '../../../shared/redux/catalog/catalogThunks';
+import { prepareSuggestions } from '../../../shared/redux/catalog/catalogThunks';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { SetupScreen } from './SetupScreen';
 
@@ -13,7 +13,7 @@ export function SetupGate({ children }: { children: ReactNode }) {
   const historyIn = useAppSelector(state => state.records.loaded);
   useEffect(() => {
     if (!historyIn) return;
-    const timer = setTimeout(() => dispatch(loadCatalog()), PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => dispatch(prepareSuggestions()), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [dispatch, historyIn]);
   return setupDone ? children : <SetupScreen />;

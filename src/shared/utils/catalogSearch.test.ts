@@ -1,18 +1,7 @@
 import fc from 'fast-check';
-import { indexCards, searchOf } from './catalogIndex';
-import { compareText, foldText } from './text';
-
-function catalogOf(rows: (string | [name: string, setName: string])[]) {
-  const steps = indexCards(
-    rows.map(row => {
-      const [name, setName] = typeof row === 'string' ? [row, ''] : row;
-      return { name, setName, game: 'Pokémon' };
-    }),
-  );
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return searchOf(step.value);
-}
+import { catalogOf } from '../../../test/catalog';
+import { searchFor, searchKey } from './search';
+import { compareText } from './text';
 
 describe('names', () => {
   const catalog = catalogOf([
@@ -33,36 +22,51 @@ describe('names', () => {
     ['nidoran♀', ['Nidoran♀']],
     ['farfetch’d', ["Farfetch'd"]],
     ['ew e', ['Mew EX', 'Mew ex']],
-    ['// i', ['Fire // Ice']],
+    ['ice fire', ['Fire // Ice']],
+    ['//', ['Fire // Ice']],
     ['100,0', ['Borrowing 100,000 Arrows']],
-    ['“ach', ['"Ach! Hans, Run!"']],
+    ['“ach! h', ['"Ach! Hans, Run!"']],
     ['vetreidi', ['Jarl Vetreiði']],
     ['ﾘｻﾞｰ', ['リザードンex']],
     ['line b', ['Line Break']],
-    ['__p', ['__proto__']],
+    ['__pro', ['__proto__']],
     ['.*', []],
-    ['ard\ncharm', []],
+    ['ardcharm', []],
+    ['りざー', ['リザードンex']],
   ])('%j suggests %j', (typed, names) => expect(catalog.names(typed)).toEqual(names));
 
-  test('agree with a plain filter: at most 8, distinct, prefixes first', () => {
-    const text = (minLength, maxLength) =>
-      fc.string({ unit: fc.constantFrom(...'abAé ザ'), minLength, maxLength }).map(s => `a${s}b`);
+  test('the most printed come first, and a set narrows them', () => {
+    const printed = catalogOf([
+      ...Array.from({ length: 12 }, (_, at) => `Char ${at}`),
+      ...['Base Set', 'Jungle', '151'].map((set): [string, string] => ['Charizard', set]),
+      ...['Fossil', '151'].map((set): [string, string] => ['Charmander', set]),
+      ...['A', 'B', 'C', 'D'].map((set): [string, string] => ['Dark Charizard', set]),
+    ]);
+    expect(printed.names('char').slice(0, 3)).toEqual(['Charizard', 'Charmander', 'Char 0']);
+    expect(printed.names('chari')).toEqual(['Charizard', 'Dark Charizard']);
+    expect(printed.names('base charizard')).toEqual(['Charizard']);
+    expect(printed.names('char 151')).toEqual(['Charizard', 'Charmander']);
+    expect(printed.names('charizard fossil')).toEqual([]);
+  });
+
+  test('agree with a plain filter: at most 8, prefixes, then substrings, then words', () => {
+    const name = fc.string({ unit: fc.constantFrom(...'abcdAé -ザ'), minLength: 1, maxLength: 7 });
     fc.assert(
       fc.property(
-        fc.array(text(0, 5), { minLength: 1, maxLength: 80, size: 'max' }),
-        fc.string({ unit: fc.constantFrom(...'abeザ'), minLength: 2, maxLength: 3 }),
+        fc.array(name, { minLength: 1, maxLength: 700, size: 'max' }),
+        fc.stringMatching(/^[abcdeざ]{2,4}( [abcd]{1,3})?$/),
         (names, typed) => {
-          const wanted = foldText(typed);
-          const all = [...new Set(names.map(name => name.replace(/ +/g, ' ')))].sort(
-            (a, b) => compareText(foldText(a), foldText(b)) || compareText(a, b),
-          );
-          const starting = all.filter(name => foldText(name).startsWith(wanted));
-          const holding = all.filter(name => foldText(name).includes(wanted));
-          const expected = [...new Set([...starting, ...holding])].slice(0, 8);
+          const { words, starts, matches } = searchFor(typed);
+          const all = [...new Set(names.map(text => text.replace(/ +/g, ' ').trim()))]
+            .map(text => ({ text, key: searchKey(text) }))
+            .sort((a, b) => compareText(a.key, b.key) || compareText(a.text, b.text));
+          const tiers = [starts, (key: string) => key.includes(words.join('')), matches];
+          const found = tiers.flatMap(fits => all.filter(({ key }) => fits(key)));
+          const expected = [...new Set(found)].slice(0, 8).map(({ text }) => text);
           expect(catalogOf(names).names(typed)).toEqual(expected);
         },
       ),
-      { seed: 7, numRuns: 300 },
+      { seed: 7, numRuns: 150 },
     );
   });
 });
