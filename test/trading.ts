@@ -1,5 +1,7 @@
-import fc from 'fast-check';
-import { itemsOfDeal } from '../src/shared/ledger/changes/items';
+import { deleteRecord } from '../src/shared/ledger/changes/change';
+import { itemsOfDeal } from '../src/shared/ledger/changes/dealCards';
+import { refundable } from '../src/shared/ledger/changes/refunds';
+import { changeStock } from '../src/shared/ledger/changes/stockChanges';
 import { linkableUnits } from '../src/shared/ledger/changes/transactions';
 import { costToPlace } from '../src/shared/ledger/costing/profit';
 import { isLive, methods } from '../src/shared/ledger/model/records';
@@ -7,19 +9,18 @@ import { addDays } from '../src/shared/utils/days';
 import { Refusal } from '../src/shared/utils/refusal';
 import { link, Shop } from './shop';
 
-/** A shop that makes random moves, and keeps its own count of money without the ledger's help. */
+/** A shop that does, at random, each thing that a seller can do to the books. */
 export class Trader extends Shop {
-  /** Money in less money out, by live record. */
-  readonly money = new Map<string, number>();
-  addedByHandCents = 0;
+  /** The stored records that the last move was aimed at. */
+  aimedAt: string[] = [];
 
   private upTo = (most: number) => Math.floor(this.random() * (most + 1));
   private pick = <T>(list: readonly T[]): T | undefined => list[this.upTo(list.length - 1)];
   private price = () => this.upTo([0, 7, 999, 20000][this.upTo(3)]);
 
-  private live(...lists: string[]) {
-    return this.entries.flatMap(([list, record]) =>
-      lists.includes(list) && isLive(record) ? [record] : [],
+  private live(list: string) {
+    return this.entries.flatMap(([name, record]) =>
+      name === list && isLive(record) ? [record] : [],
     );
   }
 
@@ -27,93 +28,137 @@ export class Trader extends Shop {
     const most = item => linkableUnits(this.ledger, ref, item.id);
     const items = this.ledger.items.values().filter(item => most(item) > 0);
     const chosen = new Set([0, 1, 2].slice(this.upTo(3)).flatMap(() => this.pick(items) ?? []));
-    return [...chosen].map(item => link(item, 1 + this.upTo(most(item) - 1)));
+    return [...chosen].map(item => link(item, 1 + this.upTo(Math.min(3, most(item) - 1))));
   }
 
   /** A new record of this kind, or new figures for an old one. */
-  private ring(kind, old?) {
+  private ring(kind, old?, more = {}) {
     const amountCents = kind === 'tradein' ? this.price() - this.price() : this.price();
-    const fields = { method: this.pick(methods), links: kind === 'buyin' ? [] : this.links(old) };
-    const record = old
-      ? this.edit(old, { amountCents, ...(this.upTo(1) && fields) })
-      : this.save(this.input(kind, amountCents, fields));
-    this.money.set(record.id, kind === 'buyin' ? -amountCents : amountCents);
+    const part = this.upTo(Math.abs(amountCents));
+    const split = [part, Math.abs(amountCents) - part].map(cents => ({
+      method: this.pick(methods),
+      cents,
+    }));
+    const paid = { method: this.pick(methods), payments: this.upTo(3) ? undefined : split };
+    const links = kind === 'buyin' ? [] : this.links(old);
+    if (!old) this.save(this.input(kind, amountCents, { ...paid, links, ...more }));
+    else this.edit(old, { amountCents, ...paid, ...(this.upTo(1) && { links }) });
   }
 
   private rows(deal) {
-    const priced = this.upTo(1);
+    const priced = Math.sign(this.upTo(3));
     return [0, 1, 2].slice(this.upTo(2)).map(() => ({
-      quantity: 1 + this.upTo(6),
-      sellCents: priced * (1 + this.price()),
+      name: this.pick(['Mew', 'Lugia', 'Pichu']),
+      quantity: 1 + this.upTo(4),
+      sellCents: priced * this.price(),
       fixedCents: this.upTo(3) ? undefined : this.upTo(costToPlace(deal) / 2),
     }));
   }
 
   private withOne(list, act) {
-    const chosen = this.pick(list);
-    if (chosen) act(chosen);
+    const chosen = this.pick(typeof list === 'string' ? this.live(list) : list);
+    if (!chosen) return;
+    this.aimedAt = [chosen.id];
+    act(chosen);
   }
 
-  private dealItems = () => this.live('inventory').filter(item => item.dealId);
+  /** A stock change is aimed at no stored record: it must leave the item's stamp alone. */
+  private withStock(act) {
+    this.withOne('inventory', item => act(item, this.stockOf(item).left));
+    this.aimedAt = [];
+  }
+
+  private deleteOne = (list: string) =>
+    this.withOne(list, record =>
+      this.apply(deleteRecord(this.ledger, [list, record], this.moment)),
+    );
+
+  private refundPart(sale) {
+    const left = refundable(this.ledger, sale);
+    const some = most => this.upTo(Math.max(0, most));
+    const links = left.links.map(each => ({ ...each, units: some(each.units) }));
+    const fields = { amountCents: some(left.cents), links, otherCards: some(left.otherCards) };
+    this.refund(sale, { ...fields, method: this.pick(methods) });
+  }
 
   readonly moves = {
     nextDay: () => this.on(addDays(this.today, 1)),
-    addItem: () => {
-      const item = this.addItem({ buyCents: this.price(), left: 1 + this.upTo(5) });
-      this.addedByHandCents += item.buyCents * item.quantity;
-    },
-    addCost: () => {
-      const cost = this.addCost(this.price());
-      this.money.set(cost.id, -cost.amountCents);
-    },
+    addItem: () =>
+      this.addItem({ buyCents: this.upTo(7) ? this.price() : null, left: 1 + this.upTo(5) }),
+    addCost: () => this.addCost(this.price()),
     sell: () => this.ring('sale'),
+    sellYesterday: () =>
+      this.ring('sale', undefined, { dayKey: addDays(this.today, -1), addedLater: true }),
     buyIn: () => this.ring('buyin'),
     trade: () => this.ring('tradein'),
     stock: () =>
       this.withOne(
-        this.live('deals').filter(deal => itemsOfDeal(this.ledger, deal).items.length === 0),
-        deal => this.stock(deal, this.rows(deal)),
-      ),
-    deleteSale: () =>
-      this.withOne(this.live('orders'), sale => {
-        this.remove(sale);
-        this.money.delete(sale.id);
-      }),
-    editSale: () => this.withOne(this.live('orders'), sale => this.ring('sale', sale)),
-    editDeal: () => this.withOne(this.live('deals'), deal => this.ring(deal.kind, deal)),
-    correctBuyPrice: () =>
-      this.withOne(
-        this.live('inventory').filter(item => !item.dealId),
-        item => {
-          const { buyCents } = this.editItem(item, { buyCents: this.price(), correctPast: true });
-          this.addedByHandCents += (buyCents - item.buyCents) * item.quantity;
+        this.live('deals').filter(deal => itemsOfDeal(this.ledger, deal).length < 3),
+        deal => {
+          this.aimedAt = [];
+          this.stock(deal, this.rows(deal));
         },
       ),
-    recountLot: () =>
-      this.withOne(
-        this.dealItems().filter(item => this.stockOf(item).left > 0),
-        item => this.editItem(item, { left: this.upTo(4) }),
+    editSale: () => this.withOne('orders', sale => this.ring('sale', sale)),
+    editDeal: () => this.withOne('deals', deal => this.ring(deal.kind, deal)),
+    editItem: () =>
+      this.withOne('inventory', item => this.editItem(item, { sellCents: this.price() })),
+    refund: () => {
+      this.withOne('orders', sale => (this.upTo(1) ? this.refund(sale) : this.refundPart(sale)));
+      this.aimedAt = [];
+    },
+    reprice: () =>
+      this.withStock(item =>
+        this.editItem(item, { buyCents: this.price(), correctPast: !this.upTo(1) }),
       ),
-    deleteLot: () => this.withOne(this.dealItems(), item => this.removeItem(item)),
-    deleteDeal: () => this.withOne(this.live('deals'), deal => this.remove(deal)),
+    buyMore: () =>
+      this.withStock((item, left) =>
+        this.editItem(item, { left: left + 1 + this.upTo(3), reason: 'bought' }),
+      ),
+    lose: () =>
+      this.withStock((item, left) =>
+        this.editItem(item, { left: this.upTo(left), reason: 'lost' }),
+      ),
+    recount: () =>
+      this.withStock(item => this.editItem(item, { left: this.upTo(4), reason: 'recount' })),
+    recountNone: () =>
+      this.withStock(item =>
+        this.apply(
+          changeStock(
+            this.ledger,
+            item,
+            { id: this.newId(), kind: 'recount', units: 0 },
+            this.moment,
+          ),
+        ),
+      ),
+    deleteSale: () => this.deleteOne('orders'),
+    deleteDeal: () => this.deleteOne('deals'),
+    deleteRefund: () => this.deleteOne('refunds'),
+    deleteCost: () => this.deleteOne('dailyCosts'),
+    undoStockChange: () => this.deleteOne('stockChanges'),
+    deleteItem: () => this.withOne('inventory', item => this.removeItem(item, !this.upTo(1))),
+    undo: () => {
+      this.aimedAt = this.last.steps.map(step => step.now[1].id);
+      this.undo();
+    },
   };
+
+  /** Makes a move. One that the rules refuse changes nothing, as on a screen. */
+  make(move: Move) {
+    this.aimedAt = [];
+    try {
+      this.moves[move]();
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
 }
 
 export type Move = keyof Trader['moves'];
 
-/** Runs `check` after each move of many random runs. A move that the rules refuse is skipped. */
-export function afterEveryMove(moves: Move[], check: (trader: Trader) => void, numRuns = 100) {
-  const run = fc.array(fc.constantFrom(...moves), { maxLength: 50, size: 'max' });
-  const property = fc.property(fc.nat(), run, (seed, names) => {
-    const trader = new Trader('device-a', seed);
-    for (const name of names) {
-      try {
-        trader.moves[name]();
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-      }
-      check(trader);
-    }
-  });
-  fc.assert(property, { seed: 2027, numRuns });
-}
+/** Every move, the everyday ones more often. */
+export const everyMove = [
+  ...Object.keys(new Trader().moves),
+  ...['addItem', 'buyIn', 'trade', 'stock', 'stock', 'stock', 'sell', 'sell', 'sell', 'refund'],
+] as Move[];

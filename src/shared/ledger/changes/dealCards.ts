@@ -65,7 +65,11 @@ export function stockDeal(
   if (itemsOfDeal(ledger, deal).some(item => item.batchId === batchId)) return [];
   const { costs, overCents } = spreadRows(ledger, deal, rows);
   if (overCents > 0 && rows.some(row => row.fixedCents)) {
-    throw new Refusal('The costs add up to more than the deal cost');
+    throw new Refusal(
+      deal.kind === 'buyin'
+        ? 'The costs add up to more than the deal cost'
+        : 'The costs add up to more than the trade cost. Link the cards that you gave, or put what you paid for them under Other cost',
+    );
   }
   const ids = itemIdsFor(
     ledger,

@@ -41,7 +41,7 @@ function putIn(pool: Pool, units: number, cents: number): void {
 
 /** The cost that a line keeps, since it was saved at another price than its card has. */
 function keptCost(item: InventoryItem, { line }: Take): number | undefined {
-  if (!line || item.dealId !== undefined) return undefined;
+  if (!line || line.costUnknown || item.dealId !== undefined) return undefined;
   return savedCostOf(line) === item.buyCents * line.units ? undefined : savedCostOf(line);
 }
 

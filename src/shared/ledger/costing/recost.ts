@@ -43,7 +43,9 @@ export function withCost<T extends StockEvent>(event: T, item: InventoryItem, co
   const keepsSaved = item.dealId === undefined && event.kind !== 'refund';
   return mapLines(event, line => {
     if (line.itemId !== item.id) return line;
-    const savedCents = keepsSaved ? savedCostOf(line) : cost.cents;
+    // A line that had no cost has none to keep, when another phone's copy of its card brings one.
+    const saved = line.costUnknown ? item.buyCents * line.units : savedCostOf(line);
+    const savedCents = keepsSaved ? saved : cost.cents;
     return updated(line, {
       ...caches,
       savedCents: savedCents === cost.cents ? undefined : savedCents,

@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import {
   exportOf,
   fileWith,
@@ -9,10 +8,6 @@ import {
   send,
 } from '../../../../test/exports';
 import { link, Shop } from '../../../../test/shop';
-import { Trader } from '../../../../test/trading';
-import { Refusal } from '../../utils/refusal';
-import { itemsOfDeal } from '../changes/items';
-import { isLive } from '../model/records';
 import { listStock } from '../reports/inventory';
 import { stillDue } from './merge';
 
@@ -33,6 +28,34 @@ describe('the merge rule', () => {
     const counts = { added: 1, addedDeleted: 1, updated: 2, deleting: 1, skipped: 1 };
     expect(await send(a, b)).toMatchObject(counts);
     expect(b.totals().revenueCents).toBe(400);
+  });
+
+  test('lists what it overwrites, deletions first, and stamps from the future', async () => {
+    const [a, b] = twoShops();
+    const [edited, deleted] = [a.sell(200), a.sell(300)];
+    expect((await send(a, b)).fromTheFuture).toEqual([]);
+    a.edit(edited, { amountCents: 250 });
+    a.on('2027-01-06', '14:00').remove(deleted);
+    const plan = await send(a, b);
+    expect(plan.overwrites).toMatchObject([
+      { was: ['orders', { id: deleted.id }], now: ['orders', { deletedAt: expect.any(String) }] },
+      { was: ['orders', { totalCents: 200 }], now: ['orders', { totalCents: 250 }] },
+    ]);
+    expect(plan.fromTheFuture).toMatchObject([['orders', { id: deleted.id }]]);
+  });
+
+  test('two versions with one stamp end the same on both devices', async () => {
+    const [a, b] = twoShops();
+    const sale = a.sell(100);
+    await send(a, b);
+    const [first, second] = [a, b].map((shop, at) =>
+      shop.on('2027-01-06', '13:00').edit(sale, { amountCents: 200 + at }),
+    );
+    expect(first.updatedAt).toBe(second.updatedAt);
+    const [fromA, fromB] = await Promise.all([a, b].map(shop => exportOf(shop.ledger)));
+    const plans = [await importInto(a, fromB), await importInto(b, fromA)];
+    expect(plans.map(plan => plan.updated).sort()).toEqual([0, 1]);
+    expect(recordsOf(a.ledger)).toEqual(recordsOf(b.ledger));
   });
 
   test('compares times as instants', async () => {
@@ -77,7 +100,7 @@ describe('the merge rule', () => {
     const plan = await planOf(b.ledger, await exportOf(a.ledger));
     b.on(b.today, '13:00').edit(order, { amountCents: 300 });
     expect(plan.updated).toBe(1);
-    expect(stillDue(b.ledger, plan.changes).entries).toEqual([]);
+    expect(stillDue(b.ledger, plan.changes).records).toEqual([]);
   });
 
   test('refuses one id on two kinds of record, in the file or across the two', async () => {
@@ -157,14 +180,16 @@ describe('stock across devices', () => {
     expect(a.totals().counts.sale).toBe(0);
   });
 
-  test('a deal stocked on both devices keeps both sets, and the summary says so', async () => {
+  test('the summary names a sale from a deal that was deleted, once', async () => {
     const [a, b] = twoShops();
     const deal = a.buyIn(1000);
+    const [item] = a.stock(deal, [{}]);
     await send(a, b);
-    a.stock(deal, [{}]);
-    b.stock(deal, [{}]);
-    expect((await send(a, b)).addedTwice).toEqual([deal]);
-    expect(itemsOfDeal(b.ledger, deal).items).toHaveLength(2);
+    a.remove(deal);
+    const sale = b.sell(2500, { links: [link(item)] });
+    expect((await send(a, b)).fromDeletedDeals).toMatchObject([{ id: sale.id }]);
+    expect((await send(b, a)).fromDeletedDeals).toMatchObject([{ id: sale.id }]);
+    expect([(await send(a, b)).fromDeletedDeals, a.profit(sale)]).toEqual([[], 1500]);
   });
 
   test('an item exported as sold comes back when its sale is deleted', async () => {
@@ -207,70 +232,4 @@ describe('stock across devices', () => {
       ).toEqual([]);
     }
   });
-});
-
-/** One of the trader's random moves, or an edit of any item, which may be another device's. */
-function act(shop: Trader, pick: number) {
-  const items = shop.ledger.items.values().filter(isLive);
-  const item = items[pick % items.length];
-  const moves = [
-    ...Object.values(shop.moves),
-    shop.moves.sell,
-    shop.moves.stock,
-    () => item && shop.editItem(item, { left: pick % 3, sellCents: pick }),
-    () => item && shop.removeItem(item),
-  ];
-  try {
-    moves[pick % moves.length]();
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-  }
-}
-
-test('devices with skewed clocks that edit and swap files in any order end up the same', async () => {
-  const step = fc.record({
-    device: fc.nat(2),
-    action: fc.nat(17),
-    pick: fc.noBias(fc.nat(5000)),
-  });
-  const skews = fc.array(fc.integer({ min: -2000, max: 2000 }), { minLength: 2, maxLength: 3 });
-  const steps = fc.array(step, { minLength: 20, maxLength: 70, size: 'max' });
-  const converges = fc.asyncProperty(skews, steps, async (minutes, script) => {
-    const shops = minutes.map((skew, at) => {
-      const shop = new Trader(`device-${at}`);
-      shop.now += skew * 60_000 + at;
-      return shop;
-    });
-    const files = [fileWith({ inventory: [plain.item] }), fileWith({ orders: [plain.order] })];
-    for (const { device, action, pick } of script) {
-      const shop = shops[device % shops.length];
-      const file = files[pick % files.length];
-      if (action < 12) act(shop, pick);
-      else if (action < 14) files.push(await exportOf(shop.ledger));
-      else if (action < 15) await send(shops[pick % shops.length], shop);
-      else await importInto(shop, file, action === 17 ? pick % 7 : undefined);
-    }
-
-    const versions = shops.flatMap(shop => shop.changes.flat().map(([, record]) => record));
-    const tied = versions.some(a =>
-      versions.some(b => a.id === b.id && a.updatedAt === b.updatedAt && a.deviceId !== b.deviceId),
-    );
-    fc.pre(!tied);
-
-    const [first, ...others] = shops;
-    for (const other of others) await send(other, first);
-    for (const other of others) await send(first, other);
-    const stockOf = (shop: Shop) =>
-      listStock(shop.ledger, { filter: 'all', sort: 'name', query: '', today: '2027-01-06' }).map(
-        ({ item, ...stock }) => [item.id, stock],
-      );
-    for (const other of others) {
-      expect(recordsOf(other.ledger)).toEqual(recordsOf(first.ledger));
-      expect(stockOf(other)).toEqual(stockOf(first));
-      expect({ ...other.totals(), deals: [] }).toEqual({ ...first.totals(), deals: [] });
-    }
-    const merged = recordsOf(first.ledger);
-    expect(versions.filter(({ id, updatedAt }) => merged[id][1].updatedAt < updatedAt)).toEqual([]);
-  });
-  await fc.assert(converges, { seed: 6, numRuns: 40 });
 });

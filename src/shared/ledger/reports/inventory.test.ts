@@ -2,6 +2,7 @@ import { link, Shop } from '../../../../test/shop';
 import { saveItem } from '../changes/items';
 import { hasFreeSlots, limitBrokenBy } from '../changes/limits';
 import { certaintyOf } from '../costing/profit';
+import { upgraded } from '../model/formats';
 import { listStock, stockTotals, suggestStock } from './inventory';
 
 let shop: Shop;
@@ -85,9 +86,10 @@ describe('an imported order with no lines', () => {
 
   test('with a cost basis and no items keeps it as a known cost', () => {
     const bare = { ...order, inventoryItemIds: [] };
-    shop.apply([['orders', bare]]);
+    shop.apply([upgraded(['orders', bare])]);
+    const read = shop.record(bare);
     const edited = shop.edit(bare, { notes: 'checked' });
-    expect([certaintyOf(bare), certaintyOf(edited)]).toEqual(['known', 'known']);
+    expect([certaintyOf(read), certaintyOf(edited)]).toEqual(['known', 'known']);
     expect(edited.costBasisCents).toBe(1777);
   });
 });
@@ -107,7 +109,7 @@ describe('free limits', () => {
     const { ledger } = shop;
     change();
     const entries = shop.changes.at(-1);
-    return limitBrokenBy(ledger, entries);
+    return limitBrokenBy(ledger, entries)?.what;
   }
 
   test.each(['sale', 'buyin', 'tradein'])('three of %s, and a delete frees a slot', kind => {
@@ -138,10 +140,20 @@ describe('free limits', () => {
     expect(brokenBy(() => shop.addItem())).toBe('item');
   });
 
+  test('no stock change is counted or blocked, not even more of a deal’s card', () => {
+    const [card] = shop.stock(shop.buyIn(100), [{}, {}, {}, {}]);
+    expect(brokenBy(() => shop.editItem(card, { left: 3, reason: 'bought' }))).toBeUndefined();
+    expect(brokenBy(() => shop.addItem())).toBeUndefined();
+    for (const reason of ['bought', 'lost', 'recount']) {
+      const left = reason === 'lost' ? 0 : 5;
+      expect(brokenBy(() => shop.editItem(card, { left, reason }))).toBeUndefined();
+    }
+  });
+
   test('saving a deleted item again needs a slot', () => {
     const [first] = [1, 2, 3, 4, 5, 6].map(() => shop.addItem());
     shop.removeItem(first);
     const entries = saveItem(shop.ledger, { ...first, left: 1 }, shop.moment);
-    expect(limitBrokenBy(shop.ledger, entries)).toBe('item');
+    expect(limitBrokenBy(shop.ledger, entries)).toEqual({ what: 'item', wanted: 1 });
   });
 });

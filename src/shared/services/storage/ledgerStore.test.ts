@@ -89,7 +89,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
       Object.assign(phone, { freeBytes: Infinity, after() {} });
       phone.unwritable.clear();
       phone.undeletable.clear();
-      const saved = await save();
+      const saved = (await save()).steps.map(step => step.now);
       await run.save([]);
       for (const { records, snapshot } of [run, await launched()]) {
         expect(records).toBe(storedText(shop.entries, saved));
@@ -161,7 +161,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
   );
 
   test('a newer format is refused and left untouched', async () => {
-    addTo(ledgerPath('header.jsonl'), lineOf({ format: 2 }));
+    addTo(ledgerPath('header.jsonl'), lineOf({ format: 3 }));
     phone.put(journalPath(), '\nsomething new');
     const files = new Map(phone.files);
     run = new StoreRun();

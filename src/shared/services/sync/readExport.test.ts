@@ -147,7 +147,7 @@ test.each(
     [Buffer.from(order({ notes: 'café' }), 'latin1'), 'not saved as UTF-8'],
     [order({}).slice(0, -40), 'stops part-way'],
     ['{"name":"package"}', 'The file has no “format”'],
-    [fileWith({ format: '1' }), 'has "1" as “format”, which must be the number 1'],
+    [fileWith({ format: '1' }), 'has "1" as “format”, which must be 1 or 2'],
     [fileWith({ orders: undefined }), 'The file has no “orders”'],
     [fileWith({ deals: {} }), '“deals”, which must be a list'],
     [fileWith({ currency: '$' }), 'a currency code such as USD'],
@@ -177,5 +177,5 @@ test.each(
 });
 
 test('a newer format asks for an update, whatever else it holds', async () => {
-  await expect(read('{"sales":[1],"format":2}')).rejects.toThrow(/format 2.*Update the app/);
+  await expect(read('{"sales":[1],"format":3}')).rejects.toThrow(/format 3.*Update the app/);
 });

@@ -17,6 +17,7 @@ import { salesAndTrades } from '../../../shared/ledger/reports/stockHistory';
 import { daysBetween } from '../../../shared/utils/days';
 import { counted } from '../../../shared/utils/text';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
+import { cardDetails } from '../../elements/records/cardText';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
 import { stockFlags } from '../../elements/records/stockText';
 import { TransactionRow } from '../../elements/records/TransactionRow';
@@ -64,7 +65,7 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
       <Card>
         <View style={flow.tight}>
           <Heading type="heading">{item.name}</Heading>
-          {!!item.setName && <Txt shade="inkSoft">{item.setName}</Txt>}
+          {cardDetails(item) !== '' && <Txt shade="inkSoft">{cardDetails(item)}</Txt>}
           <Badges flags={stockFlags(stock, today)} />
         </View>
         <FigureLine label="Buy price" value={cost(stock.buyCents)} />
@@ -80,7 +81,7 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
         <FigureLine
           total
           label="Potential profit"
-          value={money.show(stock.potentialCents)}
+          value={stock.costUnknown && stock.left > 0 ? 'Unknown' : money.show(stock.potentialCents)}
           note={stock.costUnknown && stock.left > 0 ? 'Its cost is unknown' : null}
         />
       </Card>

@@ -1,0 +1,123 @@
+import sortBy from 'lodash-es/sortBy';
+import sumBy from 'lodash-es/sumBy';
+
+// An accountant's reading of an exported file. It shares no code with the app.
+
+const live = records => (records ?? []).filter(record => record.deletedAt === null);
+const cost = lines => sumBy(lines ?? [], 'costCents');
+const flowOf = deal => (deal.kind === 'buyin' ? -deal.paidCents : deal.tradeDiffCents);
+const placeOf = record => `${record.dayKey} ${record.createdAt} ${record.id}`;
+
+/** Counts one item through the file, and prices each of its units at the buy price of its time. */
+function follow(item, records) {
+  const mine = record => record.lines?.find(line => line.itemId === item.id);
+  const sales = new Map(records.map(record => [record.id, record]));
+  const events = sortBy(
+    records.filter(record => record.itemId === item.id || mine(record)),
+    event => {
+      const sale = event.kind === 'refund' ? placeOf(sales.get(event.orderId)) : '';
+      return sale > placeOf(event) ? `${sale} ${placeOf(event)}` : placeOf(event);
+    },
+  );
+  const correction = events.findLastIndex(event => event.correctsPast);
+  let price = events[correction]?.buyCents ?? item.firstBuyCents ?? item.buyCents;
+  let onHand = item.firstQuantity ?? item.quantity;
+  const prices = new Set([price]);
+  const out = new Map();
+  const sums = { outCents: 0, outAtPrice: 0, cameBack: false };
+  events.forEach((event, at) => {
+    const { units, costCents = 0 } = mine(event) ?? event;
+    if (event.kind === 'price') {
+      if (at > correction) prices.add((price = event.buyCents));
+    } else if (event.kind === 'recount') onHand = units;
+    else if (event.kind === 'bought') onHand += units;
+    else if (event.kind === 'refund') {
+      const sale = out.get(event.orderId) ?? { units: 0, price: 0 };
+      const back = Math.min(units, sale.units);
+      sale.units -= back;
+      onHand += back;
+      sums.outCents -= costCents;
+      sums.outAtPrice -= back * sale.price;
+      sums.cameBack ||= back > 0;
+    } else {
+      out.set(event.id, { units, price });
+      onHand -= units;
+      sums.outCents += costCents;
+      sums.outAtPrice += units * price;
+    }
+  });
+  return { ...sums, onHand, price, prices: [...prices] };
+}
+
+/** The terms of the closing law, and each item's units and cost left. */
+export function audit(text: string) {
+  const file = JSON.parse(text);
+  const [orders, deals, changes] = [file.orders, file.deals, file.stockChanges].map(live);
+  const refunds = live(file.refunds).filter(({ orderId }) =>
+    orders.some(({ id }) => id === orderId),
+  );
+  const dailyCents = sumBy(live(file.dailyCosts), 'amountCents');
+  const revenueCents = sumBy(orders, 'totalCents') - sumBy(refunds, 'amountCents');
+  const netCostOf = deal => cost(deal.lines) - flowOf(deal);
+
+  const items = file.inventory.map(item => {
+    const run = follow(item, [...orders, ...deals, ...refunds, ...changes]);
+    const inLiveDeal = deals.some(deal => deal.id === item.dealId);
+    const shelved = item.deletedAt === null && (inLiveDeal || !item.dealId);
+    const left = shelved ? Math.max(0, run.onHand) : 0;
+    // A copy that came back keeps the price that it left with, so the item has no one price.
+    const mixed = !item.dealId && run.cameBack && run.prices.length > 1;
+    const leftCents = item.dealId
+      ? left > 0
+        ? item.lotCents - run.outCents
+        : 0
+      : left * run.price;
+    const byHandCents = item.dealId
+      ? inLiveDeal
+        ? 0
+        : run.outCents
+      : leftCents + (mixed ? run.outCents : run.outAtPrice);
+    return { ...run, id: item.id, dealId: item.dealId, left, leftCents, byHandCents, mixed };
+  });
+
+  return {
+    items,
+    revenueCents,
+    netCents:
+      revenueCents -
+      sumBy(orders, 'costBasisCents') +
+      sumBy(refunds, 'costBasisCents') -
+      sumBy(changes, change => change.costCents ?? 0) -
+      dailyCents,
+    tradeGainCents: sumBy(deals, deal => Math.max(0, -netCostOf(deal))),
+    /** For each deal. */
+    untracked: deals.map(
+      deal =>
+        Math.max(0, netCostOf(deal)) -
+        sumBy(items, item => (item.dealId === deal.id ? item.outCents + item.leftCents : 0)),
+    ),
+    moneyCents: revenueCents + sumBy(deals, flowOf) - dailyCents,
+    leftCents: sumBy(items, 'leftCents'),
+    byHandCents: sumBy(items, 'byHandCents'),
+  };
+}
+
+/** The file with every worked-out cost wiped, as though nothing had ever been costed. */
+export function withoutCaches(text: string) {
+  const file = JSON.parse(text);
+  const fromDeal = new Set(file.inventory.filter(item => item.dealId).map(item => item.id));
+  for (const item of file.inventory.filter(each => each.dealId)) {
+    if (item.lotWeight === undefined) item.fixedCents ??= item.lotCents;
+    Object.assign(item, { lotCents: 1, buyCents: 1, costUnknown: null });
+  }
+  for (const record of live([...file.orders, ...file.deals, ...(file.refunds ?? [])])) {
+    for (const line of record.lines ?? []) {
+      if (!fromDeal.has(line.itemId) && record.kind !== 'refund')
+        line.savedCents ??= line.costCents;
+      Object.assign(line, { costCents: 1, costUnknown: null, circular: null });
+    }
+    if (record.kind === 'refund') Object.assign(record, { costBasisCents: 1, voided: null });
+  }
+  for (const change of live(file.stockChanges)) if (change.kind === 'lost') change.costCents = 1;
+  return file;
+}
