@@ -19,18 +19,40 @@ function parsed(line: string): unknown {
   }
 }
 
+/** How many of the bad lines are not the start of a later, longer line. They are given by index. */
+function countUnhealed(lines: string[], bad: Set<number>): number {
+  const textOf = (at: number) => lines[at] ?? '';
+  // In sorted order, the lines that start with a line follow it directly.
+  const sorted = [...lines.keys()].sort((a, b) =>
+    textOf(a) === textOf(b) ? a - b : textOf(a) < textOf(b) ? -1 : 1,
+  );
+  /** Groups of lines that share a start, each with its last place in the file. Nearest on top. */
+  const groups: { text: string; last: number; lastLonger: number }[] = [];
+  let count = 0;
+  for (const at of sorted.reverse()) {
+    const group = { text: textOf(at), last: at, lastLonger: -1 };
+    for (let top = groups.at(-1); top?.text.startsWith(group.text); top = groups.at(-1)) {
+      const longer = top.text === group.text ? top.lastLonger : top.last;
+      group.lastLonger = Math.max(group.lastLonger, longer);
+      group.last = Math.max(group.last, top.last);
+      groups.pop();
+    }
+    groups.push(group);
+    if (bad.has(at) && group.lastLonger < at) count += 1;
+  }
+  return count;
+}
+
 /** A file's values, and how many lines are damaged. A torn line that was written again is not. */
 export function readLines<T>(text: string | null, isValid: (value: unknown) => value is T) {
   const lines = text?.split('\n') ?? [];
   const values: T[] = [];
-  let damaged = 0;
+  const bad = new Set<number>();
   lines.forEach((line, at) => {
     if (line === '') return;
     const value = parsed(line);
     if (isValid(value)) values.push(value);
-    else if (!lines.slice(at + 1).some(later => later !== line && later.startsWith(line))) {
-      damaged += 1;
-    }
+    else bad.add(at);
   });
-  return { values, damaged };
+  return { values, damaged: bad.size > 0 ? countUnhealed(lines, bad) : 0 };
 }
