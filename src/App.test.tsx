@@ -1,6 +1,9 @@
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { camera } from '../test/fakes/phoneCamera';
 import { phone } from '../test/fakes/phoneFiles';
 import { App } from './App';
+import { createAppStore } from './shared/redux/store';
 import { storedDraft } from './shared/services/drafts';
 import { defaultSettings, saveSettings } from './shared/services/settings';
 
@@ -21,14 +24,14 @@ async function tap(...names) {
 async function relaunch() {
   screen.unmount();
   phone.relaunch();
-  render(<App />);
+  render(<App store={createAppStore()} />);
 }
 
 describe.each(['ios', 'android'])('on the files of %s', platform => {
   beforeEach(async () => {
     phone.reset(platform);
     await saveSettings({ ...defaultSettings, deviceId: 'test-phone', setupDone: true });
-    render(<App />);
+    render(<App store={createAppStore()} />);
   });
 
   test('a sale is four taps, and is there after a restart', async () => {
@@ -61,4 +64,28 @@ describe.each(['ios', 'android'])('on the files of %s', platform => {
     await screen.findByText('Sale deleted', {}, patiently);
     expect(screen.getByTestId('today-revenue')).toHaveTextContent('$0.00');
   });
+});
+
+test('a remount behind the camera, with no kill, keeps the form and gets the shot', async () => {
+  phone.reset('android');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await saveSettings({ ...defaultSettings, deviceId: 'test-phone', setupDone: true });
+  let shoot;
+  camera.shots = [{ name: 'a' }];
+  camera.whileOpen = () => new Promise(resolve => (shoot = resolve));
+  render(<App />);
+  await tap('Complete Sale', '4', '5', 'Camera');
+  await waitFor(() => expect(camera.opened).toBe(1));
+
+  screen.unmount();
+  render(<App />);
+  await find('button', 'Done');
+  await act(async () => shoot());
+  await find('button', 'Photo 1 of 1');
+  await tap('Done');
+  await find('button', /^Sale, .*\$45\.00.*1 photo$/);
+  expect(screen.queryByText(/was kept/)).toBeNull();
+
+  await relaunch();
+  expect(await screen.findAllByRole('button', { name: /^Sale, .*1 photo$/ })).toHaveLength(1);
 });

@@ -1,14 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import once from 'lodash-es/once';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogHost } from './design-system/components/Dialog';
 import { SchemeContext } from './design-system/palette';
+import { TapGuard } from './design-system/touch/TapGuard';
 import { AppStack } from './navigation/AppStack';
 import { useAppSelector } from './shared/redux/hooks';
 import { launch } from './shared/redux/session/launch';
-import { createAppStore } from './shared/redux/store';
+import { createAppStore, type AppStore } from './shared/redux/store';
 import { LaunchGate } from './view/screens/Launch/LaunchGate';
 
 function Themed({ children }: { children: ReactNode }) {
@@ -23,24 +25,32 @@ function Themed({ children }: { children: ReactNode }) {
   );
 }
 
-function launchedStore() {
-  const store = createAppStore();
-  store.dispatch(launch());
-  return store;
-}
+/**
+ * Android can destroy and recreate the activity, as behind the camera, while JavaScript runs on.
+ * A second store would miss the shot and write to the first one's journal.
+ */
+const runtimeStore = once(createAppStore);
 
-export function App() {
-  const [store] = useState(launchedStore);
+export function App({ store = runtimeStore() }: { store?: AppStore }) {
+  // Until then the store holds what the last mount left, such as a form that has since changed.
+  const [launching, setLaunching] = useState(false);
+  useLayoutEffect(() => {
+    store.dispatch(launch());
+    setLaunching(true);
+  }, [store]);
+  if (!launching) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <GestureHandlerRootView>
         <Provider store={store}>
           <Themed>
-            <DialogHost>
-              <LaunchGate>
-                <AppStack />
-              </LaunchGate>
-            </DialogHost>
+            <TapGuard>
+              <DialogHost>
+                <LaunchGate>
+                  <AppStack />
+                </LaunchGate>
+              </DialogHost>
+            </TapGuard>
           </Themed>
         </Provider>
       </GestureHandlerRootView>

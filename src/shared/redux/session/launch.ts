@@ -1,6 +1,8 @@
 import type { Ledger } from '../../ledger/model/ledger';
+import { datedLists, lists, undatedLists } from '../../ledger/model/lists';
 import { prepareSearch } from '../../ledger/reports/history';
 import { storedDraft, type DraftTarget } from '../../services/drafts';
+import { takeDamageMessages } from '../../services/keyValue';
 import { deviceCurrency } from '../../services/locale';
 import { paced } from '../../services/pace';
 import { loadSettings } from '../../services/settings';
@@ -18,12 +20,24 @@ import { showProblem } from './toastSlice';
 /** A form whose record has changed since it opened was saved just before the app stopped. */
 function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: DraftTarget): boolean {
   const day = dayKey && ledger.days.get(dayKey);
-  const record = day ? (day.transactions.get(id) ?? day.costs.get(id)) : ledger.items.get(id);
+  const homes = day
+    ? datedLists.map(list => day[lists[list].home])
+    : undatedLists.map(list => ledger[lists[list].home]);
+  const record = homes.map(home => home.get(id)).find(Boolean);
   return (record?.updatedAt ?? null) !== updatedAt;
 }
 
-/** Reads just enough to sell: the settings, today, and any form that was left open. */
+/** Tells the seller of each small stored value that was found damaged and dropped. */
+export const reportDamagedValues = (): Thunk<void> => dispatch => {
+  for (const message of takeDamageMessages()) dispatch(showProblem(message));
+};
+
+/**
+ * Reads just enough to sell: the settings, today, and any form that was left open. It runs again,
+ * on the same store, each time that the screens are mounted.
+ */
 export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, store) => {
+  dispatch(sessionChanged({ phase: 'opening' }));
   try {
     await claimStorage(() => dispatch(sessionChanged({ phase: 'otherTab' })));
     const [settings, found] = await Promise.all([loadSettings(), storedDraft.read()]);
@@ -35,12 +49,13 @@ export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, sto
     );
     const saved = !!found && wasSaved(selectLedger(getState()), found.target);
     await dispatch(restoreForms(found, saved));
+    dispatch(reportDamagedValues());
     dispatch(sessionChanged({ phase: 'open', today }));
   } catch (error) {
     const failure =
       error instanceof Refusal
         ? error.message
-        : 'Storage could not be read or written. Nothing was changed. Free some space, then retry';
+        : 'The device could not read its storage. Nothing was changed. Retry, or restart the device';
     dispatch(sessionChanged({ phase: 'failed', failure }));
   }
 };

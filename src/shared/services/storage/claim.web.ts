@@ -1,13 +1,19 @@
+import { Refusal } from '../../utils/refusal';
+
 const LOCK = 'card-shop-point/writer';
 
 let claimed: Promise<void> | undefined;
 
 /** Makes this tab the only writer. While another holds the lock, it calls `onWait` and waits. */
-export function claimStorage(onWait: () => void): Promise<void> {
+export async function claimStorage(onWait: () => void): Promise<void> {
+  if (!isSecureContext) {
+    throw new Refusal(
+      'This address is plain HTTP, and a browser keeps records safely only over HTTPS. Open the app at an https:// address, or at localhost on the computer that serves it',
+    );
+  }
   claimed ??= new Promise((resolve, reject) => {
     const holdUntilClosed = () => {
       resolve();
-      navigator.storage.persist();
       return new Promise<never>(() => {});
     };
     navigator.locks
@@ -20,3 +26,6 @@ export function claimStorage(onWait: () => void): Promise<void> {
   });
   return claimed;
 }
+
+/** Asks the browser never to clear the app's storage by itself, and gives its answer. */
+export const keepStorage = (): Promise<boolean> => navigator.storage.persist().catch(() => false);
