@@ -1,7 +1,7 @@
 import type { PhotoOwner } from '../shared/ledger/photos/photos';
 import { useAppStore } from '../shared/redux/hooks';
 import { selectFormChanges } from '../shared/redux/photos/photoSlice';
-import { closePhotoForm } from '../shared/redux/photos/photoThunks';
+import { carryNotesOver, closePhotoForm } from '../shared/redux/photos/photoThunks';
 
 export type { PhotoOwner };
 
@@ -20,6 +20,10 @@ export function usePhotoDraft(owner: PhotoOwner | undefined) {
       return awaited || selectFormChanges(state, owner.ownerId).length > 0;
     },
     saved: closeAs('confirmed'),
+    /** The sheet is put on hold, and its photos wait with it. */
+    held() {
+      if (owner) store.dispatch(carryNotesOver(owner.ownerId));
+    },
     discarded: closeAs('discarded'),
   };
 }

@@ -24,6 +24,8 @@ const fresh = () => ({
   /** Runs while the picker is up. The answer waits for it. */
   whileOpen: async (): Promise<unknown> => undefined,
   opened: 0,
+  /** What it was last opened with. */
+  options: undefined as ImageLibraryOptions | undefined,
   /** Times that iOS opened a camera that it may not use. */
   blackScreens: 0,
 });
@@ -81,6 +83,7 @@ function assetOf(shot: Shot, options: ImageLibraryOptions, fromLibrary: boolean)
 }
 
 async function answer(options: ImageLibraryOptions, fromLibrary: boolean) {
+  camera.options = options;
   const call = (camera.opened += 1);
   // iOS holds the seller to the limit. Older Android pickers do not.
   const limit = !fromLibrary ? 1 : onIos() ? (options.selectionLimit ?? 1) || Infinity : Infinity;

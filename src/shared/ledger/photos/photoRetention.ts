@@ -23,11 +23,8 @@ function releaseTimes(ledger: Ledger): Map<string, number> {
   return times;
 }
 
-/**
- * The files that must stay: those of live photos, and of photos that were deleted, or whose record
- * was, less than 30 days ago. Only the whole ledger can tell.
- */
-export function filesToKeep(ledger: Ledger, now: number): Set<string> {
+/** By file name: when its photo, or that photo's record, was deleted. Never, while one is live. */
+function hiddenTimes(ledger: Ledger): Map<string, number> {
   const released = once(() => releaseTimes(ledger));
 
   /** An item of a deleted deal leaves inventory once no sale holds it either. */
@@ -42,12 +39,31 @@ export function filesToKeep(ledger: Ledger, now: number): Set<string> {
     return 'kind' in owner || owner.deletedAt !== null ? deletedAt(owner) : unlistedAt(owner);
   }
 
-  const names = new Set<string>();
+  const times = new Map<string, number>();
   for (const day of ledger.days.values()) {
     day.photos.forEach(photo => {
       // An import can change a row's `fileName`, which must not cost it its own file.
-      if (now - hiddenAt(photo) < KEEP_MS) names.add(photo.fileName).add(fileNameOf(photo.id));
+      for (const name of [photo.fileName, fileNameOf(photo.id)]) {
+        times.set(name, Math.max(times.get(name) ?? -Infinity, hiddenAt(photo)));
+      }
     });
   }
-  return names;
+  return times;
+}
+
+/** By file name: when a picture was first found with no row. */
+type Strays = Record<string, number>;
+
+/**
+ * Which files have had their 30 days. They count from a deletion or, for a picture that no row
+ * names, from when it was first found so: a restore may still bring its row.
+ */
+export function sortOutFiles(ledger: Ledger, names: string[], known: Strays, now: number) {
+  const hidden = hiddenTimes(ledger);
+  const strays: Strays = {};
+  const expired = names.filter(name => {
+    const since = hidden.get(name) ?? (strays[name] = known[name] ?? now);
+    return now - since >= KEEP_MS;
+  });
+  return { expired, strays };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { link, Shop } from '../../../../test/shop';
 import { stamp, tombstone } from '../model/stamps';
-import { filesToKeep } from './photoRetention';
+import { sortOutFiles } from './photoRetention';
 import { fileNameOf, photosByDay } from './photos';
 
 const DAY_MS = 86_400_000;
@@ -23,7 +23,7 @@ function attach(shop, owner, dayKey = owner.dayKey ?? shop.today) {
 
 const wall = shop => photosByDay(shop.ledger).map(day => [day.dayKey, ...day.photos]);
 const keeps = (shop, photo, days) =>
-  filesToKeep(shop.ledger, shop.now + days * DAY_MS).has(photo.fileName);
+  sortOutFiles(shop.ledger, [photo.fileName], {}, shop.now + days * DAY_MS).expired.length === 0;
 
 test('the wall is newest first, and shows only the photos of records that are shown', () => {
   const shop = new Shop().on('2027-01-04');

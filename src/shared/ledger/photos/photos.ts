@@ -46,6 +46,17 @@ export function isShown(ledger: Ledger, owner: OwnerRecord): boolean {
   return 'kind' in owner ? isLive(owner) : stockOf(ledger, owner).listed;
 }
 
+/** The photos that a backup is for: those that are not deleted, of records that are not either. */
+export function keptPhotos(ledger: Ledger): Photo[] {
+  return ledger.dayKeys.flatMap(dayKey =>
+    [...(ledger.days.get(dayKey)?.photos.values() ?? [])].filter(photo => {
+      if (!isLive(photo)) return false;
+      const owner = ownerOf(ledger, photo);
+      return !owner || isShown(ledger, owner);
+    }),
+  );
+}
+
 const NONE: Photo[] = [];
 const ordered = perObject((photos: Photo[]) => inTimeOrder(photos));
 

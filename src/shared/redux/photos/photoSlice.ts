@@ -48,7 +48,6 @@ export const photoSlice = createSlice({
       if (choosing?.ownerId === payload.ownerId && choosing.fate === 'undecided') {
         choosing.fate = payload.fate;
       }
-      delete state.notes[payload.ownerId];
     },
     noteAdded(state, { payload }: PayloadAction<{ ownerId: string; note: string }>) {
       const notes = state.notes[payload.ownerId] ?? [];

@@ -1,14 +1,16 @@
+import isEqual from 'lodash-es/isEqual';
 import partition from 'lodash-es/partition';
 import { outlivesForm } from '../../ledger/photos/photoChanges';
-import { filesToKeep } from '../../ledger/photos/photoRetention';
+import { sortOutFiles } from '../../ledger/photos/photoRetention';
 import { fileNameOf } from '../../ledger/photos/photos';
 import { photoFiles } from '../../services/photos/files';
+import { storedStrays } from '../../services/photos/pending';
 import { selectLedger } from '../ledger/selectors';
 import { selectKeptFormIds } from '../session/keptForms';
 import { loadHistory } from '../session/launch';
 import type { AppState, Thunk } from '../store';
 import { isAmong, photoActions, selectPhotoChanges } from './photoSlice';
-import { abandon, advance, restoreChanges } from './photoWork';
+import { advance, restoreChanges } from './photoWork';
 
 /** Every record is in memory, so one that cannot be found does not exist. */
 export const selectNothingMissing = ({ records }: AppState) =>
@@ -26,22 +28,24 @@ const recover = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   if (left.length === 0) return;
   const [wanted, unwanted] = partition(left, change => outlivesForm(selectLedger(state), change));
   dispatch(photoActions.changesConfirmed(wanted));
-  if (selectNothingMissing(state)) await dispatch(abandon(unwanted));
+  // Their files stay, like any with no row: it may be the ledger that is lost, not the form.
+  if (selectNothingMissing(state)) dispatch(photoActions.changesDropped(unwanted));
   await dispatch(advance());
 };
 
-/** Removes the files that no photo needs. Names come from the folder, never from a row. */
+/** Removes the files that have had their 30 days. Names come from the folder, never from a row. */
 const cleanUp = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   if (!(await dispatch(restoreChanges()))) return;
   // Listed before the state is read, so that a photo added meanwhile is in neither or in both.
-  const names = await photoFiles.list().catch(() => []);
+  const found = await Promise.all([photoFiles.list(), storedStrays.read()]).catch(() => null);
   const state = getState();
-  if (names.length === 0 || !selectNothingMissing(state)) return;
-  const keep = filesToKeep(selectLedger(state), Date.now());
-  for (const { id } of selectPhotoChanges(state)) keep.add(fileNameOf(id));
-  for (const name of names.filter(each => !keep.has(each))) {
-    await photoFiles.remove(name).catch(() => undefined);
-  }
+  if (!found || !selectNothingMissing(state)) return;
+  const waiting = new Set(selectPhotoChanges(state).map(({ id }) => fileNameOf(id)));
+  const names = found[0].filter(name => !waiting.has(name));
+  const known = found[1] ?? {};
+  const { expired, strays } = sortOutFiles(selectLedger(state), names, known, Date.now());
+  for (const name of expired) await photoFiles.remove(name).catch(() => undefined);
+  if (!isEqual(strays, known)) await storedStrays.write(strays).catch(() => undefined);
 };
 
 export const recoverAndCleanPhotos = (): Thunk<Promise<void>> => async dispatch => {

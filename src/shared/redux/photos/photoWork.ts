@@ -6,12 +6,12 @@ import {
 } from '../../ledger/photos/photoChanges';
 import { fileNameOf } from '../../ledger/photos/photos';
 import { photoFiles } from '../../services/photos/files';
-import { storedPhotoChanges } from '../../services/photos/pending';
+import { storedChoosing, storedPhotoChanges } from '../../services/photos/pending';
 import { PhotoError, type PhotoFault } from '../../services/photos/types';
 import { createQueue } from '../../services/queue';
 import { perObject } from '../../utils/memo';
 import { commit } from '../ledger/commit';
-import { loadHistory } from '../session/launch';
+import { loadHistory, reportDamagedValues } from '../session/launch';
 import { dismissProblem, showProblem } from '../session/toastSlice';
 import type { Thunk } from '../store';
 import { photoActions, selectPhotoChanges } from './photoSlice';
@@ -20,6 +20,9 @@ type Work = Thunk<Promise<void>>;
 
 const NOT_JOINED =
   'Photo changes are kept, but could not be stored with their record yet. Free some space';
+
+const CUT_SHORT =
+  'The app was closed while the camera or library was open, so no photo from it was kept';
 
 const faultTexts: Record<PhotoFault, string> = {
   unreadable: 'it could not be read',
@@ -42,8 +45,15 @@ const photoQueuesOf = perObject((_store: object) => ({
 /** Reads back, once, the changes that the last run left. Null while they cannot be read. */
 export const restoreChanges = (): Thunk<Promise<PhotoChange[] | null>> => (dispatch, _, store) => {
   const queues = photoQueuesOf(store);
-  queues.restoring ??= storedPhotoChanges.read().then(
-    found => dispatch(photoActions.changesStaged(found ?? [])).payload,
+  queues.restoring ??= Promise.all([storedPhotoChanges.read(), storedChoosing.read()]).then(
+    ([found, wasChoosing]) => {
+      dispatch(reportDamagedValues());
+      if (wasChoosing) {
+        dispatch(showProblem(CUT_SHORT));
+        storedChoosing.remove().catch(() => undefined);
+      }
+      return dispatch(photoActions.changesStaged(found ?? [])).payload;
+    },
     () => {
       queues.restoring = undefined;
       return null;
@@ -53,14 +63,18 @@ export const restoreChanges = (): Thunk<Promise<PhotoChange[] | null>> => (dispa
 };
 
 /** If this fails, the changes still reach their record from memory. */
-const storeChanges = (): Work => async (dispatch, getState) => {
+export const storeChanges = (): Work => async (dispatch, getState) => {
   if (!(await dispatch(restoreChanges()))) return;
   await storedPhotoChanges.write(selectPhotoChanges(getState())).catch(() => undefined);
 };
 
 /** Tells the seller inside the form while it is open, and on the screen in front otherwise. */
-export const report = (to: Pick<PhotoChange, 'ownerId' | 'confirmed'>, note: string) =>
-  to.confirmed ? showProblem(note) : photoActions.noteAdded({ ownerId: to.ownerId, note });
+export const report =
+  ({ ownerId, confirmed }: Pick<PhotoChange, 'ownerId' | 'confirmed'>, note: string): Thunk<void> =>
+  (dispatch, getState) => {
+    const held = getState().session.held.some(({ target }) => target.id === ownerId);
+    dispatch(confirmed || held ? showProblem(note) : photoActions.noteAdded({ ownerId, note }));
+  };
 
 /** Clears temporary storage of whatever no photo is waiting on. */
 const sweepSources = (): Work => async (dispatch, getState) => {

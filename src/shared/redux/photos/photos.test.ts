@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { camera } from '../../../../test/fakes/phoneCamera';
-import { phone } from '../../../../test/fakes/phoneFiles';
+import { library, phone } from '../../../../test/fakes/phoneFiles';
 import { Shop } from '../../../../test/shop';
 import { findOwner, photosOf } from '../../ledger/photos/photos';
 import { storedDraft } from '../../services/drafts';
@@ -9,11 +9,11 @@ import { photoFiles } from '../../services/photos/files';
 import { photoSources } from '../../services/photos/sources';
 import { dayKeyAt } from '../../utils/days';
 import { commit } from '../ledger/commit';
-import { removeTransaction, storeTransaction } from '../ledger/recordThunks';
+import { removeRecord, storeTransaction, undo } from '../ledger/recordThunks';
 import { launch } from '../session/launch';
 import { createAppStore } from '../store';
 import { selectAttached } from './photoSlice';
-import { choosePhotos, closePhotoForm, removePhoto } from './photoThunks';
+import { choosePhotos, closePhotoForm, removePhoto, undoFormRemoval } from './photoThunks';
 import { recoverAndCleanPhotos } from './photoUpkeep';
 
 const DAY_MS = 86_400_000;
@@ -38,6 +38,7 @@ async function start() {
 
 const owner = () => ({ ownerType: 'order', ownerId: sale.id });
 const ledger = () => app.getState().records.ledger;
+const problems = () => app.getState().toasts.problems;
 const notes = () => app.getState().photos.notes[sale.id];
 
 /** The sale's sheet, which keeps its draft as the real one does. */
@@ -140,14 +141,47 @@ describe.each(['ios', 'android'])('photos on %s', platform => {
     expect(notes()).toEqual(names.map(name => expect.stringContaining(`${name} was not added`)));
     await done();
     expect(await pictures()).toEqual(['b.jpg 2048x1536']);
+    expect(problems()).toEqual(names.map(name => expect.stringContaining(name)));
     expect(temporaryPaths()).toEqual([]);
   });
 
   test('a record takes 50, even from a picker that ignores the limit', async () => {
     await choose('library', shots(...Array(53).keys()));
-    expect(notes()).toEqual(platform === 'ios' ? undefined : [expect.stringMatching(/^3 photos/)]);
+    // iOS decodes them all at once.
+    expect(photoPaths()).toHaveLength(platform === 'ios' ? 10 : 50);
+    while (photoPaths().length < 50) await choose('library', shots(...Array(7).keys()));
     await done();
     expect(photoPaths()).toHaveLength(50);
+    expect(problems()).toEqual(platform === 'ios' ? [] : [expect.stringMatching(/^3 photos left/)]);
+  });
+
+  test('the camera opens full screen, and a finished pick is not reported at the next launch', async () => {
+    await choose('camera', shots('a'));
+    expect(camera.options.presentationStyle).toBe('fullScreen');
+    await start();
+    expect(problems()).toEqual([]);
+  });
+
+  test('a removal in a form can be undone, of a new photo or a stored one', async () => {
+    await choose('camera', shots('a'));
+    await done();
+    await choose('library', shots('b', 'c'));
+    const [a, b, c] = selectAttached(app.getState(), sale.id);
+    for (const { id } of [a, b, c]) await app.dispatch(removePhoto(sheet(), id));
+    for (const { id } of [a, b]) await app.dispatch(undoFormRemoval(id));
+    await done();
+    expect(await pictures()).toEqual(['a 2048x1536', 'b 2048x1536']);
+  });
+
+  test('a removal from a saved record offers Undo, which brings the picture back', async () => {
+    await choose('library', shots('a', 'b'));
+    await done();
+    await app.dispatch(removePhoto(owner(), photosOf(ledger(), sale.id)[0].id));
+    const { change } = app.getState().toasts.toast;
+    await app.dispatch(recoverAndCleanPhotos());
+    expect(await pictures()).toEqual(['b 2048x1536']);
+    await app.dispatch(undo(change));
+    expect(await pictures()).toEqual(['a 2048x1536', 'b 2048x1536']);
   });
 
   test('Done while the picker is still resizing loses nothing, and hides no failure', async () => {
@@ -171,6 +205,7 @@ describe.each(['ios', 'android'])('photos on %s', platform => {
     choose('camera', shots('b'));
     await start();
     expect(app.getState().session.draft.target.id).toBe(sale.id);
+    expect(problems()).toEqual([expect.stringContaining('no photo from it was kept')]);
     expect(await pictures(selectAttached(app.getState(), sale.id))).toEqual(['a 2048x1536']);
     expect(temporaryPaths()).toEqual([]);
     await done();
@@ -194,11 +229,24 @@ describe.each(['ios', 'android'])('photos on %s', platform => {
     }
   });
 
-  test('an abandoned draft leaves nothing behind', async () => {
+  test.each([
+    ['an abandoned draft', () => storedDraft.remove()],
+    ['a torn draft', () => storage.setItem('draft', '{"route":{"na')],
+    ['a lost ledger', () => done().then(() => library.unlink(`${phone.documents}/ledger`))],
+  ])('the picture of %s waits 30 days from when it is found so', async (_, lose) => {
     await choose('library', shots('a'));
-    await storedDraft.remove();
-    await start();
-    expect(photoPaths()).toEqual([]);
+    await lose();
+    const found = Date.now() + 100 * DAY_MS;
+    for (const [days, left] of [
+      [0, 1],
+      [0, 1],
+      [29.99, 1],
+      [30.01, 0],
+    ]) {
+      jest.spyOn(Date, 'now').mockReturnValue(found + days * DAY_MS);
+      await start();
+      expect(photoPaths()).toHaveLength(left);
+    }
   });
 
   test.each([
@@ -235,7 +283,7 @@ describe.each(['ios', 'android'])('photos on %s', platform => {
   test('go 30 days after their sale, but never while part of the ledger is missing', async () => {
     await choose('camera', shots('a'));
     await done();
-    await app.dispatch(removeTransaction(sale));
+    await app.dispatch(removeRecord(['orders', sale]));
     const deleted = Date.now();
     const filesAfter = async days => {
       jest.spyOn(Date, 'now').mockReturnValue(deleted + days * DAY_MS);
@@ -259,7 +307,7 @@ describe.each(['ios', 'android'])('photos on %s', platform => {
     const [photo] = photosOf(ledger(), sale.id);
     const outside = '../ledger/header.jsonl';
     const deletedAt = '2020-01-01T00:00:00.000Z';
-    const rows = [photo.fileName, outside].map((fileName, id) => [
+    const rows = [photo.fileName, 'header.jsonl'].map((fileName, id) => [
       'photos',
       { ...photo, id: `imported-${id}`, fileName, deletedAt },
     ]);

@@ -1,10 +1,10 @@
 import { openDB, type DBSchema } from 'idb';
 import once from 'lodash-es/once';
 import type { PhotoSize } from '../../ledger/photos/photos';
-import type { Rendition } from './types';
 
 interface PhotoSchema extends DBSchema {
-  photos: { key: string; value: Record<Rendition, Blob> & { size: PhotoSize } };
+  /** One from a backup has only `full` until it is first shown. */
+  photos: { key: string; value: { full: Blob; thumbnail?: Blob; size?: PhotoSize } };
   /** Originals wait here until they are resized, so closing the tab does not lose them. */
   sources: { key: string; value: Blob };
 }

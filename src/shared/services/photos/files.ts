@@ -5,8 +5,11 @@ import {
   mkdir,
   moveFile,
   readdir,
+  readFile,
+  stat,
   TemporaryDirectoryPath,
   unlink,
+  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { isPhotoFile } from '../../ledger/photos/photos';
@@ -14,6 +17,8 @@ import { openFolder } from '../storage/folder';
 import { PhotoError, type PhotoFiles } from './types';
 
 const FOLDER = 'photos';
+/** A picture from a backup has this name until all of it is written. */
+const ARRIVING = 'arriving.part';
 
 /** How the picker names its files on Android, and on iOS. */
 const PICKER_FILE = /^rn_image_picker_lib_temp_|^[0-9A-F-]{36}\.(jpg|png|gif)$/;
@@ -23,9 +28,14 @@ const photoFolder = () => `${DocumentDirectoryPath}/${FOLDER}`;
 const pickerFolder = () =>
   Platform.OS === 'android' ? CachesDirectoryPath : TemporaryDirectoryPath;
 
+function pathOf(fileName: string): string {
+  if (!isPhotoFile(fileName)) throw new Error(`${fileName} is not a photo's name`);
+  return `${photoFolder()}/${fileName}`;
+}
+
 export const photoFiles: PhotoFiles = {
   async takeIn({ source, size }, fileName) {
-    const [from, to] = [`${pickerFolder()}/${source}`, `${photoFolder()}/${fileName}`];
+    const [from, to] = [`${pickerFolder()}/${source}`, pathOf(fileName)];
     if (!size) throw new PhotoError('notImage');
     if (!(await exists(from))) {
       if (await exists(to)) return size;
@@ -44,7 +54,21 @@ export const photoFiles: PhotoFiles = {
   // One file serves both renditions: `Image` decodes it at the size at which it is drawn.
   async open(fileName) {
     if (!isPhotoFile(fileName)) return null;
-    return { uri: encodeURI(`file://${photoFolder()}/${fileName}`), release() {} };
+    return { uri: encodeURI(`file://${pathOf(fileName)}`), release() {} };
+  },
+  has: async fileName => isPhotoFile(fileName) && exists(pathOf(fileName)),
+  sizeOf: async fileName => Number((await stat(pathOf(fileName))).size),
+  read: async fileName => ({ bytes: atob(await readFile(pathOf(fileName), 'base64')) }),
+  async restore(fileName, bytes) {
+    const arriving = `${photoFolder()}/${ARRIVING}`;
+    try {
+      await mkdir(photoFolder());
+      await writeFile(arriving, btoa(bytes), 'base64');
+      await moveFile(arriving, pathOf(fileName));
+    } catch (error) {
+      await unlink(arriving).catch(() => undefined);
+      throw error;
+    }
   },
   list: async () => (await openFolder(FOLDER).list()).filter(isPhotoFile),
   async remove(fileName) {

@@ -1,3 +1,5 @@
+import { createQueue } from '../queue';
+import { blobOfBytes, bytesOfBlob } from '../sync/blobs.web';
 import { photoDatabase } from './database.web';
 import { JPEG_QUALITY, LONG_SIDE, PhotoError, type PhotoFiles } from './types';
 
@@ -38,11 +40,28 @@ async function renditionsOf(original: Blob) {
   }
 }
 
+/** One at a time, since each decodes a whole picture. */
+const thumbnailQueue = createQueue();
+
+async function addThumbnail(fileName: string, full: Blob): Promise<Blob> {
+  const image = await createImageBitmap(full);
+  const thumbnail = await jpegOf(shrunk(image, THUMBNAIL_SIDE)).finally(() => image.close());
+  // It is made again next time if there is no room for it.
+  await (await photoDatabase()).put('photos', { full, thumbnail }, fileName).catch(() => undefined);
+  return thumbnail;
+}
+
+async function fullOf(fileName: string): Promise<Blob> {
+  const photo = await (await photoDatabase()).get('photos', fileName);
+  if (!photo) throw new PhotoError('lost');
+  return photo.full;
+}
+
 export const photoFiles: PhotoFiles = {
   async takeIn({ source }, fileName) {
     const db = await photoDatabase();
     const stored = await db.get('photos', fileName);
-    if (stored) return stored.size;
+    if (stored?.size) return stored.size;
     const original = await db.get('sources', source);
     if (!original) throw new PhotoError('lost');
     const photo = await renditionsOf(original);
@@ -61,8 +80,20 @@ export const photoFiles: PhotoFiles = {
   async open(fileName, rendition) {
     const photo = await (await photoDatabase()).get('photos', fileName);
     if (!photo) return null;
-    const uri = URL.createObjectURL(photo[rendition]);
+    const blob =
+      photo[rendition] ?? (await thumbnailQueue(() => addThumbnail(fileName, photo.full)));
+    const uri = URL.createObjectURL(blob);
     return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+  has: async fileName => (await (await photoDatabase()).count('photos', fileName)) > 0,
+  sizeOf: async fileName => (await fullOf(fileName)).size,
+  async read(fileName) {
+    const stored = await fullOf(fileName);
+    return { bytes: await bytesOfBlob(stored), stored };
+  },
+  async restore(fileName, bytes) {
+    const full = blobOfBytes(bytes, 'image/jpeg');
+    await (await photoDatabase()).put('photos', { full }, fileName);
   },
   list: async () => (await photoDatabase()).getAllKeys('photos'),
   remove: async fileName => (await photoDatabase()).delete('photos', fileName),

@@ -17,6 +17,9 @@ const resizing: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
+/** iOS decodes a whole selection at once, at full size: about 50 MB for each 12-megapixel photo. */
+const IOS_PICK_LIMIT = 10;
+
 const cameraPermission = () =>
   Platform.OS === 'android' ? PERMISSIONS.ANDROID.CAMERA : PERMISSIONS.IOS.CAMERA;
 
@@ -40,7 +43,11 @@ export const photoSources: PhotoSources = {
     const access = await request(cameraPermission());
     if (access === 'unavailable') return { obstacle: 'restricted' };
     if (access !== 'granted') return { obstacle: 'denied' };
-    const { errorCode, assets = [] } = await launchCamera({ ...resizing, cameraType: 'back' });
+    const { errorCode, assets = [] } = await launchCamera({
+      ...resizing,
+      cameraType: 'back',
+      presentationStyle: 'fullScreen',
+    });
     if (errorCode === 'camera_unavailable') return { obstacle: 'noCamera' };
     return errorCode ? { obstacle: 'cameraFailed' } : choiceOf(assets, room, () => 'The new photo');
   },
@@ -49,7 +56,7 @@ export const photoSources: PhotoSources = {
     await mayLeave;
     const { errorCode, assets = [] } = await launchImageLibrary({
       ...resizing,
-      selectionLimit: room,
+      selectionLimit: Platform.OS === 'ios' ? Math.min(room, IOS_PICK_LIMIT) : room,
     });
     if (errorCode) return { obstacle: 'libraryFailed' };
     // Only Android tells a photo's own name.

@@ -61,6 +61,13 @@ export interface PhotoFiles {
   takeIn(picked: Picked, fileName: string): Promise<PhotoSize>;
   /** An address for an `Image`, to be released after use. Null for a file known to be missing. */
   open(fileName: string, rendition: Rendition): Promise<{ uri: string; release(): void } | null>;
+  has(fileName: string): Promise<boolean>;
+  /** In bytes. */
+  sizeOf(fileName: string): Promise<number>;
+  /** A picture's bytes, one character each, and in a browser the blob that holds them. */
+  read(fileName: string): Promise<{ bytes: string; stored?: Blob }>;
+  /** Stores a picture from a backup, whole or not at all. */
+  restore(fileName: string, bytes: string): Promise<void>;
   list(): Promise<string[]>;
   remove(fileName: string): Promise<void>;
   listSources(): Promise<string[]>;

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
-import { useAsk } from '../../../design-system/components/Dialog';
+import { ErrorSpot } from '../../../design-system/components/FormScroll';
 import { Notice } from '../../../design-system/components/Notice';
 import { ProgressBar } from '../../../design-system/components/ProgressBar';
 import { flow } from '../../../design-system/layout';
@@ -12,16 +12,13 @@ import { sizes, space } from '../../../design-system/tokens/space';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectAttached } from '../../../shared/redux/photos/photoSlice';
-import {
-  choosePhotos,
-  removePhoto,
-  type PhotoPlace,
-} from '../../../shared/redux/photos/photoThunks';
+import { choosePhotos, type PhotoPlace } from '../../../shared/redux/photos/photoThunks';
 import { photoSources } from '../../../shared/services/photos/sources';
 import type { CameraFeed, Chooser, Obstacle } from '../../../shared/services/photos/types';
 import { counted } from '../../../shared/utils/text';
 import { ObstacleNotice } from './ObstacleNotice';
 import { Thumbnails } from './Thumbnails';
+import { usePhotoRemoval } from './usePhotoRemoval';
 import { Viewfinder } from './Viewfinder';
 
 const slots = [
@@ -42,7 +39,7 @@ export function Attachments(place: PhotoPlace) {
   const { ownerId, keepForm } = place;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const ask = useAsk();
+  const { remove, undo } = usePhotoRemoval(place);
   const photos = useAppSelector(state => selectAttached(state, ownerId));
   const notes = useAppSelector(state => state.photos.notes[ownerId]);
   const choosing = useAppSelector(state => state.photos.choosing !== null);
@@ -71,17 +68,6 @@ export function Attachments(place: PhotoPlace) {
     setFeed(opened.feed);
   }
 
-  async function remove(photoId: string) {
-    const sure =
-      keepForm ??
-      (await ask({
-        title: 'Remove this photo?',
-        message: 'The record and its other photos stay.',
-        answers: [{ label: 'Remove', variant: 'danger' }],
-      }));
-    if (sure) dispatch(removePhoto(place, photoId));
-  }
-
   function open(photoId: string) {
     Keyboard.dismiss();
     navigation.navigate('PhotoViewer', { photoId, ownerId });
@@ -92,15 +78,7 @@ export function Attachments(place: PhotoPlace) {
     <View style={styles.stack}>
       {photos.length > 0 && <Thumbnails photos={photos} onOpen={open} onRemove={remove} />}
       {copying > 0 && <CopyProgress left={copying} />}
-      {obstacle && (
-        <ObstacleNotice
-          key={obstacle}
-          obstacle={obstacle}
-          beforeLeaving={keepForm}
-          onCleared={() => setObstacle(undefined)}
-        />
-      )}
-      {feed ? (
+      {feed && (
         <Viewfinder
           feed={feed}
           photos={photos}
@@ -109,10 +87,28 @@ export function Attachments(place: PhotoPlace) {
         >
           {messages}
         </Viewfinder>
-      ) : (
-        messages
       )}
-      {/* Last, so that a message appears where the seller has just tapped, and not out of sight. */}
+      {!feed && (messages || obstacle || undo) && (
+        // A new key brings each new message into sight.
+        <ErrorSpot key={[notes, obstacle, !undo].join()}>
+          <View style={styles.stack}>
+            {undo && (
+              <Notice message="Photo removed">
+                <Button label="Undo" size="small" onPress={undo} />
+              </Notice>
+            )}
+            {messages}
+            {obstacle && (
+              <ObstacleNotice
+                key={obstacle}
+                obstacle={obstacle}
+                beforeLeaving={keepForm}
+                onCleared={() => setObstacle(undefined)}
+              />
+            )}
+          </View>
+        </ErrorSpot>
+      )}
       <View style={flow.wrap}>
         {slots.map(({ label, glyph, chooser }) => (
           <Button

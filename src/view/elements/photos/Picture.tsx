@@ -47,7 +47,8 @@ function StoredPicture({ photo: { fileName }, rendition, oversize = 1, onMissing
           <>
             <Txt type="title">{MISSING}</Txt>
             <Txt shade="inkSoft" align="center">
-              Pictures stay on the device that took them. Sync carries only the record.
+              An export carries only the record. To bring the picture, use Back up with photos on
+              the device that has it, and import that file here.
             </Txt>
           </>
         )}

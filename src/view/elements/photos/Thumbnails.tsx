@@ -14,12 +14,14 @@ const SIDE = 96;
 
 interface Props {
   photos: AttachedPhoto[];
+  /** What a screen reader calls each. */
+  noun?: string;
   onOpen: (photoId: string) => void;
-  onRemove: (photoId: string) => void;
+  onRemove?: (photo: AttachedPhoto) => void;
 }
 
 /** A strip of photos, which scrolls to the ones that are added. */
-export function Thumbnails({ photos, onOpen, onRemove }: Props) {
+export function Thumbnails({ photos, noun = 'Photo', onOpen, onRemove }: Props) {
   const { scrim } = usePalette();
   const strip = useRef<ScrollView>(null);
   const count = useRef(photos.length);
@@ -41,19 +43,21 @@ export function Thumbnails({ photos, onOpen, onRemove }: Props) {
         <View key={photo.id}>
           <PhotoTile
             photo={photo}
-            label={`Photo ${at + 1} of ${photos.length}`}
+            label={`${noun} ${at + 1} of ${photos.length}`}
             side={SIDE}
             onPress={() => onOpen(photo.id)}
           />
-          <Touch
-            label={`Remove photo ${at + 1}`}
-            onPress={() => onRemove(photo.id)}
-            style={styles.remove}
-          >
-            <View style={[styles.disc, { backgroundColor: scrim }]}>
-              <Icon glyph={X} shade="onFill" size={16} />
-            </View>
-          </Touch>
+          {onRemove && (
+            <Touch
+              label={`Remove photo ${at + 1}`}
+              onPress={() => onRemove(photo)}
+              style={styles.remove}
+            >
+              <View style={[styles.disc, { backgroundColor: scrim }]}>
+                <Icon glyph={X} shade="onFill" size={16} />
+              </View>
+            </Touch>
+          )}
         </View>
       ))}
     </ScrollView>

@@ -149,7 +149,7 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
 }
 
 export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>) {
-  const { ownerId } = route.params;
+  const { ownerId, fromCard } = route.params;
   const ledger = useLedger();
   const focused = useIsFocused();
   const attached = useAppSelector(state => (ownerId ? selectAttached(state, ownerId) : null));
@@ -168,7 +168,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
 
   function openOwner(owner: OwnerRecord) {
     // One record's photos are opened from that record, which is still underneath.
-    if (ownerId) navigation.goBack();
+    if (ownerId && !fromCard) navigation.goBack();
     else if ('kind' in owner) navigation.push('Record', { id: owner.id, dayKey: owner.dayKey });
     else navigation.push('Item', { id: owner.id });
   }

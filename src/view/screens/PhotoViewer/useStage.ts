@@ -1,9 +1,17 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { motion } from '../../../design-system/tokens/motion';
 import type { PhotoSize } from '../../../shared/ledger/photos/photos';
-import { AT_REST, swipeOf, withinBounds, zoomedAbout, type Point, type Pose } from './zoom';
+import {
+  AT_REST,
+  restaged,
+  swipeOf,
+  withinBounds,
+  zoomedAbout,
+  type Point,
+  type Pose,
+} from './zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 /** How much of a drag past the first or last photo is followed. */
@@ -50,6 +58,15 @@ export function useStage({ stage, photo, has, onTurn, onClose, onTap }: Options)
     }
     setZoomed(pose.current.scale > 1);
   }
+
+  const lastStage = useRef(stage);
+  const onStageChange = useEffectEvent(() => {
+    if (pose.current.scale > 1) {
+      place(restaged(pose.current, photo, lastStage.current, stage), 'now');
+    }
+    lastStage.current = stage;
+  });
+  useEffect(() => onStageChange(), [stage.width, stage.height]);
 
   const movedBy = (x: number, y: number) => ({
     ...pose.current,

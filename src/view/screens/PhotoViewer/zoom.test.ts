@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { swipeOf, withinBounds, zoomedAbout } from './zoom';
+import { restaged, swipeOf, withinBounds, zoomedAbout } from './zoom';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const sizes = fc.record({ width: between(100, 2048), height: between(100, 2048) });
@@ -34,6 +34,17 @@ test('along each axis a photo either covers the stage or is centred on it', () =
     }),
     { seed: 4 },
   );
+});
+
+test('turning the device keeps the middle of a zoomed photo, as far as its edges allow', () => {
+  const photo = { width: 1500, height: 2000 };
+  const [upright, sideways] = [
+    { width: 390, height: 844 },
+    { width: 844, height: 390 },
+  ];
+  const turned = (x, y, scale) => restaged({ scale, x, y }, photo, upright, sideways);
+  expect(turned(100, 200, 5)).toEqual({ scale: 5, x: expect.closeTo(75), y: expect.closeTo(150) });
+  expect(turned(290, 0, 2.5).x).toBe(0);
 });
 
 test.each([

@@ -15,14 +15,20 @@ export interface Pose extends Point {
 
 export const AT_REST: Pose = { scale: 1, x: 0, y: 0 };
 
-/** The nearest pose in which no edge of a zoomed photo has come inside the stage. */
-export function withinBounds(pose: Pose, photo: PhotoSize, stage: PhotoSize): Pose {
-  const scale = clamp(pose.scale, 1, MAX_SCALE);
+/** The size at which a photo just fits the stage. */
+function fitted(photo: PhotoSize, stage: PhotoSize): PhotoSize {
   // An imported row may have no usable size.
   const { width, height } = photo.width > 0 && photo.height > 0 ? photo : stage;
   const fit = Math.min(stage.width / width, stage.height / height);
+  return { width: width * fit, height: height * fit };
+}
+
+/** The nearest pose in which no edge of a zoomed photo has come inside the stage. */
+export function withinBounds(pose: Pose, photo: PhotoSize, stage: PhotoSize): Pose {
+  const scale = clamp(pose.scale, 1, MAX_SCALE);
+  const { width, height } = fitted(photo, stage);
   const held = (offset: number, side: number, room: number) => {
-    const slack = Math.max(0, (side * fit * scale - room) / 2);
+    const slack = Math.max(0, (side * scale - room) / 2);
     return clamp(offset, -slack, slack);
   };
   return { scale, x: held(pose.x, width, stage.width), y: held(pose.y, height, stage.height) };
@@ -43,4 +49,10 @@ export function zoomedAbout(pose: Pose, factor: number, focus: Point, stage: Pho
 export function swipeOf(distance: number, velocity: number, span: number): number {
   const reach = distance + velocity * 0.15;
   return Math.abs(reach) > span / 4 && reach * distance > 0 ? Math.sign(distance) : 0;
+}
+
+/** The pose on a stage of another size, with the same part of the photo in the middle. */
+export function restaged(pose: Pose, photo: PhotoSize, from: PhotoSize, to: PhotoSize): Pose {
+  const ratio = fitted(photo, to).width / fitted(photo, from).width || 0;
+  return withinBounds({ ...pose, x: pose.x * ratio, y: pose.y * ratio }, photo, to);
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import chunk from 'lodash-es/chunk';
 import sumBy from 'lodash-es/sumBy';
 import Images from 'lucide-react-native/icons/images';
@@ -12,6 +11,7 @@ import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { photosByDay } from '../../../shared/ledger/photos/photos';
 import { counted } from '../../../shared/utils/text';
+import { LongList } from '../../elements/shell/LongList';
 import { Screen, ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { DayHeading, TILE_GAP, TileRow, type WallRow } from './WallRows';
@@ -39,7 +39,7 @@ function Grid({ days, width }: { days: Days; width: number }) {
   }, [days, columns]);
 
   return (
-    <FlashList
+    <LongList
       testID="photo-wall"
       data={rows}
       keyExtractor={row => row.key}

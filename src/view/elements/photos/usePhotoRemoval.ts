@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useAsk } from '../../../design-system/components/Dialog';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
+import {
+  removePhoto,
+  undoFormRemoval,
+  type PhotoPlace,
+} from '../../../shared/redux/photos/photoThunks';
+import { photoFiles } from '../../../shared/services/photos/files';
+
+const ELSEWHERE =
+  'Its picture is not on this device. At the next sync this also deletes it from the device that has it, which may hold the only copy.';
+
+/** Removes a photo, asking first where it should. In a form, where no toast shows, it gives Undo. */
+export function usePhotoRemoval(place: PhotoPlace) {
+  const dispatch = useAppDispatch();
+  const ask = useAsk();
+  const [removed, setRemoved] = useState<string[]>([]);
+  const inForm = place.keepForm !== undefined;
+
+  async function remove({ id, fileName, copying }: AttachedPhoto) {
+    const here = copying || (await photoFiles.has(fileName).catch(() => false));
+    const sure =
+      (here && inForm) ||
+      (await ask({
+        title: here ? 'Remove this photo?' : 'Remove this photo from every device?',
+        message: here ? 'The record and its other photos stay.' : ELSEWHERE,
+        answers: [{ label: 'Remove', variant: 'danger' }],
+      }));
+    if (!sure) return;
+    dispatch(removePhoto(place, id));
+    if (inForm) setRemoved(ids => (ids.includes(id) ? ids : [...ids, id]));
+  }
+
+  const last = removed.at(-1);
+  function undo(id: string) {
+    dispatch(undoFormRemoval(id));
+    setRemoved(ids => ids.filter(other => other !== id));
+  }
+
+  return { remove, undo: last === undefined ? undefined : () => undo(last) };
+}
