@@ -28,7 +28,7 @@ import { RowDetails } from './RowDetails';
 import { useCursor } from './useCursor';
 import { useLineWindow } from './useLineWindow';
 
-type CostsOf = (cards: ReadRows['cards']) => readonly number[];
+export type CostsOf = (cards: ReadRows['cards']) => readonly number[];
 
 interface Props {
   rows: readonly CardRow[];
