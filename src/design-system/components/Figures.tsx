@@ -29,7 +29,8 @@ export function HeroFigure({ label, value, main, testID }: FigureProps & { main?
 
 interface SummaryProps {
   headline: ReactNode;
-  note?: string | null;
+  /** Text, or a link of its own. */
+  note?: ReactNode;
   /** The lesser figures. */
   children: ReactNode;
 }
@@ -45,10 +46,12 @@ export function HeroSummary({ headline, note, children }: SummaryProps) {
           <View style={styles.lesserFigure}>{figure}</View>
         ))}
       </View>
-      {!!note && (
-        <Txt type="small" shade="gold">
+      {typeof note === 'string' ? (
+        <Txt type="small" shade="onHeroSoft">
           {note}
         </Txt>
+      ) : (
+        note
       )}
     </Hero>
   );
@@ -84,7 +87,7 @@ export function FigureLine({ label, value, total, shade, note, testID }: LinePro
         </Txt>
       </View>
       {!!note && (
-        <Txt type="small" shade="warningInk">
+        <Txt type="small" shade="inkSoft">
           {note}
         </Txt>
       )}

@@ -25,7 +25,7 @@ describe('names', () => {
     ['ice fire', ['Fire // Ice']],
     ['//', ['Fire // Ice']],
     ['100,0', ['Borrowing 100,000 Arrows']],
-    ['“ach! h', ['"Ach! Hans, Run!"']],
+    ['“ach! hans', ['"Ach! Hans, Run!"']],
     ['vetreidi', ['Jarl Vetreiði']],
     ['ﾘｻﾞｰ', ['リザードンex']],
     ['line b', ['Line Break']],

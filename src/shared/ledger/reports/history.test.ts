@@ -99,6 +99,22 @@ test('search follows an edit and a delete', () => {
   expect(page('')).toEqual({ days: [], more: false });
 });
 
+test('a refund is listed with the sales of its own day, and found by its sale’s cards', () => {
+  const sale = shop.on('2027-01-02').sell(6500, { cardNames: ['Lugia'] });
+  const refund = shop.on('2027-01-03').refund(sale, { amountCents: 1000 });
+  expect(page('').days.map(day => day.tally.revenueCents)).toEqual([-1000, 6500]);
+  expect([found('lugia'), found('refund'), found('', 'buyin')]).toEqual([
+    [refund, sale],
+    [refund],
+    [],
+  ]);
+
+  shop.edit(sale, { cardNames: ['Ho-Oh'] });
+  expect([found('lugia').length, found('ho oh').length]).toEqual([0, 2]);
+  shop.remove(sale);
+  expect(found('')).toEqual([]);
+});
+
 test('pages are whole days, newest first, with the totals of the rows shown', () => {
   for (const day of ['2027-01-02', '2026-12-31', '2027-01-05']) {
     shop.on(day).sell(100);

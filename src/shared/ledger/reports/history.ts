@@ -2,14 +2,15 @@ import type { DayKey } from '../../utils/days';
 import { searchFor } from '../../utils/search';
 import type { Steps } from '../../utils/steps';
 import type { Ledger } from '../model/ledger';
-import type { Kind, Transaction } from '../model/records';
+import type { Kind } from '../model/records';
+import type { Listed } from './dayRecords';
 import { matchesOn, searchText } from './historySearch';
 import { tally, type Tally } from './totals';
 
 export interface HistoryDay {
   dayKey: DayKey;
-  /** Newest first. */
-  records: Transaction[];
+  /** Newest first. Refunds are listed with the sales, on their own day. */
+  records: Listed[];
   tally: Tally;
 }
 
@@ -19,18 +20,19 @@ export function historyPage(
   { kind, query, enough }: { kind: Kind; query: string; enough: number },
 ): { days: HistoryDay[]; more: boolean } {
   const search = searchFor(query);
+  const belongs = (record: Listed) => (record.kind === 'refund' ? 'sale' : record.kind) === kind;
   const days: HistoryDay[] = [];
+  // No refund is older than its sale, so the oldest sale ends the list.
   const most = ledger.liveCounts[kind];
   let found = 0;
   let at = ledger.dayKeys.length - 1;
   for (; at >= 0 && found < Math.min(enough, most); at -= 1) {
     const day = ledger.days.get(ledger.dayKeys[at] ?? '');
-    const records = day
-      ? matchesOn(ledger, day, search).filter(record => record.kind === kind)
-      : [];
+    const records = day ? matchesOn(ledger, day, search).filter(belongs) : [];
     if (!day || records.length === 0) continue;
-    days.push({ dayKey: day.dayKey, records: records.reverse(), tally: tally(records) });
-    found += records.length;
+    const sum = tally(records);
+    days.push({ dayKey: day.dayKey, records: records.reverse(), tally: sum });
+    found += sum.counts[kind];
   }
   return { days, more: at >= 0 && found < most };
 }

@@ -1,11 +1,19 @@
 import { perObject } from '../../utils/memo';
 import { searchKey, type Search } from '../../utils/search';
-import { linesOf } from '../costing/lines';
 import { paymentsOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
-import { transactionsOf } from '../model/lookup';
-import { methodLabels, type InventoryItem, type Transaction } from '../model/records';
+import { saleOf } from '../model/lookup';
+import {
+  methodLabels,
+  methods,
+  type InventoryItem,
+  type Refund,
+  type Transaction,
+} from '../model/records';
+import { itemIdsOf } from '../model/trails';
+import { listedLabels, listedOn, refundsOn, type Listed } from './dayRecords';
 
+const methodKeys = new Map(methods.map(method => [method, searchKey(methodLabels[method])]));
 const printingKey = perObject((item: InventoryItem) =>
   searchKey(item.setName, item.number, item.variant),
 );
@@ -15,56 +23,70 @@ function printingOf(ledger: Ledger, itemId: string): string {
   return item ? printingKey(item) : '';
 }
 
-/** The keys of a day's records, a line each, and what they took from the cards that they link. */
+/** The keys of a day's records, a line each, and what they took from records elsewhere. */
 interface DayIndex {
   text: string;
   items: Ledger['items'];
-  itemIds: string[];
-  printings: string[];
+  printings: Map<string, string>;
+  sales: (Transaction | undefined)[];
 }
+
+const salesRefunded = (ledger: Ledger, day: Day) =>
+  refundsOn(day).map(refund => saleOf(ledger, refund));
 
 function indexDay(ledger: Ledger, day: Day): DayIndex {
   const printings = new Map<string, string>();
-  const keys = transactionsOf(day).map(record => {
-    const lines = linesOf(ledger, record);
-    const given = record.kind === 'tradein' ? lines.map(line => line.name) : [];
-    const paid = paymentsOf(record).map(({ method }) => methodLabels[method]);
-    let key = searchKey(...record.cardNames, ...given, ...paid, record.notes);
-    for (const { itemId } of lines) {
-      const printing = printingOf(ledger, itemId);
-      printings.set(itemId, printing);
-      key += ` ${printing}`;
+
+  function transactionKey(record: Transaction): string {
+    const { cardNames, lines = [], notes } = record;
+    const linked = lines.map(line => line.name).filter(name => !cardNames.includes(name));
+    const keys = paymentsOf(record).map(({ method }) => methodKeys.get(method));
+    for (const itemId of itemIdsOf(record)) {
+      printings.set(itemId, printingOf(ledger, itemId));
+      keys.push(printings.get(itemId));
     }
-    return key;
-  });
+    return `${searchKey(...cardNames, ...linked, notes)} ${keys.join(' ')}`;
+  }
+
+  const refundKey = (refund: Refund) =>
+    searchKey(
+      ...(saleOf(ledger, refund)?.cardNames ?? []),
+      listedLabels.refund,
+      methodLabels[refund.method],
+    );
+
+  const keys = listedOn(day).map(record =>
+    record.kind === 'refund' ? refundKey(record) : transactionKey(record),
+  );
   return {
     text: keys.join('\n'),
     items: ledger.items,
-    itemIds: [...printings.keys()],
-    printings: [...printings.values()],
+    printings,
+    sales: salesRefunded(ledger, day),
   };
 }
 
 const indexes = new WeakMap<Day, DayIndex>();
 
-/** An edit of a card costs only the days that sold it, and only when its set changed. */
+/** A day is indexed again only when it changes, or a card that it links or a sale that it refunds. */
 export function searchText(ledger: Ledger, day: Day): string {
   const known = indexes.get(day);
+  const sales = salesRefunded(ledger, day);
   const stands =
-    known &&
+    known?.sales.every((sale, at) => sale === sales[at]) &&
     (known.items === ledger.items ||
-      known.itemIds.every((id, at) => printingOf(ledger, id) === known.printings[at]));
-  const index = stands ? known : indexDay(ledger, day);
+      [...known.printings].every(([itemId, key]) => printingOf(ledger, itemId) === key));
+  const index = known && stands ? known : indexDay(ledger, day);
   index.items = ledger.items;
   indexes.set(day, index);
   return index.text;
 }
 
 /** A day's live records that match, oldest first. */
-export function matchesOn(ledger: Ledger, day: Day, search: Search): Transaction[] {
-  if (search.words.length === 0) return transactionsOf(day);
+export function matchesOn(ledger: Ledger, day: Day, search: Search): Listed[] {
+  if (search.words.length === 0) return listedOn(day);
   const text = searchText(ledger, day);
   if (!search.matches(text)) return [];
   const keys = text.split('\n');
-  return transactionsOf(day).filter((_, at) => search.matches(keys[at] ?? ''));
+  return listedOn(day).filter((_, at) => search.matches(keys[at] ?? ''));
 }

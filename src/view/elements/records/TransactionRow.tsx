@@ -1,23 +1,22 @@
+import compact from 'lodash-es/compact';
 import { memo } from 'react';
 import { IconDisc } from '../../../design-system/components/Icon';
 import { ListRow } from '../../../design-system/components/ListRow';
 import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useMoney } from '../../../hooks/useLedger';
+import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
 import {
   cashFlowOf,
   certaintyLabels,
   certaintyOf,
+  paymentsOf,
   profitOf,
 } from '../../../shared/ledger/costing/profit';
-import {
-  kindLabels,
-  methodLabels,
-  methodOf,
-  type Transaction,
-} from '../../../shared/ledger/model/records';
+import { kindLabels, methodLabels, type Transaction } from '../../../shared/ledger/model/records';
 import { counted } from '../../../shared/utils/text';
 import { RowThumb, usePhotoWords } from '../photos/RowThumb';
+import { useRefundFlag } from './RefundRow';
 import { kindLooks, titleOf } from './transactionText';
 
 interface Props {
@@ -25,7 +24,7 @@ interface Props {
   selected?: boolean;
   /** By default a press opens Record detail. */
   onOpen?: (record: Transaction) => void;
-  /** For a screen that customers see. */
+  /** Leaves out the profit even while it is not hidden. */
   hideProfit?: boolean;
   /** Shows the day in place of the time, in a list that has no day headers. */
   dated?: boolean;
@@ -33,7 +32,9 @@ interface Props {
 
 /** A sale, buy-in or trade-in in a list. Swiping deletes it. */
 export const TransactionRow = memo(function Row(props: Props) {
-  const { record, selected, onOpen, hideProfit, dated } = props;
+  const { record, selected, onOpen, dated } = props;
+  const hideProfit = useProfitHidden() || props.hideProfit;
+  const refunded = useRefundFlag(record);
   const navigation = useAppNavigation();
   const remove = useDelete();
   const money = useMoney();
@@ -45,6 +46,9 @@ export const TransactionRow = memo(function Row(props: Props) {
   const even = kind === 'tradein' && flowCents === 0;
   const time = record.addedLater ? 'Added later' : dates.time(record.createdAt);
   const when = dated ? dates.short(dayKey) : time;
+  const paidBy = paymentsOf(record)
+    .map(({ method }) => methodLabels[method])
+    .join(' + ');
   const count = record.cardNames.length > 0 && counted(record.cardCount, 'card');
   const profit = kind === 'sale' && !hideProfit && `Profit ${money.show(profitOf(record))}`;
   const doubt = !hideProfit && certaintyLabels[certaintyOf(record)];
@@ -54,14 +58,14 @@ export const TransactionRow = memo(function Row(props: Props) {
       spoken={{ first: kindLabels[kind], last: photos }}
       leading={<RowThumb ownerId={id} fallback={<IconDisc glyph={glyph} tone={tone} />} />}
       title={titleOf(record)}
-      caption={[when, !even && methodLabels[methodOf(record)], count].filter(Boolean).join(' · ')}
+      caption={[when, !even && paidBy, count].filter(Boolean).join(' · ')}
       amount={even ? 'Even' : kind === 'sale' ? money.show(flowCents) : money.signed(flowCents)}
       amountShade={flowCents > 0 ? 'successInk' : 'ink'}
       aside={profit || kindLabels[kind]}
       selected={selected}
       onPress={() => (onOpen ? onOpen(record) : navigation.push('Record', { id, dayKey }))}
       onDelete={() => remove.transaction(record)}
-      flags={doubt ? [{ text: doubt, tone: 'warning' }] : undefined}
+      flags={compact([refunded, doubt && { text: doubt, tone: 'blue' as const }])}
     />
   );
 });

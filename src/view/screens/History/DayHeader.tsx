@@ -3,10 +3,12 @@ import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useDates, useMoney, useToday } from '../../../hooks/useLedger';
+import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import type { Kind } from '../../../shared/ledger/model/records';
 import type { HistoryDay } from '../../../shared/ledger/reports/history';
-import { countedKind, unknownCostNote } from '../../../shared/ledger/reports/totals';
+import { countedKind } from '../../../shared/ledger/reports/totals';
 import { counted } from '../../../shared/utils/text';
+import { NeedsCostLink } from '../../elements/records/NeedsCostLink';
 
 interface Props {
   day: HistoryDay;
@@ -17,18 +19,25 @@ interface Props {
 
 export function DayHeader({ day: { dayKey, tally }, kind, searched }: Props) {
   const money = useMoney();
+  const hidden = useProfitHidden();
+  const showsProfit = kind === 'sale' && !hidden;
   const heading = useDates().heading(dayKey, useToday());
   const total = {
     sale: money.show(tally.revenueCents),
     buyin: `Paid ${money.show(tally.paidCents)}`,
     tradein: money.signed(tally.tradeDiffCents),
   }[kind];
-  const facts = [
-    countedKind(tally.counts[kind], kind) + (searched ? ' found' : ''),
-    counted(kind === 'sale' ? tally.cardsSold : tally.cardsIn, 'card'),
-    kind === 'sale' && `Profit ${money.show(tally.grossCents)}`,
+  const count = tally.counts[kind];
+  const records = [
+    count > 0 && countedKind(count, kind),
+    tally.refunds > 0 && counted(tally.refunds, 'refund'),
   ];
-  const note = unknownCostNote(tally, money.show);
+  const cards = kind === 'sale' ? tally.cardsSold : tally.cardsIn;
+  const facts = [
+    records.filter(Boolean).join(', ') + (searched ? ' found' : ''),
+    cards > 0 && counted(cards, 'card'),
+    showsProfit && `Profit ${money.show(tally.grossCents)}`,
+  ];
   return (
     <View style={styles.header} testID={`day-${dayKey}`}>
       <View style={styles.top}>
@@ -40,11 +49,7 @@ export function DayHeader({ day: { dayKey, tally }, kind, searched }: Props) {
       <Txt type="small" shade="inkSoft">
         {facts.filter(Boolean).join(' · ')}
       </Txt>
-      {note !== null && (
-        <Txt type="small" shade="inkSoft">
-          {note}
-        </Txt>
-      )}
+      {showsProfit && <NeedsCostLink sum={tally} from={dayKey} to={dayKey} />}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,9 +5,12 @@ import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
-import type { Kind, Transaction } from '../../../shared/ledger/model/records';
+import type { Kind, TransactionRef } from '../../../shared/ledger/model/records';
+import type { Listed } from '../../../shared/ledger/reports/dayRecords';
 import { historyPage, type HistoryDay } from '../../../shared/ledger/reports/history';
+import { RefundRow } from '../../elements/records/RefundRow';
 import { TransactionRow } from '../../elements/records/TransactionRow';
+import { LongList, type LongListRef } from '../../elements/shell/LongList';
 import { useScrollPadding } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { DayHeader } from './DayHeader';
@@ -16,7 +18,7 @@ import { KindBlank } from './KindBlank';
 
 const FIRST_PAGE = 40;
 
-type Row = HistoryDay | Transaction;
+type Row = HistoryDay | Listed;
 const isHeader = (row: Row): row is HistoryDay => 'tally' in row && 'records' in row;
 
 interface Props {
@@ -24,7 +26,7 @@ interface Props {
   query: string;
   onClearSearch: (query: '') => void;
   selectedId: string | undefined;
-  onOpen: ((record: Transaction) => void) | undefined;
+  onOpen: ((record: TransactionRef) => void) | undefined;
 }
 
 /** Days and their records, newest first. It reaches back only as far as the seller scrolls. */
@@ -32,7 +34,7 @@ export const HistoryList = memo(function List(props: Props) {
   const { kind, query, onClearSearch, selectedId, onOpen } = props;
   const ledger = useLedger();
   const complete = useHistoryReady();
-  const list = useRef<FlashListRef<Row>>(null);
+  const list = useRef<LongListRef<Row>>(null);
   const view = `${kind} ${query}`;
   const [reach, setReach] = useState({ view, enough: FIRST_PAGE });
   const enough = reach.view === view ? reach.enough : FIRST_PAGE;
@@ -51,15 +53,13 @@ export const HistoryList = memo(function List(props: Props) {
       </Blank>
     );
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={rows}
       extraData={selectedId}
       keyExtractor={row => (isHeader(row) ? row.dayKey : row.id)}
-      getItemType={row => (isHeader(row) ? 'day' : 'record')}
+      getItemType={row => (isHeader(row) ? 'day' : row.kind)}
       contentContainerStyle={useScrollPadding()}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={3}
       onEndReached={() => more && setReach({ view, enough: rows.length * 2 })}
       ListEmptyComponent={complete ? nothing : null}
@@ -69,7 +69,11 @@ export const HistoryList = memo(function List(props: Props) {
           <DayHeader day={row} kind={kind} searched={query.trim() !== ''} />
         ) : (
           <View style={styles.row}>
-            <TransactionRow record={row} selected={row.id === selectedId} onOpen={onOpen} />
+            {row.kind === 'refund' ? (
+              <RefundRow refund={row} selected={row.orderId === selectedId} onOpen={onOpen} />
+            ) : (
+              <TransactionRow record={row} selected={row.id === selectedId} onOpen={onOpen} />
+            )}
           </View>
         )
       }

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { IconButton } from '../../../design-system/components/Button';
@@ -8,10 +8,12 @@ import { Choices } from '../../../design-system/components/Choices';
 import { SearchBox } from '../../../design-system/components/SearchBox';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
+import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
-import type { Kind, TransactionRef } from '../../../shared/ledger/model/records';
+import { kindLabels, type Kind, type TransactionRef } from '../../../shared/ledger/model/records';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { indexHistory } from '../../../shared/redux/session/launch';
+import { ShowProfitButton } from '../../elements/records/ProfitCover';
 import { Panes } from '../../elements/shell/Panes';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { RecordPane } from '../Record/RecordPane';
@@ -34,17 +36,22 @@ export function HistoryScreen() {
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<TransactionRef>();
   // The letter shows at once, and the results follow.
-  const searched = useDeferredValue(query);
+  const searched = useTrailing(query);
 
   useEffect(() => {
     const timer = setTimeout(() => dispatch(indexHistory()), INDEX_DELAY_MS);
     return () => clearTimeout(timer);
   }, [dispatch]);
 
+  function showKind(next: Kind) {
+    if (next !== kind) setShown(undefined);
+    setKind(next);
+  }
+
   const list = (
     <>
       <View style={{ gap: space.sm, marginHorizontal: margin, marginTop: space.md }}>
-        <Choices label="Kind" look="segments" choices={segments} value={kind} onChange={setKind} />
+        <Choices label="Kind" look="segments" choices={segments} value={kind} onChange={showKind} />
         <SearchBox
           label="Search"
           placeholder="Search names, methods, notes"
@@ -68,11 +75,14 @@ export function HistoryScreen() {
       wide
       title="History"
       actions={
-        <IconButton
-          label="Calendar"
-          glyph={CalendarDays}
-          onPress={() => navigation.navigate('Calendar')}
-        />
+        <>
+          <ShowProfitButton />
+          <IconButton
+            label="Calendar"
+            glyph={CalendarDays}
+            onPress={() => navigation.navigate('Calendar')}
+          />
+        </>
       }
     >
       <Panes
@@ -87,7 +97,10 @@ export function HistoryScreen() {
             />
           ) : (
             <ScreenScroll>
-              <Blank glyph={ReceiptText} hint="Tap a record to see it here" />
+              <Blank
+                glyph={ReceiptText}
+                hint={`Tap a ${kindLabels[kind].toLowerCase()} to see it here`}
+              />
             </ScreenScroll>
           )
         }
