@@ -68,3 +68,20 @@ test('a linked sale and the next suggestions do not walk through history', () =>
   expect(large.save - small.save).toBeLessThan(50);
   expect(large.save + large.suggest).toBeLessThan(1000);
 });
+
+test('selling one more of a card does not go back over its earlier sales', () => {
+  const [few, many] = [10, 2000].map(sales => {
+    const shop = new Shop();
+    const [item] = shop.stock(shop.buyIn(100_000), [{ quantity: 9000 }]);
+    const sale = shop.sell(100, { links: [link(item)] });
+    shop.merge(
+      Array.from({ length: sales }, (_, at) => ['orders', watched({ ...sale, id: `order-${at}` })]),
+    );
+    const sellOne = () => shop.on(addDays(shop.today, 1)).sell(100, { links: [link(item)] });
+    sellOne();
+    const work = stepsOf(() => [sellOne(), shop.stockOf(item)]);
+    expect(shop.stockOf(item).left).toBe(9000 - 3 - sales);
+    return work;
+  });
+  expect(many).toBe(few);
+});

@@ -8,7 +8,7 @@ import { exportOf, fileWith, plain, recordsOf } from '../../../../test/exports';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { sheets } from '../../../../test/fakes/phoneTransfer';
 import { generateRecords } from '../../../../test/generate';
-import { Shop } from '../../../../test/shop';
+import { link, Shop } from '../../../../test/shop';
 import { withRecords, emptyLedger, type Ledger } from '../../ledger/model/ledger';
 import { allRecords } from '../../ledger/model/lookup';
 import { kinds, type StoredRecord } from '../../ledger/model/records';
@@ -18,8 +18,11 @@ import { rankCards } from '../../ledger/reports/ranking';
 import { totalsIn } from '../../ledger/reports/totals';
 import { transfer } from '../../services/sync/transfer';
 import { dateText } from '../../utils/dateText';
+import { addDays, dayKeyAt } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
+import { launch } from '../session/launch';
 import { sessionChanged } from '../session/sessionSlice';
+import { createAppStore } from '../store';
 import { applyImport, exportLedger, previewImport } from './syncThunks';
 
 jest.mock(
@@ -54,6 +57,36 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(await importTo(app, file)).toEqual({ added: 0, updated: 0, skipped: entries.length });
     expect(recordsOf(ledgerOf(await openDevice()))).toEqual(recordsIn(entries));
     expect(cached()).toEqual([]);
+  });
+
+  test('an older version does not replace a newer one in a file that could not be read', async () => {
+    const shop = new Shop().on('2026-12-01');
+    const sale = shop.sell(1500);
+    const older = await exportOf(shop.ledger);
+    shop.edit(sale, { amountCents: 15000 });
+    await openDevice(shop.entries);
+    phone.unreadable.add(`${phone.documents}/ledger/2026-12-01.jsonl`);
+    const app = await openDevice();
+    app.dispatch(sessionChanged({ gapsAccepted: true }));
+    expect(await importTo(app, older)).toMatchObject({ added: 1 });
+    phone.unreadable.clear();
+    expect(totalsIn(ledgerOf(await openDevice()), '', '9999').revenueCents).toBe(15000);
+  });
+
+  test('costs that an import moves are stored, so that launch shows them from today alone', async () => {
+    const today = dayKeyAt(Date.now());
+    const shop = new Shop().on(addDays(today, -3));
+    const deal = shop.buyIn(10000);
+    const [card] = shop.stock(deal, [{}]);
+    const other = new Shop('b').on(today);
+    other.merge(shop.entries);
+    other.sell(15000, { links: [link(card)] });
+    shop.edit(deal, { amountCents: 6000 });
+    await importTo(await openDevice(other.entries), await exportOf(shop.ledger));
+    const app = createAppStore();
+    await app.dispatch(launch());
+    expect(ledgerOf(app).dayKeys).toEqual([today]);
+    expect(totalsIn(ledgerOf(app), today, today).grossCents).toBe(9000);
   });
 
   test('an empty file says so, and backing out of the picker says nothing', async () => {

@@ -3,6 +3,7 @@ import { link, Shop } from '../../../../test/shop';
 import { storedText, launched, ledgerPath, StoreRun, TODAY } from '../../../../test/storeRig';
 
 jest.setTimeout(120_000);
+jest.mock('../pace', () => require('../../../../test/noPace'));
 
 // A corrected buy-in rewrites records in three files: its own day, the inventory and today.
 const shop = new Shop().on('2027-01-04');

@@ -1,0 +1,100 @@
+import { send } from '../../../../test/exports';
+import { link, Shop } from '../../../../test/shop';
+import { Refusal } from '../../utils/refusal';
+import { asStored } from '../model/records';
+import { deleteRecord } from './change';
+import { costSentences, effectsOf, stockSentences } from './consequences';
+import { deleteItem } from './items';
+
+let shop: Shop, deal, items, sale;
+beforeEach(() => {
+  shop = new Shop();
+  deal = shop.buyIn(3000);
+  items = shop.stock(deal, [{ quantity: 2 }, {}]);
+  sale = shop.sell(2500, { links: [link(items[0])] });
+});
+
+function said(change) {
+  const effects = effectsOf(shop.ledger, change);
+  return [...stockSentences(effects), ...costSentences(effects, cents => `$${cents / 100}`)].join(
+    ' ',
+  );
+}
+const ofDeleting = record => said(deleteRecord(shop.ledger, asStored(record), shop.moment));
+
+describe('the question before a sale is deleted', () => {
+  test('promises the card back when it will come back', () => {
+    expect(ofDeleting(sale)).toBe('1 card will return to stock.');
+  });
+
+  test('does not when its deal is gone', () => {
+    shop.remove(deal);
+    expect(ofDeleting(sale)).toBe('');
+  });
+
+  test('does not when its card is gone', () => {
+    shop.removeItem(items[0]);
+    expect(ofDeleting(sale)).toBe('This corrects the cost of 1 inventory item.');
+  });
+
+  test('does not when a recount since has settled what is there', () => {
+    const item = shop.addItem({ left: 5 });
+    const earlier = shop.sell(100, { links: [link(item)] });
+    shop.editItem(item, { left: 2, reason: 'recount' });
+    expect(ofDeleting(earlier)).toBe('');
+  });
+
+  test('does not when the card was oversold', async () => {
+    const other = new Shop('b');
+    await send(shop, other);
+    const [, twice] = [shop, other.on(shop.today, '13:00')].map(each =>
+      each.sell(900, { links: [link(items[1])] }),
+    );
+    await send(other, shop);
+    expect(ofDeleting(twice)).toBe('1 card will no longer be oversold.');
+  });
+
+  test('does not when a refund has brought it back already', () => {
+    shop.refund(sale);
+    expect(ofDeleting(sale)).toBe('Its refund will no longer count.');
+  });
+});
+
+test('deleting a card by mistake says where its cost goes', () => {
+  expect(said(deleteItem(shop.ledger, items[1], shop.moment))).toBe(
+    '1 unsold card will leave inventory. This corrects the cost of 1 inventory item and 1 past sale. Past profit falls by $5.',
+  );
+});
+
+describe('Undo', () => {
+  const figures = () => [
+    shop.totals().netCents,
+    ...items.map(item => shop.stockOf(item).leftCents),
+  ];
+
+  test.each([
+    ['an edit', () => shop.edit(deal, { amountCents: 900 })],
+    ['a delete', () => shop.remove(sale)],
+    ['a loss with its delete', () => shop.removeItem(items[1], true)],
+    ['a new record', () => shop.sell(700, { links: [link(items[1])] })],
+  ])('takes back %s, can be taken back, and reaches the other phone', async (_, change) => {
+    const other = new Shop('b');
+    const before = figures();
+    change();
+    const after = figures();
+    await send(shop, other);
+    shop.undo();
+    expect(figures()).toEqual(before);
+    await send(shop, other);
+    expect(other.totals().netCents).toBe(before[0]);
+    shop.undo();
+    expect(figures()).toEqual(after);
+    expect(after).not.toEqual(before);
+  });
+
+  test('is refused once the record has changed again', () => {
+    const { last } = shop;
+    shop.edit(sale, { notes: 'regular' });
+    expect(() => shop.undo(last)).toThrow(Refusal);
+  });
+});
