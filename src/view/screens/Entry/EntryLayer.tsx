@@ -14,6 +14,20 @@ const NEW_SALE: EntryRequest = { kind: 'sale' };
 /** Props that put a layer out of the reach of fingers, keyboards and screen readers. */
 const outOfReach = (out: boolean) => ({ inert: out, 'aria-hidden': out, collapsable: false });
 
+/** Not a deferred value, which each slice of history that comes in would set back. */
+function useAfterFirstFrame() {
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setDrawn(true))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+  return drawn;
+}
+
 function useSheet() {
   const dispatch = useAppDispatch();
   const entry = useAppSelector(state => state.session.entry);
@@ -27,9 +41,10 @@ function useSheet() {
     ),
     [dispatch, key, request],
   );
-  // The next blank sale is built after the frame that shows Sell, at launch and after each Done.
-  const waiting = useDeferredValue<ReactNode>(sheet, null);
-  return { open: entry.request !== null, sheet: entry.request ? sheet : waiting };
+  // After a Done, the next blank sale is built once Sell has been drawn.
+  const waiting = useDeferredValue(sheet);
+  const launched = useAfterFirstFrame();
+  return { open: entry.request !== null, sheet: entry.request ? sheet : launched && waiting };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Txt } from '../../../../design-system/components/Txt';
@@ -11,7 +11,7 @@ import { useAppStore } from '../../../../shared/redux/hooks';
 import { momentOf } from '../../../../shared/redux/ledger/commit';
 import type { DayKey } from '../../../../shared/utils/days';
 import { SaveFooter } from '../../../elements/forms/SaveFooter';
-import { inputOf, isEven, type EntryForm } from '../entryForm';
+import { inputOf, isEven, type EntryForm, type EntryValues } from '../entryForm';
 import { linkTrouble } from '../linkTrouble';
 import { useWholeLedger } from '../useLinking';
 import { cardsLine, changeLine, dueCaption, outcomeOf } from './dueText';
@@ -19,15 +19,14 @@ import { Outcome } from './Outcome';
 
 type Watched = Pick<EntryForm, 'form'> & { dayKey: DayKey };
 
-function useInput({ form, dayKey }: Watched) {
-  const money = useMoney();
-  const values = useWatch({ control: form.control, compute: all => all });
-  const input = useMemo(() => inputOf(values, dayKey, money), [dayKey, money, values]);
-  return { money, values, input, blank: values.amount === '' && !isEven(values) };
-}
+const useValues = ({ form }: Watched) => useWatch({ control: form.control, compute: all => all });
+
+const isBlank = (values: EntryValues) => values.amount === '' && !isEven(values);
 
 function AmountDue(props: Watched) {
-  const { money, values, input, blank } = useInput(props);
+  const money = useMoney();
+  const values = useValues(props);
+  const input = inputOf(values, props.dayKey, money);
   const due = money.show(Math.abs(input.amountCents));
   return (
     <>
@@ -36,7 +35,7 @@ function AmountDue(props: Watched) {
       </Txt>
       <Txt
         type={due.length > 9 ? 'figure' : 'metric'}
-        shade={blank ? 'inkSoft' : 'ink'}
+        shade={isBlank(values) ? 'inkSoft' : 'ink'}
         maxScale={1.1}
         testID="amount-due"
       >
@@ -47,8 +46,9 @@ function AmountDue(props: Watched) {
 }
 
 /** The quiet lines: the stickers, the change, and what the seller makes. */
-function Remarks(props: Watched) {
-  const { money, values, input, blank } = useInput(props);
+const Remarks = memo(function Lines({ values, dayKey }: { values: EntryValues; dayKey: DayKey }) {
+  const money = useMoney();
+  const input = inputOf(values, dayKey, money);
   const store = useAppStore();
   const dates = useDates();
   const ledger = useWholeLedger();
@@ -57,7 +57,7 @@ function Remarks(props: Watched) {
   const known = ledger ?? (links.length === 0 && emptyLedger);
   const outcome =
     known &&
-    (!blank || links.length > 0) &&
+    (!isBlank(values) || links.length > 0) &&
     outcomeOf(known, input, momentOf(store.getState()), money);
   const lines = [cardsLine(values, input, money), changeLine(values, input, money)];
   return (
@@ -75,6 +75,11 @@ function Remarks(props: Watched) {
       {outcome && <Outcome {...outcome} />}
     </View>
   );
+});
+
+/** They follow a key by a frame, so that the price and its chips do not wait for the costing. */
+function LateRemarks(props: Watched) {
+  return <Remarks values={useDeferredValue(useValues(props))} dayKey={props.dayKey} />;
 }
 
 interface Props extends Watched {
@@ -87,7 +92,7 @@ interface Props extends Watched {
 export function DueFooter({ form, dayKey, ...save }: Props) {
   return (
     <>
-      <Remarks form={form} dayKey={dayKey} />
+      <LateRemarks form={form} dayKey={dayKey} />
       <SaveFooter {...save}>
         <AmountDue form={form} dayKey={dayKey} />
       </SaveFooter>
