@@ -1,14 +1,28 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const plain = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const extensions = [...plain.map(extension => `.web${extension}`), ...plain];
 
+/**
+ * Chromium compiles a classic script in full when a service worker installs it, and keeps the
+ * result. A module gets no such cache, and is compiled function by function at every launch.
+ */
+const classicScript: Plugin = {
+  name: 'classic-script',
+  apply: 'build',
+  transformIndexHtml: {
+    order: 'post',
+    handler: html => html.replace('<script type="module" crossorigin', '<script defer'),
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
   plugins: [
     react(),
+    classicScript,
     VitePWA({
       registerType: 'autoUpdate',
       manifest: {
@@ -32,5 +46,12 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { outDir: '../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 1500 },
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1500,
+    modulePreload: false,
+    cssCodeSplit: false,
+    rolldownOptions: { output: { format: 'iife', strict: true } },
+  },
 }));
