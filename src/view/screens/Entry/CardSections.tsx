@@ -14,14 +14,14 @@ import { corners } from '../../../design-system/tokens/corners';
 import { useHistoryReady } from '../../../hooks/useLedger';
 import type { DayKey } from '../../../shared/utils/days';
 import { CardNameField } from '../../elements/forms/CardNameField';
-import { useBoundText } from '../../elements/forms/FormFields';
+import { MoneyField, useBoundText } from '../../elements/forms/FormFields';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { withName, type EntryForm } from './entryForm';
 import { LinkedCards } from './LinkedCards';
 import { StockBrowser } from './StockBrowser';
 import { useLinking, type Linking } from './useLinking';
 
-type Props = EntryForm & { dayKey: DayKey; onFocus: () => void };
+type Props = EntryForm & { dayKey: DayKey; onFocus?: () => void };
 
 function NameChips({ form, change }: EntryForm) {
   const { well, outline } = usePalette();
@@ -146,6 +146,17 @@ export function CardsGiven({ dayKey, onFocus, ...entry }: Props) {
       {!complete && text !== '' && <WaitingNotice />}
       <LinkedCards {...entry} dayKey={dayKey} />
     </>
+  );
+}
+
+export function OtherCost({ form, kind }: Pick<EntryForm, 'form'> & { kind: 'sale' | 'tradein' }) {
+  return (
+    <MoneyField
+      control={form.control}
+      name="otherCost"
+      label="Other cost"
+      hint={`What you paid for cards ${kind === 'sale' ? 'sold' : 'given'} that are not in inventory`}
+    />
   );
 }
 

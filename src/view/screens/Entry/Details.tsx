@@ -8,9 +8,9 @@ import type { PhotoOwner } from '../../../hooks/usePhotoDraft';
 import { useAppStore } from '../../../shared/redux/hooks';
 import { changeSettings } from '../../../shared/redux/session/settingsSlice';
 import type { DayKey } from '../../../shared/utils/days';
-import { MoneyField, NotesField } from '../../elements/forms/FormFields';
+import { NotesField } from '../../elements/forms/FormFields';
 import { PhotoField } from '../../elements/photos/PhotoField';
-import { CardNames, CardsGiven } from './CardSections';
+import { CardNames, CardsGiven, OtherCost } from './CardSections';
 import type { EntryForm } from './entryForm';
 
 interface Props extends EntryForm, PhotoOwner {
@@ -76,14 +76,7 @@ export function Details(props: Props) {
         </View>
       )}
       <PhotoField ownerType={ownerType} ownerId={ownerId} beforeLeaving={keepDraft} />
-      {kind !== 'buyin' && (
-        <MoneyField
-          control={control}
-          name="otherCost"
-          label="Other cost"
-          hint={`What you paid for cards ${kind === 'sale' ? 'sold' : 'given'} that are not in inventory`}
-        />
-      )}
+      {kind !== 'buyin' && <OtherCost form={form} kind={kind} />}
       <NotesField control={control} name="notes" />
       {roomy && <View style={styles.room} />}
     </>

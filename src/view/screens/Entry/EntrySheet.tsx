@@ -1,4 +1,5 @@
 import { useDeferredValue, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { FormScroll } from '../../../design-system/components/FormScroll';
 import { Sheet } from '../../../design-system/components/Sheet';
@@ -6,6 +7,7 @@ import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useToday } from '../../../hooks/useLedger';
 import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
+import { PriceSheet } from '../DealCards/PriceSheet';
 import { Details } from './Details';
 import { EntryHeader } from './EntryHeader';
 import { BackButton } from './inFront';
@@ -31,6 +33,11 @@ export function EntrySheet({ request }: { request: EntryRequest }) {
   const scroll = useRef<ScrollView>(null);
   // The fast path is drawn first, and the rest straight after.
   const detailed = useDeferredValue(true, false);
+
+  const pricing = useWatch({ control: entry.form.control, compute: all => !!all.pricing?.open });
+  if (pricing) {
+    return <PriceSheet {...entry} {...{ till, dayKey, saving, failure }} onDone={done} />;
+  }
 
   const title = `${request.edit ? 'Edit' : 'New'} ${actions.noun}`;
   const fields = <TillFields {...entry} till={till} kind={kind} dayKey={dayKey} onDone={done} />;

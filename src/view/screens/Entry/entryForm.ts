@@ -28,6 +28,7 @@ import {
 } from '../../elements/forms/formRules';
 import { directionOf, type Direction } from '../../elements/records/transactionText';
 import { paymentsIn, splitOf, splitProblem, type Part } from './split';
+import { pricedCount, pricedNames, type Pricing } from '../DealCards/pricing';
 
 export interface LinkedCard extends Link {
   name: string;
@@ -64,6 +65,8 @@ export interface EntryValues {
   otherCost: string;
   notes: string;
   addToInventory: boolean;
+  /** Null until a new deal's cards are priced. */
+  pricing: Pricing | null;
 }
 
 /** The form, and the one way to change it that keeps the count and price following the cards. */
@@ -78,7 +81,8 @@ export const linkedUnits = ({ kind, links }: Cards) =>
   kind === 'sale' ? sumBy(links, link => link.units) : 0;
 
 /** The cards in the count that the sheet names, linked or not. */
-export const listedCards = (values: Cards) => linkedUnits(values) + values.names.length;
+export const listedCards = (values: Cards & Pick<EntryValues, 'pricing'>) =>
+  linkedUnits(values) + values.names.length + pricedCount(values);
 
 export function withName({ names }: EntryValues, text: string): Partial<EntryValues> {
   const name = tidyText(text);
@@ -125,10 +129,14 @@ function valuesOf(ledger: Ledger, record: Transaction, money: MoneyText): EntryV
     nameText: '',
     links,
     givenText: '',
-    uncountedUnits: Math.max(0, listedCards({ ...record, links, names }) - record.cardCount),
+    uncountedUnits: Math.max(
+      0,
+      listedCards({ ...record, links, names, pricing: null }) - record.cardCount,
+    ),
     otherCost: otherCost === undefined ? '' : money.typed(otherCost),
     notes: record.notes,
     addToInventory: false,
+    pricing: null,
   };
 }
 
@@ -161,6 +169,7 @@ export function newValues(ledger: Ledger, params: EntryRequest): EntryValues {
     otherCost: '',
     notes: '',
     addToInventory: false,
+    pricing: null,
   };
 }
 
@@ -223,7 +232,7 @@ export function inputOf(values: EntryValues, dayKey: DayKey, money: MoneyText): 
     payments: split ? paymentsIn(values.parts, cents, money) : undefined,
     cardCount: typedCount(values.count) ?? 1,
     amountCents: kind === 'tradein' && values.direction === 'paid' ? 0 - cents : cents,
-    cardNames: [...linkedNames, ...values.names],
+    cardNames: [...linkedNames, ...pricedNames(values), ...values.names],
     links: links.map(({ itemId, units }) => ({ itemId, units })),
     otherCostCents: typedCents(money, values.otherCost),
     notes: values.notes.trim(),

@@ -4,6 +4,7 @@ import type { InventoryItem } from '../../../shared/ledger/model/records';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { sameName } from '../../../shared/utils/text';
 import { typedCents, typedCount } from '../../elements/forms/formRules';
+import { followPricing } from '../DealCards/pricing';
 import { listedCards, withUnitOf, type EntryValues } from './entryForm';
 
 export interface Surroundings {
@@ -51,7 +52,7 @@ export function afterChange(before: EntryValues, patch: Patch, around: Surroundi
     const price = priceOfUnits(values.links);
     values.amount = price > 0 ? around.money.typed(price) : '';
   }
-  return values;
+  return Object.assign(values, followPricing(before, values, around.money));
 }
 
 /** One more copy of a card. On a sale it takes the place of its name, if that was typed before. */

@@ -15,6 +15,7 @@ import { closeEntry, type EntryRequest } from '../../../shared/redux/session/ses
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { dayKeyAt, type DayKey } from '../../../shared/utils/days';
 import { summaryOf } from '../../elements/records/transactionText';
+import { listToStock, withRowRefused } from '../DealCards/pricing';
 import { inputOf, withName, type EntryForm, type EntryValues } from './entryForm';
 
 const HOLD = 'Hold';
@@ -70,20 +71,22 @@ export function useEntryActions({ form, change }: EntryForm, request: EntryReque
       request.edit && values.kind !== 'sale' && (await dispatch(previewCorrection(input)));
     const answers = [{ label: 'Correct' }];
     if (effects && !(await ask({ title: 'Correct the costs?', message: effects, answers }))) return;
-    const saved = await dispatch(storeTransaction(input));
+    const cards = listToStock(values, money);
+    const saved = await dispatch(storeTransaction(input, cards));
     const stored = findTransaction(selectLedger(store.getState()), input);
     const message = `${kindLabels[values.kind]} saved: ${stored ? summaryOf(stored, money) : ''}`;
     dispatch(showToast(message, saved));
     draft.finish();
-    if (values.kind !== 'sale' && values.addToInventory) await open.dealCards(input);
+    if (values.kind !== 'sale' && values.addToInventory && !cards) await open.dealCards(input);
   }
 
   const whileOpen = (task: () => Promise<unknown>) => () =>
     save(async () => draft.isClosed() || task());
 
-  const done = whileOpen(() => {
+  const done = whileOpen(async () => {
     change(withName(form.getValues(), form.getValues('nameText')));
-    return form.handleSubmit(record)();
+    const refused = withRowRefused(form.getValues(), money);
+    return refused ? change(refused) : form.handleSubmit(record)();
   });
 
   const hold = whileOpen(async () => {

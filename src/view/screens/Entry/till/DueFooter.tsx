@@ -11,6 +11,7 @@ import { useAppStore } from '../../../../shared/redux/hooks';
 import { momentOf } from '../../../../shared/redux/ledger/commit';
 import type { DayKey } from '../../../../shared/utils/days';
 import { SaveFooter } from '../../../elements/forms/SaveFooter';
+import { dealLine } from '../../DealCards/pricing';
 import { inputOf, isEven, type EntryForm, type EntryValues } from '../entryForm';
 import { linkTrouble } from '../linkTrouble';
 import { useWholeLedger } from '../useLinking';
@@ -59,7 +60,11 @@ const Remarks = memo(function Lines({ values, dayKey }: { values: EntryValues; d
     known &&
     (!isBlank(values) || links.length > 0) &&
     outcomeOf(known, input, momentOf(store.getState()), money);
-  const lines = [cardsLine(values, input, money), changeLine(values, input, money)];
+  const lines = [
+    dealLine(values, money),
+    cardsLine(values, input, money),
+    changeLine(values, input, money),
+  ];
   return (
     <View {...keepsFocus} style={styles.remarks}>
       <Txt

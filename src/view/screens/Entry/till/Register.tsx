@@ -18,6 +18,7 @@ import {
   kindLooks,
   type Direction,
 } from '../../../elements/records/transactionText';
+import { OfferRow } from '../../DealCards/OfferRow';
 import { isEven, type EntryForm, type Slot } from '../entryForm';
 import { InFront } from '../inFront';
 import { PaymentRow } from './PaymentRow';
@@ -84,7 +85,7 @@ function CountInput(props: Props) {
   );
 }
 
-function WhoPaid({ form, till }: Props) {
+export function WhoPaid({ form, till }: Pick<Props, 'form' | 'till'>) {
   return (
     <View {...keepsFocus}>
       <Choices
@@ -138,7 +139,11 @@ export function TillFields(props: Props) {
         </View>
       </View>
       <UnderFields form={form}>
-        {kind === 'sale' && <PriceChips form={form} change={change} dayKey={dayKey} />}
+        {kind === 'sale' ? (
+          <PriceChips form={form} change={change} dayKey={dayKey} />
+        ) : (
+          <OfferRow form={form} change={change} />
+        )}
       </UnderFields>
       <PaymentRow form={form} change={change} onChosen={till.askForAmount} />
       <FocusInFront till={till} />
