@@ -42,8 +42,10 @@ export function HeroSummary({ headline, note, children }: SummaryProps) {
       {headline}
       <Rule onHero />
       <View style={styles.lesser}>
-        {Children.map(children, figure => (
-          <View style={styles.lesserFigure}>{figure}</View>
+        {Children.toArray(children).map((figure, at) => (
+          <View key={at} style={styles.lesserFigure}>
+            {figure}
+          </View>
         ))}
       </View>
       {typeof note === 'string' ? (

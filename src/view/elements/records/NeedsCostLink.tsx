@@ -21,6 +21,14 @@ export function NeedsCostLink({ sum, from, to, onHero }: Props) {
   const navigation = useAppNavigation();
   const note = unknownCostNote(sum, useMoney().show);
   if (note === null) return null;
+  // Refunds alone leave no sale to open.
+  if (sum.unknownRevenueCents < 0) {
+    return (
+      <Txt type="small" shade={onHero ? 'onHeroSoft' : 'inkSoft'}>
+        {note}
+      </Txt>
+    );
+  }
   const shade = onHero ? 'onHeroSoft' : 'link';
   return (
     <Touch

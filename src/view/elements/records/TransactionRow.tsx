@@ -19,6 +19,12 @@ import { RowThumb, usePhotoWords } from '../photos/RowThumb';
 import { useRefundFlag } from './RefundRow';
 import { kindLooks, titleOf } from './transactionText';
 
+/** "Cash"; "Cash + Venmo". */
+export const methodsText = (record: Transaction) =>
+  paymentsOf(record)
+    .map(({ method }) => methodLabels[method])
+    .join(' + ');
+
 interface Props {
   record: Transaction;
   selected?: boolean;
@@ -46,9 +52,6 @@ export const TransactionRow = memo(function Row(props: Props) {
   const even = kind === 'tradein' && flowCents === 0;
   const time = record.addedLater ? 'Added later' : dates.time(record.createdAt);
   const when = dated ? dates.short(dayKey) : time;
-  const paidBy = paymentsOf(record)
-    .map(({ method }) => methodLabels[method])
-    .join(' + ');
   const count = record.cardNames.length > 0 && counted(record.cardCount, 'card');
   const profit = kind === 'sale' && !hideProfit && `Profit ${money.show(profitOf(record))}`;
   const doubt = !hideProfit && certaintyLabels[certaintyOf(record)];
@@ -58,7 +61,7 @@ export const TransactionRow = memo(function Row(props: Props) {
       spoken={{ first: kindLabels[kind], last: photos }}
       leading={<RowThumb ownerId={id} fallback={<IconDisc glyph={glyph} tone={tone} />} />}
       title={titleOf(record)}
-      caption={[when, !even && paidBy, count].filter(Boolean).join(' · ')}
+      caption={[when, !even && methodsText(record), count].filter(Boolean).join(' · ')}
       amount={even ? 'Even' : kind === 'sale' ? money.show(flowCents) : money.signed(flowCents)}
       amountShade={flowCents > 0 ? 'successInk' : 'ink'}
       aside={profit || kindLabels[kind]}

@@ -6,12 +6,15 @@ import { Blank } from '../../../design-system/components/Blank';
 import { IconButton } from '../../../design-system/components/Button';
 import { Choices } from '../../../design-system/components/Choices';
 import { SearchBox } from '../../../design-system/components/SearchBox';
+import { Heading } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
+import { findTransaction } from '../../../shared/ledger/model/lookup';
 import { kindLabels, type Kind, type TransactionRef } from '../../../shared/ledger/model/records';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { indexHistory } from '../../../shared/redux/session/launch';
 import { ShowProfitButton } from '../../elements/records/ProfitCover';
 import { Panes } from '../../elements/shell/Panes';
@@ -35,6 +38,10 @@ export function HistoryScreen() {
   const [kind, setKind] = useState<Kind>('sale');
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<TransactionRef>();
+  // An edit can turn a buy-in into a trade-in.
+  const shownKind = useAppSelector(
+    state => shown && findTransaction(selectLedger(state), shown)?.kind,
+  );
   // The letter shows at once, and the results follow.
   const searched = useTrailing(query);
 
@@ -89,12 +96,17 @@ export function HistoryScreen() {
         list={list}
         detail={
           shown ? (
-            <RecordPane
-              key={shown.id}
-              id={shown.id}
-              dayKey={shown.dayKey}
-              onDeleted={() => setShown(undefined)}
-            />
+            <>
+              <View style={{ marginHorizontal: margin + space.xs, marginTop: space.md }}>
+                <Heading>{kindLabels[shownKind ?? kind]}</Heading>
+              </View>
+              <RecordPane
+                key={shown.id}
+                id={shown.id}
+                dayKey={shown.dayKey}
+                onDeleted={() => setShown(undefined)}
+              />
+            </>
           ) : (
             <ScreenScroll>
               <Blank

@@ -1,0 +1,115 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
+import { Card } from '../../../design-system/components/Card';
+import { Icon } from '../../../design-system/components/Icon';
+import { Touch } from '../../../design-system/components/Touch';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useAppNavigation } from '../../../navigation/routes';
+import type { Order } from '../../../shared/ledger/model/records';
+import { photosOf } from '../../../shared/ledger/photos/photos';
+import { uncostedPart } from '../../../shared/ledger/reports/needsCost';
+import { counted } from '../../../shared/utils/text';
+import { PhotoTile } from '../../elements/photos/PhotoTile';
+import { methodsText } from '../../elements/records/TransactionRow';
+import { titleOf } from '../../elements/records/transactionText';
+import { SaleStock } from './SaleStock';
+
+const PHOTO_SIDE = 96;
+
+interface Props {
+  sale: Order;
+  /** Shows the day too. */
+  dated: boolean;
+  ticked: boolean;
+  onTick: (id: string) => void;
+}
+
+/** What helps a seller remember a sale, and the cards in stock that it may have been. */
+export const SaleCard = memo(function Sale({ sale, dated, ticked, onTick }: Props) {
+  const navigation = useAppNavigation();
+  const ledger = useLedger();
+  const dates = useDates();
+  const { id, dayKey } = sale;
+  const price = useMoney().show(sale.totalCents);
+  const part = uncostedPart(ledger, sale);
+  const photos = photosOf(ledger, id);
+  const when = sale.addedLater ? 'Added later' : dates.time(sale.createdAt);
+  const missing = part && part.cards < sale.cardCount && `${counted(part.cards, 'card')} to go`;
+  const facts = [dated && dates.short(dayKey), when, methodsText(sale), missing].filter(Boolean);
+  const name = [titleOf(sale), price, when].join(', ');
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={flow.row}>
+        {part && (
+          <Touch
+            role="checkbox"
+            label={name}
+            aria-checked={ticked}
+            onPress={() => onTick(id)}
+            style={[flow.center, styles.tick]}
+          >
+            <Icon glyph={ticked ? SquareCheck : Square} shade={ticked ? 'link' : 'inkSoft'} />
+          </Touch>
+        )}
+        <Touch
+          label={['Sale', titleOf(sale), ...facts, price].join(', ')}
+          onPress={() => navigation.push('Record', { id, dayKey })}
+          style={[flow.row, flow.fill]}
+        >
+          <View style={flow.fill}>
+            <Txt type="title" numberOfLines={2}>
+              {titleOf(sale)}
+            </Txt>
+            <Txt type="small" shade="inkSoft">
+              {facts.join(' · ')}
+            </Txt>
+          </View>
+          <Txt type="amount" align="right" maxScale={1.3}>
+            {price}
+          </Txt>
+        </Touch>
+      </View>
+      {sale.notes !== '' && (
+        <Txt type="small" numberOfLines={2}>
+          {sale.notes}
+        </Txt>
+      )}
+      {photos.length > 0 && (
+        <ScrollView horizontal contentContainerStyle={flow.row}>
+          {photos.map((photo, at) => (
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              label={`Photo ${at + 1} of ${photos.length}`}
+              side={PHOTO_SIDE}
+              onPress={() => navigation.push('PhotoViewer', { photoId: photo.id, ownerId: id })}
+            />
+          ))}
+        </ScrollView>
+      )}
+      {part && <SaleStock sale={sale} />}
+      {sale.lines
+        ?.filter(line => line.costUnknown)
+        .map(({ itemId, name: card }) => (
+          <Button
+            key={itemId}
+            label={`Give ${card} a buy price`}
+            variant="outline"
+            size="small"
+            onPress={() => navigation.navigate('ItemForm', { id: itemId })}
+          />
+        ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm, marginBottom: space.sm },
+  tick: { marginHorizontal: -space.sm },
+});
