@@ -1,0 +1,306 @@
+import { expect, type Page } from '@playwright/test';
+import { Shop } from '../test/shop';
+import {
+  button,
+  choice,
+  confirmDelete,
+  dayKey,
+  done,
+  field,
+  figure,
+  fillEntry,
+  linkCard,
+  openApp,
+  openTab,
+  rows,
+  screen,
+  sheet,
+} from './support/app';
+import { fixCost, rowDetails, typeRows } from './support/deals';
+import { storedDraft } from './support/faults';
+import { exportFrom, importTo, twoPhones as test } from './support/sync';
+
+const LOT: [string, string][] = [
+  ['Lugia', '100'],
+  ['Ho-Oh', '60'],
+  ['Celebi', '40'],
+];
+
+const card = (page: Page, name: string) => button(page, new RegExp(`^${name}, `));
+const toggle = (page: Page) => page.getByRole('switch', { name: 'Add cards to inventory' });
+const today = () => new Shop().on(dayKey(), '00:00');
+
+async function price(page: Page, action: 'Buy-in' | 'Trade-in', cards: [string, string][]) {
+  await button(page, action).click();
+  await button(page, 'Price the cards').click();
+  await typeRows(page, cards);
+}
+
+/** What the deal that is open says its cards cost. */
+async function expectCosts(page: Page, costs: Record<string, string>) {
+  for (const [name, cost] of Object.entries(costs)) {
+    await expect(card(page, name)).toContainText(`cost $${cost}`);
+  }
+}
+
+async function sell(page: Page, name: string) {
+  await openTab(page, 'Sell');
+  await button(page, 'Complete Sale').click();
+  await linkCard(page, name);
+  await done(page);
+}
+
+test('priced cards make the offer, one Done stores it all, and Undo takes it all back', async ({
+  page,
+}) => {
+  await openApp(page);
+  await price(page, 'Buy-in', LOT);
+  await expect(figure(page, '3 cards worth', '$200.00')).toBeVisible();
+  await field(page, 'Amount paid').fill('125');
+  await expect(sheet(page)).toContainText('62.5% of $200.00');
+  await button(page, '70%').click();
+  await expect(field(page, 'Amount paid')).toHaveValue('140');
+  await expect(rowDetails(page, 2)).toContainText('$42.00');
+  await done(page);
+  await button(page, 'Undo').click();
+  await expect(rows(page)).toHaveCount(0);
+  await openTab(page, 'Inventory');
+  await expect(screen(page)).toContainText('No cards yet');
+
+  await openTab(page, 'Sell');
+  await price(page, 'Buy-in', LOT);
+  await button(page, 'Close').click();
+  await button(page, '70%').click();
+  await expect(field(page, 'Card count')).toHaveValue('3');
+  await choice(page, 'Venmo').click();
+  await done(page);
+  await expect(rows(page)).toHaveAccessibleName(/Lugia · Ho-Oh \+1 more.*Venmo.*-\$140\.00/);
+  await button(page, 'Buy-in').click();
+  await expect(toggle(page)).not.toBeChecked();
+  await button(page, 'Close').click();
+
+  await page.reload();
+  await rows(page).click();
+  await expectCosts(page, { Lugia: '70.00', 'Ho-Oh': '42.00', Celebi: '28.00' });
+  await button(page, 'Add a forgotten card').click();
+  await typeRows(page, [['Mew', '80']]);
+  await expect(rowDetails(page, 1)).toContainText('$40.00');
+  await done(page);
+  await expectCosts(page, { Lugia: '50.00', 'Ho-Oh': '30.00', Celebi: '20.00', Mew: '40.00' });
+});
+
+test('thirty cards need no tap, eight rows show, and a wrong row is found', async ({ page }) => {
+  await openApp(page);
+  const cards = Array.from({ length: 30 }, (_, at): [string, string] => [
+    `Card ${at + 1}`,
+    at === 1 ? '' : '10.05',
+  ]);
+  await price(page, 'Buy-in', cards);
+  await expect(figure(page, '30 cards worth', '$291.45')).toBeInViewport();
+  for (let row = 24; row <= 31; row += 1) {
+    await expect(field(page, `Value ${row}`)).toBeInViewport({ ratio: 1 });
+  }
+  await button(page, 'My own rate').click();
+  await field(page, 'Percent of value').fill('65');
+  await button(page, 'Keep this rate').click();
+  await expect(field(page, 'Amount paid')).toHaveValue('189.44');
+
+  await button(page, 'Close').click();
+  await button(page, 'Done').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter what it is worth, or 0');
+  await expect(field(page, 'Value 2')).toBeFocused();
+  await page.keyboard.type('0');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(rowDetails(page, 2)).toContainText('$0.00');
+  await done(page);
+
+  await page.reload();
+  await button(page, 'Trade-in').click();
+  await button(page, '65%').click();
+  await typeRows(page, [['Mew', '10']]);
+  await expect(field(page, 'Trade difference')).toHaveValue('6.50');
+});
+
+test('a row opens to its copies, condition, set and fixed cost', async ({ page }) => {
+  await openApp(page);
+  await price(page, 'Buy-in', [...LOT, ['Lugia', '10'], ['Slip', '1']]);
+  await rowDetails(page, 5).click();
+  await button(page, 'Remove row').click();
+  await rowDetails(page, 4).click();
+  await field(page, 'Quantity').fill('4');
+  await choice(page, 'HP').click();
+  await field(page, 'Set').fill('Neo Genesis');
+  await expect(sheet(page)).toContainText('For all 4 copies together');
+  await button(page, 'Back to the list').click();
+  await button(page, '60%').click();
+  await expect(field(page, 'Amount paid')).toHaveValue('144');
+
+  await fixCost(page, 4, '150');
+  await button(page, 'Done').click();
+  await expect(page.getByRole('alert')).toContainText('add up to more than');
+  await fixCost(page, 4, '4');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await done(page);
+  await rows(page).click();
+  await expect(figure(page, 'Cards in', '7')).toBeVisible();
+  await expect(card(page, 'Lugia').filter({ hasText: 'NM' })).toContainText('cost $70.00');
+  await button(page, 'Lugia, HP · 4 of 4 left · cost $4.00').click();
+  await expect(screen(page)).toContainText('Neo Genesis');
+});
+
+test('a trade shows both sides, and who pays follows until it is typed over', async ({ page }) => {
+  const shop = today();
+  shop.addItem({ name: 'Blastoise', buyCents: 9000, sellCents: 12_000 });
+  await openApp(page, { entries: shop.entries });
+  await price(page, 'Trade-in', [['Venusaur', '100']]);
+  await button(page, '80%').click();
+  await expect(choice(page, 'I paid them')).toBeChecked();
+  await linkCard(page, 'blast', 'Cards given');
+  await expect(figure(page, 'Their cards, 80% of \\$100.00', '$80.00')).toBeInViewport();
+  await expect(figure(page, 'My cards', '$120.00')).toBeInViewport();
+  await field(page, 'Trade difference').fill('30');
+  await expect(figure(page, 'Their cards, 90% of \\$100.00', '$90.00')).toBeVisible();
+
+  await button(page, 'Close').click();
+  await button(page, '80%').click();
+  await expect(sheet(page)).toContainText(/Theirs \$80\.00 at 80%\s+Mine \$120\.00/);
+  await done(page);
+  await expect(screen(page)).toContainText('They paid me $40.00');
+  await sell(page, 'venu');
+  await expect(page.getByTestId('today-profit')).toHaveText('$50.00');
+});
+
+test('an even trade has no method, and its cards’ cost comes from Other cost', async ({ page }) => {
+  await openApp(page);
+  await button(page, 'Buy-in').click();
+  await fillEntry(page, { amount: '60', names: ['Mew'] });
+  await choice(page, 'Trade-in').click();
+  await expect(choice(page, 'I paid them')).toBeChecked();
+  await choice(page, 'Even').click();
+  await toggle(page).click();
+  await button(page, 'Done').click();
+
+  await field(page, 'Value 1').fill('50');
+  await fixCost(page, 1, '20');
+  await button(page, 'Done').click();
+  await expect(page.getByRole('alert')).toContainText('Other cost');
+  await button(page, 'Edit the trade').click();
+  await field(page, 'Other cost').fill('20');
+  await button(page, 'Done').click();
+  await expect(field(page, 'Value 1')).toHaveValue('50');
+  await done(page);
+  await rows(page).click();
+  await expectCosts(page, { Mew: '20.00' });
+  await expect(screen(page)).not.toContainText('Cash');
+
+  await button(page, 'Back').click();
+  await button(page, 'Trade-in').click();
+  await expect(toggle(page)).toBeChecked();
+  await choice(page, 'Buy-in').click();
+  await expect(toggle(page)).not.toBeChecked();
+});
+
+test('a half-priced list survives a kill, Hold and the Paywall', async ({ page }) => {
+  const shop = today();
+  for (const name of ['A', 'B', 'C']) shop.addItem({ name });
+  await openApp(page, { premium: false, entries: shop.entries });
+  await button(page, 'Buy-in').click();
+  await fillEntry(page, { names: LOT.map(([name]) => name) });
+  await button(page, '70%').click();
+  await expect(field(page, 'Value 1')).toBeFocused();
+  await page.keyboard.type('100\n6');
+  await expect.poll(() => storedDraft(page)).toContain('74.20');
+  await page.reload();
+  await expect(field(page, 'Value 2')).toHaveValue('6');
+  await field(page, 'Value 2').fill('60');
+
+  await button(page, 'Close').click();
+  await button(page, 'Hold').click();
+  await expect(button(page, /^Held buy-in \$112\.00/)).toBeVisible();
+  await page.reload();
+  await button(page, /^Held buy-in/).click();
+  await button(page, 'Price the cards').click();
+  await expect(field(page, 'Value 3')).toBeFocused();
+  await page.keyboard.type('40');
+
+  await button(page, 'Done').click();
+  await expect(sheet(page)).toContainText('To add these 3, delete 1 inventory card');
+  await button(sheet(page), 'Close').click();
+  await expect(field(page, 'Amount paid')).toHaveValue('140');
+  await button(page, 'Done').click();
+  await button(page, 'Subscribe').click();
+  await rows(page).click();
+  await expectCosts(page, { Lugia: '70.00', 'Ho-Oh': '42.00', Celebi: '28.00' });
+});
+
+test('untracked money leads to its deals, and a corrected amount reaches their cards', async ({
+  page,
+}) => {
+  const shop = today();
+  shop.buyIn(14_000, { cardCount: 3, cardNames: LOT.map(([name]) => name) });
+  shop.buyIn(1200, { cardCount: 500 });
+  await openApp(page, { entries: shop.entries });
+  await openTab(page, 'Analytics');
+  await button(page, /^Spent on untracked stock/).click();
+  const deal = (name: RegExp) => screen(page).getByRole('group', { name });
+  await button(deal(/^500 cards/), 'Add cards to inventory').click();
+  await expect(field(page, 'Card name 1')).toHaveValue('Bulk cards');
+  await field(page, 'Value 1').fill('.10');
+  await expect(figure(page, '500 cards worth', '$50.00')).toBeVisible();
+  await done(page);
+  await expect(deal(/^500 cards/)).toHaveCount(0);
+
+  await button(deal(/^Lugia/), 'Add cards to inventory').click();
+  await expect(field(page, 'Value 1')).toBeFocused();
+  await page.keyboard.type('100\n60\n40');
+  await expect(sheet(page)).toContainText('70% of $200.00');
+  await done(page);
+  await button(page, 'Go back').click();
+  await expect(screen(page)).not.toContainText('untracked');
+
+  await openTab(page, 'Sell');
+  await rows(page).filter({ hasText: 'Lugia' }).click();
+  await button(page, 'Edit').click();
+  await fillEntry(page, { amount: '70' });
+  await button(page, 'Done').click();
+  await button(page, 'Correct').click();
+  await expectCosts(page, { Lugia: '35.00', 'Ho-Oh': '21.00', Celebi: '14.00' });
+  await button(page, 'Delete').click();
+  await confirmDelete(page);
+  await openTab(page, 'Inventory');
+  await expect(card(page, 'Bulk cards')).toHaveAccessibleName(/500 left, \$38\.00, potential/);
+  await expect(card(page, 'Lugia')).toHaveCount(0);
+});
+
+test('two phones that each stock one buy-in end with one set of its cards', async ({
+  page,
+  other,
+}) => {
+  const shop = today();
+  shop.buyIn(10_000, { cardCount: 2, cardNames: ['Xatu', 'Yanma'] });
+  const phones = [
+    [page, 'Xatu'],
+    [other, 'Yanma'],
+  ] as const;
+  const files: string[] = [];
+  for (const [phone, sold] of phones) {
+    await openApp(phone, { entries: shop.entries });
+    await rows(phone).click();
+    await button(phone, 'Add cards to inventory').click();
+    for (const row of [1, 2]) await field(phone, `Value ${row}`).fill('100');
+    await done(phone);
+    await button(phone, 'Back').click();
+    await sell(phone, sold);
+    files.push(await exportFrom(phone));
+  }
+  for (const [phone] of phones) {
+    await importTo(phone, files.pop() ?? '');
+    await openTab(phone, 'Sell');
+    await expect(phone.getByTestId('today-profit')).toHaveText('$100.00');
+    await rows(phone).filter({ hasText: 'Buy-in' }).click();
+    await expect(button(phone, /^(Xatu|Yanma), NM/)).toHaveText([
+      /0 of 1 left · cost \$50\.00/,
+      /0 of 1 left · cost \$50\.00/,
+    ]);
+  }
+});
