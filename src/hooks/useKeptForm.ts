@@ -78,7 +78,6 @@ export function useKeptForm<Values extends FieldValues>(
     };
   }, [form, state]);
 
-  /** Closes the form and leaves its photos as they are. */
   function close() {
     state.closed = true;
     leave();
@@ -94,6 +93,11 @@ export function useKeptForm<Values extends FieldValues>(
     hasContent,
     isClosed: () => state.closed,
     close,
+    /** Closes the form once it is on hold, where its photos wait with it. */
+    setAside() {
+      photos.held();
+      close();
+    },
     /** Closes the form once its record is stored. */
     finish() {
       photos.saved();

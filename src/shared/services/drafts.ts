@@ -34,11 +34,13 @@ const draftShape = v.object({
 
 const open = storedValue<VersionedDraft>('draft', {
   check: stored => v.parse(draftShape, stored),
-  whenDamaged: 'The form that was open could not be brought back. Your records are intact',
+  whenDamaged:
+    'The form that was open was damaged in storage, and could not be brought back. Your records are intact',
 });
 const held = storedValue<VersionedDraft[]>('held', {
   check: stored => v.parse(v.array(draftShape), stored),
-  whenDamaged: 'What was on hold could not be brought back. Your records are intact',
+  whenDamaged:
+    'What was on hold was damaged in storage, and could not be brought back. Your records are intact',
 });
 
 const versioned = (draft: Draft): VersionedDraft => ({ ...draft, version: DRAFT_VERSION });

@@ -18,7 +18,7 @@ export interface EntryRequest {
 }
 
 interface Session {
-  phase: 'opening' | 'otherTab' | 'failed' | 'open';
+  phase: 'opening' | 'otherTab' | 'noCurrency' | 'failed' | 'open';
   failure: string;
   today: DayKey;
   /** The unsaved form found at launch. */

@@ -18,7 +18,7 @@ import { MoneyField, useBoundText } from '../../elements/forms/FormFields';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { withName, type EntryForm } from './entryForm';
 import { LinkedCards } from './LinkedCards';
-import { StockBrowser } from './StockBrowser';
+import { useStockBrowser } from './StockBrowser';
 import { useLinking, type Linking } from './useLinking';
 
 type Props = EntryForm & { dayKey: DayKey; onFocus?: () => void };
@@ -67,6 +67,7 @@ export function CardNames({ dayKey, onFocus, ...entry }: Props) {
   const linking = useLinking(entry, dayKey);
   const [kind, text] = useWatch({ control: form.control, name: ['kind', 'nameText'] });
   const selling = kind === 'sale';
+  const browser = useStockBrowser(linking, selling ? text : '', () => change({ nameText: '' }));
   const add = (name: string) => change(withName(form.getValues(), name));
   return (
     <>
@@ -80,16 +81,10 @@ export function CardNames({ dayKey, onFocus, ...entry }: Props) {
         blurOnSubmit={false}
         enterKeyHint="next"
         onPickName={add}
-        stock={{
-          matches: selling ? linking.suggest(text) : [],
-          onPick(stock) {
-            linking.link(stock);
-            change({ nameText: '' });
-          },
-        }}
+        stock={selling ? browser.stock : undefined}
         after={
           text.trim() === '' ? (
-            selling && <StockBrowser linking={linking} />
+            selling && browser.button
           ) : (
             <View {...keepsFocus}>
               <IconButton
@@ -103,6 +98,7 @@ export function CardNames({ dayKey, onFocus, ...entry }: Props) {
           )
         }
       />
+      {browser.list}
       {selling && !complete && text !== '' && <WaitingNotice />}
       {selling && <LinkedCards {...entry} dayKey={dayKey} />}
       <NameChips {...entry} />
@@ -121,8 +117,8 @@ export function CardsGiven({ dayKey, onFocus, ...entry }: Props) {
     error,
   } = useBoundText({ control: entry.form.control, name: 'givenText' });
   const setText = (givenText: string) => entry.change({ givenText });
-  const matches = linking.suggest(text);
-  const unmatched = complete && text.trim().length > 1 && matches.length === 0;
+  const browser = useStockBrowser(linking, text, () => setText(''));
+  const unmatched = complete && text.trim().length > 1 && browser.stock.matches.length === 0;
   return (
     <>
       <CardNameField
@@ -134,15 +130,10 @@ export function CardsGiven({ dayKey, onFocus, ...entry }: Props) {
         onChangeText={setText}
         onFocus={onFocus}
         warning={unmatched ? 'Not in stock. Put what it cost you under Other cost' : undefined}
-        stock={{
-          matches,
-          onPick(stock) {
-            linking.link(stock);
-            setText('');
-          },
-        }}
-        after={<StockBrowser linking={linking} />}
+        stock={browser.stock}
+        after={browser.button}
       />
+      {browser.list}
       {!complete && text !== '' && <WaitingNotice />}
       <LinkedCards {...entry} dayKey={dayKey} />
     </>

@@ -17,15 +17,17 @@ const TITLE = 'Browse stock';
 
 interface Props {
   title: string;
+  /** What the search starts with. */
+  typed?: string;
   find: (typed: string) => Stock[];
   onPick: (stock: Stock) => void;
   onClose: () => void;
 }
 
 /** A list of stock over the sheet, to search and pick one card from. */
-export function StockSheet({ title, find, onPick, onClose }: Props) {
+export function StockSheet({ title, typed = '', find, onPick, onClose }: Props) {
   const complete = useHistoryReady();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(typed);
   const matches = useMemo(() => find(query), [find, query]);
   const hint =
     query === '' ? 'No cards in stock — add them in Inventory' : 'No card in stock matches';
@@ -67,26 +69,29 @@ export function StockSheet({ title, find, onPick, onClose }: Props) {
   );
 }
 
-/** A button that opens all of stock, to link a card without typing its name. */
-export function StockBrowser({ linking }: { linking: Linking }) {
+/**
+ * Links from stock through a field for a card's name: its suggestions, a button that opens all of
+ * stock, and the list that the button and "Show all" open.
+ */
+export function useStockBrowser(linking: Linking, text: string, clearText: () => void) {
   const [open, setOpen] = useState(false);
-  return (
-    <>
-      <IconButton
-        label={TITLE}
-        glyph={Layers}
-        look="bare"
-        shade="link"
-        onPress={() => setOpen(true)}
+  const matches = useMemo(() => linking.suggest(text), [linking, text]);
+  const show = () => setOpen(true);
+  function onPick(stock: Stock) {
+    linking.link(stock);
+    clearText();
+  }
+  return {
+    stock: { matches, onPick, onShowAll: show },
+    button: <IconButton label={TITLE} glyph={Layers} look="bare" shade="link" onPress={show} />,
+    list: open && (
+      <StockSheet
+        title={TITLE}
+        typed={text}
+        find={linking.browse}
+        onPick={onPick}
+        onClose={() => setOpen(false)}
       />
-      {open && (
-        <StockSheet
-          title={TITLE}
-          find={linking.browse}
-          onPick={linking.link}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
-  );
+    ),
+  };
 }

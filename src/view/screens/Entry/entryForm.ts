@@ -27,8 +27,8 @@ import {
   textRule,
 } from '../../elements/forms/formRules';
 import { directionOf, type Direction } from '../../elements/records/transactionText';
-import { paymentsIn, splitOf, splitProblem, type Part } from './split';
 import { pricedCount, pricedNames, type Pricing } from '../DealCards/pricing';
+import { paymentsIn, splitOf, splitProblem, type Part } from './split';
 
 export interface LinkedCard extends Link {
   name: string;

@@ -91,7 +91,7 @@ export function useEntryActions({ form, change }: EntryForm, request: EntryReque
 
   const hold = whileOpen(async () => {
     if (draft.hasContent()) await dispatch(holdEntry(draft.current()));
-    draft.close();
+    draft.setAside();
   });
 
   async function close() {

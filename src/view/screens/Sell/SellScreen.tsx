@@ -1,7 +1,10 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import { View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { useDates, useToday } from '../../../hooks/useLedger';
+import { useAppNavigation } from '../../../navigation/routes';
 import { transactionsOf } from '../../../shared/ledger/model/lookup';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { TransactionRow } from '../../elements/records/TransactionRow';
@@ -26,9 +29,20 @@ function Latest({ count }: { count: number }) {
 
 export function SellScreen() {
   const { tablet } = useLayout();
-  const today = useDates().withWeekday(useToday());
+  const navigation = useAppNavigation();
+  const dayKey = useToday();
+  const today = useDates().withWeekday(dayKey);
+  const cashBox = (
+    <Button
+      label="Cash box"
+      glyph={Banknote}
+      variant="text"
+      size="small"
+      onPress={() => navigation.navigate('CashBox', { dayKey })}
+    />
+  );
   return (
-    <Screen title="Card Shop Point" subtitle={today} wide={tablet}>
+    <Screen title="Card Shop Point" subtitle={today} wide={tablet} actions={cashBox}>
       <ScreenScroll>
         <View style={tablet ? flow.columns : flow.stack}>
           <View style={[flow.stack, tablet && flow.fill]}>

@@ -1,22 +1,25 @@
 import { HeroFigure, HeroSummary } from '../../../design-system/components/Figures';
-import { useMoney } from '../../../hooks/useLedger';
-import { dayTally, tally, unknownCostNote } from '../../../shared/ledger/reports/totals';
+import { useMoney, useToday } from '../../../hooks/useLedger';
+import { useProfitHidden } from '../../../hooks/useProfitHidden';
+import { dayTally, tally } from '../../../shared/ledger/reports/totals';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectTodayReadable } from '../../../shared/redux/ledger/selectors';
+import { NeedsCostLink } from '../../elements/records/NeedsCostLink';
 import { ProfitCover } from '../../elements/records/ProfitCover';
 
 export function TodayStrip() {
   const money = useMoney();
-  const day = useAppSelector(state => state.records.ledger.days.get(state.session.today));
+  const today = useToday();
+  const day = useAppSelector(state => state.records.ledger.days.get(today));
   const readable = useAppSelector(selectTodayReadable);
-  const hidden = useAppSelector(state => state.settings.profitHidden);
+  const hidden = useProfitHidden();
   const sum = day ? dayTally(day) : tally([]);
   const shown = (figure: string) => (readable ? figure : '—');
   const revenue = shown(money.show(sum.revenueCents));
   return (
     <HeroSummary
       headline={<HeroFigure main label="Today’s revenue" value={revenue} testID="today-revenue" />}
-      note={readable && !hidden ? unknownCostNote(sum, money.show) : null}
+      note={readable && !hidden ? <NeedsCostLink sum={sum} from={today} to={today} onHero /> : null}
     >
       <HeroFigure label="Cards sold" value={shown(String(sum.cardsSold))} testID="today-cards" />
       <ProfitCover caption="Profit" profit={shown(money.show(sum.grossCents))} shade="onHeroSoft">
