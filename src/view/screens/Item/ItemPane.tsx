@@ -10,15 +10,18 @@ import { flow } from '../../../design-system/layout';
 import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
+import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import { isLive, type Transaction } from '../../../shared/ledger/model/records';
 import { salesAndTrades } from '../../../shared/ledger/reports/stockHistory';
 import { daysBetween } from '../../../shared/utils/days';
 import { counted } from '../../../shared/utils/text';
+import { DealPhotos } from '../../elements/photos/DealPhotos';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
 import { cardDetails } from '../../elements/records/cardText';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
+import { PinToggle } from '../../elements/records/PinToggle';
 import { stockFlags } from '../../elements/records/stockText';
 import { TransactionRow } from '../../elements/records/TransactionRow';
 import { ScreenScroll } from '../../elements/shell/Screen';
@@ -51,13 +54,14 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
   const money = useMoney();
   const dates = useDates();
   const today = useToday();
+  const hidden = useProfitHidden();
   const item = ledger.items.get(id);
   const stock = item && stockOf(ledger, item);
   if (!item || !stock?.listed) return <DeletedBlank noun="card" onLeave={onDeleted} />;
 
   const source = item.dealId === undefined ? undefined : ledger.deals.get(item.dealId);
   const cost = (cents: number) =>
-    stock.costUnknown && cents === 0 ? 'Unknown' : money.show(cents);
+    stock.costUnknown ? 'Unknown' : hidden ? HIDDEN : money.show(cents);
   const held =
     stock.left > 0 ? ` (${counted(daysBetween(item.acquiredAt, today), 'day')} ago)` : '';
   return (
@@ -78,12 +82,7 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
         />
         <NotesText notes={item.notes} />
         <Rule />
-        <FigureLine
-          total
-          label="Potential profit"
-          value={stock.costUnknown && stock.left > 0 ? 'Unknown' : money.show(stock.potentialCents)}
-          note={stock.costUnknown && stock.left > 0 ? 'Its cost is unknown' : null}
-        />
+        <FigureLine total label="Potential profit" value={cost(stock.potentialCents)} />
       </Card>
       {stock.oversold > 0 && <Oversold stock={stock} />}
       {stock.left > 0 && (
@@ -100,6 +99,8 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
         onDelete={async () => (await remove.item(item)) && onDeleted()}
       />
       <PhotoStrip ownerType="inventory" ownerId={id} />
+      <DealPhotos item={item} />
+      {stock.left > 0 && <PinToggle itemId={id} />}
       <StockHistory item={item} />
       <Records title="Came from" records={source && isLive(source) ? [source] : []} />
       <Records title="Sold or traded in" records={salesAndTrades(ledger, item)} />

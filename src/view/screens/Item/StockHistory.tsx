@@ -8,6 +8,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
+import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { deleteRecord } from '../../../shared/ledger/changes/change';
 import { costSentences, stockSentences } from '../../../shared/ledger/changes/consequences';
 import type { InventoryItem, StoredRecord } from '../../../shared/ledger/model/records';
@@ -44,7 +45,8 @@ function useUndoStockChange() {
 
 /** What has changed an item's quantity or buy price, newest first. */
 export function StockHistory({ item }: { item: InventoryItem }) {
-  const money = useMoney();
+  const shownMoney = useMoney();
+  const money = useProfitHidden() ? { ...shownMoney, show: () => HIDDEN } : shownMoney;
   const dates = useDates();
   const undo = useUndoStockChange();
   const [shown, setShown] = useState(PAGE);
