@@ -1,6 +1,6 @@
 import {
   conditions,
-  methods,
+  mainMethods,
   type StoredRecord,
   type InventoryItem,
   type Line,
@@ -90,7 +90,7 @@ export function generateRecords(size: LedgerSize): StoredRecord[] {
     const dayKey = addDays(today, -Math.floor(index / ordersPerDay));
     const [line] = takeLines();
     const cardNames = line ? [line.name] : Array.from({ length: below(3) }, cardName);
-    const rung = { dayKey, cardNames, notes: pick(NOTES), method: pick(methods) };
+    const rung = { dayKey, cardNames, notes: pick(NOTES), method: pick(mainMethods) };
     const sale = stamps(dayKey);
     entries.push([
       'orders',
