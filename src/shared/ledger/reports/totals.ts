@@ -120,8 +120,9 @@ export function totalsIn(ledger: Ledger, from: DayKey, to: DayKey): Totals {
 
 /** What must be said beside a profit total that includes sales of unknown cost. */
 export function unknownCostNote(sum: Tally, show: (cents: number) => string): string | null {
-  if (sum.unknownRevenueCents <= 0) return null;
-  return `Includes ${show(sum.unknownRevenueCents)} of sales with cost unknown`;
+  const cents = sum.unknownRevenueCents;
+  if (cents === 0) return null;
+  return `Includes ${show(Math.abs(cents))} of ${cents > 0 ? 'sales' : 'refunds'} with cost unknown`;
 }
 
 /** "2 sales", "1 buy-in". */

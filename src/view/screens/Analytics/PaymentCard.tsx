@@ -30,6 +30,34 @@ const slices: Record<Method, Shade> = {
   other: 'pieSlate',
 };
 
+function MethodLine({ method, money }: { method: Method; money: Totals['byMethod'][Method] }) {
+  const { show } = useMoney();
+  const backgroundColor = usePalette()[slices[method]];
+  const sales = countedKind(money.sales, 'sale');
+  const amount = show(money.revenueCents);
+  const refunded = money.refundCents > 0 && `After ${show(money.refundCents)} refunded`;
+  const spoken = [`${methodLabels[method]}: ${sales}, ${amount}`, refunded];
+  return (
+    <View accessible role="group" aria-label={spoken.filter(Boolean).join('. ')} style={flow.row}>
+      <View style={[styles.swatch, { backgroundColor }]} />
+      <View style={flow.fill}>
+        <View style={styles.named}>
+          <Txt type="strong">{methodLabels[method]}</Txt>
+          <Txt type="strong">{sales}</Txt>
+        </View>
+        <Txt type="small" shade="inkSoft">
+          {amount}
+        </Txt>
+        {refunded && (
+          <Txt type="small" shade="dangerInk">
+            {refunded}
+          </Txt>
+        )}
+      </View>
+    </View>
+  );
+}
+
 /** Where deals or costs from the box moved a method's money too, what is left after them. */
 function NetLines({ totals }: { totals: Totals }) {
   const { show } = useMoney();
@@ -56,7 +84,6 @@ function NetLines({ totals }: { totals: Totals }) {
 export function PaymentCard({ totals }: { totals: Totals }) {
   const { byMethod } = totals;
   const palette = usePalette();
-  const money = useMoney();
   const { textScale } = useLayout();
   const paths = wedges(methods.map(method => byMethod[method].sales));
   const listed = methods.filter(
@@ -85,37 +112,9 @@ export function PaymentCard({ totals }: { totals: Totals }) {
           </Svg>
         </View>
         <View style={[styles.legend, { flexBasis: 170 * textScale }]}>
-          {listed.map(method => {
-            const sales = countedKind(byMethod[method].sales, 'sale');
-            const amount = money.show(byMethod[method].revenueCents);
-            const { refundCents } = byMethod[method];
-            const refunded = refundCents > 0 && `After ${money.show(refundCents)} refunded`;
-            return (
-              <View
-                key={method}
-                accessible
-                role="group"
-                aria-label={`${methodLabels[method]}: ${sales}, ${amount}${refunded ? `. ${refunded}` : ''}`}
-                style={flow.wrap}
-              >
-                <View style={[styles.swatch, { backgroundColor: palette[slices[method]] }]} />
-                <View>
-                  <Txt type="strong">{methodLabels[method]}</Txt>
-                  <Txt type="small" shade="inkSoft">
-                    {amount}
-                  </Txt>
-                  {refunded && (
-                    <Txt type="small" shade="dangerInk">
-                      {refunded}
-                    </Txt>
-                  )}
-                </View>
-                <Txt type="strong" style={styles.count}>
-                  {sales}
-                </Txt>
-              </View>
-            );
-          })}
+          {listed.map(method => (
+            <MethodLine key={method} method={method} money={byMethod[method]} />
+          ))}
         </View>
       </View>
       <NetLines totals={totals} />
@@ -127,5 +126,5 @@ const styles = StyleSheet.create({
   body: { ...flow.wrap, justifyContent: 'center', gap: space.lg },
   legend: { flexGrow: 1, flexShrink: 1, gap: 6 },
   swatch: { width: 12, height: 12, borderRadius: corners.badge },
-  count: { marginLeft: 'auto' },
+  named: { ...flow.wrap, justifyContent: 'space-between', rowGap: 0 },
 });

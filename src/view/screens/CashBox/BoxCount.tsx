@@ -19,7 +19,6 @@ function AmountField(props: FieldProps) {
     <View style={!useLayout().cramped && flow.fill}>
       <Field
         inputMode="decimal"
-        selectTextOnFocus
         maxLength={maxLengths.amount}
         before={<CurrencySymbol />}
         {...props}

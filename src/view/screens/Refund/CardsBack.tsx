@@ -16,12 +16,12 @@ interface Props {
 }
 
 /** Whether a card comes back, or how many of its copies do. */
-export function CardsBack({ control, card: { itemId, name, units }, at }: Props) {
+export function CardsBack({ control, card: { name, units }, at }: Props) {
   const { error, ...input } = useBoundText({ control, name: `back.${at}` });
   if (units === 1) {
     return (
       <Toggle
-        label={`${itemId ? name : name.slice(0, -1)} comes back`}
+        label={`${name} comes back`}
         value={input.value === '1'}
         onChange={on => input.onChangeText(on ? '1' : '0')}
       />

@@ -29,7 +29,8 @@ export interface RefundValues {
 
 export function leftOf(ledger: Ledger, order: Order, exceptId?: string): Left {
   const { cents, links, otherCards } = refundable(ledger, order, exceptId);
-  const others = { name: links.length > 0 ? 'Other cards' : 'Cards', units: otherCards };
+  const noun = links.length > 0 ? 'Other card' : 'Card';
+  const others = { name: otherCards === 1 ? noun : `${noun}s`, units: otherCards };
   return { cents: Math.max(0, cents), cards: [...links, others].filter(each => each.units > 0) };
 }
 

@@ -1,13 +1,14 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Lock from 'lucide-react-native/icons/lock';
-import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { IconDisc } from '../../../design-system/components/Icon';
 import { ListRow } from '../../../design-system/components/ListRow';
 import { Heading } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
 import { useDates, useHistoryReady, useLedger, useMoney } from '../../../hooks/useLedger';
 import { usePaywall } from '../../../hooks/usePaywall';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
@@ -19,7 +20,8 @@ import { rankCards } from '../../../shared/ledger/reports/ranking';
 import { busyDays, spentOnStock } from '../../../shared/ledger/reports/shows';
 import { totalsIn } from '../../../shared/ledger/reports/totals';
 import { DeletedBlank, EditAndDelete } from '../../elements/records/DetailParts';
-import { Screen, ScreenScroll } from '../../elements/shell/Screen';
+import { LongList } from '../../elements/shell/LongList';
+import { Screen, ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { ProfitCard } from '../../elements/totals/ProfitCard';
 import { RankRow } from '../../elements/totals/RankRow';
@@ -31,9 +33,32 @@ import { useDeleteShow } from './useDeleteShow';
 
 const BEST_CARDS = 5;
 
-function ShowFigures({ ledger, show }: { ledger: Ledger; show: Show }) {
+type BusyDay = ReturnType<typeof busyDays>[number];
+
+function DayRow({ dayKey, totals }: BusyDay) {
   const navigation = useAppNavigation();
-  const dates = useDates();
+  return (
+    <View style={styles.row}>
+      <ListRow
+        leading={<IconDisc glyph={CalendarDays} tone="blue" />}
+        title={useDates().withWeekday(dayKey)}
+        caption={countedKinds(totals).join(' · ')}
+        {...profitRowFigures(totals, useMoney())}
+        onPress={() => navigation.push('Calendar', { dayKey })}
+      />
+    </View>
+  );
+}
+
+function ShowFigures({
+  ledger,
+  show,
+  footer,
+}: {
+  ledger: Ledger;
+  show: Show;
+  footer: ReactElement;
+}) {
   const money = useMoney();
   const { totals, best, days } = useMemo(
     () => ({
@@ -46,37 +71,29 @@ function ShowFigures({ ledger, show }: { ledger: Ledger; show: Show }) {
     [ledger, show],
   );
   const spent = { label: 'Spent on stock', value: money.show(spentOnStock(totals)) };
-  return (
-    <>
+  const header = (
+    <View style={styles.header}>
       <TotalsHero totals={totals} figures={[spent]} />
       <ProfitCard totals={totals} span={show} />
-      {best.length > 0 && (
-        <View style={flow.tight}>
-          <Heading>Best cards</Heading>
-          <View>
-            {best.map((card, at) => (
-              <RankRow key={card.key} card={card} place={at + 1} />
-            ))}
-          </View>
-        </View>
-      )}
-      {days.length > 0 && (
-        <View style={flow.tight}>
-          <Heading>Days</Heading>
-          {days.map(day => (
-            <ListRow
-              key={day.dayKey}
-              leading={<IconDisc glyph={CalendarDays} tone="blue" />}
-              title={dates.withWeekday(day.dayKey)}
-              caption={countedKinds(day.totals).join(' · ')}
-              {...profitRowFigures(day.totals, money)}
-              onPress={() => navigation.push('Calendar', { dayKey: day.dayKey })}
-            />
-          ))}
-        </View>
-      )}
       <ShareReport span={show} />
-    </>
+      {best.length > 0 && <Heading>Best cards</Heading>}
+      <View>
+        {best.map((card, at) => (
+          <RankRow key={card.key} card={card} place={at + 1} />
+        ))}
+        {days.length > 0 && <Heading>Days</Heading>}
+      </View>
+    </View>
+  );
+  return (
+    <LongList
+      data={days}
+      keyExtractor={day => day.dayKey}
+      renderItem={({ item }) => <DayRow {...item} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={useScrollPadding()}
+    />
   );
 }
 
@@ -103,16 +120,27 @@ export function ShowScreen({ navigation, route }: ScreenProps<'Show'>) {
       </Screen>
     );
   }
-  const figures = complete ? <ShowFigures ledger={ledger} show={show} /> : <WaitingNotice />;
+  const actions = (
+    <EditAndDelete
+      onEdit={() => navigation.navigate('ShowForm', { id: show.id })}
+      onDelete={async () => (await remove(show)) && navigation.goBack()}
+    />
+  );
   return (
     <Screen title={show.name} subtitle={dates.span(show)}>
-      <ScreenScroll>
-        {isLocked(show) ? <Locked /> : figures}
-        <EditAndDelete
-          onEdit={() => navigation.navigate('ShowForm', { id: show.id })}
-          onDelete={async () => (await remove(show)) && navigation.goBack()}
-        />
-      </ScreenScroll>
+      {complete && !isLocked(show) ? (
+        <ShowFigures ledger={ledger} show={show} footer={actions} />
+      ) : (
+        <ScreenScroll>
+          {isLocked(show) ? <Locked /> : <WaitingNotice />}
+          {actions}
+        </ScreenScroll>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { ...flow.stack, paddingBottom: space.sm },
+  row: { paddingBottom: space.sm },
+});

@@ -9,6 +9,6 @@ export function profitRowFigures(totals: Totals, { show }: MoneyText) {
   return {
     amount: show(totals.revenueCents),
     aside: `Net profit ${show(totals.netCents)}`,
-    flags: totals.unknownRevenueCents > 0 ? doubt : undefined,
+    flags: totals.unknownRevenueCents !== 0 ? doubt : undefined,
   };
 }
