@@ -20,6 +20,7 @@ import {
   sheet,
   swipeDelete,
 } from './support/app';
+import { storedDraft } from './support/faults';
 
 const [SATURDAY, SUNDAY] = ['2027-01-09', '2027-01-10'];
 
@@ -99,11 +100,17 @@ test('case 41: $10 back with the card kept, through a restart, and never more th
   await field(page, 'Amount').fill('10');
   await choice(page, 'Venmo').click();
   await page.getByRole('switch', { name: 'Charizard comes back' }).click();
-  await expect(sheet(page)).toContainText('Venmo · no cards back');
+  await expect.poll(() => storedDraft(page)).toContain('"back":["0"]');
+  const draft = await storedDraft(page);
   await page.reload();
   await expect(sheet(page)).toContainText(/Venmo · no cards back\$10.00/);
   await done(page);
+  // The draft stays behind, as it would if the app died straight after the save.
+  await expect.poll(() => storedDraft(page)).toBeNull();
+  await storedDraft(page, draft);
+  await page.reload();
   await expect(page.getByTestId('today-revenue')).toHaveText('-$10.00');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByTestId('today-profit')).toHaveText('-$10.00');
   await openTab(page, 'Inventory');
   await expect(button(page, /^Charizard, /)).toContainText('Sold');
@@ -120,6 +127,24 @@ test('case 41: $10 back with the card kept, through a restart, and never more th
   await button(page, /^Remove the refund of \$10.00/).click();
   await confirmDelete(page);
   await expect(figure(page, 'Profit after refunds', '$10.00')).toBeVisible();
+});
+
+test('a sale that two phones each refunded says so until one refund is deleted', async ({
+  page,
+}) => {
+  const [a, b] = [new Shop('a').on(SATURDAY), new Shop('b').on(SUNDAY)];
+  const sale = a.sell(6500);
+  b.merge(a.entries);
+  a.refund(sale);
+  b.refund(sale);
+  a.merge(b.entries);
+  await openApp(page, { entries: a.entries });
+  await openTab(page, 'History');
+  await button(page, /^Sale, /).click();
+  await expect(screen(page).getByRole('alert')).toHaveText(/^More has been refunded than was sold/);
+  await button(page, 'Remove the refund of $65.00 on Jan 10, 2027').click();
+  await confirmDelete(page);
+  await expect(screen(page).getByRole('alert')).toHaveCount(0);
 });
 
 test('case 42: a split sale counts once, and once under each method', async ({ page }) => {
@@ -299,8 +324,10 @@ test('Sell, History, the calendar, Analytics and the report agree with the expor
 
   await openTab(page, 'History');
   for (const dayKey of days) {
-    const { cents } = sumsOfExport(exported, dayKey);
+    const { cents, sold } = sumsOfExport(exported, dayKey);
     const header = screen(page).getByTestId(`day-${dayKey}`);
+    await expect(header).toHaveCount(Number(sold));
+    if (!sold) continue;
     await expect(header).toContainText(dollars(cents.Revenue));
     await expect(header).toContainText(`Profit ${dollars(cents['Gross profit'])}`);
   }

@@ -123,6 +123,7 @@ export function sumsOfExport(text: string, from: string, to = from) {
   const soldCost = sum(sales, 'costBasisCents') - sum(refunds, 'costBasisCents');
   return {
     rows: sales.length + deals.length + refunds.length + losses.length + costs.length,
+    sold: sales.length + refunds.length > 0,
     cardsSold: sum(sales, 'cardCount') - sum(refunds, 'cardCount'),
     takings,
     moved: (method: string) =>

@@ -1,17 +1,19 @@
 import sumBy from 'lodash-es/sumBy';
-import { exportFrom, ledgerOf, openDevice } from '../../../../test/device';
+import { exportFrom, importTo, ledgerOf, openDevice } from '../../../../test/device';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { sheets } from '../../../../test/fakes/phoneTransfer';
 import { generateRecords } from '../../../../test/generate';
 import { openReport } from '../../../../test/reportFile';
 import { link, Shop } from '../../../../test/shop';
 import { showWeek, sumsOfExport } from '../../../../test/showWeek';
+import { typedInBox } from '../../ledger/changes/cashCounts';
 import { methodLabels, methods } from '../../ledger/model/records';
 import { boxLines } from '../../ledger/reports/cashBox';
 import { rankCards } from '../../ledger/reports/ranking';
+import { showsOf } from '../../ledger/reports/shows';
 import { netBy, totalsIn } from '../../ledger/reports/totals';
 import type { AppStore } from '../store';
-import { shareReport } from './dayThunks';
+import { shareReport, storeBoxField, storeShow } from './dayThunks';
 
 jest.mock('react-native-share', () => require('../../../../test/fakes/phoneTransfer').share);
 jest.mock(
@@ -93,4 +95,22 @@ test('a long report is written in parts and loses no row, and an empty one has i
   const report = openReport(await reportOf(app, '2026-01-01', '2027-01-06'));
   expect(report.rows).toHaveLength(3000 + 150 + 30);
   expect(await reportOf(app, '2020-01-01')).toMatch(/^\ufeffDate,Time,Kind,.*,Notes\r\n$/);
+});
+
+test('refunds, costs from the box, the count and a show reach another phone', async () => {
+  const shop = showWeek(1);
+  const show = { id: shop.newId(), name: 'Café Con', from: '2027-01-01', to: '2027-01-06' };
+  const first = await openDevice(shop.entries);
+  await first.dispatch(storeShow(show));
+  await first.dispatch(storeBoxField({ dayKey: show.to, field: 'countedCents', cents: 57_000 }));
+  const report = await reportOf(first, show.from, show.to);
+  const exported = await exportFrom(first);
+  expect(report).toContain(',Refund,');
+
+  phone.reset();
+  const second = await openDevice();
+  await importTo(second, exported);
+  expect(showsOf(ledgerOf(second))).toMatchObject([show]);
+  expect(typedInBox(ledgerOf(second).days.get(show.to), 'countedCents')).toBe(57_000);
+  expect(await reportOf(second, show.from, show.to)).toBe(report);
 });

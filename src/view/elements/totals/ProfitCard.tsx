@@ -8,9 +8,10 @@ import { Touch } from '../../../design-system/components/Touch';
 import { flow } from '../../../design-system/layout';
 import { useHistoryReady, useMoney, useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
-import { unknownCostNote, type Totals } from '../../../shared/ledger/reports/totals';
+import type { Totals } from '../../../shared/ledger/reports/totals';
 import type { Span } from '../../../shared/utils/monthGrid';
 import { counted } from '../../../shared/utils/text';
+import { NeedsCostLink } from '../records/NeedsCostLink';
 import { percentText } from '../records/percentText';
 import { WaitingNotice } from '../shell/StorageNotice';
 
@@ -20,18 +21,17 @@ interface Props {
 }
 
 /** From the cost of the cards sold down to net profit and margin. */
-function ProfitLines({ totals }: Props) {
+function ProfitLines({ totals, span }: Props) {
   const { show } = useMoney();
   const { netCents, margin, cardsLost, unknownCardsLost } = totals;
   const lossNote = `Includes ${counted(unknownCardsLost, 'card')} with cost unknown`;
   return (
     <>
       <FigureLine label="Cost of cards sold" value={show(totals.soldCostCents)} />
-      <FigureLine
-        label="Gross profit"
-        value={show(totals.grossCents)}
-        note={unknownCostNote(totals, show)}
-      />
+      <View>
+        <FigureLine label="Gross profit" value={show(totals.grossCents)} />
+        <NeedsCostLink sum={totals} from={span.from} to={span.to} />
+      </View>
       <FigureLine label="Daily costs" value={show(totals.costsCents)} />
       {cardsLost > 0 && (
         <FigureLine

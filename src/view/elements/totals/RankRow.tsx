@@ -31,7 +31,7 @@ export function RankRow({ card, place }: { card: CardEarnings; place: number }) 
           </Txt>
           {card.uncertain && (
             <View style={flow.wrap}>
-              <Badge text={DOUBT} tone="warning" />
+              <Badge text={DOUBT} tone="blue" />
             </View>
           )}
         </View>

@@ -7,7 +7,6 @@ interface Props {
   totals: Totals;
   /** More figures, after the cards sold. */
   figures?: { label: string; value: string }[];
-  note?: string | null;
 }
 
 function SpokenFigure(figure: { label: string; value: string; main?: boolean }) {
@@ -19,14 +18,15 @@ function SpokenFigure(figure: { label: string; value: string; main?: boolean }) 
 }
 
 /** Revenue and cards sold, as the headline of a day or a range. */
-export function TotalsHero({ totals, figures = [], note }: Props) {
+export function TotalsHero({ totals, figures = [] }: Props) {
   const { show } = useMoney();
   const revenue = show(totals.revenueCents);
+  const refunded =
+    totals.refunds > 0 ? [{ label: 'Refunded', value: show(totals.refundCents) }] : [];
   return (
-    <HeroSummary headline={<SpokenFigure main label="Revenue" value={revenue} />} note={note}>
+    <HeroSummary headline={<SpokenFigure main label="Revenue" value={revenue} />}>
       <SpokenFigure label="Cards sold" value={String(totals.cardsSold)} />
-      {totals.refunds > 0 && <SpokenFigure label="Refunded" value={show(totals.refundCents)} />}
-      {figures.map(figure => (
+      {[...refunded, ...figures].map(figure => (
         <SpokenFigure key={figure.label} {...figure} />
       ))}
     </HeroSummary>

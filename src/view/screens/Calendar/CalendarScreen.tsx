@@ -66,7 +66,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
     <DayRecords day={day} listRef={list} add={add}>
       {!tablet && month}
       <DayBar ledger={ledger} dayKey={selected} caption={caption.join(' · ')} onSelect={select} />
-      {totals && <DayHero totals={totals} />}
+      {totals && <DayHero dayKey={selected} totals={totals} />}
       <DayLinks
         dayKey={selected}
         shows={view === 'week' ? showsIn(ledger, { from: selected, to: selected }) : []}

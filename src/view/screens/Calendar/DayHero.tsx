@@ -5,17 +5,20 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
-import { unknownCostNote, type Totals } from '../../../shared/ledger/reports/totals';
+import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
+import type { Totals } from '../../../shared/ledger/reports/totals';
+import type { DayKey } from '../../../shared/utils/days';
+import { NeedsCostLink } from '../../elements/records/NeedsCostLink';
 
 /** A day's four figures in one low strip, which leaves room for its records on a small phone. */
-export function DayHero({ totals }: { totals: Totals }) {
+export function DayHero({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
   const { show } = useMoney();
   const { hero, heroLine } = usePalette();
-  const note = unknownCostNote(totals, show);
+  const hidden = useProfitHidden();
   const figures = {
     Revenue: show(totals.revenueCents),
     'Cards sold': String(totals.cardsSold),
-    'Gross profit': show(totals.grossCents),
+    'Gross profit': hidden ? HIDDEN : show(totals.grossCents),
     'Net cash': show(totals.netCashCents),
   };
   return (
@@ -32,10 +35,10 @@ export function DayHero({ totals }: { totals: Totals }) {
           </View>
         ))}
       </View>
-      {!!note && (
-        <Txt type="small" shade="gold">
-          {note}
-        </Txt>
+      {!hidden && totals.unknownRevenueCents !== 0 && (
+        <View style={styles.note}>
+          <NeedsCostLink onHero sum={totals} from={dayKey} to={dayKey} />
+        </View>
       )}
     </View>
   );
@@ -43,5 +46,7 @@ export function DayHero({ totals }: { totals: Totals }) {
 
 const styles = StyleSheet.create({
   hero: { gap: space.xs, padding: space.md, borderRadius: corners.card, borderWidth: sizes.border },
+  // The link stays thumb-sized, by reaching over the figures and the padding.
+  note: { marginTop: -space.lg, marginBottom: -space.md },
   figures: { ...flow.wrap, justifyContent: 'space-between', columnGap: 6, rowGap: space.xs },
 });

@@ -9,6 +9,7 @@ import { useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Show } from '../../../shared/ledger/model/records';
 import type { DayKey } from '../../../shared/utils/days';
+import { ShowProfitButton } from '../../elements/records/ProfitCover';
 
 const LONGEST_NAME = 30;
 
@@ -39,6 +40,7 @@ export function DayLinks({ dayKey, shows, children }: Props) {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
+      <ShowProfitButton />
       {dayKey <= today && (
         <DayLink label="Cash box" onPress={() => navigation.navigate('CashBox', { dayKey })} />
       )}

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { useMoney } from '../../../hooks/useLedger';
+import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import { methodLabels } from '../../../shared/ledger/model/records';
 import { otherMethodsUsed, type Totals } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
@@ -41,10 +42,11 @@ function MoneyMoved({ totals }: { totals: Totals }) {
 
 /** A day's money and profit, line by line. */
 export function DayTotals({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
+  const hidden = useProfitHidden();
   return (
     <>
       <MoneyMoved totals={totals} />
-      <ProfitCard totals={totals} span={{ from: dayKey, to: dayKey }} />
+      {!hidden && <ProfitCard totals={totals} span={{ from: dayKey, to: dayKey }} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { useDelete } from '../../../hooks/useDelete';
 import { useEditEntry } from '../../../hooks/useEditEntry';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
+import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import { cashFlowOf } from '../../../shared/ledger/costing/profit';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
@@ -55,6 +56,7 @@ function Payments({ record }: { record: Transaction }) {
 
 export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDeleted: () => void }) {
   const edit = useEditEntry();
+  const hidden = useProfitHidden();
   const remove = useDelete();
   const record = findTransaction(useLedger(), { id, dayKey });
   if (!record || !isLive(record)) return <DeletedBlank noun="record" onLeave={onDeleted} />;
@@ -77,8 +79,8 @@ export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDelet
         {cardNames.length > 0 && <FigureLine label="Card names" value={cardNames.join('\n')} />}
         <NotesText notes={record.notes} />
       </Card>
-      {record.kind === 'sale' && <SaleWorking order={record} />}
-      {record.kind === 'tradein' && <TradeWorking deal={record} />}
+      {record.kind === 'sale' && !hidden && <SaleWorking order={record} />}
+      {record.kind === 'tradein' && !hidden && <TradeWorking deal={record} />}
       <ItemsTaken record={record} />
       {record.kind !== 'sale' && <DealStock deal={record} />}
       <PhotoStrip ownerType={kind === 'sale' ? 'order' : 'deal'} ownerId={id} />

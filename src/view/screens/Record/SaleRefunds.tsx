@@ -7,6 +7,7 @@ import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
+import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
 import { isOverRefunded } from '../../../shared/ledger/changes/refunds';
 import { refundsOf } from '../../../shared/ledger/model/lookup';
@@ -45,6 +46,7 @@ export function SaleRefunds({ order }: { order: Order }) {
   const navigation = useAppNavigation();
   const ledger = useLedger();
   const { show } = useMoney();
+  const hidden = useProfitHidden();
   const refunds = refundsOf(ledger, order.id);
   const left = leftOf(ledger, order);
   const { id, dayKey } = order;
@@ -68,7 +70,7 @@ export function SaleRefunds({ order }: { order: Order }) {
           <FigureLine
             total
             label="Profit after refunds"
-            value={show(tally([order, ...refunds]).grossCents)}
+            value={hidden ? HIDDEN : show(tally([order, ...refunds]).grossCents)}
           />
         </Card>
       )}
