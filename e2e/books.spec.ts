@@ -106,7 +106,7 @@ test('case 24: a fixed sale outlives a correction of its buy-in, and the import 
   await button(page, 'Back').click();
 
   await swap(page, other, async () => {
-    await button(page, 'See the 2 updated').click();
+    await button(page, /^Updated 2 /).click();
     await expect(page.getByRole('listitem')).toHaveText([
       /^Sale of Pichu, .*Will be deleted: \$7\.00$/,
       /^Sale of Lugia, .*Total price: \$15\.00 → \$150\.00$/,

@@ -56,6 +56,10 @@ function addScope(
   }
 }
 
+/** A card added by hand to which nothing has happened, as most of a stock list are. */
+const standsAlone = (ledger: Ledger, stored: StoredRecord) =>
+  stored[0] === 'inventory' && stored[1].dealId === undefined && !ledger.trails.get(stored[1].id);
+
 /** The ledger after a change, with every cost that depends on it worked out again. */
 export function settle(before: Ledger, change: readonly StoredRecord[]): Settled {
   const [list, only] = (change.length === 1 && change[0]) || [];
@@ -65,6 +69,10 @@ export function settle(before: Ledger, change: readonly StoredRecord[]): Settled
     return { ledger: withRecords(before, records), records, reached: new Set(itemIdsOf(latest)) };
   }
   const changed = withRecords(before, change);
+  if (change.every(stored => standsAlone(before, stored))) {
+    const reached = new Set(change.map(stored => stored[1].id));
+    return { ledger: changed, records: [...change], reached };
+  }
   const scope = { items: [], deals: [], orders: [] };
   addScope(before, change, scope);
   addScope(changed, change, scope);

@@ -16,6 +16,7 @@ import { isLive } from '../../../shared/ledger/model/records';
 import { changesIn, nameOf, type Wording } from './overwriteText';
 
 const PAGE = 20;
+const MORE = 'See what changes';
 
 interface Props {
   overwrites: Overwrite[];
@@ -28,22 +29,23 @@ export function Overwrites({ overwrites, note, wording }: Props) {
   const { well } = usePalette();
   const [shown, setShown] = useState(0);
   const count = String(overwrites.length);
+  const line = <FigureLine label="Updated" value={count} note={note} />;
+  if (overwrites.length === 0) return line;
   return (
     <>
-      <FigureLine label="Updated" value={count} note={note} />
-      {overwrites.length > 0 && (
-        <Touch
-          label={`See the ${count} updated`}
-          aria-expanded={shown > 0}
-          onPress={() => setShown(shown > 0 ? 0 : PAGE)}
-          style={flow.row}
-        >
+      <Touch
+        label={['Updated', count, note, MORE].filter(Boolean).join(' ')}
+        aria-expanded={shown > 0}
+        onPress={() => setShown(shown > 0 ? 0 : PAGE)}
+      >
+        {line}
+        <View style={flow.row}>
           <Txt type="label" shade="link">
-            See the {count} updated
+            {MORE}
           </Txt>
           <Icon glyph={shown > 0 ? ChevronUp : ChevronDown} shade="link" size={18} />
-        </Touch>
-      )}
+        </View>
+      </Touch>
       {shown > 0 && (
         <View role="list" style={flow.tight}>
           {overwrites.slice(0, shown).map(overwrite => (
