@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
+import { useImperativeHandle, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -9,9 +9,7 @@ import {
 } from 'react-native';
 import { motion } from '../tokens/motion';
 import { sizes } from '../tokens/space';
-import { boxOf } from '../touch/boxOf';
-import { controlCame, controlTouched, controlWent, type Control } from '../touch/doubleTap';
-import { LayerContext } from '../touch/Layer';
+import { useControl } from '../touch/useControl';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. Nothing can be tapped without one. */
@@ -30,21 +28,11 @@ export interface TouchProps extends Omit<PressableProps, 'style'> {
 /** Anything that can be tapped: named, large enough for a thumb, and visibly pressed. */
 export function Touch(props: TouchProps) {
   const { label, identity = label, floats, role = 'button', style, disabled, ref, ...rest } = props;
-  const view = useRef<View>(null);
-  useImperativeHandle(ref, () => view.current as View, []);
-  const layer = useContext(LayerContext);
-  const control = useRef<Control>({ box: () => boxOf(view.current), layer, floats }).current;
-  useLayoutEffect(() => {
-    controlCame(control);
-    return () => controlWent(control);
-  }, [control, identity]);
+  const control = useControl(identity, floats);
+  useImperativeHandle(ref, () => control.ref.current as View, [control.ref]);
   return (
     <Pressable
-      ref={view}
-      onStartShouldSetResponderCapture={() => {
-        controlTouched(control);
-        return false;
-      }}
+      {...control}
       role={role}
       aria-label={label}
       disabled={disabled}

@@ -16,7 +16,7 @@ interface Props extends FieldProps {
   /** Takes a suggested name. Without it, none is offered. */
   onPickName?: (name: string) => void;
   /** Every match in stock. The first few are offered before the names, with a way to see all. */
-  stock?: { matches: Stock[]; onPick: (stock: Stock) => void; onShowAll?: () => void };
+  stock?: { matches: Stock[]; onPick: (stock: Stock) => void; onShowAll: () => void };
 }
 
 /** A field for a card's name, with its suggestions below while the seller types. */
@@ -25,7 +25,7 @@ export function CardNameField({ onPickName, stock, onChangeText, ...field }: Pro
   const [typing, setTyping] = useState(false);
   // An error may ask for one of the matches to be tapped.
   const matches = (focused || field.error ? stock?.matches : undefined) ?? [];
-  const shown = stock?.onShowAll ? matches.slice(0, STOCK_SHOWN) : matches;
+  const shown = matches.slice(0, STOCK_SHOWN);
   // A name that is offered from stock is not offered again, unlinked.
   const names = useCatalogNames(focused && typing && onPickName ? field.value : '').filter(
     name => !shown.some(match => sameName(match.item.name, name)),
@@ -55,7 +55,7 @@ export function CardNameField({ onPickName, stock, onChangeText, ...field }: Pro
             <TextSuggestion
               link
               text={`Show all ${matches.length}`}
-              onPick={() => stock?.onShowAll?.()}
+              onPick={() => stock?.onShowAll()}
             />
           )}
           {names.map(name => (
