@@ -1,4 +1,5 @@
 import { perObject } from '../../utils/memo';
+import type { Steps } from '../../utils/steps';
 import type { Table } from '../../utils/table';
 import { compareText } from '../../utils/text';
 import { priceOfUnits } from '../costing/pricing';
@@ -18,7 +19,7 @@ const byPrice = perObject((items: Table<InventoryItem>) => {
   return prices;
 });
 
-/** A price's items are put in order when it is first asked for: by name, the older batch first. */
+/** A price's items by name, the older batch first. */
 const inOrder = perObject((items: InventoryItem[]) =>
   items.sort(
     (a, b) =>
@@ -28,19 +29,28 @@ const inOrder = perObject((items: InventoryItem[]) =>
   ),
 );
 
-/** Builds the index of prices ahead of the first key. */
-export function prepareStickers(ledger: Ledger): void {
-  byPrice(ledger.items);
+/** Builds the index of prices ahead of the first key, one price at a step. */
+export function* prepareStickers(ledger: Ledger): Steps<void> {
+  for (const items of byPrice(ledger.items).values()) {
+    yield 0;
+    inOrder(items);
+  }
+}
+
+/** Most items have no event and no deal, and are told apart without working out their cost. */
+function isInStock(ledger: Ledger, item: InventoryItem): boolean {
+  const untouched = item.dealId === undefined && !ledger.trails.get(item.id);
+  return untouched ? item.status !== 'sold' && item.quantity > 0 : stockOf(ledger, item).left > 0;
 }
 
 /** The cards in stock whose sticker shows this price. */
-export function stockAtPrice(ledger: Ledger, cents: number): Stock[] {
+export function itemsAtPrice(ledger: Ledger, cents: number): InventoryItem[] {
   const items = byPrice(ledger.items).get(cents);
-  if (!items) return [];
-  return inOrder(items)
-    .map(item => stockOf(ledger, item))
-    .filter(stock => stock.left > 0);
+  return items ? inOrder(items).filter(item => isInStock(ledger, item)) : [];
 }
+
+export const stockAtPrice = (ledger: Ledger, cents: number): Stock[] =>
+  itemsAtPrice(ledger, cents).map(item => stockOf(ledger, item));
 
 /** What cards come to at their stickers, and how far a total is below that. */
 export function discountOn(cards: Parameters<typeof priceOfUnits>[0], totalCents: number) {

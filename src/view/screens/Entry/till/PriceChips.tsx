@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useMoney } from '../../../../hooks/useLedger';
+import { linkableUnits } from '../../../../shared/ledger/changes/transactions';
 import type { InventoryItem } from '../../../../shared/ledger/model/records';
-import { prepareStickers, stockAtPrice } from '../../../../shared/ledger/reports/stickers';
+import { itemsAtPrice, prepareStickers } from '../../../../shared/ledger/reports/stickers';
 import { useAppSelector, useAppStore } from '../../../../shared/redux/hooks';
 import { selectLedger } from '../../../../shared/redux/ledger/selectors';
-import { linkableUnits } from '../../../../shared/ledger/changes/transactions';
+import { paced } from '../../../../shared/services/pace';
 import type { DayKey } from '../../../../shared/utils/days';
 import { typedCents } from '../../../elements/forms/formRules';
 import { StockChips } from '../../../elements/forms/StockChips';
@@ -47,7 +48,7 @@ export function PriceChips(props: Props) {
   });
   const [showingAll, setShowingAll] = useState(false);
   useEffect(() => {
-    if (ledger) prepareStickers(ledger);
+    if (ledger) paced(prepareStickers(ledger), () => {});
   }, [ledger]);
 
   const onPick = useCallback(
@@ -69,10 +70,9 @@ export function PriceChips(props: Props) {
   );
 
   const cents = amountSet ? typedCents(money, amount) : undefined;
-  const priced = ledger && cents !== undefined ? stockAtPrice(ledger, cents) : [];
+  const priced = ledger && cents !== undefined ? itemsAtPrice(ledger, cents) : [];
   const pinned = pinnedIds.filter(pin => ledger && linkableUnits(ledger, { id, dayKey }, pin) > 0);
-  const offered =
-    priced.length > 0 ? priced.slice(0, MOST_AT_PRICE).map(({ item }) => item.id) : pinned;
+  const offered = priced.length > 0 ? priced.slice(0, MOST_AT_PRICE).map(item => item.id) : pinned;
   // What is offered keeps its place when it is tapped.
   const taken = [
     ...links.map(link => link.itemId),
