@@ -1,5 +1,6 @@
 import type { StoredRecord } from '../src/shared/ledger/model/records';
-import { applyImport, exportLedger, previewImport } from '../src/shared/redux/ledger/syncThunks';
+import { exportLedger } from '../src/shared/redux/backup/outgoing';
+import { applyImport, previewImport } from '../src/shared/redux/ledger/syncThunks';
 import { launch, loadHistory } from '../src/shared/redux/session/launch';
 import { createAppStore, type AppStore } from '../src/shared/redux/store';
 import { phone } from './fakes/phoneFiles';

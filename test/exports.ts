@@ -1,7 +1,8 @@
 import { clearMarks, planMerge, stillDue } from '../src/shared/ledger/exchange/merge';
-import type { Ledger } from '../src/shared/ledger/model/ledger';
+import { emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
 import { allRecords } from '../src/shared/ledger/model/lookup';
 import { paced } from '../src/shared/services/pace';
+import { streamOf } from '../src/shared/services/sync/byteStream';
 import { readExport } from '../src/shared/services/sync/readExport';
 import { writeExport } from '../src/shared/services/sync/writeExport';
 import type { Shop } from './shop';
@@ -20,19 +21,18 @@ export async function exportOf(ledger: Ledger, head = {}) {
 }
 
 /** Checks a file whose bytes arrive at most `piece` at a time. */
-export function read(content: string | Buffer, piece = Infinity) {
+export function read(content: string | Buffer, piece = Infinity, ledger = emptyLedger) {
   const bytes = Buffer.from(content);
   const file = {
     size: bytes.length,
     read: async (at: number, length: number) =>
       bytes.toString('latin1', at, at + Math.min(length, piece)),
-    close: async () => {},
   };
-  return readExport(file, ignore);
+  return readExport(streamOf(file), ledger, ignore);
 }
 
 export async function planOf(ledger: Ledger, content: string | Buffer, now = Date.parse(AT)) {
-  return paced(planMerge(ledger, (await read(content)).entries, now), ignore);
+  return paced(planMerge(ledger, (await read(content, Infinity, ledger)).entries, now), ignore);
 }
 
 /** Imports a file, or stops dead after storing `stopAfter` records. */

@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { openFolder } from '../services/storage/folder';
 import { LedgerStore } from '../services/storage/ledgerStore';
+import { backupSlice } from './backup/backupSlice';
 import { catalogSlice } from './catalog/catalogSlice';
 import { ledgerChanged, ledgerSlice } from './ledger/ledgerSlice';
 import { photoSlice } from './photos/photoSlice';
@@ -20,6 +21,7 @@ const reducer = combineSlices(
   toastSlice,
   photoSlice,
   catalogSlice,
+  backupSlice,
 );
 
 export type AppState = ReturnType<typeof reducer>;

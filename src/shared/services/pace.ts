@@ -3,6 +3,12 @@ import type { Steps } from '../utils/steps';
 /** Hears how far a task is, from 0 to 1. If it throws, the task stops. */
 export type Report = (fraction: number) => void;
 
+/** For a step that takes a task from `from` to `to`. */
+export const within =
+  (report: Report, from: number, to: number): Report =>
+  fraction =>
+    report(from + fraction * (to - from));
+
 const BUSY_MS = 30;
 
 /** Something to await between steps, which reports and lets the screen draw when it is due to. */

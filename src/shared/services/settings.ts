@@ -18,6 +18,8 @@ const schema = v.object({
   profitHidden: flag,
   /** When a file that holds every record last left the device. */
   lastExportAt: orNull(instant),
+  /** The stamps in that file that were later than it. */
+  exportedAhead: v.fallback(v.array(v.string()), []),
   /** By device id: the time up to which an imported file held that device's records. */
   importedUpTo: v.fallback(v.record(v.string(), instant), {}),
   /** A spare of the currency in the ledger's header. */

@@ -25,3 +25,19 @@ export function utf8Of(text: string): string {
     unescape(encodeURIComponent(run.replace(SURROGATES, pair => (pair[1] ? pair : '\ufffd')))),
   );
 }
+
+/** The whole number in `count` bytes, highest first. A byte past the end counts as zero. */
+export function bigEndian(bytes: string, from: number, count: number): number {
+  let value = 0;
+  for (let at = from; at < from + count; at += 1) value = value * 256 + (bytes.charCodeAt(at) || 0);
+  return value;
+}
+
+/** The same, lowest first. */
+export function littleEndian(bytes: string, from: number, count: number): number {
+  let value = 0;
+  for (let at = from + count - 1; at >= from; at -= 1) {
+    value = value * 256 + (bytes.charCodeAt(at) || 0);
+  }
+  return value;
+}

@@ -16,8 +16,11 @@ import {
   type Field,
 } from '../model/fields';
 import { NEWEST_FORMAT, upgraded } from '../model/formats';
+import type { Ledger } from '../model/ledger';
 import { listNames, lists, type ListName } from '../model/lists';
+import { heldVersion } from '../model/lookup';
 import type { StoredRecord } from '../model/records';
+import { supersedes } from './versions';
 
 const headFields = {
   exportedAt: instant,
@@ -27,10 +30,9 @@ const headFields = {
   /** Made while some of the device's records could not be read. */
   partial: extra(flag),
 };
-const headSchema = shape(headFields);
 
 /** What an export says of itself. Other writers may give only the first two fields. */
-export type ExportHead = v.InferOutput<typeof headSchema>;
+export type ExportHead = v.InferOutput<ReturnType<typeof shape<typeof headFields>>>;
 
 /** The spec's five lists must be there. */
 const listFields = Object.fromEntries(
@@ -64,6 +66,31 @@ function refuseNewerFormat(format: unknown): void {
   throw new Refusal(
     `This file is in format ${format}, from a newer version of the app. Update the app, then import it again`,
   );
+}
+
+/**
+ * What to keep of a list's values while the file is read. For a record that the ledger already has,
+ * or has a newer version of, that is the ledger's own: it merges the same and takes no memory. After
+ * a value that is no record nothing is kept, since the file will be refused or the list ignored.
+ */
+export function sieveFor(ledger: Ledger, name: string): (value: unknown) => unknown {
+  const list = listNames.find(each => each === name);
+  const schema: Field<unknown> | undefined = list && lists[list].schema;
+  let spoiled = false;
+  return value => {
+    if (spoiled) return undefined;
+    const result = schema?.holds(value)
+      ? { success: true, output: value }
+      : schema && v.safeParse(schema, value, { abortEarly: true });
+    spoiled = !result?.success;
+    if (!result?.success) return value;
+    const incoming = upgraded([list, result.output] as StoredRecord);
+    const held = heldVersion(ledger, incoming);
+    // Sales and deals share a home, and one id in both lists is for the merge to refuse.
+    const sameKind =
+      !held || !('kind' in held[1]) || (held[1].kind === 'sale') === (list === 'orders');
+    return held && sameKind && !supersedes(ledger, incoming, held) ? held[1] : result.output;
+  };
 }
 
 /** Checks a whole parsed file, and gives its records in the form that the ledger trusts. */

@@ -8,14 +8,22 @@ import {
   type MergeCounts,
   type MergePlan,
 } from '../../ledger/exchange/merge';
-import { paced, pacer, type Report } from '../../services/pace';
+import { withImported } from '../../ledger/exchange/unsaved';
+import {
+  matchPictures,
+  restorePictures,
+  type BackupPictures,
+} from '../../services/backup/readBackup';
+import { markBackedUp } from '../../services/backup/backedUpPictures';
+import { paced, pacer, within, type Report } from '../../services/pace';
+import { openImport } from '../../services/sync/openImport';
 import { readExport } from '../../services/sync/readExport';
-import { isOversized } from '../../services/sync/sizeLimit';
 import { transfer } from '../../services/sync/transfer';
-import { writeExport } from '../../services/sync/writeExport';
-import { dayKeyAt } from '../../utils/days';
 import type { Currency } from '../../utils/money';
-import { changeSettings } from '../session/settingsSlice';
+import { countUnsaved } from '../backup/backupSlice';
+import { photoActions } from '../photos/photoSlice';
+import { keepSpareCurrency } from '../session/launch';
+import { noteSettings } from '../session/settingsSlice';
 import type { Thunk } from '../store';
 import { needEverything } from './commit';
 import { selectLedger } from './selectors';
@@ -23,84 +31,70 @@ import { selectLedger } from './selectors';
 const RECORDS_PER_CHANGE = 500;
 /** The part of a check's time that goes on the file, before it is compared with the ledger. */
 const READING = 0.8;
-
-export interface Exported {
-  name: string;
-  records: number;
-  partial: boolean;
-  /** Too large for an import to take. */
-  oversized: boolean;
-}
+/** A picture takes about as long to store as this many records. */
+const RECORDS_PER_PICTURE = 50;
 
 export interface ImportPreview {
   head: ExportHead;
   plan: MergePlan;
   /** The currency that this empty ledger will take. */
   adopting?: Currency;
+  /** For a backup, whose file stays open until it is applied or `close` is called. */
+  backup?: { pictures: BackupPictures; toAdd: number; close: () => Promise<void> };
 }
 
-function fileName(now: Date, partial: boolean): string {
-  const clock = [now.getHours(), now.getMinutes(), now.getSeconds()]
-    .map(part => String(part).padStart(2, '0'))
-    .join('');
-  return `card-shop-point-${dayKeyAt(now.getTime())}-${clock}${partial ? '-partial' : ''}.json`;
-}
-
-/** Exports the ledger as it is at the start, whatever is rung up meanwhile. */
-export const exportLedger =
-  (report: Report): Thunk<Promise<Exported>> =>
-  async (dispatch, getState) => {
-    await dispatch(needEverything());
-    const { ledger, currency, unreadable } = getState().records;
-    const now = new Date();
-    const partial = unreadable.length > 0;
-    const head: ExportHead = {
-      exportedAt: now.toISOString(),
-      deviceId: getState().settings.deviceId,
-      currency: currency.code,
-      currencyDigits: currency.digits,
-      ...(partial && { partial }),
-    };
-    const name = fileName(now, partial);
-    let records = 0;
-    let bytes = 0;
-    await transfer.send(name, async append => {
-      const measured = (text: string) => {
-        bytes += text.length;
-        return append(text);
-      };
-      records = await writeExport(ledger, head, measured, report);
-      report(1);
-    });
-    await dispatch(changeSettings({ lastExportAt: head.exportedAt }));
-    return { name, records, partial, oversized: isOversized(bytes) };
+export interface Imported extends MergeCounts {
+  pictures?: {
+    added: number;
+    /** In the file, but not whole. */
+    damaged: number;
+    /** Photos whose pictures are neither here nor in the file. */
+    absent: number;
   };
+}
 
-/** Asks for a file, checks all of it and says what it would do. Null when none is chosen. */
+/** Asks for a file, checks its records and says what it would do. Null when none is chosen. */
 export const previewImport =
   (report: Report): Thunk<Promise<ImportPreview | null>> =>
   async (dispatch, getState) => {
     // A browser opens its picker only straight after a tap, so nothing is awaited before it.
     const file = await transfer.pick();
     if (!file) return null;
-    const { head, entries } = await readExport(file, part => report(part * READING)).finally(
-      file.close,
-    );
-    await dispatch(needEverything());
-    const adopting = currencyToAdopt(getState().records, head);
-    const plan = await paced(planMerge(selectLedger(getState()), entries, Date.now()), part =>
-      report(READING + part * (1 - READING)),
-    );
-    return { head, plan, adopting };
+    let backup: ImportPreview['backup'];
+    try {
+      const { records, pictures } = await openImport(file);
+      await dispatch(needEverything());
+      const ledger = () => selectLedger(getState());
+      const { head, entries } = await readExport(records, ledger(), within(report, 0, READING));
+      const adopting = currencyToAdopt(getState().records, head);
+      const plan = await paced(
+        planMerge(ledger(), entries, Date.now()),
+        within(report, READING, 1),
+      );
+      if (pictures) {
+        const { wanted } = await matchPictures(pictures, plan.after);
+        backup = { pictures, toAdd: wanted.length, close: file.close };
+      }
+      return { head, plan, adopting, backup };
+    } finally {
+      if (!backup) await file.close();
+    }
   };
 
-/** Stores a previewed import in many small changes. The free limits do not apply to it. */
-export const applyImport =
+/** Stores the records in many small changes. The free limits do not apply to them. */
+const mergeRecords =
   ({ head, plan }: ImportPreview, report: Report): Thunk<Promise<MergeCounts>> =>
   async (dispatch, getState, store) => {
     await dispatch(needEverything());
     const adopting = currencyToAdopt(getState().records, head);
-    if (adopting) await store.adoptCurrency(adopting);
+    if (adopting) {
+      await store.adoptCurrency(adopting);
+      await dispatch(keepSpareCurrency());
+    }
+    if (plan.changes.length > 0) {
+      const importedUpTo = withImported(getState().settings.importedUpTo, plan.changes);
+      await dispatch(noteSettings({ importedUpTo }));
+    }
     const pause = pacer(report);
     const counts = { added: 0, updated: 0, skipped: plan.skipped };
     const slices = chunk(plan.changes, RECORDS_PER_CHANGE);
@@ -120,4 +114,37 @@ export const applyImport =
       await store.recostAll();
     }
     return counts;
+  };
+
+/** Stores the pictures that this device lacks, whether or not their records were new to it. */
+const fillInPictures =
+  (pictures: BackupPictures, report: Report): Thunk<Promise<Imported['pictures']>> =>
+  async (dispatch, getState) => {
+    const { wanted, held, absent } = await matchPictures(pictures, selectLedger(getState()));
+    const added: string[] = [];
+    try {
+      await restorePictures(pictures, wanted, report, fileName => added.push(fileName));
+    } finally {
+      await markBackedUp([...held, ...added]);
+      if (added.length > 0) dispatch(photoActions.picturesArrived());
+    }
+    return { added: added.length, damaged: wanted.length - added.length, absent };
+  };
+
+/** Stores a previewed import: records, then pictures. If it stops, repeating it finishes it. */
+export const applyImport =
+  (preview: ImportPreview, report: Report): Thunk<Promise<Imported>> =>
+  async dispatch => {
+    const { plan, backup } = preview;
+    const records = plan.changes.length + 1;
+    const share = records / (records + (backup?.toAdd ?? 0) * RECORDS_PER_PICTURE);
+    try {
+      const counts = await dispatch(mergeRecords(preview, within(report, 0, share)));
+      if (!backup) return counts;
+      const pictures = await dispatch(fillInPictures(backup.pictures, within(report, share, 1)));
+      return { ...counts, pictures };
+    } finally {
+      await backup?.close();
+      await dispatch(countUnsaved());
+    }
   };

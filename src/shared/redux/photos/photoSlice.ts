@@ -16,6 +16,8 @@ interface Photos {
   choosing: Choosing | null;
   /** By owner id: what went wrong with the photos of a form that is open. */
   notes: Record<string, string[]>;
+  /** Goes up when a backup has brought pictures, so that placeholders look again. */
+  arrivals: number;
 }
 
 type ChangeRef = Pick<PhotoChange, 'id' | 'action'>;
@@ -25,7 +27,7 @@ export const isAmong = (refs: readonly ChangeRef[], { id, action }: ChangeRef) =
 
 export const photoSlice = createSlice({
   name: 'photos',
-  initialState: { changes: [], choosing: null, notes: {} } as Photos,
+  initialState: { changes: [], choosing: null, notes: {}, arrivals: 0 } as Photos,
   reducers: {
     changesStaged(state, { payload }: PayloadAction<PhotoChange[]>) {
       state.changes.push(...payload.filter(change => !isAmong(state.changes, change)));
@@ -52,6 +54,9 @@ export const photoSlice = createSlice({
     noteAdded(state, { payload }: PayloadAction<{ ownerId: string; note: string }>) {
       const notes = state.notes[payload.ownerId] ?? [];
       if (!notes.includes(payload.note)) state.notes[payload.ownerId] = [...notes, payload.note];
+    },
+    picturesArrived(state) {
+      state.arrivals += 1;
     },
     notesCleared(state, { payload: ownerId }: PayloadAction<string>) {
       delete state.notes[ownerId];

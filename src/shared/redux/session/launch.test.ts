@@ -1,9 +1,17 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { ledgerOf, openDevice } from '../../../../test/device';
+import { importTo, ledgerOf, openDevice } from '../../../../test/device';
+import { fileWith, plain } from '../../../../test/exports';
+import { phone } from '../../../../test/fakes/phoneFiles';
 import { Shop } from '../../../../test/shop';
+import { ledgerPath } from '../../../../test/storeRig';
+import { createAppStore } from '../store';
+import { launch } from './launch';
 import { changeSettings } from './settingsSlice';
 
-jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock(
+  '@react-native-documents/picker',
+  () => require('../../../../test/fakes/phoneTransfer').picker,
+);
 jest.mock('react-native-share', () => ({}));
 
 const storage = createAsyncStorage('card-shop-point');
@@ -39,4 +47,50 @@ test('one setting of the wrong kind costs no other', async () => {
   const { settings } = (await shopWithASale()).getState();
   await storage.setItem('settings', JSON.stringify({ ...settings, pinnedIds: 7 }));
   expect((await openDevice()).getState().settings).toEqual(settings);
+});
+
+describe('books in yen on a phone set to dollars', () => {
+  const YEN = { code: 'JPY', digits: 0 };
+  const header = () => ledgerPath('header.jsonl');
+
+  async function reopened(text, chosen?) {
+    if (text === null) phone.files.delete(header());
+    else phone.put(header(), text);
+    const app = createAppStore();
+    await app.dispatch(launch(chosen));
+    const { session, records } = app.getState();
+    return session.phase === 'open' ? records.currency : session.phase;
+  }
+
+  let whole;
+  beforeEach(async () => {
+    await importTo(await openDevice(), fileWith({ currency: 'JPY', orders: [plain.order] }));
+    whole = phone.text(header());
+  });
+
+  test('stay in yen however the header is torn or lost', async () => {
+    const line = whole.slice(whole.lastIndexOf('\n'));
+    const cuts = Array.from(line.slice(2), (_, at) => line.slice(0, at + 2)).flatMap(cut => [
+      cut,
+      whole.replace(line, cut),
+    ]);
+    for (const text of [null, '\0\0\0', ...cuts]) {
+      expect([text, await reopened(text)]).toEqual([text, YEN]);
+    }
+    expect((await openDevice()).getState().records.damagedLines).toBe(0);
+  });
+
+  test('with no spare, what is left of the line is read, or else the seller is asked', async () => {
+    const withoutSpare = async (text, chosen?) => {
+      await storage.clear();
+      return reopened(text, chosen);
+    };
+    expect(await withoutSpare('\n{"format":1,"currency":{"code":"JPY","di')).toEqual(YEN);
+    expect(await withoutSpare(whole.slice(0, -9))).toBe('noCurrency');
+    expect(await withoutSpare(whole.slice(0, whole.indexOf('PY')))).toBe('noCurrency');
+    expect(await withoutSpare(null)).toBe('noCurrency');
+    expect(phone.text(header())).toBeUndefined();
+    expect(await withoutSpare('\n{"form', YEN)).toEqual(YEN);
+    expect(await withoutSpare(phone.text(header()))).toEqual(YEN);
+  });
 });

@@ -1,3 +1,4 @@
+import isEqual from 'lodash-es/isEqual';
 import type { Ledger } from '../../ledger/model/ledger';
 import { datedLists, lists, undatedLists } from '../../ledger/model/lists';
 import { prepareSearch } from '../../ledger/reports/history';
@@ -7,14 +8,16 @@ import { deviceCurrency } from '../../services/locale';
 import { paced } from '../../services/pace';
 import { loadSettings } from '../../services/settings';
 import { claimStorage } from '../../services/storage/claim';
+import { CurrencyLost } from '../../services/storage/header';
 import { dayKeyAt } from '../../utils/days';
+import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
 import { counted } from '../../utils/text';
 import { selectLedger } from '../ledger/selectors';
 import type { Thunk } from '../store';
 import { restoreForms } from './keptForms';
 import { sessionChanged } from './sessionSlice';
-import { applySettings, changeSettings } from './settingsSlice';
+import { applySettings, changeSettings, noteSettings } from './settingsSlice';
 import { showProblem } from './toastSlice';
 
 /** A form whose record has changed since it opened was saved just before the app stopped. */
@@ -32,33 +35,49 @@ export const reportDamagedValues = (): Thunk<void> => dispatch => {
   for (const message of takeDamageMessages()) dispatch(showProblem(message));
 };
 
+/** Keeps the currency with the settings too, so that a torn header does not lose it. */
+export const keepSpareCurrency = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const { currency } = getState().records;
+  if (!isEqual(currency, getState().settings.currency)) await dispatch(noteSettings({ currency }));
+};
+
 /**
  * Reads just enough to sell: the settings, today, and any form that was left open. It runs again,
- * on the same store, each time that the screens are mounted.
+ * on the same store, each time that the screens are mounted. `chosen` is the seller's answer when
+ * the currency was lost.
  */
-export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, store) => {
-  dispatch(sessionChanged({ phase: 'opening' }));
-  try {
-    await claimStorage(() => dispatch(sessionChanged({ phase: 'otherTab' })));
-    const [settings, found] = await Promise.all([loadSettings(), storedDraft.read()]);
-    dispatch(applySettings(settings));
-    const today = dayKeyAt(Date.now());
-    await store.open(
-      { days: [today, found?.target.dayKey ?? today], inventory: !!found && !found.target.dayKey },
-      deviceCurrency,
-    );
-    const saved = !!found && wasSaved(selectLedger(getState()), found.target);
-    await dispatch(restoreForms(found, saved));
-    dispatch(reportDamagedValues());
-    dispatch(sessionChanged({ phase: 'open', today }));
-  } catch (error) {
-    const failure =
-      error instanceof Refusal
-        ? error.message
-        : 'The device could not read its storage. Nothing was changed. Retry, or restart the device';
-    dispatch(sessionChanged({ phase: 'failed', failure }));
-  }
-};
+export const launch =
+  (chosen?: Currency): Thunk<Promise<void>> =>
+  async (dispatch, getState, store) => {
+    dispatch(sessionChanged({ phase: 'opening' }));
+    try {
+      await claimStorage(() => dispatch(sessionChanged({ phase: 'otherTab' })));
+      const [settings, found] = await Promise.all([loadSettings(), storedDraft.read()]);
+      dispatch(applySettings(settings));
+      const today = dayKeyAt(Date.now());
+      await store.open(
+        {
+          days: [today, found?.target.dayKey ?? today],
+          inventory: !!found && !found.target.dayKey,
+        },
+        deviceCurrency,
+        { spare: settings.currency, chosen },
+      );
+      const saved = !!found && wasSaved(selectLedger(getState()), found.target);
+      await dispatch(restoreForms(found, saved));
+      dispatch(reportDamagedValues());
+      dispatch(sessionChanged({ phase: 'open', today }));
+      await dispatch(keepSpareCurrency());
+    } catch (error) {
+      const failure =
+        error instanceof Refusal
+          ? error.message
+          : 'The device could not read its storage. Nothing was changed. Retry, or restart the device';
+      dispatch(
+        sessionChanged({ phase: error instanceof CurrencyLost ? 'noCurrency' : 'failed', failure }),
+      );
+    }
+  };
 
 /** Starts reading the rest of history, if that has not begun, and resolves when it is done. */
 export const loadHistory = (): Thunk<Promise<void>> => (_, __, store) => store.loadAll();

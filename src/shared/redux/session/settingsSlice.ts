@@ -29,3 +29,11 @@ export const changeSettings =
       dispatch(showProblem('The setting could not be stored. Free some space and set it again')),
     );
   };
+
+/** For what the app notes for itself. If it cannot be stored now, the next change stores it. */
+export const noteSettings =
+  (settings: Partial<Settings>): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    dispatch(applySettings(settings));
+    await saveSettings(getState().settings).catch(() => undefined);
+  };

@@ -15,13 +15,13 @@ import { Refusal } from '../../utils/refusal';
 import { pacer } from '../pace';
 import { createQueue } from '../queue';
 import type { Folder } from './folder.types';
+import { lastHeader, recoveredHeader, type CurrencyHints } from './header';
 import {
   dayFile,
   fileOf,
   HEADER_FILE,
   isChange,
   isDayFile,
-  isHeader,
   JOURNAL_FILE,
   UNDATED_FILES,
 } from './layout';
@@ -75,11 +75,18 @@ export class LedgerStore {
     this.onChange = onChange;
   }
 
-  /** Reads the header, the journal and these few files: enough to sell. */
-  open(first: { days: DayKey[]; inventory?: boolean }, newCurrency: () => Currency): Promise<void> {
+  /**
+   * Reads the header, the journal and these few files: enough to sell. `newCurrency` is only for a
+   * ledger with no records, and `hints` only for one whose header is damaged.
+   */
+  open(
+    first: { days: DayKey[]; inventory?: boolean },
+    newCurrency: () => Currency,
+    hints: CurrencyHints = {},
+  ): Promise<void> {
     return this.enqueue(async () => {
       try {
-        await this.readHeader(newCurrency);
+        await this.readHeader(newCurrency, hints);
         this.headerFailure = undefined;
       } catch (error) {
         this.headerFailure = error;
@@ -187,20 +194,22 @@ export class LedgerStore {
     this.take(records, after);
   }
 
-  private async readHeader(newCurrency: () => Currency) {
-    const read = async () => readLines(await this.folder.read(HEADER_FILE), isHeader);
-    let lines = await read();
-    const header = lines.values.at(-1);
-    if (!header) {
-      await this.writeHeader(newCurrency());
-      lines = await read();
-    } else if (header.format > NEWEST_FORMAT) {
-      throw new Refusal('These records were saved by a newer version. Update the app to open them');
-    } else {
-      this.format = header.format;
-      this.snapshot = { ...this.snapshot, currency: header.currency };
+  private async readHeader(newCurrency: () => Currency, hints: CurrencyHints) {
+    const text = await this.folder.read(HEADER_FILE);
+    const { whole } = lastHeader(text);
+    if (!whole && (await this.folder.list()).every(name => name === HEADER_FILE)) {
+      return this.writeHeader(newCurrency()).catch(() => {
+        throw new Refusal('The device could not store a new ledger. Free some space, then retry');
+      });
     }
-    this.filesRead.set(HEADER_FILE, lines.damaged);
+    const { format, currency } = whole ?? recoveredHeader(text, hints);
+    if (format > NEWEST_FORMAT) {
+      throw new Refusal('These records were saved by a newer version. Update the app to open them');
+    }
+    this.format = format;
+    this.snapshot = { ...this.snapshot, currency };
+    // On a full disk the records open all the same, and the next launch mends it.
+    if (!whole) await this.writeHeader(currency).catch(() => undefined);
   }
 
   private async writeHeader(currency: Currency, format = this.format) {

@@ -19,6 +19,21 @@ function parse(bytes: string): unknown {
   }
 }
 
+/** Gives what to keep of each value of a list, or undefined to keep nothing of it. */
+type Sieve = (value: unknown) => unknown;
+
+interface OpenList {
+  kept: unknown[];
+  sieve: Sieve;
+  empty: boolean;
+}
+
+/** The name before the list that opens next. Only the end of the outline is searched. */
+function nameAtEndOf(outline: string): string | undefined {
+  const quoted = /[{,]\s*("(?:[^"\\]|\\.)*")\s*:\s*$/.exec(outline.slice(-1024))?.[1];
+  return quoted && (parse(quoted) as string);
+}
+
 /**
  * Parses a JSON object whose bulk is in top-level lists, as its bytes arrive. It only finds where a
  * list can be cut; `JSON.parse` reads the pieces, and the outline that is left around the lists.
@@ -28,11 +43,17 @@ export class ListParser {
   /** The text outside the lists, with `[n]` in place of list n. */
   private outline = '';
   /** The list that is open, and its text that is not yet parsed. */
-  private list: unknown[] | undefined;
+  private list: OpenList | undefined;
   private pending = '';
   private depth = 0;
   private inString = false;
   private escaped = false;
+
+  private readonly sieveFor: (name: string) => Sieve;
+
+  constructor(sieveFor: (name: string) => Sieve) {
+    this.sieveFor = sieveFor;
+  }
 
   /** Takes the next bytes, one character each. */
   feed(bytes: string): void {
@@ -53,14 +74,12 @@ export class ListParser {
         depth += 1;
         if (depth > MAX_DEPTH) throw new InvalidExport(`It is nested over ${MAX_DEPTH} deep`);
         if (depth !== 2 || code !== OPEN_LIST) continue;
-        this.outline += `${bytes.slice(from, at)}[${this.lists.length}`;
-        this.list = [];
-        this.lists.push(this.list);
+        this.open(bytes.slice(from, at));
         from = at + 1;
       } else if (code === CLOSE_LIST || code === CLOSE_OBJECT) {
         depth -= 1;
         if (depth !== 1 || !this.list) continue;
-        this.take(this.list, bytes.slice(from, at), this.list.length === 0);
+        this.take(this.list, bytes.slice(from, at), this.list.empty);
         this.list = undefined;
         from = at;
       }
@@ -98,11 +117,23 @@ export class ListParser {
     }
   }
 
-  private take(list: unknown[], rest: string, mayBeEmpty: boolean) {
+  private open(before: string) {
+    const name = nameAtEndOf(this.outline.slice(-1024) + before);
+    this.outline += `${before}[${this.lists.length}`;
+    const sieve = name === undefined ? (value: unknown) => value : this.sieveFor(name);
+    this.list = { kept: [], sieve, empty: true };
+    this.lists.push(this.list.kept);
+  }
+
+  private take(list: OpenList, rest: string, mayBeEmpty: boolean) {
     const values = parse(`[${this.pending}${rest}]`) as unknown[];
     // Nothing beside a comma.
     if (values.length === 0 && !mayBeEmpty) throw new InvalidExport(NOT_JSON);
-    for (const value of values) list.push(value);
+    for (const value of values) {
+      const kept = list.sieve(value);
+      if (kept !== undefined) list.kept.push(kept);
+      list.empty = false;
+    }
     this.pending = '';
   }
 }

@@ -20,7 +20,7 @@ const recordIn = async (content: string | Buffer) => (await read(content)).entri
 describe('the list parser', () => {
   function inPieces(text: string, size: number) {
     const bytes = Buffer.from(text).toString('latin1');
-    const parser = new ListParser();
+    const parser = new ListParser(() => value => value);
     for (let at = 0; at < bytes.length; at += size) parser.feed(bytes.slice(at, at + size));
     return parser.finish();
   }

@@ -1,22 +1,28 @@
-import { checkExport, type CheckedExport } from '../../ledger/exchange/exportFile';
+import { checkExport, sieveFor, type CheckedExport } from '../../ledger/exchange/exportFile';
+import type { Ledger } from '../../ledger/model/ledger';
 import { paced, pacer, type Report } from '../pace';
+import type { ByteStream } from './byteStream';
 import { ListParser } from './listParser';
-import { refuseOversized } from './sizeLimit';
-import type { PickedFile } from './transfer.types';
 
-const READ_BYTES = 256 * 1024;
+/** The part of the time that goes on the text. */
+const READING = 0.8;
 
-/** Reads and checks a whole file, never holding more than a piece of its text. */
-export async function readExport(file: PickedFile, report: Report): Promise<CheckedExport> {
-  refuseOversized(file.size);
-  const parser = new ListParser();
+/**
+ * Reads and checks a whole file. It holds a piece of the text at a time, and of the records only
+ * those that `ledger` lacks, so importing a file again takes next to no memory.
+ */
+export async function readExport(
+  stream: ByteStream,
+  ledger: Ledger,
+  report: Report,
+): Promise<CheckedExport> {
+  const parser = new ListParser(name => sieveFor(ledger, name));
   const pause = pacer(report);
-  for (let position = 0; position < file.size;) {
-    await pause(position / file.size / 2);
-    const bytes = await file.read(position, Math.min(READ_BYTES, file.size - position));
-    if (bytes === '') break;
+  let position = 0;
+  for (let bytes = await stream.next(); bytes !== null; bytes = await stream.next()) {
+    await pause((READING * position) / stream.size);
     parser.feed(bytes);
     position += bytes.length;
   }
-  return paced(checkExport(parser.finish()), fraction => report((1 + fraction) / 2));
+  return paced(checkExport(parser.finish()), part => report(READING + part * (1 - READING)));
 }

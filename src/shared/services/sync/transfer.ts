@@ -20,7 +20,7 @@ import Share from 'react-native-share';
 import { utf8Of } from '../../utils/bytes';
 import { Refusal } from '../../utils/refusal';
 import { typeOfFile } from './fileTypes';
-import { refuseOversized } from './sizeLimit';
+import { refuseOver } from './sizeLimit';
 import type { Transfer, Write } from './transfer.types';
 
 const COPY_NAME = 'import.json';
@@ -89,13 +89,16 @@ async function save(path: string, name: string): Promise<boolean> {
   return true;
 }
 
+/** The last file made, until it leaves. A backup is too large to leave lying about. */
+let unsent: string | undefined;
+
 export const transfer: Transfer = {
   hasShareSheet: true,
 
   async pick() {
     const chosen = await choose();
     if (!chosen) return null;
-    refuseOversized(chosen.size ?? 0);
+    refuseOver('file', chosen.size ?? 0, 'This file is');
     const [copy] = await keepLocalCopy({
       files: [{ uri: chosen.uri, fileName: COPY_NAME }],
       destination: 'cachesDirectory',
@@ -118,8 +121,14 @@ export const transfer: Transfer = {
 
   async make(name, write) {
     const path = `${exportsFolder()}/${name}`;
+    if (unsent) await discard(unsent);
     await writeWhole(path, write);
-    return to => (to === 'share' ? share : save)(path, name);
+    unsent = path;
+    return async to => {
+      const left = await (to === 'share' ? share : save)(path, name);
+      if (left) unsent = undefined;
+      return left;
+    };
   },
 
   send: async (name, write, to = 'share') => (await transfer.make(name, write))(to),

@@ -5,23 +5,31 @@ import { formatOfAll } from '../../ledger/model/formats';
 import type { Ledger } from '../../ledger/model/ledger';
 import { listNames, lists } from '../../ledger/model/lists';
 import { allRecords } from '../../ledger/model/lookup';
+import { Refusal } from '../../utils/refusal';
 import { pacer, type Report } from '../pace';
 import { asciiJson, lineOf } from '../storage/lines';
+import { isOver, limits } from './sizeLimit';
 import type { Append } from './transfer.types';
 
 const RECORDS_PER_WRITE = 500;
 
-/** Writes the whole ledger, one record to a line, and resolves with the number of records. */
+/** Writes the whole ledger, one record to a line, and refuses to write more than can be imported. */
 export async function writeExport(
   ledger: Ledger,
   head: ExportHead,
-  append: Append,
+  appendToFile: Append,
   report: Report,
-): Promise<number> {
+): Promise<void> {
   const entries = allRecords(ledger);
   const pause = pacer(report);
   const format = formatOfAll(entries);
   let written = 0;
+  let bytes = 0;
+  function append(text: string) {
+    bytes += text.length;
+    if (!isOver('export', bytes)) return appendToFile(text);
+    throw new Refusal(`These records come to over ${limits.export} MB, the most that a file holds`);
+  }
   await append(asciiJson({ format, ...head }).slice(0, -1));
   for (const name of listNames.filter(list => lists[list].format <= format)) {
     await append(`,\n"${name}":[`);
@@ -39,5 +47,4 @@ export async function writeExport(
     await append('\n]');
   }
   await append('}\n');
-  return written;
 }

@@ -17,7 +17,10 @@ interface Props {
 export function PhotoTile({ photo, label, side, onPress }: Props) {
   // By id, since a list reuses a tile for other photos.
   const [missingId, setMissingId] = useState<string>();
-  const onMissing = useCallback(() => setMissingId(photo.id), [photo.id]);
+  const onMissing = useCallback(
+    (missing: boolean) => setMissingId(missing ? photo.id : undefined),
+    [photo.id],
+  );
   const state = photo.copying ? 'Being added' : missingId === photo.id && MISSING;
   return (
     <Touch

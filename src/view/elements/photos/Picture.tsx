@@ -6,6 +6,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { space } from '../../../design-system/tokens/space';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
 import { photoFiles } from '../../../shared/services/photos/files';
 import type { Rendition } from '../../../shared/services/photos/types';
@@ -17,8 +18,8 @@ interface Props {
   rendition: Rendition;
   /** iOS decodes a photo at its frame's size, so one to zoom into gets a larger frame, scaled down. */
   oversize?: number;
-  /** Called when the file turns out to be missing. */
-  onMissing?: () => void;
+  /** Told whether the file is missing, once that is known. */
+  onMissing?: (missing: boolean) => void;
 }
 
 function StoredPicture({ photo: { fileName }, rendition, oversize = 1, onMissing }: Props) {
@@ -34,7 +35,7 @@ function StoredPicture({ photo: { fileName }, rendition, oversize = 1, onMissing
     };
   }, [fileName, rendition]);
   useEffect(() => {
-    if (uri === null) onMissing?.();
+    if (uri !== undefined) onMissing?.(uri === null);
   }, [uri, onMissing]);
 
   const full = rendition === 'full';
@@ -72,13 +73,14 @@ function StoredPicture({ photo: { fileName }, rendition, oversize = 1, onMissing
 /** Fills its parent with a photo, or with a placeholder. The parent names it for screen readers. */
 export function Picture(props: Props) {
   const { well, clear, link } = usePalette();
+  const arrivals = useAppSelector(state => state.photos.arrivals);
   const backgroundColor = props.rendition === 'full' ? clear : well;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, flow.center, { backgroundColor }]}>
       {props.photo.copying ? (
         <ActivityIndicator color={link} />
       ) : (
-        <StoredPicture key={props.photo.fileName} {...props} />
+        <StoredPicture key={`${props.photo.fileName} ${arrivals}`} {...props} />
       )}
     </View>
   );

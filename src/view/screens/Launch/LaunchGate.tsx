@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { launch } from '../../../shared/redux/session/launch';
 import { FullMessage } from '../../elements/shell/FullMessage';
 import { SetupGate } from '../Setup/SetupGate';
+import { CurrencyQuestion } from './CurrencyQuestion';
 import { Upkeep } from './Upkeep';
 
 /** Draws nothing until the settings and today are read, so the first frame is the right one. */
@@ -23,6 +24,7 @@ export function LaunchGate({ children }: { children: ReactNode }) {
       />
     );
   }
+  if (phase === 'noCurrency') return <CurrencyQuestion />;
   if (phase === 'failed') {
     return (
       <FullMessage glyph={HardDrive} title="Your records did not open" message={`${failure}.`}>

@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectPremium } from '../../../shared/redux/ledger/selectors';
 import { changeSettings } from '../../../shared/redux/session/settingsSlice';
 import type { AppearanceChoice } from '../../../shared/services/settings';
+import { BackupLink } from '../../elements/backup/BackupLink';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { useCatalogStatus } from '../CardDatabase/useCatalogStatus';
 import { PageLinks } from '../Paywall/PageLinks';
@@ -89,7 +90,7 @@ export function MoreScreen() {
             glyph={Images}
             onPress={() => navigation.navigate('PhotoWall')}
           />
-          <MenuLink label="Sync" glyph={RefreshCw} onPress={() => navigation.navigate('Sync')} />
+          <BackupLink label="Sync" glyph={RefreshCw} />
           <MenuLink
             label="Card database"
             detail={catalogStatus}
@@ -102,7 +103,7 @@ export function MoreScreen() {
         <View>
           <Txt type="small" shade="inkSoft" align="center">
             The app collects no data. Your records live only on this device, and uninstalling erases
-            them, so export a copy from Sync.
+            them, so keep a backup from Sync.
           </Txt>
           <PageLinks />
         </View>

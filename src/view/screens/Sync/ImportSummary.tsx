@@ -70,7 +70,7 @@ interface Props {
 
 /** What a checked file would change. */
 export function ImportSummary({ preview, onApply, onCancel }: Props) {
-  const { head, plan } = preview;
+  const { head, plan, backup } = preview;
   const when = useInstantText()(head.exportedAt);
   const wording = { ledger: plan.after, money: useMoney(), dates: useDates() };
   const deleted = (count: number, what: string) =>
@@ -79,7 +79,7 @@ export function ImportSummary({ preview, onApply, onCancel }: Props) {
     <Card title="Ready to import">
       <Txt shade="inkSoft" role="alert">
         Exported {when}.{' '}
-        {plan.changes.length > 0
+        {plan.changes.length > 0 || backup?.toAdd
           ? 'Nothing changes until you tap Apply.'
           : 'This device already has everything in it.'}
       </Txt>
@@ -95,6 +95,9 @@ export function ImportSummary({ preview, onApply, onCancel }: Props) {
           wording={wording}
         />
         <FigureLine label="Skipped" value={String(plan.skipped)} />
+        {backup && (
+          <FigureLine label="Pictures" value={String(backup.toAdd)} note="Not on this device yet" />
+        )}
       </View>
       {useWarnings(preview, wording).map(warning => (
         <Notice key={warning} tone="warning" message={warning} />

@@ -1,16 +1,21 @@
 import { View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
+import { FigureLine } from '../../../design-system/components/Figures';
 import { Notice } from '../../../design-system/components/Notice';
 import { ProgressBar } from '../../../design-system/components/ProgressBar';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import type { Exported } from '../../../shared/redux/ledger/syncThunks';
-import { MAX_IMPORT_MB } from '../../../shared/services/sync/sizeLimit';
+import { useAppNavigation } from '../../../navigation/routes';
+import type { Outgoing } from '../../../shared/redux/backup/outgoing';
+import type { Destination } from '../../../shared/services/sync/transfer.types';
 import { counted } from '../../../shared/utils/text';
 import { Counts } from './ImportSummary';
-import type { SyncState, Task } from './useSync';
+import { pictureWarnings } from './importText';
+import type { Sync, Task } from './useSync';
 
 const doing: Record<Task, string> = {
   export: 'Writing the file',
+  backup: 'Writing the backup',
   check: 'Checking the file',
   apply: 'Importing',
 };
@@ -23,52 +28,111 @@ function Success({ children }: { children: string }) {
   );
 }
 
-function ExportMade({ file }: { file: Exported }) {
+interface FileProps {
+  file: Outgoing;
+  to: Destination;
+  sync: Sync;
+}
+
+function NotSent({ file, sync }: FileProps) {
+  const why = file.failure ?? 'The file is ready, but it has not been saved or sent';
+  return (
+    <Notice tone="warning" message={`${file.backup ? 'Not backed up' : 'Not exported'}. ${why}.`}>
+      <Button label="Save to device" size="small" onPress={() => sync.offerAgain(file, 'device')} />
+      <Button
+        label="Share"
+        size="small"
+        variant="outline"
+        onPress={() => sync.offerAgain(file, 'share')}
+      />
+    </Notice>
+  );
+}
+
+function Sent({ file, to, sync }: FileProps) {
+  const { backup } = file;
+  const records = counted(file.records, 'record');
+  const { parts = [[]], index = 0, written = [] } = backup ?? {};
+  const leftOut = (parts[index]?.length ?? 0) - written.length;
+  const held = `${records} and ${counted(written.length, 'photo')}`;
+  const backedUp =
+    parts.length > 1 ? `Part ${index + 1} of ${parts.length} holds ${held}` : `Backed up ${held}`;
   return (
     <View style={flow.tight}>
-      <Success>{`Exported ${counted(file.records, 'record')}`}</Success>
+      <Success>{backup ? backedUp : `Exported ${records}`}</Success>
       <Txt type="small" shade="inkSoft">
         {file.name}
       </Txt>
       {file.partial && (
         <Notice
           tone="warning"
-          message="This export is partial: it leaves out the records that cannot be read."
+          message={`This ${backup ? 'backup' : 'export'} is partial: it leaves out the records that cannot be read.`}
         />
       )}
-      {file.oversized && (
+      {leftOut > 0 && (
         <Notice
           tone="warning"
-          message={`This file is over ${MAX_IMPORT_MB} MB, which is more than Import can take.`}
+          message={`Left out: ${counted(leftOut, 'photo')} that could not be read, or not cleared of location data.`}
         />
+      )}
+      {backup && index + 1 < parts.length && (
+        <Notice message="The backup is not whole until every part is saved.">
+          <Button
+            label={`Back up part ${index + 2}`}
+            size="small"
+            onPress={() => sync.nextPart(backup, to)}
+          />
+        </Notice>
       )}
     </View>
   );
 }
 
 /** How a task is going, or how it ended. */
-export function Outcome({ state }: { state: SyncState }) {
+export function Outcome({ sync }: { sync: Sync }) {
+  const navigation = useAppNavigation();
+  const { state } = sync;
   switch (state.step) {
     case 'working':
       return (
-        <View style={flow.tight}>
-          <Txt type="label">{doing[state.task]}…</Txt>
-          <ProgressBar label={doing[state.task]} fraction={state.fraction} />
+        <View style={flow.row}>
+          <View style={[flow.fill, flow.tight]}>
+            <Txt type="label">{doing[state.task]}…</Txt>
+            <ProgressBar label={doing[state.task]} fraction={state.fraction} />
+          </View>
+          <Button label="Cancel" size="small" variant="outline" onPress={sync.cancel} />
         </View>
       );
+    case 'stopped':
+      return <Notice tone="warning" message={`${state.message}.`} />;
     case 'failed':
       return (
         <Notice tone="danger" message={state.message}>
           {!!state.cause && <Txt style={flow.fill}>{state.cause}. Nothing was changed.</Txt>}
+          {state.stockList && (
+            <Button
+              label="Import cards"
+              size="small"
+              onPress={() => navigation.navigate('ImportCards')}
+            />
+          )}
         </Notice>
       );
-    case 'exported':
-      return <ExportMade file={state.file} />;
+    case 'written': {
+      const Result = state.file.sent ? Sent : NotSent;
+      return <Result file={state.file} to={state.to} sync={sync} />;
+    }
     case 'imported':
       return (
         <View style={flow.tight}>
           <Success>Import complete</Success>
           <Counts counts={state.counts} />
+          {state.counts.pictures && (
+            <FigureLine label="Pictures" value={String(state.counts.pictures.added)} />
+          )}
+          {pictureWarnings(state.counts).map(warning => (
+            <Notice key={warning} tone="warning" message={warning} />
+          ))}
         </View>
       );
     default:

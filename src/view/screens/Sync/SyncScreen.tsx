@@ -1,10 +1,14 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
+import { useAsk } from '../../../design-system/components/Dialog';
 import { Txt } from '../../../design-system/components/Txt';
 import { useHistoryReady } from '../../../hooks/useLedger';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { transfer } from '../../../shared/services/sync/transfer';
+import { useUnsavedText } from '../../elements/backup/useUnsavedText';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { ImportSummary } from './ImportSummary';
@@ -12,13 +16,34 @@ import { Outcome } from './Outcome';
 import { useInstantText } from './useInstantText';
 import { useSync } from './useSync';
 
+function UnsavedLine() {
+  return <Txt type="label">{useUnsavedText()}</Txt>;
+}
+
+const SAVE = 'Save to device';
+
 export function SyncScreen() {
-  const { state, startExport, startImport, apply, cancel } = useSync();
+  const sync = useSync();
+  const { state, startExport, startBackup, startImport, apply, cancel } = sync;
+  const ask = useAsk();
   const complete = useHistoryReady();
   const lastExportAt = useAppSelector(({ settings }) => settings.lastExportAt);
   const instantText = useInstantText();
   const disabled = !complete || state.step === 'working';
-  const outcome = <Outcome state={state} />;
+  const outcome = <Outcome sync={sync} />;
+  const unsent = state.step === 'written' && !state.file.sent;
+
+  // Asked first, because writing can take minutes.
+  async function backUp() {
+    if (!transfer.hasShareSheet) return startBackup('device');
+    const answer = await ask({
+      title: 'Where should the backup go?',
+      message:
+        'Keep it somewhere other than this phone, such as a drive, a computer or another phone.',
+      answers: [{ label: 'Share', variant: 'outline' }, { label: SAVE }],
+    });
+    if (answer) startBackup(answer === SAVE ? 'device' : 'share');
+  }
 
   // The key starts the summary, and what follows Apply, at the top of the page.
   return (
@@ -38,17 +63,30 @@ export function SyncScreen() {
           <Card title="Send this device’s records">
             <Txt shade="inkSoft">
               One file holds every sale, deal, card and daily cost. Photo images are not in the
-              file: they stay on this device.
+              file.
             </Txt>
             <Txt type="label">
               {lastExportAt ? `Last export: ${instantText(lastExportAt)}` : 'No export yet'}
             </Txt>
             {state.task === 'export' && outcome}
-            <Button label="Export" glyph={Upload} disabled={disabled} onPress={startExport} />
+            <Button
+              label="Export"
+              glyph={Upload}
+              disabled={disabled}
+              onPress={() => startExport('share')}
+            />
+            {transfer.hasShareSheet && !unsent && (
+              <Button
+                label={SAVE}
+                variant="text"
+                disabled={disabled}
+                onPress={() => startExport('device')}
+              />
+            )}
           </Card>
           <Card title="Get another device’s records">
             <Txt shade="inkSoft">
-              Choose a file that it exported. You see what will change first, and nothing is added
+              Choose an export or a backup. You see what will change first, and nothing is added
               twice.
             </Txt>
             {state.task === 'check' && outcome}
@@ -58,6 +96,20 @@ export function SyncScreen() {
               glyph={Download}
               disabled={disabled}
               onPress={startImport}
+            />
+          </Card>
+          <Card title="In case this device is lost">
+            <Txt shade="inkSoft">
+              A zip of every record and its pictures, without their locations. Import restores it.
+            </Txt>
+            {state.step !== 'working' && <UnsavedLine />}
+            {state.task === 'backup' && outcome}
+            <Button
+              label="Back up with photos"
+              variant="outline"
+              glyph={Archive}
+              disabled={disabled}
+              onPress={backUp}
             />
           </Card>
           <Txt type="small" shade="inkSoft">

@@ -1,96 +1,151 @@
 import { useEffect, useRef, useState } from 'react';
 import { InvalidExport } from '../../../shared/ledger/exchange/exportFile';
-import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
+import {
+  backUp,
+  backUpPart,
+  exportLedger,
+  offerFile,
+  type BackupPart,
+  type Outgoing,
+} from '../../../shared/redux/backup/outgoing';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import {
   applyImport,
-  exportLedger,
   previewImport,
-  type Exported,
+  type Imported,
   type ImportPreview,
 } from '../../../shared/redux/ledger/syncThunks';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
 import type { Report } from '../../../shared/services/pace';
+import { StockListChosen } from '../../../shared/services/sync/openImport';
+import type { Destination } from '../../../shared/services/sync/transfer.types';
 import { Refusal } from '../../../shared/utils/refusal';
+import { pictureWarnings } from './importText';
 
-export type Task = 'export' | 'check' | 'apply';
+export type Task = 'export' | 'backup' | 'check' | 'apply';
 
 export type SyncState =
   | { step: 'idle'; task?: undefined }
   | { step: 'working'; task: Task; fraction: number }
-  | { step: 'failed'; task: Task; message: string; cause?: string }
-  | { step: 'exported'; task: 'export'; file: Exported }
+  | { step: 'stopped'; task: Task; message: string }
+  | { step: 'failed'; task: Task; message: string; cause?: string; stockList?: boolean }
+  | { step: 'written'; task: Task; file: Outgoing; to: Destination }
   | { step: 'preview'; task: 'check'; preview: ImportPreview }
-  | { step: 'imported'; task: 'apply'; counts: MergeCounts };
+  | { step: 'imported'; task: 'apply'; counts: Imported };
 
 const idle: SyncState = { step: 'idle' };
 
+class Stopped extends Error {}
+
+const whenStopped: Record<Task, string> = {
+  export: 'The export was stopped, and no file was made',
+  backup: 'The backup was stopped before its file was made',
+  check: 'The import was cancelled, and nothing was changed',
+  apply: 'The import was stopped part-way. Import the same file again to finish',
+};
+
 const deviceFailures: Record<Task, string> = {
   export: 'The export could not be written. Free some space and try again',
+  backup:
+    'The backup could not be written. It needs about as much free space as its photos take. Free some space and try again',
   check: 'The file could not be read, and nothing was changed. Choose it again',
   apply:
     'The import stopped part-way because the device could not store it. Free some space, then import the same file again to finish',
 };
 
-function wordsFor(task: Task, error: unknown) {
+function endingOf(task: Task, error: unknown): SyncState & { message: string } {
+  if (error instanceof Stopped) return { step: 'stopped', task, message: whenStopped[task] };
   if (error instanceof InvalidExport) {
-    return { message: "This file isn't a valid export", cause: error.message };
+    const stockList = error instanceof StockListChosen;
+    const message = "This file isn't a valid export";
+    return { step: 'failed', task, message, cause: error.message, stockList };
   }
-  return { message: error instanceof Refusal ? error.message : deviceFailures[task] };
+  const message = error instanceof Refusal ? error.message : deviceFailures[task];
+  return { step: 'failed', task, message };
 }
 
-/** Runs one task at a time. Leaving the screen stops an export or a check, but not an Apply. */
+/** Runs one task at a time. Cancel stops any. Leaving the screen stops all but an Apply. */
 export function useSync() {
   const dispatch = useAppDispatch();
   const [state, setState] = useState<SyncState>(idle);
-  const running = useRef(false);
-  const left = useRef(false);
+  const now = useRef({ running: false, cancelled: false, left: false });
+  /** A backup that has been checked keeps its file open for Apply. */
+  const open = useRef<ImportPreview['backup']>(undefined);
+  function closeFile() {
+    open.current?.close();
+    open.current = undefined;
+  }
   useEffect(() => {
-    left.current = false;
+    const flags = now.current;
+    flags.left = false;
     return () => {
-      left.current = true;
+      flags.left = true;
+      closeFile();
     };
   }, []);
 
   async function run(task: Task, work: (report: Report) => Promise<SyncState>) {
-    if (running.current) return;
-    running.current = true;
+    const flags = now.current;
+    if (flags.running) return;
+    Object.assign(flags, { running: true, cancelled: false });
     const report: Report = fraction => {
-      if (left.current && task !== 'apply') throw new Error('The screen was left');
+      if (flags.cancelled || (flags.left && task !== 'apply')) throw new Stopped();
       setState({ step: 'working', task, fraction });
     };
-    report(0);
     try {
+      report(0);
       setState(await work(report));
-      if (left.current && task === 'apply') dispatch(showToast('Import complete'));
     } catch (error) {
-      const words = wordsFor(task, error);
-      setState({ step: 'failed', task, ...words });
-      if (left.current && task === 'apply') dispatch(showProblem(words.message));
+      const ending = endingOf(task, error);
+      setState(ending);
+      if (flags.left && task !== 'check') dispatch(showProblem(ending.message));
     } finally {
-      running.current = false;
+      flags.running = false;
     }
   }
 
+  const send = (task: Task, to: Destination, make: (report: Report) => Promise<Outgoing>) =>
+    run(task, async report => ({ step: 'written', task, to, file: await make(report) }));
+
   return {
     state,
-    startExport: () =>
-      run('export', async report => ({
-        step: 'exported',
-        task: 'export',
-        file: await dispatch(exportLedger(report)),
-      })),
+    startExport: (to: Destination) =>
+      send('export', to, report => dispatch(exportLedger(report, to))),
+    startBackup: (to: Destination) => send('backup', to, report => dispatch(backUp(report, to))),
+    nextPart: (part: BackupPart, to: Destination) =>
+      send('backup', to, report =>
+        dispatch(backUpPart({ ...part, index: part.index + 1 }, report, to)),
+      ),
+    offerAgain: (file: Outgoing, to: Destination) =>
+      send(file.backup ? 'backup' : 'export', to, report => {
+        report(1);
+        return dispatch(offerFile(file, to));
+      }),
     startImport: () =>
       run('check', async report => {
         const preview = await dispatch(previewImport(report));
+        open.current = preview?.backup;
+        if (now.current.left || now.current.cancelled) closeFile();
+        report(1);
         return preview ? { step: 'preview', task: 'check', preview } : idle;
       }),
     apply: (preview: ImportPreview) =>
-      run('apply', async report => ({
-        step: 'imported',
-        task: 'apply',
-        counts: await dispatch(applyImport(preview, report)),
-      })),
-    cancel: () => setState(idle),
+      run('apply', async report => {
+        open.current = undefined;
+        const counts = await dispatch(applyImport(preview, report));
+        if (now.current.left) {
+          dispatch(showToast('Import complete'));
+          for (const warning of pictureWarnings(counts)) dispatch(showProblem(warning));
+        }
+        return { step: 'imported', task: 'apply', counts };
+      }),
+    cancel() {
+      now.current.cancelled = true;
+      if (now.current.running) return;
+      closeFile();
+      setState(idle);
+    },
   };
 }
+
+export type Sync = ReturnType<typeof useSync>;

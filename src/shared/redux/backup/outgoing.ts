@@ -1,0 +1,127 @@
+import type { ExportHead } from '../../ledger/exchange/exportFile';
+import { stampsAfter, type Coverage } from '../../ledger/exchange/unsaved';
+import { allRecords } from '../../ledger/model/lookup';
+import { markBackedUp } from '../../services/backup/backedUpPictures';
+import { planParts, writeBackup, type Picture } from '../../services/backup/writeBackup';
+import type { Report } from '../../services/pace';
+import { transfer } from '../../services/sync/transfer';
+import type { Append, Destination, Offer } from '../../services/sync/transfer.types';
+import { writeExport } from '../../services/sync/writeExport';
+import { dayKeyAt } from '../../utils/days';
+import { Refusal } from '../../utils/refusal';
+import { needEverything } from '../ledger/commit';
+import { changeSettings } from '../session/settingsSlice';
+import type { Thunk } from '../store';
+import { countUnsaved, photosHere } from './backupSlice';
+
+/** One part of a backup. Each holds every record and its share of the pictures. */
+export interface BackupPart {
+  /** What every part's name starts with. */
+  stem: string;
+  parts: Picture[][];
+  index: number;
+}
+
+/** An export or a backup that has been written. */
+export interface Outgoing {
+  name: string;
+  records: number;
+  partial: boolean;
+  /** Whether it has left the device. Until then nothing counts as backed up. */
+  sent: boolean;
+  /** Why it did not leave, unless the seller backed out. */
+  failure?: string;
+  backup?: BackupPart & { written: string[] };
+  offer: Offer;
+  /** What its leaving changes. Nothing, if it lacks records that may yet be read. */
+  covers?: Omit<Coverage, 'importedUpTo'>;
+}
+
+function stemAt(now: Date): string {
+  const clock = [now.getHours(), now.getMinutes(), now.getSeconds()]
+    .map(part => String(part).padStart(2, '0'))
+    .join('');
+  return `card-shop-point-${dayKeyAt(now.getTime())}-${clock}`;
+}
+
+/** The ledger as it is now, whatever is rung up while it is written. */
+const snapshot = () => async (dispatch: Dispatch, getState: GetState) => {
+  await dispatch(needEverything());
+  const { ledger, currency, unreadable, damagedLines } = getState().records;
+  const now = new Date();
+  const partial = unreadable.length > 0 || damagedLines > 0;
+  const head: ExportHead = {
+    exportedAt: now.toISOString(),
+    deviceId: getState().settings.deviceId,
+    currency: currency.code,
+    currencyDigits: currency.digits,
+    ...(partial && { partial }),
+  };
+  const records = allRecords(ledger);
+  const exportedAhead = stampsAfter(head.exportedAt, records);
+  const covers =
+    unreadable.length > 0 ? undefined : { lastExportAt: head.exportedAt, exportedAhead };
+  const mark = partial ? '-partial' : '';
+  return {
+    mark,
+    exportName: `${stemAt(now)}${mark}.json`,
+    about: { records: records.length, partial, covers, sent: false },
+    write: (append: Append, report: Report) => writeExport(ledger, head, append, report),
+  };
+};
+
+type Dispatch = Parameters<Thunk<void>>[0];
+type GetState = Parameters<Thunk<void>>[1];
+
+/** Offers a written file. Only if it leaves does what it holds count as backed up. */
+export const offerFile =
+  (file: Outgoing, to: Destination): Thunk<Promise<Outgoing>> =>
+  async dispatch => {
+    try {
+      if (!(await file.offer(to))) return { ...file, failure: undefined };
+    } catch (error) {
+      if (error instanceof Refusal) return { ...file, failure: error.message };
+      throw error;
+    }
+    if (file.covers) await dispatch(changeSettings(file.covers));
+    if (file.backup) await markBackedUp(file.backup.written);
+    await dispatch(countUnsaved());
+    return { ...file, sent: true, failure: undefined };
+  };
+
+export const exportLedger =
+  (report: Report, to: Destination = 'share'): Thunk<Promise<Outgoing>> =>
+  async dispatch => {
+    const { exportName: name, about, write } = await dispatch(snapshot());
+    const offer = await transfer.make(name, async append => {
+      await write(append, report);
+      report(1);
+    });
+    return dispatch(offerFile({ ...about, name, offer }, to));
+  };
+
+export const backUpPart =
+  (part: BackupPart, report: Report, to: Destination): Thunk<Promise<Outgoing>> =>
+  async dispatch => {
+    const { stem, parts, index } = part;
+    const { exportName, mark, about, write } = await dispatch(snapshot());
+    const place = parts.length > 1 ? `-${index + 1}-of-${parts.length}` : '';
+    const name = `${stem}-with-photos${place}${mark}.zip`;
+    const contents = { exportName, writeExport: write, pictures: parts[index] ?? [] };
+    let written: string[] = [];
+    const offer = await transfer.make(name, async (_, appendBytes) => {
+      written = await writeBackup(contents, appendBytes, report);
+      report(1);
+    });
+    return dispatch(offerFile({ ...about, name, offer, backup: { ...part, written } }, to));
+  };
+
+/** Writes and offers a backup, or its first part if the pictures need several. */
+export const backUp =
+  (report: Report, to: Destination): Thunk<Promise<Outgoing>> =>
+  async dispatch => {
+    await dispatch(needEverything());
+    const names = (await dispatch(photosHere())).map(photo => photo.fileName);
+    const parts = await planParts(names, () => report(0));
+    return dispatch(backUpPart({ stem: stemAt(new Date()), parts, index: 0 }, report, to));
+  };

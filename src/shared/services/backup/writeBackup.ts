@@ -1,0 +1,76 @@
+import { pacer, type Report } from '../pace';
+import { photoFiles } from '../photos/files';
+import { isOver, MEGABYTE } from '../sync/sizeLimit';
+import type { Append, AppendBytes } from '../sync/transfer.types';
+import { utf8Of } from '../../utils/bytes';
+import { withoutLocation } from './withoutLocation';
+import { zipWriter } from './zipWriter';
+
+/** With the largest export, a part is still a file that can be imported. */
+export const PART = { bytes: 1000 * MEGABYTE, pictures: 20_000 };
+
+export interface Picture {
+  fileName: string;
+  size: number;
+}
+
+/** Shares pictures out, in order, among as few parts as will hold them. There is always one. */
+export async function planParts(fileNames: string[], report: Report): Promise<Picture[][]> {
+  const pause = pacer(report);
+  let part: Picture[] = [];
+  let bytes = 0;
+  const parts = [part];
+  for (const [at, fileName] of fileNames.entries()) {
+    await pause(at / fileNames.length);
+    const size = await photoFiles.sizeOf(fileName).catch(() => 0);
+    if (part.length === PART.pictures || (part.length > 0 && bytes + size > PART.bytes)) {
+      parts.push((part = []));
+      bytes = 0;
+    }
+    part.push({ fileName, size });
+    bytes += size;
+  }
+  return parts;
+}
+
+export interface BackupContents {
+  exportName: string;
+  writeExport: (append: Append, report: Report) => Promise<void>;
+  pictures: Picture[];
+}
+
+/** Null for a picture that cannot be read, or that could not be read back or cleaned. */
+async function cleanCopyOf({ fileName, size }: Picture) {
+  if (isOver('picture', size)) return null;
+  const file = await photoFiles.read(fileName).catch(() => null);
+  const bytes = file && withoutLocation(file.bytes);
+  return bytes ? { bytes, stored: bytes === file.bytes ? file.stored : undefined } : null;
+}
+
+/** Writes one part, holding one picture at a time, and resolves with the pictures that are in it. */
+export async function writeBackup(
+  { exportName, writeExport, pictures }: BackupContents,
+  appendBytes: AppendBytes,
+  report: Report,
+): Promise<string[]> {
+  const pause = pacer(report);
+  const exportShare = Math.max(0.05, 1 / (pictures.length + 1));
+  let done = 0;
+  const zip = zipWriter(appendBytes, () => pause(done));
+  await zip.add(exportName, append =>
+    writeExport(
+      text => append(utf8Of(text)),
+      fraction => (done = fraction * exportShare),
+    ),
+  );
+  const written: string[] = [];
+  for (const [at, picture] of pictures.entries()) {
+    done = exportShare + ((1 - exportShare) * at) / pictures.length;
+    const copy = await cleanCopyOf(picture);
+    if (!copy) continue;
+    await zip.add(`photos/${picture.fileName}`, append => append(copy.bytes, copy.stored));
+    written.push(picture.fileName);
+  }
+  await zip.finish();
+  return written;
+}

@@ -1,0 +1,24 @@
+import { InvalidExport } from '../../ledger/exchange/exportFile';
+import { looksLikeStockList } from '../../ledger/exchange/stockList/table';
+import { openBackup, type BackupPictures } from '../backup/readBackup';
+import { isZip } from '../backup/zipReader';
+import { streamOf, wholeOf, type ByteStream } from './byteStream';
+import { refuseOver } from './sizeLimit';
+import type { ByteSource } from './transfer.types';
+
+const START_BYTES = 64 * 1024;
+
+/** A file for Import cards, chosen under Sync. */
+export class StockListChosen extends InvalidExport {}
+
+/** Tells an export from a backup by its first bytes, since a mail or chat app may rename it. */
+export async function openImport(
+  file: ByteSource,
+): Promise<{ records: ByteStream; pictures?: BackupPictures }> {
+  refuseOver('file', file.size, 'This file is');
+  const start = await wholeOf(streamOf(file, 0, START_BYTES));
+  if (isZip(start)) return openBackup(file);
+  if (looksLikeStockList(start)) throw new StockListChosen('It is a list of cards');
+  refuseOver('export', file.size, 'This file is');
+  return { records: streamOf(file) };
+}
