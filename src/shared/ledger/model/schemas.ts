@@ -22,6 +22,9 @@ import { conditions, methods } from './records';
 
 // The shape of each record. A field marked "worked out" is a cache of the costing.
 
+/** At the highest price, the cost of this many is still an exact integer. */
+const MOST_UNITS = 9_999_999;
+
 const price = whole(0, bounds.maxCents);
 const difference = whole(-bounds.maxCents, bounds.maxCents);
 /** Made from typed numbers, so it may pass what a form takes. */
@@ -156,7 +159,7 @@ const unitChange = shape({
   ...dated,
   itemId: id,
   /** How many were bought or lost, or were on hand at a recount. */
-  units: amount,
+  units: whole(0, MOST_UNITS),
   /** Worked out, for a loss. */
   costCents: extra(amount),
   costUnknown: extra(flag),
