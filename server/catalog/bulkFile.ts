@@ -1,93 +1,76 @@
 import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
 import { createReadStream } from 'node:fs';
-import * as v from 'valibot';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import { hasCode, messageOf } from '../failure';
 import type { CardRow } from './catalog';
+import { formatOf, unknownFormat, type Format, type Place } from './formats';
 
-const label = v.pipe(v.string(), v.trim(), v.nonEmpty('is blank'));
-const namedCards = v.array(v.object({ name: label }));
+/** JSON or JSON Lines, either of them perhaps gzipped, as Scryfall's downloads are. */
+export const BULK_FILE_NAME = /^[^.].*\.jsonl?(\.gz)?$/i;
 
-const plainRow = v.object({ name: label, game: label, setName: v.string() });
-const mtgjsonSet = v.object({
-  name: label,
-  isOnlineOnly: v.optional(v.boolean()),
-  cards: namedCards,
-});
-const tcgdexSet = v.object({ name: label, serie: v.object({ id: v.string() }), cards: namedCards });
-const ygoprodeckCard = v.object({
-  name: label,
-  card_sets: v.nullish(v.array(v.object({ set_name: label }))),
-});
+const CUT_OFF = 'It is empty or cut off.';
 
-/** TCGdex's series for Pokémon TCG Pocket, which has no printed cards. */
-const DIGITAL_SERIES = 'tcgp';
+type OnEntry = (entry: unknown, place: Place, position: string) => void;
 
-function check<Schema extends v.GenericSchema>(schema: Schema, value: unknown, where: string) {
-  const result = v.safeParse(schema, value, { abortEarly: true });
-  if (result.success) return result.output;
-  const [issue] = result.issues;
-  const field = v.getDotPath(issue) ?? 'it';
-  if (issue.input === undefined) throw new Error(`${where}: ${field} is missing.`);
-  const fault =
-    issue.kind === 'schema' ? `is ${issue.received}, not ${issue.expected}` : issue.message;
-  throw new Error(`${where}: ${field} ${fault}.`);
+function chunksOf(file: string): AsyncIterable<Buffer> {
+  const bytes = createReadStream(file);
+  // A failure of either stream reaches whoever reads the last one.
+  return /\.gz$/i.test(file) ? pipeline(bytes, createGunzip(), () => {}) : bytes;
 }
 
-const rowsOfSet = (game: string, set: { name: string; cards: { name: string }[] }) =>
-  set.cards.map(({ name }) => ({ name, game, setName: set.name }));
-
-function mtgjsonRows(value: unknown, code: string) {
-  const set = check(mtgjsonSet, value, `MTGJSON set ${code}`);
-  return set.isOnlineOnly ? [] : rowsOfSet('Magic: The Gathering', set);
+async function readJsonLines(file: string, onEntry: OnEntry) {
+  const parser = new JSONParser({ paths: ['$'], separator: '' });
+  let count = 0;
+  parser.onValue = ({ value }) => onEntry(value, 'list', `${++count}`);
+  for await (const chunk of chunksOf(file)) parser.write(chunk);
+  try {
+    parser.end();
+  } catch {
+    throw new Error(CUT_OFF);
+  }
+  if (count === 0) throw new Error(CUT_OFF);
 }
 
-function tcgdexRows(value: unknown) {
-  const set = check(tcgdexSet, value, 'TCGdex set');
-  return set.serie.id === DIGITAL_SERIES ? [] : rowsOfSet('Pokémon', set);
-}
-
-function ygoprodeckRows(value: unknown, index: number) {
-  const { name, card_sets: sets } = check(ygoprodeckCard, value, `YGOPRODeck card ${index + 1}`);
-  const setNames = sets?.length ? sets.map(set => set.set_name) : [''];
-  return setNames.map(setName => ({ name, game: 'Yu-Gi-Oh!', setName }));
-}
-
-/** Streams the values at the given JSON paths. */
-async function streamJson(file: string, paths: string[], onValue: JSONParser['onValue']) {
-  const parser = new JSONParser({ paths });
-  parser.onValue = onValue;
-  for await (const chunk of createReadStream(file)) parser.write(chunk);
-  if (!parser.isEnded) throw new Error('It is empty or cut off.');
+async function readJson(file: string, onEntry: OnEntry) {
+  const parser = new JSONParser({ paths: ['$.*', '$.data.*'] });
+  const fields: Record<string, unknown> = {};
+  parser.onValue = ({ key, value, parent, stack }) => {
+    if (key === undefined) return;
+    const inData = stack.length > 1;
+    if (typeof key === 'number') onEntry(value, inData ? 'dataList' : 'list', `${key + 1}`);
+    else if (inData) onEntry(value, 'dataMap', key);
+    else fields[key] = value;
+    // The parser would keep every entry, hundreds of MB in all, to report their parent whole.
+    if (parent) Reflect.deleteProperty(parent, key);
+  };
+  for await (const chunk of chunksOf(file)) parser.write(chunk);
+  if (!parser.isEnded) throw new Error(CUT_OFF);
+  if ('cards' in fields) onEntry(fields, 'whole', '');
 }
 
 function causeOf(error: unknown) {
   if (error instanceof TokenizerError || error instanceof TokenParserError) {
     return `It is not valid JSON: ${error.message}`;
   }
+  if (hasCode(error, 'Z_BUF_ERROR')) return CUT_OFF;
+  if (hasCode(error, 'Z_DATA_ERROR')) return 'Its name ends in .gz, but it is not sound gzip.';
   return hasCode(error, 'ERR_ENCODING_INVALID_ENCODED_DATA')
     ? 'It is not UTF-8 text. Save it as UTF-8.'
     : messageOf(error);
 }
 
-/** Reads an MTGJSON, TCGdex, YGOPRODeck or plain file, telling which by its shape. */
+/** Streams a file in any known format, telling which from its first entry. */
 export async function readBulkFile(file: string): Promise<CardRow[]> {
   const parts: CardRow[][] = [];
-  const fields: Record<string, unknown> = {};
+  const read = /\.jsonl(\.gz)?$/i.test(file) ? readJsonLines : readJson;
+  let format: Format | undefined;
   try {
-    await streamJson(file, ['$.*', '$.data.*'], ({ key, value, parent, stack }) => {
-      if (key === undefined) return;
-      if (stack.length > 1) {
-        parts.push(typeof key === 'number' ? ygoprodeckRows(value, key) : mtgjsonRows(value, key));
-        // The parser would keep this set, hundreds of MB in all, to report `data` whole.
-        if (parent) Reflect.deleteProperty(parent, key);
-      } else if (typeof key === 'number') {
-        parts.push([check(plainRow, value, `Row ${key + 1}`)]);
-      } else {
-        fields[key] = value;
-      }
+    await read(file, (entry, place, position) => {
+      format ??= formatOf(entry, place);
+      parts.push(format.rows(entry, position));
     });
-    if ('cards' in fields) parts.push(tcgdexRows(fields));
-    if (!parts.length) throw new Error('It holds no cards in a known format.');
+    if (!format) throw unknownFormat();
     return parts.flat();
   } catch (error) {
     throw new Error(`Cannot read ${file}. ${causeOf(error)}`);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { cleanUp, folderOf } from '../test/support';
 import { buildCatalog } from './catalog';
 import { catalogCommand } from './command';
@@ -48,6 +49,55 @@ test('reads each format, leaving out digital sets and repeated printings', async
   ]);
 });
 
+describe('Scryfall', () => {
+  const card = { object: 'card', digital: false, set: 'apc', set_name: 'Apocalypse' };
+  const cards = [
+    { ...card, name: 'Fire // Ice', card_faces: [{ object: 'card_face', name: 'Fire' }] },
+    { ...card, name: 'Vindicate', lang: 'en' },
+    { ...card, name: 'Vindicate', lang: 'de', printed_name: 'Ehrenrettung' },
+    { ...card, name: 'A-Arena Only', digital: true },
+  ];
+  const lines = cards.map(entry => `${JSON.stringify(entry)}\n`).join('');
+
+  test.each([
+    ['default-cards.jsonl.gz', gzipSync(lines)],
+    ['default-cards.jsonl', lines],
+    ['resaved.JSONL', `\ufeff${lines.trim().replaceAll('\n', '\r\n\r\n')}`],
+    ['default-cards.json', cards],
+    ['default-cards.json.gz', gzipSync(JSON.stringify(cards))],
+    ['search.json', { object: 'list', data: cards }],
+  ])('is read from %s, without its digital cards', async (name, content) => {
+    expect(await cardsFrom({ [name]: content })).toEqual([
+      'Fire // Ice | Magic: The Gathering | Apocalypse',
+      'Vindicate | Magic: The Gathering | Apocalypse',
+    ]);
+  });
+
+  test.each([
+    ['cut.jsonl.gz', gzipSync(lines).subarray(0, -20), 'It is empty or cut off.'],
+    ['cut.jsonl', lines.slice(0, -20), 'It is empty or cut off.'],
+    ['empty.jsonl', '', 'It is empty or cut off.'],
+    ['plain.jsonl.gz', lines, 'Its name ends in .gz, but it is not sound gzip.'],
+    ['odd.jsonl', `${lines}{"name":"N"}`, 'Scryfall card 5: set_name is missing.'],
+  ])('is refused as %s', async (name, content, cause) => {
+    await expect(cardsFrom({ [name]: content })).rejects.toThrow(`${name}. ${cause}`);
+  });
+});
+
+test.each([
+  ["Scryfall's rulings", [{ object: 'ruling', comment: 'It does.' }]],
+  ['a list of names', ['Charizard']],
+  ["another site's list", [{ name: 'Charizard', set: 'Base Set' }]],
+  ["another site's page", { data: [{ name: 'Charizard', set: { name: 'Base' } }] }],
+  ["MTGJSON's AtomicCards", { data: { Vindicate: [{ name: 'Vindicate' }] } }],
+  ["another site's set", { name: 'The First Chapter', cards: [{ name: 'Elsa' }] }],
+  ['no list at all', { hello: 'world' }],
+])('names the formats that it knows when it meets %s', async (_, content) => {
+  await expect(cardsFrom({ 'other.json': content })).rejects.toThrow(
+    /no cards in a known format.*Scryfall.*MTGJSON.*TCGdex.*YGOPRODeck.*name, game, setName/,
+  );
+});
+
 test('a byte order mark, stray spaces, padding and split accents change nothing', async () => {
   const untidy = { ...row, name: ` ${row.name.normalize('NFD')}\u00a0\0` };
   const saved = `\ufeff${JSON.stringify([untidy, row], null, 2)}\n`.replaceAll('\n', '\r\n');
@@ -67,12 +117,11 @@ test.each([
   ['name,game,setName', 'It is not valid JSON'],
   [`${JSON.stringify([row])}\n${JSON.stringify([row])}`, 'It is not valid JSON'],
   [Buffer.from(JSON.stringify([row]), 'latin1'), 'It is not UTF-8 text'],
-  [{ hello: 'world' }, 'It holds no cards in a known format.'],
   [[row, { name: 'N', setName: '' }], 'Row 2: game is missing.'],
   [[{ ...row, name: ' ' }], 'Row 1: name is blank.'],
   [[{ ...row, setName: 151 }], 'Row 1: setName is 151, not string.'],
   [{ data: { APC: { name: 'A', cards: [{}] } } }, 'MTGJSON set APC: cards.0.name is missing.'],
-  [{ name: 'Base Set', cards: [] }, 'TCGdex set: serie is missing.'],
+  [{ name: 'Base Set', serie: {}, cards: [] }, 'TCGdex set: serie.id is missing.'],
 ])('names the file and cause of fault %#, and keeps the old catalog', async (content, cause) => {
   const folder = await folderOf({ 'bad.json': content, 'catalog.json': 'old' });
   await expect(catalogCommand(['--out', 'catalog.json', 'bad.json'], folder)).rejects.toThrow(

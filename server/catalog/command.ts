@@ -1,22 +1,23 @@
 import { mkdir, readdir, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { readBulkFile } from './bulkFile';
+import { BULK_FILE_NAME, readBulkFile } from './bulkFile';
 import { buildCatalog, type CardRow } from './catalog';
 import { defaultRows } from './defaultRows';
+import { KNOWN_FORMATS } from './formats';
 
 const usage = `Usage: npm run catalog -- --out CATALOG.json [--default] FILE_OR_FOLDER...
 
-Builds a catalog from MTGJSON's AllPrintings.json, TCGdex set files, YGOPRODeck's card list and
-arrays of { name, game, setName }. A folder stands for the .json files directly in it.
+Builds a catalog from ${KNOWN_FORMATS}.
+A file is .json or .jsonl, or either with .gz. A folder stands for those directly in it.
 
   --out      the file to write; serve it by setting CATALOG_FILE
   --default  add the default catalog's cards`;
 
 async function filesAt(path: string) {
   if (!(await stat(path)).isDirectory()) return [path];
-  const names = (await readdir(path)).filter(name => /^[^.].*\.json$/i.test(name));
-  if (!names.length) throw new Error(`${path} holds no .json files.`);
+  const names = (await readdir(path)).filter(name => BULK_FILE_NAME.test(name));
+  if (!names.length) throw new Error(`${path} holds no .json or .jsonl files.`);
   return names.map(name => join(path, name));
 }
 
