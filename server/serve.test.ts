@@ -100,6 +100,45 @@ describe('POST /subscription', () => {
   });
 });
 
+describe('the rate limit', () => {
+  async function statuses(url, count, forwardedFor) {
+    const found = [];
+    for (let at = 0; at < count; at++) {
+      const response = await fetch(`${url}/subscription`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', 'x-forwarded-for': forwardedFor(at) },
+        body: JSON.stringify({ store: 'apple', reference: '1' }),
+      });
+      found.push(response.status);
+    }
+    return found;
+  }
+  const limited = [...Array(20).fill(200), 429];
+
+  test('counts by the connection, whatever a client says of itself, and spares the catalog', async () => {
+    const url = await startBackend();
+    expect(await statuses(url, 21, at => `192.0.2.${at}`)).toEqual(limited);
+    expect((await fetch(`${url}/catalog`)).status).toBe(200);
+  });
+
+  test('counts each phone apart behind a trusted proxy', async () => {
+    const url = await startBackend({ TRUST_PROXY: '127.0.0.1, 10.0.0.0/8' });
+    expect(await statuses(url, 21, () => '192.0.2.1')).toEqual(limited);
+    expect(await statuses(url, 1, () => '192.0.2.2')).toEqual([200]);
+  });
+});
+
+test.each(['/catalog', '/privacy.html', '/missing'])('%s has the security headers', async path => {
+  const { headers } = await fetch((await startBackend()) + path);
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self';"),
+    'referrer-policy': 'no-referrer',
+    'x-content-type-options': 'nosniff',
+    'x-frame-options': 'SAMEORIGIN',
+  });
+  expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
+});
+
 test('deployed alone, it still serves the pages that the phone app links to', async () => {
   const url = await startBackend();
   expect(await (await fetch(`${url}/privacy.html`)).text()).toBe('Privacy');
@@ -110,6 +149,7 @@ test.each([
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535, not "eighty".'],
   [{ PORT: '65536' }, 'PORT must be a whole number'],
   [{ PORT: '80.5' }, 'PORT must be a whole number'],
+  [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY must list addresses or ranges'],
   [{ STAND_IN: 'maybe' }, 'STAND_IN must be 1 or 0'],
   [{ APPLE_KEY_ID: 'K' }, 'Set all of APPLE_ISSUER_ID'],
   [{ APPLE_KEY_ID: 'K', APPLE_ISSUER_ID: 'I', APPLE_PRIVATE_KEY: 'key.p8' }, 'text of the .p8'],

@@ -3,6 +3,7 @@ import { readCatalog } from './catalog/catalog';
 import { catalogHandler } from './catalog/handler';
 import { addStandIn } from './catalog/standIn';
 import { hasCode } from './failure';
+import { addSecurityHeaders } from './securityHeaders';
 import { readSettings } from './settings';
 import { addSubscriptionCheck } from './subscription/route';
 import { addStaticFiles } from './staticFiles';
@@ -22,14 +23,14 @@ export async function serve(env: NodeJS.ProcessEnv, built: BuiltFiles) {
   const settings = readSettings(env);
   const app = Fastify({
     logger: false,
+    trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     forceCloseConnections: true,
     ajv: { customOptions: { coerceTypes: false, removeAdditional: false } },
   });
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('x-content-type-options', 'nosniff');
-  });
+  const webRoot = settings.API_ONLY ? undefined : built.webRoot;
+  await addSecurityHeaders(app, webRoot);
 
   if (settings.STAND_IN) {
     addStandIn(app);
@@ -38,7 +39,7 @@ export async function serve(env: NodeJS.ProcessEnv, built: BuiltFiles) {
     app.get('/catalog', catalogHandler(catalog));
   }
   await addSubscriptionCheck(app, settings);
-  addStaticFiles(app, built.webRoot && !settings.API_ONLY ? built.webRoot : built.pagesRoot);
+  addStaticFiles(app, webRoot ?? built.pagesRoot);
 
   const { HOST: host, PORT: port } = settings;
   try {

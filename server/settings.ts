@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import * as v from 'valibot';
 
 const notAPort = 'must be a whole number from 0 to 65535';
@@ -9,6 +10,13 @@ const text = v.optional(v.string());
 const address = (standard: string) =>
   v.optional(v.pipe(v.string(), v.url('must be an address')), standard);
 
+const isRange = (range: string) => isIP(range.replace(/\/[1-9]\d*$/, '')) !== 0;
+const ranges = v.pipe(
+  v.string(),
+  v.transform(list => list.split(/[\s,]+/).filter(Boolean)),
+  v.check(list => list.every(isRange), 'must list addresses or ranges, such as 10.0.0.0/8'),
+);
+
 const schema = v.object({
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.pipe(
@@ -17,6 +25,7 @@ const schema = v.object({
     v.transform(Number),
     v.maxValue(65535, notAPort),
   ),
+  TRUST_PROXY: v.optional(ranges),
   API_ONLY: flag,
   STAND_IN: flag,
   CATALOG_FILE: text,

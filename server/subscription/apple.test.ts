@@ -45,8 +45,8 @@ const appStore = (data?) =>
     }),
   );
 
-async function check({ production, sandbox, env, reference = ID }) {
-  const url = await startBackend({
+async function backend({ production, sandbox, env }) {
+  return startBackend({
     APPLE_ISSUER_ID: 'issuer',
     APPLE_KEY_ID: 'KEY',
     APPLE_PRIVATE_KEY: await exportPKCS8(keys.privateKey),
@@ -54,8 +54,10 @@ async function check({ production, sandbox, env, reference = ID }) {
     APPLE_SANDBOX_API_URL: await appStore(sandbox),
     ...env,
   });
-  return subscriptionStatus(url, 'apple', reference);
 }
+
+const check = async ({ reference = ID, ...stores }) =>
+  subscriptionStatus(await backend(stores), 'apple', reference);
 
 test.each([
   [1, 'active'],
@@ -89,6 +91,22 @@ test('takes a key written on one line', async () => {
 
 test('keeps the reference as one piece of the path', async () => {
   expect(await check({ production: [await subscription(1)], reference: `${ID}?` })).toBe('unknown');
+});
+
+test('200 requests from one address make 40 calls to the store, and log no address', async () => {
+  let calls = 0;
+  const store = await startMock(app =>
+    app.get('/*', (_request, reply) => {
+      calls++;
+      reply.code(404).send();
+    }),
+  );
+  const url = await backend({ env: { APPLE_API_URL: store, APPLE_SANDBOX_API_URL: store } });
+  await Promise.all(Array.from({ length: 200 }, () => subscriptionStatus(url, 'apple', ID)));
+  expect(calls).toBe(40);
+  expect(warnings.mock.calls).toEqual(
+    Array(20).fill(['A subscription check with apple failed: HTTP 404.']),
+  );
 });
 
 test('is unknown without a definite answer, and logs nothing of the purchase', async () => {

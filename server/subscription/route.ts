@@ -1,8 +1,12 @@
+import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 import { appleCheck } from './apple';
 import { googleCheck } from './google';
 import { type Status, StoreRefusal } from './store';
+
+/** A phone asks at launch and on each return, and goes by its own store when it is refused. */
+const CHECKS_PER_MINUTE = 20;
 
 const bodySchema = {
   type: 'object',
@@ -17,10 +21,15 @@ const bodySchema = {
 /** Answers `POST /subscription`. Anything short of a store's definite answer is unknown. */
 export async function addSubscriptionCheck(app: FastifyInstance, settings: Settings) {
   const checks = { apple: await appleCheck(settings), google: await googleCheck(settings) };
+  await app.register(rateLimit, { global: false });
 
   app.post<{ Body: { store: keyof typeof checks; reference: string } }>(
     '/subscription',
-    { schema: { body: bodySchema } },
+    {
+      schema: { body: bodySchema },
+      // Each check spends the stores' quota.
+      config: { rateLimit: { max: CHECKS_PER_MINUTE, timeWindow: '1 minute' } },
+    },
     async ({ body: { store, reference } }): Promise<{ status: Status }> => {
       try {
         return { status: (await checks[store]?.(reference)) ?? 'unknown' };
