@@ -17,7 +17,9 @@ export function useRollover(onKey: (key: string) => void) {
     /** The finger whose key is not typed yet. */
     waiting: undefined as Pick<NativeTouchEvent, 'identifier' | 'pageX' | 'pageY'> | undefined,
     overlapping: false,
-    liftedAt: null as number | null,
+    /** The fingers that the pad has heard land and not lift. */
+    down: [] as string[],
+    liftedAt: 0,
   }).current;
 
   function typeWaiting() {
@@ -32,30 +34,32 @@ export function useRollover(onKey: (key: string) => void) {
 
   /** Key presses of a screen reader or a keyboard come with no touch, and always count. */
   const alone = () =>
-    !state.overlapping || (state.liftedAt !== null && Date.now() - state.liftedAt >= ECHO_MS);
+    !state.overlapping || (state.down.length === 0 && Date.now() - state.liftedAt >= ECHO_MS);
 
   return {
     /** For the view around the keys. */
     pad: {
       onTouchStart({ nativeEvent: { touches, changedTouches } }: GestureResponderEvent) {
         state.overlapping = touches.length > 1;
-        state.liftedAt = null;
+        if (!state.overlapping) state.down = [];
         for (const { identifier, pageX, pageY } of Array.from(changedTouches)) {
           // iOS reports fingers that land together once for each of their views.
           if (state.overlapping && identifier !== state.waiting?.identifier) typeWaiting();
           state.waiting = { identifier, pageX, pageY };
+          state.down.push(identifier);
         }
       },
       onTouchEnd({ nativeEvent: { touches, changedTouches } }: GestureResponderEvent) {
         state.overlapping ||= touches.length > 0;
         state.liftedAt = Date.now();
         const lifted = Array.from(changedTouches).map(touch => touch.identifier);
+        state.down = state.down.filter(identifier => !lifted.includes(identifier));
         if (!state.waiting || !lifted.includes(state.waiting.identifier)) return;
         if (state.overlapping) typeWaiting();
         state.waiting = undefined;
       },
       onTouchCancel() {
-        Object.assign(state, { waiting: undefined, overlapping: false });
+        Object.assign(state, { waiting: undefined, overlapping: false, down: [] });
       },
     },
     /** For one key, which types `held` when it is held down. */
