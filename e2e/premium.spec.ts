@@ -233,6 +233,7 @@ test.describe('billing', () => {
     await openPaywall(page);
     await button(page, 'End demo subscription').click();
     await expect(figure(paywall(page), 'Orders', '5 of 3')).toBeVisible();
+    await expect(paywall(page)).toContainText('delete 3 inventory cards');
     await closePaywall(page, 'Sell without limits');
     await expect(button(page, /^Premium, /)).toContainText('Free');
 

@@ -86,7 +86,7 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
 
   return (
     <Sheet title="Premium" onClose={close} footer={!premium && footer}>
-      {reason && covered && <Notice tone="success" message={covered} />}
+      {reason && covered && <Notice message={covered} />}
       <Offer
         reason={reason}
         premium={premium}

@@ -69,13 +69,13 @@ export function FreePlan({ reason, wanted }: StackRoutes['Paywall']) {
   const ledger = useLedger();
   const complete = useHistoryReady();
   const shadeOf = (what: Reason) => (what === reason ? 'warningInk' : undefined);
+  function noteOn(what: Limited) {
+    const used = usedSlots(ledger, what);
+    if (what === reason) return wayToFit(what, used, wanted);
+    return used > freeLimits[what] ? wayToFit(what, used) : null;
+  }
   return (
     <Card title="Free plan">
-      {complete && reason && reason !== 'analytics' && (
-        <Txt type="strong" shade="warningInk">
-          {wayToFit(reason, usedSlots(ledger, reason), wanted)}
-        </Txt>
-      )}
       <View style={flow.tight}>
         {(Object.keys(limited) as Limited[]).map(what => (
           <FigureLine
@@ -83,6 +83,7 @@ export function FreePlan({ reason, wanted }: StackRoutes['Paywall']) {
             label={limited[what]}
             value={`${complete ? `${usedSlots(ledger, what)} of` : 'Up to'} ${freeLimits[what]}`}
             shade={shadeOf(what)}
+            note={complete ? noteOn(what) : null}
           />
         ))}
         <FigureLine
