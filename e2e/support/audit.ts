@@ -54,10 +54,14 @@ export function layoutProblems(page: Page): Promise<string[]> {
       if (width < 44 || height < 44) problems.push(`${ariaLabel} is ${width}×${height}`);
     }
     for (const text of inFront('[dir=auto]:not(input, textarea)')) {
-      const { left, right } = text.getBoundingClientRect();
+      const { left, right, width } = text.getBoundingClientRect();
+      let strip = text.parentElement;
+      while (strip && getComputedStyle(strip).overflowX !== 'auto') strip = strip.parentElement;
+      // What scrolls sideways may be off the screen, so long as all of it can be brought on.
+      const outside = strip ? width > strip.clientWidth + 1 : left < -1 || right > innerWidth + 1;
       const spills =
         text.scrollWidth > text.clientWidth + 1 && getComputedStyle(text).overflowX === 'visible';
-      if (left < -1 || right > innerWidth + 1 || spills) {
+      if (outside || spills) {
         problems.push(`“${text.innerText}” does not fit`);
       }
     }
