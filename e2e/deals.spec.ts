@@ -148,6 +148,30 @@ test('a row opens to its copies, condition, set and fixed cost', async ({ page }
   await expect(screen(page)).toContainText('Neo Genesis');
 });
 
+test('names are suggested until the field is left, and double taps act once', async ({ page }) => {
+  const shop = today();
+  shop.addItem({ name: 'Blastoise' });
+  await openApp(page, { entries: shop.entries });
+  await price(page, 'Buy-in', []);
+  const suggestion = page.getByRole('option', { name: 'Blastoise' });
+  await page.keyboard.type('blas');
+  await suggestion.click();
+  await page.keyboard.type('50\nblas');
+  await expect(suggestion).toBeVisible();
+  await page.keyboard.type('\n');
+  await expect(suggestion).toHaveCount(0);
+  await page.keyboard.type('30');
+
+  for (const name of ['70%', 'Close', 'Price the cards', 'Done']) {
+    await button(page, name).click({ trial: true });
+    const { x, y, width, height } = await button(page, name).boundingBox();
+    const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+    await Promise.all([tap(), tap()]);
+  }
+  await expect(rows(page)).toHaveAccessibleName(/Blastoise · blas.*-\$56\.00/);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a trade shows both sides, and who pays follows until it is typed over', async ({ page }) => {
   const shop = today();
   shop.addItem({ name: 'Blastoise', buyCents: 9000, sellCents: 12_000 });
@@ -231,6 +255,46 @@ test('a half-priced list survives a kill, Hold and the Paywall', async ({ page }
   await button(page, 'Subscribe').click();
   await rows(page).click();
   await expectCosts(page, { Lugia: '70.00', 'Ho-Oh': '42.00', Celebi: '28.00' });
+});
+
+test('a half-priced list of the first release opens, and 500 rows draw a screenful', async ({
+  page,
+}) => {
+  const shop = today();
+  const { id } = shop.buyIn(14_000, { cardCount: 501 });
+  await openApp(page, { entries: shop.entries });
+  const stored = Array.from({ length: 500 }, (_, at) => ({
+    itemId: shop.newId(),
+    name: `Card ${at + 1}`,
+    condition: 'LP',
+    quantity: at === 399 ? '2' : '1',
+    sell: at === 400 ? '' : '1',
+    cost: at === 399 ? '9' : '',
+  }));
+  const draft = {
+    route: { name: 'DealCards', params: { deal: { id, dayKey: dayKey() } } },
+    values: { batchId: shop.newId(), rows: stored },
+    target: { id: stored[0].itemId, updatedAt: null },
+  };
+  await storedDraft(page, JSON.stringify(draft));
+  await page.reload();
+  await expect(field(page, 'Value 401')).toBeFocused();
+  await expect(field(page, 'Value 401')).toBeInViewport();
+  await expect(rowDetails(page, 400)).toHaveAccessibleName(/cost \$9\.00, Fixed, ×2, LP/);
+  expect(await page.getByRole('textbox', { name: /^Value/ }).count()).toBeLessThan(45);
+  await page.keyboard.type('1');
+  await expect(figure(page, '501 cards worth', '$501.00')).toBeVisible();
+
+  await expect.poll(() => storedDraft(page)).toContain('version');
+  const before = await storedDraft(page);
+  await done(page);
+  await expect(screen(page)).toContainText('501 cards added to inventory');
+  // As if the app had been killed between storing the cards and dropping the draft.
+  await expect.poll(() => storedDraft(page)).toBeNull();
+  await storedDraft(page, before);
+  await page.reload();
+  await rows(page).click();
+  await expect(button(page, 'Show more of the 500')).toBeVisible();
 });
 
 test('untracked money leads to its deals, and a corrected amount reaches their cards', async ({

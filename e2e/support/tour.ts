@@ -92,6 +92,25 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await field(page, 'Value 2').fill('20');
   await done(page);
 
+  await tap('Trade-in');
+  await tap('70%');
+  await field(page, 'Value 1').fill('1234.50');
+  await field(page, 'Card name 1').fill('Tidal');
+  await look('price-cards');
+  await tap(/^Details of row 1/);
+  await look('row-details');
+  await tap('Back to the list');
+  await linkCard(page, 'amber', 'Cards given');
+  await tap('My own rate');
+  await look('own-rate');
+  await field(page, 'Percent of value').fill('62.5');
+  await tap('Keep this rate');
+  await look('trade-sides');
+  await page.getByRole('switch').click();
+  await tap('Close');
+  await look('trade-priced');
+  await done(page);
+
   await openTab(page, 'History');
   await look('history');
   await field(page, 'Search').fill('amber drake');
@@ -119,6 +138,9 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
 
   await openTab(page, 'Analytics');
   await look('analytics');
+  await tap(/^Spent on untracked stock/);
+  await look('untracked');
+  await tap('Back');
   await choice(page, 'Custom').click();
   await page.getByRole('heading', { name: 'Most profitable cards' }).scrollIntoViewIfNeeded();
   await look('analytics-ranking');

@@ -1,8 +1,6 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Input } from '../../../design-system/components/Field';
-import { Icon } from '../../../design-system/components/Icon';
 import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
@@ -122,8 +120,14 @@ const valueEntry = {
 /** One card: its name, its value, and its cost on the button that opens the rest. */
 export const CardLine = memo(function Line(props: Props) {
   const { index, row, cost, wrong, top, symbol, shape, events } = props;
-  const copies = `${row.condition} ×${row.quantity}`;
-  const price = cost && `${row.cost.trim() === '' ? 'cost' : 'fixed cost'} ${cost}`;
+  const fixed = row.cost.trim() !== '';
+  const copies = `${fixed ? 'Fixed,' : row.condition} ×${row.quantity}`;
+  const spoken = [
+    `Details of row ${index + 1}`,
+    cost && `cost ${cost}`,
+    copies,
+    fixed && row.condition,
+  ];
   const entry = (field: Cell['field'], placeholder: string) => (
     <View style={shape[field]}>
       <Entry
@@ -138,7 +142,8 @@ export const CardLine = memo(function Line(props: Props) {
       {entry('name', 'Card name')}
       {entry('value', symbol)}
       <Touch
-        label={[`Details of row ${index + 1}`, copies, price].filter(Boolean).join(', ')}
+        label={spoken.filter(Boolean).join(', ')}
+        identity="details"
         onPress={() => events.opened(index)}
         style={[styles.details, shape.cost]}
       >
@@ -147,18 +152,14 @@ export const CardLine = memo(function Line(props: Props) {
             {cost}
           </Txt>
         )}
-        <View style={styles.copies}>
-          <Txt
-            type="caption"
-            shade={wrong === 'details' ? 'dangerInk' : 'link'}
-            numberOfLines={1}
-            maxScale={LARGEST_CAPTION}
-            style={flow.shrink}
-          >
-            {copies}
-          </Txt>
-          <Icon glyph={ChevronDown} shade="link" size={12} />
-        </View>
+        <Txt
+          type="caption"
+          shade={wrong === 'details' ? 'dangerInk' : 'link'}
+          numberOfLines={1}
+          maxScale={LARGEST_CAPTION}
+        >
+          {`${copies} ›`}
+        </Txt>
       </Touch>
     </View>
   );
@@ -170,5 +171,4 @@ const styles = StyleSheet.create({
   placed: { position: 'absolute', left: 1, right: 1, marginTop: 1 },
   whole: { width: '100%' },
   details: { alignItems: 'flex-end', justifyContent: 'center' },
-  copies: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });

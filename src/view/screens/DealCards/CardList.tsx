@@ -1,10 +1,10 @@
 import {
-  useDeferredValue,
   useEffect,
   useEffectEvent,
-  useMemo,
+  useImperativeHandle,
   useState,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FieldMessage } from '../../../design-system/components/Field';
@@ -13,27 +13,22 @@ import { sizes, space } from '../../../design-system/tokens/space';
 import { useCatalogNames } from '../../../hooks/useCatalog';
 import { useMoney } from '../../../hooks/useLedger';
 import { CardLine, ColumnHeads, useLineShape } from './CardLine';
-import {
-  blankRow,
-  isCard,
-  isPriced,
-  problemOf,
-  readRows,
-  type CardRow,
-  type Needs,
-  type ReadRows,
-} from './cardRows';
+import { blankRow, isPriced, problemOf, type CardRow, type Needs } from './cardRows';
 import { NameStrip } from './NameStrip';
 import { RowDetails } from './RowDetails';
 import { useCursor } from './useCursor';
 import { useLineWindow } from './useLineWindow';
+import { useRowCosts, type CostsOf } from './useRowCosts';
 
-export type CostsOf = (cards: ReadRows['cards']) => readonly number[];
+export interface CardListHandle {
+  /** Scrolls to what comes after the last row. */
+  showEnd(): void;
+}
 
 interface Props {
   rows: readonly CardRow[];
   onChange: (rows: CardRow[]) => void;
-  /** What each card would cost. Keep it the same function while its answer stays the same. */
+  /** Keep it the same function while its answer stays the same. */
   costsOf: CostsOf;
   needs: Needs;
   /** How often Done has found a row wrong. Each time, the list goes to the first such row. */
@@ -42,26 +37,20 @@ interface Props {
   tools: ReactNode;
   /** Scrolls, after the last row. */
   children?: ReactNode;
-}
-
-/** Each row's cost, by its index. They follow a key at leisure, since one value moves them all. */
-function useRowCosts(rows: readonly CardRow[], costsOf: CostsOf) {
-  const money = useMoney();
-  const settled = useDeferredValue(useMemo(() => ({ rows, costsOf }), [rows, costsOf]));
-  return useMemo(() => {
-    const costs = [...settled.costsOf(readRows(settled.rows, money).cards)].reverse();
-    return settled.rows.map(row => (isCard(row) ? costs.pop() : undefined));
-  }, [money, settled]);
+  ref?: Ref<CardListHandle>;
 }
 
 /** One line a card, with a blank line to go on in. It costs the same however long it is. */
-export function CardList({ rows, onChange, costsOf, needs, refusals, tools, children }: Props) {
+export function CardList(props: Props) {
+  const { rows, onChange, costsOf, needs, refusals, tools, children, ref } = props;
   const money = useMoney();
   const shape = useLineShape();
   const costs = useRowCosts(rows, costsOf);
   const { cursor, stage, opened, events, edit, jumpTo, closeDetails } = useCursor(rows, onChange);
+  // A line that is emptied stays for as long as the cursor is in it.
+  const count = Math.max(rows.length, stage === 'away' ? 0 : cursor.index) + 1;
   const { scroll, scrollProps, lines } = useLineWindow(
-    rows.length + 1,
+    count,
     shape.height,
     cursor.index,
     stage !== 'away',
@@ -87,6 +76,10 @@ export function CardList({ rows, onChange, costsOf, needs, refusals, tools, chil
   const topOf = (index: number) =>
     index * shape.height + (problem && index > flagged ? messageHeight : 0);
 
+  useImperativeHandle(ref, () => ({
+    showEnd: () => scroll.current?.scrollTo({ y: topOf(count), animated: false }),
+  }));
+
   function pickName(name: string) {
     edit(cursor.index, { name });
     events.submitted(cursor);
@@ -96,7 +89,7 @@ export function CardList({ rows, onChange, costsOf, needs, refusals, tools, chil
     <View style={styles.list}>
       <ColumnHeads shape={shape} />
       <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" {...scrollProps}>
-        <View style={{ height: topOf(rows.length + 1) }}>
+        <View style={{ height: topOf(count) }}>
           {lines.map(index => {
             const cents = needs.value && !isPriced(rowAt(index)) ? undefined : costs[index];
             return (
@@ -140,6 +133,6 @@ export function CardList({ rows, onChange, costsOf, needs, refusals, tools, chil
 const styles = StyleSheet.create({
   list: { ...flow.fill, gap: space.xs, paddingBottom: space.xs },
   message: { position: 'absolute', left: 0, right: 0, paddingBottom: space.sm },
-  after: { ...flow.stack, paddingVertical: space.sm },
+  after: { ...flow.stack, paddingVertical: space.sm, paddingHorizontal: 1 },
   tools: { minHeight: sizes.field, justifyContent: 'center' },
 });

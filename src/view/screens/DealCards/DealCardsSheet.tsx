@@ -6,6 +6,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { useDraft } from '../../../hooks/useDraft';
 import { useEditEntry } from '../../../hooks/useEditEntry';
 import { useHistoryReady, useLedger, useMoney } from '../../../hooks/useLedger';
+import { HIDDEN } from '../../../hooks/useProfitHidden';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
 import { itemIdsFor, itemsOfDeal, spreadRows } from '../../../shared/ledger/changes/dealCards';
@@ -21,18 +22,12 @@ import { counted } from '../../../shared/utils/text';
 import { FooterFigure, SaveFooter } from '../../elements/forms/SaveFooter';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { CardList } from './CardList';
-import {
-  isCard,
-  packRows,
-  problemOf,
-  readRows,
-  rowsFor,
-  unpackRows,
-  type ReadRows,
-} from './cardRows';
+import { isCard, packRows, problemOf, readRows, rowsFor, unpackRows } from './cardRows';
 import { rateText } from './dealText';
 import { FreeRoom } from './FreeRoom';
 import { ListHeader } from './ListHeader';
+import { useCostsHidden } from './useDealCosts';
+import type { CostsOf } from './useRowCosts';
 
 const TITLE = 'Add cards to inventory';
 
@@ -79,11 +74,12 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
   const read = readRows(rows, money);
   const needs = { name: true, value: read.valueCents > 0 || held.some(item => item.sellCents > 0) };
   const totalCents = costToPlace(deal);
-  const costsOf = useCallback(
-    (cards: ReadRows['cards']) => spreadRows(ledger, deal, cards).costs,
-    [deal, ledger],
+  const hidden = useCostsHidden(deal.kind);
+  const costsOf = useCallback<CostsOf>(
+    cards => (hidden ? [] : spreadRows(ledger, deal, cards).costs),
+    [deal, hidden, ledger],
   );
-  const rate = held.length > 0 ? null : percentOf(totalCents, read.valueCents);
+  const rate = held.length > 0 || hidden ? null : percentOf(totalCents, read.valueCents);
 
   async function record() {
     if (rows.some(row => problemOf(row, needs, money))) return setRefusals(refusals + 1);
@@ -107,7 +103,7 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
         <SaveFooter saving={saving} failure={failure} onDone={() => save(record)}>
           <FooterFigure
             caption={rate === null ? 'Cost to spread' : rateText(rate, read.valueCents, money)}
-            value={money.show(totalCents)}
+            value={hidden ? HIDDEN : money.show(totalCents)}
           />
         </SaveFooter>
       }

@@ -7,8 +7,14 @@ import type { EntryForm } from '../Entry/entryForm';
 import { WhoPaid } from '../Entry/till/Register';
 import type { Till } from '../Entry/till/useTill';
 
+interface Props extends EntryForm {
+  till: Till;
+  dayKey: DayKey;
+  onFocus: () => void;
+}
+
 /** The seller's side of a trade, with the entry sheet's own fields. */
-export const MyCards = memo(function Mine(props: EntryForm & { till: Till; dayKey: DayKey }) {
+export const MyCards = memo(function Mine(props: Props) {
   const { till, ...entry } = props;
   return (
     <>

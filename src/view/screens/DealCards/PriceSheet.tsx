@@ -1,10 +1,11 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { FieldMessage, Input } from '../../../design-system/components/Field';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Toggle } from '../../../design-system/components/Toggle';
+import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { keepsFocus } from '../../../design-system/keys';
 import { flow } from '../../../design-system/layout';
@@ -20,7 +21,7 @@ import { directionLabels, kindLooks } from '../../elements/records/transactionTe
 import { isEven, type EntryForm, type EntryValues } from '../Entry/entryForm';
 import { BackButton } from '../Entry/inFront';
 import type { Till } from '../Entry/till/useTill';
-import { CardList } from './CardList';
+import { CardList, type CardListHandle } from './CardList';
 import { packRows, readRows, type CardRow } from './cardRows';
 import { FreeRoom } from './FreeRoom';
 import { HeaderFigure, ListHeader } from './ListHeader';
@@ -50,7 +51,7 @@ interface Props extends EntryForm {
 
 type FooterProps = Omit<Props, 'change' | 'dayKey'> & { values: EntryValues };
 
-function TradeSides({ values }: { values: EntryValues }) {
+function TradeSides({ values, onMine }: { values: EntryValues; onMine: () => void }) {
   const money = useMoney();
   const { theirsCents, mineCents } = sidesOf(values, money);
   const offer = offerIn(values, money);
@@ -60,7 +61,9 @@ function TradeSides({ values }: { values: EntryValues }) {
         caption={offer ? `Their cards, ${offer.text}` : 'Their cards'}
         cents={offer?.cents ?? theirsCents}
       />
-      <HeaderFigure caption="My cards" cents={mineCents} align="right" />
+      <Touch label={`My cards: ${money.show(mineCents)}`} onPress={onMine} style={styles.mine}>
+        <HeaderFigure caption="My cards" cents={mineCents} align="right" />
+      </Touch>
     </View>
   );
 }
@@ -110,8 +113,11 @@ export function PriceSheet({ form, change, till, dayKey, ...save }: Props) {
   const values = useWatch({ control: form.control, compute: all => all });
   const costsOf = useNewDealCosts(values, dayKey);
   const rows = rowsOf(values);
+  const read = readRows(rows, money);
   const trade = values.kind === 'tradein';
 
+  const list = useRef<CardListHandle>(null);
+  const showMine = useCallback(() => list.current?.showEnd(), []);
   const close = useCallback(() => change(withListClosed(form.getValues())), [change, form]);
   const choose = useCallback(
     (rate: number) => change(withRate(form.getValues(), rate)),
@@ -140,9 +146,9 @@ export function PriceSheet({ form, change, till, dayKey, ...save }: Props) {
       title={TITLE}
       header={
         trade ? (
-          <TradeSides values={values} />
+          <TradeSides values={values} onMine={showMine} />
         ) : (
-          <ListHeader title={TITLE} read={readRows(rows, money)} />
+          <ListHeader title={TITLE} read={read} />
         )
       }
       onClose={close}
@@ -150,6 +156,7 @@ export function PriceSheet({ form, change, till, dayKey, ...save }: Props) {
     >
       <BackButton onPress={close} />
       <CardList
+        ref={list}
         {...{ rows, costsOf }}
         onChange={setRows}
         needs={needsOf(values)}
@@ -157,12 +164,14 @@ export function PriceSheet({ form, change, till, dayKey, ...save }: Props) {
         tools={rates}
       >
         <FreeRoom rows={listToStock(values, money)?.rows.length ?? 0} />
-        {trade && <MyCards {...{ form, change, till, dayKey }} />}
-        <Toggle
-          label="Add cards to inventory"
-          value={values.addToInventory}
-          onChange={addToInventory => change({ addToInventory })}
-        />
+        {trade && <MyCards {...{ form, change, till, dayKey }} onFocus={showMine} />}
+        {read.priced && (
+          <Toggle
+            label="Add cards to inventory"
+            value={values.addToInventory}
+            onChange={addToInventory => change({ addToInventory })}
+          />
+        )}
         <Button label="Payment, photos and notes" variant="outline" size="small" onPress={close} />
       </CardList>
     </Sheet>
@@ -171,6 +180,7 @@ export function PriceSheet({ form, change, till, dayKey, ...save }: Props) {
 
 const styles = StyleSheet.create({
   sides: { ...flow.row, justifyContent: 'space-between' },
+  mine: { justifyContent: 'center' },
   rates: { ...flow.row, gap: 6 },
   footer: { gap: space.xs, marginTop: -space.xs },
 });

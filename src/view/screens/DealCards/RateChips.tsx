@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import sortBy from 'lodash-es/sortBy';
 import union from 'lodash-es/union';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../../design-system/components/Button';
 import { Field } from '../../../design-system/components/Field';
 import { Overlay } from '../../../design-system/components/Overlay';
@@ -40,8 +40,7 @@ export function RateChips({ chosen, onChoose }: Props) {
         key={rate}
         label={percentText(rate)}
         // Browsers know a pressed button, and phones a selected one.
-        {...{ 'aria-pressed': selected }}
-        accessibilityState={{ selected }}
+        {...{ [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: selected }}
         onPress={() => onChoose(rate)}
         style={[styles.chip, colors]}
       >

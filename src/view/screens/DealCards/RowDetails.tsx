@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import * as yup from 'yup';
 import { Button } from '../../../design-system/components/Button';
@@ -15,7 +15,6 @@ import {
   textRule,
   typedCount,
 } from '../../elements/forms/formRules';
-import type { ItemValues } from '../ItemForm/itemForm';
 import { SetField } from '../ItemForm/SetField';
 import type { CardRow } from './cardRows';
 
@@ -65,7 +64,7 @@ export function RowDetails({ row, onChange, onRemove, onClose }: Props) {
       <Sheet title={title} onClose={onClose} footer={footer}>
         <QuantityField control={control} name="quantity" />
         <ConditionChoices control={control} name="condition" />
-        <SetField control={control as unknown as Control<ItemValues>} />
+        <SetField control={control} />
         <MoneyField
           control={control}
           name="cost"

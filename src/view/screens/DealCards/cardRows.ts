@@ -35,29 +35,28 @@ export const blankRow: CardRow = {
   cost: '',
 };
 
-const BULK_NAME = 'Bulk cards';
-
 /** A row for each name, and one bulk row for the rest of `count`. */
-export function rowsFor(names: readonly string[], count: number): CardRow[] {
+export function rowsFor(names: readonly string[], count = names.length): CardRow[] {
   const row = (name = '', copies: number) => ({ ...blankRow, name, quantity: String(copies) });
   const groups = Object.values(groupBy(names, name => `name ${foldText(name)}`));
   const rows = groups.map(copies => row(copies[0], copies.length));
   const unnamed = count - names.length;
-  return unnamed > 1 ? [...rows, row(BULK_NAME, unnamed)] : rows;
+  return unnamed > 1 ? [...rows, row('Bulk cards', unnamed)] : rows;
 }
 
 /** The names that the seller gave. With `repeated`, once for each copy, as `rowsFor` takes them. */
 export function namesIn(rows: readonly CardRow[], repeated = false): string[] {
   return rows.flatMap(row => {
     const name = tidyText(row.name);
-    if (name === '' || name === BULK_NAME) return [];
+    if (name === '') return [];
     return repeated ? Array<string>(Math.min(copiesOf(row), bounds.maxCards)).fill(name) : name;
   });
 }
 
-/** The rows after a change to one. The blank line below them is at `rows.length`. */
+/** The rows after a change to one. Blank ones at the end are not kept. */
 export function withRow(rows: readonly CardRow[], index: number, patch: Partial<CardRow>) {
   const next = [...rows];
+  while (next.length < index) next.push(blankRow);
   next[index] = { ...(rows[index] ?? blankRow), ...patch };
   return dropRightWhile(next, row => isEqual(row, blankRow));
 }

@@ -2,7 +2,7 @@ import type { IncomingList } from '../../../shared/ledger/changes/dealCards';
 import { differenceAt, offerOf, type Sides } from '../../../shared/ledger/reports/offer';
 import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
 import type { MoneyText } from '../../../shared/utils/moneyText';
-import { typedCents, typedCount } from '../../elements/forms/formRules';
+import { typedCents } from '../../elements/forms/formRules';
 import { percentText } from '../../elements/records/percentText';
 import { directionOf } from '../../elements/records/transactionText';
 import type { EntryValues } from '../Entry/entryForm';
@@ -30,6 +30,8 @@ export interface Pricing {
   open: boolean;
   /** How often Done has found a row wrong since the list opened. */
   refusals: number;
+  /** How "Add cards to inventory" stood before any price turned it on. */
+  wasStocking: boolean;
 }
 
 type Patch = Partial<EntryValues>;
@@ -63,8 +65,8 @@ export function followedRate({ kind, amountSet, pricing }: EntryValues): number 
 export function followPricing(before: EntryValues, values: EntryValues, money: MoneyText): Patch {
   if (!before.pricing && !values.pricing) return {};
   const priced = hasPrices(values);
-  const afresh = !hasPrices(before) || before.kind !== values.kind;
-  const stocked = priced && afresh ? { addToInventory: true } : {};
+  const afresh = priced !== hasPrices(before) || (priced && before.kind !== values.kind);
+  const stocked = afresh ? { addToInventory: priced || !!values.pricing?.wasStocking } : {};
   if (values.amountSet) return stocked;
   const rate = followedRate(values);
   if (!priced || rate === null) return { ...stocked, amount: '' };
@@ -74,27 +76,31 @@ export function followPricing(before: EntryValues, values: EntryValues, money: M
   return { ...stocked, amount: difference === 0 ? '' : amount, direction: directionOf(difference) };
 }
 
-/** Opens the list. The names and the count that the sheet holds become rows. */
+/** Opens the list. The names that the sheet holds become rows. */
 export function withListOpen(values: EntryValues): Patch {
   const names = [...values.names, values.nameText].filter(name => name.trim() !== '');
-  const unlisted = values.countSet ? (typedCount(values.count) ?? 0) - pricedCount(values) : 0;
-  const rows = packRows([...rowsOf(values), ...rowsFor(names, unlisted)]);
+  const rows = packRows([...rowsOf(values), ...rowsFor(names)]);
   const even = values.kind === 'tradein' && values.direction === 'even';
   return {
-    pricing: { rows, rate: values.pricing?.rate ?? null, open: true, refusals: 0 },
+    pricing: {
+      rate: null,
+      wasStocking: values.addToInventory,
+      ...values.pricing,
+      rows,
+      open: true,
+      refusals: 0,
+    },
     names: [],
     nameText: '',
-    countSet: false,
     amountSet: values.amountSet && (values.amount !== '' || even),
   };
 }
 
-/** Back to the sheet. A list with no price in it turns back into names and a count. */
+/** Back to the sheet. A list with no price in it turns back into names. */
 export function withListClosed(values: EntryValues): Patch {
   const { pricing } = values;
   if (pricing && hasPrices(values)) return { pricing: { ...pricing, open: false } };
-  const names = namesIn(rowsOf(values), true);
-  return { pricing: null, names, countSet: pricedCount(values) > names.length };
+  return { pricing: null, names: namesIn(rowsOf(values), true) };
 }
 
 /** A tap on a rate. With nothing priced yet, it opens the list. */
@@ -109,12 +115,17 @@ export function needsOf(values: EntryValues): Needs {
   return { name: priced && values.addToInventory, value: priced };
 }
 
-/** What shows the seller a row that stops Done, or null when none does. */
+/**
+ * What shows the seller a row that stops Done, or null when none does. A name that was typed on the
+ * sheet after the others were priced is such a row, or it would be left out of stock.
+ */
 export function withRowRefused(values: EntryValues, money: MoneyText): Patch | null {
-  const { pricing } = values;
+  if (!values.pricing) return null;
   const needs = needsOf(values);
-  if (!pricing || !rowsOf(values).some(row => problemOf(row, needs, money))) return null;
-  return { pricing: { ...pricing, open: true, refusals: pricing.refusals + 1 } };
+  const opening = needs.name && values.names.length > 0 ? withListOpen(values) : {};
+  const pricing = opening.pricing ?? values.pricing;
+  if (!unpackRows(pricing.rows).some(row => problemOf(row, needs, money))) return null;
+  return { ...opening, pricing: { ...pricing, open: true, refusals: pricing.refusals + 1 } };
 }
 
 /** The cards that Done stores with the deal, if any. The deal's own id marks them as one list. */

@@ -30,7 +30,7 @@ function DealCard({ deal, cents }: UntrackedDeal) {
   const whole = costToPlace(deal);
   const part = cents < whole && `of ${money.show(whole)}`;
   const day = useDates().short(dayKey);
-  const label = [kindLabels[kind], titleOf(deal), day, money.show(cents), part];
+  const label = [titleOf(deal), kindLabels[kind], day, money.show(cents), part];
   return (
     <Card role="group" aria-label={titleOf(deal)} style={styles.deal}>
       <Touch
