@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Notice } from '../../../design-system/components/Notice';
 import { flow } from '../../../design-system/layout';
+import { useDates } from '../../../hooks/useLedger';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { shareReport } from '../../../shared/redux/ledger/dayThunks';
-import { showToast } from '../../../shared/redux/session/toastSlice';
 import { transfer } from '../../../shared/services/sync/transfer';
 import type { Destination } from '../../../shared/services/sync/transfer.types';
 import type { Span } from '../../../shared/utils/monthGrid';
@@ -18,20 +18,22 @@ const NOT_WRITTEN = 'The report could not be written. Free some space and try ag
 /** Sends a span's records as a spreadsheet. */
 export function ShareReport({ span }: { span: Span }) {
   const dispatch = useAppDispatch();
+  const dates = useDates();
   const running = useRef(false);
   const [going, setGoing] = useState<Destination>();
-  const [failure, setFailure] = useState<string>();
+  const [outcome, setOutcome] = useState<{ message: string; tone: 'success' | 'danger' }>();
 
   async function send(to: Destination) {
     if (running.current) return;
     running.current = true;
     setGoing(to);
-    setFailure(undefined);
+    setOutcome(undefined);
     try {
       const saved = to === 'device' || !transfer.hasShareSheet;
-      if ((await dispatch(shareReport(span, to))) && saved) dispatch(showToast('Report saved'));
+      const left = await dispatch(shareReport(span, to));
+      if (left && saved) setOutcome({ message: `Report saved: ${dates.span(span)}`, tone: 'success' });
     } catch (error) {
-      setFailure(error instanceof Refusal ? error.message : NOT_WRITTEN);
+      setOutcome({ message: error instanceof Refusal ? error.message : NOT_WRITTEN, tone: 'danger' });
     }
     running.current = false;
     setGoing(undefined);
@@ -52,7 +54,7 @@ export function ShareReport({ span }: { span: Span }) {
           <Button label="Save to device" glyph={Download} {...way('device')} />
         )}
       </View>
-      {failure !== undefined && <Notice tone="danger" message={failure} />}
+      {outcome && <Notice {...outcome} />}
     </>
   );
 }
