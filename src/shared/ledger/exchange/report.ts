@@ -1,5 +1,4 @@
 import sumBy from 'lodash-es/sumBy';
-import truncate from 'lodash-es/truncate';
 import type { CsvCell } from '../../utils/csv';
 import { clockAt } from '../../utils/days';
 import { compareText } from '../../utils/text';
@@ -91,12 +90,12 @@ function rowOf(ledger: Ledger, day: Day, stored: StoredRecord): CsvCell[] | unde
   const movement = movementOf(stored);
   const words = movement && wordsOf(ledger, stored);
   if (!words) return undefined;
-  const figures = { ...noFigures(), ...movement.figures };
+  const figures = Object.assign(noFigures(), movement.figures);
   return [
     day.dayKey,
     words.untimed ? null : clockAt(Date.parse(stored[1].createdAt)),
     words.kind,
-    truncate(words.cards?.join('; '), { length: LONGEST_CELL }),
+    words.cards?.join('; ').slice(0, LONGEST_CELL),
     ...[figures.cardsSold, figures.cardsIn, figures.cardsLost].map(count => count || null),
     ...methods.map(method => amountCell(moneyBy(method, movement))),
     ...amounts.map(([, centsOf]) => amountCell(centsOf(figures))),

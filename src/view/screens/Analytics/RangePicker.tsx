@@ -20,7 +20,11 @@ export function RangePicker({ range }: { range: ReturnType<typeof useRange> }) {
   return (
     <>
       <Choices label="Range" look="segments" {...among(main)} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
         <Choices label="This year and shows" look="pills" {...among(more)} />
       </ScrollView>
       {key === CUSTOM && <SpanFields value={span} max={today} onChange={setCustom} />}

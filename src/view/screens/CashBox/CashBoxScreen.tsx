@@ -1,6 +1,5 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Receipt from 'lucide-react-native/icons/receipt';
-import Save from 'lucide-react-native/icons/save';
 import { View } from 'react-native';
 import { Card } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
@@ -9,13 +8,16 @@ import { Txt } from '../../../design-system/components/Txt';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { methodLabels } from '../../../shared/ledger/model/records';
+import { salesNeedingCost } from '../../../shared/ledger/reports/needsCost';
 import {
+  countedKind,
   netBy,
   otherMethodsUsed,
   totalsIn,
   type Totals,
 } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
+import { BackupLink } from '../../elements/backup/BackupLink';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { useDayKnown } from '../../elements/totals/useDayKnown';
@@ -48,7 +50,8 @@ function OtherMethods({ totals }: { totals: Totals }) {
 function LooseEnds({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
   const navigation = useAppNavigation();
   const { show } = useMoney();
-  const { costsCents, boxCostsCents, unknownRevenueCents } = totals;
+  const { costsCents, boxCostsCents } = totals;
+  const uncosted = salesNeedingCost(useLedger(), dayKey, dayKey).length;
   const costs = `${show(costsCents)}, with ${show(boxCostsCents)} from the box`;
   return (
     <MenuGroup title="Before you pack up">
@@ -63,16 +66,16 @@ function LooseEnds({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
             : navigation.navigate('CostForm', { dayKey, fromBox: true })
         }
       />
-      {unknownRevenueCents > 0 && (
+      {uncosted > 0 && (
         <MenuLink
           glyph={CircleQuestionMark}
           tone="warning"
           label="Needs cost"
-          detail={`${show(unknownRevenueCents)} of sales`}
+          detail={countedKind(uncosted, 'sale')}
           onPress={() => navigation.navigate('NeedsCost', { from: dayKey, to: dayKey })}
         />
       )}
-      <MenuLink glyph={Save} label="Back up" onPress={() => navigation.navigate('Sync')} />
+      <BackupLink />
     </MenuGroup>
   );
 }
