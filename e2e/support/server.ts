@@ -17,11 +17,14 @@ export const serverEnv = {
 };
 
 /**
- * Starts the built server on a free port. If it fails to start, the error holds what it printed.
+ * Starts a checkout's built server on a free port. If it fails to start, the error holds what it printed.
  * With `{ STAND_IN: '1' }`, `setStandIn` decides how the catalog answers from then on.
  */
-export async function startServer(env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [join(__dirname, '../../bin/card-shop-point.mjs')], {
+export async function startServer(
+  env: Record<string, string> = {},
+  root = join(__dirname, '../..'),
+) {
+  const child = spawn(process.execPath, [join(root, 'bin/card-shop-point.mjs')], {
     env: { ...process.env, ...serverEnv, PORT: '0', ...env },
   });
   const exited = once(child, 'exit');
