@@ -6,6 +6,7 @@ import { corners } from '../tokens/corners';
 import { sizes, space } from '../tokens/space';
 import type { TypeName } from '../tokens/type';
 import { ErrorSpot } from './FormScroll';
+import { useControl } from '../touch/useControl';
 import { fontOf, Txt } from './Txt';
 
 interface LabelledProps {
@@ -68,6 +69,7 @@ export function Input(props: InputProps) {
   const maxScale = type === 'input' ? undefined : 1.3;
   return (
     <View
+      {...useControl(label)}
       style={[
         styles.well,
         pill && styles.pill,
