@@ -7,6 +7,7 @@ import { useDates, useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import { transactionsOf } from '../../../shared/ledger/model/lookup';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { BackupReminder } from '../../elements/backup/BackupReminder';
 import { TransactionRow } from '../../elements/records/TransactionRow';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { ActionTiles } from './ActionTiles';
@@ -49,6 +50,7 @@ export function SellScreen() {
             <ActionTiles />
             <HeldChips />
             <TodayStrip />
+            <BackupReminder />
           </View>
           <View style={tablet && flow.fill}>
             <Latest count={tablet ? 6 : 3} />
