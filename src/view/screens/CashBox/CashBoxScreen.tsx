@@ -51,7 +51,7 @@ function LooseEnds({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
   const navigation = useAppNavigation();
   const { show } = useMoney();
   const { costsCents, boxCostsCents } = totals;
-  const uncosted = salesNeedingCost(useLedger(), dayKey, dayKey).length;
+  const uncosted = salesNeedingCost(useLedger(), dayKey, dayKey).sales.length;
   const costs = `${show(costsCents)}, with ${show(boxCostsCents)} from the box`;
   return (
     <MenuGroup title="Before you pack up">
