@@ -13,6 +13,7 @@ import { photoSlice } from './photos/photoSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { settingsSlice } from './session/settingsSlice';
 import { toastSlice } from './session/toastSlice';
+import { stockSlice } from './stock/stockSlice';
 
 const reducer = combineSlices(
   ledgerSlice,
@@ -22,6 +23,7 @@ const reducer = combineSlices(
   photoSlice,
   catalogSlice,
   backupSlice,
+  stockSlice,
 );
 
 export type AppState = ReturnType<typeof reducer>;

@@ -10,19 +10,26 @@ import { isLive, type InventoryItem } from '../model/records';
 
 const STALE_AFTER_DAYS = 60;
 
-export type StockFilter = 'all' | 'inStock' | 'sold' | 'stale';
-export type StockSort = 'age' | 'name' | 'profit';
+export interface StockView {
+  filter: 'all' | 'inStock' | 'sold' | 'stale';
+  sort: 'age' | 'name' | 'profit';
+  query: string;
+}
 
 const keyed = perObject((item: InventoryItem) => ({ item, key: foldText(item.name) }));
 
 const searchKeyOf = perObject((item: InventoryItem) =>
-  searchKey(item.name, item.setName, item.notes),
+  searchKey(item.name, item.setName, item.number, item.variant, item.notes),
 );
 
-const byAge = (a: InventoryItem, b: InventoryItem) =>
+export const byAge = (a: InventoryItem, b: InventoryItem) =>
   compareText(a.acquiredAt, b.acquiredAt) ||
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
+
+/** Those whose profit cannot be told come last. */
+const byProfit = (a: Stock, b: Stock) =>
+  Number(a.costUnknown) - Number(b.costUnknown) || b.potentialCents - a.potentialCents;
 
 /** Live items by name, the older batch of a name first. A sale leaves this as it is. */
 const byName = perObject((items: Table<InventoryItem>) =>
@@ -50,29 +57,29 @@ export function countItems(ledger: Ledger): number {
   return listedStock(ledger).length;
 }
 
-export function listStock(
-  ledger: Ledger,
-  view: { filter: StockFilter; sort: StockSort; query: string; today: DayKey },
-): Stock[] {
+export function listStock(ledger: Ledger, view: StockView & { today: DayKey }): Stock[] {
   const { words, matches } = searchFor(view.query);
   const passes = {
     all: () => true,
     inStock: (stock: Stock) => stock.left > 0,
-    sold: (stock: Stock) => stock.left === 0,
+    sold: ({ item, left, sold, traded }: Stock) =>
+      left === 0 && (sold + traded > 0 || item.status === 'sold'),
     stale: staleOn(view.today),
   }[view.filter];
   const rows = listedStock(ledger).filter(
     stock => passes(stock) && (words.length === 0 || matches(searchKeyOf(stock.item))),
   );
   if (view.sort === 'age') return rows.sort((a, b) => byAge(a.item, b.item));
-  return view.sort === 'profit' ? rows.sort((a, b) => b.potentialCents - a.potentialCents) : rows;
+  return view.sort === 'profit' ? rows.sort(byProfit) : rows;
 }
 
+/** A card whose cost is unknown adds nothing to the potential profit, and is counted apart. */
 export function stockTotals(rows: readonly Stock[]) {
   return {
     units: sumBy(rows, stock => stock.left),
     costCents: sumBy(rows, stock => stock.leftCents),
-    potentialCents: sumBy(rows, stock => stock.potentialCents),
+    potentialCents: sumBy(rows, stock => (stock.costUnknown ? 0 : stock.potentialCents)),
+    uncostedUnits: sumBy(rows, stock => (stock.costUnknown ? stock.left : 0)),
   };
 }
 

@@ -61,7 +61,7 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
   let skip: Skip | undefined;
 
   function refuse(role: Role, { reason, foreign }: Fault, text: string): undefined {
-    const subject = roleLabels[role === 'marketPrice' ? 'price' : role];
+    const subject = roleLabels[role];
     skip ??= { reason: `${subject} ${reason}`, text: text.trim(), faulty: true, foreign };
   }
 
@@ -155,6 +155,7 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
         ? { reason: 'A total', text: filled }
         : { reason: 'No name', text: filled, faulty: true };
     }
+    if (cells[idAt]) return undefined;
     if (TOTAL.test(text)) return { reason: 'A total', text };
     if (text === header?.[nameAt]) return { reason: 'The header again', text };
     if (counted && cells.every((cell, at) => at === nameAt || cell.trim() === '')) {

@@ -1,0 +1,146 @@
+import type { DayKey } from '../../../utils/days';
+import { derivedId } from '../../../utils/derivedId';
+import { priceSlices, type PriceChange } from '../../changes/prices';
+import { RECORDS_PER_SLICE, slicesOf, type Slice } from '../../changes/slices';
+import { stockOf } from '../../costing/stock';
+import type { Ledger } from '../../model/ledger';
+import { isLive, type InventoryItem, type StoredRecord } from '../../model/records';
+import { stamp, type Moment } from '../../model/stamps';
+import { costOfEach, costsGained, costsOfAdditions, type CostRule } from './costs';
+import type { Addition, ListMatch, Recount } from './match';
+
+export interface ImportChoices {
+  costRule: CostRule;
+  updatePrices: boolean;
+  recount: boolean;
+}
+
+/** What it takes to undo an import. Its new items carry its id as their `batchId`. */
+export interface ImportReceipt {
+  id: string;
+  at: string;
+  /** Copies added. */
+  added: number;
+  prices: PriceChange[];
+  /** The items that were recounted or given a cost. */
+  recounted: string[];
+  costed: string[];
+}
+
+export const instant = (time: number) => new Date(time).toISOString();
+export const justAfter = (time: string) => instant(Date.parse(time) + 1);
+
+const MIRRORS = { costed: Date.UTC(2020, 0), uncosted: Date.UTC(2010, 0) };
+
+/**
+ * Two phones that import one list make the same items, and the merge keeps the newer copy whole.
+ * So a new item is stamped as far before a mirror date as the import is after it: any edit or
+ * delete beats it, then a copy with a cost, then the earlier import, whose count the sales are from.
+ */
+function importStamp(now: number, costed: boolean): string {
+  const mirror = costed ? MIRRORS.costed : MIRRORS.uncosted;
+  return instant(mirror - Math.abs(now - mirror) / 2);
+}
+
+export const changeId = (importId: string, itemId: string, kind: 'recount' | 'price') =>
+  derivedId(importId, itemId, kind);
+
+/** Whole cards go in a slice, so that an import that was cut short is finished by the next. */
+function additionSlices(additions: readonly Addition[]): [from: number, to: number][] {
+  const slices: [number, number][] = [];
+  for (let from = 0, to = 0; from < additions.length; from = to) {
+    to = Math.min(from + RECORDS_PER_SLICE, additions.length);
+    while (to < additions.length && additions[to]?.card === additions[to - 1]?.card) to += 1;
+    slices.push([from, to]);
+  }
+  return slices;
+}
+
+/** The changes that an import makes, and what will undo them. */
+export function planImport(
+  match: ListMatch,
+  choices: ImportChoices,
+  { id: importId, now, today }: { id: string; now: number; today: DayKey },
+): { receipt: ImportReceipt; slices: Slice[] } {
+  const at = instant(now);
+  const stamps = [importStamp(now, false), importStamp(now, true)] as const;
+  const costOf = costsOfAdditions(match, choices.costRule);
+  const prices = choices.updatePrices ? match.prices : [];
+  const recounts = choices.recount ? match.recounts : [];
+  const costs = costsGained(match, choices.costRule);
+
+  function added(ledger: Ledger, index: number, { deviceId }: Moment): InventoryItem | undefined {
+    const addition = match.additions[index];
+    const held = addition && ledger.items.get(addition.id);
+    if (!addition || (held && isLive(held))) return undefined;
+    const { id, card, batch, sellCents } = addition;
+    const cost = costOf(index);
+    const updatedAt = stamps[cost === undefined ? 0 : 1];
+    const buyCents = costOfEach(cost, batch.quantity) ?? 0;
+    const item: InventoryItem = {
+      id,
+      createdAt: at,
+      updatedAt: held && held.updatedAt >= updatedAt ? justAfter(held.updatedAt) : updatedAt,
+      deletedAt: null,
+      deviceId,
+      name: card.name,
+      setName: card.setName,
+      condition: card.condition,
+      buyCents,
+      sellCents,
+      quantity: batch.quantity,
+      acquiredAt: batch.acquiredAt ?? today,
+      status: 'in_stock',
+      soldOrderId: null,
+      notes: batch.notes,
+      batchId: importId,
+    };
+    if (card.number) item.number = card.number;
+    if (card.variant) item.variant = card.variant;
+    if (cost === undefined) item.costUnknown = true;
+    else if (cost !== buyCents * batch.quantity) item.lotCents = cost;
+    return item;
+  }
+
+  /** It follows what this phone knew, so a sale that another phone has yet to send still counts. */
+  function recounted({ stock, units, after }: Recount, moment: Moment): StoredRecord {
+    const itemId = stock.item.id;
+    const record = stamp(changeId(importId, itemId, 'recount'), undefined, moment);
+    const place = { dayKey: after.dayKey, createdAt: justAfter(after.createdAt) };
+    return ['stockChanges', { ...record, ...place, kind: 'recount', itemId, units }];
+  }
+
+  function costed(cost: (typeof costs)[number], moment: Moment): StoredRecord {
+    const record = stamp(changeId(importId, cost.itemId, 'price'), undefined, moment);
+    return [
+      'stockChanges',
+      { ...record, ...cost, kind: 'price', dayKey: today, correctsPast: true },
+    ];
+  }
+
+  const slices: Slice[] = [
+    ...additionSlices(match.additions).map(([from, to]): Slice => (ledger, moment) => {
+      const records: StoredRecord[] = [];
+      for (let index = from; index < to; index += 1) {
+        const item = added(ledger, index, moment);
+        if (item) records.push(['inventory', item]);
+      }
+      return records;
+    }),
+    ...priceSlices(prices),
+    ...slicesOf(recounts, (_, recount, moment) => [recounted(recount, moment)]),
+    ...slicesOf(costs, (ledger, cost, moment) => {
+      const item = ledger.items.get(cost.itemId);
+      return item && stockOf(ledger, item).costUnknown ? [costed(cost, moment)] : [];
+    }),
+  ];
+  const receipt: ImportReceipt = {
+    id: importId,
+    at,
+    added: match.fresh.copies,
+    prices,
+    recounted: recounts.map(({ stock }) => stock.item.id),
+    costed: costs.map(cost => cost.itemId),
+  };
+  return { receipt, slices };
+}

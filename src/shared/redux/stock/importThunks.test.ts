@@ -1,0 +1,100 @@
+import { ledgerOf, openDevice } from '../../../../test/device';
+import { phone } from '../../../../test/fakes/phoneFiles';
+import { sheets } from '../../../../test/fakes/phoneTransfer';
+import { Shop } from '../../../../test/shop';
+import { manaBoxList } from '../../../../test/stockLists';
+import { listStock } from '../../ledger/reports/inventory';
+import { LimitReached } from '../ledger/commit';
+import { storeTransaction } from '../ledger/recordThunks';
+import { changeSettings } from '../session/settingsSlice';
+import type { AppStore } from '../store';
+import { applyList, chooseList, recallImport, undoImport } from './importThunks';
+import { shareStock } from './stockWork';
+
+jest.mock(
+  '@react-native-documents/picker',
+  () => require('../../../../test/fakes/phoneTransfer').picker,
+);
+jest.mock('react-native-share', () => require('../../../../test/fakes/phoneTransfer').share);
+
+beforeEach(sheets.reset);
+
+const choices = { costRule: { by: 'nothing' }, updatePrices: true, recount: false } as const;
+const rowsOf = (app: AppStore) =>
+  listStock(ledgerOf(app), { filter: 'all', sort: 'name', query: '', today: '2027-01-06' });
+
+async function premiumDevice() {
+  const app = await openDevice();
+  await app.dispatch(changeSettings({ premiumActive: true }));
+  return app;
+}
+
+function choose(app: AppStore, content: string | Buffer) {
+  sheets.chosen = content;
+  return app.dispatch(chooseList(() => {}));
+}
+
+test('on the free plan a list goes in whole or not at all, and its prices can always be updated', async () => {
+  const app = await openDevice();
+  const six = await choose(app, manaBoxList(6));
+  await expect(app.dispatch(applyList(six, choices))).rejects.toEqual(new LimitReached('item', 6));
+  expect([rowsOf(app), app.getState().stock]).toMatchObject([[], { lastImport: null, work: null }]);
+
+  await app.dispatch(changeSettings({ premiumActive: true }));
+  await app.dispatch(applyList(six, choices));
+  await app.dispatch(changeSettings({ premiumActive: false }));
+  const priced = manaBoxList(6)
+    .replace('Purchase price,', 'Price,')
+    .replace(/,[\d.]+,false/g, ',77,false');
+  await app.dispatch(applyList(await choose(app, priced), choices));
+  expect(rowsOf(app).map(row => row.item.sellCents)).toEqual(Array(6).fill(7700));
+});
+
+test('a sale is stored in the middle of an import, and a second Apply is refused', async () => {
+  const app = await premiumDevice();
+  const preview = await choose(app, manaBoxList(1600));
+  const importing = app.dispatch(applyList(preview, choices));
+  await expect(app.dispatch(applyList(preview, choices))).rejects.toThrow('yet to finish');
+  await new Promise<void>(resolve => app.subscribe(() => rowsOf(app).length > 0 && resolve()));
+  await app.dispatch(storeTransaction(new Shop().input('sale', 500)));
+  expect(rowsOf(app).length).toBeLessThan(1600);
+  await importing;
+  expect(rowsOf(await openDevice())).toHaveLength(1600);
+});
+
+test('an import that fills the disk says so, and Apply finishes it', async () => {
+  const app = await premiumDevice();
+  const preview = await choose(app, manaBoxList(1100));
+  phone.freeBytes = 600_000;
+  await expect(app.dispatch(applyList(preview, choices))).rejects.toThrow('stopped part-way');
+  phone.freeBytes = Infinity;
+  await app.dispatch(applyList(preview, choices));
+  expect(rowsOf(app)).toHaveLength(1100);
+  await app.dispatch(undoImport());
+  expect(rowsOf(await openDevice())).toEqual([]);
+});
+
+test('an import that the app died in is shown as such at the next launch, and can be undone', async () => {
+  const dying = await premiumDevice();
+  const preview = await choose(dying, manaBoxList(1100));
+  phone.stepsUntilKill = 600_000;
+  await expect(dying.dispatch(applyList(preview, choices))).rejects.toThrow();
+  phone.relaunch();
+  const app = await openDevice();
+  await app.dispatch(recallImport());
+  expect([rowsOf(app).length, app.getState().stock.lastImport?.finished]).toEqual([500, false]);
+  await app.dispatch(undoImport());
+  await app.dispatch(recallImport());
+  expect([rowsOf(app), app.getState().stock.lastImport]).toEqual([[], null]);
+});
+
+test('a shared list leaves as UTF-8 CSV, in which a name is no formula', async () => {
+  const shop = new Shop();
+  shop.addItem({ name: '+2 Macé' });
+  const app = await openDevice(shop.entries);
+  await app.dispatch(shareStock(rowsOf(app)));
+  const [{ name, type, bytes }] = sheets.sent;
+  expect([name.endsWith('.csv'), type]).toEqual([true, 'text/csv']);
+  expect(String(bytes)).toContain("\r\n'+2 Macé,,,,NM,1,25.00,10.00,10.00,USD,2027-01-06,,");
+  expect((await choose(app, bytes))?.match).toMatchObject({ additions: [], heldCopies: 1 });
+});
