@@ -15,7 +15,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Record: TransactionRef;
   Item: { id: string };
-  ItemForm: Restorable & { id?: string };
+  /** A new card, or `id` to edit one. `after` is the card that was saved just before. */
+  ItemForm: Restorable & { id?: string; after?: string };
   DealCards: Restorable & { deal: TransactionRef };
   Calendar: { dayKey?: DayKey } | undefined;
   DailyCosts: { dayKey?: DayKey };

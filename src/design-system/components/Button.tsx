@@ -62,6 +62,8 @@ type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'disabled'> & {
   glyph: Glyph;
   look?: 'well' | 'blue' | 'bare';
   shade?: Shade;
+  /** For a button that folds and unfolds something. */
+  'aria-expanded'?: boolean;
 };
 
 export function IconButton({ glyph, look = 'well', shade, onPress, ...rest }: IconButtonProps) {

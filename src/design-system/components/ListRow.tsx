@@ -23,6 +23,8 @@ interface Props {
   aside?: string;
   /** Its detail is open beside the list. */
   selected?: boolean;
+  /** For a long list: tighter, and at the usual text size one line each of title and caption. */
+  dense?: boolean;
   onPress: () => void;
   onDelete?: () => void;
 }
@@ -41,7 +43,8 @@ export function ListRow(props: Props) {
     selected,
   } = props;
   const shown = [title, caption, ...flags.map(flag => flag.text), amount, aside];
-  const { cramped } = useLayout();
+  const { cramped, textScale } = useLayout();
+  const oneLine = props.dense && textScale <= 1.2;
   const { link } = usePalette();
   const side = cramped ? 'left' : 'right';
   return (
@@ -49,15 +52,20 @@ export function ListRow(props: Props) {
       label={[spoken?.first, ...shown, spoken?.last].filter(Boolean).join(', ')}
       onPress={props.onPress}
       onDelete={props.onDelete}
-      style={[styles.row, useSurface(), selected && { borderColor: link }]}
+      style={[
+        styles.row,
+        props.dense && styles.dense,
+        useSurface(),
+        selected && { borderColor: link },
+      ]}
     >
       <View style={[flow.fill, !cramped && flow.row]}>
         <View style={[styles.text, !cramped && flow.fill]}>
-          <Txt type="title" numberOfLines={2}>
+          <Txt type="title" numberOfLines={oneLine ? 1 : 2}>
             {title}
           </Txt>
           {!!caption && (
-            <Txt type="small" shade="inkSoft" numberOfLines={3}>
+            <Txt type="small" shade="inkSoft" numberOfLines={oneLine ? 1 : 3}>
               {caption}
             </Txt>
           )}
@@ -88,6 +96,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: corners.row,
   },
+  dense: { gap: space.sm, paddingVertical: 6 },
   text: { gap: 2 },
   amounts: { maxWidth: '62%' },
 });

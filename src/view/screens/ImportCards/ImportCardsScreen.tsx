@@ -1,3 +1,64 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState } from 'react';
+import { Button } from '../../../design-system/components/Button';
+import { Card } from '../../../design-system/components/Card';
+import { Notice } from '../../../design-system/components/Notice';
+import { Txt } from '../../../design-system/components/Txt';
+import { Progress, StockProgress, useStockBusy } from '../../elements/shell/Progress';
+import { Screen, ScreenScroll } from '../../elements/shell/Screen';
+import { LastImportCard } from './LastImportCard';
+import { Preview } from './Preview';
+import { useListPreview } from './useListPreview';
+
 export function ImportCardsScreen() {
-  return null;
+  const { preview, fraction, failure, choose, reread, close } = useListPreview();
+  const busy = useStockBusy();
+  const [fresh, setFresh] = useState(false);
+  const reading = fraction !== undefined && (
+    <Progress doing="Reading the list" fraction={fraction} />
+  );
+
+  function applied() {
+    setFresh(true);
+    close();
+  }
+
+  return (
+    <Screen title="Import cards" subtitle={preview ? 'Nothing changes until Apply' : undefined}>
+      {preview ? (
+        <Preview
+          preview={preview}
+          reading={reading}
+          onReread={reread}
+          onApplied={applied}
+          onCancel={close}
+        />
+      ) : (
+        <ScreenScroll>
+          {fresh && <LastImportCard fresh />}
+          <Card title="Your whole stock from one file">
+            <Txt shade="inkSoft">
+              Choose a CSV file from TCGplayer, ManaBox, Collectr, Dragon Shield, Moxfield, Deckbox
+              or your own spreadsheet. You see what will change first, and no card is added twice.
+            </Txt>
+            {failure !== undefined && <Notice tone="danger" message={failure} />}
+            {reading}
+            <StockProgress />
+            <Button
+              label="Choose file"
+              variant={fresh ? 'outline' : 'blue'}
+              glyph={FileUp}
+              disabled={busy || !!reading}
+              onPress={choose}
+            />
+            <Txt type="small" shade="inkSoft">
+              A spreadsheet needs a Name column. Set, Number, Variant, Condition, Quantity, Buy
+              price and Sell price are optional.
+            </Txt>
+          </Card>
+          {!fresh && <LastImportCard />}
+        </ScreenScroll>
+      )}
+    </Screen>
+  );
 }

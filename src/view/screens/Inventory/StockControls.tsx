@@ -1,27 +1,29 @@
+import Percent from 'lucide-react-native/icons/percent';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../design-system/components/Card';
+import { Button } from '../../../design-system/components/Button';
 import { Choices } from '../../../design-system/components/Choices';
 import { FigureLine } from '../../../design-system/components/Figures';
-import { SearchBox } from '../../../design-system/components/SearchBox';
+import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
-import { flow } from '../../../design-system/layout';
+import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
+import { faces } from '../../../design-system/tokens/type';
 import { useMoney } from '../../../hooks/useLedger';
+import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import type { Stock } from '../../../shared/ledger/costing/stock';
-import {
-  stockTotals,
-  type StockFilter,
-  type StockSort,
-} from '../../../shared/ledger/reports/inventory';
-import { counted } from '../../../shared/utils/text';
+import { stockTotals, type StockView } from '../../../shared/ledger/reports/inventory';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { showToast } from '../../../shared/redux/session/toastSlice';
+import { shareStock } from '../../../shared/redux/stock/stockWork';
+import { Refusal } from '../../../shared/utils/refusal';
+import { figureOf, many } from '../../elements/records/countText';
+import { StockProgress, useStockBusy } from '../../elements/shell/Progress';
+import { RepriceSheet } from './RepriceSheet';
 
-interface StockView {
-  filter: StockFilter;
-  sort: StockSort;
-  query: string;
-}
-
-export const wholeStock: StockView = { filter: 'all', sort: 'name', query: '' };
+/** Below this height, the filters fold away too, so that five rows still show. */
+const ROOM_FOR_FILTERS = 740;
 
 const filters = [
   { value: 'all', label: 'All' },
@@ -36,56 +38,126 @@ const sorts = [
   { value: 'profit', label: 'Profit' },
 ] as const;
 
+/** What can be done to all the cards that are shown. */
+function Actions({ rows }: { rows: Stock[] }) {
+  const dispatch = useAppDispatch();
+  const busy = useStockBusy();
+  const [repricing, setRepricing] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const button = {
+    variant: 'outline',
+    size: 'small',
+    disabled: busy || rows.length === 0,
+  } as const;
+
+  function share() {
+    setFailure(undefined);
+    dispatch(shareStock(rows)).then(
+      sent => sent && dispatch(showToast(`Shared a list of ${many(rows.length, 'item')}`)),
+      (error: unknown) =>
+        setFailure(
+          error instanceof Refusal
+            ? error.message
+            : 'The list could not be written. Free some space and try again',
+        ),
+    );
+  }
+
+  return (
+    <>
+      <View style={flow.wrap}>
+        <Button
+          {...button}
+          label="Reprice"
+          glyph={Percent}
+          style={styles.action}
+          onPress={() => setRepricing(true)}
+        />
+        <Button
+          {...button}
+          label="Share list"
+          glyph={Share}
+          style={styles.action}
+          onPress={share}
+        />
+      </View>
+      {failure !== undefined && <Notice tone="danger" message={failure} />}
+      {repricing && <RepriceSheet rows={rows} onClose={() => setRepricing(false)} />}
+    </>
+  );
+}
+
 interface Props {
   view: StockView;
   onChange: (view: StockView) => void;
   rows: Stock[];
+  unfolded: boolean;
 }
 
-/** Search, filter and sort, and what the rows that they leave add up to. */
-export function StockControls({ view, onChange, rows }: Props) {
+/** The filter, what the rows add up to, and when unfolded the sort and the actions on all of them. */
+export function StockControls({ view, onChange, rows, unfolded }: Props) {
   const money = useMoney();
-  const { units, costCents, potentialCents } = stockTotals(rows);
+  const { height } = useLayout();
+  const { units, costCents, potentialCents, uncostedUnits } = useMemo(
+    () => stockTotals(rows),
+    [rows],
+  );
+  const allUnknown = units > 0 && uncostedUnits === units;
+  const hidden = useProfitHidden();
+  const shown = (cents: number) => (hidden ? HIDDEN : allUnknown ? 'unknown' : money.show(cents));
+  const potential = shown(potentialCents);
+  const leftOut =
+    uncostedUnits > 0 && !allUnknown ? `leaves out ${figureOf(uncostedUnits)} with no cost` : '';
   return (
     <View style={styles.controls}>
-      <SearchBox
-        label="Search inventory"
-        placeholder="Search by name"
-        value={view.query}
-        onChange={query => onChange({ ...view, query })}
-      />
-      <Choices
-        label="Show"
-        choices={filters}
-        value={view.filter}
-        onChange={filter => onChange({ ...view, filter })}
-      />
-      <View style={flow.row}>
-        <Txt type="label" shade="inkSoft">
-          Sort by
-        </Txt>
-        <View style={flow.fill}>
-          <Choices
-            label="Sort by"
-            look="segments"
-            choices={sorts}
-            value={view.sort}
-            onChange={sort => onChange({ ...view, sort })}
-          />
-        </View>
-      </View>
-      <Card style={styles.totals}>
-        <FigureLine
-          label={`Cost of ${counted(units, 'card')} in stock`}
-          value={money.show(costCents)}
+      {(unfolded || height >= ROOM_FOR_FILTERS || view.filter !== 'all') && (
+        <Choices
+          label="Show"
+          choices={filters}
+          value={view.filter}
+          onChange={filter => onChange({ ...view, filter })}
         />
-        <FigureLine total label="Potential profit" value={money.show(potentialCents)} />
-      </Card>
+      )}
+      {unfolded && (
+        <>
+          <View style={flow.row}>
+            <Txt type="label" shade="inkSoft">
+              Sort by
+            </Txt>
+            <View style={flow.fill}>
+              <Choices
+                label="Sort by"
+                look="segments"
+                choices={sorts}
+                value={view.sort}
+                onChange={sort => onChange({ ...view, sort })}
+              />
+            </View>
+          </View>
+          <Actions rows={rows} />
+          <FigureLine label={`Cost of ${many(units, 'card')} in stock`} value={shown(costCents)} />
+        </>
+      )}
+      <StockProgress />
+      <View
+        accessible
+        role="group"
+        aria-label={[`Potential profit: ${potential}`, leftOut].filter(Boolean).join('. ')}
+      >
+        <Txt type="small" shade="inkSoft">
+          Potential profit{' '}
+          <Txt type="small" style={styles.figure}>
+            {potential}
+          </Txt>
+          {leftOut ? `, which ${leftOut}` : ` on ${many(units, 'card')}`}
+        </Txt>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingBottom: space.md },
-  totals: { gap: 2, paddingVertical: space.md },
+  controls: { gap: space.sm, paddingBottom: 6 },
+  action: { flexGrow: 1 },
+  figure: { fontFamily: faces.bold },
 });

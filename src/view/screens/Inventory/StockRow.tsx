@@ -1,10 +1,11 @@
-import Layers from 'lucide-react-native/icons/layers';
-import { IconDisc } from '../../../design-system/components/Icon';
 import { ListRow } from '../../../design-system/components/ListRow';
 import { useDelete } from '../../../hooks/useDelete';
 import { useMoney, useToday } from '../../../hooks/useLedger';
+import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { MoneyText } from '../../../shared/utils/moneyText';
 import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';
+import { cardDetails, priceText } from '../../elements/records/cardText';
 import { stockFlags } from '../../elements/records/stockText';
 
 interface Props {
@@ -13,28 +14,33 @@ interface Props {
   onOpen: (id: string) => void;
 }
 
+function costAndProfit({ costUnknown, buyCents, left, potentialCents }: Stock, money: MoneyText) {
+  if (costUnknown) return left > 0 ? 'Profit unknown' : undefined;
+  const buy = `Buy ${money.show(buyCents)}`;
+  return left > 0 ? `${buy}\n${money.show(potentialCents)} potential` : buy;
+}
+
+/** A card, led by the price that a customer asks for. */
 export function StockRow({ stock, selected, onOpen }: Props) {
   const money = useMoney();
   const remove = useDelete();
+  const hidden = useProfitHidden();
   const { item, left } = stock;
-  const photos = usePhotoWords(item.id);
-  const flags = stockFlags(stock, useToday());
-  const prices = `Buy ${money.show(item.buyCents)} · Sell ${money.show(item.sellCents)}`;
-  const potential = money.show(stock.potentialCents);
   return (
     <ListRow
       key={item.id}
-      spoken={{ last: photos }}
-      leading={<RowThumb ownerId={item.id} fallback={<IconDisc glyph={Layers} tone="blue" />} />}
+      dense
+      spoken={{ last: usePhotoWords(item.id) }}
+      leading={<RowThumb ownerId={item.id} fallback={null} />}
       title={item.name}
-      caption={[item.setName, prices].filter(Boolean).join('\n')}
-      amount={left > 0 ? potential : '—'}
-      amountShade={stock.potentialCents < 0 ? 'dangerInk' : left > 0 ? 'link' : 'inkSoft'}
-      aside={left > 0 ? 'potential' : undefined}
+      caption={cardDetails(item)}
+      amount={priceText(item.sellCents, money)}
+      amountShade={left > 0 && item.sellCents > 0 ? 'link' : 'inkSoft'}
+      aside={hidden ? undefined : costAndProfit(stock, money)}
       selected={selected}
       onPress={() => onOpen(item.id)}
       onDelete={() => remove.item(item)}
-      flags={flags}
+      flags={stockFlags(stock, useToday())}
     />
   );
 }

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
 import { FieldMessage, Labelled } from '../../../design-system/components/Field';
 import { Sheet } from '../../../design-system/components/Sheet';
+import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
+import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
 import { makesBatch } from '../../../shared/ledger/changes/items';
@@ -15,6 +18,7 @@ import { needEverything } from '../../../shared/redux/ledger/commit';
 import { storeItem } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { showToast } from '../../../shared/redux/session/toastSlice';
+import { stockChanged } from '../../../shared/redux/stock/stockSlice';
 import { DateField } from '../../elements/forms/DateField';
 import {
   ConditionChoices,
@@ -22,6 +26,7 @@ import {
   NameField,
   NotesField,
   QuantityField,
+  TextField,
 } from '../../elements/forms/FormFields';
 import { typedCents, resolverOf } from '../../elements/forms/formRules';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
@@ -33,6 +38,7 @@ import { useItemQuestions } from './useItemQuestions';
 export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemForm'>) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const { ifRoomFor } = useOpenNew();
   const answered = useItemQuestions();
   const ledger = useLedger();
   const money = useMoney();
@@ -50,8 +56,9 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
   const draft = useDraft({ form, noun, photoOwner, target: () => ({ id, updatedAt }) });
   const [buy, sell, acquiredAt] = useWatch({ control, name: ['buy', 'sell', 'acquiredAt'] });
   const atALoss = (typedCents(money, sell) ?? Infinity) < (typedCents(money, buy) ?? 0);
+  const previous = ledger.items.get(params.after ?? '');
 
-  async function record(values: ItemValues) {
+  async function record(values: ItemValues, another: boolean) {
     await dispatch(needEverything());
     const now = selectLedger(store.getState());
     const item = now.items.get(id);
@@ -62,8 +69,13 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
     const change = await dispatch(storeItem(input));
     const batched = stock && makesBatch(stock, input);
     dispatch(showToast(`${input.name} ${batched ? 'added as a new batch' : 'saved'}`, change));
+    dispatch(stockChanged({ savedId: id }));
     draft.finish();
+    if (another) await ifRoomFor('item', () => navigation.navigate('ItemForm', { after: id }));
   }
+
+  const submit = (another: boolean) => () =>
+    save(form.handleSubmit(values => record(values, another)));
 
   return (
     <Sheet
@@ -71,22 +83,51 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
       title={updatedAt ? 'Edit card' : 'New card'}
       onClose={navigation.goBack}
       footer={
-        <SaveFooter
-          saving={saving}
-          failure={failure}
-          onDone={() => save(form.handleSubmit(record))}
-        />
+        <SaveFooter saving={saving} failure={failure} onDone={submit(false)}>
+          {!updatedAt && (
+            <Button
+              label="Save and add another"
+              variant="outline"
+              size="small"
+              onPress={submit(true)}
+            />
+          )}
+        </SaveFooter>
       }
     >
+      {previous && (
+        <Txt role="alert" type="label" shade="successInk">
+          {previous.name} saved
+        </Txt>
+      )}
       <NameField control={control} name="name" autoFocus={!updatedAt} />
       <SetField control={control} />
+      <View style={flow.columns}>
+        <View style={flow.fill}>
+          <TextField
+            control={control}
+            name="number"
+            label="Number"
+            placeholder="Optional"
+            autoCorrect={false}
+          />
+        </View>
+        <View style={flow.fill}>
+          <TextField control={control} name="variant" label="Variant" placeholder="Foil, PSA 9…" />
+        </View>
+      </View>
       <Labelled label="Condition">
         <ConditionChoices control={control} name="condition" />
       </Labelled>
       <View style={flow.tight}>
         <View style={flow.columns}>
           <View style={flow.fill}>
-            <MoneyField control={control} name="buy" label="Buy price" />
+            <MoneyField
+              control={control}
+              name="buy"
+              label="Buy price"
+              placeholder={start.opened.buy === '' ? 'Unknown' : undefined}
+            />
           </View>
           <View style={flow.fill}>
             <MoneyField control={control} name="sell" label="Sell price" />

@@ -15,6 +15,7 @@ import {
   moneyProblem,
   moneyRule,
   nameRule,
+  optionalMoneyProblem,
   textRule,
 } from '../../elements/forms/formRules';
 
@@ -27,6 +28,8 @@ export interface ItemValues {
   opened: { buy: string; quantity: string };
   name: string;
   setName: string;
+  number: string;
+  variant: string;
   condition: Condition;
   buy: string;
   sell: string;
@@ -42,6 +45,8 @@ export function startingValues(
 ): ItemValues {
   if (params.restored) return params.restored as ItemValues;
   const item = params.id === undefined ? undefined : ledger.items.get(params.id);
+  // The next card out of a box is likely to be of the same set, state and day.
+  const like = item ?? ledger.items.get(params.after ?? '');
   const stock = item && stockOf(ledger, item);
   const buyCents = stock ? shownBuyCents(stock) : null;
   const opened = {
@@ -55,10 +60,12 @@ export function startingValues(
     id: item?.id ?? newId(),
     updatedAt: item?.updatedAt ?? null,
     name: item?.name ?? '',
-    setName: item?.setName ?? '',
-    condition: item?.condition ?? 'NM',
+    setName: like?.setName ?? '',
+    number: item?.number ?? '',
+    variant: item?.variant ?? '',
+    condition: like?.condition ?? 'NM',
     sell: item ? money.typed(item.sellCents) : '',
-    acquiredAt: item?.acquiredAt ?? today,
+    acquiredAt: like?.acquiredAt ?? today,
     notes: item?.notes ?? '',
   };
 }
@@ -69,9 +76,9 @@ export const leastQuantity = ({ updatedAt }: Pick<ItemValues, 'updatedAt'>) => (
 export function itemSchema(money: MoneyText) {
   return yup.object({
     name: nameRule('Enter the card’s name'),
-    // A card whose cost is not known can be edited without one.
-    buy: textRule<ItemValues>((text, { updatedAt, opened }) =>
-      updatedAt && text === opened.buy ? undefined : moneyProblem(money, text),
+    // A cost may be left unknown, but one that is known cannot become so.
+    buy: textRule<ItemValues>((text, { opened }) =>
+      opened.buy === '' ? optionalMoneyProblem(money, text) : moneyProblem(money, text),
     ),
     sell: moneyRule(money),
     quantity: textRule<ItemValues>((text, values) => countProblem(text, leastQuantity(values))),
@@ -83,10 +90,10 @@ export function inputOf(values: ItemValues, money: MoneyText, stock?: Stock): It
   return {
     id,
     formId,
-    number: stock?.item.number,
-    variant: stock?.item.variant,
     name: tidyText(values.name),
     setName: tidyText(values.setName) || null,
+    number: tidyText(values.number).replace(/^# ?/, '') || undefined,
+    variant: tidyText(values.variant) || undefined,
     condition: values.condition,
     buyCents: stock && buy === opened.buy ? shownBuyCents(stock) : (typedCents(money, buy) ?? null),
     sellCents: typedCents(money, values.sell) ?? 0,

@@ -1,0 +1,52 @@
+import { Fragment, useMemo } from 'react';
+import { View } from 'react-native';
+import { Card, Rule } from '../../../design-system/components/Card';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { useMoney } from '../../../hooks/useLedger';
+import {
+  costOfEach,
+  costsOfAdditions,
+  type CostRule,
+} from '../../../shared/ledger/exchange/stockList/costs';
+import type { ListMatch } from '../../../shared/ledger/exchange/stockList/match';
+import { cardDetails, priceText } from '../../elements/records/cardText';
+
+const SHOWN = 3;
+
+/** The first new cards, as they will be stored. */
+export function SampleCard({ match, costRule }: { match: ListMatch; costRule: CostRule }) {
+  const money = useMoney();
+  const costOf = useMemo(() => costsOfAdditions(match, costRule), [match, costRule]);
+  if (match.additions.length === 0) return null;
+  return (
+    <Card title="The first new cards">
+      {match.additions.slice(0, SHOWN).map(({ id, card, batch, sellCents }, index) => {
+        const each = costOfEach(costOf(index), batch.quantity);
+        return (
+          <Fragment key={id}>
+            {index > 0 && <Rule />}
+            <View accessible style={flow.columns}>
+              <View style={flow.fill}>
+                <Txt type="strong">
+                  {batch.quantity} × {card.name}
+                </Txt>
+                <Txt type="small" shade="inkSoft">
+                  {[card.condition, cardDetails(card)].filter(Boolean).join(' · ')}
+                </Txt>
+              </View>
+              <View>
+                <Txt type="strong" align="right">
+                  {priceText(sellCents, money)}
+                </Txt>
+                <Txt type="small" shade="inkSoft" align="right">
+                  {each === undefined ? 'cost unknown' : `Buy ${money.show(each)}`}
+                </Txt>
+              </View>
+            </View>
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}

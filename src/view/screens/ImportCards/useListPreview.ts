@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState } from 'react';
+import type { StockList } from '../../../shared/ledger/exchange/stockList/readCards';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import {
+  chooseList,
+  previewList,
+  type ListPreview,
+} from '../../../shared/redux/stock/importThunks';
+import type { Report } from '../../../shared/services/pace';
+import { Refusal } from '../../../shared/utils/refusal';
+
+interface State {
+  preview?: ListPreview;
+  /** How far the reading is, while there is one. */
+  fraction?: number;
+  failure?: string;
+}
+
+/** The list that is being looked at. Reading it again, or leaving, stops the reading before. */
+export function useListPreview() {
+  const dispatch = useAppDispatch();
+  const [state, setState] = useState<State>({});
+  const turn = useRef(0);
+  useEffect(
+    () => () => {
+      turn.current += 1;
+    },
+    [],
+  );
+
+  async function read(work: (report: Report) => Promise<ListPreview | null>) {
+    turn.current += 1;
+    const mine = turn.current;
+    const report: Report = fraction => {
+      if (turn.current !== mine) throw new Error('No longer wanted');
+      setState(({ preview }) => ({ preview, fraction }));
+    };
+    const outcome = await work(report).then(
+      (preview): State => ({ preview: preview ?? undefined }),
+      (error: unknown): State => ({
+        failure:
+          error instanceof Refusal ? error.message : 'The file could not be read. Choose it again',
+      }),
+    );
+    if (turn.current === mine) setState(outcome);
+  }
+
+  return {
+    ...state,
+    choose: () => read(report => dispatch(chooseList(report))),
+    reread: (list: StockList) => read(report => dispatch(previewList(list, report))),
+    close() {
+      turn.current += 1;
+      setState({});
+    },
+  };
+}

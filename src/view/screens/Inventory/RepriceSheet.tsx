@@ -1,0 +1,101 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../design-system/components/Button';
+import { Choices } from '../../../design-system/components/Choices';
+import { Field } from '../../../design-system/components/Field';
+import { FigureLine } from '../../../design-system/components/Figures';
+import { Notice } from '../../../design-system/components/Notice';
+import { Overlay } from '../../../design-system/components/Overlay';
+import { Sheet } from '../../../design-system/components/Sheet';
+import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
+import { useLedger, useMoney } from '../../../hooks/useLedger';
+import { useSave } from '../../../hooks/useSave';
+import { planRepricing } from '../../../shared/ledger/changes/prices';
+import { typedRate } from '../../../shared/ledger/reports/offer';
+import type { Stock } from '../../../shared/ledger/costing/stock';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { showToast } from '../../../shared/redux/session/toastSlice';
+import { reprice } from '../../../shared/redux/stock/stockWork';
+import { maxLengths } from '../../elements/forms/formRules';
+import { figureOf, many } from '../../elements/records/countText';
+import { StockProgress } from '../../elements/shell/Progress';
+
+const TITLE = 'Reprice';
+const EXAMPLES = 3;
+const directions = [
+  { value: 'raise', label: 'Raise' },
+  { value: 'lower', label: 'Lower' },
+] as const;
+
+/** Moves the sell prices of the cards shown by a percentage. */
+export function RepriceSheet(props: { rows: Stock[]; onClose: () => void }) {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const { items } = useLedger();
+  const { save, saving, failure } = useSave();
+  // As they were on opening, so that a second Apply finishes the first and does not compound it.
+  const [rows] = useState(props.rows);
+  const [direction, setDirection] = useState<'raise' | 'lower'>('raise');
+  const [text, setText] = useState('');
+  const typed = typedRate(text);
+  const rate = direction === 'lower' && typed === 100 ? undefined : typed;
+  const plan = useMemo(
+    () => rate && planRepricing(rows, direction === 'raise' ? rate : -rate),
+    [rows, rate, direction],
+  );
+  const problem = `Enter a percentage from 1 to ${direction === 'raise' ? 100 : 99}`;
+
+  async function apply() {
+    if (!plan) return;
+    const change = await dispatch(reprice(plan.changes));
+    dispatch(showToast(`${many(change.steps.length, 'price')} changed`, change));
+    props.onClose();
+  }
+
+  const footer = (
+    <>
+      {failure !== undefined && <Notice tone="danger" message={failure} />}
+      <StockProgress />
+      <Button
+        label="Apply"
+        variant="gold"
+        size="large"
+        busy={saving}
+        disabled={!plan || plan.changes.length === 0}
+        onPress={() => save(apply)}
+      />
+    </>
+  );
+  return (
+    <Overlay label={TITLE} onClose={props.onClose}>
+      <Sheet tall title={TITLE} onClose={props.onClose} footer={footer}>
+        <Txt shade="inkSoft">
+          Changes the sell price of the {many(rows.length, 'item')} that the filter and search show.
+        </Txt>
+        <Choices label="Direction" choices={directions} value={direction} onChange={setDirection} />
+        <Field
+          label="Percent"
+          inputMode="decimal"
+          autoFocus
+          maxLength={maxLengths.count}
+          value={text}
+          error={text !== '' && !rate ? problem : undefined}
+          onChangeText={setText}
+        />
+        {!!plan && (
+          <View style={flow.tight}>
+            <FigureLine label="Prices that change" value={figureOf(plan.changes.length)} />
+            <FigureLine label="Stock is priced at" value={money.show(plan.beforeCents)} />
+            <FigureLine total label="Afterwards" value={money.show(plan.afterCents)} />
+            {plan.changes.slice(0, EXAMPLES).map(([id, from, to]) => (
+              <Txt key={id} type="small" shade="inkSoft">
+                {items.get(id)?.name}: {money.show(from)} to {money.show(to)}
+              </Txt>
+            ))}
+          </View>
+        )}
+      </Sheet>
+    </Overlay>
+  );
+}
