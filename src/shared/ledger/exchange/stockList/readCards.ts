@@ -79,7 +79,7 @@ export function* readCards(list: StockList, books: Books, today: DayKey): Steps<
   const [amounts, dates] = [new Set<string>(), new Set<string>()];
   yield* inSlices(list.rows, [0, 0.1], slice => {
     for (const { cells } of slice) {
-      for (const at of moneyColumns) amounts.add(cells[at] ?? '');
+      moneyColumns.forEach(at => amounts.add(cells[at] ?? ''));
       if (dateColumn >= 0) dates.add(cells[dateColumn] ?? '');
     }
   });

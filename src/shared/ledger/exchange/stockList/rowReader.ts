@@ -69,7 +69,8 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
     const at = roles.indexOf(role);
     const remembered = perText(cell => read(cell, header?.[at] ?? ''));
     return (cells: Cells): T | undefined => {
-      const cell = at < 0 ? '' : (cells[at] ?? '');
+      if (at < 0) return undefined;
+      const cell = cells[at] ?? '';
       const value = remembered(cell);
       return value instanceof Fault ? refuse(role, value, cell) : value;
     };
@@ -127,21 +128,25 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
     const title = header?.[at] ?? '';
     return { at, read: perText(source?.verbatim ? cellLine : cell => readVariant(cell, title)) };
   });
+  const joined = perText(parts =>
+    checked([...new Set(parts.split('\n'))].filter(Boolean).join(', ')),
+  );
   const [nameAt, idAt] = [roles.indexOf('name'), roles.indexOf('id')];
   const counted = roles.includes('quantity') || roles.includes('addedQuantity');
 
   function variantOf(cells: Cells, fromCondition: string[]) {
-    const parts: string[] = [];
-    const add = (part: string) => part && !parts.includes(part) && parts.push(part);
-    for (const { at, read } of variantColumns) add(read(cells[at] ?? ''));
-    fromCondition.forEach(add);
-    const variant = checked(parts.join(', '));
-    return variant instanceof Fault ? refuse('variant', variant, parts.join(', ')) : variant;
+    const text = variantColumns
+      .map(({ at, read }) => read(cells[at] ?? ''))
+      .concat(fromCondition)
+      .join('\n');
+    const variant = joined(text);
+    return variant instanceof Fault ? refuse('variant', variant, text) : variant;
   }
 
   /** A total that no longer agrees with the price of one copy is left over from before an edit. */
   function costOf(cells: Cells, copies: number) {
-    const [each, all] = [cost(cells), totalCost(cells)];
+    const each = cost(cells);
+    const all = totalCost(cells);
     if (each === undefined) return all;
     return all !== undefined && Math.abs(all - each * copies) < copies ? all : each * copies;
   }
@@ -155,13 +160,13 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
         ? { reason: 'A total', text: filled }
         : { reason: 'No name', text: filled, faulty: true };
     }
-    if (cells[idAt]) return undefined;
+    if (idAt >= 0 && cells[idAt]) return undefined;
     if (TOTAL.test(text)) return { reason: 'A total', text };
     if (text === header?.[nameAt]) return { reason: 'The header again', text };
     if (counted && cells.every((cell, at) => at === nameAt || cell.trim() === '')) {
       return { reason: 'Only a name, so it is taken for a title', text, faulty: true };
     }
-    if (header && cells.some((cell, at) => at >= header.length && cell.trim() !== '')) {
+    if (header && cells.slice(header.length).some(cell => cell.trim() !== '')) {
       const reason = 'More cells than the header has. Text with a comma needs quotation marks';
       return { reason, text, faulty: true };
     }
@@ -182,7 +187,8 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
       variant: variantOf(cells, grade?.variants ?? []) || undefined,
       condition: grade?.condition ?? 'NM',
     };
-    const [held, more] = [quantity(cells), added(cells)];
+    const held = quantity(cells);
+    const more = added(cells);
     const blank = held === undefined && more === undefined;
     const copies = blank && !source?.blankQuantityIsNone ? 1 : (held ?? 0) + (more ?? 0);
     if (copies < 0) refuse('quantity', badCount, String(copies));

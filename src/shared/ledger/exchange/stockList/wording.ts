@@ -15,7 +15,10 @@ export function cellText(cell: string): string {
   return (/[^ -~]/.test(text) ? text.replace(CONTROLS, '').normalize('NFC') : text).trim();
 }
 
-export const cellLine = (cell: string) => tidyText(cellText(cell));
+/** Words of plain letters with single spaces between, as most cells are. */
+const TIDY = /^[!-&(-~](?: ?[!-~])*$/;
+
+export const cellLine = (cell: string) => (TIDY.test(cell) ? cell : tidyText(cellText(cell)));
 
 /** A card's number, without what a spreadsheet adds when it takes one for an amount. */
 export const readNumber = (cell: string) =>
