@@ -129,6 +129,7 @@ Free sample,NM,1,0,,
       'old Mac lines': clean.replace(/\n/g, '\r'),
       'a title and details': `Cards\n\nName,Sam\nExported;today\n${clean}`,
       'a total and empty rows': `${clean.replace('\n', '\n\n , ,\n')},,,,,\nTotal,,4,41.00,1252.50,\n`,
+      'a header of two lines': clean.replace('Condition', '"Card\ncondition"'),
       'short rows': clean.replace('0,,\n', '0'),
       'any case': clean
         .replace(/^.*/, ' NAME ,condition,QTY.,cost (USD),PRICE $,date')
@@ -198,6 +199,19 @@ Onix,,5
     expect(await read(text)).toMatchObject({ doubtfulDate: '01/02/2026', datesUnread: [3, 4] });
     const told = await read(text, { dateOrder: 'dayFirst' });
     expect([told.doubtfulDate, told.cards[0]]).toEqual([undefined, '1|Mew||||NM|||2026-02-01']);
+  });
+
+  test('a list of names alone keeps their commas, and a title is not taken for its header', async () => {
+    const names = await read('Cards\nMew\nJace, the Mind Sculptor\nAbra\n');
+    expect(names.cards.map(row => row.split('|')[1])).toEqual([
+      'Mew',
+      'Jace, the Mind Sculptor',
+      'Abra',
+    ]);
+    expect((await open('Cards\nKarta;Sztuk\nMew;2\nAbra;1\n')).roles).toEqual([
+      undefined,
+      undefined,
+    ]);
   });
 
   test('with no header, no row is lost, and the seller says which column is which', async () => {

@@ -8,7 +8,7 @@ export interface CostValues {
   total: string;
 }
 
-export const RATE_PROBLEM = 'Enter a percentage from 1 to 100';
+const RATE_PROBLEM = 'Enter a percentage from 1 to 100';
 
 /** The rule in the cost fields, or what is wrong with them. */
 export function costRuleOf(values: CostValues, money: MoneyText): CostRule | { problem: string } {

@@ -21,6 +21,7 @@ export function useListPreview() {
   const dispatch = useAppDispatch();
   const [state, setState] = useState<State>({});
   const turn = useRef(0);
+  const choosing = useRef(false);
   useEffect(
     () => () => {
       turn.current += 1;
@@ -47,7 +48,13 @@ export function useListPreview() {
 
   return {
     ...state,
-    choose: () => read(report => dispatch(chooseList(report))),
+    async choose() {
+      // A second picker would make the first one's file unwanted.
+      if (choosing.current) return;
+      choosing.current = true;
+      await read(report => dispatch(chooseList(report)));
+      choosing.current = false;
+    },
     reread: (list: StockList) => read(report => dispatch(previewList(list, report))),
     close() {
       turn.current += 1;

@@ -10,7 +10,7 @@ import { Button, IconButton } from '../../../design-system/components/Button';
 import { SearchBox } from '../../../design-system/components/SearchBox';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useLedger, useToday } from '../../../hooks/useLedger';
+import { useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -19,9 +19,11 @@ import { listStock, type StockView } from '../../../shared/ledger/reports/invent
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { stockChanged } from '../../../shared/redux/stock/stockSlice';
 import { LongList, type LongListRef } from '../../elements/shell/LongList';
+import { StockProgress } from '../../elements/shell/Progress';
 import { ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';
 import { StockControls } from './StockControls';
 import { StockRow } from './StockRow';
+import { useSettledLedger } from './useSettledLedger';
 
 const unfiltered = { filter: 'all', query: '' } as const;
 
@@ -30,6 +32,7 @@ export function NoStock() {
   const open = useOpenNew();
   return (
     <ScreenScroll>
+      <StockProgress />
       <Blank glyph={Layers} hint="No cards yet — tap Add card">
         <Button label="Add card" glyph={Plus} onPress={open.item} />
         <Button
@@ -45,7 +48,7 @@ export function NoStock() {
 
 export function StockList(props: { selectedId?: string; onOpen: (id: string) => void }) {
   const dispatch = useAppDispatch();
-  const ledger = useLedger();
+  const ledger = useSettledLedger();
   const today = useToday();
   const focused = useIsFocused();
   const { margin } = useLayout();
@@ -59,14 +62,18 @@ export function StockList(props: { selectedId?: string; onOpen: (id: string) => 
   const [markedId, setMarkedId] = useState<string>();
   // A card just saved is brought into view, out from under the filter if need be.
   useEffect(() => {
-    if (!focused || savedId === null || shown !== view) return;
+    if (!focused) return setMarkedId(undefined);
+    if (savedId === null || shown !== view) return;
     const index = rows.findIndex(stock => stock.item.id === savedId);
     if (index < 0 && (view.filter !== 'all' || view.query !== '')) {
       return setView({ ...view, ...unfiltered });
     }
     dispatch(stockChanged({ savedId: null }));
     setMarkedId(savedId);
-    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+    const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
+    // The first row may be cut off, and the last two are behind the toast and the tab bar.
+    const inSight = index > startIndex && index < endIndex - 2;
+    if (index >= 0 && !inSight) list.current?.scrollToIndex({ index, viewPosition: 0.4 });
   }, [dispatch, focused, rows, savedId, shown, view]);
 
   function change(next: StockView) {

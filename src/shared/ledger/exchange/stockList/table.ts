@@ -1,15 +1,15 @@
 import maxBy from 'lodash-es/maxBy';
 import Papa from 'papaparse';
 import { Refusal } from '../../../utils/refusal';
+import { tidyText } from '../../../utils/text';
 import { headerScore } from './columns';
 
-export const MAX_LIST_ROWS = 100_000;
+const MAX_LIST_ROWS = 100_000;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far down titles and export details may push the header. */
-const HEADER_WITHIN = 30;
+const HEADER_WITHIN = { rows: 30, chars: 16_000 };
 const MAX_ROW_CHARS = 1_000_000;
-const MAX_HEADER_CHARS = 5_000;
 
 export interface ListRow {
   /** Where it starts in the file, from 1. */
@@ -24,6 +24,8 @@ export interface ListTable {
   rows: ListRow[];
 }
 
+const isFilled = (cell: string) => cell.trim() !== '';
+
 const withUnixLines = (text: string) => text.replace(/\r\n?/g, '\n');
 
 /** Papa Parse takes a quote for text unless it is the first character of its cell. */
@@ -33,25 +35,33 @@ function withQuotesFirst(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
-/** The delimiter and line that give the best header. Title rows defeat Papa Parse's own guess. */
-function findLayout(start: string) {
-  const lines = start.split('\n', HEADER_WITHIN).map(line => line.slice(0, MAX_HEADER_CHARS));
-  const readings = lines.flatMap((line, at) =>
-    DELIMITERS.map(delimiter => {
-      const { data } = Papa.parse<string[]>(withQuotesFirst(line, delimiter), { delimiter });
-      const cells = data[0] ?? [];
-      return { delimiter, above: at, width: cells.length, score: headerScore(cells) };
+/** The delimiter and row that give the best header. Title rows defeat Papa Parse's own guess. */
+function findLayout(text: string) {
+  const start = text.slice(0, HEADER_WITHIN.chars);
+  const tables = DELIMITERS.map(delimiter => {
+    const config = { delimiter, newline: '\n', preview: HEADER_WITHIN.rows } as const;
+    const { data } = Papa.parse<string[]>(withQuotesFirst(start, delimiter), config);
+    const split = data.filter(cells => cells.length > 1).length;
+    return { delimiter, rows: data, isWide: split > data.length / 3 };
+  });
+  // One cell alone is a title above a table, but the header of a list of names, commas and all.
+  const narrow = !tables.some(table => table.isWide);
+  const readings = tables.flatMap(({ delimiter, rows }) =>
+    rows.map((cells, above) => {
+      const score = cells.length > 1 || narrow ? headerScore(cells) : 0;
+      return { delimiter, above, score, width: cells.length };
     }),
   );
-  const best = maxBy(readings, ({ score, width }) => score * MAX_HEADER_CHARS + width);
-  const headed = !!best?.score;
-  return { delimiter: best?.delimiter ?? ',', headed, above: headed ? best.above : 0 };
+  const best = maxBy(readings, ({ score, width }) => score * HEADER_WITHIN.chars + width);
+  if (!best?.score)
+    return { delimiter: narrow ? '\t' : (best?.delimiter ?? ','), above: undefined };
+  return { delimiter: best.width > 1 ? best.delimiter : '\t', above: best.above };
 }
 
 /** Whether a file that starts like this has the header of a list of cards. */
 export function looksLikeStockList(start: string): boolean {
   const text = withUnixLines(start).replace(/^(?:\ufeff|\xef\xbb\xbf)/, '');
-  return !/^\s*[{[]/.test(text) && findLayout(text).headed;
+  return !/^\s*[{[]/.test(text) && findLayout(text).above !== undefined;
 }
 
 function linesIn(text: string, from: number, to: number): number {
@@ -72,6 +82,7 @@ export class TableReader {
   /** A row that the last piece left unfinished, and its line. */
   private pending = '';
   private line = 1;
+  private rowsSeen = 0;
 
   /** Takes whole lines, and never half of a CR LF. */
   feed(piece: string, last: boolean): void {
@@ -79,9 +90,6 @@ export class TableReader {
     if (!this.layout) {
       text = text.replace(/^\ufeff/, '');
       this.layout = findLayout(text);
-      for (; this.line <= this.layout.above; this.line += 1) {
-        text = text.slice(text.indexOf('\n') + 1);
-      }
     }
     const { delimiter } = this.layout;
     text = withQuotesFirst(text, delimiter);
@@ -110,9 +118,10 @@ export class TableReader {
 
   private take(cells: string[]) {
     const { table } = this;
-    if (cells.every(cell => cell.trim() === '')) return;
-    if (this.layout?.headed && !table.header) table.header = cells.map(cell => cell.trim());
-    else table.rows.push({ line: this.line, cells });
+    const belowHeader = this.rowsSeen - (this.layout?.above ?? -1);
+    this.rowsSeen += 1;
+    if (belowHeader === 0) table.header = cells.map(tidyText);
+    else if (belowHeader > 0 && cells.some(isFilled)) table.rows.push({ line: this.line, cells });
     if (table.rows.length > MAX_LIST_ROWS) {
       throw new Refusal('This list has over 100,000 rows. Split it, and import each part');
     }
