@@ -18,7 +18,7 @@ export interface StockView {
 
 const keyed = perObject((item: InventoryItem) => ({ item, key: foldText(item.name) }));
 
-const searchKeyOf = perObject((item: InventoryItem) =>
+export const searchKeyOf = perObject((item: InventoryItem) =>
   searchKey(item.name, item.setName, item.number, item.variant, item.notes),
 );
 
