@@ -3,9 +3,12 @@
 /* eslint-disable no-bitwise */
 const { imul } = Math;
 
+const BYTES = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+
 function hexOf(lane: number): string {
   const mixed = imul(lane ^ (lane >>> 16), 0x2c1b3c6d);
-  return ((mixed ^ (mixed >>> 15)) >>> 0).toString(16).padStart(8, '0');
+  const bits = mixed ^ (mixed >>> 15);
+  return `${BYTES[bits >>> 24]}${BYTES[(bits >>> 16) & 255]}${BYTES[(bits >>> 8) & 255]}${BYTES[bits & 255]}`;
 }
 
 /**

@@ -3,7 +3,7 @@ import type { Ledger } from '../model/ledger';
 import type { StoredRecord } from '../model/records';
 import type { Moment } from '../model/stamps';
 
-export const RECORDS_PER_SLICE = 500;
+export const RECORDS_PER_SLICE = 1000;
 
 /** One atomic part of a change to many cards. A sale can be stored between two of them. */
 export type Slice = (ledger: Ledger, moment: Moment) => StoredRecord[];

@@ -52,37 +52,37 @@ test('on the free plan a list goes in whole or not at all, and its prices can al
 
 test('a sale is stored in the middle of an import, and a second Apply is refused', async () => {
   const app = await premiumDevice();
-  const preview = await choose(app, manaBoxList(1600));
+  const preview = await choose(app, manaBoxList(3100));
   const importing = app.dispatch(applyList(preview, choices));
   await expect(app.dispatch(applyList(preview, choices))).rejects.toThrow('yet to finish');
   await new Promise<void>(resolve => app.subscribe(() => rowsOf(app).length > 0 && resolve()));
   await app.dispatch(storeTransaction(new Shop().input('sale', 500)));
-  expect(rowsOf(app).length).toBeLessThan(1600);
+  expect(rowsOf(app).length).toBeLessThan(3100);
   await importing;
-  expect(rowsOf(await openDevice())).toHaveLength(1600);
+  expect(rowsOf(await openDevice())).toHaveLength(3100);
 });
 
 test('an import that fills the disk says so, and Apply finishes it', async () => {
   const app = await premiumDevice();
-  const preview = await choose(app, manaBoxList(1100));
-  phone.freeBytes = 600_000;
+  const preview = await choose(app, manaBoxList(1400));
+  phone.freeBytes = 1_000_000;
   await expect(app.dispatch(applyList(preview, choices))).rejects.toThrow('stopped part-way');
   phone.freeBytes = Infinity;
   await app.dispatch(applyList(preview, choices));
-  expect(rowsOf(app)).toHaveLength(1100);
+  expect(rowsOf(app)).toHaveLength(1400);
   await app.dispatch(undoImport());
   expect(rowsOf(await openDevice())).toEqual([]);
 });
 
 test('an import that the app died in is shown as such at the next launch, and can be undone', async () => {
   const dying = await premiumDevice();
-  const preview = await choose(dying, manaBoxList(1100));
-  phone.stepsUntilKill = 600_000;
+  const preview = await choose(dying, manaBoxList(1400));
+  phone.stepsUntilKill = 1_000_000;
   await expect(dying.dispatch(applyList(preview, choices))).rejects.toThrow();
   phone.relaunch();
   const app = await openDevice();
   await app.dispatch(recallImport());
-  expect([rowsOf(app).length, app.getState().stock.lastImport?.finished]).toEqual([500, false]);
+  expect([rowsOf(app).length, app.getState().stock.lastImport?.finished]).toEqual([1000, false]);
   await app.dispatch(undoImport());
   await app.dispatch(recallImport());
   expect([rowsOf(app), app.getState().stock.lastImport]).toEqual([[], null]);

@@ -23,12 +23,12 @@ export function recognise(header: readonly string[]): { roles: Roles; source?: S
   const keys = header.map(headerKey);
   const source = sources.find(({ marks }) => marks.every(mark => keys.includes(mark)));
   const roles: (Role | undefined)[] = keys.map(() => undefined);
-  const columnOf = (wanted: string) =>
-    keys.findIndex((key, at) => key === wanted && !roles[at] && !source?.ignored?.includes(key));
+  const free = new Set(keys.filter(key => !source?.ignored?.includes(key)));
   for (const [role, headers] of roleHeaders) {
-    if (roles.includes(role)) continue;
-    const column = headers.map(columnOf).find(at => at >= 0);
-    if (column !== undefined) roles[column] = role;
+    const key = roles.includes(role) ? undefined : headers.find(wanted => free.has(wanted));
+    if (key === undefined) continue;
+    free.delete(key);
+    roles[keys.indexOf(key)] = role;
   }
   return {
     source,

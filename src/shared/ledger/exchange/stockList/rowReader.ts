@@ -60,14 +60,17 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
   /** The first fault of the row being read. */
   let skip: Skip | undefined;
 
+  const titleOf = (role: Role) => header?.[roles.indexOf(role)] ?? '';
+
   function refuse(role: Role, { reason, foreign }: Fault, text: string): undefined {
     const subject = roleLabels[role];
     skip ??= { reason: `${subject} ${reason}`, text: text.trim(), faulty: true, foreign };
   }
 
-  function column<T>(role: Role, read: (cell: string, title: string) => T | Fault) {
+  function column<T>(role: Role, read: (cell: string) => T | Fault) {
     const at = roles.indexOf(role);
-    const remembered = perText(cell => read(cell, header?.[at] ?? ''));
+    // Few names repeat.
+    const remembered = role === 'name' ? read : perText(read);
     return (cells: Cells): T | undefined => {
       if (at < 0) return undefined;
       const cell = cells[at] ?? '';
@@ -88,12 +91,14 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
 
   function money(role: Role, zeroIsNone: boolean | undefined) {
     const most = bounds.maxCents * (role === 'totalCost' ? bounds.maxCards : 1);
-    const amount = column(role, (cell, title) => {
+    const named = currencyIn(titleOf(role)) ?? source?.currency;
+    const foreign = currencyFault(named, books);
+    const amount = column(role, cell => {
       const cents = readAmount(cell, books, rules.decimalMark);
       if (typeof cents !== 'number') return cents;
       if (cents === 0) return zeroIsNone ? undefined : 0;
       if (cents > most) return new Fault('is more than the app can hold');
-      return currencyFault(currencyIn(title) ?? source?.currency, books) ?? cents;
+      return foreign ?? cents;
     });
     return (cells: Cells) => {
       const cents = amount(cells);
@@ -103,10 +108,8 @@ export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | S
   }
 
   const name = column('name', cell => checked(cellLine(cell)));
-  const set = column('set', (cell, title) => {
-    const isCode = source?.setIsCode || headerKey(title).endsWith('code');
-    return checked(isCode ? cellLine(cell).toUpperCase() : cellLine(cell));
-  });
+  const isCode = source?.setIsCode || headerKey(titleOf('set')).endsWith('code');
+  const set = column('set', cell => checked(cellLine(isCode ? cell.toUpperCase() : cell)));
   const number = column('number', cell => checked(readNumber(cell)));
   const condition = column('condition', cell => readCondition(cell, source));
   const quantity = column('quantity', readCount);
