@@ -12,7 +12,7 @@ import {
 } from '../../ledger/exchange/stockList/readCards';
 import { planUndo } from '../../ledger/exchange/stockList/undoImport';
 import { newId } from '../../services/ids';
-import { paced, type Report } from '../../services/pace';
+import { paced, within, type Report } from '../../services/pace';
 import { lastImport } from '../../services/storage/lastImport';
 import { readStockList } from '../../services/sync/readStockList';
 import { transfer } from '../../services/sync/transfer';
@@ -37,13 +37,13 @@ export const previewList =
     await dispatch(needEverything());
     const books = { ...selectMoney(getState()), code: getState().records.currency.code };
     const steps = readCards(list, books, selectToday(getState()));
-    const reading = await paced(steps, part => report(part / 2));
+    const reading = await paced(steps, within(report, 0, 0.5));
     const matching = matchList(selectLedger(getState()), reading.cards);
     return {
       id: newId(),
       list,
       reading,
-      match: await paced(matching, part => report((1 + part) / 2)),
+      match: await paced(matching, within(report, 0.5, 1)),
     };
   };
 
@@ -54,8 +54,8 @@ export const chooseList =
     // A browser opens its picker only straight after a tap, so nothing is awaited before it.
     const file = await transfer.pick();
     if (!file) return null;
-    const list = await readStockList(file, part => report(part / 3)).finally(file.close);
-    return dispatch(previewList(list, part => report((1 + 2 * part) / 3)));
+    const list = await readStockList(file, within(report, 0, 0.3)).finally(file.close);
+    return dispatch(previewList(list, within(report, 0.3, 1)));
   };
 
 const remembered = ({ at, added, prices, recounted, costed }: ImportReceipt, finished: boolean) =>

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type StockTask = 'import' | 'undo' | 'reprice' | 'share';
 
 /** The last list imported, while it can be undone. */
-export interface LastImport {
+interface LastImport {
   at: string;
   finished: boolean;
   added: number;

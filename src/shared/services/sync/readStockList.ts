@@ -3,11 +3,11 @@ import { TableReader } from '../../ledger/exchange/stockList/table';
 import { Refusal } from '../../utils/refusal';
 import { textOfUtf8 } from '../../utils/utf8';
 import { pacer, type Report } from '../pace';
+import { streamOf } from './byteStream';
 import { MEGABYTE } from './sizeLimit';
 import type { PickedFile } from './transfer.types';
 
 const MAX_LIST_MB = 64;
-const READ_BYTES = 128 * 1024;
 const SAVE_AS_CSV = 'Open it in your spreadsheet app and save it as “CSV UTF-8”';
 
 /** Files that sellers choose by mistake, by their first bytes. */
@@ -40,10 +40,10 @@ export async function readStockList(file: PickedFile, report: Report): Promise<S
   const reader = new TableReader();
   const pause = pacer(report);
   let rest = '';
-  for (let position = 0; position < file.size;) {
+  let position = 0;
+  const stream = streamOf(file);
+  for (let piece = await stream.next(); piece !== null; piece = await stream.next()) {
     await pause(position / file.size);
-    const piece = await file.read(position, Math.min(READ_BYTES, file.size - position));
-    if (piece === '') break;
     const other = position === 0 && otherFiles.find(([start]) => start.test(piece));
     if (other) throw new Refusal(other[1]);
     position += piece.length;

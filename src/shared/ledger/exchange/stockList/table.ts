@@ -11,7 +11,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = { rows: 30, chars: 16_000 };
 const MAX_ROW_CHARS = 1_000_000;
 
-export interface ListRow {
+interface ListRow {
   /** Where it starts in the file, from 1. */
   line: number;
   cells: string[];
