@@ -16,7 +16,7 @@ export function Progress({ doing, fraction }: { doing: string; fraction: number 
 
 const doing: Record<StockTask, string> = {
   import: 'Importing cards',
-  undo: 'Undoing the import',
+  undo: 'Undoing',
   reprice: 'Changing prices',
   share: 'Writing the list',
 };
