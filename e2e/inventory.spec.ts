@@ -58,7 +58,7 @@ test('a collection is in stock in five taps, sells at its cost, and goes in only
   await field(page, 'Search inventory').fill('foil 138 krenko');
   await expect(card(page, 'Krenko')).toContainText('Foil, German · #138 · Magic 2013');
   await field(page, 'Search inventory').fill('mace');
-  await expect(card(page, '+2 Mace')).toContainText('Profit unknown');
+  await expect(card(page, '+2 Mace')).toContainText('profit unknown');
   await expect(figure(page, 'Potential profit', 'unknown')).toBeVisible();
   await openTab(page, 'Sell');
   await button(page, 'Complete Sale').click();

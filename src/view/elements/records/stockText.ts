@@ -24,7 +24,6 @@ export function stockFlags(stock: Stock, today: DayKey): Flag[] {
     [left === 0, goneText(stock), 'gold'],
     [staleOn(today)(stock), 'Stale', 'warning'],
     [oversold > 0, `Oversold by ${oversold}`, 'danger'],
-    [stock.costUnknown, 'cost unknown', 'warning'],
   ];
   return flags.filter(([shown]) => shown).map(([, text, tone]) => ({ text, tone }));
 }

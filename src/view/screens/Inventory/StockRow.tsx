@@ -15,7 +15,7 @@ interface Props {
 }
 
 function costAndProfit({ costUnknown, buyCents, left, potentialCents }: Stock, money: MoneyText) {
-  if (costUnknown) return left > 0 ? 'Profit unknown' : undefined;
+  if (costUnknown) return left > 0 ? 'cost unknown\nprofit unknown' : 'cost unknown';
   const buy = `Buy ${money.show(buyCents)}`;
   return left > 0 ? `${buy}\n${money.show(potentialCents)} potential` : buy;
 }
