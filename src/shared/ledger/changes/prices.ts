@@ -3,8 +3,8 @@ import sumBy from 'lodash-es/sumBy';
 import { bounds } from '../../utils/bounds';
 import { share } from '../../utils/money';
 import type { Stock } from '../costing/stock';
-import { isLive } from '../model/records';
-import { revised } from '../model/stamps';
+import { isLive, type InventoryItem } from '../model/records';
+import { revised, type Moment } from '../model/stamps';
 import { slicesOf } from './slices';
 
 /** So many percent of an amount. A rate has at most one decimal. */
@@ -14,12 +14,15 @@ export type PriceChange = [itemId: string, fromCents: number, toCents: number];
 
 export const reversed = ([id, from, to]: PriceChange): PriceChange => [id, to, from];
 
+const withPrice = (item: InventoryItem, sellCents: number, moment: Moment) =>
+  revised(item, { sellCents }, moment);
+
 /** New sell prices, for the cards that still have the old ones. */
-export const priceSlices = (changes: readonly PriceChange[]) =>
+export const priceSlices = (changes: readonly PriceChange[], priced = withPrice) =>
   slicesOf(changes, (ledger, [id, from, sellCents], moment) => {
     const item = ledger.items.get(id);
     if (!item || !isLive(item) || item.sellCents !== from) return [];
-    return [['inventory', revised(item, { sellCents }, moment)]];
+    return [['inventory', priced(item, sellCents, moment)]];
   });
 
 /** What moving these cards' prices by so many percent would do. No price falls to zero. */

@@ -226,6 +226,22 @@ describe('two phones that import one list, work apart and sync', () => {
     ]);
   });
 
+  test('take the later list’s prices, which undo no edit, delete or cost of the other', () => {
+    importList(a, both);
+    sync(a, b);
+    importList(a, list('Abra,3,6,2', 'Zubat,1,1,1'));
+    a.editItem(card(a, 'onix'), { name: 'Onix (holo)' });
+    a.removeItem(card(a, 'mew'));
+    importList(b, list('Zubat,1,1'));
+    importList(b, list('Abra,3,7,2', 'Mew,1,8,4', 'Onix,2,4,1', 'Zubat,1,2'));
+    sync(a, b);
+    expect(shelf(a)).toEqual([
+      'Abra: 3 at 700 for 600',
+      'Onix (holo): 2 at 300 for 200',
+      'Zubat: 1 at 100 for 100',
+    ]);
+  });
+
   test('bring back no sale by both applying a changed count', () => {
     importList(a, both);
     sync(a, b);

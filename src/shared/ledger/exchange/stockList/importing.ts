@@ -7,6 +7,7 @@ import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem, type StoredRecord } from '../../model/records';
 import { stamp, type Moment } from '../../model/stamps';
 import { costOfEach, costsGained, costsOfAdditions, type CostRule } from './costs';
+import { instant, justAfter, newItemStamp, replacing, withListPrice } from './importStamps';
 import type { Addition, ListMatch, Recount } from './match';
 
 export interface ImportChoices {
@@ -25,21 +26,6 @@ export interface ImportReceipt {
   /** The items that were recounted or given a cost. */
   recounted: string[];
   costed: string[];
-}
-
-export const instant = (time: number) => new Date(time).toISOString();
-export const justAfter = (time: string) => instant(Date.parse(time) + 1);
-
-const MIRRORS = { costed: Date.UTC(2020, 0), uncosted: Date.UTC(2010, 0) };
-
-/**
- * Two phones that import one list make the same items, and the merge keeps the newer copy whole.
- * So a new item is stamped as far before a mirror date as the import is after it: any edit or
- * delete beats it, then a copy with a cost, then the earlier import, whose count the sales are from.
- */
-function importStamp(now: number, costed: boolean): string {
-  const mirror = costed ? MIRRORS.costed : MIRRORS.uncosted;
-  return instant(mirror - Math.abs(now - mirror) / 2);
 }
 
 export const changeId = (importId: string, itemId: string, kind: 'recount' | 'price') =>
@@ -63,7 +49,7 @@ export function planImport(
   { id: importId, now, today }: { id: string; now: number; today: DayKey },
 ): { receipt: ImportReceipt; slices: Slice[] } {
   const at = instant(now);
-  const stamps = [importStamp(now, false), importStamp(now, true)] as const;
+  const stamps = [newItemStamp(now, false), newItemStamp(now, true)] as const;
   const costOf = costsOfAdditions(match, choices.costRule);
   const prices = choices.updatePrices ? match.prices : [];
   const recounts = choices.recount ? match.recounts : [];
@@ -80,7 +66,7 @@ export function planImport(
     const item: InventoryItem = {
       id,
       createdAt: at,
-      updatedAt: held && held.updatedAt >= updatedAt ? justAfter(held.updatedAt) : updatedAt,
+      updatedAt: replacing(held, updatedAt),
       deletedAt: null,
       deviceId,
       name: card.name,
@@ -127,7 +113,7 @@ export function planImport(
       }
       return records;
     }),
-    ...priceSlices(prices),
+    ...priceSlices(prices, withListPrice),
     ...slicesOf(recounts, (_, recount, moment) => [recounted(recount, moment)]),
     ...slicesOf(costs, (ledger, cost, moment) => {
       const item = ledger.items.get(cost.itemId);

@@ -4,7 +4,8 @@ import { eventsOf } from '../../costing/moves';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem, type StoredRecord } from '../../model/records';
 import { tombstone } from '../../model/stamps';
-import { changeId, instant, justAfter, type ImportReceipt } from './importing';
+import { changeId, type ImportReceipt } from './importing';
+import { instant, justAfter, withListPrice } from './importStamps';
 
 /**
  * Takes an import back, but for its cards that have since been sold or counted. A tombstone is
@@ -22,7 +23,7 @@ export function planUndo(ledger: Ledger, receipt: ImportReceipt) {
   const slices = [
     ...changesOf('price', receipt.costed),
     ...changesOf('recount', receipt.recounted),
-    ...priceSlices(receipt.prices.map(reversed)),
+    ...priceSlices(receipt.prices.map(reversed), withListPrice),
     ...slicesOf(items, (now, { id }, moment): StoredRecord[] => {
       const item = now.items.get(id);
       if (!item || !isLive(item) || !unused(now, item)) return [];
