@@ -61,20 +61,24 @@ export function withRow(rows: readonly CardRow[], index: number, patch: Partial<
   return dropRightWhile(next, row => isEqual(row, blankRow));
 }
 
-let lastPacked = { text: '[]', rows: [] as readonly CardRow[] };
+/** A change reads the list as it was and as it is, and Sell may read some that are on hold. */
+const LISTS_KEPT = 4;
+let recent: { text: string; rows: readonly CardRow[] }[] = [];
+
+function remembered(text: string, rows: readonly CardRow[]) {
+  const list = { text, rows };
+  recent = [list, ...recent].slice(0, LISTS_KEPT);
+  return list;
+}
 
 /**
  * A form holds its rows as one string, because react-hook-form copies every value deeply on each
- * key. The latest list unpacks to the very same objects, so a key reads and draws only its own row.
+ * key. A recent list unpacks to the very same objects, so a key reads and draws only its own row.
  */
-export function packRows(rows: readonly CardRow[]): string {
-  lastPacked = { text: JSON.stringify(rows), rows };
-  return lastPacked.text;
-}
+export const packRows = (rows: readonly CardRow[]) => remembered(JSON.stringify(rows), rows).text;
 
 export function unpackRows(text: string): readonly CardRow[] {
-  if (text !== lastPacked.text) lastPacked = { text, rows: JSON.parse(text) as CardRow[] };
-  return lastPacked.rows;
+  return (recent.find(list => list.text === text) ?? remembered(text, JSON.parse(text))).rows;
 }
 
 export const isPriced = (row: CardRow) => row.value.trim() !== '' || row.cost.trim() !== '';

@@ -105,3 +105,14 @@ test('a name typed on the sheet after the pricing is not left out of stock', () 
   expect(rowsOf(sheet.values).map(row => row.name)).toEqual(['Mew', 'Eevee']);
   expect(sheet.input.cardCount).toBe(2);
 });
+
+test('a key reads only its own row, however long the list is', () => {
+  const names = Array.from({ length: 500 }, (_, at) => `Card ${at}`);
+  const sheet = new Sheet('buyin').change({ names }).rate(70);
+  names.forEach((_, at) => sheet.row(at, { value: '10' }));
+  const read = jest.spyOn(money, 'read');
+  sheet.row(250, { value: '104' }).row(250, { value: '1045' });
+  expect(read.mock.calls).toEqual([['104'], ['1045']]);
+  read.mockRestore();
+  expect(sheet.values.amount).toBe('4224.50');
+});

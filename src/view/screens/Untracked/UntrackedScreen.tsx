@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Layers from 'lucide-react-native/icons/layers';
 import { useMemo } from 'react';
@@ -19,6 +18,7 @@ import { costToPlace } from '../../../shared/ledger/costing/profit';
 import { kindLabels } from '../../../shared/ledger/model/records';
 import { untrackedIn, type UntrackedDeal } from '../../../shared/ledger/reports/untracked';
 import { kindLooks, titleOf } from '../../elements/records/transactionText';
+import { LongList } from '../../elements/shell/LongList';
 import { Screen, useScrollPadding } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 
@@ -97,11 +97,10 @@ export function UntrackedScreen({ route, navigation }: ScreenProps<'Untracked'>)
       title="Untracked stock"
       subtitle={from === to ? dates.long(from) : `${dates.short(from)} to ${dates.short(to)}`}
     >
-      <FlashList
+      <LongList
         data={complete ? deals : []}
         keyExtractor={({ deal }) => deal.id}
         contentContainerStyle={useScrollPadding()}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={(complete && summary) || null}
         ListEmptyComponent={complete ? nothing : <WaitingNotice />}
         renderItem={({ item }) => <DealCard {...item} />}
