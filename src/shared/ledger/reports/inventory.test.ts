@@ -37,9 +37,23 @@ describe('the list', () => {
     expect(namesOf(rows(view))).toEqual(names);
   });
 
+  test('search looks in the set, number, variant and notes, and an unknown profit sorts last', () => {
+    const details = { setName: 'Base Set', number: '4/102', variant: 'PSA 9', notes: 'top case' };
+    shop.addItem({ name: 'Charizard', ...details, buyCents: null, sellCents: 99_000 });
+    const query = 'case psa 4/102 base';
+    expect(namesOf(rows({ query }))).toEqual(['Charizard']);
+    expect(namesOf(suggestStock(shop.ledger, query))).toEqual(['Charizard']);
+    expect(namesOf(rows({ sort: 'profit' })).at(-1)).toBe('Charizard');
+  });
+
   test('totals count only the units left', () => {
     expect(rows({ query: 'zapdos' })[0].potentialCents).toBe(3000);
-    expect(stockTotals(rows())).toEqual({ units: 4, costCents: 4000, potentialCents: 10400 });
+    expect(stockTotals(rows())).toEqual({
+      units: 4,
+      uncostedUnits: 0,
+      costCents: 4000,
+      potentialCents: 10400,
+    });
   });
 });
 

@@ -8,9 +8,9 @@ import { saveRefund, type RefundInput } from '../../ledger/changes/refunds';
 import { saveTransaction, type TransactionInput } from '../../ledger/changes/transactions';
 import { findTransaction } from '../../ledger/model/lookup';
 import type { StoredRecord } from '../../ledger/model/records';
-import { pacer } from '../../services/pace';
 import { Refusal } from '../../utils/refusal';
 import { hideToast, showProblem, showToast } from '../session/toastSlice';
+import { stockWork } from '../stock/stockWork';
 import type { Thunk } from '../store';
 import { commit, commitWithStock, LimitReached, momentOf, needEverything } from './commit';
 import { selectLedger, selectMoney } from './selectors';
@@ -84,13 +84,15 @@ export const undo =
   async dispatch => {
     dispatch(hideToast());
     const done: Change[] = [];
-    const pause = pacer(() => {});
-    try {
-      for (const steps of chunk(change.steps, STEPS_PER_UNDO)) {
-        if (done.length > 0) await pause(0);
-        const part = new Change(steps);
+    const parts = chunk(change.steps, STEPS_PER_UNDO).map(steps => new Change(steps));
+    async function undoParts(pause?: (fraction: number) => Promise<void>) {
+      for (const part of parts) {
+        await pause?.(done.length / parts.length);
         done.push(await dispatch(commit((ledger, moment) => undoChange(ledger, part, moment))));
       }
+    }
+    try {
+      await (parts.length > 1 ? dispatch(stockWork('undo', undoParts)) : undoParts());
       dispatch(showToast(redoing ? 'Redone' : 'Undone', Change.of(done), !redoing));
     } catch (error) {
       dispatch(showProblem(undoFailure(error)));
