@@ -37,7 +37,9 @@ export function NeedsCostScreen({ route, navigation }: ScreenProps<'NeedsCost'>)
   const open = useMemo(() => withUncostedCards(ledger, sales), [ledger, sales]);
   const ticked = open.filter(sale => tickedIds.has(sale.id));
   const chosen = (ticked.length > 0 ? ticked : open).slice(0, MOST_AT_ONCE);
-  const which = ticked.length > 0 ? 'ticked' : chosen.length < open.length ? 'newest' : null;
+  const share =
+    chosen.length < sales.length ? `${chosen.length} of ${sales.length}` : `all ${sales.length}`;
+  const which = ticked.length > 0 ? `${chosen.length} ticked` : share;
 
   const tick = useCallback(
     (id: string) =>
@@ -65,7 +67,7 @@ export function NeedsCostScreen({ route, navigation }: ScreenProps<'NeedsCost'>)
             {`${counted(sales.length, 'sale')}, ${money.show(revenueCents)}. Tap the card that was sold, or:`}
           </Txt>
           <Button
-            label={`Cost as % of price: ${which ? `${chosen.length} ${which}` : `all ${chosen.length}`}`}
+            label={`Cost as % of price: ${which}`}
             variant="outline"
             size="small"
             disabled={chosen.length === 0}

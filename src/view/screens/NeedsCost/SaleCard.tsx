@@ -81,7 +81,7 @@ export const SaleCard = memo(function Sale({ sale, dated, ticked, onTick }: Prop
         </Txt>
       )}
       {photos.length > 0 && (
-        <ScrollView horizontal contentContainerStyle={flow.row}>
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={flow.row}>
           {photos.map((photo, at) => (
             <PhotoTile
               key={photo.id}

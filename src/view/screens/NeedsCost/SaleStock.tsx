@@ -63,7 +63,7 @@ export function SaleStock({ sale }: { sale: Order }) {
       <View style={flow.row}>
         <View style={flow.fill}>
           <StockChips
-            chips={[...linked, ...offered.slice(0, MOST_CHIPS).map(({ item }) => ({ item }))]}
+            chips={[...offered.slice(0, MOST_CHIPS).map(({ item }) => ({ item })), ...linked]}
             all={cut ? { count: likely.length, onPress: () => setBrowsing('likely') } : undefined}
             hint="No card in stock has this price"
             onPick={link}
