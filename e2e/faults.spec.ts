@@ -1,7 +1,9 @@
 import { expect, test } from '@playwright/test';
+import { join } from 'node:path';
 import { generateRecords } from '../test/generate';
 import { button, dayKey, field, openApp, openTab, ring, rows, screen } from './support/app';
 import { failReads } from './support/faults';
+import { storeValue } from './support/photos';
 import { seedStorage } from './support/seed';
 
 const threeDays = () => generateRecords({ orders: 3, ordersPerDay: 1, today: dayKey() });
@@ -37,9 +39,39 @@ test('a store that cannot be opened offers Retry', async ({ page }) => {
 });
 
 test('records of a newer version are refused, not damaged', async ({ page }) => {
-  await seedStorage(page, { files: { 'header.jsonl': '\n{"format":2}' } });
+  await seedStorage(page, { files: { 'header.jsonl': '\n{"format":3}' } });
   await page.goto('/');
   await expect(screen(page)).toContainText('saved by a newer version');
+});
+
+test('torn settings and a torn header: the seller is told, and asked for the currency', async ({
+  page,
+}) => {
+  const [[, sale]] = threeDays();
+  const entries = [['orders', { ...sale, totalCents: 4500 }]];
+  await seedStorage(page, { entries, files: { 'header.jsonl': '\n{"format":1,"curr' } });
+  await storeValue(page, 'draft', '{"route":{"na');
+  await page.goto('/');
+  await expect(page.getByRole('heading')).toHaveText('Which currency are your books in?');
+  await field(page, 'Currency code').fill('jpy ');
+  await expect(screen(page)).toContainText('will look like ¥4,500');
+  await button(page, 'Open my records').click();
+  await expect(page.getByTestId('today-revenue')).toHaveText('¥4,500');
+  await expect(page.getByRole('alert')).toContainText('The form that was open was damaged');
+
+  await storeValue(page, 'settings', '{"appearance":"sys');
+  await page.reload();
+  await expect(page.getByTestId('today-revenue')).toHaveText('¥4,500');
+  await expect(page.getByRole('alert')).toContainText('The stored settings were damaged');
+});
+
+test('over plain HTTP the app says that it needs HTTPS', async ({ page }) => {
+  await page.route('**/*', route => {
+    const file = new URL(route.request().url()).pathname.replace(/\/$/, '/index.html');
+    return route.fulfill({ path: join(__dirname, '../dist/web', file) });
+  });
+  await page.goto('http://shop.test/');
+  await expect(screen(page)).toContainText('only over HTTPS');
 });
 
 test('damaged lines are reported, and the records around them open', async ({ page }) => {

@@ -20,6 +20,7 @@ import {
   imageFile,
   pictureIn,
   storedFiles,
+  storeValue,
   thumbnails,
   viewer,
   withCamera,
@@ -70,7 +71,12 @@ test('stores real files upright and at most 2,048 px, and names the ones that fa
     /^notes\.jpg was not added/,
   ]);
   await expect(thumbnails(sheet(page))).toHaveCount(3);
+  await expect(sheet(page).getByRole('alert').last()).toBeInViewport({ ratio: 1 });
   await done(page);
+  for (const name of ['torn', 'notes']) {
+    await expect(screen(page).getByText(`${name}.jpg was not added`)).toBeVisible();
+    await button(page, 'Dismiss').first().click();
+  }
 
   await rows(page).first().click();
   expect(await pictureIn(thumbnails(page).first())).toMatchObject({ width: 400, height: 300 });
@@ -93,6 +99,7 @@ test('acceptance 11: a denied camera says so, and the sale still saves', async (
   await startSale(page);
   await button(page, 'Camera').click();
   await expect(sheet(page).getByRole('alert')).toContainText('Camera access is off');
+  await expect(button(page, 'Open Settings')).toBeInViewport({ ratio: 1 });
   await button(page, 'Open Settings').click();
   await expect(sheet(page).getByRole('alert')).toContainText('set Camera to Allow');
   await done(page);
@@ -222,6 +229,9 @@ test('changes in Edit wait for Done, and those on Record detail do not', async (
   ] as const) {
     await button(page, 'Edit').click();
     await button(sheet(page), 'Remove photo 1').click();
+    await button(sheet(page), 'Undo').click();
+    await expect(thumbnails(sheet(page))).toHaveCount(2);
+    await button(sheet(page), 'Remove photo 1').click();
     await expect(thumbnails(sheet(page))).toHaveCount(1);
     for (const name of finish) await button(page, name).click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -232,8 +242,10 @@ test('changes in Edit wait for Done, and those on Record detail do not', async (
   await button(page, 'Remove photo 1').click();
   await button(sheet(page), 'Remove').click();
   await expect(thumbnails(page)).toHaveCount(1);
+  await button(page, 'Undo').click();
+  await expect(thumbnails(page)).toHaveCount(2);
   await button(page, 'Back').click();
-  await expect(rows(page).first()).toHaveAccessibleName(/1 photo$/);
+  await expect(rows(page).first()).toHaveAccessibleName(/2 photos$/);
 });
 
 test('an inventory card takes a photo, and its row shows it', async ({ page }) => {
@@ -293,10 +305,12 @@ test('a file goes 30 days after its record, and only with the whole ledger', asy
   await button(screen(page), 'Delete').click();
   await confirmDelete(page);
 
-  /** A file that no row names shows that clean-up has run. */
+  /** A file that no row has named for long shows, by going, that clean-up has run. */
   async function relaunchIn(days: number) {
     await page.goto('/privacy.html');
-    await storedFiles(page, 'photos', ['00000000-0000-4000-8000-000000000000.jpg']);
+    const stray = '00000000-0000-4000-8000-000000000000.jpg';
+    await storedFiles(page, 'photos', [stray]);
+    await storeValue(page, 'strayPictures', JSON.stringify({ [stray]: 0 }));
     await page.clock.setSystemTime(Date.now() + days * DAY_MS);
     await page.goto('/');
   }

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { generateRecords } from '../test/generate';
-import { button, confirmDelete, dayKey, drag, openTab, screen } from './support/app';
+import { button, confirmDelete, dayKey, drag, openApp, openTab, screen } from './support/app';
 import { photoRows, pictureIn, pinch, storedFiles, viewer, wallTiles } from './support/photos';
 import { seedStorage } from './support/seed';
 
@@ -120,6 +120,34 @@ test('pinches about the fingers, and pans only as far as the photo goes', async 
 
   await pinch(page, MIDDLE, 340, 20);
   await expectPosition(page, '2 of 12');
+});
+
+test('a zoomed photo is centred again after the device is turned', async ({ page }) => {
+  await openViewer(page, 1);
+  await button(page, 'Zoom in').click();
+  for (let presses = 0; presses < 5; presses += 1) await page.keyboard.press('ArrowLeft');
+  await expect.poll(async () => (await frameOf(page)).x).toBe(0);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect
+    .poll(() => frameOf(page))
+    .toMatchObject({ x: (844 - 844 * 2.5) / 2, width: 844 * 2.5 });
+});
+
+test('a deal’s photo is one tap from a card that came from it', async ({ page }) => {
+  const entries = generateRecords({ orders: 20, items: 1, photos: 1, today: dayKey() });
+  const [deal, item, photo] = ['deals', 'inventory', 'photos'].map(
+    name => entries.find(([list]) => list === name)[1],
+  );
+  Object.assign(item, { dealId: deal.id, quantity: 50, lotCents: 0 });
+  Object.assign(photo, { ownerType: 'deal', ownerId: deal.id });
+  await openApp(page, { entries });
+  await storedFiles(page, 'photos', [photo.fileName]);
+  await openTab(page, 'Inventory');
+  await button(page, new RegExp(`^${item.name}, `)).click();
+  await button(page, 'Buy-in photo 1 of 1').click();
+  expect(await pictureIn(page.getByTestId('viewer-photo'))).toMatchObject({ height: 2048 });
+  await button(page, 'Open buy-in').click();
+  await expect(screen(page).getByRole('heading', { level: 1 })).toHaveText('Buy-in');
 });
 
 test('a double tap zooms in, and another zooms out', async ({ page }) => {

@@ -119,3 +119,20 @@ export async function pinch(page: Page, about: Point, fromGap: number, toGap: nu
   await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await cdp.detach();
 }
+
+/** Puts text in AsyncStorage, as an earlier run would have left it. */
+export function storeValue(page: Page, key: string, text: string) {
+  return page.evaluate(
+    entry =>
+      new Promise(resolve => {
+        const opening = indexedDB.open('card-shop-point');
+        opening.onsuccess = () => {
+          const tx = opening.result.transaction('entries', 'readwrite');
+          tx.objectStore('entries').put(entry.text, entry.key);
+          tx.oncomplete = resolve;
+          opening.result.close();
+        };
+      }),
+    { key, text },
+  );
+}

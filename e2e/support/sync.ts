@@ -8,8 +8,8 @@ export async function openSync(page: Page) {
 
 export const leave = (page: Page) => button(screen(page), 'Back').click();
 
-export async function download(page: Page) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Export').click()]);
+export async function download(page: Page, action = 'Export') {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, action).click()]);
   const path = test.info().outputPath(String(Date.now()), file.suggestedFilename());
   await file.saveAs(path);
   return path;
