@@ -24,7 +24,9 @@
       </p>
       <p>
         An export is a file that goes only where you send it. It holds your records and a random id
-        made by the app, but not your photos. It is not encrypted.
+        made by the app, but not your photos. A backup with photos holds the same, and the pictures.
+        Stock lists and reports that you share hold the figures that they show. None of these files
+        is encrypted, so anyone who has one can read it.
       </p>
       <h2>What the app sends</h2>
       <ul>
@@ -51,12 +53,19 @@
         The app uses the camera only when you choose to take a photo, and sees only the library
         photos that you pick. It works without either.
       </p>
+      <p>
+        The app never asks for your location. A photo that you pick may already say where it was
+        taken. That, and all else that a picture says about itself except which way is up, is
+        removed from the copy in a backup with photos. Your phone's own device backup copies the
+        app's files as they are.
+      </p>
       <h2>Deleting your data</h2>
       <p>
         A deleted record is hidden at once, and its photos are removed after 30 days. The record
         stays on the device and in exports, marked as deleted, so that your other device can delete
-        it too. Uninstalling the app, or clearing the site's data in a browser, erases everything on
-        that device.
+        it too. A deleted photo is left out of later backups, but stays in those already made.
+        Uninstalling the app, or clearing the site's data in a browser, erases everything on that
+        device.
       </p>
       <h2>Questions</h2>
       <p>
