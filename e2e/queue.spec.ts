@@ -71,6 +71,7 @@ test('a bundle is rung by its stickers, and shows what is due, the discount and 
 }) => {
   await openShop(page);
   await tap(page, 'Complete Sale', '4', '5', /^Umbreon, /, '2', '0', /^Espeon, /, '1', '5');
+  await expect(chip(page, 'Pikachu 1')).toBeInViewport({ ratio: 1 });
   await tap(page, 'Show all 12');
   await field(page, 'Search stock').fill('chu 7');
   await button(sheet(page), /^Pikachu 7, /).tap();
@@ -127,7 +128,8 @@ test('$230 is split between cash and Venmo, and a deal is paid by Cash App', asy
   await field(page, 'Cash').fill('115');
   await expect(field(page, 'Venmo')).toHaveValue('115');
   await tap(page, 'Use this split');
-  await expect(sheet(page)).toContainText('Due · Cash $115 + Venmo $115');
+  await expect(sheet(page)).toContainText('Due · Cash + Venmo$230.00');
+  await expect(sheet(page)).toContainText('Cash $115 + Venmo $115');
   await expect(sheet(page)).toContainText('Change: $5 from $120');
   await fillEntry(page, { amount: '100' });
   await tap(page, 'Done');

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../design-system/components/Icon';
 import { Touch } from '../../../design-system/components/Touch';
@@ -71,10 +71,19 @@ interface Props extends Actions {
 
 /** One row of cards in stock, each a tap from being linked. It is always the same height. */
 export function StockChips({ chips, all, hint, onPick, onDrop }: Props) {
+  const scroll = useRef<ScrollView>(null);
+  const scrolled = useRef(false);
+  const first = chips[0]?.item;
+  useEffect(() => {
+    if (scrolled.current) scroll.current?.scrollTo({ x: 0, animated: false });
+  }, [first]);
   return (
     <View role="group" aria-label="Stock" {...keepsFocus} style={styles.row}>
       <ScrollView
+        ref={scroll}
         horizontal
+        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.x > 0)}
+        scrollEventThrottle={100}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}

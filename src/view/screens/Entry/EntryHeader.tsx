@@ -15,30 +15,32 @@ const dealChoices = (['buyin', 'tradein'] as const).map(value => ({
   label: kindLabels[value],
 }));
 
-interface Props extends EntryForm {
+/** Says which day a new record will go to, where that may not be what the seller expects. */
+export function useDayRemark({ edit, forDay, restored, heldId }: EntryRequest, noun: string) {
+  const dates = useDates();
+  const today = useToday();
+  if (forDay && forDay !== today) return `Adding to ${dates.long(forDay)}`;
+  const leftOpen = restored && !edit && !heldId;
+  return leftOpen ? `This ${noun} was left unsaved. Done adds it to today` : undefined;
+}
+
+interface Props extends Pick<EntryForm, 'change'> {
   title: string;
   kind: Kind;
-  request: EntryRequest;
+  /** A stored record keeps its kind, and cannot be held. */
+  editing: boolean;
+  /** Goes under a sale's title. */
+  remark: string | undefined;
   onHold: () => void;
 }
 
-/** The sheet's name or the choice of deal, where the record will go, and Hold. */
-export function EntryHeader({ title, kind, request, change, onHold }: Props) {
+/** The sheet's name or the choice of deal, and Hold. */
+export function EntryHeader({ title, kind, editing, remark, change, onHold }: Props) {
   const open = useOpenNew();
-  const dates = useDates();
-  const today = useToday();
-  const { edit, forDay, restored, heldId } = request;
-  const choosing = kind !== 'sale' && !edit;
-  const remark =
-    forDay && forDay !== today
-      ? `Adding to ${dates.long(forDay)}`
-      : restored && !edit && !heldId
-        ? `This ${kindLabels[kind].toLowerCase()} was left unsaved. Done adds it to today`
-        : null;
   return (
     <View style={flow.row}>
       <View style={flow.fill}>
-        {choosing ? (
+        {kind !== 'sale' && !editing ? (
           <Choices
             label="Type"
             look="segments"
@@ -47,15 +49,19 @@ export function EntryHeader({ title, kind, request, change, onHold }: Props) {
             onChange={next => next !== kind && open.ifRoomFor(next, () => change({ kind: next }))}
           />
         ) : (
-          <Heading maxScale={1.5}>{title}</Heading>
-        )}
-        {remark && (
-          <Txt type="caption" shade="goldInk" maxScale={1.3}>
-            {remark}
-          </Txt>
+          <>
+            <Heading maxScale={1.5}>{title}</Heading>
+            {remark && (
+              <Txt type="caption" shade="goldInk" maxScale={1.3}>
+                {remark}
+              </Txt>
+            )}
+          </>
         )}
       </View>
-      {!edit && <Button label="Hold" glyph={Pause} variant="text" size="small" onPress={onHold} />}
+      {!editing && (
+        <Button label="Hold" glyph={Pause} variant="text" size="small" onPress={onHold} />
+      )}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { useToday } from '../../../hooks/useLedger';
 import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { PriceSheet } from '../DealCards/PriceSheet';
 import { Details } from './Details';
-import { EntryHeader } from './EntryHeader';
+import { EntryHeader, useDayRemark } from './EntryHeader';
 import { BackButton } from './inFront';
 import { DueFooter } from './till/DueFooter';
 import { useTill } from './till/useTill';
@@ -30,6 +30,7 @@ export function EntrySheet({ request }: { request: EntryRequest }) {
   const { kind, saving, failure, done, close } = actions;
   const till = useTill(entry);
   const { arrangement, keyHeight } = useTillLayout(kind);
+  const remark = useDayRemark(request, actions.noun);
   const scroll = useRef<ScrollView>(null);
   // The fast path is drawn first, and the rest straight after.
   const detailed = useDeferredValue(true, false);
@@ -43,7 +44,14 @@ export function EntrySheet({ request }: { request: EntryRequest }) {
   const fields = <TillFields {...entry} till={till} kind={kind} dayKey={dayKey} onDone={done} />;
   const keys = <TillKeys till={till} keyHeight={keyHeight} />;
   const footer = (
-    <DueFooter form={entry.form} dayKey={dayKey} saving={saving} failure={failure} onDone={done} />
+    <DueFooter
+      form={entry.form}
+      dayKey={dayKey}
+      remark={kind === 'sale' ? undefined : remark}
+      saving={saving}
+      failure={failure}
+      onDone={done}
+    />
   );
   const details = detailed && (
     <Details
@@ -57,7 +65,14 @@ export function EntrySheet({ request }: { request: EntryRequest }) {
   const frame = {
     tall: true,
     title,
-    header: <EntryHeader {...entry} {...{ title, kind, request }} onHold={actions.hold} />,
+    header: (
+      <EntryHeader
+        change={entry.change}
+        {...{ title, kind, remark }}
+        editing={!!request.edit}
+        onHold={actions.hold}
+      />
+    ),
     onClose: close,
   };
 

@@ -11,14 +11,19 @@ import { useAppStore } from '../../../../shared/redux/hooks';
 import { momentOf } from '../../../../shared/redux/ledger/commit';
 import type { DayKey } from '../../../../shared/utils/days';
 import { SaveFooter } from '../../../elements/forms/SaveFooter';
-import { dealLine } from '../../DealCards/pricing';
-import { inputOf, isEven, type EntryForm, type EntryValues } from '../entryForm';
+import { dueCents, inputOf, isEven, type EntryForm, type EntryValues } from '../entryForm';
 import { linkTrouble } from '../linkTrouble';
 import { useWholeLedger } from '../useLinking';
-import { cardsLine, changeLine, dueCaption, outcomeOf } from './dueText';
+import { dueCaption, outcomeOf, quietLines } from './dueText';
 import { Outcome } from './Outcome';
 
-type Watched = Pick<EntryForm, 'form'> & { dayKey: DayKey };
+type Watched = Pick<EntryForm, 'form'>;
+
+interface Where {
+  dayKey: DayKey;
+  /** What the header has no room to say. */
+  remark?: string;
+}
 
 const useValues = ({ form }: Watched) => useWatch({ control: form.control, compute: all => all });
 
@@ -27,12 +32,11 @@ const isBlank = (values: EntryValues) => values.amount === '' && !isEven(values)
 function AmountDue(props: Watched) {
   const money = useMoney();
   const values = useValues(props);
-  const input = inputOf(values, props.dayKey, money);
-  const due = money.show(Math.abs(input.amountCents));
+  const due = money.show(dueCents(values, money));
   return (
     <>
-      <Txt type="label" shade="inkSoft" maxScale={1.2} numberOfLines={2}>
-        {dueCaption(values, input, money)}
+      <Txt type="label" shade="inkSoft" maxScale={1.2} numberOfLines={1}>
+        {dueCaption(values)}
       </Txt>
       <Txt
         type={due.length > 9 ? 'figure' : 'metric'}
@@ -47,7 +51,7 @@ function AmountDue(props: Watched) {
 }
 
 /** The quiet lines: the stickers, the change, and what the seller makes. */
-const Remarks = memo(function Lines({ values, dayKey }: { values: EntryValues; dayKey: DayKey }) {
+const Remarks = memo(function Lines({ values, dayKey, remark }: Where & { values: EntryValues }) {
   const money = useMoney();
   const input = inputOf(values, dayKey, money);
   const store = useAppStore();
@@ -60,11 +64,6 @@ const Remarks = memo(function Lines({ values, dayKey }: { values: EntryValues; d
     known &&
     (!isBlank(values) || links.length > 0) &&
     outcomeOf(known, input, momentOf(store.getState()), money);
-  const lines = [
-    dealLine(values, money),
-    cardsLine(values, input, money),
-    changeLine(values, input, money),
-  ];
   return (
     <View {...keepsFocus} style={styles.remarks}>
       <Txt
@@ -75,7 +74,10 @@ const Remarks = memo(function Lines({ values, dayKey }: { values: EntryValues; d
         numberOfLines={3}
         style={flow.fill}
       >
-        {trouble ?? lines.filter(Boolean).join('\n')}
+        {!trouble && remark && (
+          <Txt type="caption" shade="goldInk" maxScale={1.2}>{`${remark}\n`}</Txt>
+        )}
+        {trouble ?? quietLines(values, input, money)}
       </Txt>
       {outcome && <Outcome {...outcome} />}
     </View>
@@ -83,23 +85,23 @@ const Remarks = memo(function Lines({ values, dayKey }: { values: EntryValues; d
 });
 
 /** They follow a key by a frame, so that the price and its chips do not wait for the costing. */
-function LateRemarks(props: Watched) {
-  return <Remarks values={useDeferredValue(useValues(props))} dayKey={props.dayKey} />;
+function LateRemarks({ form, ...where }: Watched & Where) {
+  return <Remarks values={useDeferredValue(useValues({ form }))} {...where} />;
 }
 
-interface Props extends Watched {
+interface Props extends Watched, Where {
   saving: boolean;
   failure: string | undefined;
   onDone: () => unknown;
 }
 
 /** What is to be paid and how, as the largest figure on the sheet, beside Done. */
-export function DueFooter({ form, dayKey, ...save }: Props) {
+export function DueFooter({ form, dayKey, remark, ...save }: Props) {
   return (
     <>
-      <LateRemarks form={form} dayKey={dayKey} />
+      <LateRemarks form={form} dayKey={dayKey} remark={remark} />
       <SaveFooter {...save}>
-        <AmountDue form={form} dayKey={dayKey} />
+        <AmountDue form={form} />
       </SaveFooter>
     </>
   );

@@ -35,7 +35,7 @@ function AllAtPrice(
   );
 }
 
-/** A sale's linked cards, then the cards at the typed price, or the pinned ones before there is one. */
+/** The cards at the typed price, or else the pinned ones, with those that the sale has linked. */
 export function PriceChips(props: Props) {
   const { form, change, dayKey } = props;
   const store = useAppStore();
@@ -72,13 +72,16 @@ export function PriceChips(props: Props) {
   const cents = amountSet ? typedCents(money, amount) : undefined;
   const priced = ledger && cents !== undefined ? itemsAtPrice(ledger, cents) : [];
   const pinned = pinnedIds.filter(pin => ledger && linkableUnits(ledger, { id, dayKey }, pin) > 0);
-  const offered = priced.length > 0 ? priced.slice(0, MOST_AT_PRICE).map(item => item.id) : pinned;
-  // What is offered keeps its place when it is tapped.
   const taken = [
-    ...links.map(link => link.itemId),
+    ...links.map(link => link.itemId).reverse(),
     ...(ledger ? heldStock(ledger, { id, dayKey }) : []).map(({ item }) => item.id),
-  ].filter(itemId => !offered.includes(itemId));
-  const chips = [...new Set([...taken, ...offered])].flatMap(itemId => {
+  ];
+  // A pinned item keeps its place as it is tapped, and what a price finds is always in sight.
+  const ids =
+    priced.length > 0
+      ? [...priced.slice(0, MOST_AT_PRICE).map(item => item.id), ...taken]
+      : [...taken.filter(itemId => !pinned.includes(itemId)), ...pinned];
+  const chips = [...new Set(ids)].flatMap(itemId => {
     const item = ledger?.items.get(itemId);
     const linked = links.find(link => link.itemId === itemId)?.units;
     return item ? { item, linked, repeats: pinnedIds.includes(itemId) } : [];

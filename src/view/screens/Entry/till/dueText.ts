@@ -19,6 +19,7 @@ import type { MoneyText } from '../../../../shared/utils/moneyText';
 import { Refusal } from '../../../../shared/utils/refusal';
 import { counted } from '../../../../shared/utils/text';
 import { partsText } from '../../../elements/records/transactionText';
+import { dealLine } from '../../DealCards/pricing';
 import { isEven, linkedUnits, listedCards, type EntryValues } from '../entryForm';
 import type { OutcomeText } from './Outcome';
 
@@ -31,23 +32,23 @@ function brief(cents: number, money: MoneyText): string {
 const customerPays = ({ kind, direction }: EntryValues) =>
   kind === 'sale' || (kind === 'tradein' && direction === 'received');
 
-/** "Due · Cash", "You pay · Venmo", "Even trade". */
-export function dueCaption(values: EntryValues, input: TransactionInput, money: MoneyText) {
+/** "Due · Cash", "You pay · Cash + Venmo", "Even trade". */
+export function dueCaption(values: EntryValues): string {
   if (isEven(values)) return 'Even trade';
-  const how = input.payments
-    ? partsText(input.payments, cents => brief(cents, money))
-    : methodLabels[values.method];
+  const parts = values.parts.length > 0 ? values.parts : [values];
+  const how = parts.map(part => methodLabels[part.method]).join(' + ');
   return `${customerPays(values) ? 'Due' : 'You pay'} · ${how}`;
 }
 
 /** "Change: $5 from $50 · $15 from $60", where the customer pays cash. */
-export function changeLine(values: EntryValues, input: TransactionInput, money: MoneyText) {
+function changeLine(values: EntryValues, input: TransactionInput, money: MoneyText, most: number) {
   const { method, amountCents: cents, payments = [{ method, cents }] } = input;
   const cash = (customerPays(values) && payments.find(part => part.method === 'cash')?.cents) || 0;
-  const options = changeFrom(cash, money.digits).map(
-    ({ givenCents, changeCents }) =>
-      `${brief(changeCents, money)}\u00a0from\u00a0${brief(givenCents, money)}`,
-  );
+  const options = changeFrom(cash, money.digits)
+    .slice(0, most)
+    .map(({ givenCents, changeCents }) =>
+      [brief(changeCents, money), 'from', brief(givenCents, money)].join('\u00a0'),
+    );
   return options.length > 0 ? `Change: ${options.join(' · ')}` : null;
 }
 
@@ -65,6 +66,17 @@ export function cardsLine(values: EntryValues, input: TransactionInput, money: M
   const sticker = `Sticker ${money.show(stickerCents)}`;
   if (offCents > 0) return `${sticker} · ${money.show(offCents)} off`;
   return offCents < 0 && linked === listed && stickerCents > 0 ? sticker : null;
+}
+
+/** The footer's quiet lines. The change gives up its larger notes to make room for the others. */
+export function quietLines(values: EntryValues, input: TransactionInput, money: MoneyText) {
+  const lines = [
+    input.payments && partsText(input.payments, cents => brief(cents, money)),
+    dealLine(values, money),
+    cardsLine(values, input, money),
+  ].filter(Boolean);
+  const change = changeLine(values, input, money, lines.length > 1 ? 1 : 3);
+  return (change ? [...lines, change] : lines).join('\n');
 }
 
 /** What the record will come to, worked out by the same code that saves it. */
