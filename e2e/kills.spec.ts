@@ -99,7 +99,7 @@ test('killed at random moments, the browser keeps each confirmed record once', a
 
   const { page } = browser;
   await openTab(page, 'More');
-  await button(page, 'Sync').click();
+  await button(page, /^Sync/).click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Export').click(),

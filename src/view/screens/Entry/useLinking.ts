@@ -6,12 +6,12 @@ import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import type { TransactionRef } from '../../../shared/ledger/model/records';
-import { suggestStock } from '../../../shared/ledger/reports/inventory';
+import { searchKeyOf, suggestStock } from '../../../shared/ledger/reports/inventory';
 import { stockAtPrice } from '../../../shared/ledger/reports/stickers';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectHistoryReady, selectLedger } from '../../../shared/redux/ledger/selectors';
 import type { DayKey } from '../../../shared/utils/days';
-import { searchFor, searchKey } from '../../../shared/utils/search';
+import { searchFor } from '../../../shared/utils/search';
 import { foldText, sameName } from '../../../shared/utils/text';
 import type { EntryForm } from './entryForm';
 import { withCard } from './followCards';
@@ -32,7 +32,7 @@ export function heldStock(ledger: Ledger, ref: TransactionRef): Stock[] {
 function matching(stocks: Stock[], typed: string): Stock[] {
   const { words, matches } = searchFor(typed);
   if (words.length === 0) return stocks;
-  return stocks.filter(({ item }) => matches(searchKey(item.name, item.setName, item.notes)));
+  return stocks.filter(({ item }) => matches(searchKeyOf(item)));
 }
 
 /** Finds cards in stock that this record can still take, and links them. */
