@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { ScrollView } from 'react-native';
 import { Choices } from '../../../design-system/components/Choices';
 import { useToday } from '../../../hooks/useLedger';
 import { SpanFields } from '../../elements/forms/SpanFields';
+import { SideScroll } from '../../elements/shell/SideScroll';
 import { CUSTOM, type Range, type useRange } from './useRange';
 
 export function RangePicker({ range }: { range: ReturnType<typeof useRange> }) {
@@ -20,13 +20,9 @@ export function RangePicker({ range }: { range: ReturnType<typeof useRange> }) {
   return (
     <>
       <Choices label="Range" look="segments" {...among(main)} />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-      >
+      <SideScroll>
         <Choices label="This year and shows" look="pills" {...among(more)} />
-      </ScrollView>
+      </SideScroll>
       {key === CUSTOM && <SpanFields value={span} max={today} onChange={setCustom} />}
     </>
   );

@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import truncate from 'lodash-es/truncate';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import type { Glyph } from '../../../design-system/components/Icon';
 import { space } from '../../../design-system/tokens/space';
@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import type { Show } from '../../../shared/ledger/model/records';
 import type { DayKey } from '../../../shared/utils/days';
 import { ShowProfitButton } from '../../elements/records/ProfitCover';
+import { SideScroll } from '../../elements/shell/SideScroll';
 
 const LONGEST_NAME = 30;
 
@@ -35,12 +36,7 @@ export function DayLinks({ dayKey, shows, children }: Props) {
   const navigation = useAppNavigation();
   const today = useToday();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
+    <SideScroll>
       <ShowProfitButton />
       {dayKey <= today && (
         <DayLink label="Cash box" onPress={() => navigation.navigate('CashBox', { dayKey })} />
@@ -50,11 +46,10 @@ export function DayLinks({ dayKey, shows, children }: Props) {
       ))}
       {children}
       <DayLink label="Shows" onPress={() => navigation.navigate('Shows', { dayKey })} />
-    </ScrollView>
+    </SideScroll>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, gap: 6 },
   link: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
 });

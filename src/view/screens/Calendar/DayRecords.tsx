@@ -3,6 +3,7 @@ import { useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Choices, type Choice } from '../../../design-system/components/Choices';
+import { useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useToday } from '../../../hooks/useLedger';
 import { useTrailing } from '../../../hooks/useTrailing';
@@ -11,8 +12,12 @@ import { RefundRow } from '../../elements/records/RefundRow';
 import { TransactionRow } from '../../elements/records/TransactionRow';
 import { LongList, type LongListRef } from '../../elements/shell/LongList';
 import { useScrollPadding } from '../../elements/shell/Screen';
+import { SideScroll } from '../../elements/shell/SideScroll';
 import type { DayStory } from './useDay';
 import { useKindFilter, type KindFilter } from './useKindFilter';
+
+/** The width that a kind's name needs in the filter, with its share of the margins. */
+const SEGMENT_DP = 75;
 
 /** Rows that a fling skipped have guessed heights. Measuring them must not move those in sight. */
 const anchored = { disabled: false };
@@ -40,6 +45,8 @@ export function DayRecords({ day, listRef, add, children }: Props) {
     { value: 'all', label: 'All' },
     ...present.map(kind => ({ value: kind, label: `${listedLabels[kind]}s` })),
   ];
+  const picker = { label: 'Kind of record', choices, value: filter, onChange: choose };
+  const fits = useLayout().width >= choices.length * SEGMENT_DP;
 
   // The grid and the totals answer a tap at once, and the rows follow.
   const list = useTrailing(useMemo(() => ({ rows: shown, filter }), [shown, filter]));
@@ -47,15 +54,14 @@ export function DayRecords({ day, listRef, add, children }: Props) {
   const header = (
     <View style={styles.header}>
       {children}
-      {present.length > 1 && (
-        <Choices
-          label="Kind of record"
-          look="segments"
-          choices={choices}
-          value={filter}
-          onChange={choose}
-        />
-      )}
+      {present.length > 1 &&
+        (fits ? (
+          <Choices look="segments" {...picker} />
+        ) : (
+          <SideScroll>
+            <Choices look="pills" {...picker} />
+          </SideScroll>
+        ))}
       {known && records.length === 0 && (
         <Blank
           glyph={CalendarDays}
