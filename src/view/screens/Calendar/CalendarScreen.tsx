@@ -1,6 +1,7 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../design-system/components/Button';
+import { Button, IconButton } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady, useDates, useLedger, useToday } from '../../../hooks/useLedger';
@@ -28,7 +29,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
   const today = useToday();
   const dates = useDates();
   const complete = useHistoryReady();
-  const { tablet } = useLayout();
+  const { tablet, cramped } = useLayout();
   const [selected, setSelected] = useState(route.params?.dayKey ?? today);
   const [itemised, setItemised] = useState(false);
   const day = useDay(ledger, selected);
@@ -60,6 +61,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
     ...(selected === today ? ['Today'] : []),
     ...(totals ? countedKinds(totals) : []),
   ];
+  const toToday = { label: 'Today', onPress: () => select(today) };
   const empty = records.length === 0;
   const add = <AddToDay main={empty} dayKey={selected} onAdding={() => select(selected)} />;
   const story = (
@@ -88,7 +90,11 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
       wide={tablet}
       actions={
         <View style={styles.actions}>
-          <Button label="Today" variant="text" size="small" onPress={() => select(today)} />
+          {cramped ? (
+            <IconButton {...toToday} glyph={CalendarCheck} look="bare" shade="link" />
+          ) : (
+            <Button {...toToday} variant="text" size="small" />
+          )}
           {!empty && add}
         </View>
       }

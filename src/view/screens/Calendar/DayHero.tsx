@@ -46,7 +46,7 @@ export function DayHero({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) 
 
 const styles = StyleSheet.create({
   hero: { gap: space.xs, padding: space.md, borderRadius: corners.card, borderWidth: sizes.border },
-  // The link stays thumb-sized, by reaching over the figures and the padding.
-  note: { marginTop: -space.lg, marginBottom: -space.md },
+  // The link is thumb-sized, so it brings its own space.
+  note: { marginTop: -6, marginBottom: -10 },
   figures: { ...flow.wrap, justifyContent: 'space-between', columnGap: 6, rowGap: space.xs },
 });

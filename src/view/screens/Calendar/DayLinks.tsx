@@ -1,5 +1,4 @@
 import Flag from 'lucide-react-native/icons/flag';
-import truncate from 'lodash-es/truncate';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
@@ -10,9 +9,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import type { Show } from '../../../shared/ledger/model/records';
 import type { DayKey } from '../../../shared/utils/days';
 import { ShowProfitButton } from '../../elements/records/ProfitCover';
-import { SideScroll } from '../../elements/shell/SideScroll';
-
-const LONGEST_NAME = 30;
+import { SideScroll, useShortName } from '../../elements/shell/SideScroll';
 
 export function DayLink(props: { label: string; glyph?: Glyph; onPress: () => void }) {
   return <Button {...props} variant="outline" size="small" style={styles.link} />;
@@ -20,7 +17,7 @@ export function DayLink(props: { label: string; glyph?: Glyph; onPress: () => vo
 
 export function ShowLink({ show: { id, name } }: { show: Show }) {
   const navigation = useAppNavigation();
-  const label = truncate(name, { length: LONGEST_NAME, omission: '…' });
+  const label = useShortName()(name);
   return <DayLink label={label} glyph={Flag} onPress={() => navigation.push('Show', { id })} />;
 }
 

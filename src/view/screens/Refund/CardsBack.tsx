@@ -4,7 +4,7 @@ import { FieldMessage } from '../../../design-system/components/Field';
 import { Stepper } from '../../../design-system/components/Stepper';
 import { Toggle } from '../../../design-system/components/Toggle';
 import { Txt } from '../../../design-system/components/Txt';
-import { flow } from '../../../design-system/layout';
+import { flow, useLayout } from '../../../design-system/layout';
 import { useBoundText } from '../../elements/forms/FormFields';
 import { maxLengths, stepped } from '../../elements/forms/formRules';
 import type { RefundValues, Returnable } from './refundForm';
@@ -18,6 +18,7 @@ interface Props {
 /** Whether a card comes back, or how many of its copies do. */
 export function CardsBack({ control, card: { name, units }, at }: Props) {
   const { error, ...input } = useBoundText({ control, name: `back.${at}` });
+  const { cramped } = useLayout();
   if (units === 1) {
     return (
       <Toggle
@@ -29,14 +30,14 @@ export function CardsBack({ control, card: { name, units }, at }: Props) {
   }
   return (
     <View style={flow.tight}>
-      <View style={flow.row}>
-        <View style={flow.fill}>
+      <View style={cramped ? flow.tight : flow.row}>
+        <View style={!cramped && flow.fill}>
           <Txt type="title">{name} coming back</Txt>
           <Txt type="small" shade="inkSoft">
             Up to {units}
           </Txt>
         </View>
-        <View style={styles.count}>
+        <View style={!cramped && styles.count}>
           <Stepper
             {...input}
             label={`${name} coming back`}

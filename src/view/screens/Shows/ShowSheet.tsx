@@ -17,6 +17,9 @@ import { nameRule, resolverOf } from '../../elements/forms/formRules';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { SpanFields } from '../../elements/forms/SpanFields';
 
+/** It is the title of the show's page. */
+const LONGEST_NAME = 60;
+
 interface ShowValues {
   id: string;
   /** The version being edited; null for a new show. */
@@ -64,6 +67,7 @@ export function ShowSheet({ navigation, route: { params } }: ScreenProps<'ShowFo
         name="name"
         label="Name"
         placeholder="Dallas Card Show"
+        maxLength={LONGEST_NAME}
         autoCapitalize="words"
         autoFocus={!updatedAt}
       />
