@@ -198,7 +198,7 @@ test('on the smallest phone, a day’s figures and first record are in sight', a
   await expect(rows(page)).toBeInViewport({ ratio: 1 });
   await choose(page, 'January 2, 2027');
   await expect(figure(page, 'Net cash', '$390.00')).toBeInViewport({ ratio: 1 });
-  await expect(button(page, /, 9:05.AM/)).toBeInViewport({ ratio: 0.9 });
+  await expect(button(page, /, 9:05.AM/)).toBeInViewport({ ratio: 1 });
 });
 
 test('the kind filter hides no new record, and stays behind with its day', async ({ page }) => {

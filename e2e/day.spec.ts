@@ -67,7 +67,7 @@ test('case 40: Refund, Done puts the card back and comes off Sunday alone', asyn
   await page.reload();
   await expect(page.getByTestId('today-revenue')).toHaveText('-$65.00');
   await openTab(page, 'Inventory');
-  await expect(button(page, /^Charizard, /)).toContainText(/\$40.00.*1 left/);
+  await expect(button(page, /^Charizard, /)).toContainText(/1 left.*Buy \$40.00/);
   await openTab(page, 'Analytics');
   await expect(figure(page, 'Cash', '0 sales, -$65.00')).toContainText('After $65.00 refunded');
   await expect(figure(page, '1. Charizard', '-$25.00')).toBeVisible();

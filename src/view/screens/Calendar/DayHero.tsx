@@ -45,8 +45,14 @@ export function DayHero({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) 
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: space.xs, padding: space.md, borderRadius: corners.card, borderWidth: sizes.border },
+  hero: {
+    gap: space.xs,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: corners.card,
+    borderWidth: sizes.border,
+  },
   // The link is thumb-sized, so it brings its own space.
-  note: { marginTop: -6, marginBottom: -10 },
+  note: { marginTop: -6, marginBottom: -space.sm },
   figures: { ...flow.wrap, justifyContent: 'space-between', columnGap: 6, rowGap: space.xs },
 });

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Choices, type Choice } from '../../../design-system/components/Choices';
-import { useLayout } from '../../../design-system/layout';
+import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useToday } from '../../../hooks/useLedger';
 import { useTrailing } from '../../../hooks/useTrailing';
@@ -87,6 +87,6 @@ export function DayRecords({ day, listRef, add, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm, paddingBottom: space.sm },
+  header: { ...flow.tight, paddingBottom: 6 },
   row: { paddingBottom: space.sm },
 });
