@@ -6,6 +6,7 @@ import { Button } from '../../../design-system/components/Button';
 import { ErrorSpot } from '../../../design-system/components/FormScroll';
 import { Notice } from '../../../design-system/components/Notice';
 import { ProgressBar } from '../../../design-system/components/ProgressBar';
+import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
@@ -93,9 +94,12 @@ export function Attachments(place: PhotoPlace) {
         <ErrorSpot key={[notes, obstacle, !undo].join()}>
           <View style={styles.stack}>
             {undo && (
-              <Notice message="Photo removed">
-                <Button label="Undo" size="small" onPress={undo} />
-              </Notice>
+              <View style={flow.row}>
+                <Txt role="alert" type="label" shade="inkSoft" style={flow.fill}>
+                  Photo removed
+                </Txt>
+                <Button label="Undo" size="small" variant="text" onPress={undo} />
+              </View>
             )}
             {messages}
             {obstacle && (

@@ -96,7 +96,11 @@ export function ImportSummary({ preview, onApply, onCancel }: Props) {
         />
         <FigureLine label="Skipped" value={String(plan.skipped)} />
         {backup && (
-          <FigureLine label="Pictures" value={String(backup.toAdd)} note="Not on this device yet" />
+          <FigureLine
+            label="Pictures"
+            value={String(backup.toAdd)}
+            note={backup.toAdd > 0 ? 'That this device lacks' : null}
+          />
         )}
       </View>
       {useWarnings(preview, wording).map(warning => (

@@ -51,15 +51,14 @@ function NotSent({ file, sync }: FileProps) {
 
 function Sent({ file, to, sync }: FileProps) {
   const { backup } = file;
-  const records = counted(file.records, 'record');
   const { parts = [[]], index = 0, written = [] } = backup ?? {};
   const leftOut = (parts[index]?.length ?? 0) - written.length;
-  const held = `${records} and ${counted(written.length, 'photo')}`;
+  const held = `${file.partial ? 'the records' : 'every record'} and ${counted(written.length, 'photo')}`;
   const backedUp =
     parts.length > 1 ? `Part ${index + 1} of ${parts.length} holds ${held}` : `Backed up ${held}`;
   return (
     <View style={flow.tight}>
-      <Success>{backup ? backedUp : `Exported ${records}`}</Success>
+      <Success>{backup ? backedUp : `Exported ${counted(file.records, 'record')}`}</Success>
       <Txt type="small" shade="inkSoft">
         {file.name}
       </Txt>

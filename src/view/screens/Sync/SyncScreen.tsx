@@ -47,7 +47,7 @@ export function SyncScreen() {
 
   // The key starts the summary, and what follows Apply, at the top of the page.
   return (
-    <Screen title="Sync" subtitle="Two devices, one file">
+    <Screen title="Sync" subtitle="Backups, and two devices">
       {state.step === 'preview' ? (
         <ScreenScroll key="summary">
           <ImportSummary
@@ -60,6 +60,20 @@ export function SyncScreen() {
         <ScreenScroll>
           {!complete && <WaitingNotice />}
           {state.task === 'apply' && <Card>{outcome}</Card>}
+          <Card title="In case this device is lost">
+            <Txt shade="inkSoft">
+              A zip of every record and its pictures, without their locations. Import restores it.
+            </Txt>
+            {state.step !== 'working' && <UnsavedLine />}
+            {state.task === 'backup' && outcome}
+            <Button
+              label="Back up with photos"
+              variant="outline"
+              glyph={Archive}
+              disabled={disabled}
+              onPress={backUp}
+            />
+          </Card>
           <Card title="Send this device’s records">
             <Txt shade="inkSoft">
               One file holds every sale, deal, card and daily cost. Photo images are not in the
@@ -96,20 +110,6 @@ export function SyncScreen() {
               glyph={Download}
               disabled={disabled}
               onPress={startImport}
-            />
-          </Card>
-          <Card title="In case this device is lost">
-            <Txt shade="inkSoft">
-              A zip of every record and its pictures, without their locations. Import restores it.
-            </Txt>
-            {state.step !== 'working' && <UnsavedLine />}
-            {state.task === 'backup' && outcome}
-            <Button
-              label="Back up with photos"
-              variant="outline"
-              glyph={Archive}
-              disabled={disabled}
-              onPress={backUp}
             />
           </Card>
           <Txt type="small" shade="inkSoft">
