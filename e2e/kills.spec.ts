@@ -119,6 +119,7 @@ test('killed at random moments, the browser keeps each confirmed record once', a
   await expect(page.getByTestId('today-profit')).toHaveText(dollars(revenue - cost));
   await expect(page.getByTestId('today-cards')).toHaveText(String(sales.length));
   await openTab(page, 'Inventory');
+  await button(page, 'Sort and more').click();
   await expect(
     figure(page, `Cost of ${left} cards in stock`, dollars(left * CARD.buyCents)),
   ).toBeVisible();

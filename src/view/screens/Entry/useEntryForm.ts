@@ -34,8 +34,10 @@ function startingValues(state: AppState, request: EntryRequest, dayKey: DayKey):
   return afterChange(blank, { kind: request.kind }, surroundings(state, { id: blank.id, dayKey }));
 }
 
-export function useEntryForm(request: EntryRequest, dayKey: DayKey): EntryForm {
+export function useEntryForm(request: EntryRequest, day: DayKey): EntryForm {
   const store = useAppStore();
+  // Only a stored record is looked for by its day, so midnight must not interrupt the typing.
+  const [dayKey] = useState(day);
   const [options] = useState(() => ({
     defaultValues: startingValues(store.getState(), request, dayKey),
     resolver: resolverOf<EntryValues>(() => entrySchema(selectMoney(store.getState()))),
