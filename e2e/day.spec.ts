@@ -13,6 +13,7 @@ import {
   done,
   field,
   figure,
+  fillEntry,
   openApp,
   openTab,
   ring,
@@ -21,6 +22,7 @@ import {
   swipeDelete,
 } from './support/app';
 import { storedDraft } from './support/faults';
+import { download, exportFrom } from './support/sync';
 
 const [SATURDAY, SUNDAY] = ['2027-01-09', '2027-01-10'];
 
@@ -40,11 +42,8 @@ async function openCalendar(page: Page) {
   await button(page, 'Calendar').click();
 }
 
-async function downloadBy(page: Page, name: string) {
-  const download = page.waitForEvent('download');
-  await button(page, name).click();
-  return readFile(await (await download).path(), 'utf8');
-}
+const reportOn = async (page: Page) =>
+  openReport(await readFile(await download(page, 'Share report'), 'utf8'));
 
 /** On Sunday, opens Saturday's $65 cash sale of a card that cost $40. */
 async function openSaturdaysSale(page: Page) {
@@ -148,10 +147,14 @@ test('a sale that two phones each refunded says so until one refund is deleted',
 });
 
 test('case 42: a split sale counts once, and once under each method', async ({ page }) => {
-  const shop = new Shop().on(SUNDAY);
-  const payments = (['cash', 'venmo'] as const).map(method => ({ method, cents: 11_500 }));
-  shop.sell(23_000, { payments });
-  await openApp(page, { entries: shop.entries });
+  await openApp(page);
+  await button(page, 'Complete Sale').click();
+  await fillEntry(page, { amount: '230' });
+  await button(page, 'More ways to pay').click();
+  await choice(page, 'Split').click();
+  await field(page, 'Cash').fill('115');
+  await button(page, 'Use this split').click();
+  await done(page);
   await openTab(page, 'Analytics');
   await expectFigures(page, { Cash: '1 sale, $115.00', Venmo: '1 sale, $115.00' });
   await openCalendar(page);
@@ -238,7 +241,7 @@ test('a show is named in the calendar, drawn as a band, and adds up its own days
     'Spent on stock': '$50.00',
     '1. Lugia': '$70.00',
   });
-  expect(openReport(await downloadBy(page, 'Share report')).cents('Net profit')).toBe(8500);
+  expect((await reportOn(page)).cents('Net profit')).toBe(8500);
   await button(page, /^Sat, Jan 9, 2027, /).click();
   await expect(figure(page, 'Revenue', '$90.00')).toBeVisible();
 
@@ -282,10 +285,7 @@ test('Sell, History, the calendar, Analytics and the report agree with the expor
 }) => {
   await page.setViewportSize({ width: 420, height: 6000 });
   await openApp(page, { entries: showWeek(15, SUNDAY).entries });
-  await openTab(page, 'More');
-  await button(page, /^Sync/).click();
-  const exported = await downloadBy(page, 'Export');
-  await back(page);
+  const exported = await readFile(await exportFrom(page), 'utf8');
   const days = [6, 5, 4, 3, 2, 1, 0].map(ago => addDays(SUNDAY, -ago));
 
   const today = sumsOfExport(exported, SUNDAY);
@@ -309,7 +309,7 @@ test('Sell, History, the calendar, Analytics and the report agree with the expor
   await openTab(page, 'Analytics');
   await choice(page, '7 days').click();
   await expectSums(week);
-  const report = openReport(await downloadBy(page, 'Share report'));
+  const report = await reportOn(page);
   expect(report.rows).toHaveLength(week.rows);
   expect(new Set(report.rows.map(row => row.Kind)).size).toBe(6);
   for (const [heading, cents] of Object.entries(week.cents)) {
