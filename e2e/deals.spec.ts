@@ -212,6 +212,7 @@ test('an even trade has no method, and its cards’ cost comes from Other cost',
   await field(page, 'Other cost').fill('20');
   await button(page, 'Done').click();
   await expect(field(page, 'Value 1')).toHaveValue('50');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await done(page);
   await rows(page).click();
   await expectCosts(page, { Mew: '20.00' });

@@ -46,5 +46,5 @@ export function useSave<Values extends FieldValues>(form?: UseFormReturn<Values>
     running.current = false;
   }
 
-  return { save, saving, failure };
+  return { save, saving, failure, clearFailure: () => setFailure(undefined) };
 }

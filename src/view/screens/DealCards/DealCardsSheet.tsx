@@ -52,7 +52,7 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
       },
   );
   const form = useForm<Values>({ defaultValues });
-  const { save, saving, failure } = useSave(form);
+  const { save, saving, failure, clearFailure } = useSave(form);
   const draft = useDraft({
     form,
     noun: 'list',
@@ -65,10 +65,11 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
 
   // Only one form is kept at a time, so an edit of the deal takes this list's place until it ends.
   const editing = useAppSelector(state => state.session.entry.request !== null);
-  const keepAgain = useEffectEvent(() => {
+  const afterEdit = useEffectEvent(() => {
     draft.keep();
+    clearFailure();
   });
-  useEffect(() => (editing ? () => keepAgain() : undefined), [editing]);
+  useEffect(() => (editing ? () => afterEdit() : undefined), [editing]);
 
   const rows = unpackRows(useWatch({ control: form.control, name: 'rows' }));
   const read = readRows(rows, money);
