@@ -41,8 +41,9 @@ export function useSave<Values extends FieldValues>(form?: UseFormReturn<Values>
     if (running.current || !navigation.isFocused()) return;
     running.current = true;
     const limit = await attempt(task);
-    if (limit && (await offerPremium({ reason: limit.what, wanted: limit.wanted })))
+    if (limit && (await offerPremium({ reason: limit.what, wanted: limit.wanted }))) {
       await attempt(task);
+    }
     running.current = false;
   }
 
