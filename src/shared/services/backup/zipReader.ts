@@ -1,4 +1,5 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { bstr as crcOf } from 'crc-32';
+import { Inflate } from 'fflate';
 import { InvalidExport } from '../../ledger/exchange/exportFile';
 import { byteArrayOf, byteStringOf, littleEndian } from '../../utils/bytes';
 import { streamOf, wholeOf, type ByteStream } from '../sync/byteStream';
@@ -93,21 +94,20 @@ export async function openEntry(file: ByteSource, entry: ZipEntry): Promise<Byte
   const skipped = LOCAL_SIZE + littleEndian(header, 26, 2) + littleEndian(header, 28, 2);
   const packed = streamOf(file, entry.offset + skipped, entry.packedSize);
   const read = entry.method === DEFLATED ? inflated(packed) : packed.next;
-  // fflate offers its CRC only as part of an entry to be written.
-  const sum = new ZipPassThrough('');
-  sum.ondata = () => {};
+  let [size, crc] = [0, 0];
   return {
     size: entry.size,
     async next() {
       const bytes = await read();
-      if (sum.size + (bytes?.length ?? 0) > entry.size) throw new InvalidExport(DAMAGED);
-      sum.push(byteArrayOf(bytes ?? ''), bytes === null);
-      if (bytes !== null) return bytes;
-      // Its CRC is a signed number.
-      if (sum.size < entry.size || (sum.crc + 2 ** 32) % 2 ** 32 !== entry.crc) {
-        throw new InvalidExport(DAMAGED);
-      }
-      return null;
+      size += bytes?.length ?? 0;
+      // The library's sum is a signed number.
+      const sound =
+        bytes === null
+          ? size === entry.size && (crc + 2 ** 32) % 2 ** 32 === entry.crc
+          : size <= entry.size;
+      if (!sound) throw new InvalidExport(DAMAGED);
+      crc = crcOf(bytes ?? '', crc);
+      return bytes;
     },
   };
 }

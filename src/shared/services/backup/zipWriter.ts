@@ -1,6 +1,7 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { bstr as crcOf } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 import clamp from 'lodash-es/clamp';
-import { byteArrayOf, byteStringOf } from '../../utils/bytes';
+import { byteStringOf } from '../../utils/bytes';
 import type { AppendBytes } from '../sync/transfer.types';
 
 /** Summed at a time, so that a large picture does not hold up the screen. */
@@ -13,12 +14,13 @@ const [EARLIEST, LATEST] = [Date.UTC(1980, 1), Date.UTC(2099, 1)];
  * JavaScript is slow on a phone. `rest` is awaited between slices of work.
  */
 export function zipWriter(appendBytes: AppendBytes, rest: () => Promise<void>) {
-  /** What fflate puts around the contents. They go to the file as they came, not converted back. */
+  // Turning bytes into an array and back costs Hermes more than all the rest. So fflate makes only
+  // what goes around the contents, and is handed blanks of their length.
   let framing = '';
-  let content: Uint8Array | undefined;
+  const blank = new Uint8Array(SLICE);
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
-    if (chunk !== content) framing += byteStringOf(chunk);
+    if (chunk.buffer !== blank.buffer) framing += byteStringOf(chunk);
   });
 
   async function flush() {
@@ -29,19 +31,21 @@ export function zipWriter(appendBytes: AppendBytes, rest: () => Promise<void>) {
 
   return {
     async add(name: string, write: (append: AppendBytes) => Promise<void>) {
-      const entry = new ZipPassThrough(name);
-      entry.mtime = clamp(Date.now(), EARLIEST, LATEST);
+      const mtime = clamp(Date.now(), EARLIEST, LATEST);
+      const entry: ZipInputFile = { filename: name, mtime, compression: 0, size: 0, crc: 0 };
       zip.add(entry);
       await write(async (bytes, stored) => {
         for (let at = 0; at < bytes.length; at += SLICE) {
           await rest();
-          content = byteArrayOf(bytes.slice(at, at + SLICE));
-          entry.push(content);
+          const slice = bytes.slice(at, at + SLICE);
+          entry.crc = crcOf(slice, entry.crc);
+          entry.size += slice.length;
+          entry.ondata?.(null, blank.subarray(0, slice.length), false);
         }
         await flush();
         await appendBytes(bytes, stored);
       });
-      entry.push(new Uint8Array(0), true);
+      entry.ondata?.(null, blank.subarray(0, 0), true);
     },
 
     finish() {
