@@ -39,7 +39,7 @@ export function SaveFooter({ saving, failure, onDone, children }: Props) {
   );
 }
 
-export function FooterFigure(props: { caption: string; value: string; note?: string | null }) {
+export function FooterFigure(props: { caption: string; value: string }) {
   return (
     <>
       <Txt type="caption" shade="inkSoft" maxScale={1.3}>
@@ -48,11 +48,6 @@ export function FooterFigure(props: { caption: string; value: string; note?: str
       <Txt type="heading" maxScale={1.2} testID="form-figure">
         {props.value}
       </Txt>
-      {!!props.note && (
-        <Txt type="caption" shade="warningInk" maxScale={1.3}>
-          {props.note}
-        </Txt>
-      )}
     </>
   );
 }

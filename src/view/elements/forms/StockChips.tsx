@@ -12,7 +12,7 @@ import { sizes, space } from '../../../design-system/tokens/space';
 import type { InventoryItem } from '../../../shared/ledger/model/records';
 import { cardDetails } from '../records/cardText';
 
-export interface StockChip {
+interface StockChip {
   item: InventoryItem;
   /** The copies that the record has taken, if any. */
   linked?: number;
