@@ -347,10 +347,12 @@ test('a day of 1,000 records mounts few rows, and keeps its place after a detail
     await page.mouse.wheel(0, -100);
     await expectAt(left);
   }
+  await row.click({ trial: true });
+  const before = await row.boundingBox();
   await row.click();
   await expect(button(page, 'Edit')).toBeVisible();
   await button(page, 'Back').click();
-  await expectAt(0);
+  await expect.poll(() => row.boundingBox()).toEqual(before);
   await expect(screen(page).getByText('Jan 5, 2027', { exact: true })).toBeInViewport();
   expect(await rows(page).count()).toBeLessThan(80);
 
