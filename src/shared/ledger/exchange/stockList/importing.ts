@@ -1,5 +1,6 @@
 import type { DayKey } from '../../../utils/days';
 import { derivedId } from '../../../utils/derivedId';
+import { shardOf } from '../../../utils/table';
 import { priceSlices, type PriceChange } from '../../changes/prices';
 import { RECORDS_PER_SLICE, slicesOf, type Slice } from '../../changes/slices';
 import { stockOf } from '../../costing/stock';
@@ -31,14 +32,23 @@ export interface ImportReceipt {
 export const changeId = (importId: string, itemId: string, kind: 'recount' | 'price') =>
   derivedId(importId, itemId, kind);
 
-/** Whole cards go in a slice, so that an import that was cut short is finished by the next. */
-function additionSlices(additions: readonly Addition[]): [from: number, to: number][] {
-  const slices: [number, number][] = [];
-  for (let from = 0, to = 0; from < additions.length; from = to) {
-    to = Math.min(from + RECORDS_PER_SLICE, additions.length);
-    while (to < additions.length && additions[to]?.card === additions[to - 1]?.card) to += 1;
-    slices.push([from, to]);
-  }
+/**
+ * The additions' indexes, in slices. A card's batches stay together, so that an import that was cut
+ * short is finished by the next; and so do a shard's cards, or each slice would copy the whole table.
+ */
+function additionSlices(additions: readonly Addition[]): number[][] {
+  const shards: number[][] = [];
+  let shard = 0;
+  additions.forEach(({ id, card }, index) => {
+    if (card !== additions[index - 1]?.card) shard = shardOf(id);
+    (shards[shard] ??= []).push(index);
+  });
+  const slices: number[][] = [];
+  shards.forEach(indexes => {
+    const open = slices.at(-1);
+    if (open && open.length < RECORDS_PER_SLICE) indexes.forEach(index => open.push(index));
+    else slices.push(indexes);
+  });
   return slices;
 }
 
@@ -105,12 +115,12 @@ export function planImport(
   }
 
   const slices: Slice[] = [
-    ...additionSlices(match.additions).map(([from, to]): Slice => (ledger, moment) => {
+    ...additionSlices(match.additions).map((indexes): Slice => (ledger, moment) => {
       const records: StoredRecord[] = [];
-      for (let index = from; index < to; index += 1) {
+      indexes.forEach(index => {
         const item = added(ledger, index, moment);
         if (item) records.push(['inventory', item]);
-      }
+      });
       return records;
     }),
     ...priceSlices(prices, withListPrice),
