@@ -53,8 +53,9 @@ function findLayout(text: string) {
     }),
   );
   const best = maxBy(readings, ({ score, width }) => score * HEADER_WITHIN.chars + width);
-  if (!best?.score)
+  if (!best?.score) {
     return { delimiter: narrow ? '\t' : (best?.delimiter ?? ','), above: undefined };
+  }
   return { delimiter: best.width > 1 ? best.delimiter : '\t', above: best.above };
 }
 
