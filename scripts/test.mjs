@@ -1,13 +1,30 @@
+import { availableParallelism } from 'node:os';
 import { installPackages } from './install.mjs';
 import { run } from './run.mjs';
+import { runStages } from './stages.mjs';
 
 installPackages();
 run('npx tsx scripts/install-chromium.mjs');
 
-run('npm run lint');
-run('npm run types');
-run('npm run unused');
-run('npm run test:unit');
-run('npm run build');
-run('npm run test:browser');
-run('node scripts/check-native.mjs');
+// The browser tests are the longest stage, so they get most cores and the rest fill the gaps.
+const cores = Math.min(availableParallelism(), 8);
+const half = Math.ceil(cores / 2);
+const browsers = cores > 2 ? cores - 1 : cores;
+
+const stages = [
+  { name: 'build', command: 'npm run -s build' },
+  {
+    name: 'browser tests',
+    command: `npm run -s test:browser -- --workers ${browsers}`,
+    needs: 'build',
+    live: true,
+  },
+  { name: 'unit tests', command: `npm run -s test:unit -- --maxWorkers ${half}` },
+  { name: 'phone projects', command: 'node scripts/check-native.mjs', yields: true },
+  { name: 'types', command: 'npm run -s types', yields: true },
+  { name: 'lint', command: 'npm run -s lint', yields: true },
+  { name: 'unused code', command: 'npm run -s unused', yields: true },
+];
+
+console.log(`\nRunning ${stages.map(stage => stage.name).join(', ')}, side by side.`);
+if (!(await runStages(stages, half))) process.exitCode = 1;
