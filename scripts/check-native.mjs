@@ -2,12 +2,13 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { checkAndroidResources } from './native/android.mjs';
+import { checkAndroidResources, checkLaunchMode } from './native/android.mjs';
 import { checkAutolinking, checkCodegen } from './native/billing.mjs';
-import { checkBundle } from './native/bundles.mjs';
+import { checkBundle, checkReleaseAddress } from './native/bundles.mjs';
 import { checkFonts } from './native/fonts.mjs';
 import { checkAssetCatalog, checkXcodeProject } from './native/ios.mjs';
 import { checkSyntax, checkXml } from './native/syntax.mjs';
+import { checkVersion } from './native/version.mjs';
 
 const scratch = mkdtempSync(join(tmpdir(), 'card-shop-native-'));
 
@@ -21,9 +22,12 @@ const checks = {
   'Xcode project': checkXcodeProject,
   'iOS asset catalog': checkAssetCatalog,
   'Android resources': checkAndroidResources,
+  'Android launch mode': checkLaunchMode,
+  Version: checkVersion,
   Fonts: checkFonts,
   'iOS release bundle': () => checkBundle('ios', scratch),
   'Android release bundle': () => checkBundle('android', scratch),
+  'Backend address': () => checkReleaseAddress(scratch),
 };
 
 for (const [name, check] of Object.entries(checks)) {

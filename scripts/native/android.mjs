@@ -3,6 +3,13 @@ import { captures, filesIn, read } from './project.mjs';
 
 const MAIN = 'android/app/src/main';
 
+/** Every other mode closes what is open above the app, or opens it in another task. */
+export function checkLaunchMode() {
+  const modes = captures(read(MAIN, 'AndroidManifest.xml'), /android:launchMode="(\w+)"/g);
+  assert.deepEqual(modes, ['singleTop']);
+  return 'the launcher leaves a purchase or the camera open';
+}
+
 /** Every resource and class that the app's XML names is there. */
 export function checkAndroidResources() {
   const files = filesIn(MAIN);

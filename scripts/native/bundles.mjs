@@ -4,11 +4,11 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { inProject, read, runTool } from './project.mjs';
 
-/** Builds the JavaScript as a store build does, and makes sure of which billing it holds. */
-export function checkBundle(platform, scratch) {
+function buildRelease(platform, scratch, config) {
   const bundle = join(scratch, `${platform}.js`);
   const options = {
     platform,
+    config: inProject(config),
     dev: 'false',
     minify: 'false',
     'entry-file': 'index.js',
@@ -18,6 +18,21 @@ export function checkBundle(platform, scratch) {
   };
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
   runTool('react-native/cli.js', 'bundle', ...flags);
+  return bundle;
+}
+
+export function checkReleaseAddress(scratch) {
+  if (!read('src/config/backend.ts').includes("RELEASE_ADDRESS = ''")) {
+    buildRelease('android', scratch, 'metro.config.js');
+    return 'set, and a release builds';
+  }
+  assert.throws(() => buildRelease('android', scratch, 'metro.config.js'), /Set RELEASE_ADDRESS/);
+  return 'not set, so a release refuses to build';
+}
+
+/** Builds the JavaScript as a store build does, and makes sure of which billing it holds. */
+export function checkBundle(platform, scratch) {
+  const bundle = buildRelease(platform, scratch, 'scripts/native/metro.config.js');
   const compiled = compile(bundle);
 
   const { sources } = JSON.parse(read(`${bundle}.map`));

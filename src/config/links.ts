@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 import { backendUrl } from './backend';
 import { PREMIUM_PRODUCT_ID } from './product';
 
-/** `privacy` and `terms` throw as `backendUrl` does, so call them on a press, not in a render. */
 export const links = {
   privacy: () => backendUrl('/privacy.html'),
   terms: () => backendUrl('/terms.html'),

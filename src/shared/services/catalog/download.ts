@@ -10,14 +10,6 @@ const CUT_OFF = 'The download was cut off. Check your connection';
 const STALLED = 'The download stalled. Check your connection';
 const OVERSIZED = `The card database is over the limit of ${MAX_MB} MB`;
 
-function catalogAddress(): string {
-  try {
-    return backendUrl('/catalog');
-  } catch {
-    throw new Refusal('This build of the app has no server address');
-  }
-}
-
 /**
  * The text of `GET /catalog`, or a `Refusal` that names the cause. It uses XMLHttpRequest because
  * React Native's `fetch` reports no progress.
@@ -53,7 +45,7 @@ export function downloadCatalog(onProgress: (fraction: number) => void): Promise
       if (total > 0) onProgress(Math.min(1, received / total));
     }
 
-    request.open('GET', catalogAddress());
+    request.open('GET', backendUrl('/catalog'));
     request.withCredentials = false;
     request.onreadystatechange = advance;
     request.onerror = () => refuse(received > 0 ? CUT_OFF : UNREACHABLE);
