@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { palettes } from '../src/design-system/tokens/colors';
-import { button, choice, openApp, openTab, screen } from './support/app';
+import { button, choice, openApp, openTab, ring, screen, field } from './support/app';
 
 const rgbOf = (hex: string) =>
   `rgb(${[1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)).join(', ')})`;
@@ -77,4 +77,25 @@ test('More leads to its screens and back, and says where records live', async ({
     await button(page, 'Back').click();
   }
   await expect(screen(page)).toContainText(/collects no data.*uninstalling erases them/);
+});
+
+test.describe('a phone in British English', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('starts in pounds, and can take euros until its first record', async ({ page }) => {
+    await page.goto('/');
+    await expect(page.getByTestId('today-revenue')).toHaveText('£0.00');
+    await openTab(page, 'More');
+    await button(page, 'Currency, British Pound (GBP)').click();
+    await field(page, 'Search currencies').fill(' euro');
+    await button(page, 'Euro (EUR)').dblclick();
+    await expect(button(page, 'Currency, Euro (EUR)')).toBeVisible();
+
+    await page.reload();
+    await ring(page, 'Complete Sale', { amount: '4.50' });
+    await expect(page.getByTestId('today-revenue')).toHaveText('€4.50');
+    await openTab(page, 'More');
+    await expect(button(page, /^Photo wall/)).toBeVisible();
+    await expect(button(page, /^Currency/)).toHaveCount(0);
+  });
 });

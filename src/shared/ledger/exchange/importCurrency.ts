@@ -2,8 +2,7 @@ import type { Currency } from '../../utils/money';
 import { currencyOf } from '../../utils/moneyText';
 import { Refusal } from '../../utils/refusal';
 import type { Ledger } from '../model/ledger';
-import { allRecords } from '../model/lookup';
-import { isLive } from '../model/records';
+import { holdsRecords } from '../reports/holdsRecords';
 import type { ExportHead } from './exportFile';
 
 interface Books {
@@ -19,8 +18,7 @@ export function currencyToAdopt(books: Books, head: ExportHead): Currency | unde
   const code = head.currency ?? own.code;
   const digits = head.currencyDigits ?? (code === own.code ? own : currencyOf(code)).digits;
   if (code === own.code && digits === own.digits) return undefined;
-  const empty =
-    books.unreadable.length === 0 && !allRecords(books.ledger).some(entry => isLive(entry[1]));
+  const empty = books.unreadable.length === 0 && !holdsRecords(books.ledger);
   if (empty) return { code, digits };
   const [theirs, ours] = [{ code, digits }, own].map(currency =>
     code === own.code ? `${code} with ${currency.digits} decimals` : currency.code,

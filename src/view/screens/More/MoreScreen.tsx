@@ -17,6 +17,7 @@ import type { AppearanceChoice } from '../../../shared/services/settings';
 import { BackupLink } from '../../elements/backup/BackupLink';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { useCatalogStatus } from '../CardDatabase/useCatalogStatus';
+import { CurrencyGroup } from '../Currency/CurrencyGroup';
 import { PageLinks } from '../Paywall/PageLinks';
 import { StoreNotice } from '../Paywall/StoreNotice';
 import { useStoreVisit } from '../Paywall/useStoreVisit';
@@ -98,6 +99,7 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('CardDatabase')}
           />
         </MenuGroup>
+        <CurrencyGroup />
         <AppearanceGroup />
         <PlanGroup />
         <View>
