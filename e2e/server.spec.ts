@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { openApp } from './support/app';
 import { startServer } from './support/server';
 
 test('serves the real default catalog beside the app', async ({ request }) => {
@@ -28,6 +29,21 @@ test('the service worker installs from this server', async ({ page }) => {
   await page.goto('/');
   const scope = await page.evaluate(async () => (await navigator.serviceWorker.ready).scope);
   expect(new URL(scope).pathname).toBe('/');
+});
+
+test('the app keeps within its content security policy', async ({ page }) => {
+  const refused: string[] = [];
+  page.on('console', message => {
+    if (/Content.Security.Policy/i.test(message.text())) refused.push(message.text());
+  });
+  await openApp(page);
+  await expect(page.locator('html')).toHaveAttribute('data-appearance', 'system');
+  await page.evaluate(() => Promise.all([document.fonts.ready, navigator.serviceWorker.ready]));
+  expect(refused).toEqual([]);
+
+  await expect(page.addScriptTag({ content: 'document.title = "ran"' })).rejects.toThrow(
+    /Content.Security.Policy/i,
+  );
 });
 
 test('fails on a busy port instead of moving to another', async ({ baseURL }) => {
