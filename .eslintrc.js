@@ -67,6 +67,19 @@ module.exports = {
             message: notInHermes,
           })),
         ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXOpeningElement[name.name=/^(ScrollView|FlashList|FlatList)$/]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+            message: 'Set keyboardShouldPersistTaps, or a first tap only closes the keyboard.',
+          },
+          {
+            selector:
+              'MemberExpression[property.name=/^get(FullYear|Month|Date|Day|Hours|Minutes)$/]',
+            message: 'On Hermes this stays in the zone that the app started in. Use wallTime.',
+          },
+        ],
         'no-restricted-properties': [
           'error',
           ...['toSorted', 'toSpliced', 'toReversed', 'formatToParts'].map(property => ({

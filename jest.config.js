@@ -16,16 +16,22 @@ const untranspiled = [
   'uuid',
 ];
 
+/** The app as one phone sees it: its `Platform`, and its own files of React Native. */
+const on = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { ...preset.haste, defaultPlatform: platform },
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { ...preset.transform, '^.+\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+});
+
 module.exports = {
   projects: [
-    {
-      displayName: 'app',
-      preset: '@react-native/jest-preset',
-      roots: ['<rootDir>/src', '<rootDir>/test'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-      transform: { ...preset.transform, '^.+\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
-    },
+    on('ios'),
+    // Whatever draws runs as both. A test of a service tries each platform's fakes by itself.
+    { ...on('android'), testMatch: ['**/*.test.tsx'] },
     '<rootDir>/server/jest.config.js',
   ],
 };

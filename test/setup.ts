@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Platform } from 'react-native';
 import { phone } from './fakes/phoneFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakes/phoneFiles').library);
@@ -13,7 +14,11 @@ jest.mock(
 );
 
 beforeEach(async () => {
-  phone.reset();
+  phone.reset(Platform.OS as 'ios' | 'android');
+  // The library's mock is always in Paris.
+  require('react-native-localize').getTimeZone.mockImplementation(
+    () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  );
   const { createAsyncStorage } = require('@react-native-async-storage/async-storage');
   await createAsyncStorage('card-shop-point').clear();
 });

@@ -1,15 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import once from 'lodash-es/once';
 import type { Ledger } from '../shared/ledger/model/ledger';
 import { useAppSelector } from '../shared/redux/hooks';
 import {
+  selectDates,
   selectHistoryReady,
   selectLedger,
   selectMoney,
   selectToday,
 } from '../shared/redux/ledger/selectors';
-import { deviceLocale } from '../shared/services/locale';
-import { dateText } from '../shared/utils/dateText';
 
 /** The ledger. A screen that is out of sight keeps the one that it had, and so does no work. */
 export function useLedger(): Ledger {
@@ -24,4 +22,4 @@ export const useToday = () => useAppSelector(selectToday);
 
 export const useMoney = () => useAppSelector(selectMoney);
 
-export const useDates = once(() => dateText(deviceLocale()));
+export const useDates = () => useAppSelector(selectDates);

@@ -44,7 +44,11 @@ export function DialogHost({ children }: { children: ReactNode }) {
       {children}
       {open && (
         <Overlay label={open.title} onClose={() => answer(null)}>
-          <ScrollView style={{ backgroundColor: scrim }} contentContainerStyle={styles.stage}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={{ backgroundColor: scrim }}
+            contentContainerStyle={styles.stage}
+          >
             <Card title={open.title} style={styles.dialog}>
               <Txt shade="inkSoft">{open.message}</Txt>
               <View style={flow.wrap}>

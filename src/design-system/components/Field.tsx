@@ -5,7 +5,7 @@ import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
 import { sizes, space } from '../tokens/space';
 import type { TypeName } from '../tokens/type';
-import { ErrorSpot } from './FormScroll';
+import { ErrorSpot, useKeptInSight } from './FormScroll';
 import { useControl } from '../touch/useControl';
 import { fontOf, Txt } from './Txt';
 
@@ -67,9 +67,12 @@ export function Input(props: InputProps) {
   const [focused, setFocused] = useState(false);
   const rim = invalid ? palette.dangerInk : focused || active ? palette.link : palette.outline;
   const maxScale = type === 'input' ? undefined : 1.3;
+  const control = useControl(label);
+  const sight = useKeptInSight(control.ref);
   return (
     <View
-      {...useControl(label)}
+      {...control}
+      onLayout={input.multiline ? sight.resized : undefined}
       style={[
         styles.well,
         pill && styles.pill,
@@ -87,10 +90,12 @@ export function Input(props: InputProps) {
         {...input}
         onFocus={event => {
           setFocused(true);
+          sight.focused();
           input.onFocus?.(event);
         }}
         onBlur={event => {
           setFocused(false);
+          sight.blurred();
           input.onBlur?.(event);
         }}
         style={[

@@ -10,12 +10,20 @@ import {
   type Ref,
   type RefObject,
 } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { flow } from '../layout';
 import { space } from '../tokens/space';
 
 /** The height of a label and its field, which are shown with their error. */
 const FIELD_ABOVE = 88;
+const LABEL_ABOVE = 24;
 
 type Measured = Pick<View, 'measureInWindow'>;
 
@@ -23,6 +31,8 @@ interface Scroller {
   scroll: RefObject<ScrollView | null>;
   frame: RefObject<View | null>;
   content: RefObject<View | null>;
+  /** The field that is being typed in. */
+  typedIn: RefObject<RefObject<View | null> | null>;
 }
 
 type Spot = Scroller & { view: RefObject<View | null> };
@@ -32,21 +42,31 @@ const spanOf = (view: Measured | null) =>
     view?.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
   );
 
+/** Scrolls as little as shows a view and `headroom` above it. Its bottom counts most. */
+async function reveal({ scroll, ...views }: Scroller, view: Measured | null, headroom: number) {
+  const [span, frame, content] = await Promise.all([
+    spanOf(view),
+    spanOf(views.frame.current),
+    spanOf(views.content.current),
+  ]);
+  const below = span.bottom + space.md - frame.bottom;
+  const above = Math.min(0, span.top - headroom - frame.top);
+  const by = Math.max(below, above);
+  if (by !== 0) scroll.current?.scrollTo({ y: frame.top - content.top + by, animated: false });
+}
+
 async function scrollToFirst(spots: Iterable<Spot>) {
   const places = await Promise.all(
     Array.from(spots, async spot => ({ spot, ...(await spanOf(spot.view.current)) })),
   );
   const first = minBy(places, place => place.top);
-  if (!first) return;
-  const { scroll, ...views } = first.spot;
-  const [frame, content] = await Promise.all([
-    spanOf(views.frame.current),
-    spanOf(views.content.current),
-  ]);
-  const below = first.bottom + space.md - frame.bottom;
-  const above = Math.min(0, first.top - FIELD_ABOVE - frame.top);
-  const by = Math.max(below, above);
-  if (by !== 0) scroll.current?.scrollTo({ y: frame.top - content.top + by, animated: false });
+  if (first) await reveal(first.spot, first.spot.view.current, FIELD_ABOVE);
+}
+
+/** A browser does this by itself. iOS does it for no field of several lines. */
+function revealTypedIn(scroller: Scroller | null) {
+  const field = scroller?.typedIn.current?.current;
+  if (field && Platform.OS !== 'web') reveal(scroller, field, LABEL_ABOVE);
 }
 
 function errorList() {
@@ -65,7 +85,29 @@ const ScrollerContext = createContext<Scroller | null>(null);
 /** Around one form, whose first error is kept in sight. */
 export function ErrorScope({ children }: { children: ReactNode }) {
   const [errors] = useState(errorList);
-  return <ErrorsContext value={errors}>{children}</ErrorsContext>;
+  return (
+    <ErrorsContext value={errors}>
+      {/* A sheet that opens from within another is no part of what scrolls there. */}
+      <ScrollerContext value={null}>{children}</ScrollerContext>
+    </ErrorsContext>
+  );
+}
+
+/** Keeps a field in sight while it has the focus: as the keyboard rises, and as the field grows. */
+export function useKeptInSight(view: RefObject<View | null>) {
+  const scroller = useContext(ScrollerContext);
+  return {
+    focused() {
+      if (scroller) scroller.typedIn.current = view;
+      revealTypedIn(scroller);
+    },
+    blurred() {
+      if (scroller?.typedIn.current === view) scroller.typedIn.current = null;
+    },
+    resized() {
+      if (scroller?.typedIn.current === view) revealTypedIn(scroller);
+    },
+  };
 }
 
 /** Gives a function that scrolls the form's first error, if it has one, fully into view. */
@@ -97,23 +139,31 @@ export function ErrorSpot({ children }: { children: ReactNode }) {
 
 interface Props {
   ref?: Ref<ScrollView | null>;
+  /** Lets a keyboard scroll a page that has no field. */
+  tabIndex?: 0;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The scrolling part of a form. */
-export function FormScroll({ ref, contentStyle, children }: Props) {
+export function FormScroll({ ref, tabIndex, contentStyle, children }: Props) {
   const [scroller] = useState<Scroller>(() => ({
     scroll: { current: null },
     frame: { current: null },
     content: { current: null },
+    typedIn: { current: null },
   }));
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.scroll.current, [
     scroller,
   ]);
   return (
-    <View ref={scroller.frame} collapsable={false} style={styles.frame}>
-      <ScrollView ref={scroller.scroll} keyboardShouldPersistTaps="handled">
+    <View
+      ref={scroller.frame}
+      collapsable={false}
+      onLayout={() => revealTypedIn(scroller)}
+      style={styles.frame}
+    >
+      <ScrollView ref={scroller.scroll} tabIndex={tabIndex} keyboardShouldPersistTaps="handled">
         <View ref={scroller.content} collapsable={false} style={[styles.content, contentStyle]}>
           <ScrollerContext value={scroller}>{children}</ScrollerContext>
         </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardLowered } from '../keyboard';
 import { Layer } from '../touch/Layer';
 import { TapGuard } from '../touch/TapGuard';
 
@@ -12,6 +13,7 @@ interface Props {
 
 /** A layer above everything, for a dialog or a picker. iOS shows only one at a time. */
 export function Overlay({ label, onClose, children }: Props) {
+  useKeyboardLowered();
   return (
     <Modal
       transparent

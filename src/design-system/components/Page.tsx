@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { flow, useLayout } from '../layout';
 import { usePalette } from '../palette';
@@ -12,15 +12,18 @@ import { IconButton } from './Button';
 import { useSurface } from './Card';
 import { Heading, Txt } from './Txt';
 
-/** The page colour and its glows, with content kept clear of the status bar and notches. */
+/** The page colour and its glows, with content kept clear of the status bar, notches and keyboard. */
 export function Ground({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View role="main" style={[styles.ground, { backgroundColor: usePalette().page }]}>
       <Backdrop />
-      <View style={[flow.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[flow.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
         {children}
-      </View>
+      </KeyboardAvoidingView>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {
   type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardLowered } from '../keyboard';
 import { onEscape } from '../keys';
 import { flow, useLayout } from '../layout';
 import { usePalette } from '../palette';
@@ -47,6 +48,7 @@ export function Sheet(props: Props) {
   const { tablet, width, height } = useLayout();
   const floats = tablet && height >= LEAST_HEIGHT_TO_FLOAT;
   const insets = useSafeAreaInsets();
+  useKeyboardLowered();
   // A tall sheet is in place from its first frame, so a thumb on its way to a key finds it there.
   const [rise] = useState(() => new Animated.Value(tall ? 0 : 24));
   useEffect(() => {

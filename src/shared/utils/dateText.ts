@@ -1,16 +1,23 @@
 import once from 'lodash-es/once';
 import { addDays, utcOf, type DayKey } from './days';
 import type { Span } from './monthGrid';
+import { wallTime } from './zone';
+
+/**
+ * The month grid is Gregorian, so its dates are too where the locale has another calendar. That
+ * goes in the tag, because Hermes hands iOS the `calendar` option under a name that it ignores.
+ */
+const gregorian = (locale: string) => `${locale.replace(/-[a-z]-.*$/i, '')}-u-ca-gregory`;
 
 /** Prints days and times in one locale. Formatters are slow to make, so each is made on first use. */
 export function dateText(locale: string) {
+  const inUtc = (tag: string, options: Intl.DateTimeFormatOptions) =>
+    once(() => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }));
   function dayFormat(options: Intl.DateTimeFormatOptions) {
-    // The month grid is Gregorian, so its dates are too where the locale has another calendar.
-    const fixed = { timeZone: 'UTC', calendar: 'gregory' };
-    const format = once(() => new Intl.DateTimeFormat(locale, { ...options, ...fixed }));
+    const format = inUtc(gregorian(locale), options);
     return (dayKey: DayKey) => format().format(utcOf(dayKey));
   }
-  const clock = once(() => new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' }));
+  const clock = inUtc(locale, { hour: 'numeric', minute: '2-digit' });
   const withWeekday = dayFormat({
     weekday: 'short',
     month: 'short',
@@ -41,6 +48,6 @@ export function dateText(locale: string) {
       return dayKey === addDays(today, -1) ? 'Yesterday' : withWeekday(dayKey);
     },
     /** "2:14 PM", in the device's time zone. */
-    time: (instant: string) => clock().format(Date.parse(instant)),
+    time: (instant: string) => clock().format(wallTime(Date.parse(instant))),
   };
 }

@@ -1,3 +1,5 @@
+import { wallTime } from './zone';
+
 /** A calendar day, `YYYY-MM-DD`. */
 export type DayKey = string;
 
@@ -5,14 +7,12 @@ const DAY_MS = 86_400_000;
 
 /** The day that the device's own clock and time zone show at an instant. */
 export function dayKeyAt(time: number): DayKey {
-  const local = new Date(time);
-  return dayKeyOfUtc(Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()));
+  return dayKeyOfUtc(wallTime(time));
 }
 
 /** The time of day that the device shows at an instant, as `HH:MM`. */
 export function clockAt(time: number): string {
-  const local = new Date(time);
-  return [local.getHours(), local.getMinutes()].map(part => `${part}`.padStart(2, '0')).join(':');
+  return new Date(wallTime(time)).toISOString().slice(11, 16);
 }
 
 /** A day's start in UTC, where no day is short, long or skipped. Day arithmetic is done there. */
@@ -37,6 +37,9 @@ export function daysBetween(from: DayKey, to: DayKey): number {
 }
 
 export function msUntilTomorrow(time: number): number {
-  const local = new Date(time);
-  return new Date(local.getFullYear(), local.getMonth(), local.getDate() + 1).getTime() - time;
+  const tomorrow = addDays(dayKeyAt(time), 1);
+  const steady = utcOf(tomorrow) - wallTime(time);
+  // The clocks may change before then. Where they skip midnight, the day starts as they do.
+  const changed = steady + utcOf(tomorrow) - wallTime(time + steady);
+  return dayKeyAt(time + changed) === tomorrow ? changed : steady;
 }

@@ -7,7 +7,7 @@ import type { Report } from '../../services/pace';
 import { transfer } from '../../services/sync/transfer';
 import type { Append, Destination, Offer } from '../../services/sync/transfer.types';
 import { writeExport } from '../../services/sync/writeExport';
-import { dayKeyAt } from '../../utils/days';
+import { clockAt, dayKeyAt } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
 import { needEverything } from '../ledger/commit';
 import { changeSettings } from '../session/settingsSlice';
@@ -38,9 +38,7 @@ export interface Outgoing {
 }
 
 function stemAt(now: Date): string {
-  const clock = [now.getHours(), now.getMinutes(), now.getSeconds()]
-    .map(part => String(part).padStart(2, '0'))
-    .join('');
+  const clock = clockAt(now.getTime()).replace(':', '') + now.toISOString().slice(17, 19);
   return `card-shop-point-${dayKeyAt(now.getTime())}-${clock}`;
 }
 

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { deviceLocale } from '../../services/locale';
 import { dayFile } from '../../services/storage/layout';
+import { dateText } from '../../utils/dateText';
 import { moneyText } from '../../utils/moneyText';
 import type { AppState } from '../store';
 
@@ -14,6 +15,11 @@ export const selectHistoryReady = ({ records, session }: AppState) =>
 
 export const selectTodayReadable = ({ records, session }: AppState) =>
   !records.unreadable.includes(dayFile(session.today));
+
+/** A new one for each time zone, so that the times on screen are drawn again. */
+export const selectDates = createSelector([(state: AppState) => state.session.zone], () =>
+  dateText(deviceLocale()),
+);
 
 export const selectMoney = createSelector([(state: AppState) => state.records.currency], currency =>
   moneyText(deviceLocale(), currency),

@@ -9,10 +9,12 @@ import { paced } from '../../services/pace';
 import { loadSettings } from '../../services/settings';
 import { claimStorage } from '../../services/storage/claim';
 import { CurrencyLost } from '../../services/storage/header';
+import { zoneToFollow } from '../../services/timeZone';
 import { dayKeyAt } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
 import { counted } from '../../utils/text';
+import { followZone } from '../../utils/zone';
 import { selectLedger } from '../ledger/selectors';
 import type { Thunk } from '../store';
 import { restoreForms } from './keptForms';
@@ -28,6 +30,13 @@ function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: DraftTarget): boole
     : undatedLists.map(list => ledger[lists[list].home]);
   const record = homes.map(home => home.get(id)).find(Boolean);
   return (record?.updatedAt ?? null) !== updatedAt;
+}
+
+/** Takes up the device's time zone, and gives the day there. */
+function readClock() {
+  const zone = zoneToFollow();
+  followZone(zone);
+  return { zone, today: dayKeyAt(Date.now()) };
 }
 
 /** Tells the seller of each small stored value that was found damaged and dropped. */
@@ -54,7 +63,7 @@ export const launch =
       await claimStorage(() => dispatch(sessionChanged({ phase: 'otherTab' })));
       const [settings, found] = await Promise.all([loadSettings(), storedDraft.read()]);
       dispatch(applySettings(settings));
-      const today = dayKeyAt(Date.now());
+      const { zone, today } = readClock();
       await store.open(
         {
           days: [today, found?.target.dayKey ?? today],
@@ -66,7 +75,7 @@ export const launch =
       const saved = !!found && wasSaved(selectLedger(getState()), found.target);
       await dispatch(restoreForms(found, saved));
       dispatch(reportDamagedValues());
-      dispatch(sessionChanged({ phase: 'open', today }));
+      dispatch(sessionChanged({ phase: 'open', today, zone }));
       await dispatch(keepSpareCurrency());
     } catch (error) {
       const failure =
@@ -95,7 +104,7 @@ export const reportDamage = (): Thunk<void> => (dispatch, getState) => {
 
 export const retryUnreadable = (): Thunk<Promise<void>> => (_, __, store) => store.reload();
 
-export const refreshToday = () => sessionChanged({ today: dayKeyAt(Date.now()) });
+export const refreshToday = () => sessionChanged(readClock());
 
 /** Readies search in short slices. Days that are already indexed cost nothing. */
 export const indexHistory = (): Thunk<Promise<void>> => async (dispatch, getState) => {

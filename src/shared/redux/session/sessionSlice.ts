@@ -21,6 +21,8 @@ interface Session {
   phase: 'opening' | 'otherTab' | 'noCurrency' | 'failed' | 'open';
   failure: string;
   today: DayKey;
+  /** The phone's time zone. A browser has none. */
+  zone?: string;
   /** The unsaved form found at launch. */
   draft: Draft | null;
   /** Sales and deals on hold, oldest first. */

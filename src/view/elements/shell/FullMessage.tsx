@@ -18,7 +18,7 @@ interface Props {
 export function FullMessage({ glyph, title, message, children }: Props) {
   return (
     <Ground>
-      <ScrollView contentContainerStyle={styles.stage}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
         <CardFan glyph={glyph} size={160} />
         <Heading level={1} type="figure" align="center" maxScale={1.4}>
           {title}
