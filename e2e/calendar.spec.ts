@@ -79,7 +79,7 @@ test('a show day lists its records in time order, and its totals equal Historyâ€
   await expect(day(page, 'January 3, 2027').getByTestId(/^mark-/)).toHaveCount(1);
 
   await saturday.click();
-  await button(page, 'Show cash and profit').click();
+  await button(page, 'All totals').click();
   for (const [label, value] of Object.entries({
     Revenue: '$545.00',
     'Cards sold': '7',
@@ -97,7 +97,7 @@ test('a show day lists its records in time order, and its totals equal Historyâ€
   }
   await expect(button(page, 'Includes $245.00 of sales with cost unknown')).toHaveCount(2);
 
-  await button(page, 'Hide cash and profit').click();
+  await button(page, 'Hide totals').click();
   await choice(page, 'Buy-ins').click();
   await expect(rows(page)).toHaveText([/40 cards.*11:30.AM Â· Cash.*-\$140.00/]);
   await choice(page, 'All').click();
@@ -237,7 +237,7 @@ test('hidden profit stays hidden on a day and on its sale', async ({ page }) => 
   await openApp(page, { entries: show(), settings: { profitHidden: true } });
   await showCalendar(page);
   await day(page, 'January 2, 2027').click();
-  await button(page, 'Show cash and profit').click();
+  await button(page, 'All totals').click();
   await expect(figure(page, 'Cash in', '$530.00')).toBeVisible();
   await expect(screen(page)).not.toContainText(/\$(425|350|180|120)/);
   await button(page, /^Sale, Charizard/).click();
@@ -379,7 +379,7 @@ test('a tablet has the grid beside the day, and keeps the day when it turns', as
   await expect(rows(page)).toBeInViewport({ ratio: 1 });
   await expect(figure(page, 'Cash out', '$140.00')).toBeVisible();
   await page.setViewportSize({ width: 700, height: 1024 });
-  await expect(button(page, 'Show cash and profit')).toBeVisible();
+  await expect(button(page, 'All totals')).toBeVisible();
   await expect(rows(page)).toHaveText([/40 cards/]);
 });
 

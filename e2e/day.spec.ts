@@ -332,7 +332,7 @@ test('Sell, History, the calendar, Analytics and the report agree with the expor
     await expect(header).toContainText(`Profit ${dollars(cents['Gross profit'])}`);
   }
   await button(page, 'Calendar').click();
-  await button(page, 'Show cash and profit').click();
+  await button(page, 'All totals').click();
   for (const dayKey of [...days].reverse()) {
     await expectSums(sumsOfExport(exported, dayKey));
     if (dayKey !== days[0]) await button(page, 'Previous day with records').click();

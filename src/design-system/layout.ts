@@ -13,6 +13,8 @@ export function useLayout() {
     textScale,
     /** Text is so large for this width, or a tablet's pane, that things side by side should stack. */
     cramped: (tablet ? width / 2 : width) / textScale < 280,
+    /** There is width to spare for a picture that only decorates. */
+    roomy: width / textScale >= 360,
     margin: tablet ? space.xl : width < 375 ? space.md : space.lg,
   };
 }

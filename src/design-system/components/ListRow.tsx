@@ -61,7 +61,7 @@ export function ListRow(props: Props) {
     >
       <View style={[flow.fill, !cramped && flow.row]}>
         <View style={[styles.text, !cramped && flow.fill]}>
-          <Txt type="title" numberOfLines={oneLine ? 1 : 2}>
+          <Txt type={props.dense ? 'strong' : 'title'} numberOfLines={oneLine ? 1 : 2}>
             {title}
           </Txt>
           {!!caption && (

@@ -32,6 +32,8 @@ export interface PageProps {
   title: string;
   subtitle?: string;
   onBack?: () => void;
+  /** A picture before the title. */
+  mark?: ReactNode;
   /** Buttons on the right of the header. */
   actions?: ReactNode;
   /** Uses a tablet's whole width, as two panes or a grid do. */
@@ -40,7 +42,7 @@ export interface PageProps {
 }
 
 /** A full screen under its floating header. */
-export function Page({ title, subtitle, onBack, actions, wide, children }: PageProps) {
+export function Page({ title, subtitle, onBack, mark, actions, wide, children }: PageProps) {
   const { margin } = useLayout();
   return (
     <Ground>
@@ -51,9 +53,11 @@ export function Page({ title, subtitle, onBack, actions, wide, children }: PageP
             useSurface('raised'),
             { marginHorizontal: margin },
             onBack && styles.withBack,
+            !!mark && styles.withMark,
           ]}
         >
           {onBack && <IconButton label="Back" glyph={ArrowLeft} onPress={onBack} />}
+          {mark}
           <View style={flow.fill}>
             <Heading level={1} maxScale={1.5}>
               {title}
@@ -86,5 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.header,
     boxShadow: shadows.header,
   },
+  withMark: { paddingLeft: space.sm, gap: space.xs },
   withBack: { paddingLeft: 7, gap: space.md },
 });

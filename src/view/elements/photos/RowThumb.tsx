@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { cardSize } from '../../../design-system/components/CardShapes';
 import { Txt } from '../../../design-system/components/Txt';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
@@ -19,15 +20,22 @@ export function usePhotoWords(ownerId: string): string | undefined {
   return length > 0 ? counted(length, 'photo') : undefined;
 }
 
+interface Props {
+  ownerId: string;
+  /** In the shape of a card. */
+  upright?: boolean;
+  fallback: ReactNode;
+}
+
 /** A record's first photo and how many it has, or `fallback`. The row's label says the count. */
-export function RowThumb({ ownerId, fallback }: { ownerId: string; fallback: ReactNode }) {
+export function RowThumb({ ownerId, upright, fallback }: Props) {
   const { hero, card } = usePalette();
   const photos = usePhotos(ownerId);
   const [first] = photos;
   if (!first) return fallback;
   return (
     <View aria-hidden testID="row-photo">
-      <View style={styles.thumb}>
+      <View style={[styles.thumb, upright && cardSize]}>
         <Picture photo={first} rendition="thumbnail" />
       </View>
       <View style={[styles.count, { backgroundColor: hero, borderColor: card }]}>

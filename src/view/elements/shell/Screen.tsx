@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page, type PageProps } from '../../../design-system/components/Page';
 import { flow, useLayout } from '../../../design-system/layout';
@@ -17,10 +17,19 @@ function useClearance(): number {
   return Math.max(bottom, space.md) + (useInTabs() ? sizes.tabBar + space.md : 0);
 }
 
+/** Where a tab's content ends: behind the bar, or above one that is too narrow to hide its edge. */
+function useTuck(): number {
+  const { width, margin } = useLayout();
+  const spanned = width - 2 * margin <= sizes.sheet;
+  const clearance = useClearance();
+  return useInTabs() ? clearance - (spanned ? space.md + sizes.tabBar / 2 : space.xs) : 0;
+}
+
 /** Padding for what scrolls on a `Screen`, so that its end clears the bars and a toast. */
 export function useScrollPadding() {
   const { margin } = useLayout();
-  return { paddingHorizontal: margin, paddingTop: space.md, paddingBottom: useClearance() + 48 };
+  const paddingBottom = useClearance() - useTuck() + 48;
+  return { paddingHorizontal: margin, paddingTop: space.md, paddingBottom };
 }
 
 /** A tab or a pushed page, with its header, storage trouble and toasts. */
@@ -29,7 +38,7 @@ export function Screen({ children, ...page }: Omit<PageProps, 'onBack'>) {
   return (
     <Page {...page} onBack={useInTabs() ? undefined : navigation.goBack}>
       <StorageNotice />
-      {children}
+      <View style={[flow.fill, { marginBottom: useTuck() }]}>{children}</View>
       <Toasts bottom={useClearance()} />
     </Page>
   );

@@ -75,7 +75,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
       >
         {!tablet && lines && (
           <DayLink
-            label={itemised ? 'Hide cash and profit' : 'Show cash and profit'}
+            label={itemised ? 'Hide totals' : 'All totals'}
             onPress={() => setItemised(!itemised)}
           />
         )}

@@ -1,4 +1,6 @@
+import { CardShape } from '../../../design-system/components/CardShapes';
 import { ListRow } from '../../../design-system/components/ListRow';
+import { useLayout } from '../../../design-system/layout';
 import { useDelete } from '../../../hooks/useDelete';
 import { useMoney, useToday } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
@@ -25,13 +27,20 @@ export function StockRow({ stock, selected, onOpen }: Props) {
   const money = useMoney();
   const remove = useDelete();
   const hidden = useProfitHidden();
+  const { roomy } = useLayout();
   const { item, left } = stock;
   return (
     <ListRow
       key={item.id}
       dense
       spoken={{ last: usePhotoWords(item.id) }}
-      leading={<RowThumb ownerId={item.id} fallback={null} />}
+      leading={
+        <RowThumb
+          ownerId={item.id}
+          upright
+          fallback={roomy && <CardShape family={item.setName ?? item.name} />}
+        />
+      }
       title={item.name}
       caption={cardDetails(item)}
       amount={priceText(item.sellCents, money)}

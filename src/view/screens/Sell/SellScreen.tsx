@@ -1,6 +1,7 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
+import { ShopMark } from '../../../design-system/components/CardShapes';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { useDates, useToday } from '../../../hooks/useLedger';
@@ -29,7 +30,7 @@ function Latest({ count }: { count: number }) {
 }
 
 export function SellScreen() {
-  const { tablet } = useLayout();
+  const { tablet, roomy } = useLayout();
   const navigation = useAppNavigation();
   const dayKey = useToday();
   const today = useDates().withWeekday(dayKey);
@@ -43,7 +44,13 @@ export function SellScreen() {
     />
   );
   return (
-    <Screen title="Card Shop Point" subtitle={today} wide={tablet} actions={cashBox}>
+    <Screen
+      title="Card Shop Point"
+      subtitle={today}
+      mark={roomy && <ShopMark />}
+      wide={tablet}
+      actions={cashBox}
+    >
       <ScreenScroll>
         <View style={tablet ? flow.columns : flow.stack}>
           <View style={[flow.stack, tablet && flow.fill]}>
