@@ -49,8 +49,7 @@ export function* searchOf(index: CatalogIndex): Steps<CatalogSearch> {
 
     names(typed) {
       if (!isEnoughTyped(typed)) return [];
-      const { words } = searchFor(typed);
-      const whole = words.join('');
+      const { words, whole } = searchFor(typed);
       const lines = new Set<number>();
       for (const wanted of [[LINE_START + whole], [whole], ...(words.length > 1 ? [words] : [])]) {
         if (lines.size >= MAX_SUGGESTIONS) break;

@@ -42,6 +42,8 @@ export function searchKey(...fields: (string | null | undefined)[]): string {
 export interface Search {
   /** What a key must hold. None when nothing is typed, and then every key matches. */
   words: string[];
+  /** The words run together, as a field that holds them in this order has them. */
+  whole: string;
   /** Every word is somewhere in the key, in any order. */
   matches(key: string): boolean;
   /** The key's first field starts with what was typed. */
@@ -56,6 +58,7 @@ export function searchFor(typed: string): Search {
   const whole = words.join('');
   return {
     words,
+    whole,
     matches(key) {
       // Hermes runs a counted loop several times faster than `every` or `for…of`.
       for (let at = 0; at < words.length; at += 1) if (!key.includes(words[at] ?? '')) return false;

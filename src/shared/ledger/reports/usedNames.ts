@@ -52,19 +52,18 @@ export function* prepareUsedNames(ledger: Ledger): Steps<void> {
 
 /** The names on live records that match: those that start with the typed text, the latest first. */
 function usedNames(ledger: Ledger, typed: string): string[] {
-  const { matches, starts } = searchFor(typed);
+  const { matches, starts, whole } = searchFor(typed);
   const starting = new Set<string>();
   const holding = new Set<string>();
   const lists = [
     ...newestFirst(ledger).map(day => () => namesOn(day)),
     () => namesIn(ledger.items),
   ];
-  const start = searchFor(typed).words.join('');
   for (const list of lists) {
     if (starting.size >= MAX_SUGGESTIONS) break;
     const { names, keys, text } = list();
     const full = holding.size >= MAX_SUGGESTIONS;
-    if (full ? !starts(text) && !text.includes(`\n${start}`) : !matches(text)) continue;
+    if (full ? !starts(text) && !text.includes(`\n${whole}`) : !matches(text)) continue;
     keys.forEach((key, at) => {
       const found = starts(key) ? starting : holding;
       if (found.size < MAX_SUGGESTIONS && matches(key)) found.add(names[at] ?? '');
