@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useMoney } from '../../../../hooks/useLedger';
 import { linkableUnits } from '../../../../shared/ledger/changes/transactions';
@@ -20,6 +20,11 @@ const MOST_AT_PRICE = 3;
 
 type Props = EntryForm & { dayKey: DayKey };
 
+const useTyped = ({ form }: Props) =>
+  useWatch({ control: form.control, name: ['id', 'amount', 'amountSet', 'links'] });
+
+type Typed = ReturnType<typeof useTyped>;
+
 function AllAtPrice(
   props: Props & { cents: number; onPick: (item: InventoryItem) => void; onClose: () => void },
 ) {
@@ -36,16 +41,13 @@ function AllAtPrice(
 }
 
 /** The cards at the typed price, or else the pinned ones, with those that the sale has linked. */
-export function PriceChips(props: Props) {
+const Chips = memo(function Row({ typed, ...props }: Props & { typed: Typed }) {
   const { form, change, dayKey } = props;
+  const [id, amount, amountSet, links] = typed;
   const store = useAppStore();
   const money = useMoney();
   const ledger = useWholeLedger();
   const pinnedIds = useAppSelector(state => state.settings.pinnedIds);
-  const [id, amount, amountSet, links] = useWatch({
-    control: form.control,
-    name: ['id', 'amount', 'amountSet', 'links'],
-  });
   const [showingAll, setShowingAll] = useState(false);
   useEffect(() => {
     if (ledger) paced(prepareStickers(ledger), () => {});
@@ -107,4 +109,9 @@ export function PriceChips(props: Props) {
       )}
     </>
   );
+});
+
+/** The chips follow a key by a frame, so that its digit does not wait for them. */
+export function PriceChips(props: Props) {
+  return <Chips {...props} typed={useDeferredValue(useTyped(props))} />;
 }
