@@ -2,7 +2,20 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { addCard, button, done, field, openTab, ring, rows, screen } from './support/app';
+import { Shop } from '../test/shop';
+import {
+  addCard,
+  button,
+  dayKey,
+  done,
+  field,
+  openApp,
+  openTab,
+  ring,
+  rows,
+  screen,
+  sheet,
+} from './support/app';
 import { startServer } from './support/server';
 
 /** `standIn` is a server of the test’s own, with the small fixed catalog. */
@@ -84,6 +97,33 @@ test('stock comes first, then prefixes, then the rest, and a card offers its set
     'Charmeleon',
     'Dark Charizard',
   ]);
+});
+
+test('stock is never cut off silently, used names are offered, and leaving closes the list', async ({
+  page,
+}) => {
+  const shop = new Shop().on(dayKey(), '00:05');
+  for (let at = 1; at <= 12; at += 1) shop.addItem({ name: 'Mr. Mime', setName: `Set ${at}` });
+  shop.sell(900, { cardNames: ['Blue-Eyes playmat'] });
+  await openApp(page, { entries: shop.entries });
+  await typeName(page, 'blue eyes');
+  await expect(options(page)).toHaveText(['Blue-Eyes playmat']);
+  await field(page, 'Card names').fill('mr mime');
+  await expect(options(page)).toHaveCount(6);
+  await page.getByRole('option', { name: 'Show all 12' }).click();
+  await expect(field(page, 'Search stock')).toHaveValue('mr mime');
+  await button(sheet(page), 'Close').click();
+
+  // The Tab key may go on into the list. A press below it keeps its place until it is let go.
+  await field(page, 'Card names').focus();
+  await options(page).first().focus();
+  await expect(options(page)).toHaveCount(6);
+  await field(page, 'Notes').hover();
+  await page.mouse.down();
+  await expect(field(page, 'Notes')).toBeFocused();
+  await expect(options(page)).toHaveCount(6);
+  await page.mouse.up();
+  await expect(options(page)).toHaveCount(0);
 });
 
 test('a slow download keeps its bar and Skip, and setup does not come back', async ({

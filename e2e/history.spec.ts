@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { generateRecords } from '../test/generate';
+import { link, Shop } from '../test/shop';
 import {
   button,
   choice,
@@ -29,6 +30,7 @@ test('search ignores case, accents and apostrophes, in orders and deals', async 
     ["fetch'd", '$2.00'],
     ['jose', '$4.00'],
     ['payp', '$2.00'],
+    ['paypal far fetch', '$2.00'],
   ]) {
     await field(page, 'Search').fill(query);
     await expect(rows(page)).toHaveCount(1);
@@ -116,5 +118,62 @@ test('a tablet shows list and detail side by side, and turning it loses no entry
   await page.setViewportSize({ width: 700, height: 1024 });
   await expect(field(page, 'Notes')).toHaveValue('Turned');
   await page.setViewportSize({ width: 1024, height: 768 });
-  await expect.poll(async () => (await sheet(page).boundingBox()).x).toBe((1024 - 560) / 2);
+  await expect(field(page, 'Notes')).toHaveValue('Turned');
+  const margins = ({ x, width }) => Math.round(x - (1024 - x - width));
+  await expect.poll(async () => margins(await sheet(page).boundingBox())).toBe(0);
+});
+
+test('an upright iPad mini has a pane, which names its record and follows the segment', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 744, height: 1133 });
+  const shop = new Shop().on(dayKey(), '00:05');
+  shop.sell(4500);
+  shop.buyIn(800);
+  await openApp(page, { entries: shop.entries });
+  await openTab(page, 'History');
+  await rows(page).click();
+  await expect(page.getByRole('heading', { name: 'Sale', exact: true })).toBeVisible();
+  await choice(page, 'Buy-ins').click();
+  await expect(screen(page)).toContainText('Tap a buy-in to see it here');
+  await rows(page).click();
+  await expect(page.getByRole('heading', { name: 'Buy-in', exact: true })).toBeVisible();
+});
+
+test('hidden profit shows on no screen that a customer may see, nor does the cost', async ({
+  page,
+}) => {
+  const shop = new Shop().on(dayKey(), '00:05');
+  const card = shop.addItem({ name: 'Gengar', buyCents: 3137, sellCents: 4500, left: 2 });
+  shop.sell(4500, { links: [link(card)] });
+  await openApp(page, { entries: shop.entries });
+  const secrets = /13\.63|31\.37|62\.74|27\.26/;
+  async function looks(name: string, within = screen(page)) {
+    await expect(within).toContainText(name);
+    expect.soft(await within.ariaSnapshot(), name).not.toMatch(secrets);
+    expect.soft(await within.innerText(), name).not.toMatch(secrets);
+  }
+  await button(page, 'Hide Profit $13.63').click();
+  await looks('Today’s revenue');
+  for (const name of ['Complete Sale', '4', '5', /^Gengar/]) await button(page, name).click();
+  await looks('1 linked', sheet(page));
+  for (const name of ['Close', 'Discard']) await button(page, name).click();
+
+  await openTab(page, 'Inventory');
+  await looks('Gengar');
+  await button(page, /Gengar/).click();
+  await looks('Edit');
+  await button(page, 'Back').click();
+
+  await openTab(page, 'History');
+  await looks('1 sale');
+  await rows(page).click();
+  await looks('Payment method');
+  await button(page, 'Refund').click();
+  await looks('Gengar', sheet(page));
+  for (const name of ['Close', 'Back', 'Calendar']) await button(page, name).click();
+  await looks('Revenue');
+  await button(page, 'Back').click();
+  await button(page, 'Show profit').click();
+  await expect(rows(page)).toContainText('Profit $13.63');
 });

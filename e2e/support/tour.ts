@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { sizes } from '../../src/design-system/tokens/space';
 import { generateRecords } from '../../test/generate';
 import {
   button,
@@ -45,7 +46,7 @@ async function cardPhotos(page: Page): Promise<ImageFile[]> {
 /** Walks through every screen of a shop with some history, calling `look` on each. */
 export async function tour(page: Page, look: (name: string) => Promise<void>) {
   const tap = (name: string | RegExp) => button(page, name).first().click();
-  const tablet = (page.viewportSize()?.width ?? 0) >= 768;
+  const tablet = (page.viewportSize()?.width ?? 0) >= sizes.tablet;
   const entries = generateRecords({
     orders: 240,
     ordersPerDay: 40,
@@ -113,6 +114,12 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
 
   await openTab(page, 'History');
   await look('history');
+  await tap(/^Includes .* cost unknown$/);
+  await look('needs-cost');
+  await tap(/^Cost as %/);
+  await look('cost-rate');
+  await button(sheet(page), 'Close').click();
+  await tap('Back');
   await field(page, 'Search').fill('amber drake');
   await rows(page).filter({ hasText: 'Tidal Oracle' }).click();
   await look('record');

@@ -57,10 +57,7 @@ export function NeedsCostScreen({ route, navigation }: ScreenProps<'NeedsCost'>)
     </Blank>
   );
   return (
-    <Screen
-      title="Needs cost"
-      subtitle={from === to ? dates.long(from) : `${dates.short(from)} to ${dates.short(to)}`}
-    >
+    <Screen title="Needs cost" subtitle={dates.span({ from, to })}>
       {complete && sales.length > 0 && (
         <View style={[styles.summary, { marginHorizontal: margin }]}>
           <Txt type="small" shade="inkSoft" maxScale={1.3}>

@@ -1,0 +1,114 @@
+import { expect, test, type Page } from '@playwright/test';
+import { button, field, openTab, rows, sheet } from './support/app';
+import { allowFreezing, doubleTap, inOneMoment, pointOn, tapAt } from './support/doubleTap';
+import { goTo, openSmallShop } from './support/places';
+
+test.beforeEach(async ({ page, baseURL }) => {
+  await allowFreezing(page);
+  await openSmallShop(page, baseURL);
+});
+
+const price = (page: Page) => field(page, 'Total price');
+
+test('the right of Done on an upright tablet does not undo the sale', async ({ page }) => {
+  await page.setViewportSize({ width: 744, height: 1024 });
+  await goTo(page, 'a card');
+  await button(page, 'Sell').click();
+  const undo = button(page, 'Undo');
+  await doubleTap(page, await pointOn(button(page, 'Done'), 0.9), () => undo.waitFor());
+  await expect(page.getByRole('status')).toContainText('Sale saved');
+  await openTab(page, 'Sell');
+  await expect(page.getByTestId('today-revenue')).toHaveText('$180.00');
+});
+
+test('a buy-in’s Done does not save its card list unseen', async ({ page }) => {
+  await goTo(page, 'the buy-in sheet');
+  await page.getByRole('switch').click();
+  const row = field(page, 'Value 1');
+  await doubleTap(page, await pointOn(button(page, 'Done')), () => row.waitFor());
+  await row.fill('20');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a key under a tile waits its 400 ms, while any other touch is instant and 55 types', async ({
+  page,
+}) => {
+  await button(page, 'Complete Sale').click();
+  const [five, nine] = [await pointOn(button(page, '5')), await pointOn(button(page, '9'))];
+  await button(page, 'Close').click();
+  const at = await pointOn(button(page, 'Buy-in'));
+  const paid = field(page, 'Amount paid');
+  await doubleTap(page, at, () => paid.waitFor());
+  await tapAt(page, at);
+  await expect(paid).toHaveValue(/^\d$/);
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+
+  await inOneMoment(page, async () => {
+    await button(page, 'Complete Sale').tap({ position: { x: 20, y: 20 } });
+    await price(page).waitFor();
+    for (const key of [five, five, nine]) await tapAt(page, key);
+    await expect(price(page)).toHaveValue('559');
+  });
+});
+
+test('a touch that lands on a guard presses nothing when it lifts after the 400 ms', async ({
+  page,
+}) => {
+  await goTo(page, 'Needs cost');
+  const chips = button(page, /^Gengar/);
+  const at = await pointOn(chips.first());
+  const cdp = await page.context().newCDPSession(page);
+  await inOneMoment(page, async () => {
+    await tapAt(page, at);
+    await expect(chips).toHaveCount(1);
+    await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [at] });
+  });
+  await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // The next sale's chip has moved up to just that place.
+  expect(await pointOn(chips)).toEqual(at);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Includes $45.00 of sales with cost unknown')).toBeVisible();
+});
+
+test('a swipe’s Delete asks its question, and a mouse’s double click is guarded too', async ({
+  page,
+}) => {
+  await goTo(page, 'History');
+  const row = await rows(page).nth(1).boundingBox();
+  await page.mouse.move(row.x + 300, row.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(row.x + 150, row.y + 30, { steps: 8 });
+  await page.mouse.up();
+  const { x, y } = await pointOn(button(page, 'Delete'));
+  await inOneMoment(page, async () => {
+    await page.mouse.click(x, y);
+    await sheet(page).waitFor();
+    await expect(sheet(page).getByTestId('tap-guard')).not.toHaveCount(0);
+    await page.mouse.click(x, y, { clickCount: 2 });
+  });
+  await button(sheet(page), 'Cancel').click();
+  await expect(rows(page)).toHaveCount(3);
+});
+
+test('two thumbs that overlap type both digits, in the order that they land', async ({ page }) => {
+  await button(page, 'Complete Sale').click();
+  const four = { id: 1, ...(await pointOn(button(page, '4'))) };
+  const six = { id: 2, ...(await pointOn(button(page, '6'))) };
+  const cdp = await page.context().newCDPSession(page);
+  for (const [first, last] of [
+    [four, six],
+    [six, four],
+  ]) {
+    for (const [type, ...touchPoints] of [
+      ['touchStart', four],
+      ['touchStart', four, six],
+      ['touchEnd', first],
+      ['touchEnd', last],
+    ] as const) {
+      await cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+  }
+  await button(page, '0').tap();
+  await expect(price(page)).toHaveValue('46460');
+});
