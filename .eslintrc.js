@@ -52,7 +52,7 @@ module.exports = {
       },
     },
     {
-      files: ['*.mjs'],
+      files: ['*.mjs', '*.config.js'],
       env: { node: true },
       parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
     },

@@ -197,10 +197,12 @@ test('case 39: a stolen card is a loss, shown as one, and can be undone', async 
     Losses: '$130.00',
     'Net profit': '-$130.00',
   };
-  for (const [label, value] of Object.entries(figures))
+  for (const [label, value] of Object.entries(figures)) {
     await expect(figure(page, label, value)).toBeVisible();
+  }
   await openTab(page, 'History');
   await button(page, 'Calendar').click();
+  await button(page, 'All totals').click();
   await expect(figure(page, 'Losses', '$130.00')).toBeVisible();
   await button(page, 'Back').click();
 

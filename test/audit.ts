@@ -112,8 +112,9 @@ export function withoutCaches(text: string) {
   }
   for (const record of live([...file.orders, ...file.deals, ...(file.refunds ?? [])])) {
     for (const line of record.lines ?? []) {
-      if (!fromDeal.has(line.itemId) && record.kind !== 'refund')
+      if (!fromDeal.has(line.itemId) && record.kind !== 'refund') {
         line.savedCents ??= line.costCents;
+      }
       Object.assign(line, { costCents: 1, costUnknown: null, circular: null });
     }
     if (record.kind === 'refund') Object.assign(record, { costBasisCents: 1, voided: null });

@@ -8,9 +8,6 @@ import { phone } from './fakes/phoneFiles';
 import { link, Shop } from './shop';
 import { ledgerPath } from './storeRig';
 
-jest.mock('@react-native-documents/picker', () => require('./fakes/phoneTransfer').picker);
-jest.mock('react-native-share', () => require('./fakes/phoneTransfer').share);
-
 // Sellers hold files like these, so they are never to be remade.
 const fixture = (format: number, ...path: string[]) =>
   join(__dirname, `fixtures/format-${format}`, ...path);

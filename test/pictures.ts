@@ -5,7 +5,7 @@ export const PLACE = 'GPS 48.8584N 2.2945E';
 const bytes = (text: string) => Buffer.from(text, 'latin1');
 const hex = (text: string) => Buffer.from(text.replaceAll(' ', ''), 'hex');
 
-export function segment(marker: number, body: string | Buffer) {
+function segment(marker: number, body: string | Buffer) {
   const content = typeof body === 'string' ? bytes(body) : body;
   const head = Buffer.from([0xff, marker, 0, 0]);
   head.writeUInt16BE(content.length + 2, 2);

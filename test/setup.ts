@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { phone } from './fakes/phoneFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakes/phoneFiles').library);
+jest.mock('@react-native-documents/picker', () => require('./fakes/phoneTransfer').picker);
+jest.mock('react-native-share', () => require('./fakes/phoneTransfer').share);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );

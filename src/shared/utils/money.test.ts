@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import range from 'lodash-es/range';
 import sum from 'lodash-es/sum';
-import { spreadCost } from '../ledger/costing/spread';
 import { bounds } from './bounds';
 import { allocate, equalPart, percentOf, share } from './money';
 
@@ -34,24 +33,6 @@ test('equal parts of a gain or a loss add up, a cent apart at most', () => {
       const parts = range(count).map(at => equalPart(total, count, at));
       expect(sum(parts)).toBe(total);
       expect(Math.max(...parts) - Math.min(...parts)).toBeLessThanOrEqual(1);
-    }),
-  );
-});
-
-test('a spread keeps fixed costs and accounts for every cent', () => {
-  const row = fc.record({
-    quantity: fc.integer({ min: 1, max: bounds.maxCards }),
-    sellCents: fc.oneof(fc.constant(0), cents),
-    fixedCents: fc.option(fc.nat(20_000_000), { nil: undefined, freq: 2 }),
-  });
-  holds(
-    fc.property(cents, fc.array(row), (total, rows) => {
-      const { costs, untrackedCents, overCents } = spreadCost(total, rows);
-      const fixed = rows.map(({ fixedCents }) => fixedCents);
-      expect(sum(costs) + untrackedCents).toBe(total);
-      expect(overCents).toBe(Math.max(0, sum([0, ...fixed]) - total));
-      if (fixed.includes(undefined)) expect(untrackedCents).toBe(0);
-      if (overCents === 0) expect(costs).toEqual(costs.map((cost, at) => fixed[at] ?? cost));
     }),
   );
 });

@@ -86,8 +86,9 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   const { sellCents, acquiredAt, notes } = input;
   const details = { name, setName, number, variant, condition, sellCents, acquiredAt, notes };
   const previous = ledger.items.get(id);
-  if (!previous)
+  if (!previous) {
     return [['inventory', newItem({ ...details, id, buyCents, quantity: left }, moment)]];
+  }
 
   const stock = stockOf(ledger, previous);
   const batched = makesBatch(stock, input);

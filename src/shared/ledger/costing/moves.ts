@@ -44,7 +44,7 @@ export interface Count {
   mostOut: number;
 }
 
-export function openingCount({ quantity }: InventoryItem): Count {
+function openingCount({ quantity }: InventoryItem): Count {
   const none = { sold: 0, traded: 0, lost: 0, circular: 0, mostOut: 0 };
   return { acquired: quantity, onHand: quantity, ...none };
 }

@@ -28,8 +28,6 @@ export function paymentsOf(record: Transaction): Payment[] {
   return record.payments ?? [{ method: methodOf(record), cents: Math.abs(cashFlowOf(record)) }];
 }
 
-export const otherCostOf = (record: Transaction) => record.otherCostCents;
-
 export function certaintyOf(record: Transaction): Certainty {
   if (record.kind === 'buyin') return 'known';
   const hasOtherCost = record.otherCostCents !== undefined;

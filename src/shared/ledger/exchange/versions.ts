@@ -12,8 +12,9 @@ function sameJson(a: unknown, b: unknown): boolean {
   if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
   const [first, second] = [a as Fields, b as Fields];
   for (const name in first) if (!sameJson(first[name], second[name])) return false;
-  for (const name in second)
+  for (const name in second) {
     if (first[name] === undefined && second[name] !== undefined) return false;
+  }
   return true;
 }
 

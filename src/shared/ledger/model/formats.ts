@@ -18,7 +18,7 @@ export const NEWEST_FORMAT = 2;
 const isMain = (method: Method) => (mainMethods as readonly Method[]).includes(method);
 
 /** The oldest format that can say all that a record says. */
-export function formatOf([list, record]: StoredRecord): number {
+function formatOf([list, record]: StoredRecord): number {
   if (list === 'orders' || list === 'deals') {
     const recosted = record.lines?.some(line => line.savedCents !== undefined);
     return record.payments || recosted || !isMain(methodOf(record)) ? 2 : 1;

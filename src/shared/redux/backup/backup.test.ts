@@ -17,12 +17,6 @@ import { applyImport } from '../ledger/syncThunks';
 import { countUnsaved, selectReminder } from './backupSlice';
 import { backUp, backUpPart } from './outgoing';
 
-jest.mock(
-  '@react-native-documents/picker',
-  () => require('../../../../test/fakes/phoneTransfer').picker,
-);
-jest.mock('react-native-share', () => require('../../../../test/fakes/phoneTransfer').share);
-
 const DAY_MS = 86_400_000;
 const ignore = () => {};
 const folder = () => `${phone.documents}/photos/`;

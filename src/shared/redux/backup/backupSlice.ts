@@ -14,7 +14,7 @@ import type { AppState, Thunk } from '../store';
 const DAY_MS = 86_400_000;
 
 /** What is in no backup. */
-export interface Unsaved {
+interface Unsaved {
   records: number;
   photos: number;
   /** Some of it has been so for a day. */

@@ -2,9 +2,6 @@ import { openDevice } from '../../../../test/device';
 import { Shop } from '../../../../test/shop';
 import { changeCurrency, selectCurrencyOpen } from './currency';
 
-jest.mock('react-native-share', () => ({}));
-jest.mock('@react-native-documents/picker', () => ({}));
-
 test('empty books take a currency with its own decimals, and keep it', async () => {
   await (await openDevice()).dispatch(changeCurrency('JPY'));
   const { records, settings } = (await openDevice()).getState();

@@ -15,12 +15,6 @@ import { netBy, totalsIn } from '../../ledger/reports/totals';
 import type { AppStore } from '../store';
 import { shareReport, storeBoxField, storeShow } from './dayThunks';
 
-jest.mock('react-native-share', () => require('../../../../test/fakes/phoneTransfer').share);
-jest.mock(
-  '@react-native-documents/picker',
-  () => require('../../../../test/fakes/phoneTransfer').picker,
-);
-
 async function reportOf(app: AppStore, from: string, to = from) {
   await app.dispatch(shareReport({ from, to }, 'share'));
   return phone.text(sheets.shared.at(-1) ?? '') ?? '';

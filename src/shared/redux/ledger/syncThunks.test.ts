@@ -28,12 +28,6 @@ import { sessionChanged } from '../session/sessionSlice';
 import { createAppStore } from '../store';
 import { applyImport, previewImport } from './syncThunks';
 
-jest.mock(
-  '@react-native-documents/picker',
-  () => require('../../../../test/fakes/phoneTransfer').picker,
-);
-jest.mock('react-native-share', () => require('../../../../test/fakes/phoneTransfer').share);
-
 beforeEach(sheets.reset);
 
 const DOLLARS = { code: 'USD', digits: 2 };

@@ -8,12 +8,6 @@ import { createAppStore } from '../store';
 import { launch } from './launch';
 import { changeSettings } from './settingsSlice';
 
-jest.mock(
-  '@react-native-documents/picker',
-  () => require('../../../../test/fakes/phoneTransfer').picker,
-);
-jest.mock('react-native-share', () => ({}));
-
 const storage = createAsyncStorage('card-shop-point');
 
 async function shopWithASale() {

@@ -11,12 +11,6 @@ import type { AppStore } from '../store';
 import { applyList, chooseList, recallImport, undoImport } from './importThunks';
 import { shareStock } from './stockWork';
 
-jest.mock(
-  '@react-native-documents/picker',
-  () => require('../../../../test/fakes/phoneTransfer').picker,
-);
-jest.mock('react-native-share', () => require('../../../../test/fakes/phoneTransfer').share);
-
 beforeEach(sheets.reset);
 
 const choices = { costRule: { by: 'nothing' }, updatePrices: true, recount: false } as const;

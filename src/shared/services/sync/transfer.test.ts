@@ -2,12 +2,6 @@ import { phone } from '../../../../test/fakes/phoneFiles';
 import { sheets } from '../../../../test/fakes/phoneTransfer';
 import { transfer } from './transfer';
 
-jest.mock(
-  '@react-native-documents/picker',
-  () => require('../../../../test/fakes/phoneTransfer').picker,
-);
-jest.mock('react-native-share', () => require('../../../../test/fakes/phoneTransfer').share);
-
 const cached = () => [...phone.files.keys()].filter(path => path.startsWith(phone.caches));
 
 describe.each(['ios', 'android'] as const)('on %s', platform => {

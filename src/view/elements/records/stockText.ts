@@ -10,8 +10,9 @@ import type { MoneyText } from '../../../shared/utils/moneyText';
 /** Where the copies went, once none is left. */
 function goneText({ item, sold, traded, lost }: Stock): string {
   const ways = Object.entries({ Sold: sold, Traded: traded, Lost: lost }).filter(([, n]) => n > 0);
-  if (ways.length > 1)
+  if (ways.length > 1) {
     return ways.map(([way, units]) => `${units} ${way.toLowerCase()}`).join(', ');
+  }
   return ways[0]?.[0] ?? (item.status === 'sold' ? 'Sold' : 'None left');
 }
 
