@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
-import { formatOfAll } from '../../src/shared/ledger/model/formats';
 import type { StoredRecord } from '../../src/shared/ledger/model/records';
 import type { Settings } from '../../src/shared/services/settings';
-import { fileOf, HEADER_FILE } from '../../src/shared/services/storage/layout';
-import { lineOf } from '../../src/shared/services/storage/lines';
+import { ledgerFiles } from '../../test/ledgerFiles';
 
 export interface Seed {
   /** Premium, unless this is false. */
@@ -16,21 +14,11 @@ export interface Seed {
   origin?: string;
 }
 
-function filesOf(entries: StoredRecord[]): Record<string, string> {
-  const currency = { code: 'USD', digits: 2 };
-  const files = { [HEADER_FILE]: lineOf({ format: formatOfAll(entries), currency }) } as Record<
-    string,
-    string
-  >;
-  for (const entry of entries) files[fileOf(entry)] = (files[fileOf(entry)] ?? '') + lineOf(entry);
-  return files;
-}
-
 /** Fills a browser's storage as earlier use would have, with first-launch setup skipped. */
 export async function seedStorage(page: Page, seed: Seed = {}) {
   const { premium = true, entries, origin = '' } = seed;
   const settings = { setupDone: true, premiumActive: premium, ...seed.settings };
-  const files = { ...(entries && filesOf(entries)), ...seed.files };
+  const files = { ...(entries && ledgerFiles(entries)), ...seed.files };
   await page.goto(`${origin}/privacy.html`);
   await page.evaluate(
     async ([databases, subscribed]) => {
