@@ -9,8 +9,8 @@ const setups = [
   { name: 'a dark tablet', width: 1024, height: 768, colorScheme: 'dark', text: 1 },
   {
     name: 'an upright tablet with 200% text',
-    width: 768,
-    height: 1024,
+    width: 744,
+    height: 1133,
     colorScheme: 'light',
     text: 2,
   },

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { sizes } from '../../src/design-system/tokens/space';
 import { generateRecords } from '../../test/generate';
 import {
@@ -43,6 +44,26 @@ async function cardPhotos(page: Page): Promise<ImageFile[]> {
   }));
 }
 
+async function chooseText(page: Page, action: string, name: string, text: string) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, action).click();
+  await (await choosing).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+  await expect(button(page, 'Apply')).toBeVisible();
+}
+
+/** The shop's own export, in which another phone has since corrected one sale and deleted one. */
+async function otherPhonesExport(page: Page) {
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Export').click();
+  const file = JSON.parse(await readFile(await (await downloading).path(), 'utf8'));
+  const updatedAt = file.exportedAt;
+  Object.assign(file.orders[0], { updatedAt, totalCents: 15_000 });
+  Object.assign(file.orders[1], { updatedAt, deletedAt: updatedAt });
+  return JSON.stringify(file);
+}
+
+const STOCK_LIST = 'Name,Set,Quantity,Price\nEmber Wyrm,Dawn,2,12.50\nMoss Golem,Dusk,many,3\n';
+
 /** Walks through every screen of a shop with some history, calling `look` on each. */
 export async function tour(page: Page, look: (name: string) => Promise<void>) {
   const tap = (name: string | RegExp) => button(page, name).first().click();
@@ -56,12 +77,30 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   });
   const stock = entries.find(([list]) => list === 'inventory')?.[1];
   Object.assign(stock ?? {}, { name: 'Amber Drake ex', quantity: 12, acquiredAt: dayKey(75) });
+  await page.context().route('**/catalog', route => route.abort(), { times: 1 });
+  await page.goto('/');
+  await expect(button(page, 'Retry')).toBeVisible();
+  await look('setup');
+  await tap('Skip');
+  await openTab(page, 'More');
+  await tap(/^Currency/);
+  await look('currency');
+
   await openApp(page, { entries });
   await look('sell');
 
   await tap('Complete Sale');
   for (const key of ['4', '5']) await tap(key);
   await look('sale');
+  await tap('More ways to pay');
+  await look('ways-to-pay');
+  await choice(page, 'Split').click();
+  await field(page, 'Cash').fill('20');
+  await look('split');
+  await tap('Use this split');
+  await tap('Hold');
+  await look('held');
+  await tap(/^Held sale/);
   await field(page, 'Card names').fill('amber');
   await look('suggestions');
   await linkCard(page, 'amber');
@@ -126,13 +165,43 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await thumbnails(page).first().click();
   await look('viewer');
   await tap('Close');
+  await tap('Refund');
+  await field(page, 'Amount').fill('5');
+  await look('refund');
+  await done(page);
   if (!tablet) await tap('Back');
   await tap('Calendar');
   await look('calendar');
+  await tap('Cash box');
+  await field(page, 'Float').fill('200');
+  await field(page, 'Counted').fill('570');
+  await look('cash-box');
   await tap('Back');
+  await tap('Shows');
+  await tap('Name a show');
+  await field(page, 'Name').fill('Winter Expo');
+  await look('show-form');
+  await done(page);
+  await look('shows');
+  await tap(/^Winter Expo, /);
+  await look('show');
+  for (let step = 0; step < 3; step += 1) await tap('Back');
 
   await openTab(page, 'Inventory');
   await look('inventory');
+  await tap('Sort and more');
+  await look('inventory-more');
+  await tap('Reprice');
+  await field(page, 'Percent').fill('10');
+  await look('reprice');
+  await button(sheet(page), 'Close').click();
+  await tap('Sort and more');
+  await tap('Import cards');
+  await look('import-cards');
+  await chooseText(page, 'Choose file', 'stock.csv', STOCK_LIST);
+  await look('stock-list');
+  await tap('Back');
+  await field(page, 'Search inventory').fill('amber drake ex');
   await tap(/^Amber Drake ex, /);
   await look('item');
   await tap('Edit');
@@ -166,6 +235,11 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
     await look(name.toLowerCase().replace(' ', '-'));
     await tap('Back');
   }
+  await tap(/^Sync/);
+  await chooseText(page, 'Import', 'other.json', await otherPhonesExport(page));
+  await tap(/^Updated 2/);
+  await look('import-summary');
+  await tap('Back');
   await tap(/^Premium, /);
   await tap(/^End /);
   await look('paywall');
