@@ -50,6 +50,18 @@ async function sell(page: Page, name: string) {
   await done(page);
 }
 
+test('a Done with no amount still leaves the way to Price the cards', async ({ page }) => {
+  await openApp(page);
+  await button(page, 'Buy-in').click();
+  await button(page, 'Done').click();
+  await expect(sheet(page).getByRole('alert')).toHaveText('Enter an amount');
+  await button(page, 'Price the cards').click();
+  await typeRows(page, LOT);
+  await button(page, '70%').click();
+  await done(page);
+  await expect(rows(page)).toContainText('$140.00');
+});
+
 test('priced cards make the offer, one Done stores it all, and Undo takes it all back', async ({
   page,
 }) => {

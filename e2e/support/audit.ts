@@ -40,13 +40,24 @@ export async function axeProblems(page: Page): Promise<string[]> {
   });
 }
 
-/** Targets under 44 dp, and text that runs off the screen or out of its box. */
+/** Targets under 44 dp, and text that runs off the screen or out of its box, or breaks in a word. */
 export function layoutProblems(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const problems: string[] = [];
     const inFront = (selector: string) =>
       [...document.querySelectorAll<HTMLElement>(selector)].filter(
         element => !element.closest('[inert], [aria-hidden="true"]') && element.offsetWidth > 0,
+      );
+    const breaksInAWord = (text: HTMLElement) =>
+      [...text.childNodes].some(
+        node =>
+          node instanceof Text &&
+          [...node.data.matchAll(/\p{L}+/gu)].some(({ index, 0: word }) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+          }),
       );
     const roles = ['button', 'tab', 'radio', 'switch', 'option', 'link'];
     for (const target of inFront(`input, textarea, ${roles.map(role => `[role=${role}]`)}`)) {
@@ -61,7 +72,7 @@ export function layoutProblems(page: Page): Promise<string[]> {
       const outside = strip ? width > strip.clientWidth + 1 : left < -1 || right > innerWidth + 1;
       const spills =
         text.scrollWidth > text.clientWidth + 1 && getComputedStyle(text).overflowX === 'visible';
-      if (outside || spills) {
+      if (outside || spills || breaksInAWord(text)) {
         problems.push(`“${text.innerText}” does not fit`);
       }
     }

@@ -22,6 +22,7 @@ export function useLayout() {
 /** The few arrangements that nearly every screen needs. */
 export const flow = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },

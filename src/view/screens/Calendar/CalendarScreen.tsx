@@ -59,7 +59,8 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
   const lines = totals && <DayTotals dayKey={selected} totals={totals} />;
   const caption = [
     ...(selected === today ? ['Today'] : []),
-    ...(totals ? countedKinds(totals) : []),
+    // A line breaks between two counts, never inside one.
+    ...(totals ? countedKinds(totals).map(count => count.replace(' ', '\u00a0')) : []),
   ];
   const toToday = { label: 'Today', onPress: () => select(today) };
   const empty = records.length === 0;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Touch } from '../../../design-system/components/Touch';
@@ -11,13 +12,16 @@ import type { EntryForm } from '../Entry/entryForm';
 import { followedRate, withListOpen, withRate } from './pricing';
 import { RateChips } from './RateChips';
 
-/** Under a new deal's amount: the way to the list, and the rates that fill the amount in. */
-export function OfferRow({ form, change }: EntryForm) {
+/**
+ * Under a new deal's amount: the way to the list, and the rates that fill the amount in. `errors`
+ * take the place of the rates.
+ */
+export function OfferRow({ form, change, errors }: EntryForm & { errors: ReactNode }) {
   const { control } = form;
   const { blueTint, link } = usePalette();
   const chosen = useWatch({ control, compute: followedRate });
   const editing = useWatch({ control, name: 'updatedAt' }) !== null;
-  if (editing) return null;
+  if (editing) return errors;
   return (
     <View {...keepsFocus} style={styles.row}>
       <Touch
@@ -29,13 +33,18 @@ export function OfferRow({ form, change }: EntryForm) {
           Price the cards
         </Txt>
       </Touch>
-      <RateChips chosen={chosen} onChoose={rate => change(withRate(form.getValues(), rate))} />
+      {errors ? (
+        <View style={styles.errors}>{errors}</View>
+      ) : (
+        <RateChips chosen={chosen} onChoose={rate => change(withRate(form.getValues(), rate))} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { ...flow.row, gap: space.xs },
+  errors: { width: '62%', paddingLeft: space.xs },
   open: {
     ...flow.center,
     flexGrow: 2,

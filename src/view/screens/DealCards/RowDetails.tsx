@@ -47,7 +47,7 @@ export function RowDetails({ row, onChange, onRemove, onClose }: Props) {
   const copies = typedCount(useWatch({ control, name: 'quantity' })) ?? 1;
   const title = row.name.trim() || 'This card';
   const footer = (
-    <View style={flow.row}>
+    <View style={flow.wrap}>
       <Button
         label="Remove row"
         variant="caution"
@@ -56,7 +56,7 @@ export function RowDetails({ row, onChange, onRemove, onClose }: Props) {
           onClose();
         }}
       />
-      <Button label="Back to the list" onPress={form.handleSubmit(onClose)} style={flow.fill} />
+      <Button label="Back to the list" onPress={form.handleSubmit(onClose)} style={flow.grow} />
     </View>
   );
   return (

@@ -6,7 +6,7 @@ import { IconButton } from '../../../design-system/components/Button';
 import { FieldMessage } from '../../../design-system/components/Field';
 import { Stepper } from '../../../design-system/components/Stepper';
 import { Txt } from '../../../design-system/components/Txt';
-import { flow } from '../../../design-system/layout';
+import { flow, useLayout } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
@@ -19,6 +19,9 @@ import type { EntryForm, LinkedCard } from './entryForm';
 import { linkTrouble } from './linkTrouble';
 import { useWholeLedger } from './useLinking';
 
+/** With less room than this for the name, the controls go under it. */
+const NAME_WIDTH = 110;
+
 interface RowProps {
   link: LinkedCard;
   detail: string;
@@ -30,6 +33,7 @@ interface RowProps {
 
 function LinkedRow({ link, detail, most, warning, onUnits, onRemove }: RowProps) {
   const { blueTint } = usePalette();
+  const { textScale } = useLayout();
   const [tooMany, setTooMany] = useState(false);
 
   function setUnits(units: number) {
@@ -40,7 +44,7 @@ function LinkedRow({ link, detail, most, warning, onUnits, onRemove }: RowProps)
   return (
     <View role="group" aria-label={link.name} style={[styles.row, { backgroundColor: blueTint }]}>
       <View style={flow.wrap}>
-        <View style={styles.name}>
+        <View style={[flow.grow, { flexBasis: NAME_WIDTH * textScale }]}>
           <Txt type="strong">{link.name}</Txt>
           <Txt type="small" shade="inkSoft">
             {detail}
@@ -102,7 +106,6 @@ export function LinkedCards({ form, change, dayKey }: EntryForm & { dayKey: DayK
 
 const styles = StyleSheet.create({
   row: { borderRadius: corners.row, padding: 6, paddingLeft: space.md },
-  name: { flexGrow: 1, flexBasis: 110 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   units: { width: 136 },
 });

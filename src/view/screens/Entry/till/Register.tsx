@@ -1,4 +1,4 @@
-import { memo, useContext, useEffect, type ReactNode } from 'react';
+import { memo, useContext, useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Choices } from '../../../../design-system/components/Choices';
@@ -99,14 +99,25 @@ export function WhoPaid({ form, till }: Pick<Props, 'form' | 'till'>) {
 }
 
 /** The row under the two fields. Their errors take it over, so that the keypad stays where it is. */
-function UnderFields({ form, children }: Pick<Props, 'form'> & { children: ReactNode }) {
-  const { errors } = useFormState({ control: form.control, name: ['amount', 'count', 'parts'] });
+function UnderFields({ form, change, kind, dayKey }: Props) {
+  const { amount, count, parts } = useFormState({
+    control: form.control,
+    name: ['amount', 'count', 'parts'],
+  }).errors;
+  const errors = (amount ?? count ?? parts) && (
+    <>
+      <FieldMessage error={amount?.message} />
+      <FieldMessage error={count?.message} />
+      <FieldMessage error={parts?.message} />
+    </>
+  );
   return (
     <View style={styles.under}>
-      <FieldMessage error={errors.amount?.message} />
-      <FieldMessage error={errors.count?.message} />
-      <FieldMessage error={errors.parts?.message} />
-      {!errors.amount && !errors.count && !errors.parts && children}
+      {kind === 'sale' ? (
+        (errors ?? <PriceChips form={form} change={change} dayKey={dayKey} />)
+      ) : (
+        <OfferRow form={form} change={change} errors={errors} />
+      )}
     </View>
   );
 }
@@ -121,7 +132,7 @@ function FocusInFront({ till }: Pick<Props, 'till'>) {
 
 /** The amount, the count and the method. Each part watches only what it shows. */
 export function TillFields(props: Props) {
-  const { form, change, till, kind, dayKey } = props;
+  const { form, change, till, kind } = props;
   const { cramped } = useLayout();
   return (
     <View style={styles.register}>
@@ -138,13 +149,7 @@ export function TillFields(props: Props) {
           </Labelled>
         </View>
       </View>
-      <UnderFields form={form}>
-        {kind === 'sale' ? (
-          <PriceChips form={form} change={change} dayKey={dayKey} />
-        ) : (
-          <OfferRow form={form} change={change} />
-        )}
-      </UnderFields>
+      <UnderFields {...props} />
       <PaymentRow form={form} change={change} onChosen={till.askForAmount} />
       <FocusInFront till={till} />
     </View>
