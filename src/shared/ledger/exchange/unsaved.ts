@@ -3,6 +3,7 @@ import type { Ledger } from '../model/ledger';
 import { lists, undatedLists } from '../model/lists';
 import { daysIn, recordsOn } from '../model/lookup';
 import { isLive, type Stamped, type StoredRecord } from '../model/records';
+import { writtenAt } from './stockList/importStamps';
 
 // Times are stored in UTC, so they compare as text.
 
@@ -16,15 +17,15 @@ export interface Coverage {
 }
 
 export function stampsAfter(instant: string, records: readonly StoredRecord[]): string[] {
-  const ahead = records.filter(([, record]) => record.updatedAt > instant);
-  return [...new Set(ahead.map(([, record]) => record.updatedAt))];
+  return [...new Set(records.map(([, record]) => writtenAt(record)).filter(at => at > instant))];
 }
 
 /** Records that came from a file are in that file. */
 export function withImported(upTo: Coverage['importedUpTo'], records: readonly StoredRecord[]) {
   const latest = new Map(Object.entries(upTo));
-  for (const [, { deviceId, updatedAt }] of records) {
-    if (updatedAt > (latest.get(deviceId) ?? '')) latest.set(deviceId, updatedAt);
+  for (const [, record] of records) {
+    const at = writtenAt(record);
+    if (at > (latest.get(record.deviceId) ?? '')) latest.set(record.deviceId, at);
   }
   return Object.fromEntries(latest);
 }
@@ -39,17 +40,17 @@ export function* unsavedRecords(ledger: Ledger, coverage: Coverage, now: string)
   const unsaved = { count: 0, since: now };
 
   function visit(record: Stamped) {
-    const { updatedAt, deviceId } = record;
-    if (updatedAt <= exportedAt || !isLive(record) || ahead.has(updatedAt)) return;
-    const importedAt = imported.get(deviceId) ?? '';
-    if (updatedAt <= (updatedAt > now ? importedAt : upToNow(importedAt))) return;
+    const at = writtenAt(record);
+    if (at <= exportedAt || !isLive(record) || ahead.has(at)) return;
+    const importedAt = imported.get(record.deviceId) ?? '';
+    if (at <= (at > now ? importedAt : upToNow(importedAt))) return;
     unsaved.count += 1;
-    if (updatedAt < unsaved.since) unsaved.since = updatedAt;
+    if (at < unsaved.since) unsaved.since = at;
   }
 
   const days = daysIn(ledger, '', '9999-12-31');
-  for (const [at, day] of days.entries()) {
-    yield at / days.length;
+  for (const [done, day] of days.entries()) {
+    yield done / days.length;
     for (const [list, record] of recordsOn(day)) if (list !== 'photos') visit(record);
   }
   for (const list of undatedLists) ledger[lists[list].home].values().forEach(visit);

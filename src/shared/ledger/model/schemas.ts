@@ -137,6 +137,8 @@ export const item = shape({
   dealId: extra(id),
   /** Shared by the items that were added in one go. */
   batchId: extra(id),
+  /** When a stock list last changed its price, which its stamp does not say. */
+  repricedAt: extra(instant),
   /** The exact cost of all its units. Worked out for a card from a deal. */
   lotCents: extra(amount),
   /** Its sell price when stocked, times `quantity`. Absent where the seller fixed its cost. */

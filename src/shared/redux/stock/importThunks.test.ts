@@ -1,9 +1,11 @@
-import { ledgerOf, openDevice } from '../../../../test/device';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { exportFrom, importTo, ledgerOf, openDevice } from '../../../../test/device';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { sheets } from '../../../../test/fakes/phoneTransfer';
 import { Shop } from '../../../../test/shop';
 import { manaBoxList } from '../../../../test/stockLists';
 import { listStock } from '../../ledger/reports/inventory';
+import { countUnsaved } from '../backup/backupSlice';
 import { LimitReached } from '../ledger/commit';
 import { storeTransaction } from '../ledger/recordThunks';
 import { changeSettings } from '../session/settingsSlice';
@@ -28,6 +30,38 @@ function choose(app: AppStore, content: string | Buffer) {
   return app.dispatch(chooseList(() => {}));
 }
 
+const pricedAt77 = (rows: number) =>
+  manaBoxList(rows)
+    .replace('Purchase price,', 'Price,')
+    .replace(/,[\d.]+,false/g, ',77,false');
+
+test('a list’s cards and prices are in no backup from the moment that they are imported', async () => {
+  const app = await premiumDevice();
+  const unsaved = async (device = app) => {
+    await device.dispatch(countUnsaved());
+    return device.getState().backups.unsaved;
+  };
+  const later = () => new Promise(resolve => setTimeout(resolve, 3));
+  await exportFrom(app);
+  for (const list of [manaBoxList(6), pricedAt77(6)]) {
+    await later();
+    await app.dispatch(applyList(await choose(app, list), choices));
+    expect(await unsaved()).toEqual({ records: 6, photos: 0, overdue: false });
+    await exportFrom(app);
+    expect(await unsaved()).toMatchObject({ records: 0 });
+  }
+  await later();
+  await app.dispatch(undoImport());
+  expect(await unsaved()).toMatchObject({ records: 6 });
+
+  const file = await exportFrom(app);
+  phone.reset(phone.platform);
+  await createAsyncStorage('card-shop-point').clear();
+  const other = await openDevice();
+  await importTo(other, file);
+  expect(await unsaved(other)).toMatchObject({ records: 0 });
+});
+
 test('on the free plan a list goes in whole or not at all, and its prices can always be updated', async () => {
   const app = await openDevice();
   const six = await choose(app, manaBoxList(6));
@@ -37,10 +71,7 @@ test('on the free plan a list goes in whole or not at all, and its prices can al
   await app.dispatch(changeSettings({ premiumActive: true }));
   await app.dispatch(applyList(six, choices));
   await app.dispatch(changeSettings({ premiumActive: false }));
-  const priced = manaBoxList(6)
-    .replace('Purchase price,', 'Price,')
-    .replace(/,[\d.]+,false/g, ',77,false');
-  await app.dispatch(applyList(await choose(app, priced), choices));
+  await app.dispatch(applyList(await choose(app, pricedAt77(6)), choices));
   expect(rowsOf(app).map(row => row.item.sellCents)).toEqual(Array(6).fill(7700));
 });
 

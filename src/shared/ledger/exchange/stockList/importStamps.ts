@@ -1,4 +1,4 @@
-import type { InventoryItem } from '../../model/records';
+import type { InventoryItem, Stamped } from '../../model/records';
 import { revised, type Moment } from '../../model/stamps';
 
 // Two phones that import one list make the same items, and the merge keeps the newer copy whole.
@@ -29,5 +29,12 @@ export function withListPrice(item: InventoryItem, sellCents: number, moment: Mo
   if (item.updatedAt >= item.createdAt) return revised(item, { sellCents }, moment);
   const created = Date.parse(item.createdAt);
   const stamp = instant(mirrored(created, !item.costUnknown) + (moment.now - created) / 60_000);
-  return { ...item, sellCents, deviceId: moment.deviceId, updatedAt: replacing(item, stamp) };
+  const stamps = { updatedAt: replacing(item, stamp), repricedAt: instant(moment.now) };
+  return { ...item, sellCents, deviceId: moment.deviceId, ...stamps };
+}
+
+/** When this version of a record was made. That is its stamp, unless a list made it. */
+export function writtenAt(record: Stamped & { repricedAt?: string }): string {
+  const { createdAt, updatedAt, repricedAt = createdAt } = record;
+  return updatedAt >= createdAt ? updatedAt : repricedAt;
 }
