@@ -9,6 +9,7 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
+import { useMoney } from '../../../hooks/useLedger';
 import type { InventoryItem } from '../../../shared/ledger/model/records';
 import { cardDetails } from '../records/cardText';
 
@@ -16,8 +17,8 @@ interface StockChip {
   item: InventoryItem;
   /** The copies that the record has taken, if any. */
   linked?: number;
-  /** It is tapped once for each copy, so a quick second tap counts. */
-  repeats?: boolean;
+  /** It is tapped once for each copy, so a quick second tap counts, and it never changes size. */
+  pinned?: boolean;
 }
 
 interface Actions {
@@ -27,9 +28,11 @@ interface Actions {
 }
 
 const Chip = memo(function Card(props: StockChip & Actions) {
-  const { item, linked, repeats, onPick, onDrop } = props;
+  const { item, linked, pinned, onPick, onDrop } = props;
   const { fill, goldTint, goldRim } = usePalette();
-  const detail = [linked && `${linked} linked`, item.condition, cardDetails(item)].filter(Boolean);
+  const money = useMoney();
+  const state = linked ? `${linked} linked` : pinned && money.show(item.sellCents);
+  const detail = [state, item.condition, cardDetails(item)].filter(Boolean);
   const colors = linked
     ? { backgroundColor: fill, borderColor: fill }
     : { backgroundColor: goldTint, borderColor: goldRim };
@@ -37,9 +40,14 @@ const Chip = memo(function Card(props: StockChip & Actions) {
     <>
       <Touch
         label={[item.name, ...detail].join(', ')}
-        identity={repeats ? item.id : undefined}
+        identity={pinned ? item.id : undefined}
         onPress={() => onPick(item)}
-        style={[styles.chip, colors, !!linked && styles.joined]}
+        style={[
+          styles.chip,
+          colors,
+          pinned && styles.pinned,
+          linked ? styles.joined : pinned && styles.roomToJoin,
+        ]}
       >
         <Txt type="label" shade={linked ? 'onFill' : 'ink'} numberOfLines={1} maxScale={1.2}>
           {item.name}
@@ -119,6 +127,8 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
     borderWidth: 1,
   },
+  pinned: { width: 120 },
+  roomToJoin: { marginRight: sizes.target + 1 },
   joined: { borderTopRightRadius: 0, borderBottomRightRadius: 0, marginRight: -5 },
   drop: {
     ...flow.center,

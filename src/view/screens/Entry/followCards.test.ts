@@ -43,6 +43,21 @@ test.each([
   ['a chip stops there too', [chip(mew), chip(mew), chip(mew)], '90', '2', [2]],
   ['a set count rises with a card', [chip(box), count(12), chip(mew)], '57', '13', [12, 1]],
   ['two items leave the copies alone', [chip(box), chip(mew), count(9)], '46', '9', [1, 1]],
+  [
+    'stickers add up',
+    [chip(box), price('45'), chip(mew), price('45'), chip(mew)],
+    '91',
+    '3',
+    [1, 2],
+  ],
+  ['and after a count', [count(4), price('1'), chip(mew), price('45'), chip(mew)], '90', '4', [2]],
+  [
+    'a sticker with no copy left adds nothing',
+    [chip(mew), chip(mew), price('45'), chip(mew)],
+    '90',
+    '2',
+    [2],
+  ],
   ['the wrong chip leaves its price', [price('45'), chip(mew), drop(mew)], '45', '1', []],
   ['a pinned item takes its price away', [chip(box), drop(box)], '', '1', []],
 ])('%s', (_, moves, amount, cards, units) => {

@@ -71,20 +71,14 @@ export function withChip(
   { money, most, pinned }: { money: MoneyText; most: number; pinned: boolean },
 ): Patch {
   const linked = values.links.find(link => link.itemId === item.id)?.units ?? 0;
-  if (linked >= most) return {};
   const takesCount = pinned && values.countSet && listedCards(values) === 0;
   const wasSticker =
     values.updatedAt === null && typedCents(money, values.amount) === item.sellCents;
   return {
-    ...withCard(values, item),
-    ...(takesCount && { count: values.count }),
-    ...(wasSticker && !takesCount && linked === 0 && !bargained(values) && { amountSet: false }),
+    ...(linked < most && withCard(values, item)),
+    ...(takesCount ? { count: values.count } : wasSticker && { amountSet: false }),
   };
 }
-
-/** The count says that the price is for more cards than the next chip will make. */
-const bargained = (values: EntryValues) =>
-  values.countSet && (typedCount(values.count) ?? 0) > listedCards(values) + 1;
 
 /** A chip's X. The price that found the only card stays, so that the right one is a tap away. */
 export function withoutChip(values: EntryValues, item: InventoryItem, pinned: boolean): Patch {

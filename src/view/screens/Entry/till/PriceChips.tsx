@@ -86,7 +86,7 @@ const Chips = memo(function Row({ typed, ...props }: Props & { typed: Typed }) {
   const chips = [...new Set(ids)].flatMap(itemId => {
     const item = ledger?.items.get(itemId);
     const linked = links.find(link => link.itemId === itemId)?.units;
-    return item ? { item, linked, repeats: pinnedIds.includes(itemId) } : [];
+    return item ? { item, linked, pinned: pinnedIds.includes(itemId) } : [];
   });
 
   const hint = !ledger

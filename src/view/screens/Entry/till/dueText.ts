@@ -49,7 +49,7 @@ function changeLine(values: EntryValues, input: TransactionInput, money: MoneyTe
     .map(({ givenCents, changeCents }) =>
       [brief(changeCents, money), 'from', brief(givenCents, money)].join('\u00a0'),
     );
-  return options.length > 0 ? `Change: ${options.join(' · ')}` : null;
+  return options.length > 0 ? `Change: ${options.join('\u00a0· ')}` : null;
 }
 
 /** Where the count or the price differs from the cards that the sheet lists. */
@@ -75,7 +75,7 @@ export function quietLines(values: EntryValues, input: TransactionInput, money: 
     dealLine(values, money),
     cardsLine(values, input, money),
   ].filter(Boolean);
-  const change = changeLine(values, input, money, lines.length > 1 ? 1 : 3);
+  const change = changeLine(values, input, money, Math.max(1, 3 - lines.length));
   return (change ? [...lines, change] : lines).join('\n');
 }
 

@@ -3,24 +3,28 @@ import { Keyboard, type TextInput } from 'react-native';
 import { useMoney } from '../../../../hooks/useLedger';
 import type { MoneyText } from '../../../../shared/utils/moneyText';
 import type { Direction } from '../../../elements/records/transactionText';
-import { isEven, type EntryForm, type Slot } from '../entryForm';
+import { isEven, linkedUnits, type EntryForm, type Slot } from '../entryForm';
 import { afterKey } from './keypadText';
 
 function createTill({ form, change }: EntryForm, money: MoneyText) {
   const inputs: Record<Slot, TextInput | null> = { amount: null, count: null };
   // The first key replaces a value that the seller has not just typed, as on a till.
-  let typing: { slot: Slot; text: string } | null = null;
+  let typing: { slot: Slot; text: string; units: number } | null = null;
   // Typing an amount into an even trade goes back to this.
   let payer: Direction = form.getValues('direction') === 'paid' ? 'paid' : 'received';
 
-  function type(slot: Slot, text: string) {
-    typing = { slot, text };
-    if (slot === 'count') return change({ count: text });
+  function typeAmount(text: string) {
     const values = form.getValues();
     const direct = isEven(values) && { direction: payer };
     // An emptied price follows cards linked later, but does not jump back while it is retyped.
     const amountSet = text !== '' || values.links.length > 0 || values.kind !== 'sale';
     change({ amount: text, amountSet, ...direct });
+  }
+
+  function type(slot: Slot, text: string) {
+    if (slot === 'count') change({ count: text });
+    else typeAmount(text);
+    typing = { slot, text, units: linkedUnits(form.getValues()) };
   }
 
   function focus(slot = form.getValues('slot')) {
@@ -30,11 +34,12 @@ function createTill({ form, change }: EntryForm, money: MoneyText) {
     inputs[slot]?.focus();
   }
 
-  /** The field holds what the seller has just typed into it. */
+  /** The field holds what the seller has just typed into it, with no card linked since. */
   function isTyping(slot: Slot) {
     const values = form.getValues();
     const followsCards = slot === 'amount' && !values.amountSet;
-    return typing?.slot === slot && typing.text === values[slot] && !followsCards;
+    const untouched = typing?.text === values[slot] && typing.units === linkedUnits(values);
+    return typing?.slot === slot && untouched && !followsCards;
   }
 
   return {
