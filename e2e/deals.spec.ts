@@ -62,6 +62,27 @@ test('a Done with no amount still leaves the way to Price the cards', async ({ p
   await expect(rows(page)).toContainText('$140.00');
 });
 
+test('cards that are counted but not priced get a row before the cost is spread', async ({
+  page,
+}) => {
+  await openApp(page);
+  await button(page, 'Buy-in').click();
+  await fillEntry(page, { amount: '50', count: '20' });
+  await button(page, 'Price the cards').click();
+  await typeRows(page, [
+    ['Abra', '10'],
+    ['Onix', '22'],
+  ]);
+  await button(page, 'Done').click();
+  await expect(field(page, 'Card name 3')).toHaveValue('Bulk cards');
+  await expect(sheet(page).getByRole('alert')).toHaveText('Enter what it is worth, or 0');
+  await field(page, 'Value 3').fill('1');
+  await done(page);
+  await rows(page).click();
+  await expect(figure(page, 'Cards in', '20')).toBeVisible();
+  await expectCosts(page, { Abra: '10.00', Onix: '22.00' });
+});
+
 test('priced cards make the offer, one Done stores it all, and Undo takes it all back', async ({
   page,
 }) => {

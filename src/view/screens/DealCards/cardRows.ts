@@ -35,13 +35,19 @@ export const blankRow: CardRow = {
   cost: '',
 };
 
+export const bulkRow = (copies: number): CardRow => ({
+  ...blankRow,
+  name: 'Bulk cards',
+  quantity: String(copies),
+});
+
 /** A row for each name, and one bulk row for the rest of `count`. */
 export function rowsFor(names: readonly string[], count = names.length): CardRow[] {
   const row = (name = '', copies: number) => ({ ...blankRow, name, quantity: String(copies) });
   const groups = Object.values(groupBy(names, name => `name ${foldText(name)}`));
   const rows = groups.map(copies => row(copies[0], copies.length));
   const unnamed = count - names.length;
-  return unnamed > 1 ? [...rows, row('Bulk cards', unnamed)] : rows;
+  return unnamed > 1 ? [...rows, bulkRow(unnamed)] : rows;
 }
 
 /** The names that the seller gave. With `repeated`, once for each copy, as `rowsFor` takes them. */

@@ -2,11 +2,12 @@ import type { IncomingList } from '../../../shared/ledger/changes/dealCards';
 import { differenceAt, offerOf, type Sides } from '../../../shared/ledger/reports/offer';
 import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
 import type { MoneyText } from '../../../shared/utils/moneyText';
-import { typedCents } from '../../elements/forms/formRules';
+import { typedCents, typedCount } from '../../elements/forms/formRules';
 import { percentText } from '../../elements/records/percentText';
 import { directionOf } from '../../elements/records/transactionText';
 import type { EntryValues } from '../Entry/entryForm';
 import {
+  bulkRow,
   countCards,
   isPriced,
   namesIn,
@@ -115,14 +116,27 @@ export function needsOf(values: EntryValues): Needs {
   return { name: priced && values.addToInventory, value: priced };
 }
 
+/** Gives a row to each card that the sheet names or counts beyond the list, which the count then follows. */
+function withEveryCardListed(values: EntryValues): Patch {
+  const opening = withListOpen(values);
+  const rows = rowsOf({ pricing: null, ...opening });
+  const unlisted = (typedCount(values.count) ?? 0) - countCards(rows);
+  if (unlisted <= 0) return values.names.length > 0 ? opening : {};
+  const pricing = opening.pricing && {
+    ...opening.pricing,
+    rows: packRows([...rows, bulkRow(unlisted)]),
+  };
+  return { ...opening, pricing, countSet: false };
+}
+
 /**
- * What shows the seller a row that stops Done, or null when none does. A name that was typed on the
- * sheet after the others were priced is such a row, or it would be left out of stock.
+ * What shows the seller a row that stops Done, or null when none does. A card that is on the sheet
+ * but not priced is such a row, or it would be left out of stock and its cost put on the others.
  */
 export function withRowRefused(values: EntryValues, money: MoneyText): Patch | null {
   if (!values.pricing) return null;
   const needs = needsOf(values);
-  const opening = needs.name && values.names.length > 0 ? withListOpen(values) : {};
+  const opening = needs.name ? withEveryCardListed(values) : {};
   const pricing = opening.pricing ?? values.pricing;
   if (!unpackRows(pricing.rows).some(row => problemOf(row, needs, money))) return null;
   return { ...opening, pricing: { ...pricing, open: true, refusals: pricing.refusals + 1 } };
