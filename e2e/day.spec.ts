@@ -65,6 +65,7 @@ test('case 40: Refund, Done puts the card back and comes off Sunday alone', asyn
 
   await page.reload();
   await expect(page.getByTestId('today-revenue')).toHaveText('-$65.00');
+  await expect(button(page, /^Refund, Charizard/)).toContainText('-$65.00');
   await openTab(page, 'Inventory');
   await expect(button(page, /^Charizard, /)).toContainText(/1 left.*Buy \$40.00/);
   await openTab(page, 'Analytics');

@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   // The link is thumb-sized, so it brings its own space.
   note: { marginTop: -6, marginBottom: -space.sm },
-  figures: { ...flow.wrap, justifyContent: 'space-between', columnGap: 6, rowGap: space.xs },
+  figures: { ...flow.wrap, justifyContent: 'space-between', columnGap: 10, rowGap: space.xs },
 });

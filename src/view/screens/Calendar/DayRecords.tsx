@@ -8,8 +8,7 @@ import { space } from '../../../design-system/tokens/space';
 import { useToday } from '../../../hooks/useLedger';
 import { useTrailing } from '../../../hooks/useTrailing';
 import { listedLabels, type Listed } from '../../../shared/ledger/reports/dayRecords';
-import { RefundRow } from '../../elements/records/RefundRow';
-import { TransactionRow } from '../../elements/records/TransactionRow';
+import { ListedRow } from '../../elements/records/ListedRow';
 import { LongList, type LongListRef } from '../../elements/shell/LongList';
 import { useScrollPadding } from '../../elements/shell/Screen';
 import { SideScroll } from '../../elements/shell/SideScroll';
@@ -24,7 +23,7 @@ const anchored = { disabled: false };
 
 const renderRecord = ({ item }: { item: Listed }) => (
   <View style={styles.row}>
-    {item.kind === 'refund' ? <RefundRow refund={item} /> : <TransactionRow record={item} />}
+    <ListedRow record={item} />
   </View>
 );
 

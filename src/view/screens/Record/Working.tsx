@@ -18,6 +18,7 @@ import {
   type Order,
   type Transaction,
 } from '../../../shared/ledger/model/records';
+import { cardDetails } from '../../elements/records/cardText';
 import { directionLabels, directionOf } from '../../elements/records/transactionText';
 
 const doubts: Record<Certainty, string | null> = {
@@ -88,19 +89,22 @@ export function TradeWorking({ deal }: { deal: Deal }) {
 export function ItemsTaken({ record }: { record: Transaction }) {
   const navigation = useAppNavigation();
   const ledger = useLedger();
-  const items = linesOf(ledger, record)
-    .flatMap(line => ledger.items.get(line.itemId) ?? [])
-    .filter(isLive);
-  if (items.length === 0) return null;
+  const taken = linesOf(ledger, record).flatMap(({ itemId, units }) => {
+    const item = ledger.items.get(itemId);
+    return item && isLive(item) ? { item, units } : [];
+  });
+  if (taken.length === 0) return null;
   return (
     <MenuGroup title={record.kind === 'sale' ? 'Sold from inventory' : 'Given from inventory'}>
-      {items.map(({ id, name, condition, setName }) => (
+      {taken.map(({ item, units }) => (
         <MenuLink
-          key={id}
+          key={item.id}
           glyph={Layers}
-          label={name}
-          detail={[condition, setName].filter(Boolean).join(' · ')}
-          onPress={() => navigation.push('Item', { id })}
+          label={item.name}
+          detail={[units > 1 && `${units} copies`, item.condition, cardDetails(item)]
+            .filter(Boolean)
+            .join(' · ')}
+          onPress={() => navigation.push('Item', { id: item.id })}
         />
       ))}
     </MenuGroup>

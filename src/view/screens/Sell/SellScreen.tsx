@@ -6,10 +6,10 @@ import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { useDates, useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
-import { transactionsOf } from '../../../shared/ledger/model/lookup';
+import { listedOn } from '../../../shared/ledger/reports/dayRecords';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { BackupReminder } from '../../elements/backup/BackupReminder';
-import { TransactionRow } from '../../elements/records/TransactionRow';
+import { ListedRow } from '../../elements/records/ListedRow';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { ActionTiles } from './ActionTiles';
 import { HeldChips } from './HeldChips';
@@ -17,13 +17,13 @@ import { TodayStrip } from './TodayStrip';
 
 function Latest({ count }: { count: number }) {
   const day = useAppSelector(state => state.records.ledger.days.get(state.session.today));
-  const records = day ? transactionsOf(day).slice(-count).reverse() : [];
+  const records = day ? listedOn(day).slice(-count).reverse() : [];
   return (
     <View style={flow.tight}>
       <Heading type="action">Latest</Heading>
       {records.length === 0 && <Txt shade="inkSoft">Today’s sales and deals will show here.</Txt>}
       {records.map(record => (
-        <TransactionRow key={record.id} record={record} hideProfit />
+        <ListedRow key={record.id} record={record} hideProfit />
       ))}
     </View>
   );
@@ -55,11 +55,12 @@ export function SellScreen() {
         <View style={tablet ? flow.columns : flow.stack}>
           <View style={[flow.stack, tablet && flow.fill]}>
             <ActionTiles />
-            <HeldChips />
+            {!tablet && <HeldChips />}
             <TodayStrip />
             <BackupReminder />
           </View>
-          <View style={tablet && flow.fill}>
+          <View style={tablet && [flow.stack, flow.fill]}>
+            {tablet && <HeldChips />}
             <Latest count={tablet ? 6 : 3} />
           </View>
         </View>
