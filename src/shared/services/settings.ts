@@ -25,6 +25,8 @@ const schema = v.object({
   /** A spare of the currency in the ledger's header. */
   currency: orNull(v.object({ code: v.string(), digits: v.number() })),
   damagedLinesReported: v.fallback(v.number(), 0),
+  /** The seller has said that no record is missing for this many damaged lines. */
+  damagedLinesSettled: v.fallback(v.number(), 0),
   /** Items offered in the sale sheet before a price is typed. */
   pinnedIds: v.fallback(v.array(v.string()), []),
   /** How "Add cards to inventory" was last left. */

@@ -164,6 +164,13 @@ test('no location leaves, nor a deleted photo, and what is left out is counted',
   expect(await unsaved(app)).toEqual([0, 1]);
 });
 
+test('a backup counts the photos whose pictures are on another device', async () => {
+  const app = await openShop();
+  expect((await app.dispatch(backUp(ignore, 'device'))).backup.elsewhere).toBe(0);
+  phone.files.delete(folder() + nameOf(0));
+  expect((await app.dispatch(backUp(ignore, 'device'))).backup.elsewhere).toBe(1);
+});
+
 test('a backup too large for one file comes in parts, which restore in any order', async () => {
   jest.replaceProperty(PART, 'bytes', 2000);
   const shop = await openShop();

@@ -1,6 +1,8 @@
+import uniqBy from 'lodash-es/uniqBy';
 import type { ExportHead } from '../../ledger/exchange/exportFile';
 import { stampsAfter, type Coverage } from '../../ledger/exchange/unsaved';
 import { allRecords } from '../../ledger/model/lookup';
+import { keptPhotos } from '../../ledger/photos/photos';
 import { markBackedUp } from '../../services/backup/backedUpPictures';
 import { planParts, writeBackup, type Picture } from '../../services/backup/writeBackup';
 import type { Report } from '../../services/pace';
@@ -10,6 +12,7 @@ import { writeExport } from '../../services/sync/writeExport';
 import { clockAt, dayKeyAt } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
 import { needEverything } from '../ledger/commit';
+import { selectLedger, selectPartial } from '../ledger/selectors';
 import { changeSettings } from '../session/settingsSlice';
 import type { Thunk } from '../store';
 import { countUnsaved, photosHere } from './backupSlice';
@@ -20,6 +23,8 @@ export interface BackupPart {
   stem: string;
   parts: Picture[][];
   index: number;
+  /** How many photos have no picture on this device. */
+  elsewhere: number;
 }
 
 /** An export or a backup that has been written. */
@@ -45,9 +50,9 @@ function stemAt(now: Date): string {
 /** The ledger as it is now, whatever is rung up while it is written. */
 const snapshot = () => async (dispatch: Dispatch, getState: GetState) => {
   await dispatch(needEverything());
-  const { ledger, currency, unreadable, damagedLines } = getState().records;
+  const { ledger, currency, unreadable } = getState().records;
   const now = new Date();
-  const partial = unreadable.length > 0 || damagedLines > 0;
+  const partial = selectPartial(getState());
   const head: ExportHead = {
     exportedAt: now.toISOString(),
     deviceId: getState().settings.deviceId,
@@ -117,9 +122,11 @@ export const backUpPart =
 /** Writes and offers a backup, or its first part if the pictures need several. */
 export const backUp =
   (report: Report, to: Destination): Thunk<Promise<Outgoing>> =>
-  async dispatch => {
+  async (dispatch, getState) => {
     await dispatch(needEverything());
+    const wanted = uniqBy(keptPhotos(selectLedger(getState())), 'fileName').length;
     const names = (await dispatch(photosHere())).map(photo => photo.fileName);
     const parts = await planParts(names, () => report(0));
-    return dispatch(backUpPart({ stem: stemAt(new Date()), parts, index: 0 }, report, to));
+    const first = { stem: stemAt(new Date()), parts, index: 0, elsewhere: wanted - names.length };
+    return dispatch(backUpPart(first, report, to));
   };

@@ -9,7 +9,7 @@ import { csvLines, csvText } from '../../utils/csv';
 import type { Span } from '../../utils/monthGrid';
 import type { Thunk } from '../store';
 import { commit, needEverything } from './commit';
-import { selectLedger, selectMoney } from './selectors';
+import { selectLedger, selectMoney, selectPartial } from './selectors';
 
 const CHARACTERS_PER_WRITE = 200_000;
 
@@ -26,7 +26,7 @@ export const shareReport =
     await dispatch(needEverything());
     const ledger = selectLedger(getState());
     const money = selectMoney(getState());
-    const partial = getState().records.unreadable.length > 0 ? '-partial' : '';
+    const partial = selectPartial(getState()) ? '-partial' : '';
     const name = `card-shop-point-report-${from === to ? from : `${from}-to-${to}`}${partial}.csv`;
     const pause = pacer(() => {});
     return transfer.send(

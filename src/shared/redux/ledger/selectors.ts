@@ -13,6 +13,14 @@ export const selectPremium = (state: AppState) => state.settings.premiumActive;
 export const selectHistoryReady = ({ records, session }: AppState) =>
   records.loaded && (records.unreadable.length === 0 || session.gapsAccepted);
 
+/** Damaged lines may have held records that the seller has not yet brought back. */
+export const selectDamageOpen = ({ records, settings }: AppState) =>
+  records.damagedLines > settings.damagedLinesSettled;
+
+/** Some records may be missing, so a file made now is marked partial. */
+export const selectPartial = (state: AppState) =>
+  state.records.unreadable.length > 0 || selectDamageOpen(state);
+
 export const selectTodayReadable = ({ records, session }: AppState) =>
   !records.unreadable.includes(dayFile(session.today));
 

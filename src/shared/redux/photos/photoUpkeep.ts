@@ -5,7 +5,7 @@ import { sortOutFiles } from '../../ledger/photos/photoRetention';
 import { fileNameOf } from '../../ledger/photos/photos';
 import { photoFiles } from '../../services/photos/files';
 import { storedStrays } from '../../services/photos/pending';
-import { selectLedger } from '../ledger/selectors';
+import { selectLedger, selectPartial } from '../ledger/selectors';
 import { selectKeptFormIds } from '../session/keptForms';
 import { loadHistory } from '../session/launch';
 import type { AppState, Thunk } from '../store';
@@ -13,8 +13,8 @@ import { isAmong, photoActions, selectPhotoChanges } from './photoSlice';
 import { advance, restoreChanges } from './photoWork';
 
 /** Every record is in memory, so one that cannot be found does not exist. */
-export const selectNothingMissing = ({ records }: AppState) =>
-  records.loaded && records.unreadable.length === 0 && records.damagedLines === 0;
+export const selectNothingMissing = (state: AppState) =>
+  state.records.loaded && !selectPartial(state);
 
 /** Settles what the last run left, except the changes of a form that came back with it. */
 const recover = (): Thunk<Promise<void>> => async (dispatch, getState) => {

@@ -96,9 +96,7 @@ export const reportDamage = (): Thunk<void> => (dispatch, getState) => {
   const { damagedLines } = getState().records;
   if (damagedLines <= getState().settings.damagedLinesReported) return;
   const lines = counted(damagedLines, 'damaged line');
-  dispatch(
-    showProblem(`Storage holds ${lines}, left in place. Check History for a missing record`),
-  );
+  dispatch(showProblem(`Storage holds ${lines}, so a record may be missing. See More, Sync`));
   dispatch(changeSettings({ damagedLinesReported: damagedLines }));
 };
 

@@ -39,6 +39,7 @@ export interface LedgerSnapshot {
   /** What could not be read. While this is not empty, the ledger is partial. */
   unreadable: string[];
   damagedLines: number;
+  damagedFiles: string[];
 }
 
 export const unopened: LedgerSnapshot = {
@@ -47,6 +48,7 @@ export const unopened: LedgerSnapshot = {
   loaded: false,
   unreadable: [],
   damagedLines: 0,
+  damagedFiles: [],
 };
 
 /**
@@ -287,7 +289,8 @@ export class LedgerStore {
     this.allTried = true;
     await this.recostAll();
     const damagedLines = sum([...this.filesRead.values()]);
-    this.snapshot = { ...this.snapshot, loaded: true, damagedLines };
+    const damagedFiles = [...this.filesRead.keys()].filter(name => this.filesRead.get(name));
+    this.snapshot = { ...this.snapshot, loaded: true, damagedLines, damagedFiles };
     this.publish();
   }
 }

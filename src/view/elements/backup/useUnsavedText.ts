@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { countUnsaved } from '../../../shared/redux/backup/backupSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { counted } from '../../../shared/utils/text';
+import { many } from '../records/countText';
 
 /** "12 records and 3 photos in no backup". It is counted afresh while its screen is in front. */
 export function useUnsavedText(): string | undefined {
@@ -15,7 +15,7 @@ export function useUnsavedText(): string | undefined {
   }, [dispatch, stale, unsaved]);
   if (!unsaved) return undefined;
   const { records, photos } = unsaved;
-  const parts = [records > 0 && counted(records, 'record'), photos > 0 && counted(photos, 'photo')];
+  const parts = [records > 0 && many(records, 'record'), photos > 0 && many(photos, 'photo')];
   const what = parts.filter(Boolean).join(' and ');
   return what ? `${what} in no backup` : 'Nothing new to back up';
 }

@@ -7,16 +7,14 @@ import { useHistoryReady } from '../../../hooks/useLedger';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { retryUnreadable } from '../../../shared/redux/session/launch';
 import { sessionChanged } from '../../../shared/redux/session/sessionSlice';
+import { fileNamesText } from '../records/fileNamesText';
 
 /** Says, on every screen, that part of the ledger cannot be read. */
 export function StorageNotice() {
   const dispatch = useAppDispatch();
   const { margin } = useLayout();
   const complete = useHistoryReady();
-  const missing = useAppSelector(({ records: { unreadable } }) => {
-    const named = unreadable.slice(0, 2).map(name => name.replace('.jsonl', ''));
-    return named.join(', ') + (unreadable.length > 2 ? ` and ${unreadable.length - 2} more` : '');
-  });
+  const missing = useAppSelector(({ records }) => fileNamesText(records.unreadable));
   if (missing === '') return null;
   return (
     <View style={{ marginHorizontal: margin, marginTop: space.md }}>

@@ -6,22 +6,28 @@ import { Button } from '../../../design-system/components/Button';
 import { Notice } from '../../../design-system/components/Notice';
 import { flow } from '../../../design-system/layout';
 import { useDates } from '../../../hooks/useLedger';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { shareReport } from '../../../shared/redux/ledger/dayThunks';
+import { selectPartial } from '../../../shared/redux/ledger/selectors';
 import { transfer } from '../../../shared/services/sync/transfer';
 import type { Destination } from '../../../shared/services/sync/transfer.types';
 import type { Span } from '../../../shared/utils/monthGrid';
 import { Refusal } from '../../../shared/utils/refusal';
 
+const PARTIAL = 'This report is partial: it leaves out the records that cannot be read';
 const NOT_WRITTEN = 'The report could not be written. Free some space and try again';
 
 /** Sends a span's records as a spreadsheet. */
 export function ShareReport({ span }: { span: Span }) {
   const dispatch = useAppDispatch();
   const dates = useDates();
+  const partial = useAppSelector(selectPartial);
   const running = useRef(false);
   const [going, setGoing] = useState<Destination>();
-  const [outcome, setOutcome] = useState<{ message: string; tone: 'success' | 'danger' }>();
+  const [outcome, setOutcome] = useState<{
+    message: string;
+    tone: 'success' | 'warning' | 'danger';
+  }>();
 
   async function send(to: Destination) {
     if (running.current) return;
@@ -31,9 +37,15 @@ export function ShareReport({ span }: { span: Span }) {
     try {
       const saved = to === 'device' || !transfer.hasShareSheet;
       const left = await dispatch(shareReport(span, to));
-      if (left && saved) setOutcome({ message: `Report saved: ${dates.span(span)}`, tone: 'success' });
+      if (left && partial) setOutcome({ message: PARTIAL, tone: 'warning' });
+      else if (left && saved) {
+        setOutcome({ message: `Report saved: ${dates.span(span)}`, tone: 'success' });
+      }
     } catch (error) {
-      setOutcome({ message: error instanceof Refusal ? error.message : NOT_WRITTEN, tone: 'danger' });
+      setOutcome({
+        message: error instanceof Refusal ? error.message : NOT_WRITTEN,
+        tone: 'danger',
+      });
     }
     running.current = false;
     setGoing(undefined);

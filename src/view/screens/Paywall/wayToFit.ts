@@ -1,5 +1,5 @@
 import { freeLimits, type Limited } from '../../../shared/ledger/changes/limits';
-import { counted } from '../../../shared/utils/text';
+import { figureOf, many } from '../../elements/records/countText';
 
 const nouns: Record<Limited, string> = {
   sale: 'order',
@@ -14,9 +14,9 @@ export function wayToFit(what: Limited, used: number, wanted = 1): string {
   const room = freeLimits[what] - used;
   if (wanted > freeLimits[what]) {
     return room > 0
-      ? `There is room for ${room} of these ${wanted}. Leave out ${over}, or subscribe`
-      : `There is room for none of these ${wanted}. To add even one, delete ${counted(1 - room, nouns[what])}, or subscribe`;
+      ? `There is room for ${room} of these ${figureOf(wanted)}. Leave out ${figureOf(over)}, or subscribe`
+      : `There is room for none of these ${figureOf(wanted)}. To add even one, delete ${many(1 - room, nouns[what])}, or subscribe`;
   }
   const adding = wanted > 1 ? `these ${wanted}` : 'another';
-  return `To add ${adding}, delete ${counted(over, nouns[what])}, or subscribe`;
+  return `To add ${adding}, delete ${many(over, nouns[what])}, or subscribe`;
 }

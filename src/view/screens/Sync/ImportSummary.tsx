@@ -10,7 +10,7 @@ import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
 import type { Order } from '../../../shared/ledger/model/records';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import type { ImportPreview } from '../../../shared/redux/ledger/syncThunks';
-import { counted } from '../../../shared/utils/text';
+import { many } from '../../elements/records/countText';
 import { Overwrites } from './Overwrites';
 import { nameOf, type Wording } from './overwriteText';
 import { useInstantText } from './useInstantText';
@@ -74,7 +74,7 @@ export function ImportSummary({ preview, onApply, onCancel }: Props) {
   const when = useInstantText()(head.exportedAt);
   const wording = { ledger: plan.after, money: useMoney(), dates: useDates() };
   const deleted = (count: number, what: string) =>
-    count > 0 ? `Includes ${counted(count, 'record')} ${what}` : null;
+    count > 0 ? `Includes ${many(count, 'record')} ${what}` : null;
   return (
     <Card title="Ready to import">
       <Txt shade="inkSoft" role="alert">

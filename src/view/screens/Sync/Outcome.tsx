@@ -8,7 +8,7 @@ import { flow } from '../../../design-system/layout';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Outgoing } from '../../../shared/redux/backup/outgoing';
 import type { Destination } from '../../../shared/services/sync/transfer.types';
-import { counted } from '../../../shared/utils/text';
+import { many } from '../../elements/records/countText';
 import { Counts } from './ImportSummary';
 import { pictureWarnings } from './importText';
 import type { Sync, Task } from './useSync';
@@ -51,14 +51,14 @@ function NotSent({ file, sync }: FileProps) {
 
 function Sent({ file, to, sync }: FileProps) {
   const { backup } = file;
-  const { parts = [[]], index = 0, written = [] } = backup ?? {};
+  const { parts = [[]], index = 0, written = [], elsewhere = 0 } = backup ?? {};
   const leftOut = (parts[index]?.length ?? 0) - written.length;
-  const held = `${file.partial ? 'the records' : 'every record'} and ${counted(written.length, 'photo')}`;
+  const held = `${file.partial ? 'the records' : 'every record'} and ${many(written.length, 'photo')}`;
   const backedUp =
     parts.length > 1 ? `Part ${index + 1} of ${parts.length} holds ${held}` : `Backed up ${held}`;
   return (
     <View style={flow.tight}>
-      <Success>{backup ? backedUp : `Exported ${counted(file.records, 'record')}`}</Success>
+      <Success>{backup ? backedUp : `Exported ${many(file.records, 'record')}`}</Success>
       <Txt type="small" shade="inkSoft">
         {file.name}
       </Txt>
@@ -71,7 +71,13 @@ function Sent({ file, to, sync }: FileProps) {
       {leftOut > 0 && (
         <Notice
           tone="warning"
-          message={`Left out: ${counted(leftOut, 'photo')} that could not be read, or not cleared of location data.`}
+          message={`Left out: ${many(leftOut, 'photo')} that could not be read, or not cleared of location data.`}
+        />
+      )}
+      {elsewhere > 0 && (
+        <Notice
+          tone="warning"
+          message={`Not on this device, so not in this backup: ${many(elsewhere, 'photo')}. Back up the device that took them too.`}
         />
       )}
       {backup && index + 1 < parts.length && (

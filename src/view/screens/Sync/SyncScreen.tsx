@@ -11,6 +11,7 @@ import { transfer } from '../../../shared/services/sync/transfer';
 import { useUnsavedText } from '../../elements/backup/useUnsavedText';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
+import { DamageNotice } from './DamageNotice';
 import { ImportSummary } from './ImportSummary';
 import { Outcome } from './Outcome';
 import { useInstantText } from './useInstantText';
@@ -59,6 +60,7 @@ export function SyncScreen() {
       ) : (
         <ScreenScroll>
           {!complete && <WaitingNotice />}
+          <DamageNotice />
           {state.task === 'apply' && <Card>{outcome}</Card>}
           <Card title="In case this device is lost">
             <Txt shade="inkSoft">
@@ -68,7 +70,6 @@ export function SyncScreen() {
             {state.task === 'backup' && outcome}
             <Button
               label="Back up with photos"
-              variant="outline"
               glyph={Archive}
               disabled={disabled}
               onPress={backUp}
@@ -85,6 +86,7 @@ export function SyncScreen() {
             {state.task === 'export' && outcome}
             <Button
               label="Export"
+              variant="outline"
               glyph={Upload}
               disabled={disabled}
               onPress={() => startExport('share')}

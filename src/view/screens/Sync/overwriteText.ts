@@ -11,6 +11,7 @@ import {
   type Line,
   type StoredRecord,
 } from '../../../shared/ledger/model/records';
+import { ownerOf } from '../../../shared/ledger/photos/photos';
 import type { dateText } from '../../../shared/utils/dateText';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { stockChangeText } from '../../elements/records/stockText';
@@ -39,8 +40,11 @@ export function nameOf(stored: StoredRecord, { ledger, dates }: Wording): string
       return `Daily cost ${record.label}${day}`;
     case 'stockChanges':
       return `Stock change of ${ledger.items.get(record.itemId)?.name ?? 'a card'}${day}`;
+    case 'photos': {
+      const owner = ownerOf(ledger, record);
+      return `Photo${owner ? ` of ${'name' in owner ? owner.name : titleOf(owner)}` : ''}${day}`;
+    }
     case 'refunds':
-    case 'photos':
     case 'cashCounts':
       return lists[list].label + day;
   }
