@@ -4,13 +4,15 @@ import { saveShow } from '../src/shared/ledger/changes/shows';
 import { methodLabels, methods } from '../src/shared/ledger/model/records';
 import { addDays } from '../src/shared/utils/days';
 import { openReport } from '../test/reportFile';
-import { link, Shop } from '../test/shop';
+import { Shop } from '../test/shop';
 import { showWeek, sumsOfExport } from '../test/showWeek';
 import {
   button,
   choice,
   confirmDelete,
+  dollars,
   done,
+  expectFigures,
   field,
   figure,
   fillEntry,
@@ -18,134 +20,18 @@ import {
   openTab,
   ring,
   screen,
-  sheet,
-  swipeDelete,
 } from './support/app';
-import { storedDraft } from './support/faults';
+import { day, showCalendar } from './support/calendar';
 import { download, exportFrom } from './support/sync';
 
 const [SATURDAY, SUNDAY] = ['2027-01-09', '2027-01-10'];
 
-const dollars = (cents: number) =>
-  (cents / 100 + 0).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
-const day = (page: Page, date: string) => button(page, new RegExp(`^${date}, 2027(,|$)`));
 const back = (page: Page) => button(page, 'Back').click();
-
-async function expectFigures(page: Page, figures: Record<string, string>) {
-  for (const [label, value] of Object.entries(figures)) {
-    await expect(figure(page, label, value).last()).toBeVisible();
-  }
-}
-
-async function openCalendar(page: Page) {
-  await openTab(page, 'History');
-  await button(page, 'Calendar').click();
-}
 
 const reportOn = async (page: Page) =>
   openReport(await readFile(await download(page, 'Share report'), 'utf8'));
 
-/** On Sunday, opens Saturday's $65 cash sale of a card that cost $40. */
-async function openSaturdaysSale(page: Page) {
-  const shop = new Shop().on(SATURDAY);
-  shop.sell(6500, { links: [link(shop.addItem({ buyCents: 4000, sellCents: 6500 }))] });
-  await openApp(page, { entries: shop.entries, premium: false });
-  await openTab(page, 'History');
-  await button(page, /^Sale, Charizard/).click();
-}
-
 test.beforeEach(({ page }) => page.clock.install({ time: `${SUNDAY}T18:00-05:00` }));
-
-test('case 40: Refund, Done puts the card back and comes off Sunday alone', async ({ page }) => {
-  await openSaturdaysSale(page);
-  await button(page, 'Refund').click();
-  await done(page);
-  await expectFigures(page, { 'Refunded Jan 10, 2027': '$65.00', 'Profit after refunds': '$0.00' });
-  await expect(button(page, 'Refund')).toHaveCount(0);
-
-  await page.reload();
-  await expect(page.getByTestId('today-revenue')).toHaveText('-$65.00');
-  await expect(button(page, /^Refund, Charizard/)).toContainText('-$65.00');
-  await openTab(page, 'Inventory');
-  await expect(button(page, /^Charizard, /)).toContainText(/1 left.*Buy \$40.00/);
-  await openTab(page, 'Analytics');
-  await expect(figure(page, 'Cash', '0 sales, -$65.00')).toContainText('After $65.00 refunded');
-  await expect(figure(page, '1. Charizard', '-$25.00')).toBeVisible();
-  await openTab(page, 'History');
-  await expect(screen(page).getByTestId(`day-${SUNDAY}`)).toContainText(/-\$65.00.*-\$25.00/);
-  await expect(screen(page).getByTestId(`day-${SATURDAY}`)).toContainText(
-    /\$65.00.*Profit \$25.00/,
-  );
-  await expect(button(page, /^Sale, Charizard/)).toContainText('refunded');
-
-  await button(page, 'Calendar').click();
-  await expect(day(page, 'January 10')).toHaveAccessibleName(/1 refund, revenue -\$65.00/);
-  await expectFigures(page, {
-    Revenue: '-$65.00',
-    'Gross profit': '-$25.00',
-    'Net cash': '-$65.00',
-  });
-  await swipeDelete(page, button(page, /^Refund, Charizard/));
-  await confirmDelete(page);
-  await expect(day(page, 'January 10')).toHaveAccessibleName(/no records/);
-  await button(page, 'Previous day with records').click();
-  await expectFigures(page, { 'Gross profit': '$25.00', 'Net cash': '$65.00' });
-});
-
-test('case 41: $10 back with the card kept, through a restart, and never more than is left', async ({
-  page,
-}) => {
-  await openSaturdaysSale(page);
-  await button(page, 'Refund').click();
-  await field(page, 'Amount').fill('10');
-  await choice(page, 'Venmo').click();
-  await page.getByRole('switch', { name: 'Charizard comes back' }).click();
-  await expect.poll(() => storedDraft(page)).toContain('"back":["0"]');
-  const draft = await storedDraft(page);
-  await page.reload();
-  await expect(sheet(page)).toContainText(/Venmo · no cards back\$10.00/);
-  await done(page);
-  // The draft stays behind, as it would if the app died straight after the save.
-  await expect.poll(() => storedDraft(page)).toBeNull();
-  await storedDraft(page, draft);
-  await page.reload();
-  await expect(page.getByTestId('today-revenue')).toHaveText('-$10.00');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByTestId('today-profit')).toHaveText('-$10.00');
-  await openTab(page, 'Inventory');
-  await expect(button(page, /^Charizard, /)).toContainText('Sold');
-
-  await openTab(page, 'History');
-  await button(page, /^Refund, Charizard/).click();
-  await button(page, 'Refund').click();
-  await expect(field(page, 'Amount')).toHaveValue('55');
-  await field(page, 'Amount').fill('55.01');
-  await button(page, 'Done').click();
-  await expect(sheet(page).getByRole('alert')).toHaveText('At most $55.00 is left to refund');
-  await field(page, 'Amount').fill('55');
-  await done(page);
-  await button(page, /^Remove the refund of \$10.00/).click();
-  await confirmDelete(page);
-  await expect(figure(page, 'Profit after refunds', '$10.00')).toBeVisible();
-});
-
-test('a sale that two phones each refunded says so until one refund is deleted', async ({
-  page,
-}) => {
-  const [a, b] = [new Shop('a').on(SATURDAY), new Shop('b').on(SUNDAY)];
-  const sale = a.sell(6500);
-  b.merge(a.entries);
-  a.refund(sale);
-  b.refund(sale);
-  a.merge(b.entries);
-  await openApp(page, { entries: a.entries });
-  await openTab(page, 'History');
-  await button(page, /^Sale, /).click();
-  await expect(screen(page).getByRole('alert')).toHaveText(/^More has been refunded than was sold/);
-  await button(page, 'Remove the refund of $65.00 on Jan 10, 2027').click();
-  await confirmDelete(page);
-  await expect(screen(page).getByRole('alert')).toHaveCount(0);
-});
 
 test('case 42: a split sale counts once, and once under each method', async ({ page }) => {
   await openApp(page);
@@ -158,8 +44,8 @@ test('case 42: a split sale counts once, and once under each method', async ({ p
   await done(page);
   await openTab(page, 'Analytics');
   await expectFigures(page, { Cash: '1 sale, $115.00', Venmo: '1 sale, $115.00' });
-  await openCalendar(page);
-  await expect(day(page, 'January 10')).toHaveAccessibleName(/, 1 sale, revenue \$230.00/);
+  await showCalendar(page);
+  await expect(day(page, 'January 10, 2027')).toHaveAccessibleName(/, 1 sale, revenue \$230.00/);
   await button(page, /^Sale, /).click();
   await expectFigures(page, { 'Paid by Cash': '$115.00', 'Paid by Venmo': '$115.00' });
 });
@@ -203,8 +89,8 @@ test('case 43: the box is $5 short, stays open to later records, and offers tomo
   await button(page, 'Float from the count of Jan 10, 2027: $570.00').click();
   await expect(figure(page, 'Expected', '$570.00')).toBeVisible();
   await back(page);
-  await openCalendar(page);
-  await day(page, 'January 10').click();
+  await showCalendar(page);
+  await day(page, 'January 10, 2027').click();
   await expect(figure(page, 'Net cash', '$367.00')).toBeVisible();
   await button(page, 'Cash box').click();
   await expect(field(page, 'Counted')).toHaveValue('570');
@@ -222,18 +108,18 @@ test('a show is named in the calendar, drawn as a band, and adds up its own days
   shop.buyIn(4000);
   shop.trade(-1000);
   await openApp(page, { entries: shop.entries });
-  await openCalendar(page);
-  await day(page, 'January 8').click();
+  await showCalendar(page);
+  await day(page, 'January 8, 2027').click();
   await button(page, 'Shows').click();
   await button(page, 'Name a show').click();
   await field(page, 'Name').fill(' Dallas  Expo');
   await button(page, /^To, Jan 8/).click();
-  await day(page, 'January 9').last().click();
+  await day(page, 'January 9, 2027').last().click();
   await done(page);
   await expect(button(page, /^Dallas Expo, /)).toContainText(/\$120.00Net profit \$85.00/);
   await back(page);
   await expect(screen(page).getByTestId('show-band')).toHaveCount(2);
-  await expect(day(page, 'January 9')).toHaveAccessibleName(/2027, Dallas Expo, 1 sale/);
+  await expect(day(page, 'January 9, 2027')).toHaveAccessibleName(/2027, Dallas Expo, 1 sale/);
 
   await button(page, 'Dallas Expo').click();
   await expectFigures(page, {
@@ -253,7 +139,7 @@ test('a show is named in the calendar, drawn as a band, and adds up its own days
   await choice(page, 'This year').click();
   await expect(figure(page, 'Revenue', '$1,119.00')).toBeVisible();
   await choice(page, 'Dallas Expo').click();
-  await openCalendar(page);
+  await showCalendar(page);
   await button(page, 'Dallas Expo').click();
   await button(page, 'Delete').click();
   await confirmDelete(page);
@@ -272,7 +158,7 @@ test('on the free plan, an old show is no way round the lock on Analytics', asyn
   await openTab(page, 'Analytics');
   await expect(choice(page, 'This year, needs Premium')).toBeVisible();
   await expect(choice(page, 'Winter, needs Premium')).toBeVisible();
-  await openCalendar(page);
+  await showCalendar(page);
   await button(page, 'Shows').click();
   await button(page, /^Winter, .*Needs Premium$/).click();
   await expect(button(page, 'Share report')).toHaveCount(0);

@@ -1,10 +1,7 @@
-import { expect, type Page } from '@playwright/test';
-import { Shop } from '../test/shop';
+import { expect } from '@playwright/test';
 import {
   button,
   choice,
-  confirmDelete,
-  dayKey,
   done,
   field,
   figure,
@@ -16,39 +13,19 @@ import {
   screen,
   sheet,
 } from './support/app';
-import { fixCost, rowDetails, typeRows } from './support/deals';
-import { storedDraft } from './support/faults';
-import { exportFrom, importTo, twoPhones as test } from './support/sync';
-
-const LOT: [string, string][] = [
-  ['Lugia', '100'],
-  ['Ho-Oh', '60'],
-  ['Celebi', '40'],
-];
-
-const card = (page: Page, name: string) => button(page, new RegExp(`^${name}, `));
-const toggle = (page: Page) => page.getByRole('switch', { name: 'Add cards to inventory' });
-const today = () => new Shop().on(dayKey(), '00:00');
-
-async function price(page: Page, action: 'Buy-in' | 'Trade-in', cards: [string, string][]) {
-  await button(page, action).click();
-  await button(page, 'Price the cards').click();
-  await typeRows(page, cards);
-}
-
-/** What the deal that is open says its cards cost. */
-async function expectCosts(page: Page, costs: Record<string, string>) {
-  for (const [name, cost] of Object.entries(costs)) {
-    await expect(card(page, name)).toContainText(`cost $${cost}`);
-  }
-}
-
-async function sell(page: Page, name: string) {
-  await openTab(page, 'Sell');
-  await button(page, 'Complete Sale').click();
-  await linkCard(page, name);
-  await done(page);
-}
+import {
+  card,
+  expectCosts,
+  fixCost,
+  LOT,
+  price,
+  rowDetails,
+  sell,
+  today,
+  toggle,
+  typeRows,
+} from './support/deals';
+import { twoPhones as test } from './support/sync';
 
 test('a Done with no amount still leaves the way to Price the cards', async ({ page }) => {
   await openApp(page);
@@ -256,149 +233,4 @@ test('an even trade has no method, and its cards’ cost comes from Other cost',
   await expect(toggle(page)).toBeChecked();
   await choice(page, 'Buy-in').click();
   await expect(toggle(page)).not.toBeChecked();
-});
-
-test('a half-priced list survives a kill, Hold and the Paywall', async ({ page }) => {
-  const shop = today();
-  for (const name of ['A', 'B', 'C']) shop.addItem({ name });
-  await openApp(page, { premium: false, entries: shop.entries });
-  await button(page, 'Buy-in').click();
-  await fillEntry(page, { names: LOT.map(([name]) => name) });
-  await button(page, '70%').click();
-  await expect(field(page, 'Value 1')).toBeFocused();
-  await page.keyboard.type('100\n6');
-  await expect.poll(() => storedDraft(page)).toContain('74.20');
-  await page.reload();
-  await expect(field(page, 'Value 2')).toHaveValue('6');
-  await field(page, 'Value 2').fill('60');
-
-  await button(page, 'Close').click();
-  await button(page, 'Hold').click();
-  await expect(button(page, /^Held buy-in \$112\.00/)).toBeVisible();
-  await page.reload();
-  await button(page, /^Held buy-in/).click();
-  await button(page, 'Price the cards').click();
-  await expect(field(page, 'Value 3')).toBeFocused();
-  await page.keyboard.type('40');
-
-  await button(page, 'Done').click();
-  await expect(sheet(page)).toContainText('To add these 3, delete 1 inventory card');
-  await button(sheet(page), 'Close').click();
-  await expect(field(page, 'Amount paid')).toHaveValue('140');
-  await button(page, 'Done').click();
-  await button(page, 'Subscribe').click();
-  await rows(page).click();
-  await expectCosts(page, { Lugia: '70.00', 'Ho-Oh': '42.00', Celebi: '28.00' });
-});
-
-test('a half-priced list of the first release opens, and 500 rows draw a screenful', async ({
-  page,
-}) => {
-  const shop = today();
-  const { id } = shop.buyIn(14_000, { cardCount: 501 });
-  await openApp(page, { entries: shop.entries });
-  const stored = Array.from({ length: 500 }, (_, at) => ({
-    itemId: shop.newId(),
-    name: `Card ${at + 1}`,
-    condition: 'LP',
-    quantity: at === 399 ? '2' : '1',
-    sell: at === 400 ? '' : '1',
-    cost: at === 399 ? '9' : '',
-  }));
-  const draft = {
-    route: { name: 'DealCards', params: { deal: { id, dayKey: dayKey() } } },
-    values: { batchId: shop.newId(), rows: stored },
-    target: { id: stored[0].itemId, updatedAt: null },
-  };
-  await storedDraft(page, JSON.stringify(draft));
-  await page.reload();
-  await expect(field(page, 'Value 401')).toBeFocused();
-  await expect(field(page, 'Value 401')).toBeInViewport();
-  await expect(rowDetails(page, 400)).toHaveAccessibleName(/cost \$9\.00, Fixed, ×2, LP/);
-  expect(await page.getByRole('textbox', { name: /^Value/ }).count()).toBeLessThan(45);
-  await page.keyboard.type('1');
-  await expect(figure(page, '501 cards worth', '$501.00')).toBeVisible();
-
-  await expect.poll(() => storedDraft(page)).toContain('version');
-  const before = await storedDraft(page);
-  await done(page);
-  await expect(screen(page)).toContainText('501 cards added to inventory');
-  // As if the app had been killed between storing the cards and dropping the draft.
-  await expect.poll(() => storedDraft(page)).toBeNull();
-  await storedDraft(page, before);
-  await page.reload();
-  await rows(page).click();
-  await expect(button(page, 'Show more of the 500')).toBeVisible();
-});
-
-test('untracked money leads to its deals, and a corrected amount reaches their cards', async ({
-  page,
-}) => {
-  const shop = today();
-  shop.buyIn(14_000, { cardCount: 3, cardNames: LOT.map(([name]) => name) });
-  shop.buyIn(1200, { cardCount: 500 });
-  await openApp(page, { entries: shop.entries });
-  await openTab(page, 'Analytics');
-  await button(page, /^Spent on untracked stock/).click();
-  const deal = (name: RegExp) => screen(page).getByRole('group', { name });
-  await button(deal(/^500 cards/), 'Add cards to inventory').click();
-  await expect(field(page, 'Card name 1')).toHaveValue('Bulk cards');
-  await field(page, 'Value 1').fill('.10');
-  await expect(figure(page, '500 cards worth', '$50.00')).toBeVisible();
-  await done(page);
-  await expect(deal(/^500 cards/)).toHaveCount(0);
-
-  await button(deal(/^Lugia/), 'Add cards to inventory').click();
-  await expect(field(page, 'Value 1')).toBeFocused();
-  await page.keyboard.type('100\n60\n40');
-  await expect(sheet(page)).toContainText('70% of $200.00');
-  await done(page);
-  await button(page, 'Go back').click();
-  await expect(screen(page)).not.toContainText('untracked');
-
-  await openTab(page, 'Sell');
-  await rows(page).filter({ hasText: 'Lugia' }).click();
-  await button(page, 'Edit').click();
-  await fillEntry(page, { amount: '70' });
-  await button(page, 'Done').click();
-  await button(page, 'Correct').click();
-  await expectCosts(page, { Lugia: '35.00', 'Ho-Oh': '21.00', Celebi: '14.00' });
-  await button(page, 'Delete').click();
-  await confirmDelete(page);
-  await openTab(page, 'Inventory');
-  await expect(card(page, 'Bulk cards')).toHaveAccessibleName(/500 left, .*\$38\.00 potential/s);
-  await expect(card(page, 'Lugia')).toHaveCount(0);
-});
-
-test('two phones that each stock one buy-in end with one set of its cards', async ({
-  page,
-  other,
-}) => {
-  const shop = today();
-  shop.buyIn(10_000, { cardCount: 2, cardNames: ['Xatu', 'Yanma'] });
-  const phones = [
-    [page, 'Xatu'],
-    [other, 'Yanma'],
-  ] as const;
-  const files: string[] = [];
-  for (const [phone, sold] of phones) {
-    await openApp(phone, { entries: shop.entries });
-    await rows(phone).click();
-    await button(phone, 'Add cards to inventory').click();
-    for (const row of [1, 2]) await field(phone, `Value ${row}`).fill('100');
-    await done(phone);
-    await button(phone, 'Back').click();
-    await sell(phone, sold);
-    files.push(await exportFrom(phone));
-  }
-  for (const [phone] of phones) {
-    await importTo(phone, files.pop() ?? '');
-    await openTab(phone, 'Sell');
-    await expect(phone.getByTestId('today-profit')).toHaveText('$100.00');
-    await rows(phone).filter({ hasText: 'Buy-in' }).click();
-    await expect(button(phone, /^(Xatu|Yanma), NM/)).toHaveText([
-      /0 of 1 left · cost \$50\.00/,
-      /0 of 1 left · cost \$50\.00/,
-    ]);
-  }
 });

@@ -3,9 +3,9 @@ import sumBy from 'lodash-es/sumBy';
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { seededRandom } from '../test/generate';
-import { button, field, openApp, openTab } from './support/app';
+import { button, dollars, field, openApp, openTab } from './support/app';
 import { launchOptions, phoneOptions } from './support/browser';
-import { BIG_SALE_CENTS, CARD, dollars, kinds, plan, shopFor } from './support/killPlan';
+import { BIG_SALE_CENTS, CARD, kinds, plan, shopFor } from './support/killPlan';
 import { exportFrom } from './support/sync';
 
 /** `RECORDS=480` gives the long run. */

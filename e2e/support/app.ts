@@ -26,6 +26,15 @@ export const figure = (within: Page | Locator, label: string, value: string) =>
 /** The rows of sales, buy-ins and trade-ins in sight. */
 export const rows = (page: Page) => button(page, /^(Sale|Buy-in|Trade-in), /);
 
+export async function expectFigures(page: Page, figures: Record<string, string>) {
+  for (const [label, value] of Object.entries(figures)) {
+    await expect(figure(page, label, value).last()).toBeVisible();
+  }
+}
+
+export const dollars = (cents: number) =>
+  (cents / 100 + 0).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** Opens the app on Sell, as Premium unless the seed says otherwise. */

@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import { Shop } from '../../test/shop';
-import { button, choice, dayKey, field, fillEntry, linkCard, openTab } from './app';
+import { button, choice, dayKey, dollars, field, fillEntry, linkCard, openTab } from './app';
 import { typeRows } from './deals';
 
 export const CARD = { name: 'Charizard', buyCents: 1000, sellCents: 2500, left: 1000 };
 /** What the sale that the refunds come off took, which is more than they can add up to. */
 export const BIG_SALE_CENTS = 90_000_000;
-
-export const dollars = (cents: number) =>
-  (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
 
 /** `cents` and `name` are unique, so that a toast confirms this record and no other. */
 export interface Planned {
