@@ -1,5 +1,6 @@
 /** `services/pace` with no pauses, for tests that import and export thousands of times. */
 export const pacer = () => async () => {};
+export const rest = async () => {};
 
 export async function paced(steps) {
   for (;;) {

@@ -1,6 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import { openFolder } from '../src/shared/services/storage/folder';
-import { LedgerStore, unopened } from '../src/shared/services/storage/ledgerStore';
+import { LedgerStore } from '../src/shared/services/storage/ledgerStore';
+import { unopened } from '../src/shared/services/storage/snapshot';
 import { phone } from './fakes/phoneFiles';
 
 export const TODAY = '2027-01-06';

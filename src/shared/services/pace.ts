@@ -11,13 +11,15 @@ export const within =
 
 const BUSY_MS = 30;
 
+export const rest = (ms: number) => new Promise<void>(resolve => setTimeout(resolve, ms));
+
 /** Something to await between steps, which reports and lets the screen draw when it is due to. */
 export function pacer(report: Report): (fraction: number) => Promise<void> {
   let restedAt = -Infinity;
   return async fraction => {
     if (Math.abs(Date.now() - restedAt) < BUSY_MS) return;
     report(fraction);
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await rest(0);
     restedAt = Date.now();
   };
 }

@@ -12,9 +12,10 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 type Figures = Pick<MoneyText, 'decimalMark' | 'digits'>;
 
-function cellText(cell: CsvCell, { decimalMark, digits }: Figures): string {
+function cellText(cell: CsvCell, { decimalMark, digits }: Figures): string | null {
   if (typeof cell === 'string') return FORMULA.test(cell) ? `'${cell}` : cell;
-  if (cell === null || cell === undefined) return '';
+  // Papa searches every string for what needs quotes, an empty one too.
+  if (cell === null || cell === undefined) return null;
   const figure =
     typeof cell === 'number' ? String(cell) : (cell.cents / 10 ** digits).toFixed(digits);
   return figure.replace('.', decimalMark);

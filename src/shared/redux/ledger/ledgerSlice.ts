@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { unopened, type LedgerSnapshot } from '../../services/storage/ledgerStore';
+import { unopened, type LedgerSnapshot } from '../../services/storage/snapshot';
 
 export const ledgerSlice = createSlice({
   name: 'records',

@@ -6,13 +6,13 @@ import { Change } from '../../ledger/changes/change';
 import { recost } from '../../ledger/costing/recost';
 import { everyScope, settle } from '../../ledger/costing/settle';
 import { formatOfAll, NEWEST_FORMAT, upgraded } from '../../ledger/model/formats';
-import { emptyLedger, withRecords, type Ledger } from '../../ledger/model/ledger';
+import { withRecords, type Ledger } from '../../ledger/model/ledger';
 import { isStoredRecord } from '../../ledger/model/lists';
 import type { StoredRecord } from '../../ledger/model/records';
 import type { DayKey } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
-import { pacer } from '../pace';
+import { pacer, rest } from '../pace';
 import { createQueue } from '../queue';
 import type { Folder } from './folder.types';
 import { lastHeader, recoveredHeader, type CurrencyHints } from './header';
@@ -26,30 +26,13 @@ import {
   UNDATED_FILES,
 } from './layout';
 import { lineOf, readLines } from './lines';
+import { unopened, type LedgerSnapshot } from './snapshot';
 
-const FILES_PER_SLICE = 6;
+const FILES_PER_SLICE = 3;
+/** History stands back for this long after a change, so that its confirmation is drawn first. */
+const CHANGE_SHOWN_MS = 200;
 const PROGRESS_EVERY_MS = 250;
 const FOLDER_LISTING = 'the list of days';
-
-export interface LedgerSnapshot {
-  ledger: Ledger;
-  currency: Currency;
-  /** Every file has been tried. */
-  loaded: boolean;
-  /** What could not be read. While this is not empty, the ledger is partial. */
-  unreadable: string[];
-  damagedLines: number;
-  damagedFiles: string[];
-}
-
-export const unopened: LedgerSnapshot = {
-  ledger: emptyLedger,
-  currency: { code: 'USD', digits: 2 },
-  loaded: false,
-  unreadable: [],
-  damagedLines: 0,
-  damagedFiles: [],
-};
 
 /**
  * The ledger and its append-only files. A change is one line in the journal, which is the commit
@@ -70,6 +53,7 @@ export class LedgerStore {
   private format = 1;
   /** Costs are worked out only from the whole of history. Until it is read, their caches stand. */
   private allTried = false;
+  private changed = false;
   private loading: Promise<void> | undefined;
 
   constructor(folder: Folder, onChange: (snapshot: LedgerSnapshot) => void) {
@@ -121,6 +105,7 @@ export class LedgerStore {
    * retry must reuse its ids.
    */
   commit(build: (ledger: Ledger) => StoredRecord[]): Promise<Change> {
+    this.changed = true;
     return this.inTurn(async ledger => {
       const records = build(ledger);
       const settled = this.allTried ? settle(ledger, records) : { records, ledger: undefined };
@@ -283,6 +268,8 @@ export class LedgerStore {
     const days = (listing ?? []).filter(isDayFile).sort().reverse();
     for (const names of [[...UNDATED_FILES, ...retries], ...chunk(days, FILES_PER_SLICE)]) {
       await this.enqueue(() => this.readFiles(names));
+      if (this.changed) await rest(CHANGE_SHOWN_MS);
+      this.changed = false;
       showProgress();
     }
     showProgress.cancel();

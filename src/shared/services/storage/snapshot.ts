@@ -1,0 +1,23 @@
+import { emptyLedger, type Ledger } from '../../ledger/model/ledger';
+import type { Currency } from '../../utils/money';
+
+/** What the store knows at one moment. */
+export interface LedgerSnapshot {
+  ledger: Ledger;
+  currency: Currency;
+  /** Every file has been tried. */
+  loaded: boolean;
+  /** What could not be read. While this is not empty, the ledger is partial. */
+  unreadable: string[];
+  damagedLines: number;
+  damagedFiles: string[];
+}
+
+export const unopened: LedgerSnapshot = {
+  ledger: emptyLedger,
+  currency: { code: 'USD', digits: 2 },
+  loaded: false,
+  unreadable: [],
+  damagedLines: 0,
+  damagedFiles: [],
+};
