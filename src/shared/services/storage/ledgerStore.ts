@@ -257,6 +257,7 @@ export class LedgerStore {
 
   private async readRemaining() {
     this.allTried = false;
+    this.changed = false;
     const showProgress = throttle(this.publish, PROGRESS_EVERY_MS);
     const listing = await this.folder.list().catch(() => null);
     const retries = this.snapshot.unreadable.filter(name => name !== FOLDER_LISTING);
