@@ -146,7 +146,7 @@ test('the cards shown are repriced, with Undo, and shared as a list that reads b
   await expect(button(page, 'Apply')).toBeDisabled();
 });
 
-test('five rows show on a small phone, and cards saved in a run come into view past a filter', async ({
+test('five rows show on a small phone, and the last card of a run comes into view past a filter', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });
@@ -178,5 +178,24 @@ test('five rows show on a small phone, and cards saved in a run come into view p
   for (const [name, text] of Object.entries(next)) await field(page, name).fill(text);
   await done(page);
   await expect(card(page, 'Zz Slab, PSA 9 · #4 · Jungle')).toBeInViewport();
+  await field(page, 'Search inventory').fill('zz');
   await expect(card(page, 'Zz Box, Sealed · Jungle')).toContainText('cost unknown');
+});
+
+test('a card that sorts far down a long list leads it once saved, until the next search', async ({
+  page,
+}) => {
+  await openApp(page, { entries: generateRecords({ orders: 0, items: 3700, today: dayKey() }) });
+  await openTab(page, 'Inventory');
+  for (const name of ['Tidal Aaa', 'Frost Zzz']) {
+    await button(page, 'Add card').click();
+    await field(page, 'Name').fill(name);
+    await field(page, 'Sell price').fill('3');
+    await done(page);
+    await expect(card(page, name)).toBeInViewport({ ratio: 1 });
+    await settle(page);
+    await expect(card(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await field(page, 'Search inventory').fill('f');
+  await expect(card(page, 'Frost Zzz')).toHaveCount(0);
 });

@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button, IconButton } from '../../../design-system/components/Button';
@@ -16,13 +15,12 @@ import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { listStock, type StockView } from '../../../shared/ledger/reports/inventory';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { stockChanged } from '../../../shared/redux/stock/stockSlice';
 import { LongList, type LongListRef } from '../../elements/shell/LongList';
 import { StockProgress } from '../../elements/shell/Progress';
 import { ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';
 import { StockControls } from './StockControls';
 import { StockRow } from './StockRow';
+import { useJustSaved } from './useJustSaved';
 import { useSettledLedger } from './useSettledLedger';
 
 const unfiltered = { filter: 'all', query: '' } as const;
@@ -47,38 +45,24 @@ export function NoStock() {
 }
 
 export function StockList(props: { selectedId?: string; onOpen: (id: string) => void }) {
-  const dispatch = useAppDispatch();
   const ledger = useSettledLedger();
   const today = useToday();
-  const focused = useIsFocused();
   const { margin } = useLayout();
   const list = useRef<LongListRef<Stock>>(null);
   const [view, setView] = useState<StockView>({ ...unfiltered, sort: 'name' });
   const [unfolded, setUnfolded] = useState(false);
   const shown = useTrailing(view);
-  const rows = useMemo(() => listStock(ledger, { ...shown, today }), [ledger, shown, today]);
-
-  const savedId = useAppSelector(state => state.stock.savedId);
-  const [markedId, setMarkedId] = useState<string>();
-  // A card just saved is brought into view, out from under the filter if need be.
-  useEffect(() => {
-    if (!focused) return setMarkedId(undefined);
-    if (savedId === null || shown !== view) return;
-    const index = rows.findIndex(stock => stock.item.id === savedId);
-    if (index < 0 && (view.filter !== 'all' || view.query !== '')) {
-      return setView({ ...view, ...unfiltered });
-    }
-    dispatch(stockChanged({ savedId: null }));
-    setMarkedId(savedId);
-    const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
-    // The first row may be cut off, and the last two are behind the toast and the tab bar.
-    const inSight = index > startIndex && index < endIndex - 2;
-    if (index >= 0 && !inSight) list.current?.scrollToIndex({ index, viewPosition: 0.4 });
-  }, [dispatch, focused, rows, savedId, shown, view]);
+  const sorted = useMemo(() => listStock(ledger, { ...shown, today }), [ledger, shown, today]);
+  const filtered = view.filter !== 'all' || view.query !== '';
+  const { rows, markedId, unmark } = useJustSaved(sorted, {
+    list,
+    current: shown === view,
+    unfilter: filtered ? () => setView({ ...view, ...unfiltered }) : undefined,
+  });
 
   function change(next: StockView) {
     setView(next);
-    setMarkedId(undefined);
+    unmark();
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -114,7 +98,7 @@ export function StockList(props: { selectedId?: string; onOpen: (id: string) => 
         keyExtractor={stock => stock.item.id}
         contentContainerStyle={[useScrollPadding(), styles.list]}
         ListHeaderComponent={
-          <StockControls view={view} onChange={change} rows={rows} unfolded={unfolded} />
+          <StockControls view={view} onChange={change} rows={sorted} unfolded={unfolded} />
         }
         ListEmptyComponent={
           <Blank glyph={Layers} hint="No cards match">
