@@ -73,14 +73,10 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
     onApplied();
   }
 
-  return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={flow.fill}>
-      <ScrollView
-        ref={scroll}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
-      >
+  // Apply's progress redraws the footer alone.
+  const cards = useMemo(
+    () => (
+      <>
         <SummaryCard preview={preview} onReread={onReread} />
         <ChangesCard match={match} gained={gained} choices={changes} onChange={setChanges} />
         <CostCard
@@ -93,6 +89,20 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
         <SampleCard match={match} costRule={costRule} />
         <ColumnsCard list={list} onChange={roles => onReread({ ...list, roles })} />
         <SkippedCard skipped={preview.reading.skipped} />
+      </>
+    ),
+    [changes, costRule, costs, gained, list, match, onReread, preview, typed],
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={flow.fill}>
+      <ScrollView
+        ref={scroll}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
+      >
+        {cards}
       </ScrollView>
       <View
         style={[

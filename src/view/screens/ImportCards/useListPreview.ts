@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { StockList } from '../../../shared/ledger/exchange/stockList/readCards';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import {
@@ -29,7 +29,7 @@ export function useListPreview() {
     [],
   );
 
-  async function read(work: (report: Report) => Promise<ListPreview | null>) {
+  const read = useCallback(async (work: (report: Report) => Promise<ListPreview | null>) => {
     turn.current += 1;
     const mine = turn.current;
     const report: Report = fraction => {
@@ -44,7 +44,11 @@ export function useListPreview() {
       }),
     );
     if (turn.current === mine) setState(outcome);
-  }
+  }, []);
+  const reread = useCallback(
+    (list: StockList) => read(report => dispatch(previewList(list, report))),
+    [dispatch, read],
+  );
 
   return {
     ...state,
@@ -55,7 +59,7 @@ export function useListPreview() {
       await read(report => dispatch(chooseList(report)));
       choosing.current = false;
     },
-    reread: (list: StockList) => read(report => dispatch(previewList(list, report))),
+    reread,
     close() {
       turn.current += 1;
       setState({});
