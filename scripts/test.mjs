@@ -6,16 +6,15 @@ import { runStages } from './stages.mjs';
 installPackages();
 run('npx tsx scripts/install-chromium.mjs');
 
-// The browser tests are the longest stage, so they get most cores and the rest fill the gaps.
+// The browser tests are the longest stage, and wait much, so they get a worker for each core.
 const cores = Math.min(availableParallelism(), 8);
 const half = Math.ceil(cores / 2);
-const browsers = cores > 2 ? cores - 1 : cores;
 
 const stages = [
   { name: 'build', command: 'npm run -s build' },
   {
     name: 'browser tests',
-    command: `npm run -s test:browser -- --workers ${browsers}`,
+    command: `npm run -s test:browser -- --workers ${cores}`,
     needs: 'build',
     live: true,
   },

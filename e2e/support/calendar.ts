@@ -8,7 +8,7 @@ export const month = (page: Page, name: string) => page.getByRole('group', { nam
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
 
-export const unfold = (page: Page) => button(page, /show the whole month$/).click();
+const unfold = (page: Page) => button(page, /show the whole month$/).click();
 
 /** Chooses a day of the month that a folded calendar is on. */
 export async function choose(page: Page, date: string) {
