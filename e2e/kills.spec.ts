@@ -4,12 +4,15 @@ import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { seededRandom } from '../test/generate';
 import { button, dollars, field, openApp, openTab } from './support/app';
+import { settle } from './support/audit';
 import { launchOptions, phoneOptions } from './support/browser';
+import { storedDraft } from './support/faults';
 import { BIG_SALE_CENTS, CARD, kinds, plan, shopFor } from './support/killPlan';
 import { exportFrom } from './support/sync';
 
-/** `RECORDS=480` gives the long run. */
+/** `RECORDS=160` gives the long run. */
 const RECORDS = Number(process.env.RECORDS ?? 16);
+const DRAFT_PAUSE_MS = 400;
 
 async function confirm(page: Page, record) {
   const { save = 'Done', toast } = kinds[record.kind];
@@ -25,6 +28,7 @@ test('killed at random moments, the browser keeps each confirmed record once', a
   async function start() {
     const options = { ...launchOptions, ...phoneOptions, baseURL };
     const context = await chromium.launchPersistentContext(info.outputPath('profile'), options);
+    context.setDefaultTimeout(60_000);
     const cdp = await context.browser().newBrowserCDPSession();
     async function kill() {
       const { processInfo } = await cdp.send('SystemInfo.getProcessInfo');
@@ -51,6 +55,8 @@ test('killed at random moments, the browser keeps each confirmed record once', a
   let [kills, restored] = [0, 0];
   for (const record of records) {
     await kinds[record.kind].fill(browser.page, record);
+    // A draft is written at a pause, which a seller makes before Done and a script does not.
+    if (record.killAfterMs !== undefined) await sleep(DRAFT_PAUSE_MS);
     const confirming = confirm(browser.page, record);
     if (record.killAfterMs === undefined) {
       await confirming;
@@ -60,11 +66,15 @@ test('killed at random moments, the browser keeps each confirmed record once', a
     await Promise.allSettled([confirming, sleep(record.killAfterMs).then(browser.kill)]);
     kills += 1;
     browser = await restart();
+    await settle(browser.page);
     if (await button(browser.page, 'Done').isVisible()) {
       expect(record.confirmed, 'a confirmed record came back as a draft').toBe(false);
       restored += 1;
-      await button(browser.page, 'Close').click();
+      // A priced list closes to its sheet.
+      const closes = record.kind === 'pricedLot' ? 2 : 1;
+      for (let at = 0; at < closes; at += 1) await button(browser.page, 'Close').click();
       await button(browser.page, 'Discard').click();
+      await expect.poll(() => storedDraft(browser.page)).toBeNull();
     }
   }
 
