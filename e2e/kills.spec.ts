@@ -10,7 +10,7 @@ import { storedDraft } from './support/faults';
 import { BIG_SALE_CENTS, CARD, kinds, plan, shopFor } from './support/killPlan';
 import { exportFrom } from './support/sync';
 
-/** `RECORDS=160` gives the long run. */
+/** `RECORDS` sets the length of a longer run. */
 const RECORDS = Number(process.env.RECORDS ?? 16);
 const DRAFT_PAUSE_MS = 400;
 
