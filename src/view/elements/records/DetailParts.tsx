@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { Txt } from '../../../design-system/components/Txt';
@@ -10,14 +10,8 @@ import { ScreenScroll } from '../shell/Screen';
 export function EditAndDelete({ onEdit, onDelete }: { onEdit: () => void; onDelete: () => void }) {
   return (
     <View style={flow.wrap}>
-      <Button label="Edit" glyph={Pencil} onPress={onEdit} style={styles.half} />
-      <Button
-        label="Delete"
-        glyph={Trash}
-        variant="caution"
-        onPress={onDelete}
-        style={styles.half}
-      />
+      <Button label="Edit" glyph={Pencil} onPress={onEdit} style={flow.grow} />
+      <Button label="Delete" glyph={Trash} variant="caution" onPress={onDelete} style={flow.grow} />
     </View>
   );
 }
@@ -42,5 +36,3 @@ export function DeletedBlank({ noun, onLeave }: { noun: string; onLeave: () => v
     </ScreenScroll>
   );
 }
-
-const styles = StyleSheet.create({ half: { flexGrow: 1 } });

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Notice } from '../../../design-system/components/Notice';
 import { flow } from '../../../design-system/layout';
@@ -56,7 +56,7 @@ export function ShareReport({ span }: { span: Span }) {
       variant: 'outline',
       busy: going === to,
       onPress: () => send(to),
-      style: styles.way,
+      style: flow.grow,
     }) as const;
   return (
     <>
@@ -70,5 +70,3 @@ export function ShareReport({ span }: { span: Span }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ way: { flexGrow: 1 } });

@@ -70,16 +70,10 @@ function Actions({ rows }: { rows: Stock[] }) {
           {...button}
           label="Reprice"
           glyph={Percent}
-          style={styles.action}
+          style={flow.grow}
           onPress={() => setRepricing(true)}
         />
-        <Button
-          {...button}
-          label="Share list"
-          glyph={Share}
-          style={styles.action}
-          onPress={share}
-        />
+        <Button {...button} label="Share list" glyph={Share} style={flow.grow} onPress={share} />
       </View>
       {failure !== undefined && <Notice tone="danger" message={failure} />}
       {repricing && <RepriceSheet rows={rows} onClose={() => setRepricing(false)} />}
@@ -158,6 +152,5 @@ export function StockControls({ view, onChange, rows, unfolded }: Props) {
 
 const styles = StyleSheet.create({
   controls: { gap: space.sm, paddingBottom: 6 },
-  action: { flexGrow: 1 },
   figure: { fontFamily: faces.bold },
 });

@@ -67,7 +67,7 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
           variant="outline"
           busy={busy === 'restore'}
           onPress={() => visit('restore')}
-          style={styles.minor}
+          style={flow.grow}
         />
         {price === null ? (
           <Button label="Retry" onPress={retry} style={styles.major} />
@@ -106,6 +106,5 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
 }
 
 const styles = StyleSheet.create({
-  minor: { flexGrow: 1 },
   major: { flexGrow: 4 },
 });
