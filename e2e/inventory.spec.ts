@@ -16,20 +16,14 @@ import {
   sheet,
 } from './support/app';
 import { axeProblems, layoutProblems, settle } from './support/audit';
+import { chooseList } from './support/sync';
 
 const card = (page: Page, name: string) => page.getByRole('button', { name }).first();
-
-async function chooseFile(page: Page, content: string | Buffer) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose file').click();
-  const file = { name: 'cards.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-  await (await choosing).setFiles(file);
-}
 
 async function previewList(page: Page, content: string | Buffer) {
   await openTab(page, 'Inventory');
   await button(page, 'Import cards').click();
-  await chooseFile(page, content);
+  await chooseList(page, content);
 }
 
 async function apply(page: Page) {
@@ -91,7 +85,7 @@ test('the seller mends a spreadsheet’s reading, gives its cost, subscribes, an
   await openApp(page, { premium: false });
   await previewList(page, stockLists.cardmarketIds);
   await expect(page.getByRole('alert')).toContainText('product ids but no card names');
-  await chooseFile(page, list('Mew;2;43,75;1/2/2026'));
+  await chooseList(page, list('Mew;2;43,75;1/2/2026'));
   await expect(page.getByRole('alert')).toContainText('No column is recognised');
   await button(page, 'Karta, Mew, Not used').click();
   await expectSound(page);
@@ -108,7 +102,7 @@ test('the seller mends a spreadsheet’s reading, gives its cost, subscribes, an
   await button(page, 'Subscribe').click();
   await expect(figure(page, 'Cards added', '7')).toBeVisible();
 
-  await chooseFile(page, list('Mew;3;50;').replace('Karta', 'Name').replaceAll('1/2/2026', ''));
+  await chooseList(page, list('Mew;3;50;').replace('Karta', 'Name').replaceAll('1/2/2026', ''));
   await expect(screen(page)).toContainText('Mew: $43.75 to $50.00');
   await page.getByRole('switch', { name: 'Apply 1 changed count' }).click();
   await expectSound(page);

@@ -4,6 +4,7 @@ import { link, Shop } from '../../test/shop';
 import { button, dayKey, field, rows, swipeDelete } from './app';
 import { photoRows, storedFiles } from './photos';
 import { seedStorage, type Seed } from './seed';
+import { chooseList } from './sync';
 
 /** A small shop that has one of everything. */
 function smallShop(): Seed {
@@ -41,11 +42,8 @@ const addPictures = (page: Page) =>
     photoRows(smallShop().entries).map(photo => photo.fileName),
   );
 
-const chooseList = async (page: Page) => {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose file').click();
-  const buffer = Buffer.from('Name,Price\nLugia,12\n');
-  await (await choosing).setFiles({ name: 'stock.csv', mimeType: 'text/csv', buffer });
+const previewList = async (page: Page) => {
+  await chooseList(page, 'Name,Price\nLugia,12\n');
   await expect(button(page, 'Apply')).toBeVisible();
 };
 
@@ -82,7 +80,7 @@ export const places: Record<string, [from?: string, ...steps: Step[]]> = {
   'the card form': ['a card', 'Edit'],
   'the date picker': ['the card form', /^Acquired date/],
   'Import cards': ['Inventory', 'Import cards'],
-  'a stock list': ['Import cards', chooseList],
+  'a stock list': ['Import cards', previewList],
   Analytics: ['Sell', 'Analytics'],
   'untracked stock': ['Analytics', /^Spent on untracked/],
   'daily costs': ['Analytics', 'Daily costs'],

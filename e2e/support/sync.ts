@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type FileChooser, type Page } from '@playwright/test';
 import { button, openTab, screen } from './app';
 
 export async function openSync(page: Page) {
@@ -15,13 +15,23 @@ export async function download(page: Page, action = 'Export') {
   return path;
 }
 
-export async function choose(page: Page, path: string) {
+type Chosen = Parameters<FileChooser['setFiles']>[0];
+
+export async function choose(page: Page, file: Chosen, action = 'Import') {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, 'Import').click(),
+    button(page, action).click(),
   ]);
-  await chooser.setFiles(path);
+  await chooser.setFiles(file);
 }
+
+/** Gives Import cards a stock list. */
+export const chooseList = (page: Page, content: string | Buffer) =>
+  choose(
+    page,
+    { name: 'cards.csv', mimeType: 'text/csv', buffer: Buffer.from(content) },
+    'Choose file',
+  );
 
 export async function apply(page: Page) {
   await button(page, 'Apply').click();

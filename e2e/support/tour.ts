@@ -16,6 +16,7 @@ import {
   sheet,
 } from './app';
 import { chooseFiles, thumbnails, type ImageFile } from './photos';
+import { choose, chooseList } from './sync';
 
 /** Three drawn cards on a table, standing in for photographs. */
 async function cardPhotos(page: Page): Promise<ImageFile[]> {
@@ -42,13 +43,6 @@ async function cardPhotos(page: Page): Promise<ImageFile[]> {
     mimeType: 'image/jpeg',
     buffer: Buffer.from(url.split(',')[1], 'base64'),
   }));
-}
-
-async function chooseText(page: Page, action: string, name: string, text: string) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, action).click();
-  await (await choosing).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
-  await expect(button(page, 'Apply')).toBeVisible();
 }
 
 /** The shop's own export, in which another phone has since corrected one sale and deleted one. */
@@ -198,7 +192,8 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await tap('Sort and more');
   await tap('Import cards');
   await look('import-cards');
-  await chooseText(page, 'Choose file', 'stock.csv', STOCK_LIST);
+  await chooseList(page, STOCK_LIST);
+  await expect(button(page, 'Apply')).toBeVisible();
   await look('stock-list');
   await tap('Back');
   await field(page, 'Search inventory').fill('amber drake ex');
@@ -236,7 +231,9 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
     await tap('Back');
   }
   await tap(/^Sync/);
-  await chooseText(page, 'Import', 'other.json', await otherPhonesExport(page));
+  const buffer = Buffer.from(await otherPhonesExport(page));
+  await choose(page, { name: 'other.json', mimeType: 'text/plain', buffer });
+  await expect(button(page, 'Apply')).toBeVisible();
   await tap(/^Updated 2/);
   await look('import-summary');
   await tap('Back');
