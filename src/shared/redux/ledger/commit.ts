@@ -32,13 +32,19 @@ export function momentOf(state: AppState): Moment {
 }
 
 /** Resolves once all of history is in memory, and refuses if part of it cannot be read. */
-export const needEverything = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+const needHistory = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(loadHistory());
   if (!selectHistoryReady(getState())) {
     throw new Refusal(
       'This needs all your records, and some cannot be read. See the notice at the top of Sell',
     );
   }
+};
+
+/** For what reads the whole ledger: all of history, and each change that is still being stored. */
+export const needEverything = (): Thunk<Promise<void>> => async (dispatch, _, store) => {
+  await dispatch(needHistory());
+  await store.caughtUp();
 };
 
 /** Stores one atomic change. Every change that a seller makes meets the free limits here. */
@@ -59,15 +65,16 @@ export const commit =
 export const commitWithStock =
   (build: Parameters<typeof commit>[0]): Thunk<Promise<Change>> =>
   async dispatch => {
-    await dispatch(needEverything());
+    await dispatch(needHistory());
     return dispatch(commit(build));
   };
 
 /** Whether the plan has room for one more, asked before the seller types anything. */
 export const hasRoomFor =
   (what: Limited): Thunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, store) => {
     if (selectPremium(getState())) return true;
     await dispatch(loadHistory());
+    await store.caughtUp();
     return hasFreeSlots(selectLedger(getState()), what);
   };

@@ -26,6 +26,8 @@ import { launch } from '../session/launch';
 import { exportLedger, offerFile } from '../backup/outgoing';
 import { sessionChanged } from '../session/sessionSlice';
 import { createAppStore } from '../store';
+import { hasRoomFor } from './commit';
+import { removeRecord } from './recordThunks';
 import { applyImport, previewImport } from './syncThunks';
 
 beforeEach(sheets.reset);
@@ -227,6 +229,18 @@ test('a sale made while an export is written is not half in it', async () => {
   const ringUp = jest.fn(() => app.dispatch((_, __, store) => store.commit(oneSale)));
   expect((await app.dispatch(exportLedger(ringUp))).records).toBe(entries.length);
   expect(allRecords(ledgerOf(app))).toHaveLength(entries.length + 1);
+});
+
+test('an export and the free limit wait for a delete that is still being stored', async () => {
+  const shop = new Shop().on('2026-12-01');
+  const [first, second] = [1, 2, 3].map(cents => shop.sell(cents));
+  const app = await openDevice(shop.entries);
+  expect(await app.dispatch(hasRoomFor('sale'))).toBe(false);
+  app.dispatch(removeRecord(['orders', first]));
+  expect(await app.dispatch(hasRoomFor('sale'))).toBe(true);
+  app.dispatch(removeRecord(['orders', second]));
+  const { orders } = JSON.parse(await exportFrom(app));
+  expect(orders.filter(order => !order.deletedAt)).toMatchObject([{ totalCents: 3 }]);
 });
 
 describe('damaged exports', () => {

@@ -114,6 +114,11 @@ export class LedgerStore {
     });
   }
 
+  /** Resolves once each change that has been asked for is in the ledger, or has failed. */
+  caughtUp(): Promise<void> {
+    return this.enqueue(async () => {});
+  }
+
   /** Stores part of an import as it is. `recostAll` must follow the last part. */
   merge(build: (ledger: Ledger) => StoredRecord[]): Promise<void> {
     return this.inTurn(ledger => this.write(build(ledger)));
