@@ -38,7 +38,11 @@ export function storedValue<T>(key: string, { check, whenDamaged }: Options<T> =
   }
   return {
     read: () => enqueue(read),
-    write: (value: T) => enqueue(() => storage.setItem(key, JSON.stringify(value))),
+    write(value: T) {
+      // A form changes its values in place, so they are taken as they are now.
+      const text = JSON.stringify(value);
+      return enqueue(() => storage.setItem(key, text));
+    },
     remove: () => enqueue(() => storage.removeItem(key)),
   };
 }
