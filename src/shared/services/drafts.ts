@@ -3,12 +3,18 @@ import type { DayKey } from '../utils/days';
 import { DRAFT_VERSION, upgradeDraft } from './draftUpgrade';
 import { storedValue } from './keyValue';
 
-/** The record that saving a form stores, and its version when the form opened. */
-export interface DraftTarget {
+/** A record, and its version when a form opened. */
+export interface OpenedVersion {
   id: string;
-  /** Absent for an inventory item. */
+  /** Absent for a record that is on no day, such as an inventory item. */
   dayKey?: DayKey;
   updatedAt: string | null;
+}
+
+/** The record that saving a form stores. */
+export interface DraftTarget extends OpenedVersion {
+  /** What saving may store while it leaves that record as it was. */
+  besides?: OpenedVersion[];
 }
 
 /** A form, as far as it has been filled in. */
@@ -21,15 +27,17 @@ export interface Draft {
 /** The first release stored no version. */
 export type VersionedDraft = Draft & { version?: number };
 
+const openedVersion = v.object({
+  id: v.string(),
+  dayKey: v.optional(v.string()),
+  updatedAt: v.nullable(v.string()),
+});
+
 const draftShape = v.object({
   version: v.optional(v.pipe(v.number(), v.integer(), v.minValue(1))),
   route: v.object({ name: v.string(), params: v.optional(v.looseObject({})) }),
   values: v.looseObject({}),
-  target: v.object({
-    id: v.string(),
-    dayKey: v.optional(v.string()),
-    updatedAt: v.nullable(v.string()),
-  }),
+  target: v.object({ ...openedVersion.entries, besides: v.optional(v.array(openedVersion)) }),
 });
 
 const open = storedValue<VersionedDraft>('draft', {

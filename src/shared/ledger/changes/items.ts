@@ -60,10 +60,21 @@ export const shownBuyCents = (stock: Stock) => (stock.costUnknown ? null : stock
 export const makesBatch = (stock: Stock, input: Pick<ItemInput, 'reason'>) =>
   input.reason === 'bought' && stock.item.dealId !== undefined;
 
+const changeKinds = ['price', 'recount', 'bought', 'lost'] as const;
+
+const idFrom = (formId: string, what: (typeof changeKinds)[number] | 'batch') =>
+  derivedId(formId, what);
+
+/** The records that a form, saved on this day, may add without rewriting its item. */
+export const addedByForm = (formId: string, dayKey: DayKey) => [
+  ...changeKinds.map(kind => ({ id: idFrom(formId, kind), dayKey, updatedAt: null })),
+  { id: idFrom(formId, 'batch'), updatedAt: null },
+];
+
 function stockChangesOf(stock: Stock, input: ItemInput): StockChangeInput[] {
   const { formId, buyCents, left, reason = left === stock.left ? undefined : 'recount' } = input;
   const changes: StockChangeInput[] = [];
-  const idOf = (what: string) => derivedId(formId, what);
+  const idOf = (kind: StockChangeInput['kind']) => idFrom(formId, kind);
   if (buyCents !== null && buyCents !== shownBuyCents(stock)) {
     const correctsPast = input.correctPast || stock.costUnknown || undefined;
     changes.push({ id: idOf('price'), kind: 'price', buyCents, correctsPast });
@@ -113,7 +124,7 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
     records.push(...changeStock(withRecords(ledger, records), item, change, moment));
   }
   if (batched && left > stock.left) {
-    const batchId = derivedId(formId, 'batch');
+    const batchId = idFrom(formId, 'batch');
     const bought = { id: batchId, buyCents, quantity: left - stock.left };
     const batch = newItem({ ...details, ...bought, acquiredAt: dayKeyAt(moment.now) }, moment);
     const stamps = stamp(batchId, ledger.items.get(batchId), moment);

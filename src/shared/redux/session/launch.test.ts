@@ -4,6 +4,8 @@ import { fileWith, plain } from '../../../../test/exports';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { Shop } from '../../../../test/shop';
 import { ledgerPath } from '../../../../test/storeRig';
+import { addedByForm } from '../../ledger/changes/items';
+import { storedDraft } from '../../services/drafts';
 import { createAppStore } from '../store';
 import { launch } from './launch';
 import { changeSettings } from './settingsSlice';
@@ -35,6 +37,27 @@ describe.each(['{"route":{"na', '', '\0\0\0', '7'])('a value torn to %j', torn =
     });
     expect((await openDevice()).getState().toasts.problems).toEqual([]);
   });
+});
+
+test.each([
+  ['a loss', { left: 0, reason: 'lost' }],
+  ['a recount', { left: 5, reason: 'recount' }],
+  ['a new batch', { left: 5, reason: 'bought' }],
+  ['a buy price', { buyCents: 900 }],
+])('a card’s form that has stored only %s does not come back', async (_, fields) => {
+  const shop = new Shop().on('2026-12-01');
+  const [item] = shop.stock(shop.buyIn(1000), [{ name: 'Lugia' }]);
+  const formId = shop.newId();
+  const { id, updatedAt } = item;
+  const target = { id, updatedAt, besides: addedByForm(formId, shop.today) };
+  async function draftAtLaunch() {
+    await openDevice(shop.entries);
+    await storedDraft.write({ route: { name: 'ItemForm' }, values: {}, target });
+    return (await openDevice()).getState().session.draft;
+  }
+  expect(await draftAtLaunch()).toMatchObject({ target });
+  shop.editItem(item, { ...fields, formId });
+  expect(await draftAtLaunch()).toBeNull();
 });
 
 test('one setting of the wrong kind costs no other', async () => {

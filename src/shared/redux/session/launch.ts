@@ -2,7 +2,7 @@ import isEqual from 'lodash-es/isEqual';
 import type { Ledger } from '../../ledger/model/ledger';
 import { datedLists, lists, undatedLists } from '../../ledger/model/lists';
 import { prepareSearch } from '../../ledger/reports/history';
-import { storedDraft, type DraftTarget } from '../../services/drafts';
+import { storedDraft, type OpenedVersion } from '../../services/drafts';
 import { takeDamageMessages } from '../../services/keyValue';
 import { deviceCurrency } from '../../services/locale';
 import { paced } from '../../services/pace';
@@ -23,7 +23,7 @@ import { applySettings, changeSettings, noteSettings } from './settingsSlice';
 import { showProblem } from './toastSlice';
 
 /** A form whose record has changed since it opened was saved just before the app stopped. */
-function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: DraftTarget): boolean {
+function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: OpenedVersion): boolean {
   const day = dayKey && ledger.days.get(dayKey);
   const homes = day
     ? datedLists.map(list => day[lists[list].home])
@@ -64,15 +64,16 @@ export const launch =
       const [settings, found] = await Promise.all([loadSettings(), storedDraft.read()]);
       dispatch(applySettings(settings));
       const { zone, today } = readClock();
+      const targets = found ? [found.target, ...(found.target.besides ?? [])] : [];
       await store.open(
         {
-          days: [today, found?.target.dayKey ?? today],
-          inventory: !!found && !found.target.dayKey,
+          days: [today, ...targets.flatMap(target => target.dayKey ?? [])],
+          inventory: targets.some(target => !target.dayKey),
         },
         deviceCurrency,
         { spare: settings.currency, chosen },
       );
-      const saved = !!found && wasSaved(selectLedger(getState()), found.target);
+      const saved = targets.some(target => wasSaved(selectLedger(getState()), target));
       await dispatch(restoreForms(found, saved));
       dispatch(reportDamagedValues());
       dispatch(sessionChanged({ phase: 'open', today, zone }));

@@ -11,7 +11,7 @@ import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
-import { makesBatch } from '../../../shared/ledger/changes/items';
+import { addedByForm, makesBatch } from '../../../shared/ledger/changes/items';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { needEverything } from '../../../shared/redux/ledger/commit';
@@ -19,6 +19,7 @@ import { storeItem } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { stockChanged } from '../../../shared/redux/stock/stockSlice';
+import { dayKeyAt } from '../../../shared/utils/days';
 import { DateField } from '../../elements/forms/DateField';
 import {
   ConditionChoices,
@@ -50,10 +51,11 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
   });
   const { save, saving, failure } = useSave(form);
   const { control } = form;
-  const { id, updatedAt } = start;
+  const { id, updatedAt, formId } = start;
   const photoOwner = { ownerType: 'inventory', ownerId: id } as const;
   const noun = updatedAt ? 'edit' : 'card';
-  const draft = useDraft({ form, noun, photoOwner, target: () => ({ id, updatedAt }) });
+  const target = () => ({ id, updatedAt, besides: addedByForm(formId, dayKeyAt(Date.now())) });
+  const draft = useDraft({ form, noun, photoOwner, target });
   const [buy, sell, acquiredAt] = useWatch({ control, name: ['buy', 'sell', 'acquiredAt'] });
   const atALoss = (typedCents(money, sell) ?? Infinity) < (typedCents(money, buy) ?? 0);
   const previous = ledger.items.get(params.after ?? '');
@@ -66,6 +68,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
     const typed = inputOf(values, money, stock);
     const input = stock && updatedAt ? await answered(stock, typed) : typed;
     if (!input) return;
+    await draft.keep();
     const change = await dispatch(storeItem(input));
     const batched = stock && makesBatch(stock, input);
     dispatch(showToast(`${input.name} ${batched ? 'added as a new batch' : 'saved'}`, change));
