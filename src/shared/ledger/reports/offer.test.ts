@@ -18,6 +18,7 @@ test('a difference that is typed over gives the rate that results, where there i
   expect(offerOf(sides, 3_000)).toEqual({ cents: 9_000, rate: 90 });
   expect(offerOf({ theirsCents: 20_000, mineCents: 0 }, -13_333)?.rate).toBe(66.7);
   expect(offerOf(sides, 12_001)).toBeNull();
+  expect(offerOf({ theirsCents: 5_000, mineCents: 0 }, 0)).toBeNull();
   expect(offerOf({ theirsCents: 0, mineCents: 0 }, -500)).toBeNull();
 });
 

@@ -17,7 +17,7 @@ export function differenceAt({ theirsCents, mineCents }: Sides, rate: number): n
 /** The other way round: what an agreed difference allows for their cards, and at what rate. */
 export function offerOf({ theirsCents, mineCents }: Sides, differenceCents: number) {
   const cents = mineCents - differenceCents;
-  return cents < 0 || theirsCents === 0 ? null : { cents, rate: percentOf(cents, theirsCents) };
+  return cents <= 0 || theirsCents === 0 ? null : { cents, rate: percentOf(cents, theirsCents) };
 }
 
 /** A rate as a seller types it, from 1 to 100 with at most one decimal: "65", "62,5 %". */
