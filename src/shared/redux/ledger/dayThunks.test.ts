@@ -15,8 +15,8 @@ import { netBy, totalsIn } from '../../ledger/reports/totals';
 import type { AppStore } from '../store';
 import { shareReport, storeBoxField, storeShow } from './dayThunks';
 
-async function reportOf(app: AppStore, from: string, to = from) {
-  await app.dispatch(shareReport({ from, to }, 'share'));
+async function reportOf(app: AppStore, from: string, to = from, progress = jest.fn()) {
+  await app.dispatch(shareReport({ from, to }, 'share', progress));
   return phone.text(sheets.shared.at(-1) ?? '') ?? '';
 }
 
@@ -86,8 +86,10 @@ test('a report keeps accents, runs no text as a formula, and has its amounts as 
 
 test('a long report is written in parts and loses no row, and an empty one has its headings', async () => {
   const app = await openDevice(generateRecords({ orders: 3000, today: '2027-01-06' }));
-  const report = openReport(await reportOf(app, '2026-01-01', '2027-01-06'));
+  const progress = jest.fn();
+  const report = openReport(await reportOf(app, '2026-01-01', '2027-01-06', progress));
   expect(report.rows).toHaveLength(3000 + 150 + 30);
+  expect([progress.mock.calls[0], progress.mock.lastCall]).toEqual([[0], [1]]);
   expect(await reportOf(app, '2020-01-01')).toMatch(/^\ufeffDate,Time,Kind,.*,Notes\r\n$/);
 });
 

@@ -13,6 +13,7 @@ import { transfer } from '../../../shared/services/sync/transfer';
 import type { Destination } from '../../../shared/services/sync/transfer.types';
 import type { Span } from '../../../shared/utils/monthGrid';
 import { Refusal } from '../../../shared/utils/refusal';
+import { Progress } from '../shell/Progress';
 
 const PARTIAL = 'This report is partial: it leaves out the records that cannot be read';
 const NOT_WRITTEN = 'The report could not be written. Free some space and try again';
@@ -24,6 +25,7 @@ export function ShareReport({ span }: { span: Span }) {
   const partial = useAppSelector(selectPartial);
   const running = useRef(false);
   const [going, setGoing] = useState<Destination>();
+  const [written, setWritten] = useState(0);
   const [outcome, setOutcome] = useState<{
     message: string;
     tone: 'success' | 'warning' | 'danger';
@@ -36,7 +38,7 @@ export function ShareReport({ span }: { span: Span }) {
     setOutcome(undefined);
     try {
       const saved = to === 'device' || !transfer.hasShareSheet;
-      const left = await dispatch(shareReport(span, to));
+      const left = await dispatch(shareReport(span, to, setWritten));
       if (left && partial) setOutcome({ message: PARTIAL, tone: 'warning' });
       else if (left && saved) {
         setOutcome({ message: `Report saved: ${dates.span(span)}`, tone: 'success' });
@@ -49,6 +51,7 @@ export function ShareReport({ span }: { span: Span }) {
     }
     running.current = false;
     setGoing(undefined);
+    setWritten(0);
   }
 
   const way = (to: Destination) =>
@@ -66,6 +69,7 @@ export function ShareReport({ span }: { span: Span }) {
           <Button label="Save to device" glyph={Download} {...way('device')} />
         )}
       </View>
+      {written > 0 && written < 1 && <Progress doing="Writing the report" fraction={written} />}
       {outcome && <Notice {...outcome} />}
     </>
   );
