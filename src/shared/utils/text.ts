@@ -49,7 +49,7 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
 
-/** "1 card", "3 cards". */
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** "1 card", "3 cards". `figure` is the count as it is written. */
+export function counted(count: number, noun: string, figure = String(count)): string {
+  return `${figure} ${noun}${count === 1 ? '' : 's'}`;
 }
