@@ -6,6 +6,11 @@ const barrels = ['lodash-es', 'date-fns', 'lucide-react-native'].map(name => ({
   allowTypeImports: true,
 }));
 
+const flashList = {
+  name: '@shopify/flash-list',
+  message: 'FlashList throws past its last row. Use LongList.',
+};
+
 /** Imports run one way: view → redux → services → ledger → utils, and view → design-system. */
 const layer = (folder, forbidden) => ({
   files: [`src/${folder}/**`],
@@ -14,7 +19,7 @@ const layer = (folder, forbidden) => ({
     '@typescript-eslint/no-restricted-imports': [
       'error',
       {
-        paths: barrels,
+        paths: [...barrels, flashList],
         patterns: [{ group: forbidden, message: `${folder} may not import this layer.` }],
       },
     ],

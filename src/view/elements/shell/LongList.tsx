@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- This is its one wrapper.
 import {
   FlashList,
   useFlashListContext,
