@@ -28,6 +28,8 @@ interface Props {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  /** See `Touch`. */
+  quick?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function Button(props: Props) {
     <Touch
       label={label}
       aria-busy={busy}
+      quick={props.quick}
       disabled={disabled}
       onPress={() => !busy && onPress()}
       style={[flow.row, styles.button, styles[size], colors, style]}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
-import { pressesOnLift } from '../touch/pressesOnLift';
 import { useRollover } from '../touch/useRollover';
 import { Icon } from './Icon';
 import { Touch } from './Touch';
@@ -32,7 +31,7 @@ export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Prop
               <Touch
                 key={key}
                 label={erases ? 'Backspace' : key === decimalMark ? 'Decimal point' : key}
-                {...pressesOnLift}
+                quick
                 {...rollover.key(key, erases ? 'clear' : undefined)}
                 style={[
                   styles.key,

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { motion } from '../tokens/motion';
 import { sizes } from '../tokens/space';
+import { pressesOnLift } from '../touch/pressesOnLift';
 import { useControl } from '../touch/useControl';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
@@ -21,18 +22,31 @@ export interface TouchProps extends Omit<PressableProps, 'style'> {
   identity?: string;
   /** It lies over other controls, as a toast's action does. */
   floats?: boolean;
+  /** It is on a sale’s fast path, where even a browser’s wait for its click is felt. */
+  quick?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
 /** Anything that can be tapped: named, large enough for a thumb, and visibly pressed. */
 export function Touch(props: TouchProps) {
-  const { label, identity = label, floats, role = 'button', style, disabled, ref, ...rest } = props;
+  const {
+    label,
+    identity = label,
+    floats,
+    quick,
+    role = 'button',
+    style,
+    disabled,
+    ref,
+    ...rest
+  } = props;
   const control = useControl(identity, floats);
   useImperativeHandle(ref, () => control.ref.current as View, [control.ref]);
   return (
     <Pressable
       {...control}
+      {...(quick && !disabled && pressesOnLift)}
       role={role}
       aria-label={label}
       disabled={disabled}

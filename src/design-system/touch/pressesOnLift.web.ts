@@ -2,7 +2,7 @@ import type { TouchEvent } from 'react';
 
 /**
  * Props that press a control as the finger lifts. A browser otherwise draws a frame and imitates a
- * mouse before it clicks, which takes a quarter of a key's time.
+ * mouse before it clicks, which takes a quarter of a tap's time.
  */
 export const pressesOnLift: object = {
   onTouchEnd(event: TouchEvent<HTMLElement>) {

@@ -22,6 +22,7 @@ export function ActionTiles() {
     <View style={flow.stack}>
       <Touch
         label={sale.action}
+        quick
         onPress={start('sale')}
         style={[styles.tile, styles.sale, surface, { backgroundColor: gold, borderColor: goldRim }]}
       >
@@ -37,6 +38,7 @@ export function ActionTiles() {
           <Touch
             key={kind}
             label={kindLooks[kind].action}
+            quick
             onPress={start(kind)}
             style={[styles.tile, flow.fill, surface]}
           >
