@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useMemo, type ReactNode } from 'react';
+import { motionReduced } from '../design-system/glide';
 import { flow } from '../design-system/layout';
 import { usePalette, useScheme } from '../design-system/palette';
 import { useAppSelector } from '../shared/redux/hooks';
@@ -32,12 +33,13 @@ import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
 
-const pages: StackNavigationOptions = {
+const pages = (): StackNavigationOptions => ({
   headerShown: false,
   // A detached screen has no height in a browser, and its list would then mount every row.
   detachPreviousScreen: false,
   cardStyle: flow.fill,
-};
+  ...(motionReduced() && { animation: 'none' }),
+});
 
 /** Sheets draw their own scrim and entrance, and leave at once. */
 const sheets: StackNavigationOptions = {

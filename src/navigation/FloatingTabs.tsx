@@ -10,6 +10,7 @@ import { useSurface } from '../design-system/components/Card';
 import { Icon, type Glyph } from '../design-system/components/Icon';
 import { Touch } from '../design-system/components/Touch';
 import { Txt } from '../design-system/components/Txt';
+import { glide } from '../design-system/glide';
 import { flow, useLayout } from '../design-system/layout';
 import { usePalette } from '../design-system/palette';
 import { corners } from '../design-system/tokens/corners';
@@ -46,16 +47,7 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps) {
   const width = Math.min(layout.width - 2 * layout.margin, sizes.sheet);
   const slot = (width - 2 * RIM) / state.routes.length;
   const [position] = useState(() => new Animated.Value(state.index));
-  useEffect(() => {
-    const { pillSpring, useNativeDriver } = motion;
-    const slide = Animated.spring(position, {
-      toValue: state.index,
-      ...pillSpring,
-      useNativeDriver,
-    });
-    slide.start();
-    return slide.stop;
-  }, [position, state.index]);
+  useEffect(() => glide(position, state.index, motion.pillSpring), [position, state.index]);
 
   return (
     <View role="navigation" style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>

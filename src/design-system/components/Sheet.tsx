@@ -2,7 +2,6 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import {
   Animated,
-  Easing,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -10,12 +9,12 @@ import {
   type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { glide, motionReduced } from '../glide';
 import { useKeyboardLowered } from '../keyboard';
 import { onEscape } from '../keys';
 import { flow, useLayout } from '../layout';
 import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
-import { motion } from '../tokens/motion';
 import { sizes, space } from '../tokens/space';
 import { IconButton } from './Button';
 import { useSurface } from './Card';
@@ -50,14 +49,9 @@ export function Sheet(props: Props) {
   const insets = useSafeAreaInsets();
   useKeyboardLowered();
   // A tall sheet is in place from its first frame, so a thumb on its way to a key finds it there.
-  const [rise] = useState(() => new Animated.Value(tall ? 0 : 24));
+  const [rise] = useState(() => new Animated.Value(tall || motionReduced() ? 0 : 24));
   useEffect(() => {
-    if (tall) return;
-    const { quickMs: duration, useNativeDriver } = motion;
-    const easing = Easing.out(Easing.cubic);
-    const entrance = Animated.timing(rise, { toValue: 0, duration, easing, useNativeDriver });
-    entrance.start();
-    return entrance.stop;
+    if (!tall) glide(rise, 0);
   }, [rise, tall]);
 
   const sides = { paddingHorizontal: width < 375 ? space.md : 20 };

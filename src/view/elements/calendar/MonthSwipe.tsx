@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { glide } from '../../../design-system/glide';
 import { flow } from '../../../design-system/layout';
-import { motion } from '../../../design-system/tokens/motion';
 
 const START_DP = 12;
 const TURN_DP = 48;
@@ -27,8 +27,7 @@ export function MonthSwipe({ onTurn, children }: Props) {
       const step = translationX < 0 ? 1 : -1;
       const turned = completed && Math.abs(translationX) >= TURN_DP && onTurn(step);
       if (turned) shift.setValue(step * TURN_DP);
-      const { quickMs: duration, useNativeDriver } = motion;
-      Animated.timing(shift, { toValue: 0, duration, useNativeDriver }).start();
+      glide(shift, 0);
     });
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">

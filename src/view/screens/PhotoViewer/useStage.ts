@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Animated, Easing } from 'react-native';
+import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { motion } from '../../../design-system/tokens/motion';
+import { glide } from '../../../design-system/glide';
 import type { PhotoSize } from '../../../shared/ledger/photos/photos';
 import {
   AT_REST,
@@ -25,12 +25,6 @@ interface Options {
   onTurn: (step: number) => void;
   onClose: () => void;
   onTap: () => void;
-}
-
-function glide(value: Animated.Value, toValue: number) {
-  const { quickMs: duration, useNativeDriver } = motion;
-  const easing = Easing.out(Easing.cubic);
-  Animated.timing(value, { toValue, duration, easing, useNativeDriver }).start();
 }
 
 /** The viewer's movement: its gestures, the same moves for keys and buttons, and what to draw. */
