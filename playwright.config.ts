@@ -14,7 +14,14 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...phoneOptions, launchOptions, baseURL, screenshot: 'only-on-failure' },
+  use: {
+    ...phoneOptions,
+    launchOptions,
+    baseURL,
+    screenshot: 'only-on-failure',
+    // A test that is about what slides or springs turns motion on again.
+    reducedMotion: 'reduce',
+  },
   webServer: {
     command: 'node bin/card-shop-point.mjs',
     env: { ...serverEnv, PORT: port },

@@ -16,6 +16,7 @@ import {
   screen,
   sheet,
 } from './support/app';
+import { restart } from './support/disk';
 import { failWrites } from './support/faults';
 import {
   chooseFiles,
@@ -164,7 +165,7 @@ test('Sell mentions a backup after a day, or at once where storage may be cleare
   await openTab(page, 'Sell');
   await expect(reminder(page)).toBeHidden();
   await page.clock.setSystemTime(Date.now() + 25 * 3_600_000);
-  await page.reload();
+  await restart(page);
   await reminder(page).click();
   await download(page);
   await leave(page);

@@ -3,6 +3,7 @@ import { link, Shop } from '../test/shop';
 import {
   button,
   choice,
+  confirmDelete,
   dayKey,
   done,
   field,
@@ -96,7 +97,7 @@ test('case 24: a fixed sale outlives a correction of its buy-in, and the import 
   await openBoth([page, other], shop);
   await swipeDelete(other, rows(other).filter({ hasText: gone.cardNames[0] }));
   await expect(sheet(other)).toContainText(/Pichu, \w+ \d+, \d{4}: \$7\.00, Cash\./);
-  await button(sheet(other), 'Delete').click();
+  await confirmDelete(other);
   await openRecord(other, 'Orders');
   await button(other, 'Edit').click();
   await fillEntry(other, { amount: '150' });

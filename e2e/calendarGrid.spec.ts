@@ -6,6 +6,8 @@ import { failReads } from './support/faults';
 
 import { day, heading, month, openCalendar, show } from './support/calendar';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(({ page }) => page.clock.install({ time: '2027-01-06T12:00-05:00' }));
 
 test('arrows, swipes, the jump and the day steps move about', async ({ page }) => {

@@ -16,6 +16,7 @@ import {
   screen,
   sheet,
 } from './support/app';
+import { restart, watchDisk } from './support/disk';
 import { startServer } from './support/server';
 
 /** `standIn` is a server of the test’s own, with the small fixed catalog. */
@@ -30,6 +31,7 @@ const test = base.extend<{ standIn: Awaited<ReturnType<typeof startServer>> }>({
 const options = (page: Page) => page.getByRole('option');
 
 async function firstLaunch(page: Page, origin = '') {
+  await watchDisk(page);
   await page.goto(`${origin}/`);
   await expect(button(page, 'Complete Sale')).toBeVisible();
 }
@@ -54,7 +56,7 @@ test('setup leaves by itself, and names are suggested in airplane mode (check 8)
   await firstLaunch(page);
   await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);
-  await page.reload();
+  await restart(page);
 
   await typeName(page, 'c');
   await expect(options(page)).toHaveCount(0);
@@ -131,6 +133,7 @@ test('a slow download keeps its bar and Skip, and setup does not come back', asy
   standIn,
 }) => {
   await standIn.setStandIn({ delayMs: 600_000 });
+  await watchDisk(page);
   await page.goto(standIn.url);
   await expect(page.getByRole('progressbar', { name: 'Card database download' })).toBeVisible();
   await button(page, 'Skip').click();
@@ -138,7 +141,7 @@ test('a slow download keeps its bar and Skip, and setup does not come back', asy
   await expect(rows(page)).toHaveAccessibleName(/Charizard/);
 
   await standIn.setStandIn({});
-  await page.reload();
+  await restart(page);
   await openDatabase(page);
   await expect(page.getByRole('heading', { name: 'Not installed' })).toBeVisible();
   await button(page, 'Retry').click();

@@ -25,6 +25,7 @@ import {
   toggle,
   typeRows,
 } from './support/deals';
+import { restart } from './support/disk';
 import { twoPhones as test } from './support/sync';
 
 test('a Done with no amount still leaves the way to Price the cards', async ({ page }) => {
@@ -89,7 +90,7 @@ test('priced cards make the offer, one Done stores it all, and Undo takes it all
   await expect(toggle(page)).not.toBeChecked();
   await button(page, 'Close').click();
 
-  await page.reload();
+  await restart(page);
   await rows(page).click();
   await expectCosts(page, { Lugia: '70.00', 'Ho-Oh': '42.00', Celebi: '28.00' });
   await button(page, 'Add a forgotten card').click();
@@ -124,7 +125,7 @@ test('thirty cards need no tap, eight rows show, and a wrong row is found', asyn
   await expect(rowDetails(page, 2)).toContainText('$0.00');
   await done(page);
 
-  await page.reload();
+  await restart(page);
   await button(page, 'Trade-in').click();
   await button(page, '65%').click();
   await typeRows(page, [['Mew', '10']]);

@@ -14,6 +14,7 @@ import {
   sheet,
 } from './support/app';
 import { card, expectCosts, LOT, rowDetails, sell, today } from './support/deals';
+import { restart } from './support/disk';
 import { storedDraft } from './support/faults';
 import { exportFrom, importTo, twoPhones as test } from './support/sync';
 
@@ -34,7 +35,7 @@ test('a half-priced list survives a kill, Hold and the Paywall', async ({ page }
   await button(page, 'Close').click();
   await button(page, 'Hold').click();
   await expect(button(page, /^Held buy-in \$112\.00/)).toBeVisible();
-  await page.reload();
+  await restart(page);
   await button(page, /^Held buy-in/).click();
   await button(page, 'Price the cards').click();
   await expect(field(page, 'Value 3')).toBeFocused();

@@ -108,6 +108,7 @@ for (const [size, viewport] of Object.entries(sizes)) {
     }) => {
       test.slow();
       await page.setViewportSize(viewport);
+      if (size === 'phone') await page.emulateMedia({ reducedMotion: 'no-preference' });
       await allowFreezing(page);
       await page.addInitScript(installProbe, CONTROLS.join());
       page.on('filechooser', () => {});

@@ -6,6 +6,7 @@ import { seededRandom } from '../test/generate';
 import { button, dollars, field, openApp, openTab } from './support/app';
 import { settle } from './support/audit';
 import { launchOptions, phoneOptions } from './support/browser';
+import { diskIdle, watchDisk } from './support/disk';
 import { storedDraft } from './support/faults';
 import { BIG_SALE_CENTS, CARD, kinds, plan, shopFor } from './support/killPlan';
 import { exportFrom } from './support/sync';
@@ -37,7 +38,9 @@ test('killed at random moments, the browser keeps each confirmed record once', a
       process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
       await closed;
     }
-    return { context, page: context.pages()[0], kill };
+    const [page] = context.pages();
+    await watchDisk(page);
+    return { context, page, kill };
   }
   async function restart() {
     const next = await start();
@@ -78,8 +81,18 @@ test('killed at random moments, the browser keeps each confirmed record once', a
     }
   }
 
+  // The cash box has no Done. What was typed is stored whole or not at all.
+  await button(browser.page, 'Cash box').click();
+  await field(browser.page, 'Float').fill('150');
+  await diskIdle(browser.page);
+  await field(browser.page, 'Counted').fill('987.65');
+  await browser.kill();
+  browser = await restart();
+
   const { page } = browser;
   const file = JSON.parse(await readFile(await exportFrom(page), 'utf8'));
+  const box = file.cashCounts.map(count => count.floatCents ?? count.countedCents).sort();
+  expect([[15000], [15000, 98765]]).toContainEqual(box);
   const kept = records.filter(record => {
     const counts = kinds[record.kind].copies(file, record).map(copies => copies.length);
     // Whole or not at all, never twice, and always once confirmed.

@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { palettes } from '../src/design-system/tokens/colors';
 import { button, choice, openApp, openTab, ring, screen, field } from './support/app';
+import { restart, watchDisk } from './support/disk';
 
 const rgbOf = (hex: string) =>
   `rgb(${[1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)).join(', ')})`;
@@ -39,7 +40,7 @@ async function colorsDuringRelaunch(page: Page) {
       attributes: true,
     });
   });
-  await page.reload();
+  await restart(page);
   await expect(button(page, 'Complete Sale')).toBeVisible();
   return page.evaluate(() => [...Reflect.get(window, 'seen')]);
 }
@@ -83,6 +84,7 @@ test.describe('a phone in British English', () => {
   test.use({ locale: 'en-GB' });
 
   test('starts in pounds, and can take euros until its first record', async ({ page }) => {
+    await watchDisk(page);
     await page.goto('/');
     await expect(page.getByTestId('today-revenue')).toHaveText('£0.00');
     await openTab(page, 'More');
@@ -91,7 +93,7 @@ test.describe('a phone in British English', () => {
     await button(page, 'Euro (EUR)').dblclick();
     await expect(button(page, 'Currency, Euro (EUR)')).toBeVisible();
 
-    await page.reload();
+    await restart(page);
     await ring(page, 'Complete Sale', { amount: '4.50' });
     await expect(page.getByTestId('today-revenue')).toHaveText('€4.50');
     await openTab(page, 'More');

@@ -13,6 +13,7 @@ import {
   sheet,
 } from './support/app';
 import { phoneOptions } from './support/browser';
+import { restart } from './support/disk';
 import { failReads, failWrites } from './support/faults';
 import {
   chooseFiles,
@@ -159,10 +160,16 @@ test('an unanswered camera question holds up nothing, and leaves no camera on', 
   await page.evaluate(async () => {
     window.stream = await navigator.mediaDevices.getUserMedia({ video: true });
     const answered = new Promise(resolve => (window.allow = () => resolve(window.stream)));
-    navigator.mediaDevices.getUserMedia = () => answered;
+    window.asked = new Promise(resolve => {
+      navigator.mediaDevices.getUserMedia = () => {
+        resolve(true);
+        return answered;
+      };
+    });
   });
   await startSale(page);
   await button(page, 'Camera').click();
+  await page.evaluate(() => window.asked);
   await chooseFiles(page, sheet(page), [await imageFile(page, 'a.jpg')]);
   await done(page);
   await expect(rows(page).first()).toHaveAccessibleName(/1 photo$/);
@@ -189,7 +196,7 @@ test('photos that were still being copied survive a closed tab', async ({ page }
   await startSale(page, ['a.jpg', 'b.jpg']);
   await expect(button(page, /Being added$/)).toHaveCount(2);
   await done(page);
-  await page.reload();
+  await restart(page);
   await expect(rows(page).first()).toHaveAccessibleName(/2 photos$/);
 });
 
@@ -212,7 +219,7 @@ test('a sheet with only a photo is restored, and discarding it leaves nothing', 
   await button(page, 'Trade-in').click();
   await chooseFiles(page, sheet(page), [await imageFile(page, 'a.jpg')]);
   await expect(thumbnails(sheet(page))).toHaveCount(1);
-  await page.reload();
+  await restart(page);
   await expect(thumbnails(sheet(page))).toHaveCount(1);
   await button(page, 'Close').click();
   await button(page, 'Discard').click();
@@ -266,6 +273,8 @@ test('a record takes 50 photos, and says how many were left out', async ({ page 
   await startSale(page);
   await chooseFiles(page, sheet(page), Array(52).fill(await imageFile(page, 'a.jpg', 40, 30)));
   await expect(sheet(page).getByRole('alert')).toContainText('2 photos left out');
+  // Each is a write of its own, so the wait is for ten at a time.
+  for (const at of [9, 19, 29, 39]) await thumbnails(sheet(page)).nth(at).waitFor();
   await expect(thumbnails(sheet(page))).toHaveCount(50);
   await button(page, 'Camera').click();
   await expect(sheet(page).getByRole('alert')).toContainText('Remove one to add another');

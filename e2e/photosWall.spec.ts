@@ -4,6 +4,8 @@ import { button, confirmDelete, dayKey, drag, openApp, openTab, screen } from '.
 import { photoRows, pictureIn, pinch, storedFiles, viewer, wallTiles } from './support/photos';
 import { seedStorage } from './support/seed';
 
+test.use({ reducedMotion: 'no-preference' });
+
 const MIDDLE = { x: 195, y: 422 };
 
 /** Opens the wall of a shop with one photo to each sale. The first `files` have their pictures. */

@@ -18,6 +18,7 @@ import {
   sheet,
   swipeDelete,
 } from './support/app';
+import { restart } from './support/disk';
 
 /** Today's records, so many of each kind. */
 function shopWith({ sales = 0, buyIns = 0, trades = 0, items = 0 }) {
@@ -202,7 +203,7 @@ test.describe('billing', () => {
 
     await page.evaluate(() => navigator.serviceWorker.ready);
     await context.setOffline(true);
-    await page.reload();
+    await restart(page);
     await ring(page, 'Complete Sale', { amount: '5' });
     await expect(page.getByTestId('today-revenue')).toHaveText('$15.00');
   });

@@ -18,6 +18,7 @@ import {
   sheet,
   swipeDelete,
 } from './support/app';
+import { restart } from './support/disk';
 
 const card = (page: Page, name: string) => button(page, new RegExp(`^${name}, `));
 const outcome = (page: Page) => page.getByTestId('form-figure');
@@ -149,7 +150,7 @@ test('Undo returns a linked card, and profit can be hidden from customers', asyn
   await sell(page, 'chari');
   await expect(outcome(page)).toHaveText('••••');
   await done(page);
-  await page.reload();
+  await restart(page);
   await expect(page.getByTestId('today-revenue')).toHaveText('$25.00');
   await expect(screen(page)).not.toContainText('$15.00');
 });

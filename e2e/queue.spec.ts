@@ -15,6 +15,7 @@ import {
   screen,
   sheet,
 } from './support/app';
+import { restart } from './support/disk';
 import { failWrites } from './support/faults';
 import { chooseFiles, imageFile, thumbnails } from './support/photos';
 
@@ -134,7 +135,7 @@ test('twelve cards from a pinned dollar box for $10 take nine taps', async ({ pa
   await page.getByRole('switch', { name: 'Pin to the sale sheet' }).tap();
   await tap(page, 'Back');
   await openTab(page, 'Sell');
-  await page.reload();
+  await restart(page);
 
   await tap(page, 'Complete Sale', /^Dollar box, /);
   await field(page, 'Card count').tap();
@@ -196,7 +197,7 @@ test('a held sale keeps its photo over a restart, counts nowhere, and notices st
   await tap(page, 'Complete Sale', '4', '5', /^Umbreon, /);
   await done(page);
 
-  await page.reload();
+  await restart(page);
   await expect(today(page, 'revenue')).toHaveText('$45.00');
   await expect(rows(page)).toHaveCount(1);
   await tap(page, /^Held buy-in/, 'Close');
@@ -206,7 +207,7 @@ test('a held sale keeps its photo over a restart, counts nowhere, and notices st
   await tap(page, 'Take off Umbreon');
   await done(page);
   await expect(button(page, /^Sale, .*1 photo$/)).toBeVisible();
-  await page.reload();
+  await restart(page);
   await expect(today(page, 'revenue')).toHaveText('$90.00');
   await expect(button(page, /^Held /)).toHaveText([/buy-in/]);
 });

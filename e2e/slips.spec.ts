@@ -14,7 +14,10 @@ import {
   screen,
   sheet,
 } from './support/app';
+import { restart } from './support/disk';
 import { storedDraft } from './support/faults';
+
+test.use({ reducedMotion: 'no-preference' });
 
 // What a hurried thumb does by accident must not end in a wrong record.
 
@@ -154,7 +157,7 @@ test('a buy-in that becomes a trade is still paid by the seller, and each keeps 
   await expect(toggle).not.toBeChecked();
   await done(page);
   await expect(page.getByRole('status')).toHaveText('Trade-in saved: I paid them $60.00, Cash');
-  await page.reload();
+  await restart(page);
   await button(page, 'Buy-in').click();
   await expect(toggle).toBeChecked();
 });

@@ -3,6 +3,8 @@ import { button, field, openTab, rows, sheet } from './support/app';
 import { allowFreezing, doubleTap, inOneMoment, pointOn, tapAt } from './support/doubleTap';
 import { goTo, openSmallShop } from './support/places';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(async ({ page, baseURL }) => {
   await allowFreezing(page);
   await openSmallShop(page, baseURL);

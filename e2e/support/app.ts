@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { diskIdle } from './disk';
 import { seedStorage, type Seed } from './seed';
 
 /** The day of the tests' time zone, `daysAgo` days back. */
@@ -133,4 +134,6 @@ export async function swipeDelete(page: Page, row: Locator) {
 export async function confirmDelete(page: Page) {
   await button(sheet(page), 'Delete').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  // The question closes at once, and the record goes when that is stored.
+  await diskIdle(page);
 }

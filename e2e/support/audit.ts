@@ -8,14 +8,14 @@ export async function enlargeText(page: Page, factor: number) {
   await cdp.send('Page.setFontSizes', { fontSizes: { standard: 16 * factor } });
 }
 
-/** Waits until nothing on the page has moved for a few frames. */
+/** Waits until nothing on the page has moved, or been read or stored, for a few frames. */
 export async function settle(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
     for (let [still, last] = [0, '']; still < 6;) {
       await new Promise(requestAnimationFrame);
       const now = document.body.innerHTML;
-      [still, last] = [now === last ? still + 1 : 0, now];
+      [still, last] = [now === last && !window.disk?.open ? still + 1 : 0, now];
     }
   });
 }

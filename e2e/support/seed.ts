@@ -3,6 +3,7 @@ import chunk from 'lodash-es/chunk';
 import type { StoredRecord } from '../../src/shared/ledger/model/records';
 import type { Settings } from '../../src/shared/services/settings';
 import { ledgerFiles } from '../../test/ledgerFiles';
+import { watchDisk } from './disk';
 
 export interface Seed {
   /** Premium, unless this is false. */
@@ -49,6 +50,7 @@ export async function seedStorage(page: Page, seed: Seed = {}) {
   const { premium = true, entries, origin = '' } = seed;
   const settings = { setupDone: true, premiumActive: premium, ...seed.settings };
   const files = Object.entries({ ...(entries && ledgerFiles(entries)), ...seed.files });
+  await watchDisk(page);
   await page.goto(`${origin}/privacy.html`);
   if (premium) await page.evaluate(() => localStorage.setItem('demo-store-subscribed', 'true'));
   await put(page, 'card-shop-point', { entries: [['settings', JSON.stringify(settings)]] });
