@@ -11,7 +11,27 @@ export const within =
 
 const BUSY_MS = 30;
 
-export const rest = (ms: number) => new Promise<void>(resolve => setTimeout(resolve, ms));
+const rest = (ms: number) => new Promise<void>(resolve => setTimeout(resolve, ms));
+
+/** How long work that nobody waits for stands back, so that the seller's answer is drawn first. */
+const ANSWER_MS = 200;
+let acts = 0;
+
+/** Tells such work of a touch, a key or a change. */
+export function noteAct() {
+  acts += 1;
+}
+
+/** Something for such work to await between its steps. */
+export function standingBack(): () => Promise<void> {
+  let seen = acts;
+  return async () => {
+    while (seen !== acts) {
+      seen = acts;
+      await rest(ANSWER_MS);
+    }
+  };
+}
 
 /** Something to await between steps, which reports and lets the screen draw when it is due to. */
 export function pacer(report: Report): (fraction: number) => Promise<void> {
@@ -24,11 +44,14 @@ export function pacer(report: Report): (fraction: number) => Promise<void> {
   };
 }
 
-export async function paced<Result>(steps: Steps<Result>, report: Report): Promise<Result> {
-  const pause = pacer(report);
+/** With no `report`, nobody is waiting for the work, and it stands back for the seller. */
+export async function paced<Result>(steps: Steps<Result>, report?: Report): Promise<Result> {
+  const pause = pacer(report ?? (() => {}));
+  const standBack = standingBack();
   for (;;) {
     const step = steps.next();
     if (step.done) return step.value;
     await pause(step.value);
+    if (!report) await standBack();
   }
 }

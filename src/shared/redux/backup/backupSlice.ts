@@ -74,7 +74,7 @@ export const countUnsaved = (): Thunk<Promise<void>> => async (dispatch, getStat
     const ledger = selectLedger(getState());
     const now = Date.now();
     const counting = unsavedRecords(ledger, getState().settings, new Date(now).toISOString());
-    const records = await paced(counting, () => {});
+    const records = await paced(counting);
     const here = await dispatch(photosHere()).catch(() => []);
     const safe = here.length > 0 ? await backedUpPictures() : undefined;
     const photos = here.filter(photo => !safe?.has(photo.fileName));

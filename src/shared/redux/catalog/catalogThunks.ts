@@ -21,7 +21,7 @@ const inTurn = createQueue();
 const adopt =
   (catalog: Catalog | null): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const search = await inTurn(async () => catalog && paced(searchOf(catalog.index), () => {}));
+    const search = await inTurn(async () => catalog && paced(searchOf(catalog.index)));
     dispatch(catalogChanged({ stored: 'read', search }));
     const catalogVersion = catalog?.version ?? null;
     if (catalogVersion === getState().settings.catalogVersion) return;
@@ -43,7 +43,7 @@ export const loadCatalog = (): Thunk<Promise<void>> => async (dispatch, getState
 /** Readies both sources of suggested names, in short slices. */
 export const prepareSuggestions = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(loadCatalog());
-  await paced(prepareUsedNames(selectLedger(getState())), () => {});
+  await paced(prepareUsedNames(selectLedger(getState())));
 };
 
 /** Downloads the catalog. The installed one stays in use until the new one is stored whole. */

@@ -108,5 +108,5 @@ export const refreshToday = () => sessionChanged(readClock());
 /** Readies search in short slices. Days that are already indexed cost nothing. */
 export const indexHistory = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(loadHistory());
-  await paced(prepareSearch(selectLedger(getState())), () => {});
+  await paced(prepareSearch(selectLedger(getState())));
 };

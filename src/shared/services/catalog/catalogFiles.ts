@@ -45,7 +45,7 @@ async function write(catalog: Catalog) {
 export const writeCatalog = (catalog: Catalog) => enqueue(() => write(catalog));
 
 async function upgrade({ version, index }: Catalog): Promise<Catalog> {
-  const catalog = { version, index: await paced(reindex(index), () => {}) };
+  const catalog = { version, index: await paced(reindex(index)) };
   // On a full disk the old file stays, and is indexed again at the next launch.
   await write(catalog).catch(() => undefined);
   return catalog;

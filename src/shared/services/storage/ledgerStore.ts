@@ -12,7 +12,7 @@ import type { StoredRecord } from '../../ledger/model/records';
 import type { DayKey } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
-import { pacer, rest } from '../pace';
+import { noteAct, pacer, standingBack } from '../pace';
 import { createQueue } from '../queue';
 import type { Folder } from './folder.types';
 import { lastHeader, recoveredHeader, type CurrencyHints } from './header';
@@ -29,8 +29,6 @@ import { lineOf, readLines } from './lines';
 import { unopened, type LedgerSnapshot } from './snapshot';
 
 const FILES_PER_SLICE = 3;
-/** History stands back for this long after a change, so that its confirmation is drawn first. */
-const CHANGE_SHOWN_MS = 200;
 const PROGRESS_EVERY_MS = 250;
 const FOLDER_LISTING = 'the list of days';
 
@@ -53,7 +51,6 @@ export class LedgerStore {
   private format = 1;
   /** Costs are worked out only from the whole of history. Until it is read, their caches stand. */
   private allTried = false;
-  private changed = false;
   private loading: Promise<void> | undefined;
 
   constructor(folder: Folder, onChange: (snapshot: LedgerSnapshot) => void) {
@@ -105,7 +102,7 @@ export class LedgerStore {
    * retry must reuse its ids.
    */
   commit(build: (ledger: Ledger) => StoredRecord[]): Promise<Change> {
-    this.changed = true;
+    noteAct();
     return this.inTurn(async ledger => {
       const records = build(ledger);
       const settled = this.allTried ? settle(ledger, records) : { records, ledger: undefined };
@@ -262,7 +259,7 @@ export class LedgerStore {
 
   private async readRemaining() {
     this.allTried = false;
-    this.changed = false;
+    const standBack = standingBack();
     const showProgress = throttle(this.publish, PROGRESS_EVERY_MS);
     const listing = await this.folder.list().catch(() => null);
     const retries = this.snapshot.unreadable.filter(name => name !== FOLDER_LISTING);
@@ -274,8 +271,7 @@ export class LedgerStore {
     const days = (listing ?? []).filter(isDayFile).sort().reverse();
     for (const names of [[...UNDATED_FILES, ...retries], ...chunk(days, FILES_PER_SLICE)]) {
       await this.enqueue(() => this.readFiles(names));
-      if (this.changed) await rest(CHANGE_SHOWN_MS);
-      this.changed = false;
+      await standBack();
       showProgress();
     }
     showProgress.cancel();

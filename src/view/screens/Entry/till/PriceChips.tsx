@@ -50,7 +50,7 @@ const Chips = memo(function Row({ typed, ...props }: Props & { typed: Typed }) {
   const pinnedIds = useAppSelector(state => state.settings.pinnedIds);
   const [showingAll, setShowingAll] = useState(false);
   useEffect(() => {
-    if (ledger) paced(prepareStickers(ledger), () => {});
+    if (ledger) paced(prepareStickers(ledger));
   }, [ledger]);
 
   const onPick = useCallback(
