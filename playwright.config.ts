@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, phoneOptions } from './e2e/support/browser';
+import { phoneOptions, shellOptions } from './e2e/support/browser';
 import { serverEnv } from './e2e/support/server';
 
 const port = process.env.E2E_PORT ?? '4546';
@@ -16,7 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...phoneOptions,
-    launchOptions,
+    launchOptions: shellOptions,
     baseURL,
     screenshot: 'only-on-failure',
     // A test that is about what slides or springs turns motion on again.

@@ -2,10 +2,10 @@ import { chromium } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const programs = ['chromium', 'chromium-browser', 'google-chrome-stable', 'google-chrome'];
+const browsers = ['chromium', 'chromium-browser', 'google-chrome-stable', 'google-chrome'];
 
-/** CHROMIUM_PATH, else the first Chromium on PATH, else Playwright's own. */
-export function findChromium() {
+/** CHROMIUM_PATH, else the first of these on PATH, else Playwright's own. */
+export function findChromium(programs = browsers) {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const folders = (process.env.PATH ?? '').split(delimiter).filter(Boolean);
   const onPath = programs.flatMap(program => folders.map(folder => join(folder, program)));
@@ -16,6 +16,12 @@ export function findChromium() {
 export const launchOptions = {
   executablePath: findChromium(),
   args: ['--disable-background-networking', '--disable-component-update', '--no-pings'],
+};
+
+/** Chromium with no window to build takes 40% less work, but it has no camera. */
+export const shellOptions = {
+  ...launchOptions,
+  executablePath: findChromium(['chromium-headless-shell', ...browsers]),
 };
 
 /** For `browser.newContext` and `chromium.launchPersistentContext`. */
