@@ -1,5 +1,5 @@
-import { indexCards, type CatalogCard } from '../src/shared/utils/catalogIndex';
-import { searchOf } from '../src/shared/utils/catalogSearch';
+import { indexCards, type CatalogCard } from '../src/shared/utils/search/catalogIndex';
+import { searchOf } from '../src/shared/utils/search/catalogSearch';
 import type { Steps } from '../src/shared/utils/steps';
 
 function finished<Result>(steps: Steps<Result>): Result {

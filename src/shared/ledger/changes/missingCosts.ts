@@ -1,5 +1,5 @@
 import { Refusal } from '../../utils/refusal';
-import { searchFor, searchKey } from '../../utils/search';
+import { searchFor, searchKey } from '../../utils/search/search';
 import { linesOf } from '../costing/lines';
 import type { Ledger } from '../model/ledger';
 import { findTransaction } from '../model/lookup';

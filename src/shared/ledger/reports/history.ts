@@ -1,5 +1,5 @@
 import type { DayKey } from '../../utils/days';
-import { searchFor } from '../../utils/search';
+import { searchFor } from '../../utils/search/search';
 import type { Steps } from '../../utils/steps';
 import type { Ledger } from '../model/ledger';
 import type { Kind } from '../model/records';

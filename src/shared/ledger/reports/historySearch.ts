@@ -1,5 +1,5 @@
 import { perObject } from '../../utils/memo';
-import { searchKey, type Search } from '../../utils/search';
+import { searchKey, type Search } from '../../utils/search/search';
 import { paymentsOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
 import { saleOf } from '../model/lookup';

@@ -1,7 +1,7 @@
 import sumBy from 'lodash-es/sumBy';
 import { addDays, type DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
-import { searchFor, searchKey } from '../../utils/search';
+import { searchFor, searchKey } from '../../utils/search/search';
 import type { Table } from '../../utils/table';
 import { compareText, foldText } from '../../utils/text';
 import { stockOf, type Stock } from '../costing/stock';

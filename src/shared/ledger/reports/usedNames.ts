@@ -1,9 +1,13 @@
 import memoize from 'lodash-es/memoize';
 import partition from 'lodash-es/partition';
 import uniqBy from 'lodash-es/uniqBy';
-import { isEnoughTyped, MAX_SUGGESTIONS, type CatalogSearch } from '../../utils/catalogSearch';
+import {
+  isEnoughTyped,
+  MAX_SUGGESTIONS,
+  type CatalogSearch,
+} from '../../utils/search/catalogSearch';
 import { perObject } from '../../utils/memo';
-import { searchFor, searchKey } from '../../utils/search';
+import { searchFor, searchKey } from '../../utils/search/search';
 import { inSlices, type Steps } from '../../utils/steps';
 import { foldText, sameName } from '../../utils/text';
 import type { Day, Ledger } from '../model/ledger';

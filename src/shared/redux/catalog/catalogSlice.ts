@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CatalogSearch } from '../../utils/catalogSearch';
+import type { CatalogSearch } from '../../utils/search/catalogSearch';
 
 interface CatalogState {
   /** Whether the installed catalog has been looked for. Launch does not wait for that. */

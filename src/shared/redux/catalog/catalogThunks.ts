@@ -4,7 +4,7 @@ import { readCatalog, writeCatalog } from '../../services/catalog/catalogFiles';
 import { downloadCatalog } from '../../services/catalog/download';
 import { paced } from '../../services/pace';
 import { createQueue } from '../../services/queue';
-import { searchOf } from '../../utils/catalogSearch';
+import { searchOf } from '../../utils/search/catalogSearch';
 import { Refusal } from '../../utils/refusal';
 import { selectLedger } from '../ledger/selectors';
 import { changeSettings } from '../session/settingsSlice';

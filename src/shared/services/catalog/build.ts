@@ -1,4 +1,4 @@
-import { indexCards, type CatalogCard, type CatalogIndex } from '../../utils/catalogIndex';
+import { indexCards, type CatalogCard, type CatalogIndex } from '../../utils/search/catalogIndex';
 import { Refusal } from '../../utils/refusal';
 import { paced, type Report } from '../pace';
 

@@ -1,5 +1,5 @@
 import once from 'lodash-es/once';
-import { reindex } from '../../utils/catalogIndex';
+import { reindex } from '../../utils/search/catalogIndex';
 import { paced } from '../pace';
 import { createQueue } from '../queue';
 import { openFolder } from '../storage/folder';

@@ -17,7 +17,7 @@ import { space } from '../../../design-system/tokens/space';
 import { useSave } from '../../../hooks/useSave';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { changeCurrency } from '../../../shared/redux/ledger/currency';
-import { searchFor, searchKey } from '../../../shared/utils/search';
+import { searchFor, searchKey } from '../../../shared/utils/search/search';
 import { LongList } from '../../elements/shell/LongList';
 
 const TITLE = 'Currency';

@@ -11,7 +11,7 @@ import { stockAtPrice } from '../../../shared/ledger/reports/stickers';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectHistoryReady, selectLedger } from '../../../shared/redux/ledger/selectors';
 import type { DayKey } from '../../../shared/utils/days';
-import { searchFor } from '../../../shared/utils/search';
+import { searchFor } from '../../../shared/utils/search/search';
 import { foldText, sameName } from '../../../shared/utils/text';
 import type { EntryForm } from './entryForm';
 import { withCard } from './followCards';

@@ -1,8 +1,8 @@
 import type { CatalogIndex } from './catalogIndex';
 import { LINE_START, lineFinder } from './lineFinder';
 import { searchFor, searchKey } from './search';
-import type { Steps } from './steps';
-import { compareText, sameName, tidyText } from './text';
+import type { Steps } from '../steps';
+import { compareText, sameName, tidyText } from '../text';
 
 export const MAX_SUGGESTIONS = 8;
 const MIN_TYPED = 2;

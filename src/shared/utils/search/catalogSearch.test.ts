@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { catalogOf } from '../../../test/catalog';
+import { catalogOf } from '../../../../test/catalog';
 import { searchFor, searchKey } from './search';
-import { compareText } from './text';
+import { compareText } from '../text';
 
 describe('names', () => {
   const catalog = catalogOf([

@@ -1,6 +1,6 @@
 import { searchKey } from './search';
-import { inSlices, type Steps } from './steps';
-import { compareText, tidyText } from './text';
+import { inSlices, type Steps } from '../steps';
+import { compareText, tidyText } from '../text';
 
 const SORTING_STARTS = 0.7;
 const CONTROLS = /[^ -~\u00a0-\uffff]/g;

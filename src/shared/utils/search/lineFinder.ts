@@ -1,5 +1,5 @@
 /* eslint-disable no-bitwise -- the index is a table of bits */
-import type { Steps } from './steps';
+import type { Steps } from '../steps';
 
 const BLOCK_LINES = 16;
 const BUCKET_BITS = 13;

@@ -1,4 +1,4 @@
-import { foldText } from './text';
+import { foldText } from '../text';
 
 const PLAIN = /^[ -~]*$/;
 const PLAIN_GAPS = /[^a-z0-9]+/g;
