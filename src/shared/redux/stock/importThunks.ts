@@ -9,7 +9,7 @@ import {
   readCards,
   type ListReading,
   type StockList,
-} from '../../ledger/exchange/stockList/readCards';
+} from '../../ledger/exchange/stockList/reading/readCards';
 import { planUndo } from '../../ledger/exchange/stockList/undoImport';
 import { newId } from '../../services/ids';
 import { paced, within, type Report } from '../../services/pace';

@@ -1,5 +1,5 @@
 import { InvalidExport } from '../../ledger/exchange/exportFile';
-import { looksLikeStockList } from '../../ledger/exchange/stockList/table';
+import { looksLikeStockList } from '../../ledger/exchange/stockList/reading/table';
 import { openBackup, type BackupPictures } from '../backup/readBackup';
 import { isZip } from '../backup/zipReader';
 import { streamOf, wholeOf, type ByteStream } from './byteStream';

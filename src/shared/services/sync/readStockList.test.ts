@@ -1,7 +1,7 @@
 import { manaBoxList, stockLists } from '../../../../test/stockLists';
-import { withRole } from '../../ledger/exchange/stockList/columns';
-import { readCards } from '../../ledger/exchange/stockList/readCards';
-import { looksLikeStockList } from '../../ledger/exchange/stockList/table';
+import { withRole } from '../../ledger/exchange/stockList/reading/columns';
+import { readCards } from '../../ledger/exchange/stockList/reading/readCards';
+import { looksLikeStockList } from '../../ledger/exchange/stockList/reading/table';
 import { paced } from '../pace';
 import { readStockList } from './readStockList';
 

@@ -1,5 +1,5 @@
-import { stockListOf, type StockList } from '../../ledger/exchange/stockList/readCards';
-import { TableReader } from '../../ledger/exchange/stockList/table';
+import { stockListOf, type StockList } from '../../ledger/exchange/stockList/reading/readCards';
+import { TableReader } from '../../ledger/exchange/stockList/reading/table';
 import { Refusal } from '../../utils/refusal';
 import { textOfUtf8 } from '../../utils/utf8';
 import { pacer, type Report } from '../pace';

@@ -10,9 +10,9 @@ import { Sheet } from '../../../design-system/components/Sheet';
 import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import { withRole, type Roles } from '../../../shared/ledger/exchange/stockList/columns';
-import { roleLabels, type Role } from '../../../shared/ledger/exchange/stockList/layouts';
-import type { StockList } from '../../../shared/ledger/exchange/stockList/readCards';
+import { withRole, type Roles } from '../../../shared/ledger/exchange/stockList/reading/columns';
+import { roleLabels, type Role } from '../../../shared/ledger/exchange/stockList/reading/layouts';
+import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
 import { many } from '../../elements/records/countText';
 
 const UNUSED = 'Not used';

@@ -11,7 +11,7 @@ import { useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import { useAppNavigation } from '../../../navigation/routes';
 import { costsGained, type CostRule } from '../../../shared/ledger/exchange/stockList/costs';
-import type { StockList } from '../../../shared/ledger/exchange/stockList/readCards';
+import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';

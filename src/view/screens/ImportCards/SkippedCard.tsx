@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../../design-system/components/Card';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import type { SkippedRow } from '../../../shared/ledger/exchange/stockList/readCards';
+import type { SkippedRow } from '../../../shared/ledger/exchange/stockList/reading/readCards';
 import { many } from '../../elements/records/countText';
 import { Few } from './Few';
 

@@ -7,9 +7,9 @@ import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useMoney } from '../../../hooks/useLedger';
-import { isMoney } from '../../../shared/ledger/exchange/stockList/columns';
-import type { DateOrder } from '../../../shared/ledger/exchange/stockList/dates';
-import type { StockList } from '../../../shared/ledger/exchange/stockList/readCards';
+import { isMoney } from '../../../shared/ledger/exchange/stockList/reading/columns';
+import type { DateOrder } from '../../../shared/ledger/exchange/stockList/reading/dates';
+import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
 import type { ListPreview } from '../../../shared/redux/stock/importThunks';
 import { figureOf, many } from '../../elements/records/countText';
 

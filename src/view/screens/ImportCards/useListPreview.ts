@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { StockList } from '../../../shared/ledger/exchange/stockList/readCards';
+import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import {
   chooseList,

@@ -8,8 +8,8 @@ import { isLive, type InventoryItem } from '../../model/records';
 import { byAge } from '../../reports/inventory';
 import { costOfEach } from './costs';
 import { batchItemId, keyMaker, referencedId } from './identity';
-import type { ListedCard } from './readCards';
-import type { Batch } from './rowReader';
+import type { ListedCard } from './reading/readCards';
+import type { Batch } from './reading/rowReader';
 
 export interface Addition {
   id: string;

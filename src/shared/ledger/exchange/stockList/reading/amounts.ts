@@ -1,4 +1,4 @@
-import { bounds } from '../../../utils/bounds';
+import { bounds } from '../../../../utils/bounds';
 import { whoseCurrency } from './currencies';
 
 /** The currency that the books are kept in, and how the seller writes it. */

@@ -1,11 +1,11 @@
-import { bounds } from '../../../utils/bounds';
-import type { DayKey } from '../../../utils/days';
-import { perText } from '../../../utils/memo';
+import { bounds } from '../../../../utils/bounds';
+import type { DayKey } from '../../../../utils/days';
+import { perText } from '../../../../utils/memo';
 import { badCount, currencyFault, Fault, readAmount, readCount, type Books } from './amounts';
 import { headerKey, type Roles } from './columns';
 import { currencyIn } from './currencies';
 import { readDay, type DateOrder } from './dates';
-import type { Identity } from './identity';
+import type { Identity } from '../identity';
 import { roleLabels, type Role, type Source } from './layouts';
 import { cellLine, cellText, isWished, readCondition, readNumber, readVariant } from './wording';
 

@@ -1,6 +1,6 @@
-import { unguarded } from '../../../utils/csv';
-import { tidyText } from '../../../utils/text';
-import type { Condition } from '../../model/records';
+import { unguarded } from '../../../../utils/csv';
+import { tidyText } from '../../../../utils/text';
+import type { Condition } from '../../../model/records';
 import { Fault } from './amounts';
 import { wordKey } from './columns';
 import { grades, noWords, variantWords, wishWords, yesWords, type Source } from './layouts';

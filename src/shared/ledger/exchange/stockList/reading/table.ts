@@ -1,7 +1,7 @@
 import maxBy from 'lodash-es/maxBy';
 import Papa from 'papaparse';
-import { Refusal } from '../../../utils/refusal';
-import { tidyText } from '../../../utils/text';
+import { Refusal } from '../../../../utils/refusal';
+import { tidyText } from '../../../../utils/text';
 import { headerScore } from './columns';
 
 const MAX_LIST_ROWS = 100_000;

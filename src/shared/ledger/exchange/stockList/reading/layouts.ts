@@ -1,4 +1,4 @@
-import type { Condition } from '../../model/records';
+import type { Condition } from '../../../model/records';
 
 // What other apps and sellers call things. Headers and words are written as `wordKey` gives them.
 

@@ -1,10 +1,10 @@
-import type { DayKey } from '../../../utils/days';
-import { Refusal } from '../../../utils/refusal';
-import { inSlices, type Steps } from '../../../utils/steps';
+import type { DayKey } from '../../../../utils/days';
+import { Refusal } from '../../../../utils/refusal';
+import { inSlices, type Steps } from '../../../../utils/steps';
 import { decimalMarkIn, type Books } from './amounts';
 import { isMoney, isProductId, recognise, type Roles } from './columns';
 import { dateOrderIn, type DateOrder } from './dates';
-import { keyMaker, type Identity } from './identity';
+import { keyMaker, type Identity } from '../identity';
 import type { Source } from './layouts';
 import { rowReader, type Batch, type Skip } from './rowReader';
 import type { ListTable } from './table';
