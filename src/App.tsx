@@ -11,7 +11,7 @@ import { AppStack } from './navigation/AppStack';
 import { useAppSelector } from './shared/redux/hooks';
 import { launch } from './shared/redux/session/launch';
 import { createAppStore, type AppStore } from './shared/redux/store';
-import { noteAct } from './shared/services/pace';
+import { markInteraction } from './shared/services/pace';
 import { LaunchGate } from './view/screens/Launch/LaunchGate';
 
 function Themed({ children }: { children: ReactNode }) {
@@ -42,7 +42,7 @@ export function App({ store = runtimeStore() }: { store?: AppStore }) {
   if (!launching) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <GestureHandlerRootView onTouchStart={noteAct} onTouchEnd={noteAct}>
+      <GestureHandlerRootView onTouchStart={markInteraction} onTouchEnd={markInteraction}>
         <Provider store={store}>
           <Themed>
             <TapGuard>

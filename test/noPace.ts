@@ -1,7 +1,7 @@
 /** `services/pace` with no pauses, for tests that import and export thousands of times. */
 export const pacer = () => async () => {};
-export const standingBack = () => pacer();
-export const noteAct = () => {};
+export const yieldToUser = () => pacer();
+export const markInteraction = () => {};
 
 export async function paced(steps) {
   for (;;) {

@@ -80,32 +80,35 @@ export function useDelete() {
       return sure ? dispatch(removeRecord(stored)) : null;
     });
 
-  const transaction = (held: Transaction) =>
-    deleting(kindLabels[held.kind], async () => {
-      const effects = await effectsOfDeleting(asStored(held));
-      const stocks = isDeal(held)
-        ? itemsOfDeal(ledger(), held).map(each => stockOf(ledger(), each))
+  const transaction = (existing: Transaction) =>
+    deleting(kindLabels[existing.kind], async () => {
+      const effects = await effectsOfDeleting(asStored(existing));
+      const stocks = isDeal(existing)
+        ? itemsOfDeal(ledger(), existing).map(each => stockOf(ledger(), each))
         : [];
       const gone = sumBy(stocks, stock => stock.sold + stock.traded);
       const answer = await ask({
-        ...question(kindLabels[held.kind], [
-          `${titleOf(held)}, ${dates.short(held.dayKey)}: ${summaryOf(held, money())}.`,
+        ...question(kindLabels[existing.kind], [
+          `${titleOf(existing)}, ${dates.short(existing.dayKey)}: ${summaryOf(existing, money())}.`,
           ...effects,
           gone > 0 &&
             `${counted(gone, 'card')} from it ${gone === 1 ? 'has' : 'have'} been sold or traded, and will keep that cost. If the amount is wrong, edit it instead.`,
         ]),
         answers: gone > 0 ? [EDIT, DELETE] : [DELETE],
       });
-      if (answer === EDIT.label) await edit(held);
-      return answer === DELETE.label ? dispatch(removeRecord(asStored(held))) : null;
+      if (answer === EDIT.label) await edit(existing);
+      return answer === DELETE.label ? dispatch(removeRecord(asStored(existing))) : null;
     });
 
-  const item = (held: InventoryItem) =>
+  const item = (existing: InventoryItem) =>
     deleting('Card', async () => {
-      const { id, name } = held;
+      const { id, name } = existing;
       const { show } = money();
       const effects = await dispatch(preview((now, moment) => deleteItem(now, { id }, moment)));
-      const { left, leftCents, costUnknown } = stockOf(ledger(), ledger().items.get(id) ?? held);
+      const { left, leftCents, costUnknown } = stockOf(
+        ledger(),
+        ledger().items.get(id) ?? existing,
+      );
       const ifMistaken = costSentences(effects, show).join(' ') || 'No profit changes.';
       const ifLost = costUnknown
         ? 'Their cost is not known.'

@@ -95,7 +95,7 @@ export function useKeptForm<Values extends FieldValues>(
     close,
     /** Closes the form once it is on hold, where its photos wait with it. */
     setAside() {
-      photos.held();
+      photos.parked();
       close();
     },
     /** Closes the form once its record is stored. */

@@ -21,7 +21,7 @@ export function usePhotoDraft(owner: PhotoOwner | undefined) {
     },
     saved: closeAs('confirmed'),
     /** The sheet is put on hold, and its photos wait with it. */
-    held() {
+    parked() {
       if (owner) store.dispatch(carryNotesOver(owner.ownerId));
     },
     discarded: closeAs('discarded'),

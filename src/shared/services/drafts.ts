@@ -45,7 +45,7 @@ const open = storedValue<VersionedDraft>('draft', {
   whenDamaged:
     'The form that was open was damaged in storage, and could not be brought back. Your records are intact',
 });
-const held = storedValue<VersionedDraft[]>('held', {
+const parked = storedValue<VersionedDraft[]>('held', {
   check: stored => v.parse(v.array(draftShape), stored),
   whenDamaged:
     'What was on hold was damaged in storage, and could not be brought back. Your records are intact',
@@ -61,7 +61,7 @@ export const storedDraft = {
 };
 
 /** The sales and deals that are on hold, oldest first. */
-export const storedHolds = {
-  read: () => held.read().then(found => (found ?? []).flatMap(one => upgradeDraft(one) ?? [])),
-  write: (drafts: readonly Draft[]) => held.write(drafts.map(versioned)),
+export const storedParked = {
+  read: () => parked.read().then(found => (found ?? []).flatMap(one => upgradeDraft(one) ?? [])),
+  write: (drafts: readonly Draft[]) => parked.write(drafts.map(versioned)),
 };

@@ -1,4 +1,4 @@
-import { noteAct, paced } from './pace';
+import { markInteraction, paced } from './pace';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -7,7 +7,7 @@ afterEach(() => jest.useRealTimers());
 function* work(taken: number[]) {
   for (const step of [1, 2, 3]) {
     taken.push(step);
-    if (step === 1) noteAct();
+    if (step === 1) markInteraction();
     yield step / 3;
   }
 }
@@ -16,7 +16,7 @@ test('background work stands back until the seller pauses, and then ends', async
   const taken = [];
   paced(work(taken));
   await jest.advanceTimersByTimeAsync(150);
-  noteAct();
+  markInteraction();
   await jest.advanceTimersByTimeAsync(150);
   expect(taken).toEqual([1]);
   await jest.advanceTimersByTimeAsync(150);

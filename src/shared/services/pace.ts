@@ -1,13 +1,13 @@
 import type { Steps } from '../utils/steps';
 
 /** Hears how far a task is, from 0 to 1. If it throws, the task stops. */
-export type Report = (fraction: number) => void;
+export type OnProgress = (fraction: number) => void;
 
 /** For a step that takes a task from `from` to `to`. */
 export const within =
-  (report: Report, from: number, to: number): Report =>
+  (onProgress: OnProgress, from: number, to: number): OnProgress =>
   fraction =>
-    report(from + fraction * (to - from));
+    onProgress(from + fraction * (to - from));
 
 const BUSY_MS = 30;
 
@@ -18,12 +18,12 @@ const ANSWER_MS = 200;
 let acts = 0;
 
 /** Tells such work of a touch, a key or a change. */
-export function noteAct() {
+export function markInteraction() {
   acts += 1;
 }
 
 /** Something for such work to await between its steps. */
-export function standingBack(): () => Promise<void> {
+export function yieldToUser(): () => Promise<void> {
   let seen = acts;
   return async () => {
     while (seen !== acts) {
@@ -34,24 +34,27 @@ export function standingBack(): () => Promise<void> {
 }
 
 /** Something to await between steps, which reports and lets the screen draw when it is due to. */
-export function pacer(report: Report): (fraction: number) => Promise<void> {
+export function pacer(onProgress: OnProgress): (fraction: number) => Promise<void> {
   let restedAt = -Infinity;
   return async fraction => {
     if (Math.abs(Date.now() - restedAt) < BUSY_MS) return;
-    report(fraction);
+    onProgress(fraction);
     await rest(0);
     restedAt = Date.now();
   };
 }
 
 /** With no `report`, nobody is waiting for the work, and it stands back for the seller. */
-export async function paced<Result>(steps: Steps<Result>, report?: Report): Promise<Result> {
-  const pause = pacer(report ?? (() => {}));
-  const standBack = standingBack();
+export async function paced<Result>(
+  steps: Steps<Result>,
+  onProgress?: OnProgress,
+): Promise<Result> {
+  const pause = pacer(onProgress ?? (() => {}));
+  const giveWay = yieldToUser();
   for (;;) {
     const step = steps.next();
     if (step.done) return step.value;
     await pause(step.value);
-    if (!report) await standBack();
+    if (!onProgress) await giveWay();
   }
 }

@@ -1,11 +1,11 @@
 import sumBy from 'lodash-es/sumBy';
 import { counted } from '../../utils/text';
-import { movementOf } from '../costing/movements';
+import { movementOf } from '../costing/bookEntries';
 import { untrackedOf } from '../costing/profit';
 import { settle } from '../costing/settle';
 import { stockOf, type Stock } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
-import { heldVersion } from '../model/lookup';
+import { storedVersion } from '../model/lookup';
 import { isLive, type StoredRecord } from '../model/records';
 
 /** What a change does besides storing its own records, from the ledger before and after it. */
@@ -72,7 +72,7 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
     },
     profitCents: sumBy(
       recosted,
-      stored => profitOf(stored) - profitOf(heldVersion(ledger, stored)),
+      stored => profitOf(stored) - profitOf(storedVersion(ledger, stored)),
     ),
     untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
     voidedRefunds: voided.length,

@@ -32,14 +32,14 @@ export function itemsOfDeal(ledger: Ledger, deal: Pick<Deal, 'id'>): InventoryIt
 
 /** What each row would cost once it had joined the cards that the deal already has. */
 export function spreadRows(ledger: Ledger, deal: Deal, rows: readonly IncomingRow[]): Spread {
-  const held = claimsOn(ledger, deal.id);
+  const existing = claimsOn(ledger, deal.id);
   const claims = rows.map(({ quantity: units, sellCents, fixedCents }) => ({
     units,
     weight: sellCents * units,
     fixedCents,
   }));
-  const spread = spreadOver(costToPlace(deal), [...held, ...claims]);
-  return { ...spread, costs: spread.costs.slice(held.length) };
+  const spread = spreadOver(costToPlace(deal), [...existing, ...claims]);
+  return { ...spread, costs: spread.costs.slice(existing.length) };
 }
 
 /** The ids that rows with these names get: the same on any phone that stocks the same deal. */

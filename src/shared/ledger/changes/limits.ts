@@ -2,7 +2,7 @@ import { perObject } from '../../utils/memo';
 import { stockOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
 import { lists, type Limited } from '../model/lists';
-import { heldVersion } from '../model/lookup';
+import { storedVersion } from '../model/lookup';
 import { isLive, type InventoryItem, type StoredRecord } from '../model/records';
 
 export type { Limited };
@@ -42,8 +42,8 @@ function slotOf([list, record]: StoredRecord): Limited | undefined {
 export function limitBrokenBy(ledger: Ledger, records: readonly StoredRecord[]) {
   const slots = new Map<Limited, number>();
   for (const stored of records) {
-    const [what, held] = [slotOf(stored), heldVersion(ledger, stored)];
-    if (what && !(held && isLive(held[1]))) slots.set(what, (slots.get(what) ?? 0) + 1);
+    const [what, current] = [slotOf(stored), storedVersion(ledger, stored)];
+    if (what && !(current && isLive(current[1]))) slots.set(what, (slots.get(what) ?? 0) + 1);
   }
   return [...slots]
     .map(([what, wanted]) => ({ what, wanted }))

@@ -6,7 +6,7 @@ import { claimsOn, spreadOver } from '../costing/spread';
 import { withRecords, type Ledger } from '../model/ledger';
 import type { InventoryItem, Line, StockChange, StoredRecord } from '../model/records';
 import { momentAfter, stamp, type Moment } from '../model/stamps';
-import { eventsOn } from '../model/trails';
+import { eventsOn } from '../model/itemEvents';
 
 export type StockChangeInput = { id: string } & (
   | { kind: 'bought' | 'lost' | 'recount'; units: number }
@@ -32,7 +32,7 @@ export function changeStock(
   moment: Moment,
 ): StoredRecord[] {
   const dayKey = dayKeyAt(moment.now);
-  const events = eventsOn(ledger.trails.get(item.id));
+  const events = eventsOn(ledger.itemEvents.get(item.id));
   const overruledBy = input.kind === 'price' ? 'price' : 'recount';
   const later = events.find(event => event.kind === overruledBy && event.dayKey > dayKey);
   if (later) {
@@ -41,8 +41,8 @@ export function changeStock(
     );
   }
   const today = events.filter(event => event.dayKey === dayKey);
-  const held = ledger.days.get(dayKey)?.stockChanges.get(input.id);
-  const stamps = stamp(input.id, held, momentAfter(moment, today));
+  const current = ledger.days.get(dayKey)?.stockChanges.get(input.id);
+  const stamps = stamp(input.id, current, momentAfter(moment, today));
   const change: StockChange = { ...stamps, dayKey, itemId: item.id, ...input };
   if (change.kind === 'price') refuseOverDeal(ledger, item, change);
   if (change.kind === 'recount' && events.some(event => event.dayKey > dayKey)) {

@@ -46,7 +46,7 @@ export interface TransactionInput extends TransactionRef {
   addedLater?: boolean;
 }
 
-function heldLine(ledger: Ledger, ref: TransactionRef, itemId: string): Line | undefined {
+function storedLine(ledger: Ledger, ref: TransactionRef, itemId: string): Line | undefined {
   const record = findTransaction(ledger, ref);
   if (!record || !isLive(record)) return undefined;
   return linesOf(ledger, record).find(line => line.itemId === itemId);
@@ -55,29 +55,30 @@ function heldLine(ledger: Ledger, ref: TransactionRef, itemId: string): Line | u
 /** The most units of an item that this record may link: those left, and those it already holds. */
 export function linkableUnits(ledger: Ledger, ref: TransactionRef, itemId: string): number {
   const item = ledger.items.get(itemId);
-  const held = heldLine(ledger, ref, itemId)?.units ?? 0;
-  if (!item || cameFrom(ledger, itemId, ref.id)) return held;
-  return held + stockOf(ledger, item).left;
+  const current = storedLine(ledger, ref, itemId)?.units ?? 0;
+  if (!item || cameFrom(ledger, itemId, ref.id)) return current;
+  return current + stockOf(ledger, item).left;
 }
 
 /** A line is saved at its card's own buy price, and the costing works out the rest. */
 function lineFor(ledger: Ledger, ref: TransactionRef, { itemId, units }: Link): Line {
-  const held = heldLine(ledger, ref, itemId);
-  if (held?.units === units) return held;
-  if (held && units < held.units) {
-    const costCents = share(savedCostOf(held), units, held.units);
-    return { ...held, units, costCents, savedCents: undefined };
+  const current = storedLine(ledger, ref, itemId);
+  if (current?.units === units) return current;
+  if (current && units < current.units) {
+    const costCents = share(savedCostOf(current), units, current.units);
+    return { ...current, units, costCents, savedCents: undefined };
   }
   const item = ledger.items.get(itemId);
   const most = linkableUnits(ledger, ref, itemId);
   if (!item || units > most) {
-    const name = item?.name ?? held?.name ?? 'that card';
+    const name = item?.name ?? current?.name ?? 'that card';
     throw new Refusal(
       most > 0 ? `Only ${most} of ${name} left in stock` : `No ${name} left in stock`,
     );
   }
-  const costCents = (held ? savedCostOf(held) : 0) + item.buyCents * (units - (held?.units ?? 0));
-  return { itemId, name: held?.name ?? item.name, units, costCents };
+  const costCents =
+    (current ? savedCostOf(current) : 0) + item.buyCents * (units - (current?.units ?? 0));
+  return { itemId, name: current?.name ?? item.name, units, costCents };
 }
 
 /** One link per item, so that each is checked against the stock once. */
@@ -141,8 +142,8 @@ export function buildTransaction(
   moment: Moment,
 ): Transaction {
   const record = typedRecord(ledger, input, moment);
-  const [lines, held] = [record.lines ?? [], findTransaction(ledger, record)?.lines ?? []];
-  if (lines.length === held.length && lines.every(line => held.includes(line))) return record;
+  const [lines, current] = [record.lines ?? [], findTransaction(ledger, record)?.lines ?? []];
+  if (lines.length === current.length && lines.every(line => current.includes(line))) return record;
   return (
     costedAsLatest(ledger, record) ??
     findTransaction(settle(ledger, [asStored(record)]).ledger, record) ??

@@ -1,7 +1,7 @@
 import type { Ledger } from '../model/ledger';
 import type { Deal, InventoryItem, StockEvent } from '../model/records';
-import type { Trail } from '../model/trails';
-import { countMove, movesOf, placeOf, type Count } from './moves';
+import type { ItemEvents } from '../model/itemEvents';
+import { countMove, stockMovesOf, placeOf, type Count } from './stockMoves';
 import { costMoves, costTake, type Cost, type Pool } from './pool';
 
 /** Where an item's events have left it. */
@@ -31,11 +31,11 @@ function isMistaken(ledger: Ledger, item: InventoryItem): boolean {
   return !dealDeletedAt || dealDeletedAt > item.deletedAt;
 }
 
-const remembered = new WeakMap<Trail | InventoryItem, Holding>();
+const remembered = new WeakMap<ItemEvents | InventoryItem, Holding>();
 
 /** Works an item out from its first event to its last, with the cost of each by its id. */
 export function replay(ledger: Ledger, item: InventoryItem) {
-  const { moves, count } = movesOf(ledger, item);
+  const { moves, count } = stockMovesOf(ledger, item);
   const mistaken = isMistaken(ledger, item);
   const trueUnits = mistaken ? Math.min(count.acquired, count.mostOut) : count.acquired;
   const lotUnits = Math.max(0, trueUnits - count.circular);
@@ -57,7 +57,7 @@ export function replay(ledger: Ledger, item: InventoryItem) {
     const place = placeOf(move.event);
     if (place > holding.lastPlace) holding.lastPlace = place;
   }
-  remembered.set(ledger.trails.get(item.id) ?? item, holding);
+  remembered.set(ledger.itemEvents.get(item.id) ?? item, holding);
   return { holding, moves, costs };
 }
 
@@ -79,17 +79,17 @@ export function afterLatest(
 
 /** An item as its events leave it. After a sale, this goes on from where it was before. */
 export function holdingOf(ledger: Ledger, item: InventoryItem): Holding {
-  const trail = ledger.trails.get(item.id);
-  function recall(key: Trail | null | undefined) {
+  const history = ledger.itemEvents.get(item.id);
+  function recall(key: ItemEvents | null | undefined) {
     const holding = remembered.get(key ?? item);
     const current = holding?.item === item && holding.mistaken === isMistaken(ledger, item);
     return current ? holding : undefined;
   }
-  const known = recall(trail);
+  const known = recall(history);
   if (known) return known;
-  const before = trail && recall(trail.earlier);
-  const next = before && afterLatest(ledger, before, trail.event);
-  if (!trail || !next) return replay(ledger, item).holding;
-  remembered.set(trail, next.holding);
+  const before = history && recall(history.earlier);
+  const next = before && afterLatest(ledger, before, history.event);
+  if (!history || !next) return replay(ledger, item).holding;
+  remembered.set(history, next.holding);
   return next.holding;
 }

@@ -6,7 +6,7 @@ import { exportOf, importInto, recordsOf, send } from '../../../../test/exports'
 import { Shop } from '../../../../test/shop';
 import { everyMove, Trader } from '../../../../test/trading';
 import { emptyLedger, withRecords } from '../model/ledger';
-import { eventsOn } from '../model/trails';
+import { eventsOn } from '../model/itemEvents';
 import { rankCards } from '../reports/ranking';
 import { recost } from './recost';
 import { everyScope } from './settle';
@@ -125,9 +125,11 @@ function answers(ledger, records) {
     items: versions(ledger.items.values()),
     deals: versions(ledger.deals.values()),
     byId: records.map(([, { id }]) =>
-      [eventsOn(ledger.trails.get(id)), ledger.dealItems.get(id), ledger.orderRefunds.get(id)].map(
-        versions,
-      ),
+      [
+        eventsOn(ledger.itemEvents.get(id)),
+        ledger.dealItems.get(id),
+        ledger.orderRefunds.get(id),
+      ].map(versions),
     ),
   });
 }

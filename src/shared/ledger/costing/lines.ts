@@ -2,7 +2,7 @@ import sumBy from 'lodash-es/sumBy';
 import { allocate } from '../../utils/money';
 import type { Ledger } from '../model/ledger';
 import type { Line, Transaction } from '../model/records';
-import { itemIdsOf } from '../model/trails';
+import { itemIdsOf } from '../model/itemEvents';
 
 /** What a record took from stock. An imported order with no lines takes its items whole. */
 export function linesOf(ledger: Ledger, record: Transaction): Line[] {

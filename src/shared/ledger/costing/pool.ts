@@ -2,7 +2,7 @@ import clamp from 'lodash-es/clamp';
 import { share } from '../../utils/money';
 import type { InventoryItem } from '../model/records';
 import { savedCostOf } from './lines';
-import type { Move } from './moves';
+import type { StockMove } from './stockMoves';
 
 /** The units of an item that are in stock, and what they cost together. */
 export interface Pool {
@@ -19,18 +19,18 @@ export interface Cost {
   unknown: boolean;
 }
 
-type Take = Extract<Move, { does: 'take' }>;
+type Take = Extract<StockMove, { does: 'take' }>;
 
 const part = (cents: number, units: number, of: number) =>
   units === of ? cents : units === 0 ? 0 : share(cents, units, of);
 
 /** Units take their share of what is left, so the last takes the remainder. */
 function takeOut(pool: Pool, units: number): number {
-  const held = clamp(pool.units, 0, units);
-  const cents = held > 0 ? part(pool.cents, held, pool.units) : 0;
+  const available = clamp(pool.units, 0, units);
+  const cents = available > 0 ? part(pool.cents, available, pool.units) : 0;
   pool.units -= units;
   pool.cents -= cents;
-  return cents + (units - held) * pool.price;
+  return cents + (units - available) * pool.price;
 }
 
 /** Units that only make up for an oversell never reach the shelf, and nor does their cost. */
@@ -99,9 +99,9 @@ function reprice(pool: Pool, price: number): void {
  * Runs an item's moves over its pool, and gives the cost of each by its event's id. A deal's lot
  * starts with its true quantity and its share, so only a card added by hand grows or is repriced.
  */
-export function costMoves(pool: Pool, item: InventoryItem, moves: readonly Move[]) {
+export function costMoves(pool: Pool, item: InventoryItem, moves: readonly StockMove[]) {
   const byHand = item.dealId === undefined;
-  const corrects = (move: Move) => move.does === 'reprice' && move.event.correctsPast;
+  const corrects = (move: StockMove) => move.does === 'reprice' && move.event.correctsPast;
   const correctedUpTo = byHand ? moves.findLastIndex(corrects) : -1;
   const correction = moves[correctedUpTo];
   if (correction?.does === 'reprice') reprice(pool, correction.event.buyCents);

@@ -28,18 +28,18 @@ function updated<T extends object>(record: T, caches: Partial<T>): T {
 }
 
 function mapLines<T extends StockEvent>(event: T, update: (line: Line) => Line): T {
-  const held: StockEvent = event;
-  if (!('lines' in held) || !held.lines) return event;
-  const lines = held.lines.map(update);
-  if (lines.every((line, at) => line === held.lines?.[at])) return event;
-  return (held.kind === 'refund' ? { ...held, lines } : withLines(held, lines)) as T;
+  const existing: StockEvent = event;
+  if (!('lines' in existing) || !existing.lines) return event;
+  const lines = existing.lines.map(update);
+  if (lines.every((line, at) => line === existing.lines?.[at])) return event;
+  return (existing.kind === 'refund' ? { ...existing, lines } : withLines(existing, lines)) as T;
 }
 
 /** An event with the cost of its units of one item. */
 export function withCost<T extends StockEvent>(event: T, item: InventoryItem, cost: Cost): T {
   const caches = { costCents: cost.cents, costUnknown: cost.unknown || undefined };
-  const held: StockEvent = event;
-  if (held.kind === 'lost') return updated(held, caches) as T;
+  const existing: StockEvent = event;
+  if (existing.kind === 'lost') return updated(existing, caches) as T;
   const keepsSaved = item.dealId === undefined && event.kind !== 'refund';
   return mapLines(event, line => {
     if (line.itemId !== item.id) return line;
@@ -123,7 +123,7 @@ export function recost(start: Ledger, scope: Scope): Recosted {
     new Set(scope.deals),
     new Set(scope.orders),
   ];
-  const heldDeals = () => [...deals].flatMap(id => ledger.deals.get(id) ?? []);
+  const storedDeals = () => [...deals].flatMap(id => ledger.deals.get(id) ?? []);
 
   function put(records: StoredRecord[]) {
     if (records.length === 0) return;
@@ -131,7 +131,7 @@ export function recost(start: Ledger, scope: Scope): Recosted {
     for (const stored of records) refreshed.set(stored[1].id, stored);
   }
 
-  const cut = heldDeals()
+  const cut = storedDeals()
     .filter(isLive)
     .map(deal =>
       mapLines(deal, line =>
@@ -144,7 +144,7 @@ export function recost(start: Ledger, scope: Scope): Recosted {
   for (const id of items) deals.add(ledger.items.get(id)?.dealId ?? '');
 
   while (items.size + deals.size > 0) {
-    const respread = heldDeals()
+    const respread = storedDeals()
       .flatMap(deal => withShares(ledger, deal))
       .filter(item => item !== ledger.items.get(item.id));
     put(respread.map(item => ['inventory', item]));
@@ -170,8 +170,10 @@ export function recost(start: Ledger, scope: Scope): Recosted {
   }
 
   const refunds = [...orders].flatMap(id => {
-    const held = ledger.orderRefunds.get(id);
-    return held ? withReturnedCosts(ledger, id).filter(refund => !held.includes(refund)) : [];
+    const existing = ledger.orderRefunds.get(id);
+    return existing
+      ? withReturnedCosts(ledger, id).filter(refund => !existing.includes(refund))
+      : [];
   });
   put(refunds.map(asStored));
   return { ledger, refreshed: [...refreshed.values()], reached };

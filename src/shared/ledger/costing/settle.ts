@@ -1,8 +1,8 @@
 import chunk from 'lodash-es/chunk';
 import { withRecords, type Ledger } from '../model/ledger';
-import { findTransaction, heldVersion } from '../model/lookup';
+import { findTransaction, storedVersion } from '../model/lookup';
 import { asStored, isLive, type StoredRecord, type Transaction } from '../model/records';
-import { itemIdsOf } from '../model/trails';
+import { itemIdsOf } from '../model/itemEvents';
 import { dealsBehind } from './ancestry';
 import { afterLatest, holdingOf } from './holding';
 import { recost, withCost, type Scope } from './recost';
@@ -37,7 +37,7 @@ function addScope(
   scope: Record<keyof Scope, string[]>,
 ) {
   for (const stored of records) {
-    const [list, record] = heldVersion(ledger, stored) ?? stored;
+    const [list, record] = storedVersion(ledger, stored) ?? stored;
     if (list === 'inventory') {
       scope.items.push(record.id);
       if (record.dealId !== undefined) scope.deals.push(record.dealId);
@@ -58,7 +58,9 @@ function addScope(
 
 /** A card added by hand to which nothing has happened, as most of a stock list are. */
 const standsAlone = (ledger: Ledger, stored: StoredRecord) =>
-  stored[0] === 'inventory' && stored[1].dealId === undefined && !ledger.trails.get(stored[1].id);
+  stored[0] === 'inventory' &&
+  stored[1].dealId === undefined &&
+  !ledger.itemEvents.get(stored[1].id);
 
 /** The ledger after a change, with every cost that depends on it worked out again. */
 export function settle(before: Ledger, change: readonly StoredRecord[]): Settled {

@@ -2,7 +2,7 @@ import { share } from '../../utils/money';
 import type { Ledger } from '../model/ledger';
 import { isLive, type InventoryItem } from '../model/records';
 import { dealOf, holdingOf } from './holding';
-import { eventsOf } from './moves';
+import { eventsOf } from './stockMoves';
 
 export { linesOf } from './lines';
 
@@ -49,7 +49,7 @@ export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
 
 /** The item with the spec's fields as they follow from its events, for an export. */
 export function asExported(ledger: Ledger, item: InventoryItem): InventoryItem {
-  if (!ledger.trails.get(item.id)) return item;
+  if (!ledger.itemEvents.get(item.id)) return item;
   const { count, pool } = holdingOf(ledger, item);
   const quantity = Math.max(0, count.acquired - count.lost);
   const buyCents = item.dealId === undefined ? pool.price : item.buyCents;

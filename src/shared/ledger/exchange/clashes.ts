@@ -5,7 +5,7 @@ import { stockOf, type Stock } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
 import { findTransaction, saleOf } from '../model/lookup';
 import { isLive, type InventoryItem, type Order } from '../model/records';
-import { eventsOn } from '../model/trails';
+import { eventsOn } from '../model/itemEvents';
 
 /** What two devices' work comes to together, and did not before the import. */
 export interface Clashes {
@@ -17,7 +17,7 @@ export interface Clashes {
 
 function salesOfDeletedDeal(ledger: Ledger, item: InventoryItem | undefined): Order[] {
   if (!item || !dealOf(ledger, item)?.deletedAt) return [];
-  return eventsOn(ledger.trails.get(item.id)).filter(event => event.kind === 'sale');
+  return eventsOn(ledger.itemEvents.get(item.id)).filter(event => event.kind === 'sale');
 }
 
 export function* clashesBetween(
@@ -28,7 +28,7 @@ export function* clashesBetween(
   const oversold: Stock[] = [];
   const fromDeletedDeals = new Set<Order>();
   yield* inSlices(after.items.values(), span, items => {
-    for (const item of items.filter(({ id }) => after.trails.get(id))) {
+    for (const item of items.filter(({ id }) => after.itemEvents.get(id))) {
       const old = before.items.get(item.id);
       const stock = stockOf(after, item);
       const known = stock.oversold > 0 && old ? stockOf(before, old).oversold : 0;

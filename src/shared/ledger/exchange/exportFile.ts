@@ -4,31 +4,31 @@ import { Refusal } from '../../utils/refusal';
 import { inSlices, type Steps } from '../../utils/steps';
 import {
   anyList,
-  extra,
+  optional,
   flag,
   instant,
   oneOf,
-  or,
+  withDefault,
   shape,
   text,
   textThat,
-  whole,
+  integer,
   type Field,
 } from '../model/fields';
 import { NEWEST_FORMAT, upgraded } from '../model/formats';
 import type { Ledger } from '../model/ledger';
 import { listNames, lists, type ListName } from '../model/lists';
-import { heldVersion } from '../model/lookup';
+import { storedVersion } from '../model/lookup';
 import type { StoredRecord } from '../model/records';
 import { supersedes } from './versions';
 
 const headFields = {
   exportedAt: instant,
   deviceId: text,
-  currency: extra(textThat(code => /^[A-Z]{3}$/.test(code), 'a currency code such as USD')),
-  currencyDigits: extra(whole(0, 4)),
+  currency: optional(textThat(code => /^[A-Z]{3}$/.test(code), 'a currency code such as USD')),
+  currencyDigits: optional(integer(0, 4)),
   /** Made while some of the device's records could not be read. */
-  partial: extra(flag),
+  partial: optional(flag),
 };
 
 /** What an export says of itself. Other writers may give only the first two fields. */
@@ -36,7 +36,10 @@ export type ExportHead = v.InferOutput<ReturnType<typeof shape<typeof headFields
 
 /** The spec's five lists must be there. */
 const listFields = Object.fromEntries(
-  listNames.map(list => [list, lists[list].format === 1 ? anyList : or(anyList, undefined)]),
+  listNames.map(list => [
+    list,
+    lists[list].format === 1 ? anyList : withDefault(anyList, undefined),
+  ]),
 ) as Record<ListName, Field<unknown[] | undefined>>;
 
 const fileSchema = shape({ format: oneOf([1, NEWEST_FORMAT]), ...headFields, ...listFields });
@@ -73,23 +76,25 @@ function refuseNewerFormat(format: unknown): void {
  * or has a newer version of, that is the ledger's own: it merges the same and takes no memory. After
  * a value that is no record nothing is kept, since the file will be refused or the list ignored.
  */
-export function sieveFor(ledger: Ledger, name: string): (value: unknown) => unknown {
+export function importFilter(ledger: Ledger, name: string): (value: unknown) => unknown {
   const list = listNames.find(each => each === name);
   const schema: Field<unknown> | undefined = list && lists[list].schema;
   let spoiled = false;
   return value => {
     if (spoiled) return undefined;
-    const result = schema?.holds(value)
+    const result = schema?.isValid(value)
       ? { success: true, output: value }
       : schema && v.safeParse(schema, value, { abortEarly: true });
     spoiled = !result?.success;
     if (!result?.success) return value;
     const incoming = upgraded([list, result.output] as StoredRecord);
-    const held = heldVersion(ledger, incoming);
+    const current = storedVersion(ledger, incoming);
     // Sales and deals share a home, and one id in both lists is for the merge to refuse.
     const sameKind =
-      !held || !('kind' in held[1]) || (held[1].kind === 'sale') === (list === 'orders');
-    return held && sameKind && !supersedes(ledger, incoming, held) ? held[1] : result.output;
+      !current || !('kind' in current[1]) || (current[1].kind === 'sale') === (list === 'orders');
+    return current && sameKind && !supersedes(ledger, incoming, current)
+      ? current[1]
+      : result.output;
   };
 }
 
@@ -105,7 +110,7 @@ export function* checkExport(file: Record<string, unknown>): Steps<CheckedExport
     const end = entries.length + values.length;
     yield* inSlices(values, [entries.length / total, end / total], (slice, start) =>
       slice.forEach((value, at) => {
-        const record = schema.holds(value)
+        const record = schema.isValid(value)
           ? value
           : checked<unknown>(schema, value, `${label} ${start + at + 1}`);
         entries.push(upgraded([list, record] as StoredRecord));

@@ -2,7 +2,7 @@ import type { Currency } from '../../utils/money';
 import { currencyOf } from '../../utils/moneyText';
 import { Refusal } from '../../utils/refusal';
 import type { Ledger } from '../model/ledger';
-import { holdsRecords } from '../reports/holdsRecords';
+import { hasRecords } from '../reports/hasRecords';
 import type { ExportHead } from './exportFile';
 
 interface Books {
@@ -18,7 +18,7 @@ export function currencyToAdopt(books: Books, head: ExportHead): Currency | unde
   const code = head.currency ?? own.code;
   const digits = head.currencyDigits ?? (code === own.code ? own : currencyOf(code)).digits;
   if (code === own.code && digits === own.digits) return undefined;
-  const empty = books.unreadable.length === 0 && !holdsRecords(books.ledger);
+  const empty = books.unreadable.length === 0 && !hasRecords(books.ledger);
   if (empty) return { code, digits };
   const [theirs, ours] = [{ code, digits }, own].map(currency =>
     code === own.code ? `${code} with ${currency.digits} decimals` : currency.code,

@@ -4,7 +4,7 @@ import { inSlices, type Steps } from '../../utils/steps';
 import { cashFlowOf } from '../costing/profit';
 import { withRecords, type Ledger } from '../model/ledger';
 import { isDated, lists } from '../model/lists';
-import { allRecords, heldVersion } from '../model/lookup';
+import { allRecords, storedVersion } from '../model/lookup';
 import { isLive, type InventoryItem, type StoredRecord } from '../model/records';
 import { clashesBetween, type Clashes } from './clashes';
 import { InvalidExport } from './exportFile';
@@ -87,9 +87,9 @@ function refuseSharedId(stored: StoredRecord, other: StoredRecord | undefined): 
 }
 
 /** A record stays on the day where this device has it. */
-function onDayOf(held: StoredRecord | undefined, stored: StoredRecord): StoredRecord {
-  if (!held || !isDated(held) || !isDated(stored)) return stored;
-  const { dayKey } = held[1];
+function onDayOf(existing: StoredRecord | undefined, stored: StoredRecord): StoredRecord {
+  if (!existing || !isDated(existing) || !isDated(stored)) return stored;
+  const { dayKey } = existing[1];
   return dayKey === stored[1].dayKey
     ? stored
     : ([stored[0], { ...stored[1], dayKey }] as StoredRecord);
@@ -111,10 +111,10 @@ export function* planMerge(
   incoming: readonly StoredRecord[],
   now: number,
 ): Steps<MergePlan> {
-  const held = new Map<string, StoredRecord>();
+  const existing = new Map<string, StoredRecord>();
   let magnitude = 0;
   yield* inSlices(allRecords(ledger), [0, 0.2], slice => {
-    for (const stored of slice) held.set(stored[1].id, stored);
+    for (const stored of slice) existing.set(stored[1].id, stored);
     magnitude += sumBy(slice, magnitudeOf);
   });
 
@@ -122,14 +122,14 @@ export function* planMerge(
   yield* inSlices(incoming, [0.2, 0.4], slice => {
     for (const stored of slice) {
       const twin = newest.get(stored[1].id);
-      refuseSharedId(stored, twin ?? held.get(stored[1].id));
+      refuseSharedId(stored, twin ?? existing.get(stored[1].id));
       if (!twin || supersedes(ledger, stored, twin)) newest.set(stored[1].id, stored);
     }
   });
 
   /** Stock is worked out from the sale that an item names, so a mark is kept only without it. */
   function saleIsHere({ soldOrderId }: InventoryItem): boolean {
-    const list = soldOrderId && (held.get(soldOrderId) ?? newest.get(soldOrderId))?.[0];
+    const list = soldOrderId && (existing.get(soldOrderId) ?? newest.get(soldOrderId))?.[0];
     return list === 'orders' || list === 'deals';
   }
 
@@ -141,7 +141,7 @@ export function* planMerge(
   yield* inSlices([...newest.values()], [0.4, 0.6], slice => {
     for (const stored of slice) {
       const [list, record] = stored;
-      const was = held.get(record.id);
+      const was = existing.get(record.id);
       if (was && !supersedes(ledger, stored, was)) continue;
       magnitude += magnitudeOf(stored) - (was ? magnitudeOf(was) : 0);
       const strayId =
@@ -181,7 +181,7 @@ export function* planMerge(
 export function stillDue(ledger: Ledger, planned: readonly StoredRecord[]) {
   let added = 0;
   const records = planned.filter(stored => {
-    const mine = heldVersion(ledger, stored);
+    const mine = storedVersion(ledger, stored);
     if (!mine) added += 1;
     return !mine || supersedes(ledger, stored, mine);
   });

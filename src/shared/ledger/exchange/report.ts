@@ -2,7 +2,7 @@ import sumBy from 'lodash-es/sumBy';
 import type { CsvCell } from '../../utils/csv';
 import { clockAt } from '../../utils/days';
 import { compareText } from '../../utils/text';
-import { movementOf, noFigures, type Figures, type Movement } from '../costing/movements';
+import { movementOf, noFigures, type Figures, type Movement } from '../costing/bookEntries';
 import { certaintyLabels, certaintyOf, untrackedOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
 import { recordsOn, saleOf } from '../model/lookup';

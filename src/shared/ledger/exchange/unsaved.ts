@@ -53,7 +53,7 @@ export function* unsavedRecords(ledger: Ledger, coverage: Coverage, now: string)
     yield done / days.length;
     for (const [list, record] of recordsOn(day)) if (list !== 'photos') visit(record);
   }
-  for (const list of undatedLists) ledger[lists[list].home].values().forEach(visit);
+  for (const list of undatedLists) ledger[lists[list].table].values().forEach(visit);
   return unsaved;
 }
 

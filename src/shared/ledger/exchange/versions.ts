@@ -48,12 +48,12 @@ function typedFacts(ledger: Ledger, [list, record]: StoredRecord): object {
 }
 
 /** Whether a version replaces the held one. Of two with one stamp, every device picks the same. */
-export function supersedes(ledger: Ledger, incoming: StoredRecord, held: StoredRecord): boolean {
-  const [theirs, ours] = [incoming[1], held[1]];
+export function supersedes(ledger: Ledger, incoming: StoredRecord, current: StoredRecord): boolean {
+  const [theirs, ours] = [incoming[1], current[1]];
   // Times are stored in UTC, so they compare as text.
   if (theirs.updatedAt !== ours.updatedAt) return theirs.updatedAt > ours.updatedAt;
   if (sameJson(theirs, ours)) return false;
-  const [a = '', b = ''] = [incoming, held].map(stored =>
+  const [a = '', b = ''] = [incoming, current].map(stored =>
     JSON.stringify(typedFacts(ledger, stored), inOrder),
   );
   return a > b;

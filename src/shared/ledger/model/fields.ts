@@ -5,7 +5,7 @@ import { isDayKey } from '../../utils/days';
 // What a field of a record may hold. A message finishes the sentence "It must be …".
 
 /** A schema that tidies what other programs write, with a quick test for what is tidy already. */
-export type Field<T> = v.GenericSchema<unknown, T> & { holds(value: unknown): boolean };
+export type Field<T> = v.GenericSchema<unknown, T> & { isValid(value: unknown): boolean };
 
 type Fields = Record<string, Field<unknown>>;
 type Optional<F extends Fields> = {
@@ -21,21 +21,21 @@ type Shape<F extends Fields> = Flat<
 const MAX_TEXT = 20_000;
 const MAX_ID = 200;
 
-const field = <T>(schema: v.GenericSchema, holds: (value: unknown) => boolean) =>
-  Object.assign(schema, { holds }) as Field<T>;
+const field = <T>(schema: v.GenericSchema, isValid: (value: unknown) => boolean) =>
+  Object.assign(schema, { isValid }) as Field<T>;
 
-const valueThat = <T>(holds: (value: unknown) => boolean, expected: string) =>
-  field<T>(v.custom(holds, expected), holds);
+const valueThat = <T>(isValid: (value: unknown) => boolean, expected: string) =>
+  field<T>(v.custom(isValid, expected), isValid);
 
 export const textThat = (passes: (text: string) => boolean, expected: string) =>
   valueThat<string>(value => typeof value === 'string' && passes(value), expected);
 
-export const whole = (least: number, most = Number.MAX_SAFE_INTEGER) =>
+export const integer = (least: number, most = Number.MAX_SAFE_INTEGER) =>
   valueThat<number>(
     value => Number.isInteger(value) && (value as number) >= least && (value as number) <= most,
     most === Number.MAX_SAFE_INTEGER
-      ? `a whole number, ${least} or more`
-      : `a whole number from ${least} to ${most}`,
+      ? `a integer number, ${least} withDefault more`
+      : `a integer number from ${least} to ${most}`,
   );
 
 export const oneOf = <const T extends string | number>(options: readonly T[]) =>
@@ -47,12 +47,15 @@ export const oneOf = <const T extends string | number>(options: readonly T[]) =>
 export const anyList = valueThat<unknown[]>(Array.isArray, 'a list');
 
 export const listOf = <T>(member: Field<T>) =>
-  field<T[]>(v.array(member, 'a list'), value => Array.isArray(value) && value.every(member.holds));
+  field<T[]>(
+    v.array(member, 'a list'),
+    value => Array.isArray(value) && value.every(member.isValid),
+  );
 
 /** Fields that this version does not know are kept. */
 export function shape<F extends Fields>(fields: F): Field<Shape<F>> {
   const names = Object.keys(fields);
-  const tests = Object.values(fields).map(member => member.holds);
+  const tests = Object.values(fields).map(member => member.isValid);
   return field(v.looseObject(fields, 'an object'), value => {
     if (typeof value !== 'object' || value === null) return false;
     for (let at = 0; at < names.length; at += 1) {
@@ -66,10 +69,10 @@ export function shape<F extends Fields>(fields: F): Field<Shape<F>> {
 export function byKind<Shapes extends Record<string, Field<unknown>>>(shapes: Shapes) {
   const head = shape({ kind: oneOf(Object.keys(shapes)) });
   const shapeOf = (value: unknown) =>
-    head.holds(value) ? shapes[(value as { kind: string }).kind] : undefined;
+    head.isValid(value) ? shapes[(value as { kind: string }).kind] : undefined;
   return field<v.InferOutput<Shapes[keyof Shapes]>>(
     v.lazy(value => shapeOf(value) ?? head),
-    value => shapeOf(value)?.holds(value) === true,
+    value => shapeOf(value)?.isValid(value) === true,
   );
 }
 
@@ -86,11 +89,11 @@ export function withRule<T extends object>(
     const path = { type: 'object', origin: 'value', input, key: name, value: input[name] } as const;
     addIssue({ message: expected, path: [path] });
   });
-  return field<T>(v.pipe(record, rule), value => record.holds(value) && passes(value as T));
+  return field<T>(v.pipe(record, rule), value => record.isValid(value) && passes(value as T));
 }
 
 /** Absent and null both give the fallback. */
-export const or = <T, const F>(schema: Field<T>, fallback: F) =>
+export const withDefault = <T, const F>(schema: Field<T>, fallback: F) =>
   field<T | F>(
     v.optional(
       v.pipe(
@@ -99,10 +102,10 @@ export const or = <T, const F>(schema: Field<T>, fallback: F) =>
       ),
       fallback === undefined ? undefined : null,
     ),
-    value => value === fallback || schema.holds(value),
+    value => value === fallback || schema.isValid(value),
   );
 
-export const extra = <T>(schema: Field<T>) => or(schema, undefined);
+export const optional = <T>(schema: Field<T>) => withDefault(schema, undefined);
 
 const isDay = memoize(isDayKey);
 const OWN_INSTANT = /^[\d-]{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
@@ -121,8 +124,8 @@ function inUtc(text: string): string {
 
 const tidied = (tidy: (text: string) => string, then: Field<string>, expected: string) =>
   field<string>(
-    v.pipe(v.string(expected), v.transform(tidy), v.custom<string>(then.holds, expected)),
-    then.holds,
+    v.pipe(v.string(expected), v.transform(tidy), v.custom<string>(then.isValid, expected)),
+    then.isValid,
   );
 
 const AN_INSTANT = 'a date and time with its zone, such as 2027-01-06T14:30:00Z';

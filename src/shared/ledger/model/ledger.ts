@@ -6,8 +6,8 @@ import {
   lists,
   type DatedList,
   type DatedRecord,
-  type HeldIn,
-  type HomeOf,
+  type StoredIn,
+  type TableOf,
   type UndatedList,
 } from './lists';
 import {
@@ -20,14 +20,14 @@ import {
   type Stamped,
   type StoredRecord,
 } from './records';
-import { TrailsEdit, type Trail } from './trails';
+import { ItemEventsEdit, type ItemEvents } from './itemEvents';
 
 /** One day's records by id, deleted ones included. */
 export type Day = { dayKey: DayKey } & {
-  [Home in HomeOf<DatedList>]: ReadonlyMap<string, HeldIn<Home>>;
+  [Name in TableOf<DatedList>]: ReadonlyMap<string, StoredIn<Name>>;
 };
 
-type Undated = { [Home in HomeOf<UndatedList>]: Table<HeldIn<Home>> };
+type Undated = { [Name in TableOf<UndatedList>]: Table<StoredIn<Name>> };
 
 /** Every record, with the indexes that keep a change independent of how many there are. */
 export interface Ledger extends Undated {
@@ -36,7 +36,7 @@ export interface Ledger extends Undated {
   dayKeys: readonly DayKey[];
   deals: Table<Deal>;
   /** By item id: the live records that move its units or its cost. */
-  trails: Table<Trail | null>;
+  itemEvents: Table<ItemEvents | null>;
   /** By deal id: the items added from it, deleted ones included. */
   dealItems: Table<InventoryItem[]>;
   /** By order id: its live refunds. */
@@ -52,14 +52,14 @@ export const emptyLedger: Ledger = {
   items: new Table(),
   shows: new Table(),
   deals: new Table(),
-  trails: new Table(),
+  itemEvents: new Table(),
   dealItems: new Table(),
   orderRefunds: new Table(),
   ownerPhotos: new Table(),
   liveCounts: { sale: 0, buyin: 0, tradein: 0 },
 };
 
-const emptyDay = Object.fromEntries(datedLists.map(list => [lists[list].home, new Map()]));
+const emptyDay = Object.fromEntries(datedLists.map(list => [lists[list].table, new Map()]));
 
 const copyList = <T>(list: T[] | undefined) => (list ? list.slice() : []);
 
@@ -82,7 +82,7 @@ export function withRecords(ledger: Ledger, records: readonly StoredRecord[]): L
   const days = ledger.days.edit();
   const undated = { items: ledger.items.edit(), shows: ledger.shows.edit() };
   const deals = ledger.deals.edit();
-  const trails = new TrailsEdit(ledger.trails);
+  const itemEvents = new ItemEventsEdit(ledger.itemEvents);
   const dealItems = ledger.dealItems.edit();
   const orderRefunds = ledger.orderRefunds.edit();
   const ownerPhotos = ledger.ownerPhotos.edit();
@@ -91,34 +91,34 @@ export function withRecords(ledger: Ledger, records: readonly StoredRecord[]): L
   const copies = new Set<unknown>();
   let day: Day | undefined;
 
-  function homeOnDay([list, { dayKey }]: DatedRecord): Map<string, Stamped> {
+  function tableOnDay([list, { dayKey }]: DatedRecord): Map<string, Stamped> {
     if (day?.dayKey !== dayKey) {
-      day = days.own(dayKey, held => {
-        if (!held) newDays.push(dayKey);
-        return { ...(held ?? emptyDay), dayKey } as Day;
+      day = days.own(dayKey, current => {
+        if (!current) newDays.push(dayKey);
+        return { ...(current ?? emptyDay), dayKey } as Day;
       });
     }
-    const { home } = lists[list];
-    if (!copies.has(day[home])) {
-      Object.assign(day, { [home]: new Map<string, Stamped>(day[home]) });
-      copies.add(day[home]);
+    const { table } = lists[list];
+    if (!copies.has(day[table])) {
+      Object.assign(day, { [table]: new Map<string, Stamped>(day[table]) });
+      copies.add(day[table]);
     }
-    return day[home] as Map<string, HeldIn<typeof home>>;
+    return day[table] as Map<string, StoredIn<typeof table>>;
   }
 
-  function index([list, record]: StoredRecord, held: Stamped | undefined) {
-    const versions = <T>(now: T): [T | undefined, T] => [held as T | undefined, now];
+  function index([list, record]: StoredRecord, current: Stamped | undefined) {
+    const versions = <T>(now: T): [T | undefined, T] => [current as T | undefined, now];
     if (list === 'orders' || list === 'deals') {
       const [old] = versions(record);
       if (old && isLive(old)) liveCounts[old.kind] -= 1;
       if (isLive(record)) liveCounts[record.kind] += 1;
       if (list === 'deals') deals.set(record.id, record);
-      trails.replace(old, record);
+      itemEvents.replace(old, record);
     } else if (list === 'refunds') {
       regroup(orderRefunds, versions(record), refund => isLive(refund) && refund.orderId);
-      trails.replace(...versions(record));
+      itemEvents.replace(...versions(record));
     } else if (list === 'stockChanges') {
-      trails.replace(...versions(record));
+      itemEvents.replace(...versions(record));
     } else if (list === 'inventory') {
       regroup(dealItems, versions(record), item => item.dealId);
     } else if (list === 'photos') {
@@ -128,14 +128,14 @@ export function withRecords(ledger: Ledger, records: readonly StoredRecord[]): L
 
   for (const stored of records) {
     const record = stored[1];
-    const home: Pick<TableEdit<Stamped>, 'get' | 'set'> = isDated(stored)
-      ? homeOnDay(stored)
-      : undated[lists[stored[0]].home];
-    const held = home.get(record.id);
+    const table: Pick<TableEdit<Stamped>, 'get' | 'set'> = isDated(stored)
+      ? tableOnDay(stored)
+      : undated[lists[stored[0]].table];
+    const current = table.get(record.id);
     // Times are stored in UTC, so they compare as text.
-    if (held && (held === record || held.updatedAt > record.updatedAt)) continue;
-    home.set(record.id, record);
-    index(stored, held);
+    if (current && (current === record || current.updatedAt > record.updatedAt)) continue;
+    table.set(record.id, record);
+    index(stored, current);
   }
 
   return {
@@ -144,7 +144,7 @@ export function withRecords(ledger: Ledger, records: readonly StoredRecord[]): L
     items: undated.items.done(),
     shows: undated.shows.done(),
     deals: deals.done(),
-    trails: trails.done(),
+    itemEvents: itemEvents.done(),
     dealItems: dealItems.done(),
     orderRefunds: orderRefunds.done(),
     ownerPhotos: ownerPhotos.done(),

@@ -12,7 +12,7 @@ interface Described {
   /** The first format that has it. */
   format: 1 | 2;
   /** Where the ledger in memory holds it: on its day, or in a table of its own. */
-  home: string;
+  table: string;
   /** Absent for a list whose records go in the file of their day. */
   file?: string;
   /** How many the free plan holds, of each kind. */
@@ -25,35 +25,35 @@ export const lists = {
     schema: schemas.order,
     label: 'Order',
     format: 1,
-    home: 'transactions',
+    table: 'transactions',
     free: { sale: 3 },
   },
   deals: {
     schema: schemas.deal,
     label: 'Deal',
     format: 1,
-    home: 'transactions',
+    table: 'transactions',
     free: { buyin: 3, tradein: 3 },
   },
   inventory: {
     schema: schemas.item,
     label: 'Inventory item',
     format: 1,
-    home: 'items',
+    table: 'items',
     file: 'inventory.jsonl',
     free: { item: 5 },
   },
-  photos: { schema: schemas.photo, label: 'Photo', format: 1, home: 'photos' },
-  dailyCosts: { schema: schemas.dailyCost, label: 'Daily cost', format: 1, home: 'costs' },
+  photos: { schema: schemas.photo, label: 'Photo', format: 1, table: 'photos' },
+  dailyCosts: { schema: schemas.dailyCost, label: 'Daily cost', format: 1, table: 'costs' },
   stockChanges: {
     schema: schemas.stockChange,
     label: 'Stock change',
     format: 2,
-    home: 'stockChanges',
+    table: 'stockChanges',
   },
-  refunds: { schema: schemas.refund, label: 'Refund', format: 2, home: 'refunds' },
-  cashCounts: { schema: schemas.cashCount, label: 'Cash count', format: 2, home: 'cashCounts' },
-  shows: { schema: schemas.show, label: 'Show', format: 2, home: 'shows', file: 'shows.jsonl' },
+  refunds: { schema: schemas.refund, label: 'Refund', format: 2, table: 'refunds' },
+  cashCounts: { schema: schemas.cashCount, label: 'Cash count', format: 2, table: 'cashCounts' },
+  shows: { schema: schemas.show, label: 'Show', format: 2, table: 'shows', file: 'shows.jsonl' },
 } as const satisfies Record<string, Described>;
 
 type Lists = typeof lists;
@@ -77,14 +77,14 @@ export function isDated(stored: StoredRecord): stored is DatedRecord {
 }
 
 /** The name under which the ledger holds a list. */
-export type HomeOf<List extends ListName> = Lists[List]['home'];
+export type TableOf<List extends ListName> = Lists[List]['table'];
 /** The records that the ledger holds under a name. */
-export type HeldIn<Home> = {
-  [List in ListName]: HomeOf<List> extends Home ? RecordIn<List> : never;
+export type StoredIn<Name> = {
+  [List in ListName]: TableOf<List> extends Name ? RecordIn<List> : never;
 }[ListName];
 
 /** Whether a value is a record in just the form that the app stores. */
 export function isStoredRecord(value: unknown): value is StoredRecord {
   if (!Array.isArray(value) || !listNames.includes(value[0])) return false;
-  return lists[value[0] as ListName].schema.holds(value[1]);
+  return lists[value[0] as ListName].schema.isValid(value[1]);
 }

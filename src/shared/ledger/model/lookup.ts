@@ -52,12 +52,12 @@ export function refundsOf(ledger: Ledger, orderId: string): Refund[] {
 }
 
 /** The version of a record that the ledger holds, deleted or not. */
-export function heldVersion<T extends StoredRecord>(ledger: Ledger, stored: T): T | undefined {
+export function storedVersion<T extends StoredRecord>(ledger: Ledger, stored: T): T | undefined {
   const either: StoredRecord = stored;
-  const home = isDated(either)
-    ? ledger.days.get(either[1].dayKey)?.[lists[either[0]].home]
-    : ledger[lists[either[0]].home];
-  const record = home?.get(stored[1].id);
+  const table = isDated(either)
+    ? ledger.days.get(either[1].dayKey)?.[lists[either[0]].table]
+    : ledger[lists[either[0]].table];
+  const record = table?.get(stored[1].id);
   return record && ([stored[0], record] as T);
 }
 
@@ -67,9 +67,9 @@ export function recordsOn(day: Day, into: StoredRecord[] = []): StoredRecord[] {
     into.push(isDeal(record) ? ['deals', record] : ['orders', record]),
   );
   for (const list of datedLists) {
-    const { home } = lists[list];
-    if (home === 'transactions') continue;
-    day[home].forEach(record => into.push([list, record] as StoredRecord));
+    const { table } = lists[list];
+    if (table === 'transactions') continue;
+    day[table].forEach(record => into.push([list, record] as StoredRecord));
   }
   return into;
 }
@@ -79,7 +79,7 @@ export function allRecords(ledger: Ledger): StoredRecord[] {
   const records: StoredRecord[] = [];
   for (const day of daysIn(ledger, '', '9999-12-31')) recordsOn(day, records);
   for (const list of undatedLists) {
-    for (const record of ledger[lists[list].home].values()) {
+    for (const record of ledger[lists[list].table].values()) {
       records.push([list, record] as StoredRecord);
     }
   }

@@ -4,17 +4,17 @@ import {
   byKind,
   day,
   dayOfTime,
-  extra,
+  optional,
   flag,
   id,
   instant,
   listOf,
   oneOf,
-  or,
+  withDefault,
   shape,
   text,
   textThat,
-  whole,
+  integer,
   withRule,
   type Field,
 } from './fields';
@@ -25,17 +25,17 @@ import { conditions, methods } from './records';
 /** At the highest price, the cost of this many is still an exact integer. */
 const MOST_UNITS = 9_999_999;
 
-const price = whole(0, bounds.maxCents);
-const difference = whole(-bounds.maxCents, bounds.maxCents);
+const price = integer(0, bounds.maxCents);
+const difference = integer(-bounds.maxCents, bounds.maxCents);
 /** Made from typed numbers, so it may pass what a form takes. */
-const amount = whole(0);
+const amount = integer(0);
 const method = oneOf(methods);
 
 const stamps = {
   id,
   createdAt: instant,
   updatedAt: instant,
-  deletedAt: or(instant, null),
+  deletedAt: withDefault(instant, null),
   deviceId: text,
 };
 export const stamped = shape(stamps);
@@ -50,27 +50,27 @@ export const line = shape({
   /** Worked out, for all the units. */
   costCents: amount,
   /** Worked out. */
-  costUnknown: extra(flag),
+  costUnknown: optional(flag),
   /** For a card added by hand: the cost that the line was saved with, while `costCents` differs. */
-  savedCents: extra(amount),
+  savedCents: optional(amount),
   /** Worked out: the card came from this very trade, as edits on two phones can bring about. */
-  circular: extra(flag),
+  circular: optional(flag),
 });
 
-export const payment = shape({ method, cents: whole(1, bounds.maxCents) });
+export const payment = shape({ method, cents: integer(1, bounds.maxCents) });
 
 const transaction = {
   ...dated,
-  cardCount: whole(1, bounds.maxCards),
+  cardCount: integer(1, bounds.maxCards),
   cardNames: listOf(text),
-  notes: or(text, ''),
-  lines: extra(listOf(line)),
+  notes: withDefault(text, ''),
+  lines: optional(listOf(line)),
   /** The cost of cards that were not in inventory. Zero is a known cost. */
-  otherCostCents: extra(amount),
+  otherCostCents: optional(amount),
   /** Entered on a later day than `dayKey`. */
-  addedLater: extra(flag),
+  addedLater: optional(flag),
   /** The parts of a split payment. `method` is then that of the largest. */
-  payments: extra(listOf(payment)),
+  payments: optional(listOf(payment)),
 };
 
 const paidInParts = <T extends { payments?: { cents: number }[] }>(
@@ -102,7 +102,7 @@ const dealWith = (paidCents: Field<number>, tradeDiffCents: Field<number>) =>
     shape({
       kind: oneOf(['buyin', 'tradein']),
       ...transaction,
-      method: extra(method),
+      method: optional(method),
       paidCents,
       /** Positive when the seller received money. */
       tradeDiffCents,
@@ -111,18 +111,18 @@ const dealWith = (paidCents: Field<number>, tradeDiffCents: Field<number>) =>
   );
 
 export const deal = byKind({
-  buyin: dealWith(price, or(difference, 0)),
-  tradein: dealWith(or(price, 0), difference),
+  buyin: dealWith(price, withDefault(difference, 0)),
+  tradein: dealWith(withDefault(price, 0), difference),
 });
 
 export const item = shape({
   ...stamps,
   name: text,
-  setName: or(text, null),
+  setName: withDefault(text, null),
   /** The collector number. */
-  number: extra(text),
+  number: optional(text),
   /** Such as Foil or PSA 9. */
-  variant: extra(text),
+  variant: optional(text),
   condition: oneOf(conditions),
   /** As first typed, or worked out for a card from a deal. `stockOf` has what a copy costs now. */
   buyCents: amount,
@@ -132,28 +132,28 @@ export const item = shape({
   acquiredAt: dayOfTime,
   /** Stored as `sold` only for an imported item whose sale this ledger does not have. */
   status: oneOf(['in_stock', 'sold']),
-  soldOrderId: or(id, null),
-  notes: or(text, ''),
-  dealId: extra(id),
+  soldOrderId: withDefault(id, null),
+  notes: withDefault(text, ''),
+  dealId: optional(id),
   /** Shared by the items that were added in one go. */
-  batchId: extra(id),
+  batchId: optional(id),
   /** When a stock list last changed its price, which its stamp does not say. */
-  repricedAt: extra(instant),
+  repricedAt: optional(instant),
   /** The exact cost of all its units. Worked out for a card from a deal. */
-  lotCents: extra(amount),
+  lotCents: optional(amount),
   /** Its sell price when stocked, times `quantity`. Absent where the seller fixed its cost. */
-  lotWeight: extra(amount),
+  lotWeight: optional(amount),
   /** The cost that the seller fixed, while `lotCents` differs from it. */
-  fixedCents: extra(amount),
+  fixedCents: optional(amount),
   /** Worked out for a card from a deal. */
-  costUnknown: extra(flag),
+  costUnknown: optional(flag),
   /** The deal's card that this is a later batch of. */
-  restockOf: extra(id),
+  restockOf: optional(id),
   /** Deleted by the undoing of a stock list's import, so a later import may bring it back. */
-  undone: extra(flag),
+  undone: optional(flag),
   /** Only in an export, whose `quantity` and `buyCents` follow the stock changes. */
-  firstQuantity: extra(amount),
-  firstBuyCents: extra(amount),
+  firstQuantity: optional(amount),
+  firstBuyCents: optional(amount),
 });
 
 const unitChange = shape({
@@ -161,10 +161,10 @@ const unitChange = shape({
   ...dated,
   itemId: id,
   /** How many were bought or lost, or were on hand at a recount. */
-  units: whole(0, MOST_UNITS),
+  units: integer(0, MOST_UNITS),
   /** Worked out, for a loss. */
-  costCents: extra(amount),
-  costUnknown: extra(flag),
+  costCents: optional(amount),
+  costUnknown: optional(flag),
 });
 
 export const stockChange = byKind({
@@ -177,7 +177,7 @@ export const stockChange = byKind({
     itemId: id,
     buyCents: price,
     /** Units that left before it take the price too. */
-    correctsPast: extra(flag),
+    correctsPast: optional(flag),
   }),
 });
 
@@ -189,14 +189,14 @@ export const refund = shape({
   amountCents: price,
   method,
   /** The cards that came back, linked or not. */
-  cardCount: whole(0, bounds.maxCards),
+  cardCount: integer(0, bounds.maxCards),
   lines: listOf(line),
   /** Worked out: the cost that returns to profit. */
   costBasisCents: amount,
   /** Worked out: its sale's cost is wholly or partly unknown. */
-  costUnknown: extra(flag),
+  costUnknown: optional(flag),
   /** Worked out: its sale is deleted, so it counts for nothing. */
-  voided: extra(flag),
+  voided: optional(flag),
 });
 
 export const photo = shape({
@@ -218,13 +218,13 @@ export const dailyCost = shape({
   label: text,
   amountCents: price,
   /** Paid from the cash box. */
-  fromBox: extra(flag),
+  fromBox: optional(flag),
 });
 
 export const cashCount = shape({
   ...dated,
-  floatCents: or(price, null),
-  countedCents: or(price, null),
+  floatCents: withDefault(price, null),
+  countedCents: withDefault(price, null),
 });
 
 export const show = withRule(

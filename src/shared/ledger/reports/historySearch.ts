@@ -10,7 +10,7 @@ import {
   type Refund,
   type Transaction,
 } from '../model/records';
-import { itemIdsOf } from '../model/trails';
+import { itemIdsOf } from '../model/itemEvents';
 import { listedLabels, listedOn, refundsOn, type Listed } from './dayRecords';
 
 const methodKeys = new Map(methods.map(method => [method, searchKey(methodLabels[method])]));

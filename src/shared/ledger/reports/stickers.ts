@@ -39,7 +39,7 @@ export function* prepareStickers(ledger: Ledger): Steps<void> {
 
 /** Most items have no event and no deal, and are told apart without working out their cost. */
 function isInStock(ledger: Ledger, item: InventoryItem): boolean {
-  const untouched = item.dealId === undefined && !ledger.trails.get(item.id);
+  const untouched = item.dealId === undefined && !ledger.itemEvents.get(item.id);
   return untouched ? item.status !== 'sold' && item.quantity > 0 : stockOf(ledger, item).left > 0;
 }
 

@@ -1,7 +1,7 @@
 import orderBy from 'lodash-es/orderBy';
 import { perObject } from '../../utils/memo';
 import type { Table } from '../../utils/table';
-import { eventsOf } from '../costing/moves';
+import { eventsOf } from '../costing/stockMoves';
 import type { Ledger } from '../model/ledger';
 import {
   asStored,

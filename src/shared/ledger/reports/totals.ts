@@ -3,7 +3,7 @@ import type { DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
 import { percentOf } from '../../utils/money';
 import { counted } from '../../utils/text';
-import { movementOf, noFigures, type Figures } from '../costing/movements';
+import { movementOf, noFigures, type Figures } from '../costing/bookEntries';
 import { untrackedOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, recordsOn } from '../model/lookup';

@@ -5,7 +5,7 @@ import { allRecords } from '../../ledger/model/lookup';
 import { keptPhotos } from '../../ledger/photos/photos';
 import { markBackedUp } from '../../services/backup/backedUpPictures';
 import { planParts, writeBackup, type Picture } from '../../services/backup/writeBackup';
-import type { Report } from '../../services/pace';
+import type { OnProgress } from '../../services/pace';
 import { transfer } from '../../services/sync/transfer';
 import type { Append, Destination, Offer } from '../../services/sync/transfer.types';
 import { writeExport } from '../../services/sync/writeExport';
@@ -69,7 +69,8 @@ const snapshot = () => async (dispatch: Dispatch, getState: GetState) => {
     mark,
     exportName: `${stemAt(now)}${mark}.json`,
     about: { records: records.length, partial, covers, sent: false },
-    write: (append: Append, report: Report) => writeExport(ledger, head, append, report),
+    write: (append: Append, onProgress: OnProgress) =>
+      writeExport(ledger, head, append, onProgress),
   };
 };
 
@@ -93,18 +94,18 @@ export const offerFile =
   };
 
 export const exportLedger =
-  (report: Report, to: Destination = 'share'): Thunk<Promise<Outgoing>> =>
+  (onProgress: OnProgress, to: Destination = 'share'): Thunk<Promise<Outgoing>> =>
   async dispatch => {
     const { exportName: name, about, write } = await dispatch(snapshot());
     const offer = await transfer.make(name, async append => {
-      await write(append, report);
-      report(1);
+      await write(append, onProgress);
+      onProgress(1);
     });
     return dispatch(offerFile({ ...about, name, offer }, to));
   };
 
 export const backUpPart =
-  (part: BackupPart, report: Report, to: Destination): Thunk<Promise<Outgoing>> =>
+  (part: BackupPart, onProgress: OnProgress, to: Destination): Thunk<Promise<Outgoing>> =>
   async dispatch => {
     const { stem, parts, index } = part;
     const { exportName, mark, about, write } = await dispatch(snapshot());
@@ -113,20 +114,20 @@ export const backUpPart =
     const contents = { exportName, writeExport: write, pictures: parts[index] ?? [] };
     let written: string[] = [];
     const offer = await transfer.make(name, async (_, appendBytes) => {
-      written = await writeBackup(contents, appendBytes, report);
-      report(1);
+      written = await writeBackup(contents, appendBytes, onProgress);
+      onProgress(1);
     });
     return dispatch(offerFile({ ...about, name, offer, backup: { ...part, written } }, to));
   };
 
 /** Writes and offers a backup, or its first part if the pictures need several. */
 export const backUp =
-  (report: Report, to: Destination): Thunk<Promise<Outgoing>> =>
+  (onProgress: OnProgress, to: Destination): Thunk<Promise<Outgoing>> =>
   async (dispatch, getState) => {
     await dispatch(needEverything());
     const wanted = uniqBy(keptPhotos(selectLedger(getState())), 'fileName').length;
     const names = (await dispatch(photosHere())).map(photo => photo.fileName);
-    const parts = await planParts(names, () => report(0));
+    const parts = await planParts(names, () => onProgress(0));
     const first = { stem: stemAt(new Date()), parts, index: 0, elsewhere: wanted - names.length };
-    return dispatch(backUpPart(first, report, to));
+    return dispatch(backUpPart(first, onProgress, to));
   };

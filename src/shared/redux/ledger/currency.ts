@@ -1,4 +1,4 @@
-import { holdsRecords } from '../../ledger/reports/holdsRecords';
+import { hasRecords } from '../../ledger/reports/hasRecords';
 import { currencyOf } from '../../utils/moneyText';
 import { Refusal } from '../../utils/refusal';
 import { keepSpareCurrency, loadHistory } from '../session/launch';
@@ -6,7 +6,7 @@ import type { AppState, Thunk } from '../store';
 
 /** No stored amount would change its meaning with the currency. */
 export const selectCurrencyOpen = ({ records }: AppState) =>
-  records.loaded && records.unreadable.length === 0 && !holdsRecords(records.ledger);
+  records.loaded && records.unreadable.length === 0 && !hasRecords(records.ledger);
 
 export const changeCurrency =
   (code: string): Thunk<Promise<void>> =>

@@ -2,7 +2,7 @@ import { saveBoxField, type BoxInput } from '../../ledger/changes/cashCounts';
 import { saveShow, type ShowInput } from '../../ledger/changes/shows';
 import { reportHeadings, reportRows } from '../../ledger/exchange/report';
 import { daysIn } from '../../ledger/model/lookup';
-import { pacer, type Report } from '../../services/pace';
+import { pacer, type OnProgress } from '../../services/pace';
 import { transfer } from '../../services/sync/transfer';
 import type { Destination } from '../../services/sync/transfer.types';
 import { csvLines, csvText } from '../../utils/csv';
@@ -21,14 +21,14 @@ export const storeShow = (input: ShowInput) =>
 
 /** Writes a span's report, as the ledger is at the start. Resolves with whether the file left. */
 export const shareReport =
-  ({ from, to }: Span, destination: Destination, report: Report): Thunk<Promise<boolean>> =>
+  ({ from, to }: Span, destination: Destination, onProgress: OnProgress): Thunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     await dispatch(needEverything());
     const ledger = selectLedger(getState());
     const money = selectMoney(getState());
     const partial = selectPartial(getState()) ? '-partial' : '';
-    const name = `card-shop-point-report-${from === to ? from : `${from}-to-${to}`}${partial}.csv`;
-    const pause = pacer(report);
+    const name = `card-shop-point-onProgress-${from === to ? from : `${from}-to-${to}`}${partial}.csv`;
+    const pause = pacer(onProgress);
     const days = daysIn(ledger, from, to);
     return transfer.send(
       name,
@@ -45,7 +45,7 @@ export const shareReport =
           text += csvLines(rows, money);
         }
         await append(text);
-        report(1);
+        onProgress(1);
       },
       destination,
     );

@@ -15,7 +15,7 @@ import {
   type BackupPictures,
 } from '../../services/backup/readBackup';
 import { markBackedUp } from '../../services/backup/backedUpPictures';
-import { paced, pacer, within, type Report } from '../../services/pace';
+import { paced, pacer, within, type OnProgress } from '../../services/pace';
 import { openImport } from '../../services/sync/openImport';
 import { readExport } from '../../services/sync/readExport';
 import { transfer } from '../../services/sync/transfer';
@@ -55,7 +55,7 @@ export interface Imported extends MergeCounts {
 
 /** Asks for a file, checks its records and says what it would do. Null when none is chosen. */
 export const previewImport =
-  (report: Report): Thunk<Promise<ImportPreview | null>> =>
+  (onProgress: OnProgress): Thunk<Promise<ImportPreview | null>> =>
   async (dispatch, getState) => {
     // A browser opens its picker only straight after a tap, so nothing is awaited before it.
     const file = await transfer.pick();
@@ -65,11 +65,11 @@ export const previewImport =
       const { records, pictures } = await openImport(file);
       await dispatch(needEverything());
       const ledger = () => selectLedger(getState());
-      const { head, entries } = await readExport(records, ledger(), within(report, 0, READING));
+      const { head, entries } = await readExport(records, ledger(), within(onProgress, 0, READING));
       const adopting = currencyToAdopt(getState().records, head);
       const plan = await paced(
         planMerge(ledger(), entries, Date.now()),
-        within(report, READING, 1),
+        within(onProgress, READING, 1),
       );
       if (pictures) {
         const { wanted } = await matchPictures(pictures, plan.after);
@@ -83,7 +83,7 @@ export const previewImport =
 
 /** Stores the records in many small changes. The free limits do not apply to them. */
 const mergeRecords =
-  ({ head, plan }: ImportPreview, report: Report): Thunk<Promise<MergeCounts>> =>
+  ({ head, plan }: ImportPreview, onProgress: OnProgress): Thunk<Promise<MergeCounts>> =>
   async (dispatch, getState, store) => {
     await dispatch(needEverything());
     const adopting = currencyToAdopt(getState().records, head);
@@ -95,7 +95,7 @@ const mergeRecords =
       const importedUpTo = withImported(getState().settings.importedUpTo, plan.changes);
       await dispatch(noteSettings({ importedUpTo }));
     }
-    const pause = pacer(report);
+    const pause = pacer(onProgress);
     const counts = { added: 0, updated: 0, skipped: plan.skipped };
     const slices = chunk(plan.changes, RECORDS_PER_CHANGE);
     try {
@@ -118,12 +118,12 @@ const mergeRecords =
 
 /** Stores the pictures that this device lacks, whether or not their records were new to it. */
 const fillInPictures =
-  (pictures: BackupPictures, report: Report): Thunk<Promise<Imported['pictures']>> =>
+  (pictures: BackupPictures, onProgress: OnProgress): Thunk<Promise<Imported['pictures']>> =>
   async (dispatch, getState) => {
     const { wanted, held, absent } = await matchPictures(pictures, selectLedger(getState()));
     const added: string[] = [];
     try {
-      await restorePictures(pictures, wanted, report, fileName => added.push(fileName));
+      await restorePictures(pictures, wanted, onProgress, fileName => added.push(fileName));
     } finally {
       await markBackedUp([...held, ...added]);
       if (added.length > 0) dispatch(photoActions.picturesArrived());
@@ -133,15 +133,17 @@ const fillInPictures =
 
 /** Stores a previewed import: records, then pictures. If it stops, repeating it finishes it. */
 export const applyImport =
-  (preview: ImportPreview, report: Report): Thunk<Promise<Imported>> =>
+  (preview: ImportPreview, onProgress: OnProgress): Thunk<Promise<Imported>> =>
   async dispatch => {
     const { plan, backup } = preview;
     const records = plan.changes.length + 1;
     const share = records / (records + (backup?.toAdd ?? 0) * RECORDS_PER_PICTURE);
     try {
-      const counts = await dispatch(mergeRecords(preview, within(report, 0, share)));
+      const counts = await dispatch(mergeRecords(preview, within(onProgress, 0, share)));
       if (!backup) return counts;
-      const pictures = await dispatch(fillInPictures(backup.pictures, within(report, share, 1)));
+      const pictures = await dispatch(
+        fillInPictures(backup.pictures, within(onProgress, share, 1)),
+      );
       return { ...counts, pictures };
     } finally {
       await backup?.close();

@@ -72,8 +72,8 @@ export const storeChanges = (): Work => async (dispatch, getState) => {
 export const report =
   ({ ownerId, confirmed }: Pick<PhotoChange, 'ownerId' | 'confirmed'>, note: string): Thunk<void> =>
   (dispatch, getState) => {
-    const held = getState().session.held.some(({ target }) => target.id === ownerId);
-    dispatch(confirmed || held ? showProblem(note) : photoActions.noteAdded({ ownerId, note }));
+    const parked = getState().session.parked.some(({ target }) => target.id === ownerId);
+    dispatch(confirmed || parked ? showProblem(note) : photoActions.noteAdded({ ownerId, note }));
   };
 
 /** Clears temporary storage of whatever no photo is waiting on. */

@@ -1,4 +1,4 @@
-import { storedDraft, storedHolds, type Draft } from '../../services/drafts';
+import { storedDraft, storedParked, type Draft } from '../../services/drafts';
 import type { AppState, Thunk } from '../store';
 import { closeEntry, openEntry, sessionChanged, type EntryRequest } from './sessionSlice';
 
@@ -8,12 +8,12 @@ export const ENTRY_FORM = 'Entry';
 const requestOf = ({ route, values }: Draft) =>
   ({ ...route.params, restored: values }) as EntryRequest;
 
-const without = (held: readonly Draft[], id: string | undefined) =>
-  held.filter(draft => draft.target.id !== id);
+const without = (parked: readonly Draft[], id: string | undefined) =>
+  parked.filter(draft => draft.target.id !== id);
 
 /** The records whose forms are open or on hold, and whose photos must therefore wait. */
-export function selectKeptFormIds({ session: { draft, held, entry } }: AppState): string[] {
-  const ids = [draft?.target.id, entry.request?.heldId, ...held.map(({ target }) => target.id)];
+export function selectKeptFormIds({ session: { draft, parked, entry } }: AppState): string[] {
+  const ids = [draft?.target.id, entry.request?.heldId, ...parked.map(({ target }) => target.id)];
   return ids.filter(id => id !== undefined);
 }
 
@@ -24,33 +24,33 @@ export function selectKeptFormIds({ session: { draft, held, entry } }: AppState)
 export const restoreForms =
   (found: Draft | null, wasSaved: boolean): Thunk<Promise<void>> =>
   async dispatch => {
-    const stored = await storedHolds.read();
-    const held = without(stored, found?.target.id);
+    const stored = await storedParked.read();
+    const parked = without(stored, found?.target.id);
     const draft = wasSaved ? null : found;
-    dispatch(sessionChanged({ draft, held }));
+    dispatch(sessionChanged({ draft, parked }));
     dispatch(closeEntry());
     if (draft?.route.name === ENTRY_FORM) dispatch(openEntry(requestOf(draft)));
     const tidy = async () => {
-      if (held.length < stored.length) await storedHolds.write(held);
+      if (parked.length < stored.length) await storedParked.write(parked);
       if (wasSaved) await storedDraft.remove();
     };
     await tidy().catch(() => undefined);
   };
 
 /** Stores what is on hold now. */
-export const storeHolds = (): Thunk<Promise<void>> => (_, getState) =>
-  storedHolds.write(getState().session.held);
+export const storeParked = (): Thunk<Promise<void>> => (_, getState) =>
+  storedParked.write(getState().session.parked);
 
 /** Puts the open sheet aside, or rejects if that cannot be stored. */
-export const holdEntry =
+export const parkEntry =
   (draft: Draft): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const others = without(getState().session.held, draft.target.id);
-    dispatch(sessionChanged({ held: [...others, draft] }));
+    const others = without(getState().session.parked, draft.target.id);
+    dispatch(sessionChanged({ parked: [...others, draft] }));
     try {
-      await dispatch(storeHolds());
+      await dispatch(storeParked());
     } catch (error) {
-      dispatch(sessionChanged({ held: others }));
+      dispatch(sessionChanged({ parked: others }));
       throw error;
     }
   };
@@ -59,13 +59,13 @@ export const holdEntry =
 export const resumeEntry =
   (id: string): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const { held, entry } = getState().session;
-    const draft = held.find(({ target }) => target.id === id);
+    const { parked, entry } = getState().session;
+    const draft = parked.find(({ target }) => target.id === id);
     if (!draft || entry.request) return;
     dispatch(openEntry({ ...requestOf(draft), heldId: id }));
-    dispatch(sessionChanged({ held: without(held, id) }));
+    dispatch(sessionChanged({ parked: without(parked, id) }));
     await storedDraft
       .write(draft)
-      .then(() => dispatch(storeHolds()))
+      .then(() => dispatch(storeParked()))
       .catch(() => undefined);
   };

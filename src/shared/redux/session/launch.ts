@@ -25,10 +25,10 @@ import { showProblem } from './toastSlice';
 /** A form whose record has changed since it opened was saved just before the app stopped. */
 function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: OpenedVersion): boolean {
   const day = dayKey && ledger.days.get(dayKey);
-  const homes = day
-    ? datedLists.map(list => day[lists[list].home])
-    : undatedLists.map(list => ledger[lists[list].home]);
-  const record = homes.map(home => home.get(id)).find(Boolean);
+  const tables = day
+    ? datedLists.map(list => day[lists[list].table])
+    : undatedLists.map(list => ledger[lists[list].table]);
+  const record = tables.map(table => table.get(id)).find(Boolean);
   return (record?.updatedAt ?? null) !== updatedAt;
 }
 

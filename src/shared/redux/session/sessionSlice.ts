@@ -26,7 +26,7 @@ interface Session {
   /** The unsaved form found at launch. */
   draft: Draft | null;
   /** Sales and deals on hold, oldest first. */
-  held: Draft[];
+  parked: Draft[];
   /** The entry sheet, which is open while it has a request. `turn` counts its closings. */
   entry: { request: EntryRequest | null; turn: number };
   /** The seller chose to go on without the files that cannot be read. */
@@ -38,7 +38,7 @@ const initialState: Session = {
   failure: '',
   today: '',
   draft: null,
-  held: [],
+  parked: [],
   entry: { request: null, turn: 0 },
   gapsAccepted: false,
 };

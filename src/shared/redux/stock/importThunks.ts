@@ -12,7 +12,7 @@ import {
 } from '../../ledger/exchange/stockList/reading/readCards';
 import { planUndo } from '../../ledger/exchange/stockList/undoImport';
 import { newId } from '../../services/ids';
-import { paced, within, type Report } from '../../services/pace';
+import { paced, within, type OnProgress } from '../../services/pace';
 import { lastImport } from '../../services/storage/lastImport';
 import { readStockList } from '../../services/sync/readStockList';
 import { transfer } from '../../services/sync/transfer';
@@ -32,30 +32,30 @@ export interface ListPreview {
 
 /** Says what a list holds, read with its roles, and how that differs from stock. */
 export const previewList =
-  (list: StockList, report: Report): Thunk<Promise<ListPreview>> =>
+  (list: StockList, onProgress: OnProgress): Thunk<Promise<ListPreview>> =>
   async (dispatch, getState) => {
     await dispatch(needEverything());
     const books = { ...selectMoney(getState()), code: getState().records.currency.code };
     const steps = readCards(list, books, selectToday(getState()));
-    const reading = await paced(steps, within(report, 0, 0.5));
+    const reading = await paced(steps, within(onProgress, 0, 0.5));
     const matching = matchList(selectLedger(getState()), reading.cards);
     return {
       id: newId(),
       list,
       reading,
-      match: await paced(matching, within(report, 0.5, 1)),
+      match: await paced(matching, within(onProgress, 0.5, 1)),
     };
   };
 
 /** Asks for a file and previews it. Null when none is chosen. */
 export const chooseList =
-  (report: Report): Thunk<Promise<ListPreview | null>> =>
+  (onProgress: OnProgress): Thunk<Promise<ListPreview | null>> =>
   async dispatch => {
     // A browser opens its picker only straight after a tap, so nothing is awaited before it.
     const file = await transfer.pick();
     if (!file) return null;
-    const list = await readStockList(file, within(report, 0, 0.3)).finally(file.close);
-    return dispatch(previewList(list, within(report, 0.3, 1)));
+    const list = await readStockList(file, within(onProgress, 0, 0.3)).finally(file.close);
+    return dispatch(previewList(list, within(onProgress, 0.3, 1)));
   };
 
 const remembered = ({ at, added, prices, recounted, costed }: ImportReceipt, finished: boolean) =>

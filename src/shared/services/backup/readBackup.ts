@@ -3,7 +3,7 @@ import sumBy from 'lodash-es/sumBy';
 import { InvalidExport } from '../../ledger/exchange/exportFile';
 import type { Ledger } from '../../ledger/model/ledger';
 import { isPhotoFile, keptPhotos } from '../../ledger/photos/photos';
-import { pacer, type Report } from '../pace';
+import { pacer, type OnProgress } from '../pace';
 import { photoFiles } from '../photos/files';
 import { wholeOf } from '../sync/byteStream';
 import { MEGABYTE, refuseOver } from '../sync/sizeLimit';
@@ -62,10 +62,10 @@ export async function matchPictures({ entries }: BackupPictures, ledger: Ledger)
 export async function restorePictures(
   { file, entries }: BackupPictures,
   fileNames: string[],
-  report: Report,
+  onProgress: OnProgress,
   onRestored: (fileName: string) => void,
 ): Promise<void> {
-  const pause = pacer(report);
+  const pause = pacer(onProgress);
   for (const [at, fileName] of fileNames.entries()) {
     const entry = entries.get(fileName);
     if (!entry) continue;

@@ -1,4 +1,4 @@
-import { pacer, type Report } from '../pace';
+import { pacer, type OnProgress } from '../pace';
 import { photoFiles } from '../photos/files';
 import { isOver, MEGABYTE } from '../sync/sizeLimit';
 import type { Append, AppendBytes } from '../sync/transfer.types';
@@ -15,8 +15,8 @@ export interface Picture {
 }
 
 /** Shares pictures out, in order, among as few parts as will hold them. There is always one. */
-export async function planParts(fileNames: string[], report: Report): Promise<Picture[][]> {
-  const pause = pacer(report);
+export async function planParts(fileNames: string[], onProgress: OnProgress): Promise<Picture[][]> {
+  const pause = pacer(onProgress);
   let part: Picture[] = [];
   let bytes = 0;
   const parts = [part];
@@ -35,7 +35,7 @@ export async function planParts(fileNames: string[], report: Report): Promise<Pi
 
 export interface BackupContents {
   exportName: string;
-  writeExport: (append: Append, report: Report) => Promise<void>;
+  writeExport: (append: Append, onProgress: OnProgress) => Promise<void>;
   pictures: Picture[];
 }
 
@@ -51,9 +51,9 @@ async function cleanCopyOf({ fileName, size }: Picture) {
 export async function writeBackup(
   { exportName, writeExport, pictures }: BackupContents,
   appendBytes: AppendBytes,
-  report: Report,
+  onProgress: OnProgress,
 ): Promise<string[]> {
-  const pause = pacer(report);
+  const pause = pacer(onProgress);
   const exportShare = Math.max(0.05, 1 / (pictures.length + 1));
   let done = 0;
   const zip = zipWriter(appendBytes, () => pause(done));

@@ -1,6 +1,6 @@
 import { indexCards, type CatalogCard, type CatalogIndex } from '../../utils/search/catalogIndex';
 import { Refusal } from '../../utils/refusal';
-import { paced, type Report } from '../pace';
+import { paced, type OnProgress } from '../pace';
 
 export interface Catalog {
   version: string;
@@ -23,9 +23,9 @@ function parse(text: string): { version: string; cards: CatalogCard[] } {
 }
 
 /** Turns a download into a catalog, in slices. One malformed card refuses the whole of it. */
-export async function buildCatalog(text: string, report: Report): Promise<Catalog> {
+export async function buildCatalog(text: string, onProgress: OnProgress): Promise<Catalog> {
   const { version, cards } = parse(text);
-  const index = await paced(indexCards(cards), report);
+  const index = await paced(indexCards(cards), onProgress);
   if (!index.keys) throw new Refusal('The server’s card database is empty');
   return { version, index };
 }

@@ -12,7 +12,7 @@ import type { StoredRecord } from '../../ledger/model/records';
 import type { DayKey } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
-import { noteAct, pacer, standingBack } from '../pace';
+import { markInteraction, pacer, yieldToUser } from '../pace';
 import { createQueue } from '../queue';
 import type { Folder } from './folder.types';
 import { lastHeader, recoveredHeader, type CurrencyHints } from './header';
@@ -102,7 +102,7 @@ export class LedgerStore {
    * retry must reuse its ids.
    */
   commit(build: (ledger: Ledger) => StoredRecord[]): Promise<Change> {
-    noteAct();
+    markInteraction();
     return this.inTurn(async ledger => {
       const records = build(ledger);
       const settled = this.allTried ? settle(ledger, records) : { records, ledger: undefined };
@@ -259,7 +259,7 @@ export class LedgerStore {
 
   private async readRemaining() {
     this.allTried = false;
-    const standBack = standingBack();
+    const giveWay = yieldToUser();
     const showProgress = throttle(this.publish, PROGRESS_EVERY_MS);
     const listing = await this.folder.list().catch(() => null);
     const retries = this.snapshot.unreadable.filter(name => name !== FOLDER_LISTING);
@@ -271,7 +271,7 @@ export class LedgerStore {
     const days = (listing ?? []).filter(isDayFile).sort().reverse();
     for (const names of [[...UNDATED_FILES, ...retries], ...chunk(days, FILES_PER_SLICE)]) {
       await this.enqueue(() => this.readFiles(names));
-      await standBack();
+      await giveWay();
       showProgress();
     }
     showProgress.cancel();

@@ -20,11 +20,11 @@ function parse(bytes: string): unknown {
 }
 
 /** Gives what to keep of each value of a list, or undefined to keep nothing of it. */
-type Sieve = (value: unknown) => unknown;
+type ValueFilter = (value: unknown) => unknown;
 
 interface OpenList {
   kept: unknown[];
-  sieve: Sieve;
+  filter: ValueFilter;
   empty: boolean;
 }
 
@@ -49,10 +49,10 @@ export class ListParser {
   private inString = false;
   private escaped = false;
 
-  private readonly sieveFor: (name: string) => Sieve;
+  private readonly importFilter: (name: string) => ValueFilter;
 
-  constructor(sieveFor: (name: string) => Sieve) {
-    this.sieveFor = sieveFor;
+  constructor(importFilter: (name: string) => ValueFilter) {
+    this.importFilter = importFilter;
   }
 
   /** Takes the next bytes, one character each. */
@@ -120,8 +120,8 @@ export class ListParser {
   private open(before: string) {
     const name = nameAtEndOf(this.outline.slice(-1024) + before);
     this.outline += `${before}[${this.lists.length}`;
-    const sieve = name === undefined ? (value: unknown) => value : this.sieveFor(name);
-    this.list = { kept: [], sieve, empty: true };
+    const filter = name === undefined ? (value: unknown) => value : this.importFilter(name);
+    this.list = { kept: [], filter, empty: true };
     this.lists.push(this.list.kept);
   }
 
@@ -130,7 +130,7 @@ export class ListParser {
     // Nothing beside a comma.
     if (values.length === 0 && !mayBeEmpty) throw new InvalidExport(NOT_JSON);
     for (const value of values) {
-      const kept = list.sieve(value);
+      const kept = list.filter(value);
       if (kept !== undefined) list.kept.push(kept);
       list.empty = false;
     }

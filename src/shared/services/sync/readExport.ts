@@ -1,6 +1,6 @@
-import { checkExport, sieveFor, type CheckedExport } from '../../ledger/exchange/exportFile';
+import { checkExport, importFilter, type CheckedExport } from '../../ledger/exchange/exportFile';
 import type { Ledger } from '../../ledger/model/ledger';
-import { paced, pacer, type Report } from '../pace';
+import { paced, pacer, type OnProgress } from '../pace';
 import type { ByteStream } from './byteStream';
 import { ListParser } from './listParser';
 
@@ -14,15 +14,15 @@ const READING = 0.8;
 export async function readExport(
   stream: ByteStream,
   ledger: Ledger,
-  report: Report,
+  onProgress: OnProgress,
 ): Promise<CheckedExport> {
-  const parser = new ListParser(name => sieveFor(ledger, name));
-  const pause = pacer(report);
+  const parser = new ListParser(name => importFilter(ledger, name));
+  const pause = pacer(onProgress);
   let position = 0;
   for (let bytes = await stream.next(); bytes !== null; bytes = await stream.next()) {
     await pause((READING * position) / stream.size);
     parser.feed(bytes);
     position += bytes.length;
   }
-  return paced(checkExport(parser.finish()), part => report(READING + part * (1 - READING)));
+  return paced(checkExport(parser.finish()), part => onProgress(READING + part * (1 - READING)));
 }

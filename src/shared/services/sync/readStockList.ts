@@ -2,7 +2,7 @@ import { stockListOf, type StockList } from '../../ledger/exchange/stockList/rea
 import { TableReader } from '../../ledger/exchange/stockList/reading/table';
 import { Refusal } from '../../utils/refusal';
 import { textOfUtf8 } from '../../utils/utf8';
-import { pacer, type Report } from '../pace';
+import { pacer, type OnProgress } from '../pace';
 import { streamOf } from './byteStream';
 import { MEGABYTE } from './sizeLimit';
 import type { PickedFile } from './transfer.types';
@@ -33,12 +33,12 @@ const endOfLines = (bytes: string) =>
   Math.max(bytes.lastIndexOf('\n'), bytes.lastIndexOf('\r', bytes.length - 2)) + 1;
 
 /** Reads a CSV file a piece at a time, and recognises its columns. */
-export async function readStockList(file: PickedFile, report: Report): Promise<StockList> {
+export async function readStockList(file: PickedFile, onProgress: OnProgress): Promise<StockList> {
   if (file.size > MAX_LIST_MB * MEGABYTE) {
     throw new Refusal(`This file is over ${MAX_LIST_MB} MB. Split it, and import each part`);
   }
   const reader = new TableReader();
-  const pause = pacer(report);
+  const pause = pacer(onProgress);
   let rest = '';
   let position = 0;
   const stream = streamOf(file);

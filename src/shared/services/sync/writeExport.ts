@@ -6,7 +6,7 @@ import type { Ledger } from '../../ledger/model/ledger';
 import { listNames, lists } from '../../ledger/model/lists';
 import { allRecords } from '../../ledger/model/lookup';
 import { Refusal } from '../../utils/refusal';
-import { pacer, type Report } from '../pace';
+import { pacer, type OnProgress } from '../pace';
 import { asciiJson, lineOf } from '../storage/lines';
 import { isOver, limits } from './sizeLimit';
 import type { Append } from './transfer.types';
@@ -18,10 +18,10 @@ export async function writeExport(
   ledger: Ledger,
   head: ExportHead,
   appendToFile: Append,
-  report: Report,
+  onProgress: OnProgress,
 ): Promise<void> {
   const entries = allRecords(ledger);
-  const pause = pacer(report);
+  const pause = pacer(onProgress);
   const format = formatOfAll(entries);
   let written = 0;
   let bytes = 0;

@@ -41,7 +41,7 @@ export function ShareReport({ span }: { span: Span }) {
       const left = await dispatch(shareReport(span, to, setWritten));
       if (left && partial) setOutcome({ message: PARTIAL, tone: 'warning' });
       else if (left && saved) {
-        setOutcome({ message: `Report saved: ${dates.span(span)}`, tone: 'success' });
+        setOutcome({ message: `OnProgress saved: ${dates.span(span)}`, tone: 'success' });
       }
     } catch (error) {
       setOutcome({
@@ -64,12 +64,12 @@ export function ShareReport({ span }: { span: Span }) {
   return (
     <>
       <View style={flow.wrap}>
-        <Button label="Share report" glyph={Share} {...way('share')} />
+        <Button label="Share onProgress" glyph={Share} {...way('share')} />
         {transfer.hasShareSheet && (
           <Button label="Save to device" glyph={Download} {...way('device')} />
         )}
       </View>
-      {written > 0 && written < 1 && <Progress doing="Writing the report" fraction={written} />}
+      {written > 0 && written < 1 && <Progress doing="Writing the onProgress" fraction={written} />}
       {outcome && <Notice {...outcome} />}
     </>
   );

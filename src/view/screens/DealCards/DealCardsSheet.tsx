@@ -43,12 +43,12 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
   const money = useMoney();
   const ledger = useLedger();
   const editEntry = useEditEntry();
-  const [held] = useState(() => itemsOfDeal(ledger, deal));
+  const [existing] = useState(() => itemsOfDeal(ledger, deal));
   const [defaultValues] = useState(
     () =>
       (restored as Values | undefined) ?? {
         batchId: newId(),
-        rows: packRows(held.length > 0 ? [] : rowsFor(deal.cardNames, deal.cardCount)),
+        rows: packRows(existing.length > 0 ? [] : rowsFor(deal.cardNames, deal.cardCount)),
       },
   );
   const form = useForm<Values>({ defaultValues });
@@ -73,14 +73,17 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
 
   const rows = unpackRows(useWatch({ control: form.control, name: 'rows' }));
   const read = readRows(rows, money);
-  const needs = { name: true, value: read.valueCents > 0 || held.some(item => item.sellCents > 0) };
+  const needs = {
+    name: true,
+    value: read.valueCents > 0 || existing.some(item => item.sellCents > 0),
+  };
   const totalCents = costToPlace(deal);
   const hidden = useCostsHidden(deal.kind);
   const costsOf = useCallback<CostsOf>(
     cards => (hidden ? [] : spreadRows(ledger, deal, cards).costs),
     [deal, hidden, ledger],
   );
-  const rate = held.length > 0 || hidden ? null : percentOf(totalCents, read.valueCents);
+  const rate = existing.length > 0 || hidden ? null : percentOf(totalCents, read.valueCents);
 
   async function record() {
     if (rows.some(row => problemOf(row, needs, money))) return setRefusals(refusals + 1);
@@ -114,8 +117,8 @@ function Stocking(props: { deal: Deal; restored?: object; onClose: () => void })
         onChange={next => form.setValue('rows', packRows(next))}
         tools={
           <Txt type="small" shade="inkSoft" maxScale={1.2}>
-            {held.length > 0
-              ? `These join the ${counted(held.length, 'item')} that the deal already has. Its cost is spread again over them all.`
+            {existing.length > 0
+              ? `These join the ${counted(existing.length, 'item')} that the deal already has. Its cost is spread again over them all.`
               : `The ${kindLabels[deal.kind].toLowerCase()} is saved. Its cost is spread by value, which becomes each card’s sell price.`}
           </Txt>
         }

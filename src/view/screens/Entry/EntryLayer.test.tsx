@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Platform } from 'react-native';
 import { App } from '../../../App';
 import { createAppStore } from '../../../shared/redux/store';
-import { storedDraft, storedHolds } from '../../../shared/services/drafts';
+import { storedDraft, storedParked } from '../../../shared/services/drafts';
 import { defaultSettings, saveSettings } from '../../../shared/services/settings';
 
 jest.mock('../../../shared/services/billing/billing', () => ({
@@ -40,10 +40,10 @@ test('on Android the sheet takes Back, is stored on leaving the app, and is held
 
   // Killed halfway through Hold, the sale is in both places.
   screen.unmount();
-  await storedHolds.write([draft]);
+  await storedParked.write([draft]);
   render(<App store={createAppStore()} />);
   expect(await find('Total price')).toHaveProp('value', '45');
-  expect(await storedHolds.read()).toEqual([]);
+  expect(await storedParked.read()).toEqual([]);
   await back();
   await tap('Keep editing');
   await tap('Done');

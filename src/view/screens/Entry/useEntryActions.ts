@@ -10,7 +10,7 @@ import { kindLabels } from '../../../shared/ledger/model/records';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { previewCorrection, storeTransaction } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
-import { ENTRY_FORM, holdEntry, storeHolds } from '../../../shared/redux/session/keptForms';
+import { ENTRY_FORM, parkEntry, storeParked } from '../../../shared/redux/session/keptForms';
 import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { dayKeyAt, type DayKey } from '../../../shared/utils/days';
@@ -52,7 +52,7 @@ export function useEntryActions({ form, change }: EntryForm, request: EntryReque
       name: ENTRY_FORM,
       params,
       leave() {
-        if (heldId) dispatch(storeHolds()).catch(() => undefined);
+        if (heldId) dispatch(storeParked()).catch(() => undefined);
         dispatch(closeEntry());
       },
     },
@@ -90,7 +90,7 @@ export function useEntryActions({ form, change }: EntryForm, request: EntryReque
   });
 
   const hold = whileOpen(async () => {
-    if (draft.hasContent()) await dispatch(holdEntry(draft.current()));
+    if (draft.hasContent()) await dispatch(parkEntry(draft.current()));
     draft.setAside();
   });
 

@@ -21,7 +21,7 @@ export const useWholeLedger = () =>
   useAppSelector(state => (selectHistoryReady(state) ? selectLedger(state) : null));
 
 /** The cards that a record took when it was saved, which an edit may unlink and link again. */
-export function heldStock(ledger: Ledger, ref: TransactionRef): Stock[] {
+export function storedStock(ledger: Ledger, ref: TransactionRef): Stock[] {
   const record = findTransaction(ledger, ref);
   return (record ? linesOf(ledger, record) : []).flatMap(({ itemId }) => {
     const item = ledger.items.get(itemId);
@@ -51,7 +51,7 @@ export function useLinking({ form, change }: EntryForm, dayKey: DayKey) {
     }
     const browse = (typed: string) =>
       takeable(whole => [
-        ...matching(heldStock(whole, record), typed).filter(stock => stock.left === 0),
+        ...matching(storedStock(whole, record), typed).filter(stock => stock.left === 0),
         ...suggestStock(whole, typed, Infinity),
       ]);
     return {

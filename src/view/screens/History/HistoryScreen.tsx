@@ -16,7 +16,7 @@ import { kindLabels, type Kind, type TransactionRef } from '../../../shared/ledg
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { indexHistory } from '../../../shared/redux/session/launch';
-import { noteAct } from '../../../shared/services/pace';
+import { markInteraction } from '../../../shared/services/pace';
 import { ShowProfitButton } from '../../elements/records/ProfitCover';
 import { Panes } from '../../elements/shell/Panes';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
@@ -45,7 +45,7 @@ export function HistoryScreen() {
   );
   // The letter shows at once, and the results follow.
   const searched = useTrailing(query);
-  useEffect(noteAct, [query]);
+  useEffect(markInteraction, [query]);
 
   useEffect(() => {
     const timer = setTimeout(() => dispatch(indexHistory()), INDEX_DELAY_MS);

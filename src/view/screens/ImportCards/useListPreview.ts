@@ -6,7 +6,7 @@ import {
   previewList,
   type ListPreview,
 } from '../../../shared/redux/stock/importThunks';
-import type { Report } from '../../../shared/services/pace';
+import type { OnProgress } from '../../../shared/services/pace';
 import { Refusal } from '../../../shared/utils/refusal';
 
 interface State {
@@ -29,24 +29,29 @@ export function useListPreview() {
     [],
   );
 
-  const read = useCallback(async (work: (report: Report) => Promise<ListPreview | null>) => {
-    turn.current += 1;
-    const mine = turn.current;
-    const report: Report = fraction => {
-      if (turn.current !== mine) throw new Error('No longer wanted');
-      setState(({ preview }) => ({ preview, fraction }));
-    };
-    const outcome = await work(report).then(
-      (preview): State => ({ preview: preview ?? undefined }),
-      (error: unknown): State => ({
-        failure:
-          error instanceof Refusal ? error.message : 'The file could not be read. Choose it again',
-      }),
-    );
-    if (turn.current === mine) setState(outcome);
-  }, []);
+  const read = useCallback(
+    async (work: (onProgress: OnProgress) => Promise<ListPreview | null>) => {
+      turn.current += 1;
+      const mine = turn.current;
+      const onProgress: OnProgress = fraction => {
+        if (turn.current !== mine) throw new Error('No longer wanted');
+        setState(({ preview }) => ({ preview, fraction }));
+      };
+      const outcome = await work(onProgress).then(
+        (preview): State => ({ preview: preview ?? undefined }),
+        (error: unknown): State => ({
+          failure:
+            error instanceof Refusal
+              ? error.message
+              : 'The file could not be read. Choose it again',
+        }),
+      );
+      if (turn.current === mine) setState(outcome);
+    },
+    [],
+  );
   const reread = useCallback(
-    (list: StockList) => read(report => dispatch(previewList(list, report))),
+    (list: StockList) => read(onProgress => dispatch(previewList(list, onProgress))),
     [dispatch, read],
   );
 
@@ -56,7 +61,7 @@ export function useListPreview() {
       // A second picker would make the first one's file unwanted.
       if (choosing.current) return;
       choosing.current = true;
-      await read(report => dispatch(chooseList(report)));
+      await read(onProgress => dispatch(chooseList(onProgress)));
       choosing.current = false;
     },
     reread,

@@ -62,8 +62,7 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
   const source = item.dealId === undefined ? undefined : ledger.deals.get(item.dealId);
   const cost = (cents: number) =>
     stock.costUnknown ? 'Unknown' : hidden ? HIDDEN : money.show(cents);
-  const held =
-    stock.left > 0 ? ` (${counted(daysBetween(item.acquiredAt, today), 'day')} ago)` : '';
+  const age = stock.left > 0 ? ` (${counted(daysBetween(item.acquiredAt, today), 'day')} ago)` : '';
   return (
     <ScreenScroll>
       <Card>
@@ -78,7 +77,7 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
         <FigureLine label="Cost of those left" value={cost(stock.leftCents)} />
         <FigureLine
           label="Acquired"
-          value={dates.short(item.acquiredAt) + (item.acquiredAt < today ? held : '')}
+          value={dates.short(item.acquiredAt) + (item.acquiredAt < today ? age : '')}
         />
         <NotesText notes={item.notes} />
         <Rule />

@@ -22,13 +22,13 @@ test('zooming keeps the part of the photo that is under the fingers there', () =
 test('along each axis a photo either covers the stage or is centred on it', () => {
   fc.assert(
     fc.property(poses, sizes, sizes, (pose, photo, stage) => {
-      const held = withinBounds(pose, photo, stage);
+      const clamped = withinBounds(pose, photo, stage);
       const fit = Math.min(stage.width / photo.width, stage.height / photo.height);
       for (const [offset, side] of [
-        [held.x, 'width'],
-        [held.y, 'height'],
+        [clamped.x, 'width'],
+        [clamped.y, 'height'],
       ]) {
-        const nearEdge = (photo[side] * fit * held.scale) / 2 - Math.abs(offset);
+        const nearEdge = (photo[side] * fit * clamped.scale) / 2 - Math.abs(offset);
         expect(offset === 0 || nearEdge >= stage[side] / 2 - 1e-6).toBe(true);
       }
     }),

@@ -27,11 +27,15 @@ function fitted(photo: PhotoSize, stage: PhotoSize): PhotoSize {
 export function withinBounds(pose: Pose, photo: PhotoSize, stage: PhotoSize): Pose {
   const scale = clamp(pose.scale, 1, MAX_SCALE);
   const { width, height } = fitted(photo, stage);
-  const held = (offset: number, side: number, room: number) => {
+  const clamped = (offset: number, side: number, room: number) => {
     const slack = Math.max(0, (side * scale - room) / 2);
     return clamp(offset, -slack, slack);
   };
-  return { scale, x: held(pose.x, width, stage.width), y: held(pose.y, height, stage.height) };
+  return {
+    scale,
+    x: clamped(pose.x, width, stage.width),
+    y: clamped(pose.y, height, stage.height),
+  };
 }
 
 /** Zooms so that the part of the photo at `focus`, a point on the stage, stays there. */

@@ -12,7 +12,7 @@ import { BackupReminder } from '../../elements/backup/BackupReminder';
 import { ListedRow } from '../../elements/records/ListedRow';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { ActionTiles } from './ActionTiles';
-import { HeldChips } from './HeldChips';
+import { ParkedChips } from './ParkedChips';
 import { TodayStrip } from './TodayStrip';
 
 function Latest({ count }: { count: number }) {
@@ -55,12 +55,12 @@ export function SellScreen() {
         <View style={tablet ? flow.columns : flow.stack}>
           <View style={[flow.stack, tablet && flow.fill]}>
             <ActionTiles />
-            {!tablet && <HeldChips />}
+            {!tablet && <ParkedChips />}
             <TodayStrip />
             <BackupReminder />
           </View>
           <View style={tablet && [flow.stack, flow.fill]}>
-            {tablet && <HeldChips />}
+            {tablet && <ParkedChips />}
             <Latest count={tablet ? 6 : 3} />
           </View>
         </View>

@@ -16,7 +16,7 @@ import {
   type ImportPreview,
 } from '../../../shared/redux/ledger/syncThunks';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
-import type { Report } from '../../../shared/services/pace';
+import type { OnProgress } from '../../../shared/services/pace';
 import { StockListChosen } from '../../../shared/services/sync/openImport';
 import type { Destination } from '../../../shared/services/sync/transfer.types';
 import { Refusal } from '../../../shared/utils/refusal';
@@ -84,17 +84,17 @@ export function useSync() {
     };
   }, []);
 
-  async function run(task: Task, work: (report: Report) => Promise<SyncState>) {
+  async function run(task: Task, work: (onProgress: OnProgress) => Promise<SyncState>) {
     const flags = now.current;
     if (flags.running) return;
     Object.assign(flags, { running: true, cancelled: false });
-    const report: Report = fraction => {
+    const onProgress: OnProgress = fraction => {
       if (flags.cancelled || (flags.left && task !== 'apply')) throw new Stopped();
       setState({ step: 'working', task, fraction });
     };
     try {
-      report(0);
-      setState(await work(report));
+      onProgress(0);
+      setState(await work(onProgress));
     } catch (error) {
       const ending = endingOf(task, error);
       setState(ending);
@@ -104,35 +104,36 @@ export function useSync() {
     }
   }
 
-  const send = (task: Task, to: Destination, make: (report: Report) => Promise<Outgoing>) =>
-    run(task, async report => ({ step: 'written', task, to, file: await make(report) }));
+  const send = (task: Task, to: Destination, make: (onProgress: OnProgress) => Promise<Outgoing>) =>
+    run(task, async onProgress => ({ step: 'written', task, to, file: await make(onProgress) }));
 
   return {
     state,
     startExport: (to: Destination) =>
-      send('export', to, report => dispatch(exportLedger(report, to))),
-    startBackup: (to: Destination) => send('backup', to, report => dispatch(backUp(report, to))),
+      send('export', to, onProgress => dispatch(exportLedger(onProgress, to))),
+    startBackup: (to: Destination) =>
+      send('backup', to, onProgress => dispatch(backUp(onProgress, to))),
     nextPart: (part: BackupPart, to: Destination) =>
-      send('backup', to, report =>
-        dispatch(backUpPart({ ...part, index: part.index + 1 }, report, to)),
+      send('backup', to, onProgress =>
+        dispatch(backUpPart({ ...part, index: part.index + 1 }, onProgress, to)),
       ),
     offerAgain: (file: Outgoing, to: Destination) =>
-      send(file.backup ? 'backup' : 'export', to, report => {
-        report(1);
+      send(file.backup ? 'backup' : 'export', to, onProgress => {
+        onProgress(1);
         return dispatch(offerFile(file, to));
       }),
     startImport: () =>
-      run('check', async report => {
-        const preview = await dispatch(previewImport(report));
+      run('check', async onProgress => {
+        const preview = await dispatch(previewImport(onProgress));
         open.current = preview?.backup;
         if (now.current.left || now.current.cancelled) closeFile();
-        report(1);
+        onProgress(1);
         return preview ? { step: 'preview', task: 'check', preview } : idle;
       }),
     apply: (preview: ImportPreview) =>
-      run('apply', async report => {
+      run('apply', async onProgress => {
         open.current = undefined;
-        const counts = await dispatch(applyImport(preview, report));
+        const counts = await dispatch(applyImport(preview, onProgress));
         if (now.current.left) {
           dispatch(showToast('Import complete'));
           for (const warning of pictureWarnings(counts)) dispatch(showProblem(warning));

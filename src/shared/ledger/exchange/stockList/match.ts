@@ -1,7 +1,7 @@
 import sumBy from 'lodash-es/sumBy';
 import { inSlices, type Steps } from '../../../utils/steps';
 import type { PriceChange } from '../../changes/prices';
-import { eventsOf } from '../../costing/moves';
+import { eventsOf } from '../../costing/stockMoves';
 import { stockOf, type Stock } from '../../costing/stock';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem } from '../../model/records';

@@ -1,6 +1,6 @@
 import { priceSlices, reversed } from '../../changes/prices';
 import { slicesOf } from '../../changes/slices';
-import { eventsOf } from '../../costing/moves';
+import { eventsOf } from '../../costing/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem, type StoredRecord } from '../../model/records';
 import { tombstone } from '../../model/stamps';
@@ -13,7 +13,7 @@ import { instant, justAfter, withListPrice } from './importStamps';
  */
 export function planUndo(ledger: Ledger, receipt: ImportReceipt) {
   const items = ledger.items.values().filter(item => item.batchId === receipt.id && isLive(item));
-  const unused = (now: Ledger, item: InventoryItem) => !now.trails.get(item.id);
+  const unused = (now: Ledger, item: InventoryItem) => !now.itemEvents.get(item.id);
   const changesOf = (kind: 'recount' | 'price', itemIds: string[]) =>
     slicesOf(itemIds, (now, itemId, moment) => {
       const id = changeId(receipt.id, itemId, kind);

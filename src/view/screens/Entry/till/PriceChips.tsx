@@ -13,7 +13,7 @@ import { StockChips } from '../../../elements/forms/StockChips';
 import type { EntryForm } from '../entryForm';
 import { withChip, withoutChip } from '../followCards';
 import { StockSheet } from '../StockBrowser';
-import { heldStock, useLinking, useWholeLedger } from '../useLinking';
+import { storedStock, useLinking, useWholeLedger } from '../useLinking';
 
 /** More cards than this at one price are behind "Show all". */
 const MOST_AT_PRICE = 3;
@@ -76,7 +76,7 @@ const Chips = memo(function Row({ typed, ...props }: Props & { typed: Typed }) {
   const pinned = pinnedIds.filter(pin => ledger && linkableUnits(ledger, { id, dayKey }, pin) > 0);
   const taken = [
     ...links.map(link => link.itemId).reverse(),
-    ...(ledger ? heldStock(ledger, { id, dayKey }) : []).map(({ item }) => item.id),
+    ...(ledger ? storedStock(ledger, { id, dayKey }) : []).map(({ item }) => item.id),
   ];
   // A pinned item keeps its place as it is tapped, and what a price finds is always in sight.
   const ids =

@@ -1,7 +1,7 @@
 import { compareText } from '../../utils/text';
 import type { Ledger } from '../model/ledger';
 import type { InventoryItem, Line, Refund, StockChange, StockEvent } from '../model/records';
-import { eventsOn } from '../model/trails';
+import { eventsOn } from '../model/itemEvents';
 import { linesOf } from './lines';
 
 /** Events apply in the order of this text: day, time made, and id. */
@@ -9,7 +9,10 @@ export const placeOf = ({ dayKey, createdAt, id }: StockEvent) => `${dayKey} ${c
 
 /** An item's live events, oldest first. A refund follows its sale, whatever the clocks said. */
 export function eventsOf(ledger: Ledger, itemId: string): StockEvent[] {
-  const placed = eventsOn(ledger.trails.get(itemId)).map(event => ({ event, at: placeOf(event) }));
+  const placed = eventsOn(ledger.itemEvents.get(itemId)).map(event => ({
+    event,
+    at: placeOf(event),
+  }));
   if (placed.some(({ event }) => event.kind === 'refund')) {
     const places = new Map(placed.map(({ event, at }) => [event.id, at]));
     for (const each of placed) {
@@ -21,7 +24,7 @@ export function eventsOf(ledger: Ledger, itemId: string): StockEvent[] {
 }
 
 /** What one event does to an item. */
-export type Move =
+export type StockMove =
   | { does: 'take'; event: StockEvent; units: number; line?: Line }
   | { does: 'return'; event: Refund; units: number }
   /** A recount adds the difference that it found, which may be below zero. */
@@ -55,8 +58,8 @@ export function countMove(
   itemId: string,
   event: StockEvent,
   { count, sold }: { count: Count; sold: Map<string, number> },
-): Move {
-  function take(way: 'sold' | 'traded' | 'lost', units: number, line?: Line): Move {
+): StockMove {
+  function take(way: 'sold' | 'traded' | 'lost', units: number, line?: Line): StockMove {
     count[way] += units;
     count.onHand -= units;
     count.mostOut = Math.max(count.mostOut, count.acquired - count.onHand);
@@ -97,7 +100,10 @@ export function countMove(
 }
 
 /** What each of an item's events does, and the count that they leave. */
-export function movesOf(ledger: Ledger, item: InventoryItem): { moves: Move[]; count: Count } {
+export function stockMovesOf(
+  ledger: Ledger,
+  item: InventoryItem,
+): { moves: StockMove[]; count: Count } {
   const run = { count: openingCount(item), sold: new Map<string, number>() };
   const moves = eventsOf(ledger, item.id).map(event => countMove(ledger, item.id, event, run));
   return { moves, count: run.count };

@@ -17,7 +17,7 @@ import { inputOf, type EntryValues } from '../Entry/entryForm';
 import { stockGone } from '../Entry/linkTrouble';
 import { useWholeLedger } from '../Entry/useLinking';
 
-function HeldChip({ draft }: { draft: Draft }) {
+function ParkedChip({ draft }: { draft: Draft }) {
   const dispatch = useAppDispatch();
   const money = useMoney();
   const ledger = useWholeLedger();
@@ -45,13 +45,13 @@ function HeldChip({ draft }: { draft: Draft }) {
 }
 
 /** The sales and deals that were put aside. A tap takes one up again. */
-export function HeldChips() {
-  const held = useAppSelector(state => state.session.held);
-  if (held.length === 0) return null;
+export function ParkedChips() {
+  const parked = useAppSelector(state => state.session.parked);
+  if (parked.length === 0) return null;
   return (
     <View role="group" aria-label="On hold" style={flow.wrap}>
-      {held.map(draft => (
-        <HeldChip key={draft.target.id} draft={draft} />
+      {parked.map(draft => (
+        <ParkedChip key={draft.target.id} draft={draft} />
       ))}
     </View>
   );

@@ -2,15 +2,15 @@ import type { Table, TableEdit } from '../../utils/table';
 import { isLive, type StockEvent } from './records';
 
 /** An item's events, the last to arrive first. One more is added without a copy of the rest. */
-export interface Trail {
+export interface ItemEvents {
   event: StockEvent;
-  earlier: Trail | null;
+  earlier: ItemEvents | null;
 }
 
 /** In the order in which they arrived. */
-export function eventsOn(trail: Trail | null | undefined): StockEvent[] {
+export function eventsOn(history: ItemEvents | null | undefined): StockEvent[] {
   const events: StockEvent[] = [];
-  for (let at = trail; at; at = at.earlier) events.push(at.event);
+  for (let at = history; at; at = at.earlier) events.push(at.event);
   return events.reverse();
 }
 
@@ -31,13 +31,13 @@ export function itemIdsOf(event: StockEvent): string[] {
 }
 
 /** A run of changes to the trails, which rebuilds each of them at most once. */
-export class TrailsEdit {
-  private readonly trails: TableEdit<Trail | null>;
+export class ItemEventsEdit {
+  private readonly itemEvents: TableEdit<ItemEvents | null>;
   private readonly replaced = new Set<StockEvent>();
   private readonly toRebuild = new Set<string>();
 
-  constructor(trails: Table<Trail | null>) {
-    this.trails = trails.edit();
+  constructor(itemEvents: Table<ItemEvents | null>) {
+    this.itemEvents = itemEvents.edit();
   }
 
   replace(old: StockEvent | undefined, event: StockEvent): void {
@@ -48,18 +48,18 @@ export class TrailsEdit {
     if (!isLive(event)) return;
     this.replaced.delete(event);
     for (const itemId of itemIdsOf(event)) {
-      this.trails.set(itemId, { event, earlier: this.trails.get(itemId) ?? null });
+      this.itemEvents.set(itemId, { event, earlier: this.itemEvents.get(itemId) ?? null });
     }
   }
 
-  done(): Table<Trail | null> {
+  done(): Table<ItemEvents | null> {
     for (const itemId of this.toRebuild) {
-      let trail: Trail | null = null;
-      for (const event of new Set(eventsOn(this.trails.get(itemId)))) {
-        if (!this.replaced.has(event)) trail = { event, earlier: trail };
+      let history: ItemEvents | null = null;
+      for (const event of new Set(eventsOn(this.itemEvents.get(itemId)))) {
+        if (!this.replaced.has(event)) history = { event, earlier: history };
       }
-      this.trails.set(itemId, trail);
+      this.itemEvents.set(itemId, history);
     }
-    return this.trails.done();
+    return this.itemEvents.done();
   }
 }
