@@ -109,7 +109,7 @@ module.exports = {
     layer('shared/redux', [...screens, '**/design-system/**']),
     layer('design-system', [...screens, '**/shared/**']),
     layer('view', ['**/services/storage/**']),
-    layer('hooks', ['**/services/storage/**', '**/screens/**']),
+    layer('hooks', ['**/services/storage/**', '**/view/**']),
     layer('navigation', ['**/services/**']),
     {
       files: ['*.test.*', 'test/**'],

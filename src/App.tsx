@@ -9,7 +9,7 @@ import { SchemeContext } from './design-system/palette';
 import { TapGuard } from './design-system/touch/TapGuard';
 import { AppStack } from './navigation/AppStack';
 import { useAppSelector } from './shared/redux/hooks';
-import { launch } from './shared/redux/session/launch';
+import { launch } from './shared/redux/launch/launch';
 import { createAppStore, type AppStore } from './shared/redux/store';
 import { markInteraction } from './shared/services/pace';
 import { LaunchGate } from './view/screens/Launch/LaunchGate';

@@ -1,7 +1,8 @@
 import type { StoredRecord } from '../src/shared/ledger/model/records';
+import { applyImport, previewImport } from '../src/shared/redux/backup/incoming';
 import { exportLedger } from '../src/shared/redux/backup/outgoing';
-import { applyImport, previewImport } from '../src/shared/redux/ledger/syncThunks';
-import { launch, loadHistory } from '../src/shared/redux/session/launch';
+import { launch } from '../src/shared/redux/launch/launch';
+import { loadHistory } from '../src/shared/redux/ledger/history';
 import { createAppStore, type AppStore } from '../src/shared/redux/store';
 import { phone } from './fakes/phoneFiles';
 import { sheets } from './fakes/phoneTransfer';

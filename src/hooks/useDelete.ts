@@ -14,6 +14,7 @@ import {
   type StoredRecord,
   type Transaction,
 } from '../shared/ledger/model/records';
+import { summaryOf, titleOf } from '../shared/ledger/reports/recordText';
 import { useAppDispatch, useAppStore } from '../shared/redux/hooks';
 import { failureMessage } from '../shared/redux/ledger/commit';
 import { preview, removeItem, removeRecord } from '../shared/redux/ledger/recordThunks';
@@ -21,7 +22,6 @@ import { selectLedger, selectMoney } from '../shared/redux/ledger/selectors';
 import { showProblem, showToast } from '../shared/redux/session/toastSlice';
 import { newId } from '../shared/services/ids';
 import { counted } from '../shared/utils/text';
-import { summaryOf, titleOf } from '../view/elements/records/transactionText';
 import { useEditEntry } from './useEditEntry';
 import { useDates } from './useLedger';
 

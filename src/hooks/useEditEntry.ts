@@ -1,6 +1,6 @@
 import type { Transaction } from '../shared/ledger/model/records';
 import { useAppDispatch } from '../shared/redux/hooks';
-import { loadHistory } from '../shared/redux/session/launch';
+import { loadHistory } from '../shared/redux/ledger/history';
 import { openEntry } from '../shared/redux/session/sessionSlice';
 
 /** Opens the entry sheet on a sale or deal that is stored. */

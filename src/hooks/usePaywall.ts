@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useAppNavigation, type StackRoutes } from '../navigation/routes';
 import { useAppStore } from '../shared/redux/hooks';
-import { selectPremium } from '../shared/redux/ledger/selectors';
+import { selectPremium } from '../shared/redux/session/settingsSlice';
 
 /** Whoever opened the Paywall last. A route's params cannot hold a function. */
 let waiting: ((subscribed: boolean) => void) | undefined;

@@ -1,7 +1,7 @@
 import { Shop } from '../../../../test/shop';
-import { saveBoxField, typedInBox, type BoxField } from '../changes/cashCounts';
+import { saveBoxField } from '../changes/cashCounts';
 import { saveCost } from '../changes/dailyCosts';
-import { boxLines, lastCountBefore, reckonBox } from './cashBox';
+import { boxLines, lastCountBefore, reckonBox, typedInBox, type BoxField } from './cashBox';
 
 const DAY = '2027-01-06';
 

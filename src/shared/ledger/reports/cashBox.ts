@@ -1,8 +1,9 @@
 import findLast from 'lodash-es/findLast';
+import maxBy from 'lodash-es/maxBy';
 import { addDays, type DayKey } from '../../utils/days';
-import { typedInBox } from '../changes/cashCounts';
-import type { Ledger } from '../model/ledger';
+import type { Day, Ledger } from '../model/ledger';
 import { daysIn } from '../model/lookup';
+import { isLive, type CashCount } from '../model/records';
 import { listedOn, type ListedKind } from './dayRecords';
 import { tally, totalsIn } from './totals';
 
@@ -44,4 +45,15 @@ export function lastCountBefore(ledger: Ledger, dayKey: DayKey) {
   const day = findLast(earlier, each => typedInBox(each, 'countedCents') !== null);
   const cents = typedInBox(day, 'countedCents');
   return day && cents !== null ? { dayKey: day.dayKey, cents } : undefined;
+}
+
+export type BoxField = 'floatCents' | 'countedCents';
+
+export function countsWith(day: Day | undefined, field: BoxField): CashCount[] {
+  return [...(day?.cashCounts.values() ?? [])].filter(each => isLive(each) && each[field] !== null);
+}
+
+/** A day's float or count as it was last typed, on any device. */
+export function typedInBox(day: Day | undefined, field: BoxField): number | null {
+  return maxBy(countsWith(day, field), each => each.updatedAt + each.id)?.[field] ?? null;
 }

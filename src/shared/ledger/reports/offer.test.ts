@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { bounds } from '../../utils/bounds';
-import { differenceAt, offerOf, typedRate } from './offer';
+import { typedRate } from '../../utils/typedText';
+import { differenceAt, offerOf } from './offer';
 
 test.each([
   [20_000, 0, 70, -14_000],

@@ -19,10 +19,3 @@ export function offerOf({ theirsCents, mineCents }: Sides, differenceCents: numb
   const cents = mineCents - differenceCents;
   return cents <= 0 || theirsCents === 0 ? null : { cents, rate: percentOf(cents, theirsCents) };
 }
-
-/** A rate as a seller types it, from 1 to 100 with at most one decimal: "65", "62,5 %". */
-export function typedRate(text: string): number | undefined {
-  const figure = /^\s*(\d+(?:[.,]\d?)?)\s*%?\s*$/.exec(text.normalize('NFKC'))?.[1];
-  const rate = Number(figure?.replace(',', '.'));
-  return rate >= 1 && rate <= 100 ? rate : undefined;
-}

@@ -10,10 +10,10 @@ import { jpegOf, PLACE, withLocation } from '../../../../test/pictures';
 import { Shop } from '../../../../test/shop';
 import { stamp } from '../../ledger/model/stamps';
 import { PART } from '../../services/backup/writeBackup';
-import { StockListChosen } from '../../services/sync/openImport';
+import { StockListChosen } from '../../services/backup/openImport';
 import { Refusal } from '../../utils/refusal';
 import { removeRecord, storeTransaction } from '../ledger/recordThunks';
-import { applyImport } from '../ledger/syncThunks';
+import { applyImport } from './incoming';
 import { countUnsaved, selectReminder } from './backupSlice';
 import { backUp, backUpPart } from './outgoing';
 

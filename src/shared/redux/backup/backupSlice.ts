@@ -6,9 +6,9 @@ import { paced } from '../../services/pace';
 import { photoFiles } from '../../services/photos/files';
 import { createQueue } from '../../services/queue';
 import { keepStorage } from '../../services/storage/claim';
+import { loadHistory } from '../ledger/history';
 import { ledgerChanged } from '../ledger/ledgerSlice';
 import { selectLedger } from '../ledger/selectors';
-import { loadHistory } from '../session/launch';
 import type { AppState, Thunk } from '../store';
 
 const DAY_MS = 86_400_000;

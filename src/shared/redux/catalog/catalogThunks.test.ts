@@ -2,7 +2,7 @@ import { phone } from '../../../../test/fakes/phoneFiles';
 import { downloadCatalog } from '../../services/catalog/download';
 import { openFolder } from '../../services/storage/folder';
 import { lineOf } from '../../services/storage/lines';
-import { launch } from '../session/launch';
+import { launch } from '../launch/launch';
 import { createAppStore } from '../store';
 import { installCatalog, loadCatalog } from './catalogThunks';
 

@@ -4,9 +4,10 @@ import type { Ledger } from '../../ledger/model/ledger';
 import type { StoredRecord } from '../../ledger/model/records';
 import type { Moment } from '../../ledger/model/stamps';
 import { Refusal } from '../../utils/refusal';
-import { loadHistory } from '../session/launch';
+import { selectPremium } from '../session/settingsSlice';
 import type { AppState, Thunk } from '../store';
-import { selectHistoryReady, selectLedger, selectPremium } from './selectors';
+import { loadHistory } from './history';
+import { selectHistoryReady, selectLedger } from './selectors';
 
 /** The free plan has no room for a new record. */
 export class LimitReached extends Error {

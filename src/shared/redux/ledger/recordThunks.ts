@@ -1,5 +1,4 @@
-import chunk from 'lodash-es/chunk';
-import { Change, deleteRecord, undoChange } from '../../ledger/changes/change';
+import { Change, deleteRecord } from '../../ledger/changes/change';
 import { costSentences, effectsOf, type Effects } from '../../ledger/changes/consequences';
 import { saveCost, type CostInput } from '../../ledger/changes/dailyCosts';
 import { saveDealWithCards, stockDeal, type IncomingList } from '../../ledger/changes/dealCards';
@@ -8,18 +7,12 @@ import { saveRefund, type RefundInput } from '../../ledger/changes/refunds';
 import { saveTransaction, type TransactionInput } from '../../ledger/changes/transactions';
 import { findTransaction } from '../../ledger/model/lookup';
 import type { StoredRecord } from '../../ledger/model/records';
-import { Refusal } from '../../utils/refusal';
-import { hideToast, showProblem, showToast } from '../session/toastSlice';
-import { stockWork } from '../stock/stockWork';
 import type { Thunk } from '../store';
-import { commit, commitWithStock, LimitReached, momentOf, needEverything } from './commit';
+import { commit, commitWithStock, momentOf, needEverything } from './commit';
 import { selectLedger, selectMoney } from './selectors';
 
 type Storing = Thunk<Promise<Change>>;
 type Build = Parameters<typeof commit>[0];
-
-/** More than this many records, as of a stock list, are undone in parts. */
-const STEPS_PER_UNDO = 1000;
 
 /** Stores a sale or deal, and with `cards` the cards that a deal brings in, as one change. */
 export const storeTransaction =
@@ -70,31 +63,3 @@ export const storeRefund = (input: RefundInput): Storing =>
 
 export const storeCost = (input: CostInput): Storing =>
   commit((ledger, moment) => saveCost(ledger, input, moment));
-
-function undoFailure(error: unknown): string {
-  if (error instanceof Refusal) return error.message;
-  return error instanceof LimitReached
-    ? 'The free plan has no room to bring it back'
-    : 'Undo could not be stored, so the change stands';
-}
-
-/** Takes a change back, and offers to take that back in turn. */
-export const undo =
-  (change: Change, redoing = false): Thunk<Promise<void>> =>
-  async dispatch => {
-    dispatch(hideToast());
-    const done: Change[] = [];
-    const parts = chunk(change.steps, STEPS_PER_UNDO).map(steps => new Change(steps));
-    async function undoParts(pause?: (fraction: number) => Promise<void>) {
-      for (const part of parts) {
-        await pause?.(done.length / parts.length);
-        done.push(await dispatch(commit((ledger, moment) => undoChange(ledger, part, moment))));
-      }
-    }
-    try {
-      await (parts.length > 1 ? dispatch(stockWork('undo', undoParts)) : undoParts());
-      dispatch(showToast(redoing ? 'Redone' : 'Undone', Change.of(done), !redoing));
-    } catch (error) {
-      dispatch(showProblem(undoFailure(error)));
-    }
-  };

@@ -7,8 +7,6 @@ import type { AppState } from '../store';
 
 export const selectLedger = (state: AppState) => state.records.ledger;
 export const selectToday = (state: AppState) => state.session.today;
-export const selectPremium = (state: AppState) => state.settings.premiumActive;
-
 /** Figures that depend on all of history may be shown as final. */
 export const selectHistoryReady = ({ records, session }: AppState) =>
   records.loaded && (records.unreadable.length === 0 || session.gapsAccepted);

@@ -11,8 +11,8 @@ import { PhotoError, type PhotoFault } from '../../services/photos/types';
 import { createQueue } from '../../services/queue';
 import { perObject } from '../../utils/memo';
 import { commit } from '../ledger/commit';
-import { loadHistory, reportDamagedValues } from '../session/launch';
-import { dismissProblem, showProblem } from '../session/toastSlice';
+import { loadHistory } from '../ledger/history';
+import { dismissProblem, reportDamagedValues, showProblem } from '../session/toastSlice';
 import type { Thunk } from '../store';
 import { photoActions, selectPhotoChanges } from './photoSlice';
 

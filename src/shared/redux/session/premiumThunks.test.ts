@@ -1,7 +1,7 @@
 import { billing } from '../../services/billing/billing';
 import { loadSettings } from '../../services/settings';
 import { createAppStore } from '../store';
-import { launch } from './launch';
+import { launch } from '../launch/launch';
 import { buyPremium, checkPremium, restorePremium, watchPremium } from './premiumThunks';
 import { changeSettings } from './settingsSlice';
 

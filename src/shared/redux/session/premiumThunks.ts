@@ -1,8 +1,7 @@
 import { billing } from '../../services/billing/billing';
 import type { PremiumStatus } from '../../services/billing/types';
-import { selectPremium } from '../ledger/selectors';
 import type { Thunk } from '../store';
-import { changeSettings } from './settingsSlice';
+import { changeSettings, selectPremium } from './settingsSlice';
 import { showToast } from './toastSlice';
 
 /** How a visit to the store ended. 'none' is a Restore that found no subscription. */

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { applyAppearance } from '../../services/appearance';
 import { defaultSettings, saveSettings, type Settings } from '../../services/settings';
-import type { Thunk } from '../store';
+import type { AppState, Thunk } from '../store';
 import { showProblem } from './toastSlice';
 
 export const settingsSlice = createSlice({
@@ -37,3 +37,5 @@ export const noteSettings =
     dispatch(applySettings(settings));
     await saveSettings(getState().settings).catch(() => undefined);
   };
+
+export const selectPremium = (state: AppState) => state.settings.premiumActive;

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Change } from '../../ledger/changes/change';
+import { takeDamageMessages } from '../../services/keyValue';
+import type { Thunk } from '../store';
 
 const TOAST_MS = 5000;
 
@@ -42,3 +44,8 @@ export const toastSlice = createSlice({
 });
 
 export const { showToast, hideToast, showProblem, dismissProblem } = toastSlice.actions;
+
+/** Tells the seller of each small stored value that was found damaged and dropped. */
+export const reportDamagedValues = (): Thunk<void> => dispatch => {
+  for (const message of takeDamageMessages()) dispatch(showProblem(message));
+};

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../../design-system/palette';
 import type { ListedKind } from '../../../shared/ledger/reports/dayRecords';
 import { refundLook } from '../records/RefundRow';
-import { kindLooks } from '../records/transactionText';
+import { kindLooks } from '../records/kindLooks';
 
 export const MARK_SIZE = 7;
 

@@ -13,7 +13,7 @@ import { space } from '../../../design-system/tokens/space';
 import { useDates } from '../../../hooks/useLedger';
 import type { DayKey } from '../../../shared/utils/days';
 import { monthsOfYear, overlaps, type Span } from '../../../shared/utils/monthGrid';
-import { typedCount } from '../forms/formRules';
+import { typedCount } from '../../../shared/utils/typedText';
 
 const yearOf = (dayKey: DayKey) => Number(dayKey.slice(0, 4));
 

@@ -10,8 +10,9 @@ import { Stepper } from '../../../design-system/components/Stepper';
 import { Txt } from '../../../design-system/components/Txt';
 import { useMoney } from '../../../hooks/useLedger';
 import { conditions } from '../../../shared/ledger/model/records';
+import { stepped } from '../../../shared/utils/typedText';
 import { CardNameField } from './CardNameField';
-import { maxLengths, stepped } from './formRules';
+import { maxLengths } from './formRules';
 
 interface Bound<Values extends FieldValues> {
   control: Control<Values>;

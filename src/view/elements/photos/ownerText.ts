@@ -1,6 +1,6 @@
 import { kindLabels } from '../../../shared/ledger/model/records';
 import type { OwnerRecord } from '../../../shared/ledger/photos/photos';
-import { titleOf } from '../records/transactionText';
+import { titleOf } from '../../../shared/ledger/reports/recordText';
 
 /** What a photo's record is, and what it goes by: "Sale" and "Charizard · Pikachu". */
 export function ownerText(owner: OwnerRecord) {

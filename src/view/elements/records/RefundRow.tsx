@@ -6,7 +6,6 @@ import { ListRow } from '../../../design-system/components/ListRow';
 import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
-import { refundedCents } from '../../../shared/ledger/reports/dayRecords';
 import { saleOf } from '../../../shared/ledger/model/lookup';
 import {
   methodLabels,
@@ -14,10 +13,11 @@ import {
   type Transaction,
   type TransactionRef,
 } from '../../../shared/ledger/model/records';
+import { refundedCents } from '../../../shared/ledger/reports/dayRecords';
+import { titleOf } from '../../../shared/ledger/reports/recordText';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { counted } from '../../../shared/utils/text';
-import { titleOf } from './transactionText';
 
 export const refundLook = { glyph: Undo2, tone: 'danger' } as const;
 

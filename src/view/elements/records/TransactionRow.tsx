@@ -14,10 +14,11 @@ import {
   profitOf,
 } from '../../../shared/ledger/costing/profit';
 import { kindLabels, methodLabels, type Transaction } from '../../../shared/ledger/model/records';
+import { titleOf } from '../../../shared/ledger/reports/recordText';
 import { counted } from '../../../shared/utils/text';
 import { RowThumb, usePhotoWords } from '../photos/RowThumb';
+import { kindLooks } from './kindLooks';
 import { useRefundFlag } from './RefundRow';
-import { kindLooks, titleOf } from './transactionText';
 
 /** "Cash"; "Cash + Venmo". */
 export const methodsText = (record: Transaction) =>

@@ -5,9 +5,9 @@ import { useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady } from '../../../hooks/useLedger';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { retryUnreadable } from '../../../shared/redux/session/launch';
+import { retryUnreadable } from '../../../shared/redux/ledger/history';
 import { sessionChanged } from '../../../shared/redux/session/sessionSlice';
-import { fileNamesText } from '../records/fileNamesText';
+import { fileNamesText } from './fileNamesText';
 
 /** Says, on every screen, that part of the ledger cannot be read. */
 export function StorageNotice() {

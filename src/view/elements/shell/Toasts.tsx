@@ -5,8 +5,8 @@ import { FloatingBar } from '../../../design-system/components/FloatingBar';
 import { useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { undo } from '../../../shared/redux/ledger/recordThunks';
 import { dismissProblem, hideToast } from '../../../shared/redux/session/toastSlice';
+import { undo } from '../../../shared/redux/work/undo';
 
 function Bars({ bottom }: { bottom: number }) {
   const dispatch = useAppDispatch();

@@ -1,7 +1,7 @@
 import { useToday } from '../../../hooks/useLedger';
 import { FREE_ANALYTICS_DAYS } from '../../../shared/ledger/changes/limits';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectPremium } from '../../../shared/redux/ledger/selectors';
+import { selectPremium } from '../../../shared/redux/session/settingsSlice';
 import { daysBetween } from '../../../shared/utils/days';
 import type { Span } from '../../../shared/utils/monthGrid';
 

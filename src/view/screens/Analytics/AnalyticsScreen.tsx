@@ -9,7 +9,7 @@ import { useHistoryReady, useDates, useLedger } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { rankCards, type CardEarnings } from '../../../shared/ledger/reports/ranking';
 import { totalsIn } from '../../../shared/ledger/reports/totals';
-import { kindLooks } from '../../elements/records/transactionText';
+import { kindLooks } from '../../elements/records/kindLooks';
 import { LongList } from '../../elements/shell/LongList';
 import { Screen, useScrollPadding } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';

@@ -5,7 +5,7 @@ import { FREE_ANALYTICS_DAYS } from '../../../shared/ledger/changes/limits';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { showsOf } from '../../../shared/ledger/reports/shows';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectPremium } from '../../../shared/redux/ledger/selectors';
+import { selectPremium } from '../../../shared/redux/session/settingsSlice';
 import { addDays, type DayKey } from '../../../shared/utils/days';
 import type { Span } from '../../../shared/utils/monthGrid';
 

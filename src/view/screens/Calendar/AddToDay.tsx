@@ -9,7 +9,7 @@ import { useDates, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { kindLabels, kinds, type Kind } from '../../../shared/ledger/model/records';
 import type { DayKey } from '../../../shared/utils/days';
-import { kindLooks } from '../../elements/records/transactionText';
+import { kindLooks } from '../../elements/records/kindLooks';
 
 const LABEL = 'Add to this day';
 

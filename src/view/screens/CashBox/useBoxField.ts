@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useMoney } from '../../../hooks/useLedger';
-import { typedInBox, type BoxField } from '../../../shared/ledger/changes/cashCounts';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { typedInBox, type BoxField } from '../../../shared/ledger/reports/cashBox';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { storeBoxField } from '../../../shared/redux/ledger/dayThunks';
 import type { DayKey } from '../../../shared/utils/days';
-import { optionalMoneyProblem, typedCents } from '../../elements/forms/formRules';
+import { optionalMoneyProblem, typedCents } from '../../../shared/utils/typedText';
 
 /** The float or the count of a day, stored as it is typed. */
 export function useBoxField(ledger: Ledger, dayKey: DayKey, field: BoxField) {

@@ -13,8 +13,9 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeCost } from '../../../shared/redux/ledger/recordThunks';
 import { newId } from '../../../shared/services/ids';
 import { tidyText } from '../../../shared/utils/text';
+import { typedCents } from '../../../shared/utils/typedText';
 import { MoneyField, TextField } from '../../elements/forms/FormFields';
-import { typedCents, moneyRule, nameRule, resolverOf } from '../../elements/forms/formRules';
+import { moneyRule, nameRule, resolverOf } from '../../elements/forms/formRules';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { useDeleteCost } from './useDeleteCost';
 

@@ -2,7 +2,7 @@ import { Notice } from '../../../design-system/components/Notice';
 import { useLedger } from '../../../hooks/useLedger';
 import { freeLimits, usedSlots } from '../../../shared/ledger/changes/limits';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectPremium } from '../../../shared/redux/ledger/selectors';
+import { selectPremium } from '../../../shared/redux/session/settingsSlice';
 import { counted } from '../../../shared/utils/text';
 
 /** Says so while the list is typed, when the free plan cannot stock all of it. */

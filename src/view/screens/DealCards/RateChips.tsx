@@ -1,6 +1,6 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import sortBy from 'lodash-es/sortBy';
 import union from 'lodash-es/union';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../../design-system/components/Button';
@@ -13,9 +13,10 @@ import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes } from '../../../design-system/tokens/space';
-import { typedRate, usualRates } from '../../../shared/ledger/reports/offer';
+import { usualRates } from '../../../shared/ledger/reports/offer';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { changeSettings } from '../../../shared/redux/session/settingsSlice';
+import { typedRate } from '../../../shared/utils/typedText';
 import { percentText } from '../../elements/records/percentText';
 
 const useOwnRate = () => useAppSelector(state => state.settings.ownRate);

@@ -7,14 +7,9 @@ import { Overlay } from '../../../design-system/components/Overlay';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { flow } from '../../../design-system/layout';
 import { useMoney } from '../../../hooks/useLedger';
+import { countProblem, typedCount } from '../../../shared/utils/typedText';
 import { ConditionChoices, MoneyField, QuantityField } from '../../elements/forms/FormFields';
-import {
-  countProblem,
-  optionalMoneyRule,
-  resolverOf,
-  textRule,
-  typedCount,
-} from '../../elements/forms/formRules';
+import { optionalMoneyRule, resolverOf, textRule } from '../../elements/forms/formRules';
 import { SetField } from '../ItemForm/SetField';
 import type { CardRow } from './cardRows';
 

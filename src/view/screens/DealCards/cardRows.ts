@@ -12,7 +12,7 @@ import {
   optionalMoneyProblem,
   typedCents,
   typedCount,
-} from '../../elements/forms/formRules';
+} from '../../../shared/utils/typedText';
 
 /** One line of the list, as typed. */
 export interface CardRow {

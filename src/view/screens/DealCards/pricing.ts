@@ -1,10 +1,10 @@
 import type { IncomingList } from '../../../shared/ledger/changes/dealCards';
-import { differenceAt, offerOf, type Sides } from '../../../shared/ledger/reports/offer';
 import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
+import { differenceAt, offerOf, type Sides } from '../../../shared/ledger/reports/offer';
+import { directionOf } from '../../../shared/ledger/reports/recordText';
 import type { MoneyText } from '../../../shared/utils/moneyText';
-import { typedCents, typedCount } from '../../elements/forms/formRules';
+import { typedCents, typedCount } from '../../../shared/utils/typedText';
 import { percentText } from '../../elements/records/percentText';
-import { directionOf } from '../../elements/records/transactionText';
 import type { EntryValues } from '../Entry/entryForm';
 import {
   bulkRow,

@@ -2,8 +2,8 @@ import sumBy from 'lodash-es/sumBy';
 import type { UseFormReturn } from 'react-hook-form';
 import * as yup from 'yup';
 import type { Link, TransactionInput } from '../../../shared/ledger/changes/transactions';
-import { cashFlowOf } from '../../../shared/ledger/costing/profit';
 import { linesOf } from '../../../shared/ledger/costing/lines';
+import { cashFlowOf } from '../../../shared/ledger/costing/profit';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
@@ -13,20 +13,20 @@ import {
   type Method,
   type Transaction,
 } from '../../../shared/ledger/model/records';
+import { directionOf, type Direction } from '../../../shared/ledger/reports/recordText';
 import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { newId } from '../../../shared/services/ids';
 import type { DayKey } from '../../../shared/utils/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { counted, tidyText } from '../../../shared/utils/text';
 import {
-  typedCents,
-  typedCount,
   countProblem,
   moneyProblem,
   optionalMoneyProblem,
-  textRule,
-} from '../../elements/forms/formRules';
-import { directionOf, type Direction } from '../../elements/records/transactionText';
+  typedCents,
+  typedCount,
+} from '../../../shared/utils/typedText';
+import { textRule } from '../../elements/forms/formRules';
 import { pricedCount, pricedNames, type Pricing } from '../DealCards/pricing';
 import { paymentsIn, splitOf, splitProblem, type Part } from './split';
 

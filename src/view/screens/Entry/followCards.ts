@@ -3,7 +3,7 @@ import { priceOfUnits } from '../../../shared/ledger/costing/pricing';
 import type { InventoryItem } from '../../../shared/ledger/model/records';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { sameName } from '../../../shared/utils/text';
-import { typedCents, typedCount } from '../../elements/forms/formRules';
+import { typedCents, typedCount } from '../../../shared/utils/typedText';
 import { followPricing } from '../DealCards/pricing';
 import { listedCards, withUnitOf, type EntryValues } from './entryForm';
 

@@ -1,7 +1,7 @@
 import { methodLabels, type Method, type Payment } from '../../../shared/ledger/model/records';
 import { remainderOf } from '../../../shared/utils/change';
 import type { MoneyText } from '../../../shared/utils/moneyText';
-import { moneyProblem, typedCents } from '../../elements/forms/formRules';
+import { moneyProblem, typedCents } from '../../../shared/utils/typedText';
 
 /** One method of a split payment. One part has no typed amount, and takes the rest of the total. */
 export interface Part {

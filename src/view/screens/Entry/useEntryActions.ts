@@ -7,6 +7,7 @@ import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useSave } from '../../../hooks/useSave';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import { kindLabels } from '../../../shared/ledger/model/records';
+import { summaryOf } from '../../../shared/ledger/reports/recordText';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { previewCorrection, storeTransaction } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
@@ -14,7 +15,6 @@ import { ENTRY_FORM, parkEntry, storeParked } from '../../../shared/redux/sessio
 import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { dayKeyAt, type DayKey } from '../../../shared/utils/days';
-import { summaryOf } from '../../elements/records/transactionText';
 import { listToStock, withRowRefused } from '../DealCards/pricing';
 import { inputOf, withName, type EntryForm, type EntryValues } from './entryForm';
 

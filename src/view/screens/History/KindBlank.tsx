@@ -2,7 +2,7 @@ import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { kindLabels, type Kind } from '../../../shared/ledger/model/records';
-import { kindLooks } from '../../elements/records/transactionText';
+import { kindLooks } from '../../elements/records/kindLooks';
 
 /** The empty state of a list of one kind of record. */
 export function KindBlank({ kind }: { kind: Kind }) {

@@ -1,6 +1,6 @@
-import { typedRate } from '../../../shared/ledger/reports/offer';
 import type { CostRule } from '../../../shared/ledger/exchange/stockList/costs';
 import type { MoneyText } from '../../../shared/utils/moneyText';
+import { typedRate } from '../../../shared/utils/typedText';
 
 export interface CostValues {
   by: CostRule['by'];

@@ -20,6 +20,7 @@ import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { stockChanged } from '../../../shared/redux/stock/stockSlice';
 import { dayKeyAt } from '../../../shared/utils/days';
+import { typedCents } from '../../../shared/utils/typedText';
 import { DateField } from '../../elements/forms/DateField';
 import {
   ConditionChoices,
@@ -29,7 +30,7 @@ import {
   QuantityField,
   TextField,
 } from '../../elements/forms/FormFields';
-import { typedCents, resolverOf } from '../../elements/forms/formRules';
+import { resolverOf } from '../../elements/forms/formRules';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { PhotoField } from '../../elements/photos/PhotoField';
 import { inputOf, itemSchema, leastQuantity, startingValues, type ItemValues } from './itemForm';

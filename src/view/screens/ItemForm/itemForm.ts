@@ -9,15 +9,13 @@ import type { DayKey } from '../../../shared/utils/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { tidyText } from '../../../shared/utils/text';
 import {
-  typedCents,
-  typedCount,
   countProblem,
   moneyProblem,
-  moneyRule,
-  nameRule,
   optionalMoneyProblem,
-  textRule,
-} from '../../elements/forms/formRules';
+  typedCents,
+  typedCount,
+} from '../../../shared/utils/typedText';
+import { moneyRule, nameRule, textRule } from '../../elements/forms/formRules';
 
 export interface ItemValues {
   id: string;

@@ -5,7 +5,7 @@ import { Button } from '../../../design-system/components/Button';
 import { Field } from '../../../design-system/components/Field';
 import { flow } from '../../../design-system/layout';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { launch } from '../../../shared/redux/session/launch';
+import { launch } from '../../../shared/redux/launch/launch';
 import { deviceLocale } from '../../../shared/services/locale';
 import { currencyOf, moneyText } from '../../../shared/utils/moneyText';
 import { FullMessage } from '../../elements/shell/FullMessage';

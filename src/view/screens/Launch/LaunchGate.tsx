@@ -3,7 +3,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 import { Button } from '../../../design-system/components/Button';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { launch } from '../../../shared/redux/session/launch';
+import { launch } from '../../../shared/redux/launch/launch';
 import { FullMessage } from '../../elements/shell/FullMessage';
 import { SetupGate } from '../Setup/SetupGate';
 import { CurrencyQuestion } from './CurrencyQuestion';

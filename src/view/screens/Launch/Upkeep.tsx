@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useOnReturn } from '../../../hooks/useOnReturn';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { loadHistory, refreshToday, reportDamage } from '../../../shared/redux/session/launch';
+import { refreshToday } from '../../../shared/redux/launch/launch';
+import { loadHistory, reportDamage } from '../../../shared/redux/ledger/history';
 import { msUntilTomorrow } from '../../../shared/utils/days';
 import { usePhotoUpkeep } from '../../elements/photos/usePhotoUpkeep';
 import { usePremiumUpkeep } from '../Paywall/usePremiumUpkeep';

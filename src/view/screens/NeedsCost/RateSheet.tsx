@@ -9,11 +9,12 @@ import { useSave } from '../../../hooks/useSave';
 import { giveCostAtRate } from '../../../shared/ledger/changes/missingCosts';
 import type { Order } from '../../../shared/ledger/model/records';
 import { totalAtRate } from '../../../shared/ledger/reports/needsCost';
-import { typedRate, usualRates } from '../../../shared/ledger/reports/offer';
+import { usualRates } from '../../../shared/ledger/reports/offer';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { commitWithStock } from '../../../shared/redux/ledger/commit';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { counted } from '../../../shared/utils/text';
+import { typedRate } from '../../../shared/utils/typedText';
 import { FooterFigure, SaveFooter } from '../../elements/forms/SaveFooter';
 import { percentText } from '../../elements/records/percentText';
 

@@ -14,10 +14,10 @@ import { useAppNavigation } from '../../../navigation/routes';
 import type { Order } from '../../../shared/ledger/model/records';
 import { photosOf } from '../../../shared/ledger/photos/photos';
 import { uncostedPart } from '../../../shared/ledger/reports/needsCost';
+import { titleOf } from '../../../shared/ledger/reports/recordText';
 import { counted } from '../../../shared/utils/text';
 import { PhotoTile } from '../../elements/photos/PhotoTile';
 import { methodsText } from '../../elements/records/TransactionRow';
-import { titleOf } from '../../elements/records/transactionText';
 import { SaleStock } from './SaleStock';
 
 const PHOTO_SIDE = 96;

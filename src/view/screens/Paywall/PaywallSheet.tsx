@@ -8,7 +8,7 @@ import { flow } from '../../../design-system/layout';
 import { usePaywallAnswer } from '../../../hooks/usePaywall';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector, useAppStore } from '../../../shared/redux/hooks';
-import { selectPremium } from '../../../shared/redux/ledger/selectors';
+import { selectPremium } from '../../../shared/redux/session/settingsSlice';
 import { billing } from '../../../shared/services/billing/billing';
 import { DemoStore } from './DemoStore';
 import { PageLinks } from './PageLinks';

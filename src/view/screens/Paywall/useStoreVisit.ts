@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { selectPremium } from '../../../shared/redux/ledger/selectors';
 import {
   buyPremium,
   restorePremium,
   type StoreOutcome,
 } from '../../../shared/redux/session/premiumThunks';
+import { selectPremium } from '../../../shared/redux/session/settingsSlice';
 
 const errands = { subscribe: buyPremium, restore: restorePremium };
 

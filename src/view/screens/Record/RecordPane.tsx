@@ -14,10 +14,11 @@ import {
   type Transaction,
   type TransactionRef,
 } from '../../../shared/ledger/model/records';
+import { directionLabels, directionOf } from '../../../shared/ledger/reports/recordText';
 import { dayKeyAt } from '../../../shared/utils/days';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
-import { directionLabels, directionOf, kindLooks } from '../../elements/records/transactionText';
+import { kindLooks } from '../../elements/records/kindLooks';
 import { ScreenScroll } from '../../elements/shell/Screen';
 import { DealStock } from './DealStock';
 import { SaleRefunds } from './SaleRefunds';

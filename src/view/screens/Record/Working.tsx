@@ -4,6 +4,7 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
+import { linesOf } from '../../../shared/ledger/costing/lines';
 import {
   certaintyOf,
   costToPlace,
@@ -11,15 +12,14 @@ import {
   tradeGainOf,
   type Certainty,
 } from '../../../shared/ledger/costing/profit';
-import { linesOf } from '../../../shared/ledger/costing/lines';
 import {
   isLive,
   type Deal,
   type Order,
   type Transaction,
 } from '../../../shared/ledger/model/records';
+import { directionLabels, directionOf } from '../../../shared/ledger/reports/recordText';
 import { cardDetails } from '../../elements/records/cardText';
-import { directionLabels, directionOf } from '../../elements/records/transactionText';
 
 const doubts: Record<Certainty, string | null> = {
   known: null,

@@ -5,8 +5,9 @@ import { Stepper } from '../../../design-system/components/Stepper';
 import { Toggle } from '../../../design-system/components/Toggle';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
+import { stepped } from '../../../shared/utils/typedText';
 import { useBoundText } from '../../elements/forms/FormFields';
-import { maxLengths, stepped } from '../../elements/forms/formRules';
+import { maxLengths } from '../../elements/forms/formRules';
 import type { RefundValues, Returnable } from './refundForm';
 
 interface Props {

@@ -4,7 +4,8 @@ import { refundable, type RefundInput } from '../../../shared/ledger/changes/ref
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Method, Order } from '../../../shared/ledger/model/records';
 import type { MoneyText } from '../../../shared/utils/moneyText';
-import { moneyProblem, textRule, typedCents, typedCount } from '../../elements/forms/formRules';
+import { moneyProblem, typedCents, typedCount } from '../../../shared/utils/typedText';
+import { textRule } from '../../elements/forms/formRules';
 
 /** Cards of a sale that can still come back: one item's, or with no `itemId` the unlinked ones. */
 export interface Returnable {

@@ -10,7 +10,7 @@ import { shadows } from '../../../design-system/tokens/shadows';
 import { space } from '../../../design-system/tokens/space';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import type { Kind } from '../../../shared/ledger/model/records';
-import { kindLooks } from '../../elements/records/transactionText';
+import { kindLooks } from '../../elements/records/kindLooks';
 
 export function ActionTiles() {
   const open = useOpenNew();

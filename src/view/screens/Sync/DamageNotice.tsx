@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectDamageOpen } from '../../../shared/redux/ledger/selectors';
 import { changeSettings } from '../../../shared/redux/session/settingsSlice';
 import { many } from '../../elements/records/countText';
-import { fileNamesText } from '../../elements/records/fileNamesText';
+import { fileNamesText } from '../../elements/shell/fileNamesText';
 
 /** What a damaged line held cannot be known, so only the seller can say that it is back. */
 export function DamageNotice() {

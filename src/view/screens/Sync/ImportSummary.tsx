@@ -9,7 +9,7 @@ import { useDates, useMoney } from '../../../hooks/useLedger';
 import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
 import type { Order } from '../../../shared/ledger/model/records';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import type { ImportPreview } from '../../../shared/redux/ledger/syncThunks';
+import type { ImportPreview } from '../../../shared/redux/backup/incoming';
 import { many } from '../../elements/records/countText';
 import { Overwrites } from './Overwrites';
 import { nameOf, type Wording } from './overwriteText';

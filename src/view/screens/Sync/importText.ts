@@ -1,4 +1,4 @@
-import type { Imported } from '../../../shared/redux/ledger/syncThunks';
+import type { Imported } from '../../../shared/redux/backup/incoming';
 import { many } from '../../elements/records/countText';
 
 /** What a backup's import could not bring. */

@@ -12,10 +12,11 @@ import {
   type StoredRecord,
 } from '../../../shared/ledger/model/records';
 import { ownerOf } from '../../../shared/ledger/photos/photos';
+import { titleOf } from '../../../shared/ledger/reports/recordText';
 import type { dateText } from '../../../shared/utils/dateText';
 import type { MoneyText } from '../../../shared/utils/moneyText';
+import { kindLooks } from '../../elements/records/kindLooks';
 import { stockChangeText } from '../../elements/records/stockText';
-import { kindLooks, titleOf } from '../../elements/records/transactionText';
 
 export interface Wording {
   /** For the names of cards. */

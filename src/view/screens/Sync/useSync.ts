@@ -14,10 +14,10 @@ import {
   previewImport,
   type Imported,
   type ImportPreview,
-} from '../../../shared/redux/ledger/syncThunks';
+} from '../../../shared/redux/backup/incoming';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
 import type { OnProgress } from '../../../shared/services/pace';
-import { StockListChosen } from '../../../shared/services/sync/openImport';
+import { StockListChosen } from '../../../shared/services/backup/openImport';
 import type { Destination } from '../../../shared/services/sync/transfer.types';
 import { Refusal } from '../../../shared/utils/refusal';
 import { pictureWarnings } from './importText';

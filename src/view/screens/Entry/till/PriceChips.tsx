@@ -8,7 +8,7 @@ import { useAppSelector, useAppStore } from '../../../../shared/redux/hooks';
 import { selectLedger } from '../../../../shared/redux/ledger/selectors';
 import { paced } from '../../../../shared/services/pace';
 import type { DayKey } from '../../../../shared/utils/days';
-import { typedCents } from '../../../elements/forms/formRules';
+import { typedCents } from '../../../../shared/utils/typedText';
 import { StockChips } from '../../../elements/forms/StockChips';
 import type { EntryForm } from '../entryForm';
 import { withChip, withoutChip } from '../followCards';

@@ -10,14 +10,12 @@ import { flow, useLayout } from '../../../../design-system/layout';
 import { sizes } from '../../../../design-system/tokens/space';
 import { useMoney } from '../../../../hooks/useLedger';
 import type { Kind } from '../../../../shared/ledger/model/records';
+import { directionLabels, type Direction } from '../../../../shared/ledger/reports/recordText';
 import type { DayKey } from '../../../../shared/utils/days';
+import { stepped } from '../../../../shared/utils/typedText';
 import { CurrencySymbol } from '../../../elements/forms/FormFields';
-import { maxLengths, stepped } from '../../../elements/forms/formRules';
-import {
-  directionLabels,
-  kindLooks,
-  type Direction,
-} from '../../../elements/records/transactionText';
+import { maxLengths } from '../../../elements/forms/formRules';
+import { kindLooks } from '../../../elements/records/kindLooks';
 import { OfferRow } from '../../DealCards/OfferRow';
 import { isEven, type EntryForm, type Slot } from '../entryForm';
 import { InFront } from '../inFront';

@@ -2,7 +2,6 @@ import {
   buildTransaction,
   type TransactionInput,
 } from '../../../../shared/ledger/changes/transactions';
-import { discountOn } from '../../../../shared/ledger/reports/stickers';
 import {
   certaintyLabels,
   certaintyOf,
@@ -13,12 +12,13 @@ import {
 import type { Ledger } from '../../../../shared/ledger/model/ledger';
 import { methodLabels } from '../../../../shared/ledger/model/records';
 import type { Moment } from '../../../../shared/ledger/model/stamps';
+import { partsText } from '../../../../shared/ledger/reports/recordText';
+import { discountOn } from '../../../../shared/ledger/reports/stickers';
 import { changeFrom } from '../../../../shared/utils/change';
 import { share } from '../../../../shared/utils/money';
 import type { MoneyText } from '../../../../shared/utils/moneyText';
 import { Refusal } from '../../../../shared/utils/refusal';
 import { counted } from '../../../../shared/utils/text';
-import { partsText } from '../../../elements/records/transactionText';
 import { dealLine } from '../../DealCards/pricing';
 import { isEven, linkedUnits, listedCards, type EntryValues } from '../entryForm';
 import type { OutcomeText } from './Outcome';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useMoney } from '../../../../hooks/useLedger';
+import type { Direction } from '../../../../shared/ledger/reports/recordText';
 import type { MoneyText } from '../../../../shared/utils/moneyText';
-import type { Direction } from '../../../elements/records/transactionText';
 import { isEven, linkedUnits, type EntryForm, type Slot } from '../entryForm';
 import { afterKey } from './keypadText';
 

@@ -8,7 +8,7 @@ import { addedByForm } from '../../ledger/changes/items';
 import { storedDraft } from '../../services/drafts';
 import { createAppStore } from '../store';
 import { launch } from './launch';
-import { changeSettings } from './settingsSlice';
+import { changeSettings } from '../session/settingsSlice';
 
 const storage = createAsyncStorage('card-shop-point');
 

@@ -22,13 +22,13 @@ import { transfer } from '../../services/sync/transfer';
 import { dateText } from '../../utils/dateText';
 import { addDays, dayKeyAt } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
-import { launch } from '../session/launch';
-import { exportLedger, offerFile } from '../backup/outgoing';
+import { launch } from '../launch/launch';
+import { exportLedger, offerFile } from './outgoing';
 import { sessionChanged } from '../session/sessionSlice';
 import { createAppStore } from '../store';
-import { hasRoomFor } from './commit';
-import { removeRecord } from './recordThunks';
-import { applyImport, previewImport } from './syncThunks';
+import { hasRoomFor } from '../ledger/commit';
+import { removeRecord } from '../ledger/recordThunks';
+import { applyImport, previewImport } from './incoming';
 
 beforeEach(sheets.reset);
 

@@ -1,31 +1,7 @@
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import type { Glyph } from '../../../design-system/components/Icon';
-import type { Tone } from '../../../design-system/tokens/colors';
-import { cashFlowOf } from '../../../shared/ledger/costing/profit';
-import {
-  methodLabels,
-  methodOf,
-  type Kind,
-  type Payment,
-  type Transaction,
-} from '../../../shared/ledger/model/records';
-import type { MoneyText } from '../../../shared/utils/moneyText';
-import { counted } from '../../../shared/utils/text';
-
-/** How each kind looks, and the names of its button and its amount. */
-export const kindLooks: Record<Kind, { glyph: Glyph; tone: Tone; action: string; amount: string }> =
-  {
-    sale: { glyph: ShoppingBag, tone: 'success', action: 'Complete Sale', amount: 'Total price' },
-    buyin: { glyph: ArrowDownToLine, tone: 'blue', action: 'Buy-in', amount: 'Amount paid' },
-    tradein: {
-      glyph: ArrowLeftRight,
-      tone: 'gold',
-      action: 'Trade-in',
-      amount: 'Trade difference',
-    },
-  };
+import type { MoneyText } from '../../utils/moneyText';
+import { counted } from '../../utils/text';
+import { cashFlowOf } from '../costing/profit';
+import { methodLabels, methodOf, type Payment, type Transaction } from '../model/records';
 
 export const directionLabels = { received: 'They paid me', paid: 'I paid them', even: 'Even' };
 export type Direction = keyof typeof directionLabels;

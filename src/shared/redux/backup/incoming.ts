@@ -9,24 +9,24 @@ import {
   type MergePlan,
 } from '../../ledger/exchange/merge';
 import { withImported } from '../../ledger/exchange/unsaved';
+import { markBackedUp } from '../../services/backup/backedUpPictures';
+import { openImport } from '../../services/backup/openImport';
 import {
   matchPictures,
   restorePictures,
   type BackupPictures,
 } from '../../services/backup/readBackup';
-import { markBackedUp } from '../../services/backup/backedUpPictures';
 import { paced, pacer, within, type OnProgress } from '../../services/pace';
-import { openImport } from '../../services/sync/openImport';
 import { readExport } from '../../services/sync/readExport';
 import { transfer } from '../../services/sync/transfer';
 import type { Currency } from '../../utils/money';
-import { countUnsaved } from '../backup/backupSlice';
+import { needEverything } from '../ledger/commit';
+import { keepSpareCurrency } from '../ledger/currency';
+import { selectLedger } from '../ledger/selectors';
 import { photoActions } from '../photos/photoSlice';
-import { keepSpareCurrency } from '../session/launch';
 import { noteSettings } from '../session/settingsSlice';
 import type { Thunk } from '../store';
-import { needEverything } from './commit';
-import { selectLedger } from './selectors';
+import { countUnsaved } from './backupSlice';
 
 const RECORDS_PER_CHANGE = 500;
 /** The part of a check's time that goes on the file, before it is compared with the ledger. */
