@@ -87,7 +87,7 @@ test.each(sources)('the %s of format 2 opens whole', async (_, open) => {
     revenueCents: 5000 + 11000 - 2500,
     soldCostCents: 2400 + 10000 - 1200,
     lossCents: 1000,
-    boxCostsCents: 1500,
+    cash: { cost: -1500 },
     untrackedCents: 0,
     byMethod: { cash: { inCents: 6000, outCents: 10000 + 2000 }, cashapp: { outCents: 4000 } },
   });

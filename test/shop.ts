@@ -10,8 +10,9 @@ import {
 } from '../src/shared/ledger/changes/items';
 import { refundable, saveRefund, type RefundInput } from '../src/shared/ledger/changes/refunds';
 import { saveTransaction, type TransactionInput } from '../src/shared/ledger/changes/transactions';
+import { profitOf } from '../src/shared/ledger/costing/bookEntries';
 import { linesOf } from '../src/shared/ledger/costing/lines';
-import { cashFlowOf, profitOf } from '../src/shared/ledger/costing/profit';
+import { cashFlowOf } from '../src/shared/ledger/costing/profit';
 import { recost } from '../src/shared/ledger/costing/recost';
 import { everyScope, settle } from '../src/shared/ledger/costing/settle';
 import { stockOf } from '../src/shared/ledger/costing/stock';

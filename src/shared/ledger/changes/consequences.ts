@@ -26,13 +26,9 @@ export interface Effects {
   lossCents: number;
 }
 
-function profitOf(stored: StoredRecord | undefined): number {
-  const {
-    soldCostCents = 0,
-    lossCents = 0,
-    tradeGainCents = 0,
-  } = (stored && movementOf(stored))?.figures ?? {};
-  return tradeGainCents - soldCostCents - lossCents;
+function gainOf(stored: StoredRecord | undefined): number {
+  const { netCents = 0, tradeGainCents = 0 } = (stored && movementOf(stored))?.figures ?? {};
+  return netCents + tradeGainCents;
 }
 
 export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effects {
@@ -70,10 +66,7 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
       trades: countOf('deals'),
       losses: countOf('stockChanges'),
     },
-    profitCents: sumBy(
-      recosted,
-      stored => profitOf(stored) - profitOf(storedVersion(ledger, stored)),
-    ),
+    profitCents: sumBy(recosted, stored => gainOf(stored) - gainOf(storedVersion(ledger, stored))),
     untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
     voidedRefunds: voided.length,
     lossCents: sumBy(

@@ -1,4 +1,16 @@
-import { isLive, type Kind, type Payment, type StoredRecord } from '../model/records';
+import {
+  asStored,
+  isLive,
+  type DailyCost,
+  type Deal,
+  type Kind,
+  type Method,
+  type Order,
+  type Payment,
+  type Refund,
+  type StockChange,
+  type StoredRecord,
+} from '../model/records';
 import { cashFlowOf, certaintyOf, paymentsOf, tradeGainOf } from './profit';
 
 export const noFigures = () => ({
@@ -9,13 +21,16 @@ export const noFigures = () => ({
   revenueCents: 0,
   /** The cost of the cards sold, less that of those that came back. */
   soldCostCents: 0,
+  /** Revenue less the cost of the cards sold. */
+  grossCents: 0,
+  /** Gross profit less daily costs and losses. */
+  netCents: 0,
   /** The revenue of sales whose cost is wholly or partly unknown. */
   unknownRevenueCents: 0,
   refunds: 0,
   refundCents: 0,
-  /** Daily costs, and the part of them that was paid from the cash box. */
+  /** Daily costs. */
   costsCents: 0,
-  boxCostsCents: 0,
   cardsLost: 0,
   lossCents: 0,
   /** Cards lost whose cost is unknown. */
@@ -23,6 +38,8 @@ export const noFigures = () => ({
   /** Paid for buy-ins. */
   paidCents: 0,
   tradeDiffCents: 0,
+  /** Paid for buy-ins and in trades. */
+  stockSpendCents: 0,
   tradeGainCents: 0,
   /** The part of the trade gains that comes from trades of unknown cost. */
   unknownGainCents: 0,
@@ -30,72 +47,113 @@ export const noFigures = () => ({
 
 export type Figures = ReturnType<typeof noFigures>;
 
+/** Why money changes hands, as the cash box lists it. */
+export const moneyReasonLabels = {
+  sale: 'Cash sales',
+  refund: 'Cash refunds',
+  buyin: 'Paid for buy-ins',
+  tradeReceived: 'Received in trades',
+  tradePaid: 'Paid in trades',
+  cost: 'Costs paid from the box',
+} as const;
+
+export type MoneyReason = keyof typeof moneyReasonLabels;
+
+export interface MoneyMove {
+  reason: MoneyReason;
+  method: Method;
+  /** Below zero for money that went out. */
+  cents: number;
+}
+
 /** What one record adds to the books on its day. */
 export interface Movement {
   /** What it counts as one of. */
   counts?: Kind;
   figures: Partial<Figures>;
-  /** The money that changed hands: which way it went, and whether it is revenue. */
-  money?: { parts: Payment[]; received: boolean; revenue: boolean };
+  money: MoneyMove[];
 }
 
-/** The money and stock that each kind of record moves. Null for one that moves neither. */
-export function movementOf([list, record]: StoredRecord): Movement | null {
-  if (!isLive(record)) return null;
+const received = (reason: MoneyReason, parts: Payment[]): MoneyMove[] =>
+  parts.map(({ method, cents }) => ({ reason, method, cents }));
+
+const paidOut = (reason: MoneyReason, parts: Payment[]): MoneyMove[] =>
+  parts.map(({ method, cents }) => ({ reason, method, cents: 0 - cents }));
+
+function saleEntry(sale: Order): Movement {
+  return {
+    counts: 'sale',
+    money: received('sale', paymentsOf(sale)),
+    figures: {
+      cardsSold: sale.cardCount,
+      revenueCents: sale.totalCents,
+      soldCostCents: sale.costBasisCents,
+      unknownRevenueCents: certaintyOf(sale) === 'known' ? 0 : sale.totalCents,
+    },
+  };
+}
+
+function dealEntry(deal: Deal): Movement {
+  const [flow, parts, gain] = [cashFlowOf(deal), paymentsOf(deal), tradeGainOf(deal)];
+  const isTrade = deal.kind === 'tradein';
+  return {
+    counts: deal.kind,
+    money:
+      flow > 0 ? received('tradeReceived', parts) : paidOut(isTrade ? 'tradePaid' : 'buyin', parts),
+    figures: {
+      cardsIn: deal.cardCount,
+      paidCents: isTrade ? 0 : deal.paidCents,
+      tradeDiffCents: isTrade ? deal.tradeDiffCents : 0,
+      stockSpendCents: Math.max(0, 0 - flow),
+      tradeGainCents: gain,
+      unknownGainCents: certaintyOf(deal) === 'known' ? 0 : gain,
+    },
+  };
+}
+
+function refundEntry(refund: Refund): Movement {
+  const { method, amountCents, cardCount, costBasisCents, costUnknown } = refund;
+  return {
+    money: paidOut('refund', [{ method, cents: amountCents }]),
+    figures: {
+      refunds: 1,
+      refundCents: amountCents,
+      cardsSold: 0 - cardCount,
+      revenueCents: 0 - amountCents,
+      soldCostCents: 0 - costBasisCents,
+      unknownRevenueCents: costUnknown ? 0 - amountCents : 0,
+    },
+  };
+}
+
+function stockChangeEntry(change: StockChange): Movement | null {
+  if (change.kind !== 'lost') return null;
+  const { units, costCents = 0, costUnknown } = change;
+  return {
+    money: [],
+    figures: { cardsLost: units, lossCents: costCents, unknownCardsLost: costUnknown ? units : 0 },
+  };
+}
+
+function costEntry({ amountCents, fromBox }: DailyCost): Movement {
+  return {
+    money: fromBox ? paidOut('cost', [{ method: 'cash', cents: amountCents }]) : [],
+    figures: { costsCents: amountCents },
+  };
+}
+
+function entryOf([list, record]: StoredRecord): Movement | null {
   switch (list) {
     case 'orders':
-      return {
-        counts: 'sale',
-        money: { parts: paymentsOf(record), received: true, revenue: true },
-        figures: {
-          cardsSold: record.cardCount,
-          revenueCents: record.totalCents,
-          soldCostCents: record.costBasisCents,
-          unknownRevenueCents: certaintyOf(record) === 'known' ? 0 : record.totalCents,
-        },
-      };
+      return saleEntry(record);
     case 'deals':
-      return {
-        counts: record.kind,
-        money: { parts: paymentsOf(record), received: cashFlowOf(record) > 0, revenue: false },
-        figures: {
-          cardsIn: record.cardCount,
-          paidCents: record.kind === 'buyin' ? record.paidCents : 0,
-          tradeDiffCents: record.kind === 'tradein' ? record.tradeDiffCents : 0,
-          tradeGainCents: tradeGainOf(record),
-          unknownGainCents: certaintyOf(record) === 'known' ? 0 : tradeGainOf(record),
-        },
-      };
-    case 'refunds': {
-      const { method, amountCents, cardCount, costBasisCents, costUnknown } = record;
-      if (record.voided) return null;
-      return {
-        money: { parts: [{ method, cents: amountCents }], received: false, revenue: true },
-        figures: {
-          refunds: 1,
-          refundCents: amountCents,
-          cardsSold: 0 - cardCount,
-          revenueCents: 0 - amountCents,
-          soldCostCents: 0 - costBasisCents,
-          unknownRevenueCents: costUnknown ? 0 - amountCents : 0,
-        },
-      };
-    }
-    case 'stockChanges': {
-      if (record.kind !== 'lost') return null;
-      const { units, costCents = 0, costUnknown } = record;
-      return {
-        figures: {
-          cardsLost: units,
-          lossCents: costCents,
-          unknownCardsLost: costUnknown ? units : 0,
-        },
-      };
-    }
-    case 'dailyCosts': {
-      const { amountCents, fromBox } = record;
-      return { figures: { costsCents: amountCents, boxCostsCents: fromBox ? amountCents : 0 } };
-    }
+      return dealEntry(record);
+    case 'refunds':
+      return record.voided ? null : refundEntry(record);
+    case 'stockChanges':
+      return stockChangeEntry(record);
+    case 'dailyCosts':
+      return costEntry(record);
     case 'inventory':
     case 'photos':
     case 'cashCounts':
@@ -103,3 +161,18 @@ export function movementOf([list, record]: StoredRecord): Movement | null {
       return null;
   }
 }
+
+/** The money, cards and profit that a record moves. Null for one that moves none. */
+export function movementOf(stored: StoredRecord): Movement | null {
+  const movement = isLive(stored[1]) ? entryOf(stored) : null;
+  if (!movement) return null;
+  const { figures } = movement;
+  const { revenueCents = 0, soldCostCents = 0, costsCents = 0, lossCents = 0 } = figures;
+  figures.grossCents = revenueCents - soldCostCents;
+  figures.netCents = figures.grossCents - costsCents - lossCents;
+  return movement;
+}
+
+/** What a sale adds to gross profit, or a refund takes off it. */
+export const profitOf = (record: Order | Refund) =>
+  movementOf(asStored(record))?.figures.grossCents ?? 0;

@@ -1,6 +1,6 @@
 import sumBy from 'lodash-es/sumBy';
 import type { Ledger } from '../model/ledger';
-import { methodOf, type Deal, type Order, type Payment, type Transaction } from '../model/records';
+import { methodOf, type Deal, type Payment, type Transaction } from '../model/records';
 import { holdingOf } from './holding';
 import { costOfLines } from './lines';
 import { stockOf } from './stock';
@@ -12,10 +12,6 @@ export const certaintyLabels: Record<Certainty, string | null> = {
   partly: 'cost partly unknown',
   unknown: 'cost unknown',
 };
-
-export function profitOf(order: Order): number {
-  return order.totalCents - order.costBasisCents;
-}
 
 /** The money that changed hands: positive when the seller received it. */
 export function cashFlowOf(record: Transaction): number {

@@ -4,22 +4,23 @@ import { Refusal } from '../../utils/refusal';
 import { inSlices, type Steps } from '../../utils/steps';
 import {
   anyList,
-  optional,
   flag,
   instant,
+  integer,
   oneOf,
-  withDefault,
+  optional,
   shape,
   text,
   textThat,
-  integer,
+  withDefault,
   type Field,
 } from '../model/fields';
-import { NEWEST_FORMAT, upgraded } from '../model/formats';
+import { NEWEST_FORMAT } from '../model/formats';
 import type { Ledger } from '../model/ledger';
 import { listNames, lists, type ListName } from '../model/lists';
 import { storedVersion } from '../model/lookup';
 import type { StoredRecord } from '../model/records';
+import { upgraded } from '../model/upgrade';
 import { supersedes } from './versions';
 
 const headFields = {

@@ -1,7 +1,7 @@
 import groupBy from 'lodash-es/groupBy';
 import sumBy from 'lodash-es/sumBy';
 import { inSlices, type Steps } from '../../utils/steps';
-import { cashFlowOf } from '../costing/profit';
+import { magnitudeOfValue } from '../model/describe';
 import { withRecords, type Ledger } from '../model/ledger';
 import { isDated, lists } from '../model/lists';
 import { allRecords, storedVersion } from '../model/lookup';
@@ -52,32 +52,10 @@ const unmarked = (item: InventoryItem): StoredRecord => [
 
 /** No less than a record can add to any total. */
 function magnitudeOf([list, record]: StoredRecord): number {
-  switch (list) {
-    case 'orders':
-    case 'deals':
-      return (
-        Math.abs(cashFlowOf(record)) +
-        (list === 'orders' ? record.costBasisCents : 0) +
-        (record.otherCostCents ?? 0) +
-        sumBy(record.lines, line => line.costCents + (line.savedCents ?? 0) + line.units)
-      );
-    case 'inventory': {
-      const perUnit = 1 + record.buyCents + record.sellCents;
-      return (
-        perUnit * Math.max(1, record.quantity) + (record.lotCents ?? 0) + (record.fixedCents ?? 0)
-      );
-    }
-    case 'stockChanges':
-      return record.kind === 'price' ? record.buyCents : record.units + (record.costCents ?? 0);
-    case 'refunds':
-      return record.amountCents + record.costBasisCents;
-    case 'dailyCosts':
-      return record.amountCents;
-    case 'photos':
-    case 'cashCounts':
-    case 'shows':
-      return 0;
-  }
+  const magnitude = magnitudeOfValue(lists[list].schema.about, record);
+  // An item's prices are those of one copy.
+  if (list !== 'inventory') return magnitude;
+  return magnitude + (record.buyCents + record.sellCents) * record.quantity;
 }
 
 function refuseSharedId(stored: StoredRecord, other: StoredRecord | undefined): void {

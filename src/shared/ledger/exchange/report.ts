@@ -13,7 +13,6 @@ import {
   type Method,
   type StoredRecord,
 } from '../model/records';
-import { grossOf, netOf } from '../reports/totals';
 
 /** A spreadsheet's cell holds 32,767 characters, and spills the rest into another row. */
 const LONGEST_CELL = 32_000;
@@ -48,33 +47,26 @@ function wordsOf(ledger: Ledger, [list, record]: StoredRecord): Words | undefine
       return { kind: 'Loss', cards: [ledger.items.get(record.itemId)?.name ?? ''], doubt };
     case 'dailyCosts':
       return { kind: 'Daily cost', notes: record.label, untimed: true };
-    case 'inventory':
-    case 'photos':
-    case 'cashCounts':
-    case 'shows':
+    default:
       return undefined;
   }
 }
 
 /** What came in by a method, or below zero went out. */
-function moneyBy(method: Method, { money, figures }: Movement): number {
-  const moved = sumBy(money?.parts, part => (part.method === method ? part.cents : 0));
-  return (
-    (money?.received ? moved : -moved) - (method === 'cash' ? (figures.boxCostsCents ?? 0) : 0)
-  );
-}
+const moneyBy = (method: Method, { money }: Movement) =>
+  sumBy(money, move => (move.method === method ? move.cents : 0));
 
 /** Each is named as its figure is on screen. */
-const amounts: [heading: string, cents: (figures: Figures) => number][] = [
-  ['Revenue', figures => figures.revenueCents],
-  ['Cost of cards sold', figures => figures.soldCostCents],
-  ['Gross profit', grossOf],
-  ['Daily costs', figures => figures.costsCents],
-  ['Losses', figures => figures.lossCents],
-  ['Net profit', netOf],
-  ['Paid for buy-ins', figures => figures.paidCents],
-  ['Trade differences', figures => figures.tradeDiffCents],
-  ['Trade gains', figures => figures.tradeGainCents],
+const amounts: [heading: string, figure: keyof Figures][] = [
+  ['Revenue', 'revenueCents'],
+  ['Cost of cards sold', 'soldCostCents'],
+  ['Gross profit', 'grossCents'],
+  ['Daily costs', 'costsCents'],
+  ['Losses', 'lossCents'],
+  ['Net profit', 'netCents'],
+  ['Paid for buy-ins', 'paidCents'],
+  ['Trade differences', 'tradeDiffCents'],
+  ['Trade gains', 'tradeGainCents'],
 ];
 
 export const reportHeadings = [
@@ -98,7 +90,7 @@ function rowOf(ledger: Ledger, day: Day, stored: StoredRecord): CsvCell[] | unde
     words.cards?.join('; ').slice(0, LONGEST_CELL),
     ...[figures.cardsSold, figures.cardsIn, figures.cardsLost].map(count => count || null),
     ...methods.map(method => amountCell(moneyBy(method, movement))),
-    ...amounts.map(([, centsOf]) => amountCell(centsOf(figures))),
+    ...amounts.map(([, figure]) => amountCell(figures[figure])),
     stored[0] === 'deals' ? amountCell(untrackedOf(ledger, stored[1])) : null,
     words.doubt,
     words.notes,

@@ -1,8 +1,10 @@
 import { compareText } from '../../utils/text';
 import { savedCostOf } from '../costing/lines';
 import { fixedWhenStocked } from '../costing/spread';
+import { typedPartOf } from '../model/describe';
 import type { Ledger } from '../model/ledger';
-import { isLive, type Line, type StoredRecord } from '../model/records';
+import { lists } from '../model/lists';
+import { isLive, type StoredRecord } from '../model/records';
 
 type Fields = Record<string, unknown>;
 
@@ -23,28 +25,21 @@ const inOrder = (_: string, value: unknown) =>
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareText(a, b)))
     : value;
 
-const WORKED_OUT = { costCents: undefined, costUnknown: undefined };
+/** The typed costs that a record keeps in a cache for as long as the two are the same. */
+function typedCosts(ledger: Ledger, [list, record]: StoredRecord) {
+  if (list === 'inventory') return record.dealId && fixedWhenStocked(record);
+  if (list !== 'orders' && list !== 'deals') return undefined;
+  return record.lines?.map(line => !ledger.items.get(line.itemId)?.dealId && savedCostOf(line));
+}
 
 /** A record less its caches and its day, which may differ between devices for one version. */
-function typedFacts(ledger: Ledger, [list, record]: StoredRecord): object {
+function typedFacts(ledger: Ledger, stored: StoredRecord): string {
+  const [list, record] = stored;
   const facts = { ...record, dayKey: undefined };
-  const typedLine = (line: Line) => ({
-    ...{ ...line, ...WORKED_OUT, circular: undefined },
-    savedCents:
-      list === 'refunds' || ledger.items.get(line.itemId)?.dealId ? undefined : savedCostOf(line),
-  });
-  if (list === 'inventory') {
-    const unmarked = { ...facts, status: undefined, soldOrderId: undefined };
-    if (record.dealId === undefined) return unmarked;
-    const fixedCents = fixedWhenStocked(record);
-    return { ...unmarked, ...WORKED_OUT, lotCents: undefined, buyCents: undefined, fixedCents };
-  }
-  // Nothing is worked out again on any other record once it is deleted.
-  if (!isLive(record)) return facts;
-  if (list === 'stockChanges') return { ...facts, ...WORKED_OUT };
-  if (!('lines' in record) || !record.lines) return facts;
-  const lines = record.lines.map(typedLine);
-  return { ...facts, ...WORKED_OUT, lines, costBasisCents: undefined, voided: undefined };
+  // Once it is deleted, only an item is worked out again.
+  const frozen = !isLive(record) && list !== 'inventory';
+  const typedPart = frozen ? facts : typedPartOf(lists[list].schema.about, facts);
+  return JSON.stringify([typedPart, typedCosts(ledger, stored)], inOrder);
 }
 
 /** Whether a version replaces the held one. Of two with one stamp, every device picks the same. */
@@ -53,8 +48,5 @@ export function supersedes(ledger: Ledger, incoming: StoredRecord, current: Stor
   // Times are stored in UTC, so they compare as text.
   if (theirs.updatedAt !== ours.updatedAt) return theirs.updatedAt > ours.updatedAt;
   if (sameJson(theirs, ours)) return false;
-  const [a = '', b = ''] = [incoming, current].map(stored =>
-    JSON.stringify(typedFacts(ledger, stored), inOrder),
-  );
-  return a > b;
+  return typedFacts(ledger, incoming) > typedFacts(ledger, current);
 }

@@ -4,10 +4,28 @@ import { isDayKey } from '../../utils/days';
 
 // What a field of a record may hold. A message finishes the sentence "It must be …".
 
-/** A schema that tidies what other programs write, with a quick test for what is tidy already. */
-export type Field<T> = v.GenericSchema<unknown, T> & { isValid(value: unknown): boolean };
+/** What a value is, for whatever adds it up or shows it. */
+export type Unit = 'money' | 'count' | 'percent' | 'day' | 'method' | 'flag';
 
-type Fields = Record<string, Field<unknown>>;
+/** What is known of a field besides its type. `describe.ts` sets and reads it. */
+export interface About {
+  unit?: Unit;
+  label?: string;
+  /** The format that a value needs, where that is not the first. */
+  format?: (value: never, record: never) => number;
+  /** Whether it is a cache of the costing in this record. */
+  workedOut?: (record: never) => boolean;
+  /** For an object, or a list of them: the fields of one. */
+  fieldsOf?: (member: unknown) => Fields;
+}
+
+/** A schema that tidies what other programs write, with a quick test for what is tidy already. */
+export type Field<T> = v.GenericSchema<unknown, T> & {
+  isValid(value: unknown): boolean;
+  about: About;
+};
+
+export type Fields = Record<string, Field<unknown>>;
 type Optional<F extends Fields> = {
   [Name in keyof F]: undefined extends v.InferOutput<F[Name]> ? Name : never;
 }[keyof F];
@@ -21,8 +39,17 @@ type Shape<F extends Fields> = Flat<
 const MAX_TEXT = 20_000;
 const MAX_ID = 200;
 
-const field = <T>(schema: v.GenericSchema, isValid: (value: unknown) => boolean) =>
-  Object.assign(schema, { isValid }) as Field<T>;
+const field = <T>(
+  schema: v.GenericSchema,
+  isValid: (value: unknown) => boolean,
+  about: About = {},
+) => Object.assign(schema, { isValid, about }) as Field<T>;
+
+/** The same field, with more said of it. */
+export const withAbout = <T>(base: Field<T>, about: About): Field<T> => ({
+  ...base,
+  about: { ...base.about, ...about },
+});
 
 const valueThat = <T>(isValid: (value: unknown) => boolean, expected: string) =>
   field<T>(v.custom(isValid, expected), isValid);
@@ -50,19 +77,21 @@ export const listOf = <T>(member: Field<T>) =>
   field<T[]>(
     v.array(member, 'a list'),
     value => Array.isArray(value) && value.every(member.isValid),
+    member.about,
   );
 
 /** Fields that this version does not know are kept. */
 export function shape<F extends Fields>(fields: F): Field<Shape<F>> {
   const names = Object.keys(fields);
   const tests = Object.values(fields).map(member => member.isValid);
-  return field(v.looseObject(fields, 'an object'), value => {
+  function isValid(value: unknown) {
     if (typeof value !== 'object' || value === null) return false;
     for (let at = 0; at < names.length; at += 1) {
       if (!tests[at]?.((value as Record<string, unknown>)[names[at] ?? ''])) return false;
     }
     return !Object.prototype.hasOwnProperty.call(value, '__proto__');
-  });
+  }
+  return field(v.looseObject(fields, 'an object'), isValid, { fieldsOf: () => fields });
 }
 
 /** A record whose `kind` decides its other fields. */
@@ -73,6 +102,7 @@ export function byKind<Shapes extends Record<string, Field<unknown>>>(shapes: Sh
   return field<v.InferOutput<Shapes[keyof Shapes]>>(
     v.lazy(value => shapeOf(value) ?? head),
     value => shapeOf(value)?.isValid(value) === true,
+    { fieldsOf: value => shapeOf(value)?.about.fieldsOf?.(value) ?? {} },
   );
 }
 
@@ -89,7 +119,11 @@ export function withRule<T extends object>(
     const path = { type: 'object', origin: 'value', input, key: name, value: input[name] } as const;
     addIssue({ message: expected, path: [path] });
   });
-  return field<T>(v.pipe(record, rule), value => record.isValid(value) && passes(value as T));
+  return field<T>(
+    v.pipe(record, rule),
+    value => record.isValid(value) && passes(value as T),
+    record.about,
+  );
 }
 
 /** Absent and null both give the fallback. */
@@ -103,6 +137,7 @@ export const withDefault = <T, const F>(schema: Field<T>, fallback: F) =>
       fallback === undefined ? undefined : null,
     ),
     value => value === fallback || schema.isValid(value),
+    schema.about,
   );
 
 export const optional = <T>(schema: Field<T>) => withDefault(schema, undefined);
@@ -126,6 +161,7 @@ const tidied = (tidy: (text: string) => string, then: Field<string>, expected: s
   field<string>(
     v.pipe(v.string(expected), v.transform(tidy), v.custom<string>(then.isValid, expected)),
     then.isValid,
+    then.about,
   );
 
 const AN_INSTANT = 'a date and time with its zone, such as 2027-01-06T14:30:00Z';
@@ -134,7 +170,7 @@ const isInstant = (utc: string) => OWN_INSTANT.test(utc) && utc < '9999' && isDa
 export const instant = tidied(inUtc, textThat(isInstant, AN_INSTANT), AN_INSTANT);
 
 const A_DAY = 'a date such as 2027-01-06';
-export const day = textThat(isDay, A_DAY);
+export const day = withAbout(textThat(isDay, A_DAY), { unit: 'day' });
 export const dayOfTime = tidied(time => time.replace(/^(.{10})[T ]\d\d:\d\d.*/i, '$1'), day, A_DAY);
 
 export const text = textThat(
@@ -145,4 +181,7 @@ export const id = textThat(
   value => value !== '' && value.length <= MAX_ID,
   `text of 1 to ${MAX_ID} characters`,
 );
-export const flag = valueThat<boolean>(value => typeof value === 'boolean', 'true or false');
+export const flag = withAbout(
+  valueThat<boolean>(value => typeof value === 'boolean', 'true or false'),
+  { unit: 'flag' },
+);

@@ -1,7 +1,9 @@
 import type { InferOutput } from 'valibot';
 import type { Field } from './fields';
 import type { Kind, StoredRecord } from './records';
-import * as schemas from './schemas';
+import { cashCount, dailyCost, photo, show } from './schemas/day';
+import { item, stockChange } from './schemas/stock';
+import { deal, order, refund } from './schemas/trading';
 
 /** What the free plan counts. */
 export type Limited = Kind | 'item';
@@ -10,7 +12,7 @@ interface Described {
   schema: Field<unknown>;
   label: string;
   /** The first format that has it. */
-  format: 1 | 2;
+  format: number;
   /** Where the ledger in memory holds it: on its day, or in a table of its own. */
   table: string;
   /** Absent for a list whose records go in the file of their day. */
@@ -22,38 +24,38 @@ interface Described {
 /** Every list of records, in the order of an export. */
 export const lists = {
   orders: {
-    schema: schemas.order,
+    schema: order,
     label: 'Order',
     format: 1,
     table: 'transactions',
     free: { sale: 3 },
   },
   deals: {
-    schema: schemas.deal,
+    schema: deal,
     label: 'Deal',
     format: 1,
     table: 'transactions',
     free: { buyin: 3, tradein: 3 },
   },
   inventory: {
-    schema: schemas.item,
+    schema: item,
     label: 'Inventory item',
     format: 1,
     table: 'items',
     file: 'inventory.jsonl',
     free: { item: 5 },
   },
-  photos: { schema: schemas.photo, label: 'Photo', format: 1, table: 'photos' },
-  dailyCosts: { schema: schemas.dailyCost, label: 'Daily cost', format: 1, table: 'costs' },
+  photos: { schema: photo, label: 'Photo', format: 1, table: 'photos' },
+  dailyCosts: { schema: dailyCost, label: 'Daily cost', format: 1, table: 'costs' },
   stockChanges: {
-    schema: schemas.stockChange,
+    schema: stockChange,
     label: 'Stock change',
     format: 2,
     table: 'stockChanges',
   },
-  refunds: { schema: schemas.refund, label: 'Refund', format: 2, table: 'refunds' },
-  cashCounts: { schema: schemas.cashCount, label: 'Cash count', format: 2, table: 'cashCounts' },
-  shows: { schema: schemas.show, label: 'Show', format: 2, table: 'shows', file: 'shows.jsonl' },
+  refunds: { schema: refund, label: 'Refund', format: 2, table: 'refunds' },
+  cashCounts: { schema: cashCount, label: 'Cash count', format: 2, table: 'cashCounts' },
+  shows: { schema: show, label: 'Show', format: 2, table: 'shows', file: 'shows.jsonl' },
 } as const satisfies Record<string, Described>;
 
 type Lists = typeof lists;

@@ -1,7 +1,8 @@
 import type { InferOutput } from 'valibot';
 import type { DayKey } from '../../utils/days';
 import type { ListName, RecordIn } from './lists';
-import type * as schemas from './schemas';
+import { stamped } from './schemas/common';
+import { line, payment } from './schemas/trading';
 
 /** The methods that have a chip of their own. */
 export const mainMethods = ['cash', 'venmo', 'zelle', 'paypal'] as const;
@@ -28,9 +29,9 @@ export const kindLabels: Record<Kind, string> = {
   tradein: 'Trade-in',
 };
 
-export type Stamped = InferOutput<typeof schemas.stamped>;
-export type Line = InferOutput<typeof schemas.line>;
-export type Payment = InferOutput<typeof schemas.payment>;
+export type Stamped = InferOutput<typeof stamped>;
+export type Line = InferOutput<typeof line>;
+export type Payment = InferOutput<typeof payment>;
 export type Order = RecordIn<'orders'>;
 export type Deal = RecordIn<'deals'>;
 export type InventoryItem = RecordIn<'inventory'>;

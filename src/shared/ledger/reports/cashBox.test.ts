@@ -27,7 +27,7 @@ test('case 43: the box should hold $575, so $570 is $5 short', () => {
   shop.addCost(7500);
   const lunch = { id: shop.newId(), dayKey: DAY, label: 'Lunch', amountCents: 1500, fromBox: true };
   shop.apply(saveCost(shop.ledger, lunch, shop.moment));
-  expect(boxLines(shop.ledger, DAY).map(line => line.cents)).toEqual([
+  expect(boxLines(shop.totals(DAY, DAY)).map(line => line.cents)).toEqual([
     50_000, -14_000, 3000, -1500,
   ]);
   expect(reckonBox(shop.totals().netCashCents, 20_000, 57_000)).toEqual({

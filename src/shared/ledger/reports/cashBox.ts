@@ -1,11 +1,11 @@
 import findLast from 'lodash-es/findLast';
 import maxBy from 'lodash-es/maxBy';
 import { addDays, type DayKey } from '../../utils/days';
+import { moneyReasonLabels, type MoneyReason } from '../costing/bookEntries';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn } from '../model/lookup';
 import { isLive, type CashCount } from '../model/records';
-import { listedOn, type ListedKind } from './dayRecords';
-import { tally, totalsIn } from './totals';
+import type { Tally } from './totals';
 
 export interface BoxLine {
   label: string;
@@ -13,24 +13,11 @@ export interface BoxLine {
   cents: number;
 }
 
-/** What moved a day's cash, line by line. The lines add up to its net cash. */
-export function boxLines(ledger: Ledger, dayKey: DayKey): BoxLine[] {
-  const day = ledger.days.get(dayKey);
-  const records = day ? listedOn(day) : [];
-  const cashOf = (kind: ListedKind) =>
-    tally(records.filter(record => record.kind === kind)).byMethod.cash;
-  const trades = cashOf('tradein');
-  const others = [
-    { label: 'Cash refunds', cents: -cashOf('refund').outCents },
-    { label: 'Paid for buy-ins', cents: -cashOf('buyin').outCents },
-    { label: 'Received in trades', cents: trades.inCents },
-    { label: 'Paid in trades', cents: -trades.outCents },
-    { label: 'Costs paid from the box', cents: -totalsIn(ledger, dayKey, dayKey).boxCostsCents },
-  ];
-  return [
-    { label: 'Cash sales', cents: cashOf('sale').inCents },
-    ...others.filter(line => line.cents !== 0),
-  ];
+/** What moved the cash, line by line. The lines add up to net cash. */
+export function boxLines({ cash }: Tally): BoxLine[] {
+  return (Object.keys(cash) as MoneyReason[])
+    .filter(reason => reason === 'sale' || cash[reason] !== 0)
+    .map(reason => ({ label: moneyReasonLabels[reason], cents: cash[reason] }));
 }
 
 /** What the box should hold, and by how much a count is over that: below zero when it is short. */

@@ -2,7 +2,7 @@ import { link, Shop } from '../../../../test/shop';
 import { saveItem } from '../changes/items';
 import { hasFreeSlots, limitBrokenBy } from '../changes/limits';
 import { certaintyOf } from '../costing/profit';
-import { upgraded } from '../model/formats';
+import { upgraded } from '../model/upgrade';
 import { listStock, stockTotals, suggestStock } from './inventory';
 
 let shop: Shop;

@@ -3,7 +3,8 @@ import type { DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
 import { equalPart } from '../../utils/money';
 import { foldText } from '../../utils/text';
-import { certaintyOf, profitOf } from '../costing/profit';
+import { profitOf } from '../costing/bookEntries';
+import { certaintyOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, saleOf } from '../model/lookup';
 import { isLive, type Order } from '../model/records';
@@ -57,7 +58,7 @@ const saleShares = perObject((day: Day) => {
 function refundShares(ledger: Ledger, day: Day): Share[] {
   return [...day.refunds.values()].flatMap(refund => {
     const sale = isLive(refund) && !refund.voided && saleOf(ledger, refund);
-    return sale ? sharesOf(sale, refund.costBasisCents - refund.amountCents) : [];
+    return sale ? sharesOf(sale, profitOf(refund)) : [];
   });
 }
 

@@ -1,12 +1,10 @@
 import orderBy from 'lodash-es/orderBy';
-import sumBy from 'lodash-es/sumBy';
 import { perObject } from '../../utils/memo';
 import { overlaps, type Span } from '../../utils/monthGrid';
-import { cashFlowOf } from '../costing/profit';
 import type { Ledger } from '../model/ledger';
 import { daysIn } from '../model/lookup';
 import { isLive, type Show } from '../model/records';
-import { isQuiet, totalsIn, type Tally } from './totals';
+import { isQuiet, totalsIn } from './totals';
 
 const latestFirst = perObject((shows: Ledger['shows']) =>
   orderBy(shows.values().filter(isLive), ['from', 'to', 'id'], 'desc'),
@@ -20,11 +18,6 @@ export function showsIn(ledger: Ledger, span: Span): Show[] {
   return showsOf(ledger)
     .filter(show => overlaps(show, span))
     .reverse();
-}
-
-/** The money paid for buy-ins and in trades. */
-export function spentOnStock({ deals }: Tally): number {
-  return sumBy(deals, deal => Math.max(0, 0 - cashFlowOf(deal)));
 }
 
 /** The days of a span on which anything happened, each with its totals. */

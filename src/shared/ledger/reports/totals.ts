@@ -1,9 +1,17 @@
+import mapValues from 'lodash-es/mapValues';
 import sumBy from 'lodash-es/sumBy';
 import type { DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
 import { percentOf } from '../../utils/money';
 import { counted } from '../../utils/text';
-import { movementOf, noFigures, type Figures } from '../costing/bookEntries';
+import {
+  moneyReasonLabels,
+  movementOf,
+  noFigures,
+  type Figures,
+  type MoneyMove,
+  type MoneyReason,
+} from '../costing/bookEntries';
 import { untrackedOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, recordsOn } from '../model/lookup';
@@ -19,35 +27,34 @@ import {
   type StoredRecord,
 } from '../model/records';
 
-/** A sale counts once under each method that it used. Refunds come off a method's revenue. */
-const noMoney = () => ({ sales: 0, revenueCents: 0, refundCents: 0, inCents: 0, outCents: 0 });
+const noMoney = () => ({
+  /** A sale counts once under each method that it used. */
+  sales: 0,
+  /** Less refunds. */
+  revenueCents: 0,
+  refundCents: 0,
+  /** To and from customers. */
+  inCents: 0,
+  outCents: 0,
+  /** All that came in by the method, less all that went out. */
+  netCents: 0,
+});
 
-/** What a set of records adds up to. Every total in the app comes from here. */
+/** What a set of records adds up to: the sum of their movements. */
 export interface Tally extends Figures {
-  grossCents: number;
   counts: Record<Kind, number>;
   byMethod: Record<Method, ReturnType<typeof noMoney>>;
+  /** What moved the cash box. */
+  cash: Record<MoneyReason, number>;
   deals: Deal[];
 }
 
 export interface Totals extends Tally {
-  /** Gross profit less daily costs and losses. */
-  netCents: number;
   /** A percentage; null without revenue. */
   margin: number | null;
   netWithTradesCents: number;
   untrackedCents: number;
   netCashCents: number;
-}
-
-export const grossOf = (figures: Figures) => figures.revenueCents - figures.soldCostCents;
-export const netOf = (figures: Figures) =>
-  grossOf(figures) - figures.costsCents - figures.lossCents;
-
-/** What came in by a method, less what went out: for cash, that includes costs paid from the box. */
-export function netBy(sum: Tally, method: Method): number {
-  const { inCents, outCents } = sum.byMethod[method];
-  return inCents - outCents - (method === 'cash' ? sum.boxCostsCents : 0);
 }
 
 /** The methods besides cash by which any money moved. */
@@ -69,34 +76,40 @@ function add<T extends Record<string, number>>(sum: T, more: Partial<T>): void {
   for (const name in more) (sum[name] as number) += more[name] ?? 0;
 }
 
+function addMoney(sum: Tally, { reason, method, cents }: MoneyMove): void {
+  const money = sum.byMethod[method];
+  money.netCents += cents;
+  if (method === 'cash') sum.cash[reason] += cents;
+  if (reason !== 'cost') money[cents > 0 ? 'inCents' : 'outCents'] += Math.abs(cents);
+  if (reason === 'sale' || reason === 'refund') money.revenueCents += cents;
+  if (reason === 'sale') money.sales += 1;
+  if (reason === 'refund') money.refundCents -= cents;
+}
+
 function addUp(records: readonly StoredRecord[]): Tally {
-  const figures = noFigures();
-  const counts = { sale: 0, buyin: 0, tradein: 0 };
-  const byMethod = Object.fromEntries(methods.map(each => [each, noMoney()])) as Tally['byMethod'];
-  const deals: Deal[] = [];
+  const sum: Tally = {
+    ...noFigures(),
+    counts: { sale: 0, buyin: 0, tradein: 0 },
+    byMethod: Object.fromEntries(methods.map(each => [each, noMoney()])) as Tally['byMethod'],
+    cash: mapValues(moneyReasonLabels, () => 0),
+    deals: [],
+  };
   for (const stored of records) {
     const movement = movementOf(stored);
     if (!movement) continue;
-    add(figures, movement.figures);
-    if (movement.counts) counts[movement.counts] += 1;
-    if (stored[0] === 'deals') deals.push(stored[1]);
-    const { parts = [], received, revenue } = movement.money ?? {};
-    for (const { method, cents } of parts) {
-      const money = byMethod[method];
-      money[received ? 'inCents' : 'outCents'] += cents;
-      if (revenue) money.revenueCents += received ? cents : -cents;
-      if (revenue && received) money.sales += 1;
-      if (revenue && !received) money.refundCents += cents;
-    }
+    add<Figures>(sum, movement.figures);
+    if (movement.counts) sum.counts[movement.counts] += 1;
+    if (stored[0] === 'deals') sum.deals.push(stored[1]);
+    for (const move of movement.money) addMoney(sum, move);
   }
-  return { ...figures, grossCents: grossOf(figures), counts, byMethod, deals };
+  return sum;
 }
 
 export const tally = (records: Iterable<StockEvent>) => addUp(Array.from(records, asStored));
 
 export const dayTally = perObject((day: Day) => addUp(recordsOn(day)));
 
-const figureNames = [...Object.keys(noFigures()), 'grossCents'] as (keyof Figures)[];
+const figureNames = Object.keys(noFigures()) as (keyof Figures)[];
 
 /** The totals from `from` to `to`, both included. */
 export function totalsIn(ledger: Ledger, from: DayKey, to: DayKey): Totals {
@@ -105,16 +118,16 @@ export function totalsIn(ledger: Ledger, from: DayKey, to: DayKey): Totals {
     for (const name of figureNames) sum[name] += day[name];
     for (const kind of kinds) sum.counts[kind] += day.counts[kind];
     for (const method of methods) add(sum.byMethod[method], day.byMethod[method]);
+    add(sum.cash, day.cash);
     for (const deal of day.deals) sum.deals.push(deal);
   }
-  const netCents = netOf(sum);
+  const { netCents } = sum;
   return {
     ...sum,
-    netCents,
     margin: sum.revenueCents > 0 ? percentOf(netCents, sum.revenueCents) : null,
     netWithTradesCents: netCents + sum.tradeGainCents,
     untrackedCents: sumBy(sum.deals, deal => untrackedOf(ledger, deal)),
-    netCashCents: netBy(sum, 'cash'),
+    netCashCents: sum.byMethod.cash.netCents,
   };
 }
 

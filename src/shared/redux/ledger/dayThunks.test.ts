@@ -10,7 +10,7 @@ import { methodLabels, methods } from '../../ledger/model/records';
 import { boxLines, typedInBox } from '../../ledger/reports/cashBox';
 import { rankCards } from '../../ledger/reports/ranking';
 import { showsOf } from '../../ledger/reports/shows';
-import { netBy, totalsIn } from '../../ledger/reports/totals';
+import { totalsIn } from '../../ledger/reports/totals';
 import type { AppStore } from '../store';
 import { shareReport, storeBoxField, storeShow } from './dayThunks';
 
@@ -39,14 +39,16 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
       }
       for (const method of methods) {
         expect(report.cents(methodLabels[method])).toBe(sums.moved(method));
-        expect(netBy(totals, method)).toBe(sums.moved(method));
+        expect(totals.byMethod[method].netCents).toBe(sums.moved(method));
         expect(totals.byMethod[method].revenueCents).toBe(sums.takings(method));
       }
       expect(totals.netCents).toBe(sums.cents['Net profit']);
       expect(report.cents('Trade gains')).toBe(totals.tradeGainCents);
       expect(report.cents('Spent on untracked stock')).toBe(totals.untrackedCents);
       expect(sumBy(rankCards(ledger, from, to), 'profitCents')).toBe(sums.cents['Gross profit']);
-      expect(sumBy(boxLines(ledger, to), 'cents')).toBe(sumsOfExport(exported, to).moved('cash'));
+      expect(sumBy(boxLines(totalsIn(ledger, to, to)), 'cents')).toBe(
+        sumsOfExport(exported, to).moved('cash'),
+      );
     }
   },
 );

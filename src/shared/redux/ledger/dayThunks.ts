@@ -27,7 +27,7 @@ export const shareReport =
     const ledger = selectLedger(getState());
     const money = selectMoney(getState());
     const partial = selectPartial(getState()) ? '-partial' : '';
-    const name = `card-shop-point-onProgress-${from === to ? from : `${from}-to-${to}`}${partial}.csv`;
+    const name = `card-shop-point-report-${from === to ? from : `${from}-to-${to}`}${partial}.csv`;
     const pause = pacer(onProgress);
     const days = daysIn(ledger, from, to);
     return transfer.send(

@@ -6,12 +6,12 @@ import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useMoney } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
+import { profitOf } from '../../../shared/ledger/costing/bookEntries';
 import {
   cashFlowOf,
   certaintyLabels,
   certaintyOf,
   paymentsOf,
-  profitOf,
 } from '../../../shared/ledger/costing/profit';
 import { kindLabels, methodLabels, type Transaction } from '../../../shared/ledger/model/records';
 import { titleOf } from '../../../shared/ledger/reports/recordText';

@@ -15,7 +15,7 @@ import {
   methods,
   type Method,
 } from '../../../shared/ledger/model/records';
-import { countedKind, netBy, type Totals } from '../../../shared/ledger/reports/totals';
+import { countedKind, type Totals } from '../../../shared/ledger/reports/totals';
 import { wedges } from './pie';
 
 const PIE_SIZE = 116;
@@ -61,7 +61,9 @@ function MethodLine({ method, money }: { method: Method; money: Totals['byMethod
 /** Where deals or costs from the box moved a method's money too, what is left after them. */
 function NetLines({ totals }: { totals: Totals }) {
   const { show } = useMoney();
-  const moved = methods.filter(each => netBy(totals, each) !== totals.byMethod[each].revenueCents);
+  const moved = methods.filter(
+    each => totals.byMethod[each].netCents !== totals.byMethod[each].revenueCents,
+  );
   if (moved.length === 0) return null;
   return (
     <>
@@ -73,7 +75,7 @@ function NetLines({ totals }: { totals: Totals }) {
         <FigureLine
           key={method}
           label={method === 'cash' ? 'Net cash' : `Net ${methodLabels[method]}`}
-          value={show(netBy(totals, method))}
+          value={show(totals.byMethod[method].netCents)}
         />
       ))}
     </>

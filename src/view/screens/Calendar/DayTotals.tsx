@@ -16,8 +16,8 @@ function MoneyMoved({ totals }: { totals: Totals }) {
     <Card title="Money in and out">
       <FigureLine label="Cash in" value={show(byMethod.cash.inCents)} />
       <FigureLine label="Cash out" value={show(byMethod.cash.outCents)} />
-      {totals.boxCostsCents > 0 && (
-        <FigureLine label="Costs paid from the box" value={show(totals.boxCostsCents)} />
+      {totals.cash.cost < 0 && (
+        <FigureLine label="Costs paid from the box" value={show(0 - totals.cash.cost)} />
       )}
       <FigureLine
         total

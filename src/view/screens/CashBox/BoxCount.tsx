@@ -9,6 +9,7 @@ import { flow, useLayout } from '../../../design-system/layout';
 import { useDates, useHistoryReady, useMoney } from '../../../hooks/useLedger';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { boxLines, lastCountBefore, reckonBox } from '../../../shared/ledger/reports/cashBox';
+import type { Totals } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
 import { CurrencySymbol } from '../../elements/forms/FormFields';
 import { maxLengths } from '../../elements/forms/formRules';
@@ -45,11 +46,11 @@ function Difference({ overCents }: { overCents: number | null }) {
 interface Props {
   ledger: Ledger;
   dayKey: DayKey;
-  netCashCents: number;
+  totals: Totals;
 }
 
 /** The float and the count, what they come to, and the lines behind that. */
-export function BoxCount({ ledger, dayKey, netCashCents }: Props) {
+export function BoxCount({ ledger, dayKey, totals }: Props) {
   const money = useMoney();
   const dates = useDates();
   const { cramped } = useLayout();
@@ -57,7 +58,11 @@ export function BoxCount({ ledger, dayKey, netCashCents }: Props) {
   const counted = useBoxField(ledger, dayKey, 'countedCents');
   const offering = useHistoryReady() && float.input.value === '';
   const last = offering ? lastCountBefore(ledger, dayKey) : undefined;
-  const { expectedCents, overCents } = reckonBox(netCashCents, float.cents ?? 0, counted.cents);
+  const { expectedCents, overCents } = reckonBox(
+    totals.netCashCents,
+    float.cents ?? 0,
+    counted.cents,
+  );
   const expected = float.wrong ? '—' : money.show(expectedCents);
   const failed = [float, counted].filter(field => field.failure !== undefined);
   return (
@@ -95,7 +100,7 @@ export function BoxCount({ ledger, dayKey, netCashCents }: Props) {
       </Card>
       <Card title="What adds up to it">
         <FigureLine label="Float" value={float.wrong ? '—' : money.show(float.cents ?? 0)} />
-        {boxLines(ledger, dayKey).map(({ label, cents }) => (
+        {boxLines(totals).map(({ label, cents }) => (
           <FigureLine key={label} label={label} value={money.signed(cents)} />
         ))}
       </Card>

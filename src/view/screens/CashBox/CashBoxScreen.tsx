@@ -11,7 +11,6 @@ import { methodLabels } from '../../../shared/ledger/model/records';
 import { salesNeedingCost } from '../../../shared/ledger/reports/needsCost';
 import {
   countedKind,
-  netBy,
   otherMethodsUsed,
   totalsIn,
   type Totals,
@@ -34,7 +33,10 @@ function OtherMethods({ totals }: { totals: Totals }) {
         const { inCents, outCents } = totals.byMethod[method];
         return (
           <View key={method}>
-            <FigureLine label={methodLabels[method]} value={show(netBy(totals, method))} />
+            <FigureLine
+              label={methodLabels[method]}
+              value={show(totals.byMethod[method].netCents)}
+            />
             {outCents > 0 && (
               <Txt type="small" shade="inkSoft">
                 {show(inCents)} in, {show(outCents)} out
@@ -50,7 +52,8 @@ function OtherMethods({ totals }: { totals: Totals }) {
 function LooseEnds({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
   const navigation = useAppNavigation();
   const { show } = useMoney();
-  const { costsCents, boxCostsCents } = totals;
+  const { costsCents } = totals;
+  const boxCostsCents = 0 - totals.cash.cost;
   const uncosted = salesNeedingCost(useLedger(), dayKey, dayKey).sales.length;
   const costs = `${show(costsCents)}, with ${show(boxCostsCents)} from the box`;
   return (
@@ -90,7 +93,7 @@ export function CashBoxScreen({ route }: ScreenProps<'CashBox'>) {
       <ScreenScroll>
         {known ? (
           <>
-            <BoxCount ledger={ledger} dayKey={dayKey} netCashCents={totals.netCashCents} />
+            <BoxCount ledger={ledger} dayKey={dayKey} totals={totals} />
             <OtherMethods totals={totals} />
             <LooseEnds dayKey={dayKey} totals={totals} />
           </>

@@ -4,11 +4,11 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
+import { profitOf } from '../../../shared/ledger/costing/bookEntries';
 import { linesOf } from '../../../shared/ledger/costing/lines';
 import {
   certaintyOf,
   costToPlace,
-  profitOf,
   tradeGainOf,
   type Certainty,
 } from '../../../shared/ledger/costing/profit';

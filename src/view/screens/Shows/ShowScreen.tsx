@@ -17,7 +17,7 @@ import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { isLive, type Show } from '../../../shared/ledger/model/records';
 import { countedKinds } from '../../../shared/ledger/reports/calendarDays';
 import { rankCards } from '../../../shared/ledger/reports/ranking';
-import { busyDays, spentOnStock } from '../../../shared/ledger/reports/shows';
+import { busyDays } from '../../../shared/ledger/reports/shows';
 import { totalsIn } from '../../../shared/ledger/reports/totals';
 import { DeletedBlank, EditAndDelete } from '../../elements/records/DetailParts';
 import { LongList } from '../../elements/shell/LongList';
@@ -70,7 +70,7 @@ function ShowFigures({
     }),
     [ledger, show],
   );
-  const spent = { label: 'Spent on stock', value: money.show(spentOnStock(totals)) };
+  const spent = { label: 'Spent on stock', value: money.show(totals.stockSpendCents) };
   const header = (
     <View style={styles.header}>
       <TotalsHero totals={totals} figures={[spent]} />

@@ -2,11 +2,11 @@ import {
   buildTransaction,
   type TransactionInput,
 } from '../../../../shared/ledger/changes/transactions';
+import { profitOf } from '../../../../shared/ledger/costing/bookEntries';
 import {
   certaintyLabels,
   certaintyOf,
   costToPlace,
-  profitOf,
   tradeGainOf,
 } from '../../../../shared/ledger/costing/profit';
 import type { Ledger } from '../../../../shared/ledger/model/ledger';

@@ -1,0 +1,34 @@
+import { bounds } from '../../../utils/bounds';
+import { since } from '../describe';
+import { day, id, instant, integer, oneOf, shape, text, withAbout, withDefault } from '../fields';
+import { mainMethods, methods } from '../records';
+
+export const money = (least: number, most?: number) =>
+  withAbout(integer(least, most), { unit: 'money' });
+
+export const count = (least: number, most?: number) =>
+  withAbout(integer(least, most), { unit: 'count' });
+
+/** What a form takes. */
+export const price = money(0, bounds.maxCents);
+
+/** Made from typed numbers, so it may pass what a form takes. */
+export const amount = money(0);
+
+export const method = since(
+  2,
+  withAbout(oneOf(methods), { unit: 'method' }),
+  value => !mainMethods.some(main => main === value),
+);
+
+export const stamps = {
+  id,
+  createdAt: instant,
+  updatedAt: instant,
+  deletedAt: withDefault(instant, null),
+  deviceId: text,
+};
+
+export const stamped = shape(stamps);
+
+export const dated = { ...stamps, dayKey: day };

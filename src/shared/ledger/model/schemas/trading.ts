@@ -1,0 +1,115 @@
+import sumBy from 'lodash-es/sumBy';
+import { bounds } from '../../../utils/bounds';
+import { since, typed, workedOut } from '../describe';
+import {
+  byKind,
+  day,
+  flag,
+  id,
+  listOf,
+  oneOf,
+  optional,
+  shape,
+  text,
+  withDefault,
+  withRule,
+  type Field,
+} from '../fields';
+import { amount, count, dated, method, money, price } from './common';
+
+// Sales, deals and refunds.
+
+/** Units of one item that a sale or trade took, or that a refund brought back. */
+export const line = shape({
+  itemId: id,
+  units: typed('Copies', count(0)),
+  name: typed('Name', text),
+  /** For all the units. */
+  costCents: workedOut(amount),
+  costUnknown: workedOut(optional(flag)),
+  /** For a card added by hand: the cost that the line was saved with, while `costCents` differs. */
+  savedCents: since(2, workedOut(optional(amount))),
+  /** The card came from this very trade, as edits on two phones can bring about. */
+  circular: workedOut(optional(flag)),
+});
+
+export const payment = shape({
+  method: typed('Payment method', method),
+  cents: typed('Amount', money(1, bounds.maxCents)),
+});
+
+const transaction = {
+  ...dated,
+  /** `method` is then that of the largest part. */
+  payments: since(2, typed('Split', optional(listOf(payment)))),
+  cardCount: typed('Card count', count(1, bounds.maxCards)),
+  cardNames: typed('Card names', listOf(text)),
+  lines: typed('Linked cards', optional(listOf(line))),
+  /** The cost of cards that were not in inventory. Zero is a known cost. */
+  otherCostCents: typed('Other cost', optional(amount)),
+  notes: typed('Notes', withDefault(text, '')),
+  /** Entered on a later day than `dayKey`. */
+  addedLater: optional(flag),
+};
+
+const paidInParts = <T extends { payments?: { cents: number }[] }>(
+  record: Field<T>,
+  totalOf: (value: T) => number,
+) =>
+  withRule(
+    record,
+    'payments',
+    value => !value.payments || sumBy(value.payments, 'cents') === Math.abs(totalOf(value)),
+    'parts that add up to the amount',
+  );
+
+export const order = paidInParts(
+  shape({
+    kind: oneOf(['sale']),
+    totalCents: typed('Total price', price),
+    method: typed('Payment method', method),
+    ...transaction,
+    inventoryItemIds: listOf(id),
+    /** The cost of all its cards. */
+    costBasisCents: workedOut(amount),
+  }),
+  sale => sale.totalCents,
+);
+
+const difference = money(-bounds.maxCents, bounds.maxCents);
+
+const dealWith = (paidCents: Field<number>, tradeDiffCents: Field<number>) =>
+  paidInParts(
+    shape({
+      kind: oneOf(['buyin', 'tradein']),
+      paidCents,
+      /** Positive when the seller received money. */
+      tradeDiffCents,
+      method: typed('Payment method', optional(method)),
+      ...transaction,
+    }),
+    deal => (deal.kind === 'buyin' ? deal.paidCents : deal.tradeDiffCents),
+  );
+
+export const deal = byKind({
+  buyin: dealWith(typed('Amount paid', price), withDefault(difference, 0)),
+  tradein: dealWith(withDefault(price, 0), typed('Trade difference', difference)),
+});
+
+export const refund = shape({
+  kind: oneOf(['refund']),
+  ...dated,
+  orderId: id,
+  orderDayKey: day,
+  amountCents: typed('Amount', price),
+  method: typed('Payment method', method),
+  /** The cards that came back, linked or not. */
+  cardCount: typed('Cards back', count(0, bounds.maxCards)),
+  lines: listOf(line),
+  /** The cost that returns to profit. */
+  costBasisCents: workedOut(amount),
+  /** Its sale's cost is wholly or partly unknown. */
+  costUnknown: workedOut(optional(flag)),
+  /** Its sale is deleted, so it counts for nothing. */
+  voided: workedOut(optional(flag)),
+});
