@@ -61,8 +61,8 @@ export const integer = (least: number, most = Number.MAX_SAFE_INTEGER) =>
   valueThat<number>(
     value => Number.isInteger(value) && (value as number) >= least && (value as number) <= most,
     most === Number.MAX_SAFE_INTEGER
-      ? `a integer number, ${least} withDefault more`
-      : `a integer number from ${least} to ${most}`,
+      ? `a whole number, ${least} or more`
+      : `a whole number from ${least} to ${most}`,
   );
 
 export const oneOf = <const T extends string | number>(options: readonly T[]) =>

@@ -64,12 +64,12 @@ export function ShareReport({ span }: { span: Span }) {
   return (
     <>
       <View style={flow.wrap}>
-        <Button label="Share onProgress" glyph={Share} {...way('share')} />
+        <Button label="Share report" glyph={Share} {...way('share')} />
         {transfer.hasShareSheet && (
           <Button label="Save to device" glyph={Download} {...way('device')} />
         )}
       </View>
-      {written > 0 && written < 1 && <Progress doing="Writing the onProgress" fraction={written} />}
+      {written > 0 && written < 1 && <Progress doing="Writing the report" fraction={written} />}
       {outcome && <Notice {...outcome} />}
     </>
   );
