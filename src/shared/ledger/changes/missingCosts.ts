@@ -1,5 +1,6 @@
 import { Refusal } from '../../utils/refusal';
-import { searchFor, searchKey } from '../../utils/search/search';
+import { searchFor } from '../../utils/search/search';
+import { searchKey } from '../../utils/search/searchKey';
 import { linesOf } from '../costing/lines';
 import type { Ledger } from '../model/ledger';
 import { findTransaction } from '../model/lookup';

@@ -39,6 +39,8 @@ describe('hard names', () => {
     ['リザードンEX', ['リザードンex']],
     ['ﾘｻﾞｰﾄﾞﾝ', ['リザードンex']],
     ['aether', ['Æther Vial']],
+    ['aethervial', ['Æther Vial']],
+    ['ervi', []],
     ['.*', []],
     ['(', []],
   ])('%j finds %j', (query, expected) => {

@@ -4,7 +4,7 @@ import type { Steps } from '../../utils/steps';
 import type { Ledger } from '../model/ledger';
 import type { Kind } from '../model/records';
 import type { Listed } from './dayRecords';
-import { matchesOn, searchText } from './historySearch';
+import { matchesOn, searchKeysOn } from './historySearch';
 import { tally, type Tally } from './totals';
 
 export interface HistoryDay {
@@ -41,7 +41,7 @@ export function historyPage(
 export function* prepareSearch(ledger: Ledger): Steps<void> {
   for (const [done, dayKey] of [...ledger.dayKeys].reverse().entries()) {
     const day = ledger.days.get(dayKey);
-    if (day) searchText(ledger, day);
+    if (day) searchKeysOn(ledger, day);
     yield done / ledger.dayKeys.length;
   }
 }

@@ -1,33 +1,34 @@
 import { perObject } from '../../utils/memo';
-import { searchKey, type Search } from '../../utils/search/search';
+import type { Search } from '../../utils/search/search';
+import {
+  keyList,
+  mergedKey,
+  nameKey,
+  searchKey,
+  type SearchKey,
+} from '../../utils/search/searchKey';
 import { paymentsOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
 import { saleOf } from '../model/lookup';
-import {
-  methodLabels,
-  methods,
-  type InventoryItem,
-  type Refund,
-  type Transaction,
-} from '../model/records';
+import { methodLabels, type InventoryItem, type Refund, type Transaction } from '../model/records';
 import { itemIdsOf } from '../model/itemEvents';
 import { listedLabels, listedOn, refundsOn, type Listed } from './dayRecords';
 
-const methodKeys = new Map(methods.map(method => [method, searchKey(methodLabels[method])]));
+const NO_KEY = searchKey();
 const printingKey = perObject((item: InventoryItem) =>
   searchKey(item.setName, item.number, item.variant),
 );
 
-function printingOf(ledger: Ledger, itemId: string): string {
+function printingOf(ledger: Ledger, itemId: string): SearchKey {
   const item = ledger.items.get(itemId);
-  return item ? printingKey(item) : '';
+  return item ? printingKey(item) : NO_KEY;
 }
 
-/** The keys of a day's records, a line each, and what they took from records elsewhere. */
+/** The keys of a day's records, and what they took from records elsewhere. */
 interface DayIndex {
-  text: string;
+  keys: SearchKey;
   items: Ledger['items'];
-  printings: Map<string, string>;
+  printings: Map<string, SearchKey>;
   sales: (Transaction | undefined)[];
 }
 
@@ -35,17 +36,20 @@ const salesRefunded = (ledger: Ledger, day: Day) =>
   refundsOn(day).map(refund => saleOf(ledger, refund));
 
 function indexDay(ledger: Ledger, day: Day): DayIndex {
-  const printings = new Map<string, string>();
+  const printings = new Map<string, SearchKey>();
 
-  function transactionKey(record: Transaction): string {
+  function transactionKey(record: Transaction): SearchKey {
     const { cardNames, lines = [], notes } = record;
     const linked = lines.map(line => line.name).filter(name => !cardNames.includes(name));
-    const keys = paymentsOf(record).map(({ method }) => methodKeys.get(method));
+    const methods = paymentsOf(record).map(({ method }) => methodLabels[method]);
+    const keys = cardNames.concat(linked, methods).map(name => nameKey(name));
+    if (notes) keys.push(searchKey(notes));
     for (const itemId of itemIdsOf(record)) {
-      printings.set(itemId, printingOf(ledger, itemId));
-      keys.push(printings.get(itemId));
+      const printing = printingOf(ledger, itemId);
+      printings.set(itemId, printing);
+      keys.push(printing);
     }
-    return `${searchKey(...cardNames, ...linked, notes)} ${keys.join(' ')}`;
+    return mergedKey(keys);
   }
 
   const refundKey = (refund: Refund) =>
@@ -59,7 +63,7 @@ function indexDay(ledger: Ledger, day: Day): DayIndex {
     record.kind === 'refund' ? refundKey(record) : transactionKey(record),
   );
   return {
-    text: keys.join('\n'),
+    keys: keyList(keys),
     items: ledger.items,
     printings,
     sales: salesRefunded(ledger, day),
@@ -69,24 +73,26 @@ function indexDay(ledger: Ledger, day: Day): DayIndex {
 const indexes = new WeakMap<Day, DayIndex>();
 
 /** A day is indexed again only when it changes, or a card that it links or a sale that it refunds. */
-export function searchText(ledger: Ledger, day: Day): string {
+export function searchKeysOn(ledger: Ledger, day: Day): SearchKey {
   const known = indexes.get(day);
   const sales = salesRefunded(ledger, day);
   const stands =
     known?.sales.every((sale, at) => sale === sales[at]) &&
     (known.items === ledger.items ||
-      [...known.printings].every(([itemId, key]) => printingOf(ledger, itemId) === key));
+      [...known.printings].every(
+        ([itemId, key]) => printingOf(ledger, itemId).spaced === key.spaced,
+      ));
   const index = known && stands ? known : indexDay(ledger, day);
   index.items = ledger.items;
   indexes.set(day, index);
-  return index.text;
+  return index.keys;
 }
 
 /** A day's live records that match, oldest first. */
 export function matchesOn(ledger: Ledger, day: Day, search: Search): Listed[] {
   if (search.words.length === 0) return listedOn(day);
-  const text = searchText(ledger, day);
-  if (!search.matches(text)) return [];
-  const keys = text.split('\n');
-  return listedOn(day).filter((_, at) => search.matches(keys[at] ?? ''));
+  const places = search.placesIn(searchKeysOn(ledger, day));
+  if (places.length === 0) return [];
+  const records = listedOn(day);
+  return places.flatMap(place => records[place] ?? []);
 }

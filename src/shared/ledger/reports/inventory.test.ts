@@ -69,6 +69,16 @@ test('suggestions are in-stock names that start with the text, then names that h
   expect(offered('lugia')).toEqual([]);
 });
 
+test('a search finds what was meant, and offers whole words first', () => {
+  ['Time Warp', 'Armored Mewtwo', 'Shining Mew', 'Mewtwo'].forEach(name => shop.addItem({ name }));
+  shop.addItem({ name: 'Mew', number: '9', variant: 'PSA 10' });
+  shop.addItem({ name: 'Lugia', variant: 'PSA 9' });
+  const mews = ['Mew', 'Mewtwo', 'Shining Mew', 'Armored Mewtwo'];
+  expect(namesOf(suggestStock(shop.ledger, 'mew'))).toEqual(mews);
+  expect(namesOf(rows({ query: 'mew' }))).toEqual([...mews].sort());
+  expect(namesOf(rows({ query: 'psa 9' }))).toEqual(['Lugia']);
+});
+
 describe('an imported order with no lines', () => {
   let items, order;
   beforeEach(() => {

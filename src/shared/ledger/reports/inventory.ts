@@ -1,7 +1,8 @@
 import sumBy from 'lodash-es/sumBy';
 import { addDays, type DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
-import { searchFor, searchKey } from '../../utils/search/search';
+import { searchFor } from '../../utils/search/search';
+import { keyList, searchKey } from '../../utils/search/searchKey';
 import type { Table } from '../../utils/table';
 import { compareText, foldText } from '../../utils/text';
 import { stockOf, type Stock } from '../costing/stock';
@@ -47,18 +48,32 @@ export function staleOn(today: DayKey): (stock: Stock) => boolean {
   return stock => stock.left > 0 && stock.item.acquiredAt < oldestFresh;
 }
 
-const listedStock = perObject((ledger: Ledger) =>
-  byName(ledger.items)
-    .map(item => stockOf(ledger, item))
-    .filter(stock => stock.listed),
+const keysByName = perObject((items: Table<InventoryItem>) =>
+  keyList(byName(items).map(searchKeyOf)),
 );
+
+const stockByName = perObject((ledger: Ledger) =>
+  byName(ledger.items).map(item => stockOf(ledger, item)),
+);
+
+const listedStock = perObject((ledger: Ledger) =>
+  stockByName(ledger).filter(stock => stock.listed),
+);
+
+function matchingStock(ledger: Ledger, query: string): Stock[] {
+  const { words, placesIn } = searchFor(query);
+  if (words.length === 0) return listedStock(ledger);
+  const all = stockByName(ledger);
+  return placesIn(keysByName(ledger.items))
+    .map(place => all[place])
+    .filter((stock): stock is Stock => !!stock?.listed);
+}
 
 export function countItems(ledger: Ledger): number {
   return listedStock(ledger).length;
 }
 
 export function listStock(ledger: Ledger, view: StockView & { today: DayKey }): Stock[] {
-  const { words, matches } = searchFor(view.query);
   const passes = {
     all: () => true,
     inStock: (stock: Stock) => stock.left > 0,
@@ -66,9 +81,7 @@ export function listStock(ledger: Ledger, view: StockView & { today: DayKey }): 
       left === 0 && (sold + traded > 0 || item.status === 'sold'),
     stale: staleOn(view.today),
   }[view.filter];
-  const rows = listedStock(ledger).filter(
-    stock => passes(stock) && (words.length === 0 || matches(searchKeyOf(stock.item))),
-  );
+  const rows = matchingStock(ledger, view.query).filter(passes);
   if (view.sort === 'age') return rows.sort((a, b) => byAge(a.item, b.item));
   return view.sort === 'profit' ? rows.sort(byProfit) : rows;
 }
@@ -83,19 +96,21 @@ export function stockTotals(rows: readonly Stock[]) {
   };
 }
 
-/** In-stock items that match what was typed: names that start with it, then the other matches. */
+/** In-stock items that match what was typed, by rank and then by name. */
 export function suggestStock(ledger: Ledger, typed: string, limit = Infinity): Stock[] {
-  const search = searchFor(typed);
-  const starts: Stock[] = [];
-  const others: Stock[] = [];
-  for (const item of byName(ledger.items)) {
-    const key = searchKeyOf(item);
-    if (!search.matches(key)) continue;
-    const found = search.starts(key) ? starts : others;
-    if (found.length >= limit) continue;
-    const stock = stockOf(ledger, item);
-    if (stock.left > 0) found.push(stock);
-    if (starts.length >= limit) break;
+  const { words, tiers, placesIn } = searchFor(typed);
+  const items = byName(ledger.items);
+  const seen = new Uint8Array(items.length);
+  const found: Stock[] = [];
+  for (const tier of tiers) {
+    const places = words.length > 0 ? placesIn(keysByName(ledger.items), tier) : items.keys();
+    for (const place of places) {
+      const item = items[place];
+      if (!item || seen[place]) continue;
+      seen[place] = 1;
+      const stock = stockOf(ledger, item);
+      if (stock.left > 0 && found.push(stock) >= limit) return found;
+    }
   }
-  return [...starts, ...others].slice(0, limit);
+  return found;
 }

@@ -33,3 +33,11 @@ test('an old name that starts with the text is not crowded out by newer ones tha
   const names = suggestNames(shop.ledger, catalog, 'box');
   expect([names[0], names.length]).toEqual(['Box topper', 8]);
 });
+
+test('an old name that is the typed word comes before newer ones that start with it', () => {
+  const shop = new Shop();
+  shop.on('2026-01-01').sell(100, { cardNames: ['Mew'] });
+  const newer = Array.from({ length: 12 }, (_, at) => `Mewtwo ${at}`);
+  shop.on('2027-01-03').sell(100, { cardNames: newer, cardCount: 12 });
+  expect(suggestNames(shop.ledger, null, 'mew').slice(0, 2)).toEqual(['Mew', 'Mewtwo 11']);
+});

@@ -1,5 +1,4 @@
-import memoize from 'lodash-es/memoize';
-import partition from 'lodash-es/partition';
+import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 import {
   isEnoughTyped,
@@ -7,20 +6,18 @@ import {
   type CatalogSearch,
 } from '../../utils/search/catalogSearch';
 import { perObject } from '../../utils/memo';
-import { searchFor, searchKey } from '../../utils/search/search';
+import { searchFor, type Search } from '../../utils/search/search';
+import { keyList, nameKey } from '../../utils/search/searchKey';
 import { inSlices, type Steps } from '../../utils/steps';
 import { foldText, sameName } from '../../utils/text';
 import type { Day, Ledger } from '../model/ledger';
 import { transactionsOf } from '../model/lookup';
 import { isLive } from '../model/records';
 
-const keyOf = memoize((name: string) => searchKey(name));
-
-/** Distinct names, with their keys as one text that rules most lists out at a glance. */
+/** Distinct names, and their keys. */
 function listOf(all: string[]) {
   const names = [...new Set(all)];
-  const keys = names.map(name => keyOf(name));
-  return { names, keys, text: keys.join('\n') };
+  return { names, keys: keyList(names.map(name => nameKey(name))) };
 }
 
 const namesOn = perObject((day: Day) =>
@@ -46,7 +43,7 @@ const newestFirst = ({ dayKeys, days }: Ledger) =>
 /** Works out the names' keys, so that no keystroke has to. */
 export function* prepareUsedNames(ledger: Ledger): Steps<void> {
   yield* inSlices(ledger.items.values(), [0, 0.5], items =>
-    items.forEach(({ name }) => keyOf(name)),
+    items.forEach(({ name }) => nameKey(name)),
   );
   for (const day of newestFirst(ledger)) {
     namesOn(day);
@@ -54,31 +51,30 @@ export function* prepareUsedNames(ledger: Ledger): Steps<void> {
   }
 }
 
-/** The names on live records that match: those that start with the typed text, the latest first. */
-function usedNames(ledger: Ledger, typed: string): string[] {
-  const { matches, starts, whole } = searchFor(typed);
-  const starting = new Set<string>();
-  const holding = new Set<string>();
-  const lists = [
-    ...newestFirst(ledger).map(day => () => namesOn(day)),
-    () => namesIn(ledger.items),
-  ];
-  for (const list of lists) {
-    if (starting.size >= MAX_SUGGESTIONS) break;
-    const { names, keys, text } = list();
-    const full = holding.size >= MAX_SUGGESTIONS;
-    if (full ? !starts(text) && !text.includes(`\n${whole}`) : !matches(text)) continue;
-    keys.forEach((key, at) => {
-      const found = starts(key) ? starting : holding;
-      if (found.size < MAX_SUGGESTIONS && matches(key)) found.add(names[at] ?? '');
-    });
+/** The best of the names on live records that match: by rank, then the latest first. */
+function usedNames(ledger: Ledger, { placesIn, rank }: Search): string[] {
+  let best: { name: string; rank: number }[] = [];
+  const seen = new Set<string>();
+  function consider({ names, keys }: ReturnType<typeof listOf>) {
+    const toBeat = best[MAX_SUGGESTIONS - 1]?.rank;
+    if (toBeat !== undefined && rank(keys, toBeat) === toBeat) return;
+    for (const place of placesIn(keys)) {
+      const name = names[place] ?? '';
+      if (seen.has(name)) continue;
+      seen.add(name);
+      const found = { name, rank: rank(nameKey(name)) };
+      if (found.rank >= (best[MAX_SUGGESTIONS - 1]?.rank ?? Infinity)) continue;
+      best = sortBy([...best, found], 'rank').slice(0, MAX_SUGGESTIONS);
+    }
   }
-  return [...starting, ...holding];
+  for (const day of newestFirst(ledger)) consider(namesOn(day));
+  consider(namesIn(ledger.items));
+  return best.map(({ name }) => name);
 }
 
 /**
- * Up to 8 names: those that start with the typed text, then the rest. In each part the seller's own
- * come first, in the card database's spelling where it has them.
+ * Up to 8 names, by rank. Among equals the seller's own come first, in the card database's spelling
+ * where it has them.
  */
 export function suggestNames(
   ledger: Ledger,
@@ -86,12 +82,11 @@ export function suggestNames(
   typed: string,
 ): string[] {
   if (!isEnoughTyped(typed)) return [];
+  const search = searchFor(typed);
   const known = catalog?.names(typed) ?? [];
-  const used = uniqBy(usedNames(ledger, typed), foldText).map(name =>
+  const used = uniqBy(usedNames(ledger, search), foldText).map(name =>
     known.includes(name) ? name : (known.find(other => sameName(other, name)) ?? name),
   );
-  const { starts } = searchFor(typed);
-  return partition([...new Set([...used, ...known])], name => starts(searchKey(name)))
-    .flat()
-    .slice(0, MAX_SUGGESTIONS);
+  const names = [...new Set([...used, ...known])];
+  return sortBy(names, name => search.rank(nameKey(name))).slice(0, MAX_SUGGESTIONS);
 }

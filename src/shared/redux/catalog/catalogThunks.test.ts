@@ -126,12 +126,13 @@ test('two taps start one download', async () => {
 });
 
 test.each([
-  ['with room', Infinity, '2.json'],
-  ['on a full disk', 0, '1.json'],
-])('a catalog that the first release stored still suggests offline, %s', async (_, free, kept) => {
+  [1, 'with room', Infinity, '2.json'],
+  [2, 'with room', Infinity, '2.json'],
+  [2, 'on a full disk', 0, '1.json'],
+])('a catalog stored in format %i still suggests offline, %s', async (format, _, free, kept) => {
   await appWithCatalog();
   const index = {
-    keys: 'flabebe\nflareon\nmr. mime',
+    keys: `flabebe\nflareon\n${format === 1 ? 'mr. mime' : 'mrmime .'}`,
     names: 'Flabébé\nFlareon\nMr. Mime',
     setIds: '0\n0,1\n1',
     sets: ['Flashfire', 'Jungle'],
@@ -139,11 +140,12 @@ test.each([
   };
   const folder = openFolder('catalog', { backedUp: false });
   await folder.remove('1.json');
-  await folder.append('1.json', lineOf({ format: 1, version: 'old', index }));
+  await folder.append('1.json', lineOf({ format, version: 'old', index }));
   phone.freeBytes = free;
   for (const app of [await openApp(), await openApp()]) {
     const { search } = app.store.getState().catalog;
     expect(app.installed).toEqual(['old', 'Flareon', 'Flabébé']);
+    expect(search?.names('rmi')).toEqual([]);
     expect([search?.names('mr mime'), search?.sets('Mr. Mime', ''), search?.games]).toEqual([
       ['Mr. Mime'],
       ['Jungle'],

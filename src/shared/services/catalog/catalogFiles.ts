@@ -7,7 +7,7 @@ import { lineOf, readLines } from '../storage/lines';
 import type { Catalog } from './build';
 
 /** Raise it when the keys or their order change: an older file is then indexed again. */
-const FORMAT = 2;
+const FORMAT = 3;
 
 type StoredCatalog = Catalog & { format: number };
 

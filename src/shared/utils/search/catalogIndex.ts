@@ -1,4 +1,4 @@
-import { searchKey } from './search';
+import { searchKey } from './searchKey';
 import { inSlices, type Steps } from '../steps';
 import { compareText, tidyText } from '../text';
 
@@ -16,7 +16,7 @@ export interface CatalogCard {
  * the most printed first. They are single strings because those load far faster than arrays.
  */
 export interface CatalogIndex {
-  /** The names' search keys. Spellings such as "Mew ex" and "Mew EX" share one. */
+  /** The names' spaced search keys, trimmed. Spellings such as "Mew ex" and "Mew EX" share one. */
   keys: string;
   names: string;
   /** Places in `sets`, with commas between. */
@@ -43,7 +43,7 @@ export function* indexCards(cards: readonly CatalogCard[]): Steps<CatalogIndex> 
     const name = oneLine(card.name).replace(/[‘’]/g, "'");
     let spelling = spellings.get(name);
     if (!spelling) {
-      spelling = { key: searchKey(name), name, setIds: new Set() };
+      spelling = { key: searchKey(name).spaced.trim(), name, setIds: new Set() };
       if (!spelling.key) return;
       spellings.set(name, spelling);
       const group = byInitial.get(spelling.key.charAt(0)) ?? [];

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import sortBy from 'lodash-es/sortBy';
 import { catalogOf } from '../../../../test/catalog';
-import { searchFor, searchKey } from './search';
-import { compareText } from '../text';
+import { searchFor } from './search';
+import { searchKey } from './searchKey';
 
 describe('names', () => {
   const catalog = catalogOf([
@@ -37,32 +38,44 @@ describe('names', () => {
 
   test('the most printed come first, and a set narrows them', () => {
     const printed = catalogOf([
-      ...Array.from({ length: 12 }, (_, at) => `Char ${at}`),
+      ...Array.from({ length: 12 }, (_, at) => `Chara ${at}`),
       ...['Base Set', 'Jungle', '151'].map((set): [string, string] => ['Charizard', set]),
       ...['Fossil', '151'].map((set): [string, string] => ['Charmander', set]),
       ...['A', 'B', 'C', 'D'].map((set): [string, string] => ['Dark Charizard', set]),
     ]);
-    expect(printed.names('char').slice(0, 3)).toEqual(['Charizard', 'Charmander', 'Char 0']);
+    expect(printed.names('char').slice(0, 3)).toEqual(['Charizard', 'Charmander', 'Chara 0']);
     expect(printed.names('chari')).toEqual(['Charizard', 'Dark Charizard']);
     expect(printed.names('base charizard')).toEqual(['Charizard']);
     expect(printed.names('char 151')).toEqual(['Charizard', 'Charmander']);
     expect(printed.names('charizard fossil')).toEqual([]);
   });
 
-  test('agree with a plain filter: at most 8, prefixes, then substrings, then words', () => {
+  test('a whole word is not crowded out by names that are printed more', () => {
+    const often = Array.from({ length: 12 }, (_, at) => `Mewtwo ${at}`).flatMap(name =>
+      ['A', 'B'].map((set): [string, string] => [name, set]),
+    );
+    expect(catalogOf([...often, 'Mew']).names('mew')[0]).toBe('Mew');
+    expect(catalogOf(['Time Warp', 'Ho-Oh', 'Mew']).names('mew')).toEqual(['Mew']);
+  });
+
+  test('agree with a plain filter, sorted by rank and cut at 8', () => {
     const name = fc.string({ unit: fc.constantFrom(...'abcdAé -ザ'), minLength: 1, maxLength: 7 });
     fc.assert(
       fc.property(
         fc.array(name, { minLength: 1, maxLength: 700, size: 'max' }),
-        fc.stringMatching(/^[abcdeざ]{2,4}( [abcd]{1,3})?$/),
+        fc.stringMatching(/^([abcdeざ]{2,4}|[abcdeざ]{1,3}( [abcd]{1,3}){1,2})$/),
         (names, typed) => {
-          const { words, starts, matches } = searchFor(typed);
-          const all = [...new Set(names.map(text => text.replace(/ +/g, ' ').trim()))]
+          const { matches, rank } = searchFor(typed);
+          const found = [...new Set(names.map(text => text.replace(/ +/g, ' ').trim()))]
             .map(text => ({ text, key: searchKey(text) }))
-            .sort((a, b) => compareText(a.key, b.key) || compareText(a.text, b.text));
-          const tiers = [starts, (key: string) => key.includes(words.join('')), matches];
-          const found = tiers.flatMap(fits => all.filter(({ key }) => fits(key)));
-          const expected = [...new Set(found)].slice(0, 8).map(({ text }) => text);
+            .filter(({ key }) => matches(key));
+          const expected = sortBy(found, [
+            ({ key }) => rank(key),
+            ({ key }) => key.spaced.trim(),
+            'text',
+          ])
+            .slice(0, 8)
+            .map(({ text }) => text);
           expect(catalogOf(names).names(typed)).toEqual(expected);
         },
       ),

@@ -17,7 +17,8 @@ import { space } from '../../../design-system/tokens/space';
 import { useSave } from '../../../hooks/useSave';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { changeCurrency } from '../../../shared/redux/ledger/currency';
-import { searchFor, searchKey } from '../../../shared/utils/search/search';
+import { searchFor } from '../../../shared/utils/search/search';
+import { searchKey } from '../../../shared/utils/search/searchKey';
 import { LongList } from '../../elements/shell/LongList';
 
 const TITLE = 'Currency';
