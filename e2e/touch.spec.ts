@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { button, field, openTab, rows, sheet } from './support/app';
+import { button, choice, field, openTab, rows, sheet } from './support/app';
 import { allowFreezing, doubleTap, inOneMoment, pointOn, tapAt } from './support/doubleTap';
 import { goTo, openSmallShop } from './support/places';
 
@@ -93,7 +93,7 @@ test('a swipe’s Delete asks its question, and a mouse’s double click is guar
   await expect(rows(page)).toHaveCount(3);
 });
 
-test('two thumbs that overlap type both digits, in the order that they land', async ({ page }) => {
+test('thumbs that overlap on keys, a method and Done each act once, in order', async ({ page }) => {
   await button(page, 'Complete Sale').click();
   const four = { id: 1, ...(await pointOn(button(page, '4'))) };
   const six = { id: 2, ...(await pointOn(button(page, '6'))) };
@@ -113,4 +113,19 @@ test('two thumbs that overlap type both digits, in the order that they land', as
   }
   await button(page, '0').tap();
   await expect(price(page)).toHaveValue('46460');
+
+  const venmo = { id: 2, ...(await pointOn(choice(page, 'Venmo'))) };
+  const done = { id: 3, ...(await pointOn(button(page, 'Done'))) };
+  const erase = { id: 1, ...(await pointOn(button(page, 'Backspace'))) };
+  for (const [type, ...touchPoints] of [
+    ['touchStart', erase],
+    ['touchStart', erase, venmo],
+    ['touchEnd', erase],
+    ['touchStart', venmo, done],
+    ['touchEnd', venmo],
+    ['touchEnd', done],
+  ] as const) {
+    await cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await expect(page.getByRole('status')).toHaveText('Sale saved: $4,646.00, Venmo');
 });

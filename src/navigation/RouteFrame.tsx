@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { inBrowser } from '../design-system/inBrowser';
 import { flow } from '../design-system/layout';
 import { Layer } from '../design-system/touch/Layer';
 import { CrashGuard } from '../view/elements/shell/CrashGuard';
@@ -14,7 +15,7 @@ function RouteFrame({ underTabs, children }: Framed & { underTabs?: boolean }) {
   const navigation = useNavigation();
   const focused = useIsFocused();
   return (
-    <View style={flow.fill} {...{ inert: !focused }}>
+    <View style={flow.fill} {...inBrowser({ inert: !focused })}>
       <Layer shown={focused} partial={underTabs}>
         <CrashGuard onLeave={() => navigation.canGoBack() && navigation.goBack()}>
           {children}

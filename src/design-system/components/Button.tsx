@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { flow } from '../layout';
+import { useMainButton } from '../mainButton';
 import { usePalette } from '../palette';
 import type { Shade } from '../tokens/colors';
 import { corners } from '../tokens/corners';
@@ -40,6 +41,7 @@ export function Button(props: Props) {
   const colors = { backgroundColor: palette[ground], borderColor: palette[rim] };
   return (
     <Touch
+      {...useMainButton(variant === 'gold')}
       label={label}
       aria-busy={busy}
       quick={props.quick}

@@ -1,12 +1,16 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { inBrowser } from '../inBrowser';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
 import { sizes, space } from '../tokens/space';
 import type { TypeName } from '../tokens/type';
 import { ErrorSpot, useKeptInSight } from './FormScroll';
+import { LayerContext } from '../touch/Layer';
+import { mayAct } from '../touch/layers';
 import { useControl } from '../touch/useControl';
+import { KeyboardReady } from './Overlay';
 import { fontOf, Txt } from './Txt';
 
 interface LabelledProps {
@@ -69,6 +73,17 @@ export function Input(props: InputProps) {
   const maxScale = type === 'input' ? undefined : 1.3;
   const control = useControl(label);
   const sight = useKeptInSight(control.ref);
+  const layer = useContext(LayerContext);
+  // It is made anew once its keyboard can come, and takes the focus then.
+  const early = !useContext(KeyboardReady) && input.autoFocus;
+
+  /** Out of sight it takes nothing, and gives up the focus. */
+  function refuses() {
+    if (mayAct(layer)) return false;
+    Keyboard.dismiss();
+    return true;
+  }
+
   return (
     <View
       {...control}
@@ -82,13 +97,18 @@ export function Input(props: InputProps) {
     >
       {before && <View style={!align && styles.before}>{before}</View>}
       <TextInput
+        key={early ? 'early' : 'ready'}
         aria-label={label}
-        {...{ 'aria-invalid': invalid }}
+        {...inBrowser({ 'aria-invalid': invalid })}
         placeholderTextColor={palette.placeholder}
         autoComplete="off"
         maxFontSizeMultiplier={maxScale}
         {...input}
+        autoFocus={input.autoFocus && !early}
+        onChangeText={text => refuses() || input.onChangeText?.(text)}
+        onSubmitEditing={event => refuses() || input.onSubmitEditing?.(event)}
         onFocus={event => {
+          if (refuses()) return;
           setFocused(true);
           sight.focused();
           input.onFocus?.(event);

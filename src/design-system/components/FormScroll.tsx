@@ -20,6 +20,7 @@ import {
 } from 'react-native';
 import { flow } from '../layout';
 import { space } from '../tokens/space';
+import { ScrollFrame } from '../touch/usePresses';
 
 /** The height of a label and its field, which are shown with their error. */
 const FIELD_ABOVE = 88;
@@ -165,7 +166,9 @@ export function FormScroll({ ref, tabIndex, contentStyle, children }: Props) {
     >
       <ScrollView ref={scroller.scroll} tabIndex={tabIndex} keyboardShouldPersistTaps="handled">
         <View ref={scroller.content} collapsable={false} style={[styles.content, contentStyle]}>
-          <ScrollerContext value={scroller}>{children}</ScrollerContext>
+          <ScrollerContext value={scroller}>
+            <ScrollFrame value={scroller.frame}>{children}</ScrollFrame>
+          </ScrollerContext>
         </View>
       </ScrollView>
     </View>

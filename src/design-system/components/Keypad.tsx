@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
-import { useRollover } from '../touch/useRollover';
 import { Icon } from './Icon';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
@@ -17,12 +16,12 @@ interface Props {
   onKey: (key: string) => void;
 }
 
+/** Put it in a `Rollover`, so that thumbs may overlap on it. */
 export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Props) {
   const { well, blueTint } = usePalette();
-  const rollover = useRollover(onKey);
   const rows = [[...'123'], [...'456'], [...'789'], [decimalMark ?? '00', '0', 'backspace']];
   return (
-    <View role="group" aria-label="Keypad" style={flow.tight} {...rollover.pad}>
+    <View role="group" aria-label="Keypad" style={flow.tight}>
       {rows.map(row => (
         <View key={row[1]} style={styles.row}>
           {row.map(key => {
@@ -32,7 +31,8 @@ export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Prop
                 key={key}
                 label={erases ? 'Backspace' : key === decimalMark ? 'Decimal point' : key}
                 quick
-                {...rollover.key(key, erases ? 'clear' : undefined)}
+                onPress={() => onKey(key)}
+                onLongPress={erases ? () => onKey('clear') : undefined}
                 style={[
                   styles.key,
                   { height: keyHeight, backgroundColor: /\d/.test(key) ? blueTint : well },

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { glide, motionReduced } from '../glide';
+import { inBrowser } from '../inBrowser';
 import { useKeyboardLowered } from '../keyboard';
 import { onEscape } from '../keys';
 import { flow, useLayout } from '../layout';
@@ -67,7 +68,7 @@ export function Sheet(props: Props) {
       <View style={[styles.stage, floats && styles.centered, clear]}>
         <Animated.View
           role="dialog"
-          aria-modal
+          {...inBrowser({ 'aria-modal': true })}
           aria-label={title}
           {...onEscape(onClose)}
           style={[

@@ -7,12 +7,13 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { inBrowser } from '../inBrowser';
 import { motion } from '../tokens/motion';
 import { sizes } from '../tokens/space';
-import { pressesOnLift } from '../touch/pressesOnLift';
 import { useControl } from '../touch/useControl';
+import { usePresses, type Presses } from '../touch/usePresses';
 
-export interface TouchProps extends Omit<PressableProps, 'style'> {
+export interface TouchProps extends Presses, Omit<PressableProps, 'style' | keyof Presses> {
   /** What a screen reader says. Nothing can be tapped without one. */
   label: string;
   /**
@@ -22,11 +23,12 @@ export interface TouchProps extends Omit<PressableProps, 'style'> {
   identity?: string;
   /** It lies over other controls, as a toast's action does. */
   floats?: boolean;
-  /** It is on a sale’s fast path, where even a browser’s wait for its click is felt. */
-  quick?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
+
+/** Browsers wait 50 ms before they show a press, which a quick tap outruns. */
+const AT_ONCE = inBrowser({ delayPressIn: 0 });
 
 /** Anything that can be tapped: named, large enough for a thumb, and visibly pressed. */
 export function Touch(props: TouchProps) {
@@ -35,6 +37,8 @@ export function Touch(props: TouchProps) {
     identity = label,
     floats,
     quick,
+    onPress,
+    onLongPress,
     role = 'button',
     style,
     disabled,
@@ -42,16 +46,16 @@ export function Touch(props: TouchProps) {
     ...rest
   } = props;
   const control = useControl(identity, floats);
+  const presses = usePresses(control.ref, identity, { onPress, onLongPress, quick, disabled });
   useImperativeHandle(ref, () => control.ref.current as View, [control.ref]);
   return (
     <Pressable
       {...control}
-      {...(quick && !disabled && pressesOnLift)}
+      {...presses}
       role={role}
       aria-label={label}
       disabled={disabled}
-      // Browsers wait 50 ms before they show a press, which a quick tap outruns.
-      {...{ delayPressIn: 0 }}
+      {...AT_ONCE}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,4 +1,5 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
+import { inBrowser } from '../inBrowser';
 import { usePalette } from '../palette';
 import { ownTextScale } from '../textScale';
 import type { Shade } from '../tokens/colors';
@@ -35,5 +36,5 @@ export function Txt({ type = 'body', shade = 'ink', align, maxScale, style, ...r
 }
 
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 | 3 }) {
-  return <Txt role="heading" type="header" {...{ 'aria-level': level }} {...rest} />;
+  return <Txt role="heading" type="header" {...inBrowser({ 'aria-level': level })} {...rest} />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { layOut } from '../../../test/layOut';
 import { FloatingBar } from '../components/FloatingBar';
 import { Touch } from '../components/Touch';
-import { holds, type Box } from './box';
+import { contains, type Box } from './box';
 import { forgetTouch } from './doubleTap';
 import { Layer } from './Layer';
 import { TapGuard } from './TapGuard';
@@ -29,7 +29,7 @@ const touch = (label: string, y: number) => send(label, 'onStartShouldSetRespond
 const guarded = (y: number) =>
   screen
     .queryAllByTestId('tap-guard')
-    .some(guard => holds(StyleSheet.flatten(guard.props.style), { x: 100, y }));
+    .some(guard => contains(StyleSheet.flatten(guard.props.style), { x: 100, y }));
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -12,6 +12,7 @@ import {
   type Guard,
 } from './doubleTap';
 import { fingerLanded, fingerLifted } from './finger';
+import * as rollover from './rollover';
 
 function Guards() {
   const guards = useSyncExternalStore(onGuardsChange, currentGuards);
@@ -45,19 +46,27 @@ function begin(point: Point) {
   touchBegan(point);
 }
 
+function end(event: GestureResponderEvent) {
+  rollover.lifted(event);
+  fingerLifted();
+}
+
 function cancel() {
+  rollover.cancelled();
   fingerLifted();
   forgetTouch();
 }
 
-/** Applies the double-tap rule to a window. It goes at the root of the app, and of each modal. */
+/** Applies the rules for double taps and two thumbs. It goes around the app, and each overlay. */
 export function TapGuard({ children }: { children: ReactNode }) {
   return (
     <View
       style={flow.fill}
       onStartShouldSetResponderCapture={overhear(begin)}
       onMoveShouldSetResponderCapture={overhear(touchMoved)}
-      onTouchEnd={fingerLifted}
+      onTouchStart={rollover.landed}
+      onTouchMove={rollover.moved}
+      onTouchEnd={end}
       onTouchCancel={cancel}
       // A mouse sends no touch events.
       onPointerUp={fingerLifted}

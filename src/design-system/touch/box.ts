@@ -20,7 +20,7 @@ export function around({ x, y }: Point, reach: number): Box {
   return { left: x - reach, top: y - reach, width: 2 * reach, height: 2 * reach };
 }
 
-export function holds({ left, top, width, height }: Box, { x, y }: Point): boolean {
+export function contains({ left, top, width, height }: Box, { x, y }: Point): boolean {
   return x >= left && x <= left + width && y >= top && y <= top + height;
 }
 

@@ -6,20 +6,15 @@
  * fingertip is covered by a guard, which `TapGuard` draws. A guard is a real view, so it also stops
  * what React Native cannot refuse from JavaScript, such as a text box's focus or a native gesture.
  */
-import { around, holds, overlap, type Box, type Point } from './box';
+import { around, contains, overlap, type Box, type Point } from './box';
+import { inSight, isWithin, type LayerState } from './layers';
 
 const IN_SIGHT_MS = 400;
-const FINGERTIP_RADIUS = 24;
+export const FINGERTIP_RADIUS = 24;
 /** A view is not told when its parent moves, so a touched control is watched for this long. */
 const WATCHED_FRAMES = 45;
 /** A press may end this far outside a control, which also shrinks while it is pressed. */
 const SLACK = 6;
-
-/** A screen, sheet or dialog. */
-export interface LayerState {
-  shown: boolean;
-  parent: LayerState | null;
-}
 
 export interface Control {
   box(): Box | null;
@@ -50,6 +45,8 @@ const listeners = new Set<() => void>();
 
 export const currentGuards = () => guards;
 
+export const isGuarded = (point: Point) => guards.some(({ box }) => contains(box, point));
+
 export function onGuardsChange(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
@@ -60,12 +57,6 @@ function setGuards(next: readonly Guard[]) {
   guards = next;
   listeners.forEach(listener => listener());
 }
-
-const inSight = (layer: LayerState | null): boolean =>
-  !layer || (layer.shown && inSight(layer.parent));
-
-const isWithin = (layer: LayerState | null | undefined, outer: LayerState): boolean =>
-  !!layer && (layer === outer || isWithin(layer.parent, outer));
 
 const fingertip = ({ point }: LastTouch) => around(point, FINGERTIP_RADIUS);
 
@@ -121,13 +112,13 @@ export function forgetTouch() {
 
 /** Every touch, before any control hears of it. */
 export function touchBegan(point: Point) {
-  if (guards.some(({ box }) => holds(box, point))) return;
+  if (isGuarded(point)) return;
   touchMoved(point);
   last = { point };
 }
 
 export function touchMoved(point: Point) {
-  if (last && !holds(fingertip(last), point)) forgetTouch();
+  if (last && !contains(fingertip(last), point)) forgetTouch();
 }
 
 export function controlTouched(control: Control) {

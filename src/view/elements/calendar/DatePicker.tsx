@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Overlay } from '../../../design-system/components/Overlay';
 import { Sheet } from '../../../design-system/components/Sheet';
+import { inBrowser } from '../../../design-system/inBrowser';
 import { flow } from '../../../design-system/layout';
 import { useToday } from '../../../hooks/useLedger';
 import type { DayKey } from '../../../shared/utils/days';
@@ -10,9 +11,9 @@ import { MonthGrid, useGridBleed } from './MonthGrid';
 import { useMonthCursor } from './useMonthCursor';
 
 /** React passes a key up through a modal, and Escape would close the form beneath it too. */
-const keepsKeys: object = {
+const keepsKeys = inBrowser({
   onKeyDown: (event: { stopPropagation(): void }) => event.stopPropagation(),
-};
+});
 
 interface Props {
   title: string;

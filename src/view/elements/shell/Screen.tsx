@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page, type PageProps } from '../../../design-system/components/Page';
 import { flow, useLayout } from '../../../design-system/layout';
+import { mainButtonMoved } from '../../../design-system/mainButton';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { useAppNavigation } from '../../../navigation/routes';
 import { StorageNotice } from './StorageNotice';
@@ -48,6 +49,8 @@ export function ScreenScroll({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       tabIndex={0}
+      onScroll={mainButtonMoved}
+      scrollEventThrottle={100}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[flow.stack, useScrollPadding()]}
     >

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FloatingBar } from '../../../design-system/components/FloatingBar';
 import { useLayout } from '../../../design-system/layout';
-import { space } from '../../../design-system/tokens/space';
+import { useClearOfMainButton } from '../../../design-system/mainButton';
+import { sizes, space } from '../../../design-system/tokens/space';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { dismissProblem, hideToast } from '../../../shared/redux/session/toastSlice';
 import { undo } from '../../../shared/redux/work/undo';
@@ -18,36 +19,41 @@ function Bars({ bottom }: { bottom: number }) {
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
+  const { dock, content, rise } = useClearOfMainButton();
   const { change, undone } = toast ?? {};
   return (
-    <View style={[styles.stack, { bottom, left: margin, right: margin }]}>
-      {problems.map(message => (
-        <FloatingBar
-          key={message}
-          urgent
-          message={message}
-          action={{ label: 'Dismiss', onPress: () => dispatch(dismissProblem(message)) }}
-        />
-      ))}
-      {toast && toast.until > Date.now() && (
-        <FloatingBar
-          message={toast.message}
-          action={
-            change?.steps.length
-              ? { label: undone ? 'Redo' : 'Undo', onPress: () => dispatch(undo(change, undone)) }
-              : undefined
-          }
-        />
-      )}
+    <View {...dock} style={[styles.dock, { bottom, left: margin, right: margin }]}>
+      <View {...content} style={[styles.stack, { marginBottom: rise }]}>
+        {problems.map(message => (
+          <FloatingBar
+            key={message}
+            urgent
+            message={message}
+            action={{ label: 'Dismiss', onPress: () => dispatch(dismissProblem(message)) }}
+          />
+        ))}
+        {toast && toast.until > Date.now() && (
+          <FloatingBar
+            message={toast.message}
+            action={
+              change?.steps.length
+                ? { label: undone ? 'Redo' : 'Undo', onPress: () => dispatch(undo(change, undone)) }
+                : undefined
+            }
+          />
+        )}
+      </View>
     </View>
   );
 }
 
-/** Toasts show on the screen in front, and never over a sheet. */
+/** Toasts show on the screen in front, and never over a sheet or a main button. */
 export function Toasts({ bottom }: { bottom: number }) {
-  return useIsFocused() ? <Bars bottom={bottom} /> : null;
+  const any = useAppSelector(({ toasts }) => !!toasts.toast || toasts.problems.length > 0);
+  return useIsFocused() && any ? <Bars bottom={bottom} /> : null;
 }
 
 const styles = StyleSheet.create({
-  stack: { position: 'absolute', alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
+  dock: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  stack: { width: '100%', maxWidth: sizes.sheet, gap: space.sm, pointerEvents: 'box-none' },
 });

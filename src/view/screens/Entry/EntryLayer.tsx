@@ -1,8 +1,10 @@
 import isEqual from 'lodash-es/isEqual';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { inBrowser } from '../../../design-system/inBrowser';
 import { flow } from '../../../design-system/layout';
 import { Layer } from '../../../design-system/touch/Layer';
+import { Rollover } from '../../../design-system/touch/rollover';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { CrashGuard } from '../../elements/shell/CrashGuard';
@@ -11,8 +13,12 @@ import { InFront } from './inFront';
 
 const NEW_SALE: EntryRequest = { kind: 'sale' };
 
-/** Props that put a layer out of the reach of fingers, keyboards and screen readers. */
-const outOfReach = (out: boolean) => ({ inert: out, 'aria-hidden': out, collapsable: false });
+/** Props that put a layer out of the reach of screen readers, and of a browser's keyboard. */
+const outOfReach = (out: boolean) => ({
+  ...inBrowser({ inert: out }),
+  'aria-hidden': out,
+  collapsable: false,
+});
 
 /** Not a deferred value, which each slice of history that comes in would set back. */
 function useAfterFirstFrame() {
@@ -64,7 +70,9 @@ export function EntryLayer({ depth, children }: { depth: number; children: React
       </View>
       <View style={[StyleSheet.absoluteFill, !inFront && styles.away]} {...outOfReach(!inFront)}>
         <Layer shown={inFront}>
-          <InFront value={inFront}>{sheet}</InFront>
+          <InFront value={inFront}>
+            <Rollover value>{sheet}</Rollover>
+          </InFront>
         </Layer>
       </View>
     </>

@@ -9,6 +9,7 @@ import { AccessibilityInfo, Animated, Platform, StatusBar, StyleSheet, View } fr
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Button, IconButton } from '../../../design-system/components/Button';
 import { Heading, Txt } from '../../../design-system/components/Txt';
+import { inBrowser } from '../../../design-system/inBrowser';
 import { onKeys } from '../../../design-system/keys';
 import { flow, useLayout } from '../../../design-system/layout';
 import { SchemeContext } from '../../../design-system/palette';
@@ -84,7 +85,7 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
     <View
       ref={frame}
       role="dialog"
-      aria-modal
+      {...inBrowser({ 'aria-modal': true })}
       aria-label="Photo viewer"
       tabIndex={-1}
       onAccessibilityEscape={close}

@@ -1,2 +1,0 @@
-/** A phone presses a control as the finger lifts, and needs no help. */
-export const pressesOnLift: object = {};
