@@ -39,7 +39,14 @@ const impure = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist', 'coverage', 'test-results', 'playwright-report', '!.eslintrc.js'],
+  ignorePatterns: [
+    'dist',
+    'build',
+    'coverage',
+    'test-results',
+    'playwright-report',
+    '!.eslintrc.js',
+  ],
   env: { es2022: true },
   rules: {
     'react/react-in-jsx-scope': 'off',

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { inProject, read, runTool } from './project.mjs';
 
-function buildRelease(platform, scratch, config) {
-  const bundle = join(scratch, `${platform}.js`);
+/** Where `npm run build:phone` puts the release bundles. */
+export const BUNDLES = inProject('build/phone');
+
+export function buildRelease(platform, folder, config) {
+  const bundle = join(folder, `${platform}.js`);
   const options = {
     platform,
     config: inProject(config),
@@ -14,7 +17,7 @@ function buildRelease(platform, scratch, config) {
     'entry-file': 'index.js',
     'bundle-output': bundle,
     'sourcemap-output': `${bundle}.map`,
-    'assets-dest': scratch,
+    'assets-dest': folder,
   };
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
   runTool('react-native/cli.js', 'bundle', ...flags);
@@ -30,10 +33,11 @@ export function checkReleaseAddress(scratch) {
   return 'not set, so a release refuses to build';
 }
 
-/** Builds the JavaScript as a store build does, and makes sure of which billing it holds. */
+/** Compiles a release bundle, and makes sure of which billing it holds. */
 export function checkBundle(platform, scratch) {
-  const bundle = buildRelease(platform, scratch, 'scripts/native/metro.config.js');
-  const compiled = compile(bundle);
+  const bundle = join(BUNDLES, `${platform}.js`);
+  assert(existsSync(bundle), 'it has not been built. Run npm run build:phone');
+  const compiled = compile(bundle, join(scratch, `${platform}.hbc`));
 
   const { sources } = JSON.parse(read(`${bundle}.map`));
   const browserOnly = sources.find(
@@ -47,7 +51,7 @@ export function checkBundle(platform, scratch) {
   return `real billing, no demo store, ${compiled}`;
 }
 
-function compile(bundle) {
+function compile(bundle, bytecode) {
   if (process.platform === 'linux' && process.arch !== 'x64') {
     return `NOT compiled, as there is no hermesc for Linux on ${process.arch}`;
   }
@@ -56,7 +60,6 @@ function compile(bundle) {
     darwin: 'osx-bin/hermesc',
     win32: 'win64-bin/hermesc.exe',
   }[process.platform];
-  const bytecode = `${bundle}.hbc`;
   execFileSync(
     inProject('node_modules/hermes-compiler/hermesc', hermesc),
     ['-emit-binary', '-O', '-w', '-out', bytecode, bundle],

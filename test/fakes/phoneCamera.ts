@@ -2,12 +2,13 @@
  * react-native-image-picker and react-native-permissions, with each platform's own habits. Their
  * files land in `phone`. Tests set the scene through `camera`.
  */
-import { randomUUID } from 'node:crypto';
 import type { Asset, ImageLibraryOptions, ImagePickerResponse } from 'react-native-image-picker';
 import { phone } from './phoneFiles';
 
 export interface Shot {
   name: string;
+  /** Its file, in place of a text. */
+  bytes?: Buffer;
   width?: number;
   height?: number;
   /** It cannot be decoded, or the picker cannot write its copy. */
@@ -59,23 +60,27 @@ export async function request(permission: string) {
   return status === 'denied' && !first ? 'blocked' : status;
 }
 
-function temporaryFile(content: string | null) {
+let temporaryFiles = 0;
+
+function temporaryFile(content: string | Buffer | null) {
+  temporaryFiles += 1;
+  const uuid = `5a1e0c2f-7b3d-4e68-9f14-${String(temporaryFiles).padStart(12, '0')}`;
   const path = onIos()
-    ? `${phone.temporary}/${randomUUID().toUpperCase()}.jpg`
-    : `${phone.caches}/rn_image_picker_lib_temp_${randomUUID()}.jpg`;
+    ? `${phone.temporary}/${uuid.toUpperCase()}.jpg`
+    : `${phone.caches}/rn_image_picker_lib_temp_${uuid}.jpg`;
   if (content !== null) phone.put(path, content);
   return path;
 }
 
 /** The file's text is the shot's name and the size that it ended up with. */
 function assetOf(shot: Shot, options: ImageLibraryOptions, fromLibrary: boolean): Asset {
-  const { name, width = 4000, height = 3000, flaw } = shot;
+  const { name, bytes, width = 4000, height = 3000, flaw } = shot;
   const { maxWidth, maxHeight } = options;
   const scale = maxWidth && maxHeight ? Math.min(1, maxWidth / width, maxHeight / height) : 1;
   const side = (pixels: number) =>
     flaw === 'damaged' ? (onIos() ? 0 : -1) : Math.floor(pixels * scale);
   const path = temporaryFile(
-    flaw === 'unwritten' ? null : `${name} ${side(width)}x${side(height)}`,
+    flaw === 'unwritten' ? null : (bytes ?? `${name} ${side(width)}x${side(height)}`),
   );
   if (fromLibrary && !onIos()) temporaryFile(`${name} at full size`);
   const fileName = fromLibrary && !onIos() ? name : path.split('/').pop();

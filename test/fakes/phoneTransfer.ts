@@ -43,7 +43,7 @@ export const picker = {
     const { reportedSize: size = Buffer.byteLength(sheets.chosen) } = sheets;
     return [{ uri: 'content://documents/17', name: '../my sales (1).json.txt', size }];
   },
-  async keepLocalCopy({ files: [{ fileName }] }: { files: { fileName: string }[] }) {
+  async keepLocalCopy({ files: [{ fileName }] }: { files: [{ fileName: string }] }) {
     const content = sheets.chosen ?? '';
     const empty = phone.platform === 'android' && content.length === 0;
     if (empty || content.length > phone.freeBytes) return [{ status: 'error' }];

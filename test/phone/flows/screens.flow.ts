@@ -1,0 +1,80 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { camera } from '../../fakes/phoneCamera';
+import { sheets } from '../../fakes/phoneTransfer';
+import type { App } from '../app';
+import { outOfReach, type Name } from '../controls';
+import { expect, test } from '../fixture';
+import { screens } from '../native/device';
+import { addCard, outwaitToast, RECORD, tab } from '../steps';
+
+const NAVIGATION = join(__dirname, '../../../src/navigation');
+const routes = readdirSync(NAVIGATION).flatMap(file =>
+  [...readFileSync(join(NAVIGATION, file), 'utf8').matchAll(/\.Screen\s+name="(\w+)"/g)].map(
+    match => match[1],
+  ),
+);
+
+/** The routes that the controls in front are on. */
+function routesInFront(app: App): string[] {
+  const names = [];
+  for (let fiber = app.controls()[0].fiber; fiber; fiber = fiber.return) {
+    names.push(fiber.memoizedProps?.route?.name);
+  }
+  return names;
+}
+
+test('a small phone stops at every screen, where each control is in reach', async ({ launch }) => {
+  const app = await launch({ screen: screens.small, settings: { setupDone: false } });
+  const visited = new Set();
+  async function stopAfter(...names: Name[]) {
+    await app.tap(...names);
+    await outwaitToast(app);
+    expect.soft(outOfReach(app.process), `After ${JSON.stringify(names.at(-1))}`).toEqual([]);
+    for (const route of routesInFront(app)) visited.add(route);
+  }
+
+  await stopAfter();
+  await stopAfter('Skip');
+  await stopAfter(tab('More'), /^Currency/);
+  await app.tap('Close');
+  await addCard(app, 'Charizard', '10', '25');
+  await stopAfter();
+  await stopAfter(/^Charizard, /);
+  await stopAfter('Edit');
+  await stopAfter(/^Acquired date/);
+  await stopAfter('Close', 'Close', 'Back', 'Sort and more', 'Import cards');
+  sheets.chosen = 'Name,Quantity,Price\nEmber Wyrm,2,12.50\nMoss Golem,many,3\n';
+  await stopAfter('Choose file');
+
+  camera.shots = [{ name: 'table' }];
+  await stopAfter('Back', tab('Sell'), 'Complete Sale', '4', '5', 'Camera');
+  await stopAfter('More ways to pay');
+  await stopAfter('Close', 'Done');
+  await stopAfter('Buy-in', '70%');
+  await stopAfter('Close', '9', { role: 'switch', name: /inventory/ }, 'Done');
+  await stopAfter('Close', 'Cash box');
+
+  await stopAfter('Back', tab('History'));
+  await stopAfter(/^Includes .* cost unknown$/);
+  await stopAfter('Back', RECORD);
+  await stopAfter('Refund');
+  await stopAfter('Close', 'Back', 'Calendar');
+  await stopAfter('Shows', 'Name a show');
+  await app.fill('Name', 'Winter Expo');
+  await stopAfter('Done');
+  await stopAfter(/^Winter Expo, /);
+
+  await stopAfter('Back', 'Back', 'Back', tab('Analytics'));
+  await stopAfter(/^Spent on untracked stock/);
+  await stopAfter('Back', /daily costs/i);
+  await stopAfter('Add cost');
+
+  await stopAfter('Close', 'Back', tab('More'));
+  await stopAfter(/^Photo wall/);
+  await stopAfter(/^Photo/);
+  await stopAfter('Close', 'Back', /^Sync/);
+  await stopAfter('Back', /^Card database/);
+  await stopAfter('Back', /^Premium, /);
+  expect(routes.filter(route => !visited.has(route))).toEqual([]);
+});
