@@ -47,10 +47,13 @@ export function Attachments(place: PhotoPlace) {
   const [obstacle, setObstacle] = useState<Obstacle>();
   const [feed, setFeed] = useState<CameraFeed>();
   const mounted = useRef(false);
+  /** The form can close before it has drawn the viewfinder that would stop this. */
+  const lastFeed = useRef<CameraFeed>(undefined);
   useEffect(() => {
     mounted.current = true;
     return () => {
       mounted.current = false;
+      lastFeed.current?.stop();
     };
   }, []);
   const copying = photos.filter(photo => photo.copying).length;
@@ -65,6 +68,7 @@ export function Attachments(place: PhotoPlace) {
     if (!opened) return;
     // A camera that is allowed after the form has closed must not stay on.
     if (!mounted.current) return opened.feed?.stop();
+    lastFeed.current = opened.feed;
     setObstacle(opened.obstacle);
     setFeed(opened.feed);
   }
