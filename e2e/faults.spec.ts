@@ -1,9 +1,20 @@
 import { expect, test } from '@playwright/test';
 import { join } from 'node:path';
 import { generateRecords } from '../test/generate';
-import { button, dayKey, field, openApp, openTab, ring, rows, screen } from './support/app';
+import {
+  button,
+  dayKey,
+  done,
+  field,
+  openApp,
+  openTab,
+  ring,
+  rows,
+  screen,
+  sheet,
+} from './support/app';
 import { failReads } from './support/faults';
-import { storeValue } from './support/photos';
+import { chooseFiles, imageFile, storeValue, thumbnails } from './support/photos';
 import { seedStorage } from './support/seed';
 import { download, openSync } from './support/sync';
 
@@ -64,6 +75,32 @@ test('torn settings and a torn header: the seller is told, and asked for the cur
   await page.reload();
   await expect(page.getByTestId('today-revenue')).toHaveText('¥4,500');
   await expect(page.getByRole('alert')).toContainText('The stored settings were damaged');
+});
+
+test('a browser with no storage manager, an unknown locale and no room for blobs keeps a photo', async ({
+  page,
+}) => {
+  const errors = [];
+  page.on('pageerror', error => errors.push(error.message));
+  // Each is as WebKit has it.
+  await page.addInitScript(() => {
+    delete Navigator.prototype.storage;
+    Object.defineProperty(navigator, 'languages', { value: ['C'] });
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      const refused = [value, value?.full, value?.thumbnail].some(part => part instanceof Blob);
+      if (refused) throw new DOMException('Error preparing Blob/File data', 'UnknownError');
+      return put.call(this, value, key);
+    };
+  });
+  await openApp(page);
+  await button(page, 'Complete Sale').click();
+  await button(page, '4').click();
+  await chooseFiles(page, sheet(page), [await imageFile(page, 'card.jpg')]);
+  await expect(thumbnails(page)).toHaveCount(1);
+  await done(page);
+  await expect(button(page, /^Sale, .*\$4\.00.*1 photo$/)).toBeVisible();
+  expect(errors).toEqual([]);
 });
 
 test('over plain HTTP the app says that it needs HTTPS', async ({ page }) => {

@@ -68,7 +68,7 @@ export async function pictureIn(element: Locator) {
   });
 }
 
-/** The names in one of the photo database's stores, after giving each of `add` a picture. */
+/** The names in one of the photo database's stores, after giving each of `add` a picture as 2.0.0 did. */
 export function storedFiles(page: Page, store: 'photos' | 'sources', add: string[] = []) {
   return page.evaluate(
     async ([storeName, names]) => {
@@ -85,7 +85,7 @@ export function storedFiles(page: Page, store: 'photos' | 'sources', add: string
         size: { width: 1536, height: 2048 },
       };
       return new Promise<string[]>((resolve, reject) => {
-        const opening = indexedDB.open('card-shop-point/photos', 1);
+        const opening = indexedDB.open('card-shop-point/photos');
         opening.onupgradeneeded = () => {
           for (const name of ['photos', 'sources']) opening.result.createObjectStore(name);
         };

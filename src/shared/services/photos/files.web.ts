@@ -1,7 +1,10 @@
+import { byteArrayOf } from '../../utils/bytes';
 import { createQueue } from '../queue';
-import { blobOfBytes, bytesOfBlob } from '../sync/blobs.web';
-import { photoDatabase } from './database.web';
+import { bytesOfBlob } from '../sync/blobs.web';
+import { photoDatabase, type StoredPhoto } from './database.web';
 import { JPEG_QUALITY, LONG_SIDE, PhotoError, type PhotoFiles } from './types';
+
+type Picture = Omit<StoredPhoto, 'full'> & { full: ArrayBuffer };
 
 /** A thumbnail's long side. Cropped square, it stays sharp in a tile on a dense screen. */
 const THUMBNAIL_SIDE = 400;
@@ -21,7 +24,9 @@ function shrunk(image: ImageBitmap | OffscreenCanvas, longSide: number): Offscre
 }
 
 const jpegOf = (canvas: OffscreenCanvas) =>
-  canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  canvas
+    .convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })
+    .then(blob => blob.arrayBuffer());
 
 async function renditionsOf(original: Blob) {
   // Decoding applies the EXIF rotation, and encoding leaves all metadata behind.
@@ -40,21 +45,46 @@ async function renditionsOf(original: Blob) {
   }
 }
 
+const asJpeg = (stored: ArrayBuffer | Blob) => new Blob([stored], { type: 'image/jpeg' });
+
+async function storedPhoto(fileName: string): Promise<StoredPhoto> {
+  const photo = await (await photoDatabase()).get('photos', fileName);
+  if (!photo) throw new PhotoError('lost');
+  return photo;
+}
+
+async function fullOf(fileName: string, { full }: StoredPhoto): Promise<Blob> {
+  if (typeof full !== 'number') return full;
+  const bytes = await (await photoDatabase()).get('pictures', fileName);
+  if (!bytes) throw new PhotoError('lost');
+  return asJpeg(bytes);
+}
+
 /** One at a time, since each decodes a whole picture. */
 const thumbnailQueue = createQueue();
 
-async function addThumbnail(fileName: string, full: Blob): Promise<Blob> {
-  const image = await createImageBitmap(full);
+async function addThumbnail(fileName: string, photo: StoredPhoto): Promise<ArrayBuffer> {
+  const image = await createImageBitmap(await fullOf(fileName, photo));
   const thumbnail = await jpegOf(shrunk(image, THUMBNAIL_SIDE)).finally(() => image.close());
   // It is made again next time if there is no room for it.
-  await (await photoDatabase()).put('photos', { full, thumbnail }, fileName).catch(() => undefined);
+  const db = await photoDatabase();
+  await db.put('photos', { ...photo, thumbnail }, fileName).catch(() => undefined);
   return thumbnail;
 }
 
-async function fullOf(fileName: string): Promise<Blob> {
-  const photo = await (await photoDatabase()).get('photos', fileName);
-  if (!photo) throw new PhotoError('lost');
-  return photo.full;
+/** Stores a picture whole or not at all, in place of the original that it was made from. */
+async function store(fileName: string, picture: Picture, source?: string) {
+  const { full, ...rest } = picture;
+  const db = await photoDatabase();
+  const tx = db.transaction(['photos', 'pictures', 'sources'], 'readwrite', {
+    durability: source ? 'strict' : 'default',
+  });
+  const write = async () => {
+    await tx.objectStore('pictures').put(full, fileName);
+    await tx.objectStore('photos').put({ ...rest, full: full.byteLength }, fileName);
+    if (source) await tx.objectStore('sources').delete(source);
+  };
+  await Promise.all([tx.done, write()]);
 }
 
 export const photoFiles: PhotoFiles = {
@@ -64,39 +94,41 @@ export const photoFiles: PhotoFiles = {
     if (stored?.size) return stored.size;
     const original = await db.get('sources', source);
     if (!original) throw new PhotoError('lost');
-    const photo = await renditionsOf(original);
-    const tx = db.transaction(['photos', 'sources'], 'readwrite', { durability: 'strict' });
-    try {
-      await Promise.all([
-        tx.done,
-        tx.objectStore('sources').delete(source),
-        tx.objectStore('photos').put(photo, fileName),
-      ]);
-    } catch {
+    const picture = await renditionsOf(new Blob([original]));
+    await store(fileName, picture, source).catch(() => {
       throw new PhotoError('noSpace');
-    }
-    return photo.size;
+    });
+    return picture.size;
   },
   async open(fileName, rendition) {
     const photo = await (await photoDatabase()).get('photos', fileName);
     if (!photo) return null;
     const blob =
-      photo[rendition] ?? (await thumbnailQueue(() => addThumbnail(fileName, photo.full)));
+      rendition === 'full'
+        ? await fullOf(fileName, photo)
+        : asJpeg(photo.thumbnail ?? (await thumbnailQueue(() => addThumbnail(fileName, photo))));
     const uri = URL.createObjectURL(blob);
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
   has: async fileName => (await (await photoDatabase()).count('photos', fileName)) > 0,
-  sizeOf: async fileName => (await fullOf(fileName)).size,
+  async sizeOf(fileName) {
+    const { full } = await storedPhoto(fileName);
+    return typeof full === 'number' ? full : full.size;
+  },
   async read(fileName) {
-    const stored = await fullOf(fileName);
+    const stored = await fullOf(fileName, await storedPhoto(fileName));
     return { bytes: await bytesOfBlob(stored), stored };
   },
-  async restore(fileName, bytes) {
-    const full = blobOfBytes(bytes, 'image/jpeg');
-    await (await photoDatabase()).put('photos', { full }, fileName);
-  },
+  restore: (fileName, bytes) => store(fileName, { full: byteArrayOf(bytes).buffer }),
   list: async () => (await photoDatabase()).getAllKeys('photos'),
-  remove: async fileName => (await photoDatabase()).delete('photos', fileName),
+  async remove(fileName) {
+    const tx = (await photoDatabase()).transaction(['photos', 'pictures'], 'readwrite');
+    await Promise.all([
+      tx.done,
+      tx.objectStore('photos').delete(fileName),
+      tx.objectStore('pictures').delete(fileName),
+    ]);
+  },
   listSources: async () => (await photoDatabase()).getAllKeys('sources'),
   removeSource: async source => (await photoDatabase()).delete('sources', source),
 };

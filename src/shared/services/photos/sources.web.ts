@@ -24,7 +24,7 @@ async function hold(file: File, source: string): Promise<PhotoFault | null> {
   const bytes = await file.arrayBuffer().catch(() => null);
   if (!bytes) return 'unreadable';
   try {
-    await (await photoDatabase()).put('sources', new Blob([bytes]), source);
+    await (await photoDatabase()).put('sources', bytes, source);
     return null;
   } catch {
     return 'noSpace';

@@ -28,4 +28,7 @@ export async function claimStorage(onWait: () => void): Promise<void> {
 }
 
 /** Asks the browser never to clear the app's storage by itself, and gives its answer. */
-export const keepStorage = (): Promise<boolean> => navigator.storage.persist().catch(() => false);
+export async function keepStorage(): Promise<boolean> {
+  // Some WebKit browsers have no `navigator.storage`, and so make no promise.
+  return (await navigator.storage?.persist().catch(() => false)) ?? false;
+}

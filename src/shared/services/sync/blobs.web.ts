@@ -10,4 +10,4 @@ export function bytesOfBlob(blob: Blob): Promise<string> {
   });
 }
 
-export const blobOfBytes = (bytes: string, type = '') => new Blob([byteArrayOf(bytes)], { type });
+export const blobOfBytes = (bytes: string) => new Blob([byteArrayOf(bytes)]);
