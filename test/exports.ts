@@ -1,4 +1,4 @@
-import { clearMarks, planMerge, stillDue } from '../src/shared/ledger/exchange/merge';
+import { planMerge } from '../src/shared/ledger/exchange/merge';
 import { emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
 import { allRecords } from '../src/shared/ledger/model/lookup';
 import { paced } from '../src/shared/services/pace';
@@ -35,11 +35,9 @@ export async function planOf(ledger: Ledger, content: string | Buffer, now = Dat
   return paced(planMerge(ledger, (await read(content, Infinity, ledger)).entries, now), ignore);
 }
 
-/** Imports a file, or stops dead after storing `stopAfter` records. */
-export async function importInto(shop: Shop, content: string, stopAfter?: number) {
+export async function importInto(shop: Shop, content: string) {
   const plan = await planOf(shop.ledger, content, shop.now);
-  shop.merge(stillDue(shop.ledger, plan.changes.slice(0, stopAfter)).records);
-  if (stopAfter === undefined) shop.merge(clearMarks(shop.ledger, plan));
+  shop.merge(plan.changes);
   return plan;
 }
 

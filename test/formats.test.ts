@@ -1,7 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { saveSetting } from '../src/shared/ledger/changes/shopSettings';
+import { allRecords } from '../src/shared/ledger/model/lookup';
 import { listStock } from '../src/shared/ledger/reports/inventory';
 import { totalsIn } from '../src/shared/ledger/reports/totals';
+import { lineOf } from '../src/shared/services/storage/lines';
 import { exportFrom, importTo, ledgerOf, openDevice } from './device';
 import { exportOf, fileWith, importInto, plain, recordsOf, send } from './exports';
 import { phone } from './fakes/phoneFiles';
@@ -40,11 +43,7 @@ const stockIn = app =>
     ({ item, left, leftCents }) => [item.name, left, leftCents],
   );
 
-/** The format of the device's own files, and of its export. */
-async function formatsOf(app) {
-  const header = phone.text(ledgerPath('header.jsonl')).split('\n').at(-1);
-  return [header, await exportFrom(app)].map(text => JSON.parse(text).format);
-}
+const formatOf = async app => JSON.parse(await exportFrom(app)).format;
 
 test.each(sources)('the %s of format 1 opens whole', async (_, open) => {
   const app = await open(1);
@@ -56,7 +55,7 @@ test.each(sources)('the %s of format 1 opens whole', async (_, open) => {
   });
   expect(Object.keys(recordsOf(ledgerOf(app)))).toHaveLength(24);
   expect(byId(await exportFrom(app))).toEqual(byId(exportedIn(1)));
-  expect(await formatsOf(app)).toEqual([1, 1]);
+  expect(await formatOf(app)).toBe(1);
 
   expect(totalsIn(ledgerOf(app), '2027-01-04', '2027-01-06')).toMatchObject({
     counts: { sale: 4, buyin: 2, tradein: 2 },
@@ -82,7 +81,7 @@ test.each(sources)('the %s of format 2 opens whole', async (_, open) => {
   const app = await open(2);
   expect(app.getState().records).toMatchObject({ loaded: true, unreadable: [], damagedLines: 0 });
   expect(byId(await exportFrom(app))).toEqual(byId(exportedIn(2)));
-  expect(await formatsOf(app)).toEqual([2, 2]);
+  expect(await formatOf(app)).toBe(3);
   expect(totalsIn(ledgerOf(app), '2027-01-02', '2027-01-03')).toMatchObject({
     revenueCents: 5000 + 11000 - 2500,
     soldCostCents: 2400 + 10000 - 1200,
@@ -109,22 +108,34 @@ test.each([
     'a corrected lot and a deleted card',
     (shop, { deal, items }) => [shop.edit(deal, { amountCents: 1 }), shop.removeItem(items[0])],
   ],
-  [2, 'a stock change', (shop, { items }) => shop.editItem(items[0], { left: 5 })],
-  [2, 'a refund', (shop, { sale }) => shop.refund(sale)],
-  [2, 'a newer payment method', shop => shop.sell(100, { method: 'card' })],
   [
-    2,
+    1,
+    'Reprice',
+    (shop, { items }) => [shop.editItem(items[0], { sellCents: 5 }), shop.reprice(50)],
+  ],
+  [3, 'Cost as %', shop => shop.estimate(60, [shop.sell(100)])],
+  [
+    3,
+    'a pin',
+    (shop, { items }) =>
+      shop.apply(saveSetting(shop.ledger, { kind: 'pin', itemId: items[0].id }, shop.moment)),
+  ],
+  [3, 'a stock change', (shop, { items }) => shop.editItem(items[0], { left: 5 })],
+  [3, 'a refund', (shop, { sale }) => shop.refund(sale)],
+  [3, 'a newer payment method', shop => shop.sell(100, { method: 'card' })],
+  [
+    3,
     'a split',
     shop => shop.buyIn(2, { payments: ['cash', 'zelle'].map(method => ({ method, cents: 1 })) }),
   ],
-])('books are in format %i after %s', async (format, _, change) => {
+])('an export is in format %i after %s', async (format, _, change) => {
   const shop = new Shop();
   const deal = shop.buyIn(1000);
   const items = shop.stock(deal, [{ quantity: 2 }, {}]);
   change(shop, { deal, items, sale: shop.sell(900, { links: [link(items[0])] }) });
   const app = await openDevice(shop.entries);
-  expect(await formatsOf(app)).toEqual([format, format]);
-  expect('refunds' in JSON.parse(await exportFrom(app))).toBe(format === 2);
+  expect(await formatOf(app)).toBe(format);
+  expect('refunds' in JSON.parse(await exportFrom(app))).toBe(format === 3);
 });
 
 test('a format-1 sale keeps its saved cost on every device, until past sales are corrected', async () => {
@@ -145,4 +156,48 @@ test('a format-1 sale keeps its saved cost on every device, until past sales are
   ]);
   a.undo();
   expect(await costs()).toEqual([900, 900]);
+});
+
+describe('a deal’s card that 1.0.0 restocked', () => {
+  const stored = (folder: string, name = '') =>
+    join(__dirname, 'fixtures/restocked-1.0.0', folder, name);
+  function open(folder: string) {
+    for (const name of readdirSync(stored(folder))) {
+      phone.put(ledgerPath(name), readFileSync(stored(folder, name)));
+    }
+    return openDevice();
+  }
+  const grossOf = app => totalsIn(ledgerOf(app), '', '9999').grossCents;
+
+  test.each(['ledger', 'ledger-after-2.0.0'])(
+    'has its profit back in %s, and says so once',
+    async folder => {
+      const app = await open(folder);
+      expect(grossOf(app)).toBe(28_000);
+      expect(app.getState().toasts.problems).toEqual([expect.stringContaining('$180.00 lower')]);
+      const again = await openDevice();
+      expect([grossOf(again), again.getState().toasts.problems]).toEqual([28_000, []]);
+    },
+  );
+
+  test('is mended alike on two phones', async () => {
+    const file = await exportFrom(await open('ledger'));
+    phone.reset();
+    const other = await open('ledger-after-2.0.0');
+    expect(await importTo(other, file)).toMatchObject({ added: 0, updated: 0 });
+  });
+
+  test('is left alone once the seller has recounted it', async () => {
+    const mended = allRecords(ledgerOf(await open('ledger'))).find(
+      ([list]) => list === 'stockChanges',
+    );
+    const { itemId, dayKey } = mended[1];
+    const at = '2027-01-09T12:00:00.000Z';
+    const stamps = { id: 'recount', createdAt: at, updatedAt: at, deletedAt: null, deviceId: 'a' };
+    phone.reset();
+    const recount = { ...stamps, kind: 'recount', dayKey: '2027-01-09', itemId, units: 0 };
+    phone.put(ledgerPath('2027-01-09.jsonl'), lineOf(['stockChanges', recount]));
+    const app = await open('ledger-after-2.0.0');
+    expect(ledgerOf(app).days.get(dayKey)?.stockChanges.has(mended[1].id)).toBeFalsy();
+  });
 });

@@ -3,7 +3,7 @@ import {
   mainMethods,
   type StoredRecord,
   type InventoryItem,
-  type Line,
+  type LinkedLine,
 } from '../src/shared/ledger/model/records';
 import { addDays, utcOf, type DayKey } from '../src/shared/utils/days';
 
@@ -78,7 +78,7 @@ export function generateRecords(size: LedgerSize): StoredRecord[] {
   });
   const entries: StoredRecord[] = [];
 
-  function takeLines(): Line[] {
+  function takeLines(): LinkedLine[] {
     const shelf = random() < 0.2 ? stock[below(items)] : undefined;
     if (!shelf || shelf.left === 0) return [];
     shelf.left -= 1;

@@ -1,7 +1,8 @@
 /** `services/pace` with no pauses, for tests that import and export thousands of times. */
-export const pacer = () => async () => {};
-export const yieldToUser = () => pacer();
+export const pacer = onProgress => async fraction => onProgress(fraction);
+export const yieldToUser = () => async () => {};
 export const markInteraction = () => {};
+export const within = onProgress => onProgress;
 
 export async function paced(steps) {
   for (;;) {
@@ -9,3 +10,5 @@ export async function paced(steps) {
     if (step.done) return step.value;
   }
 }
+
+export const rest = async () => {};

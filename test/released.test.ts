@@ -117,7 +117,7 @@ test('the backup of 2.0.0 changes nothing in the shop that made it', async () =>
 test('the list that 2.0.0 shared imports back with no change', async () => {
   const app = await openStored();
   sheets.chosen = releasedFile('shared-list.csv');
-  const preview = await app.dispatch(chooseList(() => {}));
+  const preview = await app.dispatch(chooseList());
   expect(preview.match).toMatchObject({ additions: [], prices: [], recounts: [], heldCopies: 256 });
   const everything = { costRule: { by: 'nothing' }, updatePrices: true, recount: true } as const;
   await app.dispatch(applyList(preview, everything));

@@ -1,23 +1,28 @@
 import sumBy from 'lodash-es/sumBy';
+import { changeEach, type BulkChange } from '../src/shared/ledger/changes/bulk';
 import { Change, deleteRecord, undoChange } from '../src/shared/ledger/changes/change';
 import { saveCost } from '../src/shared/ledger/changes/dailyCosts';
 import { stockDeal, type IncomingRow } from '../src/shared/ledger/changes/dealCards';
+import { estimateSale } from '../src/shared/ledger/changes/estimates';
 import {
   deleteItem,
   saveItem,
   shownBuyCents,
   type ItemInput,
 } from '../src/shared/ledger/changes/items';
+import { planRepricing, repriced } from '../src/shared/ledger/changes/prices';
 import { refundable, saveRefund, type RefundInput } from '../src/shared/ledger/changes/refunds';
 import { saveTransaction, type TransactionInput } from '../src/shared/ledger/changes/transactions';
 import { profitOf } from '../src/shared/ledger/costing/bookEntries';
-import { linesOf } from '../src/shared/ledger/costing/lines';
 import { cashFlowOf } from '../src/shared/ledger/costing/profit';
 import { recost } from '../src/shared/ledger/costing/recost';
-import { everyScope, settle } from '../src/shared/ledger/costing/settle';
+import { scopesOf } from '../src/shared/ledger/costing/scopes';
+import { settle } from '../src/shared/ledger/costing/settle';
 import { stockOf } from '../src/shared/ledger/costing/stock';
-import { emptyLedger, withRecords, type Ledger } from '../src/shared/ledger/model/ledger';
-import { findTransaction } from '../src/shared/ledger/model/lookup';
+import { emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
+import { withRecords } from '../src/shared/ledger/model/ledgerEdit';
+import { linkedLinesOf } from '../src/shared/ledger/model/lines';
+import { findTransaction, storedVersion } from '../src/shared/ledger/model/lookup';
 import {
   asStored,
   methodOf,
@@ -33,12 +38,20 @@ import {
   type TransactionRef,
 } from '../src/shared/ledger/model/records';
 import type { Moment } from '../src/shared/ledger/model/stamps';
+import { listStock } from '../src/shared/ledger/reports/inventory';
+import { salesNeedingCost } from '../src/shared/ledger/reports/needsCost';
 import { totalsIn } from '../src/shared/ledger/reports/totals';
 import { dayKeyAt } from '../src/shared/utils/days';
+import type { Steps } from '../src/shared/utils/steps';
 import { seededRandom } from './generate';
 
 const seedOf = (seed: string | number) =>
   [...`${seed}`].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 2 ** 31, 7);
+
+/** Long work, in one go. */
+export function runSteps<T>(steps: Steps<T>): T {
+  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
+}
 
 /** So many units of an item, as `links` takes them. */
 export const link = (item: { id: string }, units = 1) => ({ itemId: item.id, units });
@@ -75,7 +88,10 @@ export class Shop {
 
   /** The latest version of every record, deleted ones included. */
   get entries(): StoredRecord[] {
-    return [...new Map(this.changes.flat().map(entry => [entry[1].id, entry])).values()];
+    const latest = new Map(this.changes.flat().map(entry => [entry[1].id, entry]));
+    return [...latest.values()].flatMap(entry =>
+      entry[0] === 'prices' ? [] : [storedVersion(this.ledger, entry) ?? entry],
+    );
   }
 
   /** Sets the clock to a local time of a day. */
@@ -91,8 +107,8 @@ export class Shop {
 
   /** Stores a change as the app does, and gives its records, then those whose costs it moved. */
   apply(change: StoredRecord[]) {
-    const { ledger, records } = settle(this.ledger, change);
     this.last = Change.to(this.ledger, change);
+    const { ledger, records } = settle(this.ledger, this.last.records);
     this.ledger = ledger;
     this.changes.push(records);
     this.now += 1000;
@@ -101,14 +117,40 @@ export class Shop {
 
   /** Stores records as an import does. */
   merge(records: StoredRecord[]) {
-    this.ledger = withRecords(this.ledger, records);
+    const before = this.ledger;
+    this.ledger = withRecords(before, records);
     this.changes.push(records);
-    for (const scope of everyScope(this.ledger)) {
+    for (const scope of scopesOf(before, this.ledger, records)) {
       const { ledger, refreshed } = recost(this.ledger, scope);
       this.ledger = ledger;
       if (refreshed.length > 0) this.changes.push(refreshed);
     }
     this.now += 1000;
+  }
+
+  /** Stores a change to many records as the runner does, and gives its records. */
+  bulk(change: BulkChange) {
+    this.last = Change.to(this.ledger, runSteps(change(this.ledger, this.moment)));
+    this.merge(this.last.records);
+    return this.last.records;
+  }
+
+  /** Reprice, for every card that is listed. */
+  reprice(rate: number) {
+    const rows = listStock(this.ledger, {
+      filter: 'all',
+      sort: 'name',
+      query: '',
+      today: this.today,
+    });
+    return this.bulk(changeEach(planRepricing(rows, rate).changes, repriced));
+  }
+
+  /** Cost as %, for every sale that needs a cost unless they are given. */
+  estimate(rate: number, sales: Order[] = salesNeedingCost(this.ledger, '', '9999').sales) {
+    return this.bulk(
+      changeEach(sales, (ledger, sale, moment) => estimateSale(ledger, sale, rate, moment)),
+    );
   }
 
   undo(change = this.last) {
@@ -197,7 +239,7 @@ export class Shop {
       ...{ id, dayKey, kind, cardCount, cardNames, notes },
       amountCents: record.kind === 'buyin' ? record.paidCents : cashFlowOf(record),
       method: methodOf(record),
-      links: linesOf(this.ledger, record).map(({ itemId, units }) => ({ itemId, units })),
+      links: linkedLinesOf(this.ledger, record).map(({ itemId, units }) => ({ itemId, units })),
       otherCostCents: record.otherCostCents,
       payments: 'amountCents' in fields ? undefined : record.payments,
       ...fields,
@@ -211,7 +253,13 @@ export class Shop {
   /** All that is left of a sale comes back, by its method, unless the fields say otherwise. */
   refund(sale: Order, fields: Partial<RefundInput> = {}) {
     const { cents: amountCents, links, otherCards } = refundable(this.ledger, this.record(sale));
-    const whole = { amountCents, links, otherCards, method: sale.method, order: sale };
+    const whole = {
+      amountCents: Math.max(0, amountCents),
+      links,
+      otherCards: Math.max(0, otherCards),
+      method: sale.method,
+      order: sale,
+    };
     const input = { id: this.newId(), dayKey: this.today, ...whole, ...fields };
     return this.apply(saveRefund(this.ledger, input, this.moment))[0][1] as Refund;
   }

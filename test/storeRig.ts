@@ -1,5 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import { openFolder } from '../src/shared/services/storage/folder';
+import type { Folder } from '../src/shared/services/storage/folder.types';
 import { LedgerStore } from '../src/shared/services/storage/ledgerStore';
 import { unopened } from '../src/shared/services/storage/snapshot';
 import { phone } from './fakes/phoneFiles';
@@ -12,12 +13,17 @@ export const ledgerPath = (name: string) => `${phone.documents}/ledger/${name}`;
 /** One run of the app's store over the fake phone's files. */
 export class StoreRun {
   snapshot = unopened;
-  readonly store = new LedgerStore(openFolder('ledger'), snapshot => {
-    this.snapshot = snapshot;
-  });
+  readonly store: LedgerStore;
+
+  /** `ways` stand in for some of the folder's own. */
+  constructor(ways: Partial<Folder> = {}) {
+    this.store = new LedgerStore({ ...openFolder('ledger'), ...ways }, snapshot => {
+      this.snapshot = snapshot;
+    });
+  }
 
   async open(currency = DOLLARS) {
-    await this.store.open({ days: [TODAY] }, () => currency);
+    await this.store.open({ today: TODAY }, () => currency);
     return this;
   }
 
@@ -48,9 +54,9 @@ export function storedText(...changes) {
 }
 
 /** Starts the app and reads all of history. */
-export async function launched() {
+export async function launched(ways?: Partial<Folder>) {
   phone.relaunch();
-  const run = await new StoreRun().open();
+  const run = await new StoreRun(ways).open();
   await run.store.loadAll();
   return run;
 }

@@ -132,6 +132,7 @@ export class Trader extends Shop {
           ),
         ),
       ),
+    repriceAll: () => this.reprice(this.upTo(40) - 20),
     deleteSale: () => this.deleteOne('orders'),
     deleteDeal: () => this.deleteOne('deals'),
     deleteRefund: () => this.deleteOne('refunds'),

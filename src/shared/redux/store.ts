@@ -14,6 +14,7 @@ import { sessionSlice } from './session/sessionSlice';
 import { settingsSlice } from './session/settingsSlice';
 import { toastSlice } from './session/toastSlice';
 import { stockSlice } from './stock/stockSlice';
+import { workSlice } from './work/workSlice';
 
 const reducer = combineSlices(
   ledgerSlice,
@@ -24,6 +25,7 @@ const reducer = combineSlices(
   catalogSlice,
   backupSlice,
   stockSlice,
+  workSlice,
 );
 
 export type AppState = ReturnType<typeof reducer>;

@@ -22,6 +22,8 @@ export interface Draft {
   route: { name: string; params?: object };
   values: object;
   target: DraftTarget;
+  /** It is on hold, and a backup has it as it is. */
+  backedUp?: boolean;
 }
 
 /** The first release stored no version. */
@@ -33,11 +35,12 @@ const openedVersion = v.object({
   updatedAt: v.nullable(v.string()),
 });
 
-const draftShape = v.object({
+export const draftShape = v.object({
   version: v.optional(v.pipe(v.number(), v.integer(), v.minValue(1))),
   route: v.object({ name: v.string(), params: v.optional(v.looseObject({})) }),
   values: v.looseObject({}),
   target: v.object({ ...openedVersion.entries, besides: v.optional(v.array(openedVersion)) }),
+  backedUp: v.optional(v.boolean()),
 });
 
 const open = storedValue<VersionedDraft>('draft', {
@@ -51,7 +54,7 @@ const parked = storedValue<VersionedDraft[]>('held', {
     'What was on hold was damaged in storage, and could not be brought back. Your records are intact',
 });
 
-const versioned = (draft: Draft): VersionedDraft => ({ ...draft, version: DRAFT_VERSION });
+export const versioned = (draft: Draft): VersionedDraft => ({ ...draft, version: DRAFT_VERSION });
 
 /** The form that is open. */
 export const storedDraft = {
@@ -65,3 +68,6 @@ export const storedParked = {
   read: () => parked.read().then(found => (found ?? []).flatMap(one => upgradeDraft(one) ?? [])),
   write: (drafts: readonly Draft[]) => parked.write(drafts.map(versioned)),
 };
+
+/** The name under which the entry sheet's draft is stored. */
+export const ENTRY_FORM = 'Entry';

@@ -11,7 +11,7 @@ export const within =
 
 const BUSY_MS = 30;
 
-const rest = (ms: number) => new Promise<void>(resolve => setTimeout(resolve, ms));
+export const rest = (ms: number) => new Promise<void>(resolve => setTimeout(resolve, ms));
 
 /** How long work that nobody waits for stands back, so that the seller's answer is drawn first. */
 const ANSWER_MS = 200;

@@ -27,15 +27,14 @@ const schema = v.object({
   damagedLinesReported: v.fallback(v.number(), 0),
   /** The seller has said that no record is missing for this many damaged lines. */
   damagedLinesSettled: v.fallback(v.number(), 0),
-  /** Items offered in the sale sheet before a price is typed. */
-  pinnedIds: v.fallback(v.array(v.string()), []),
   /** How "Add cards to inventory" was last left. */
   addToInventory: v.fallback(v.object({ buyin: flag, tradein: flag }), {
     buyin: false,
     tradein: false,
   }),
-  /** The seller's own offer, as a percentage of the cards' value. */
-  ownRate: orNull(v.number()),
+  /** Only until a launch has made records of them. Format 2 kept them here. */
+  pinnedIds: v.fallback(v.optional(v.array(v.string())), undefined),
+  ownRate: v.fallback(v.optional(v.number()), undefined),
 });
 
 export type Settings = v.InferOutput<typeof schema>;

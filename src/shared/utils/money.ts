@@ -38,3 +38,7 @@ export function equalPart(cents: number, parts: number, index: number): number {
 export function percentOf(part: number, whole: number): number | null {
   return whole === 0 ? null : Math.round((part * 1000) / whole) / 10 + 0;
 }
+
+/** So many percent of an amount. A rate has at most three decimals. */
+export const atRate = (cents: number, rate: number) =>
+  share(cents, Math.round(rate * 1000), 100_000);

@@ -1,7 +1,6 @@
 const SHARDS = 1021;
 
-/** A long run of changes that goes shard by shard copies each of them once. */
-export function shardOf(key: string): number {
+function shardOf(key: string): number {
   let hash = 0;
   for (let at = Math.max(0, key.length - 8); at < key.length; at += 1) {
     hash = hash * 11 + key.charCodeAt(at);

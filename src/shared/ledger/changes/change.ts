@@ -1,24 +1,31 @@
 import { Refusal } from '../../utils/refusal';
+import { changesAnything } from '../costing/versions';
 import type { Ledger } from '../model/ledger';
 import { storedVersion } from '../model/lookup';
 import { isLive, type StoredRecord } from '../model/records';
-import { stamp, tombstone, type Moment } from '../model/stamps';
+import { revised, stamp, tombstone, type Moment } from '../model/stamps';
+
+interface Step {
+  now: StoredRecord;
+  was: StoredRecord | undefined;
+}
 
 /** What a seller's action stored, and what each record replaced. A class, so Redux leaves it be. */
 export class Change {
-  readonly steps: readonly { now: StoredRecord; was: StoredRecord | undefined }[];
+  readonly steps: readonly Step[];
 
   constructor(steps: Change['steps']) {
     this.steps = steps;
   }
 
+  /** Leaves out each record that would be saved just as it is stored, so that it keeps its stamp. */
   static to(ledger: Ledger, records: readonly StoredRecord[]): Change {
-    return new Change(records.map(now => ({ now, was: storedVersion(ledger, now) })));
+    const steps = records.map(now => ({ now, was: storedVersion(ledger, now) }));
+    return new Change(steps.filter(({ now, was }) => !was || changesAnything(ledger, now, was)));
   }
 
-  /** Several changes, to different records, as one. */
-  static of(changes: readonly Change[]): Change {
-    return new Change(changes.flatMap(change => change.steps));
+  get records(): StoredRecord[] {
+    return this.steps.map(step => step.now);
   }
 }
 
@@ -28,14 +35,23 @@ export function deleteRecord(ledger: Ledger, stored: StoredRecord, moment: Momen
   return record && isLive(record) ? [[list, tombstone(record, moment)] as StoredRecord] : [];
 }
 
-/** The records as they were before a change, saved again. So an Undo syncs, and can be undone. */
+/** A record as it was before a change, saved again. So an Undo syncs, and can be undone. */
+export function undoStep(ledger: Ledger, { now, was }: Step, moment: Moment): StoredRecord[] {
+  const current = storedVersion(ledger, now)?.[1];
+  if (current?.updatedAt !== now[1].updatedAt) {
+    throw new Refusal('It has been changed since, so it cannot be undone');
+  }
+  if (!was || !isLive(was[1])) return deleteRecord(ledger, now, moment);
+  return [[was[0], { ...was[1], ...stamp(current.id, current, moment) }] as StoredRecord];
+}
+
 export function undoChange(ledger: Ledger, { steps }: Change, moment: Moment): StoredRecord[] {
-  return steps.flatMap(({ now, was }) => {
-    const current = storedVersion(ledger, now)?.[1];
-    if (current?.updatedAt !== now[1].updatedAt) {
-      throw new Refusal('It has been changed since, so it cannot be undone');
-    }
-    if (!was || !isLive(was[1])) return deleteRecord(ledger, now, moment);
-    return [[was[0], { ...was[1], ...stamp(current.id, current, moment) }] as StoredRecord];
-  });
+  return steps.flatMap(step => undoStep(ledger, step, moment));
+}
+
+/** A deleted record, saved again as it last was. */
+export function bringBack(ledger: Ledger, stored: StoredRecord, moment: Moment): StoredRecord[] {
+  const [list, record] = storedVersion(ledger, stored) ?? [];
+  if (!record || isLive(record)) return [];
+  return [[list, revised(record, {}, moment)] as StoredRecord];
 }

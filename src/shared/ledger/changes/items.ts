@@ -3,7 +3,9 @@ import { derivedId } from '../../utils/derivedId';
 import { Refusal } from '../../utils/refusal';
 import { dealOf } from '../costing/holding';
 import { stockOf, type Stock } from '../costing/stock';
-import { withRecords, type Ledger } from '../model/ledger';
+import type { Ledger } from '../model/ledger';
+import { withRecords } from '../model/ledgerEdit';
+import { newPrice } from '../model/prices';
 import { isLive, type Condition, type InventoryItem, type StoredRecord } from '../model/records';
 import { revised, stamp, type Moment } from '../model/stamps';
 import { deleteRecord } from './change';
@@ -43,10 +45,12 @@ export function newItem(
   fields: Details & { id: string; buyCents: number | null; quantity: number },
   moment: Moment,
 ): InventoryItem {
+  const stamps = stamp(fields.id, undefined, moment);
   return {
-    ...stamp(fields.id, undefined, moment),
+    ...stamps,
     ...fields,
     buyCents: fields.buyCents ?? 0,
+    pricedAt: stamps.updatedAt,
     status: 'in_stock',
     soldOrderId: null,
     ...(fields.buyCents === null && { costUnknown: true }),
@@ -95,10 +99,12 @@ function stockChangesOf(stock: Stock, input: ItemInput): StockChangeInput[] {
 export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): StoredRecord[] {
   const { id, formId, buyCents, left, name, setName, number, variant, condition } = input;
   const { sellCents, acquiredAt, notes } = input;
-  const details = { name, setName, number, variant, condition, sellCents, acquiredAt, notes };
+  const details = { name, setName, number, variant, condition, acquiredAt, notes };
   const previous = ledger.items.get(id);
   if (!previous) {
-    return [['inventory', newItem({ ...details, id, buyCents, quantity: left }, moment)]];
+    return [
+      ['inventory', newItem({ ...details, id, buyCents, sellCents, quantity: left }, moment)],
+    ];
   }
 
   const stock = stockOf(ledger, previous);
@@ -110,7 +116,7 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   }
 
   const unmarks = counts && previous.status === 'sold';
-  const edited = (Object.keys(details) as (keyof Details)[]).some(
+  const edited = (Object.keys(details) as (keyof typeof details)[]).some(
     field => details[field] !== previous[field],
   );
   const fields = {
@@ -120,12 +126,13 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   const item =
     edited || unmarks || !isLive(previous) ? revised(previous, fields, moment) : previous;
   const records: StoredRecord[] = item === previous ? [] : [['inventory', item]];
+  if (sellCents !== previous.sellCents) records.push(newPrice(previous, sellCents, moment));
   for (const change of changes) {
     records.push(...changeStock(withRecords(ledger, records), item, change, moment));
   }
   if (batched && left > stock.left) {
     const batchId = idFrom(formId, 'batch');
-    const bought = { id: batchId, buyCents, quantity: left - stock.left };
+    const bought = { id: batchId, buyCents, sellCents, quantity: left - stock.left };
     const batch = newItem({ ...details, ...bought, acquiredAt: dayKeyAt(moment.now) }, moment);
     const stamps = stamp(batchId, ledger.items.get(batchId), moment);
     records.push(['inventory', { ...batch, ...stamps, restockOf: id }]);

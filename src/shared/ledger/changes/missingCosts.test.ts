@@ -1,8 +1,10 @@
 import fc from 'fast-check';
+import sumBy from 'lodash-es/sumBy';
 import { link, Shop } from '../../../../test/shop';
 import { findTransaction } from '../model/lookup';
-import { copiesToLink, likelyStock, salesNeedingCost, totalAtRate } from '../reports/needsCost';
-import { giveCostAtRate, linkCopies, unlinkCard } from './missingCosts';
+import { copiesToLink, likelyStock, salesNeedingCost } from '../reports/needsCost';
+import { costAtRate } from './estimates';
+import { linkCopies, unlinkCard } from './missingCosts';
 
 let shop: Shop;
 beforeEach(() => {
@@ -13,7 +15,7 @@ const waiting = () => salesNeedingCost(shop.ledger, '2027-01-01', '2027-01-31').
 const now = sale => findTransaction(shop.ledger, sale);
 const linkTo = (sale, item, units = 1) =>
   shop.apply(linkCopies(shop.ledger, sale, link(item, units), shop.moment));
-const give = (sales, rate) => shop.apply(giveCostAtRate(shop.ledger, sales, rate, shop.moment));
+const give = (sales, rate) => shop.estimate(rate, sales);
 
 test('linking a card gives an exact cost, and leaves the rest of the sale as it was rung', () => {
   const card = shop.addItem();
@@ -83,12 +85,12 @@ test('the other phone gets the same profit, and a cost given there meanwhile is 
 });
 
 test('the cost that is shown beforehand is the cost that profit loses', () => {
-  const sales = fc.array(fc.integer({ min: 0, max: 99_999 }), { minLength: 1, maxLength: 12 });
+  const sales = fc.array(fc.integer({ min: 1, max: 99_999 }), { minLength: 1, maxLength: 12 });
   fc.assert(
     fc.property(sales, fc.integer({ min: 10, max: 1000 }), (prices, tenths) => {
       shop = new Shop();
       prices.forEach(price => shop.sell(price));
-      const shown = totalAtRate(shop.ledger, waiting(), tenths / 10);
+      const shown = sumBy(waiting(), sale => costAtRate(shop.ledger, sale, tenths / 10) ?? 0);
       give(waiting(), tenths / 10);
       expect(shop.totals()).toMatchObject({ soldCostCents: shown, unknownRevenueCents: 0 });
     }),

@@ -1,12 +1,12 @@
 import { Refusal } from '../../utils/refusal';
 import { searchFor } from '../../utils/search/search';
 import { searchKey } from '../../utils/search/searchKey';
-import { linesOf } from '../costing/lines';
 import type { Ledger } from '../model/ledger';
+import { linkedLinesOf } from '../model/lines';
 import { findTransaction } from '../model/lookup';
-import { isLive, type Order, type StoredRecord, type TransactionRef } from '../model/records';
+import { isLive, type Order, type TransactionRef } from '../model/records';
 import type { Moment } from '../model/stamps';
-import { costAtRate, uncostedPart } from '../reports/needsCost';
+import { uncostedPart } from '../reports/needsCost';
 import { saveTransaction, type Link, type TransactionInput } from './transactions';
 
 function liveSale(ledger: Ledger, ref: TransactionRef): Order | undefined {
@@ -15,7 +15,7 @@ function liveSale(ledger: Ledger, ref: TransactionRef): Order | undefined {
 }
 
 function inputOf(ledger: Ledger, sale: Order): TransactionInput {
-  return { ...sale, amountCents: sale.totalCents, links: linesOf(ledger, sale) };
+  return { ...sale, amountCents: sale.totalCents, links: linkedLinesOf(ledger, sale) };
 }
 
 /** A linked card takes the place of the name typed for it, and no sale names more cards than it counts. */
@@ -40,7 +40,7 @@ export function linkCopies(ledger: Ledger, ref: TransactionRef, link: Link, mome
   if (link.units > (uncostedPart(ledger, sale)?.cards ?? 0)) {
     throw new Refusal('Every card of that sale has a cost already');
   }
-  const lines = linesOf(ledger, sale);
+  const lines = linkedLinesOf(ledger, sale);
   const cardNames = namesWith(
     sale,
     lines.map(line => line.name),
@@ -58,24 +58,9 @@ export function linkCopies(ledger: Ledger, ref: TransactionRef, link: Link, mome
 export function unlinkCard(ledger: Ledger, ref: TransactionRef, itemId: string, moment: Moment) {
   const sale = liveSale(ledger, ref);
   if (!sale) throw new Refusal('That sale has been deleted');
-  const lines = linesOf(ledger, sale);
+  const lines = linkedLinesOf(ledger, sale);
   const links = lines.filter(line => line.itemId !== itemId);
   const named = (all: typeof lines, name: string) => all.some(line => line.name === name);
   const cardNames = sale.cardNames.filter(name => named(links, name) || !named(lines, name));
   return saveTransaction(ledger, { ...inputOf(ledger, sale), cardNames, links }, moment);
-}
-
-/** Gives each sale's unlinked cards an Other cost. A sale that has one by now is left alone. */
-export function giveCostAtRate(
-  ledger: Ledger,
-  refs: readonly TransactionRef[],
-  rate: number,
-  moment: Moment,
-): StoredRecord[] {
-  return refs.flatMap(ref => {
-    const sale = liveSale(ledger, ref);
-    const otherCostCents = sale && costAtRate(ledger, sale, rate);
-    if (!sale || typeof otherCostCents !== 'number') return [];
-    return saveTransaction(ledger, { ...inputOf(ledger, sale), otherCostCents }, moment);
-  });
 }

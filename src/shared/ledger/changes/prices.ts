@@ -1,29 +1,26 @@
 import clamp from 'lodash-es/clamp';
 import sumBy from 'lodash-es/sumBy';
 import { bounds } from '../../utils/bounds';
-import { share } from '../../utils/money';
+import { atRate } from '../../utils/money';
 import type { Stock } from '../costing/stock';
-import { isLive, type InventoryItem } from '../model/records';
-import { revised, type Moment } from '../model/stamps';
-import { slicesOf } from './slices';
-
-/** So many percent of an amount. A rate has at most one decimal. */
-export const atRate = (cents: number, rate: number) => share(cents, Math.round(rate * 10), 1000);
+import type { Ledger } from '../model/ledger';
+import { newPrice } from '../model/prices';
+import { isLive, type StoredRecord } from '../model/records';
+import type { Moment } from '../model/stamps';
 
 export type PriceChange = [itemId: string, fromCents: number, toCents: number];
 
 export const reversed = ([id, from, to]: PriceChange): PriceChange => [id, to, from];
 
-const withPrice = (item: InventoryItem, sellCents: number, moment: Moment) =>
-  revised(item, { sellCents }, moment);
-
-/** New sell prices, for the cards that still have the old ones. */
-export const priceSlices = (changes: readonly PriceChange[], priced = withPrice) =>
-  slicesOf(changes, (ledger, [id, from, sellCents], moment) => {
-    const item = ledger.items.get(id);
-    if (!item || !isLive(item) || item.sellCents !== from) return [];
-    return [['inventory', priced(item, sellCents, moment)]];
-  });
+/** A new sell price, if the card still has the old one. */
+export function repriced(
+  ledger: Ledger,
+  [id, from, to]: PriceChange,
+  moment: Moment,
+): StoredRecord[] {
+  const item = ledger.items.get(id);
+  return item && isLive(item) && item.sellCents === from ? [newPrice(item, to, moment)] : [];
+}
 
 /** What moving these cards' prices by so many percent would do. No price falls to zero. */
 export function planRepricing(rows: readonly Stock[], rate: number) {

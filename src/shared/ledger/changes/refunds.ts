@@ -1,11 +1,11 @@
 import sumBy from 'lodash-es/sumBy';
 import { Refusal } from '../../utils/refusal';
-import { linesOf } from '../costing/lines';
 import type { Ledger } from '../model/ledger';
+import { linkedLinesOf } from '../model/lines';
 import { findTransaction, refundsOf } from '../model/lookup';
 import {
   isLive,
-  type Line,
+  type LinkedLine,
   type Method,
   type Order,
   type Refund,
@@ -30,7 +30,7 @@ export interface RefundInput extends TransactionRef {
 export function refundable(ledger: Ledger, order: Order, exceptId?: string) {
   const refunds = refundsOf(ledger, order.id).filter(refund => refund.id !== exceptId);
   const returned = refunds.flatMap(refund => refund.lines);
-  const sold = linesOf(ledger, order);
+  const sold = linkedLinesOf(ledger, order);
   const unlinked = Math.max(0, order.cardCount - sumBy(sold, 'units'));
   return {
     cents: order.totalCents - sumBy(refunds, 'amountCents'),
@@ -60,7 +60,7 @@ export function saveRefund(ledger: Ledger, input: RefundInput, moment: Moment): 
   }
   const tooMany = new Refusal('More cards would come back than are left of the sale');
   if (otherCards > Math.max(0, left.otherCards)) throw tooMany;
-  const lines = mergedLinks(input.links).map(({ itemId, units }): Line => {
+  const lines = mergedLinks(input.links).map(({ itemId, units }): LinkedLine => {
     const sold = left.links.find(link => link.itemId === itemId);
     if (!sold || units > sold.units) throw tooMany;
     return { itemId, name: sold.name, units, costCents: 0 };

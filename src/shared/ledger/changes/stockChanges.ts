@@ -3,10 +3,11 @@ import { Refusal } from '../../utils/refusal';
 import { dealOf, holdingOf } from '../costing/holding';
 import { costToPlace } from '../costing/profit';
 import { claimsOn, spreadOver } from '../costing/spread';
-import { withRecords, type Ledger } from '../model/ledger';
-import type { InventoryItem, Line, StockChange, StoredRecord } from '../model/records';
-import { momentAfter, stamp, type Moment } from '../model/stamps';
 import { eventsOn } from '../model/itemEvents';
+import type { Ledger } from '../model/ledger';
+import { withRecords } from '../model/ledgerEdit';
+import type { InventoryItem, LinkedLine, StockChange, StoredRecord } from '../model/records';
+import { momentAfter, stamp, type Moment } from '../model/stamps';
 
 export type StockChangeInput = { id: string } & (
   | { kind: 'bought' | 'lost' | 'recount'; units: number }
@@ -56,7 +57,7 @@ export function changeStock(
 /** The moment for a record that moves these lines. On a slow clock, a recount would swallow it. */
 export function afterStockChanges(
   ledger: Ledger,
-  { lines, dayKey }: { lines: readonly Line[]; dayKey: DayKey },
+  { lines, dayKey }: { lines: readonly LinkedLine[]; dayKey: DayKey },
   moment: Moment,
 ): Moment {
   const seen = lines

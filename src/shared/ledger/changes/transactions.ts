@@ -4,17 +4,18 @@ import { dayKeyAt } from '../../utils/days';
 import { share } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
 import { cameFrom } from '../costing/ancestry';
-import { linesOf, savedCostOf, withLines } from '../costing/lines';
+import { costBasisOf, savedCostOf } from '../costing/lineCosts';
 import { costedAsLatest, settle } from '../costing/settle';
 import { stockOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
+import { linkedLinesOf } from '../model/lines';
 import { findTransaction, refundsOf } from '../model/lookup';
 import {
   asStored,
   isLive,
   methods,
   type Kind,
-  type Line,
+  type LinkedLine,
   type Method,
   type Payment,
   type StoredRecord,
@@ -46,10 +47,10 @@ export interface TransactionInput extends TransactionRef {
   addedLater?: boolean;
 }
 
-function storedLine(ledger: Ledger, ref: TransactionRef, itemId: string): Line | undefined {
+function storedLine(ledger: Ledger, ref: TransactionRef, itemId: string): LinkedLine | undefined {
   const record = findTransaction(ledger, ref);
   if (!record || !isLive(record)) return undefined;
-  return linesOf(ledger, record).find(line => line.itemId === itemId);
+  return linkedLinesOf(ledger, record).find(line => line.itemId === itemId);
 }
 
 /** The most units of an item that this record may link: those left, and those it already holds. */
@@ -61,7 +62,7 @@ export function linkableUnits(ledger: Ledger, ref: TransactionRef, itemId: strin
 }
 
 /** A line is saved at its card's own buy price, and the costing works out the rest. */
-function lineFor(ledger: Ledger, ref: TransactionRef, { itemId, units }: Link): Line {
+function lineFor(ledger: Ledger, ref: TransactionRef, { itemId, units }: Link): LinkedLine {
   const current = storedLine(ledger, ref, itemId);
   if (current?.units === units) return current;
   if (current && units < current.units) {
@@ -132,7 +133,10 @@ function typedRecord(ledger: Ledger, input: TransactionInput, moment: Moment): T
           paidCents: kind === 'buyin' ? amountCents : 0,
           tradeDiffCents: kind === 'tradein' ? amountCents : 0,
         };
-  return withLines(record, lines);
+  const linked = { ...record, lines: lines.length > 0 ? lines : undefined };
+  if (linked.kind !== 'sale') return linked;
+  const sale = { ...linked, inventoryItemIds: lines.map(line => line.itemId) };
+  return { ...sale, costBasisCents: costBasisOf(sale) };
 }
 
 /** The record that saving this input would store, with its costs worked out. */

@@ -1,5 +1,5 @@
 import type { Ledger } from '../model/ledger';
-import { isLive, type Deal, type Line } from '../model/records';
+import { isLive, type Deal, type LinkedLine } from '../model/records';
 
 const sourceOf = (ledger: Ledger, itemId: string) =>
   ledger.deals.get(ledger.items.get(itemId)?.dealId ?? '');
@@ -22,7 +22,7 @@ export function cameFrom(ledger: Ledger, itemId: string, dealId: string): boolea
 }
 
 /** Every circle of trades has a line whose card came from a later trade. It is cut there. */
-export function closesCircle(ledger: Ledger, trade: Deal, { itemId }: Line): boolean {
+export function closesCircle(ledger: Ledger, trade: Deal, { itemId }: LinkedLine): boolean {
   const source = sourceOf(ledger, itemId);
   return !!source && source.createdAt >= trade.createdAt && cameFrom(ledger, itemId, trade.id);
 }

@@ -155,6 +155,9 @@ function entryOf([list, record]: StoredRecord): Movement | null {
     case 'dailyCosts':
       return costEntry(record);
     case 'inventory':
+    case 'prices':
+    case 'estimates':
+    case 'shopSettings':
     case 'photos':
     case 'cashCounts':
     case 'shows':

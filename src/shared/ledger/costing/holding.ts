@@ -1,8 +1,8 @@
+import type { ItemEvents } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import type { Deal, InventoryItem, StockEvent } from '../model/records';
-import type { ItemEvents } from '../model/itemEvents';
-import { countMove, stockMovesOf, placeOf, type Count } from './stockMoves';
 import { costMoves, costTake, type Cost, type Pool } from './pool';
+import { countMove, includedIn, placeOf, stockMovesOf, type Count } from './stockMoves';
 
 /** Where an item's events have left it. */
 export interface Holding {
@@ -13,7 +13,9 @@ export interface Holding {
   pool: Pool;
   /** The units that a deal's cost is spread over. */
   lotUnits: number;
-  /** The last buy price that was typed after the item was added. */
+  /** The part of its fixed cost that was paid for later purchases. */
+  includedCents: number;
+  /** The last buy price that was typed for a deal's own units after they were stocked. */
   typedCents: number | undefined;
   lastPlace: string;
   /** The last event that set its quantity or its buy price. */
@@ -37,7 +39,8 @@ const remembered = new WeakMap<ItemEvents | InventoryItem, Holding>();
 export function replay(ledger: Ledger, item: InventoryItem) {
   const { moves, count } = stockMovesOf(ledger, item);
   const mistaken = isMistaken(ledger, item);
-  const trueUnits = mistaken ? Math.min(count.acquired, count.mostOut) : count.acquired;
+  const stocked = count.acquired - count.bought;
+  const trueUnits = mistaken ? Math.min(stocked, count.mostOut) : stocked;
   const lotUnits = Math.max(0, trueUnits - count.circular);
   const byHand = item.dealId === undefined;
   const pool: Pool = {
@@ -45,14 +48,24 @@ export function replay(ledger: Ledger, item: InventoryItem) {
     cents: item.lotCents ?? item.buyCents * item.quantity,
     price: byHand ? item.buyCents : 0,
     unknown: item.costUnknown === true,
+    inLot: !byHand,
   };
   const costs = costMoves(pool, item, moves);
   const holding: Holding = {
-    ...{ item, mistaken, count, pool, lotUnits },
-    ...{ typedCents: undefined, lastPlace: '', lastChange: undefined },
+    item,
+    mistaken,
+    count,
+    pool,
+    lotUnits,
+    includedCents: includedIn(moves.map(move => move.event)).cents,
+    typedCents: undefined,
+    lastPlace: '',
+    lastChange: undefined,
   };
+  let inLot = true;
   for (const move of moves) {
-    if (move.does === 'reprice') holding.typedCents = move.event.buyCents;
+    inLot &&= move.event.kind !== 'bought';
+    if (move.does === 'reprice' && inLot) holding.typedCents = move.event.buyCents;
     if (move.does === 'reprice' || move.does === 'add') holding.lastChange = move.event;
     const place = placeOf(move.event);
     if (place > holding.lastPlace) holding.lastPlace = place;

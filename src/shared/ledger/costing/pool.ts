@@ -1,7 +1,7 @@
 import clamp from 'lodash-es/clamp';
 import { share } from '../../utils/money';
 import type { InventoryItem } from '../model/records';
-import { savedCostOf } from './lines';
+import { savedCostOf } from './lineCosts';
 import type { StockMove } from './stockMoves';
 
 /** The units of an item that are in stock, and what they cost together. */
@@ -12,6 +12,8 @@ export interface Pool {
   /** What a unit costs that is added, or taken when there is none. Zero in a deal's lot. */
   price: number;
   unknown: boolean;
+  /** It holds only a deal's units, whose count and cost are settled with that deal's. */
+  inLot: boolean;
 }
 
 export interface Cost {
@@ -67,27 +69,33 @@ interface Out {
   short: number;
 }
 
+/** Puts units in stock. They first make up for any that were sold and not there, which take their cost. */
+function restock(pool: Pool, arriving: number, cost: number, oversold: readonly Out[]): void {
+  let [units, cents] = [arriving, cost];
+  for (const out of oversold) {
+    const filled = Math.min(units, out.short);
+    if (filled === 0) continue;
+    const taken = part(cents, filled, units);
+    out.short -= filled;
+    out.cents += taken;
+    out.cost.cents += taken;
+    units -= filled;
+    cents -= taken;
+  }
+  pool.units += arriving - units;
+  putIn(pool, units, cents);
+}
+
 /** Returns units at the cost that they left with. */
 function giveBack(pool: Pool, from: Out, returned: number, oversold: readonly Out[]): number {
   const neverThere = Math.min(returned, from.short);
-  let units = returned - neverThere;
+  const units = returned - neverThere;
   const credit = units > 0 ? part(from.cents, units, from.units - neverThere) : 0;
   from.short -= neverThere;
   from.units -= returned;
   from.cents -= credit;
-  let cents = credit;
-  for (const out of oversold) {
-    const filled = Math.min(units, out.short);
-    if (filled === 0) continue;
-    const cost = part(cents, filled, units);
-    out.short -= filled;
-    out.cents += cost;
-    out.cost.cents += cost;
-    units -= filled;
-    cents -= cost;
-  }
-  pool.units += returned - units;
-  putIn(pool, units, cents);
+  pool.units += neverThere;
+  restock(pool, units, credit, oversold);
   return credit;
 }
 
@@ -97,7 +105,7 @@ function reprice(pool: Pool, price: number): void {
 
 /**
  * Runs an item's moves over its pool, and gives the cost of each by its event's id. A deal's lot
- * starts with its true quantity and its share, so only a card added by hand grows or is repriced.
+ * starts with its true quantity and its share, so it grows or is repriced only after a purchase.
  */
 export function costMoves(pool: Pool, item: InventoryItem, moves: readonly StockMove[]) {
   const byHand = item.dealId === undefined;
@@ -113,7 +121,7 @@ export function costMoves(pool: Pool, item: InventoryItem, moves: readonly Stock
     if (move.does === 'take') {
       const before = pool.units;
       const cost = costTake(pool, item, move, at < correctedUpTo);
-      const short = byHand ? 0 : clamp(-pool.units, 0, before - pool.units);
+      const short = pool.inLot ? clamp(-pool.units, 0, before - pool.units) : 0;
       const out = { cost, units: move.units, cents: cost.cents, short };
       costs.set(move.event.id, cost);
       outs.set(move.event.id, out);
@@ -122,10 +130,15 @@ export function costMoves(pool: Pool, item: InventoryItem, moves: readonly Stock
       const from = outs.get(move.event.orderId);
       const cents = from ? giveBack(pool, from, move.units, oversold) : 0;
       costs.set(move.event.id, { cents, unknown: from?.cost.unknown ?? false });
-    } else if (byHand && move.does === 'add') {
+    } else if (move.event.kind === 'bought' && move.event.paidCents !== undefined) {
+      const { units, paidCents } = move.event;
+      restock(pool, units, paidCents, oversold);
+      pool.inLot = false;
+      if (units > 0) pool.price = part(paidCents, 1, units);
+    } else if (!pool.inLot && move.does === 'add') {
       if (move.units < 0) takeOut(pool, -move.units);
       else putIn(pool, move.units, move.units * pool.price);
-    } else if (byHand && move.does === 'reprice' && at >= correctedUpTo) {
+    } else if (!pool.inLot && move.does === 'reprice' && at >= correctedUpTo) {
       reprice(pool, move.event.buyCents);
     }
   });

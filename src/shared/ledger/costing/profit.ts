@@ -1,8 +1,10 @@
+import partition from 'lodash-es/partition';
 import sumBy from 'lodash-es/sumBy';
 import type { Ledger } from '../model/ledger';
-import { methodOf, type Deal, type Payment, type Transaction } from '../model/records';
+import { unitsOf, unlistedOf } from '../model/lines';
+import { methodOf, type Deal, type Order, type Payment, type Transaction } from '../model/records';
 import { holdingOf } from './holding';
-import { costOfLines } from './lines';
+import { costedLines, costOfLines, takesItemsWhole } from './lineCosts';
 import { stockOf } from './stock';
 
 export type Certainty = 'known' | 'partly' | 'unknown';
@@ -24,18 +26,36 @@ export function paymentsOf(record: Transaction): Payment[] {
   return record.payments ?? [{ method: methodOf(record), cents: Math.abs(cashFlowOf(record)) }];
 }
 
-export function certaintyOf(record: Transaction): Certainty {
-  if (record.kind === 'buyin') return 'known';
-  const hasOtherCost = record.otherCostCents !== undefined;
-  if (!record.lines?.length) {
-    const linkedWhole = record.kind === 'sale' && record.inventoryItemIds.length > 0;
-    return hasOtherCost || linkedWhole ? 'known' : 'unknown';
+/** How many of a sale's copies have no known cost, and whether any cost of it is known. */
+function doubtsOf(sale: Order): { unknown: number; anyKnown: boolean } {
+  if (takesItemsWhole(sale)) return { unknown: 0, anyKnown: true };
+  if (sale.unlisted || sale.estimate) {
+    const [unknown, known] = partition(costedLines(sale), line => line.source === 'unknown');
+    return { unknown: unitsOf(unknown), anyKnown: known.length > 0 };
   }
-  const allKnown = record.lines.every(line => !line.costUnknown);
-  if (record.kind === 'tradein') return allKnown ? 'known' : 'unknown';
-  const knownUnits = sumBy(record.lines, line => (line.costUnknown ? 0 : line.units));
-  if (allKnown && (hasOtherCost || knownUnits >= record.cardCount)) return 'known';
-  return knownUnits > 0 || hasOtherCost ? 'partly' : 'unknown';
+  // Most sales need no lines worked out: their unlisted cards all have a cost, or none does.
+  let [linked, known] = [0, 0];
+  for (const line of sale.lines ?? []) {
+    linked += line.units;
+    if (!line.costUnknown) known += line.units;
+  }
+  const typed = sale.otherCostCents !== undefined;
+  const unlisted = typed ? 0 : Math.max(0, sale.cardCount - linked);
+  return { unknown: linked - known + unlisted, anyKnown: typed || known > 0 };
+}
+
+export function certaintyOf(record: Transaction): Certainty {
+  if (record.kind === 'sale') {
+    const { unknown, anyKnown } = doubtsOf(record);
+    return unknown === 0 ? 'known' : anyKnown ? 'partly' : 'unknown';
+  }
+  if (record.kind === 'buyin') return 'known';
+  const [linked = [], unlisted] = [record.lines, unlistedOf(record)];
+  const known =
+    linked.length + unlisted.length > 0 &&
+    linked.every(line => !line.costUnknown) &&
+    unlisted.every(line => line.typedCents !== undefined);
+  return known ? 'known' : 'unknown';
 }
 
 /** What a deal cost: below zero where a trade brought in more money than the cards given cost. */
@@ -55,7 +75,8 @@ export function tradeGainOf(deal: Deal): number {
 /** The part of a deal's cost that is on no unit: none in stock, and none that has left it. */
 export function untrackedOf(ledger: Ledger, deal: Deal): number {
   const placed = sumBy(ledger.dealItems.get(deal.id), item => {
-    const stranded = holdingOf(ledger, item).pool.cents - stockOf(ledger, item).leftCents;
+    const { pool } = holdingOf(ledger, item);
+    const stranded = pool.inLot ? pool.cents - stockOf(ledger, item).leftCents : 0;
     return (item.lotCents ?? 0) - stranded;
   });
   return costToPlace(deal) - placed;

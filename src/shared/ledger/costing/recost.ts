@@ -1,21 +1,26 @@
 import sumBy from 'lodash-es/sumBy';
+import { sameJson } from '../../utils/json';
 import { share } from '../../utils/money';
-import { withRecords, type Ledger } from '../model/ledger';
-import { refundsOf, saleOf } from '../model/lookup';
+import type { Ledger } from '../model/ledger';
+import { withRecords } from '../model/ledgerEdit';
+import { linkedLinesOf } from '../model/lines';
+import { estimateOf, findTransaction, refundsOf, saleOf, saleRefOf } from '../model/lookup';
 import {
   asStored,
   isDeal,
   isLive,
   type Deal,
   type InventoryItem,
-  type Line,
+  type LinkedLine,
+  type Order,
   type Refund,
   type StockEvent,
   type StoredRecord,
+  type TransactionRef,
 } from '../model/records';
 import { closesCircle } from './ancestry';
 import { replay } from './holding';
-import { costOfLines, linesOf, savedCostOf, withLines } from './lines';
+import { costBasisOf, costOfLines, savedCostOf } from './lineCosts';
 import type { Cost } from './pool';
 import { certaintyOf, costToPlace } from './profit';
 import { claimsOn, fixedWhenStocked, spreadOver } from './spread';
@@ -27,12 +32,13 @@ function updated<T extends object>(record: T, caches: Partial<T>): T {
   return stale ? { ...record, ...caches } : record;
 }
 
-function mapLines<T extends StockEvent>(event: T, update: (line: Line) => Line): T {
+function mapLines<T extends StockEvent>(event: T, update: (line: LinkedLine) => LinkedLine): T {
   const existing: StockEvent = event;
   if (!('lines' in existing) || !existing.lines) return event;
   const lines = existing.lines.map(update);
   if (lines.every((line, at) => line === existing.lines?.[at])) return event;
-  return (existing.kind === 'refund' ? { ...existing, lines } : withLines(existing, lines)) as T;
+  const next = { ...existing, lines };
+  return (next.kind === 'sale' ? { ...next, costBasisCents: costBasisOf(next) } : next) as T;
 }
 
 /** An event with the cost of its units of one item. */
@@ -80,8 +86,8 @@ function withReturnedCosts(ledger: Ledger, orderId: string): Refund[] {
       updated(each, { costBasisCents: 0, costUnknown: undefined, voided: true }),
     );
   }
-  let cards = Math.max(0, sale.cardCount - sumBy(linesOf(ledger, sale), 'units'));
-  let cents = sale.otherCostCents ?? 0;
+  let cards = Math.max(0, sale.cardCount - sumBy(linkedLinesOf(ledger, sale), 'units'));
+  let cents = sale.costBasisCents - costOfLines(linkedLinesOf(ledger, sale));
   return refunds.map(refund => {
     const back = Math.min(cards, Math.max(0, refund.cardCount - sumBy(refund.lines, 'units')));
     const otherCents = back > 0 ? share(cents, back, cards) : 0;
@@ -95,11 +101,19 @@ function withReturnedCosts(ledger: Ledger, orderId: string): Refund[] {
   });
 }
 
+/** A sale with what its estimate says, and the cost that follows. */
+export function withEstimate(ledger: Ledger, sale: Order): Order {
+  const record = estimateOf(ledger, sale);
+  const estimate = record && { rate: record.rate, stickers: record.stickers };
+  const estimated = sameJson(estimate, sale.estimate) ? sale : { ...sale, estimate };
+  return updated(estimated, { costBasisCents: costBasisOf(estimated) });
+}
+
 /** The ids of what may be out of date. */
 export interface Scope {
   items: Iterable<string>;
   deals: Iterable<string>;
-  orders: Iterable<string>;
+  sales: Iterable<TransactionRef>;
 }
 
 export interface Recosted {
@@ -118,11 +132,8 @@ export function recost(start: Ledger, scope: Scope): Recosted {
   let ledger = start;
   const refreshed = new Map<string, StoredRecord>();
   const reached = new Set<string>();
-  const [items, deals, orders] = [
-    new Set(scope.items),
-    new Set(scope.deals),
-    new Set(scope.orders),
-  ];
+  const [items, deals] = [new Set(scope.items), new Set(scope.deals)];
+  const sales = new Map([...scope.sales].map(sale => [sale.id, sale]));
   const storedDeals = () => [...deals].flatMap(id => ledger.deals.get(id) ?? []);
 
   function put(records: StoredRecord[]) {
@@ -165,11 +176,19 @@ export function recost(start: Ledger, scope: Scope): Recosted {
     put([...events.values()].map(asStored));
     for (const event of events.values()) {
       if (isDeal(event)) deals.add(event.id);
-      else orders.add(event.kind === 'refund' ? event.orderId : event.id);
+      else if (event.kind === 'refund') sales.set(event.orderId, saleRefOf(event));
+      else if (event.kind === 'sale') sales.set(event.id, event);
     }
   }
 
-  const refunds = [...orders].flatMap(id => {
+  put(
+    [...sales.values()].flatMap((ref): StoredRecord[] => {
+      const sale = findTransaction(ledger, ref);
+      const costed = sale?.kind === 'sale' && isLive(sale) && withEstimate(ledger, sale);
+      return costed && costed !== sale ? [['orders', costed]] : [];
+    }),
+  );
+  const refunds = [...sales.keys()].flatMap(id => {
     const existing = ledger.orderRefunds.get(id);
     return existing
       ? withReturnedCosts(ledger, id).filter(refund => !existing.includes(refund))

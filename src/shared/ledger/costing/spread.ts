@@ -49,13 +49,17 @@ export function claimsOn(ledger: Ledger, dealId: string): (Claim & { item: Inven
   return [...(ledger.dealItems.get(dealId) ?? [])]
     .sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id))
     .map(item => {
-      const { lotUnits: units, typedCents } = holdingOf(ledger, item);
+      const { lotUnits: units, typedCents, includedCents } = holdingOf(ledger, item);
+      const fixed = fixedWhenStocked(item);
       const { lotWeight = 0, quantity } = item;
       return {
         item,
         units,
         weight: units === quantity ? lotWeight : share(lotWeight, units, Math.max(1, quantity)),
-        fixedCents: typedCents === undefined ? fixedWhenStocked(item) : typedCents * units,
+        fixedCents:
+          typedCents === undefined
+            ? fixed && Math.max(0, fixed - includedCents)
+            : typedCents * units,
       };
     });
 }

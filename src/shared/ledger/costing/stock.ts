@@ -1,10 +1,9 @@
 import { share } from '../../utils/money';
 import type { Ledger } from '../model/ledger';
+import { withPriceStamp } from '../model/prices';
 import { isLive, type InventoryItem } from '../model/records';
 import { dealOf, holdingOf } from './holding';
 import { eventsOf } from './stockMoves';
-
-export { linesOf } from './lines';
 
 export interface Stock {
   item: InventoryItem;
@@ -36,7 +35,7 @@ export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
   const gone = !isLive(item) || dealDeleted || item.status === 'sold';
   const left = gone ? 0 : Math.max(0, onHand);
   const leftCents = left > 0 ? pool.cents : 0;
-  const usual = item.dealId === undefined ? pool.price : item.buyCents;
+  const usual = pool.inLot ? item.buyCents : pool.price;
   return {
     ...{ item, left, acquired, sold, traded, lost, leftCents, dealDeleted },
     oversold: Math.max(0, 0 - onHand),
@@ -49,7 +48,7 @@ export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
 
 /** The item with the spec's fields as they follow from its events, for an export. */
 export function asExported(ledger: Ledger, item: InventoryItem): InventoryItem {
-  if (!ledger.itemEvents.get(item.id)) return item;
+  if (!ledger.itemEvents.get(item.id)) return withPriceStamp(item);
   const { count, pool } = holdingOf(ledger, item);
   const quantity = Math.max(0, count.acquired - count.lost);
   const buyCents = item.dealId === undefined ? pool.price : item.buyCents;
@@ -59,7 +58,7 @@ export function asExported(ledger: Ledger, item: InventoryItem): InventoryItem {
     count.sold + count.traded > 0 &&
     eventsOf(ledger, item.id).findLast(event => 'cardNames' in event);
   return {
-    ...item,
+    ...withPriceStamp(item),
     ...(quantity !== item.quantity && { quantity, firstQuantity: item.quantity }),
     ...(buyCents !== item.buyCents && { buyCents, firstBuyCents: item.buyCents }),
     ...(last && { status: 'sold', soldOrderId: last.id }),

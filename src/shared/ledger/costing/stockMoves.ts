@@ -1,8 +1,9 @@
+import sumBy from 'lodash-es/sumBy';
 import { compareText } from '../../utils/text';
-import type { Ledger } from '../model/ledger';
-import type { InventoryItem, Line, Refund, StockChange, StockEvent } from '../model/records';
 import { eventsOn } from '../model/itemEvents';
-import { linesOf } from './lines';
+import type { Ledger } from '../model/ledger';
+import { linkedLinesOf } from '../model/lines';
+import type { InventoryItem, LinkedLine, Refund, StockChange, StockEvent } from '../model/records';
 
 /** Events apply in the order of this text: day, time made, and id. */
 export const placeOf = ({ dayKey, createdAt, id }: StockEvent) => `${dayKey} ${createdAt} ${id}`;
@@ -25,7 +26,7 @@ export function eventsOf(ledger: Ledger, itemId: string): StockEvent[] {
 
 /** What one event does to an item. */
 export type StockMove =
-  | { does: 'take'; event: StockEvent; units: number; line?: Line }
+  | { does: 'take'; event: StockEvent; units: number; line?: LinkedLine }
   | { does: 'return'; event: Refund; units: number }
   /** A recount adds the difference that it found, which may be below zero. */
   | { does: 'add'; event: StockChange; units: number }
@@ -43,13 +44,24 @@ export interface Count {
   lost: number;
   /** Of those traded, the units that went in a trade which they came from. They carry no cost. */
   circular: number;
+  /** Of those acquired, the units bought later, and any that a recount found or missed after that. */
+  bought: number;
   /** The most that were ever out of stock at one time. */
   mostOut: number;
 }
 
-function openingCount({ quantity }: InventoryItem): Count {
-  const none = { sold: 0, traded: 0, lost: 0, circular: 0, mostOut: 0 };
-  return { acquired: quantity, onHand: quantity, ...none };
+/** What a card's own quantity and fixed cost include of later purchases. */
+export function includedIn(events: readonly StockEvent[]) {
+  const purchases = events.flatMap(event =>
+    event.kind === 'bought' && event.included ? event : [],
+  );
+  return { units: sumBy(purchases, 'units'), cents: sumBy(purchases, each => each.paidCents ?? 0) };
+}
+
+function openingCount({ quantity }: InventoryItem, events: readonly StockEvent[]): Count {
+  const acquired = quantity - includedIn(events).units;
+  const none = { sold: 0, traded: 0, lost: 0, circular: 0, bought: 0, mostOut: 0 };
+  return { acquired, onHand: acquired, ...none };
 }
 
 /** Applies an event to the count. `sold` has, by sale, the units that have not come back. */
@@ -59,19 +71,19 @@ export function countMove(
   event: StockEvent,
   { count, sold }: { count: Count; sold: Map<string, number> },
 ): StockMove {
-  function take(way: 'sold' | 'traded' | 'lost', units: number, line?: Line): StockMove {
+  function take(way: 'sold' | 'traded' | 'lost', units: number, line?: LinkedLine): StockMove {
     count[way] += units;
     count.onHand -= units;
     count.mostOut = Math.max(count.mostOut, count.acquired - count.onHand);
     return { does: 'take', event, units, line };
   }
-  const ofItem = (line: Line) => line.itemId === itemId;
+  const ofItem = (line: LinkedLine) => line.itemId === itemId;
 
   switch (event.kind) {
     case 'sale':
     case 'buyin':
     case 'tradein': {
-      const line = linesOf(ledger, event).find(ofItem);
+      const line = linkedLinesOf(ledger, event).find(ofItem);
       const units = line?.units ?? 0;
       if (event.kind === 'sale') sold.set(event.id, units);
       if (line?.circular) count.circular += units;
@@ -90,6 +102,7 @@ export function countMove(
     case 'bought':
     case 'recount': {
       const units = event.kind === 'bought' ? event.units : event.units - count.onHand;
+      if (event.kind === 'bought' || count.bought !== 0) count.bought += units;
       count.acquired += units;
       count.onHand += units;
       return { does: 'add', event, units };
@@ -104,7 +117,8 @@ export function stockMovesOf(
   ledger: Ledger,
   item: InventoryItem,
 ): { moves: StockMove[]; count: Count } {
-  const run = { count: openingCount(item), sold: new Map<string, number>() };
-  const moves = eventsOf(ledger, item.id).map(event => countMove(ledger, item.id, event, run));
+  const events = eventsOf(ledger, item.id);
+  const run = { count: openingCount(item, events), sold: new Map<string, number>() };
+  const moves = events.map(event => countMove(ledger, item.id, event, run));
   return { moves, count: run.count };
 }

@@ -1,3 +1,4 @@
+import range from 'lodash-es/range';
 import truncate from 'lodash-es/truncate';
 import * as v from 'valibot';
 import { Refusal } from '../../utils/refusal';
@@ -17,11 +18,12 @@ import {
 } from '../model/fields';
 import { NEWEST_FORMAT } from '../model/formats';
 import type { Ledger } from '../model/ledger';
-import { listNames, lists, type ListName } from '../model/lists';
+import { lists, tabledLists, type TabledList } from '../model/lists';
 import { storedVersion } from '../model/lookup';
 import type { StoredRecord } from '../model/records';
 import { upgraded } from '../model/upgrade';
-import { supersedes } from './versions';
+import { InvalidExport } from './invalidExport';
+import { newerParts, wasDeletedSince } from './merge';
 
 const headFields = {
   exportedAt: instant,
@@ -37,21 +39,25 @@ export type ExportHead = v.InferOutput<ReturnType<typeof shape<typeof headFields
 
 /** The spec's five lists must be there. */
 const listFields = Object.fromEntries(
-  listNames.map(list => [
+  tabledLists.map(list => [
     list,
     lists[list].format === 1 ? anyList : withDefault(anyList, undefined),
   ]),
-) as Record<ListName, Field<unknown[] | undefined>>;
+) as Record<TabledList, Field<unknown[] | undefined>>;
 
-const fileSchema = shape({ format: oneOf([1, NEWEST_FORMAT]), ...headFields, ...listFields });
+const fileSchema = shape({
+  format: oneOf(range(1, NEWEST_FORMAT + 1)),
+  ...headFields,
+  ...listFields,
+  held: optional(anyList),
+});
 
 export interface CheckedExport {
   head: ExportHead;
   entries: StoredRecord[];
+  /** In a backup: the sales and deals that were on hold, not yet checked. */
+  held: unknown[];
 }
-
-/** A damaged or foreign file. Its message is the cause. */
-export class InvalidExport extends Refusal {}
 
 function checked<T>(schema: v.GenericSchema<unknown, T>, value: unknown, where: string): T {
   const result = v.safeParse(schema, value, { abortEarly: true });
@@ -78,7 +84,8 @@ function refuseNewerFormat(format: unknown): void {
  * a value that is no record nothing is kept, since the file will be refused or the list ignored.
  */
 export function importFilter(ledger: Ledger, name: string): (value: unknown) => unknown {
-  const list = listNames.find(each => each === name);
+  if (name === 'held') return value => value;
+  const list = tabledLists.find(each => each === name);
   const schema: Field<unknown> | undefined = list && lists[list].schema;
   let spoiled = false;
   return value => {
@@ -93,9 +100,12 @@ export function importFilter(ledger: Ledger, name: string): (value: unknown) => 
     // Sales and deals share a home, and one id in both lists is for the merge to refuse.
     const sameKind =
       !current || !('kind' in current[1]) || (current[1].kind === 'sale') === (list === 'orders');
-    return current && sameKind && !supersedes(ledger, incoming, current)
-      ? current[1]
-      : result.output;
+    const known =
+      current &&
+      sameKind &&
+      newerParts(ledger, incoming, current).length === 0 &&
+      !wasDeletedSince(incoming, current);
+    return known ? current[1] : result.output;
   };
 }
 
@@ -103,9 +113,9 @@ export function importFilter(ledger: Ledger, name: string): (value: unknown) => 
 export function* checkExport(file: Record<string, unknown>): Steps<CheckedExport> {
   refuseNewerFormat(file.format);
   const fields = checked(fileSchema, file, 'The file');
-  const total = listNames.reduce((sum, list) => sum + (fields[list]?.length ?? 0), 0);
+  const total = tabledLists.reduce((sum, list) => sum + (fields[list]?.length ?? 0), 0);
   const entries: StoredRecord[] = [];
-  for (const list of listNames) {
+  for (const list of tabledLists) {
     const values = fields[list] ?? [];
     const { schema, label } = lists[list];
     const end = entries.length + values.length;
@@ -119,6 +129,6 @@ export function* checkExport(file: Record<string, unknown>): Steps<CheckedExport
     );
     values.length = 0;
   }
-  const { exportedAt, deviceId, currency, currencyDigits, partial } = fields;
-  return { head: { exportedAt, deviceId, currency, currencyDigits, partial }, entries };
+  const { exportedAt, deviceId, currency, currencyDigits, partial, held = [] } = fields;
+  return { head: { exportedAt, deviceId, currency, currencyDigits, partial }, entries, held };
 }

@@ -1,14 +1,18 @@
 import groupBy from 'lodash-es/groupBy';
+import orderBy from 'lodash-es/orderBy';
+import partition from 'lodash-es/partition';
 import sumBy from 'lodash-es/sumBy';
 import { inSlices, type Steps } from '../../utils/steps';
+import { supersedes } from '../costing/versions';
 import { magnitudeOfValue } from '../model/describe';
-import { withRecords, type Ledger } from '../model/ledger';
+import type { Ledger } from '../model/ledger';
+import { editLedger } from '../model/ledgerEdit';
 import { isDated, lists } from '../model/lists';
 import { allRecords, storedVersion } from '../model/lookup';
+import { priceOf } from '../model/prices';
 import { isLive, type InventoryItem, type StoredRecord } from '../model/records';
 import { clashesBetween, type Clashes } from './clashes';
-import { InvalidExport } from './exportFile';
-import { supersedes } from './versions';
+import { InvalidExport } from './invalidExport';
 
 /** A total may add several of a record's amounts, and must still be an exact integer. */
 const MOST_IN_ALL = Number.MAX_SAFE_INTEGER / 4;
@@ -29,10 +33,10 @@ export interface Overwrite {
 }
 
 export interface MergePlan extends MergeCounts, Clashes {
-  /** The records to store, in an order that leaves a sane ledger wherever it stops. */
+  /** The records to store. */
   changes: StoredRecord[];
-  /** Sales and trades that will be here, and that an item's stored `sold` mark is waiting for. */
-  awaited: Set<string>;
+  /** Deleted here since the file had them. They stay deleted, unless the seller brings them back. */
+  deletedHere: StoredRecord[];
   /** Of those added, how many are already deleted. */
   addedDeleted: number;
   /** Of those updated, how many this deletes. */
@@ -73,21 +77,29 @@ function onDayOf(existing: StoredRecord | undefined, stored: StoredRecord): Stor
     : ([stored[0], { ...stored[1], dayKey }] as StoredRecord);
 }
 
-/** Sales and deals, then the items that they explain, then photos. Each day's stay together. */
-function inWritingOrder(changes: StoredRecord[]): StoredRecord[] {
-  const groups = groupBy(changes, stored =>
-    isDated(stored) ? `${stored[0] === 'photos' ? 3 : 1} ${stored[1].dayKey}` : '2',
-  );
-  return Object.keys(groups)
-    .sort()
-    .flatMap(key => groups[key] ?? []);
+/** Each file's records stay together, so that it is appended to few times. */
+const inWritingOrder = (changes: StoredRecord[]) =>
+  Object.values(
+    groupBy(changes, stored => (isDated(stored) ? stored[1].dayKey : stored[0])),
+  ).flat();
+
+/** What of a file's record is newer than the version stored. A card and its price count apart. */
+export function newerParts(ledger: Ledger, incoming: StoredRecord, stored: StoredRecord) {
+  const parts = supersedes(ledger, incoming, stored) ? [incoming] : [];
+  if (incoming[0] !== 'inventory' || stored[0] !== 'inventory') return parts;
+  const price: StoredRecord = ['prices', priceOf(incoming[1])];
+  return supersedes(ledger, price, ['prices', priceOf(stored[1])]) ? [...parts, price] : parts;
 }
+
+/** Whether the seller has deleted a record that a file still has. An unpinned card is no loss. */
+export const wasDeletedSince = (incoming: StoredRecord, stored: StoredRecord) =>
+  isLive(incoming[1]) && !isLive(stored[1]) && stored[0] !== 'shopSettings';
 
 /** Works out what importing these records would do, and changes nothing. */
 export function* planMerge(
   ledger: Ledger,
   incoming: readonly StoredRecord[],
-  now: number,
+  time: number,
 ): Steps<MergePlan> {
   const existing = new Map<string, StoredRecord>();
   let magnitude = 0;
@@ -112,64 +124,56 @@ export function* planMerge(
   }
 
   const winners: StoredRecord[] = [];
-  const deletions: Overwrite[] = [];
-  const edits: Overwrite[] = [];
-  let addedDeleted = 0;
+  const replaced: StoredRecord[] = [];
+  const deletedHere: StoredRecord[] = [];
+  let [added, addedDeleted] = [0, 0];
   const mostInAll = Math.max(MOST_IN_ALL, magnitude);
+  function asStoredHere(stored: StoredRecord, was: StoredRecord | undefined): StoredRecord {
+    const [list, record] = stored;
+    if (list !== 'inventory') return onDayOf(was, stored);
+    const strayId = record.soldOrderId !== null && record.status !== 'sold';
+    return strayId || saleIsHere(record) ? unmarked(record) : stored;
+  }
   yield* inSlices([...newest.values()], [0.4, 0.6], slice => {
     for (const stored of slice) {
-      const [list, record] = stored;
-      const was = existing.get(record.id);
-      if (was && !supersedes(ledger, stored, was)) continue;
+      const was = existing.get(stored[1].id);
+      const parts = was ? newerParts(ledger, stored, was) : [stored];
+      const loses = parts[0] !== stored;
+      if (was && loses && wasDeletedSince(stored, was)) deletedHere.push(was);
+      if (parts.length === 0) continue;
       magnitude += magnitudeOf(stored) - (was ? magnitudeOf(was) : 0);
-      const strayId =
-        list === 'inventory' && record.soldOrderId !== null && record.status !== 'sold';
-      const derived = list === 'inventory' && (strayId || saleIsHere(record));
-      const winner = derived ? unmarked(record) : onDayOf(was, stored);
-      winners.push(winner);
-      if (was) (isLive(was[1]) && !isLive(record) ? deletions : edits).push({ was, now: winner });
-      else if (!isLive(record)) addedDeleted += 1;
+      for (const part of parts) winners.push(asStoredHere(part, was));
+      if (was) replaced.push(was);
+      else added += 1;
+      if (!was && !isLive(stored[1])) addedDeleted += 1;
     }
   });
   if (magnitude > mostInAll) {
     throw new InvalidExport('Its amounts add up to more than the app can count exactly');
   }
 
-  const changes = inWritingOrder(winners);
-  let after = ledger;
-  yield* inSlices(changes, [0.6, 0.9], slice => {
-    after = withRecords(after, slice);
-  });
-  const waiting = ledger.items.values().filter(saleIsHere);
-  const overwrites = [...deletions, ...edits];
-  const latest = new Date(now + CLOCK_SLACK_MS).toISOString();
+  // Dropping the mark of a card whose sale has arrived is no edit, so its stamps stay.
+  const marked = ledger.items.values().filter(saleIsHere);
+  const changes = [...marked.map(unmarked), ...inWritingOrder(winners)];
+  const edit = editLedger(ledger);
+  yield* inSlices(changes, [0.6, 0.9], edit.put);
+  const after = edit.done();
+  const [deletions, edits] = partition(
+    replaced.map(was => ({ was, now: storedVersion(after, was) ?? was })),
+    ({ was, now }) => isLive(was[1]) && !isLive(now[1]),
+  );
+  const latest = new Date(time + CLOCK_SLACK_MS).toISOString();
   return {
-    added: changes.length - overwrites.length,
-    updated: overwrites.length,
-    skipped: incoming.length - changes.length,
+    added,
+    updated: replaced.length,
+    skipped: incoming.length - added - replaced.length,
     deleting: deletions.length,
-    ...{ addedDeleted, changes, overwrites, after },
-    fromTheFuture: changes.filter(([, record]) => record.updatedAt > latest),
-    awaited: new Set(waiting.flatMap(item => item.soldOrderId ?? [])),
+    addedDeleted,
+    deletedHere: orderBy(deletedHere, ([, record]) => record.deletedAt, 'desc'),
+    changes,
+    overwrites: [...deletions, ...edits],
+    after,
+    fromTheFuture: winners.filter(([, record]) => record.updatedAt > latest),
     ...(yield* clashesBetween(ledger, after, [0.9, 1])),
   };
-}
-
-/** The planned changes that are still due, since the seller may have edited a record meanwhile. */
-export function stillDue(ledger: Ledger, planned: readonly StoredRecord[]) {
-  let added = 0;
-  const records = planned.filter(stored => {
-    const mine = storedVersion(ledger, stored);
-    if (!mine) added += 1;
-    return !mine || supersedes(ledger, stored, mine);
-  });
-  return { records, added };
-}
-
-/** Drops the `sold` marks whose sales have arrived. It is no edit, so the stamps stay. */
-export function clearMarks(ledger: Ledger, { awaited }: MergePlan): StoredRecord[] {
-  return ledger.items
-    .values()
-    .filter(item => item.soldOrderId !== null && awaited.has(item.soldOrderId))
-    .map(unmarked);
 }

@@ -1,11 +1,18 @@
-import type { Steps } from '../../utils/steps';
+import { inSlices, type Steps } from '../../utils/steps';
 import type { Ledger } from '../model/ledger';
-import { lists, undatedLists } from '../model/lists';
-import { daysIn, recordsOn } from '../model/lookup';
+import { daysIn, recordsOn, undatedRecords } from '../model/lookup';
+import { priceOf } from '../model/prices';
 import { isLive, type Stamped, type StoredRecord } from '../model/records';
-import { writtenAt } from './stockList/importStamps';
 
 // Times are stored in UTC, so they compare as text.
+
+/** When this version of a record was made. A stock list stamps its cards long before that. */
+const writtenAt = ({ createdAt, updatedAt, deletedAt }: Stamped) =>
+  updatedAt >= createdAt ? updatedAt : (deletedAt ?? createdAt);
+
+/** A card's price is written apart from it, once it has been changed. */
+const versionsIn = ([list, record]: StoredRecord): Stamped[] =>
+  list === 'inventory' && record.pricedBy !== undefined ? [record, priceOf(record)] : [record];
 
 /** What is known of the files that hold this device's records. */
 export interface Coverage {
@@ -17,20 +24,27 @@ export interface Coverage {
 }
 
 export function stampsAfter(instant: string, records: readonly StoredRecord[]): string[] {
-  return [...new Set(records.map(([, record]) => writtenAt(record)).filter(at => at > instant))];
+  return [
+    ...new Set(
+      records
+        .flatMap(versionsIn)
+        .map(writtenAt)
+        .filter(at => at > instant),
+    ),
+  ];
 }
 
 /** Records that came from a file are in that file. */
 export function withImported(upTo: Coverage['importedUpTo'], records: readonly StoredRecord[]) {
   const latest = new Map(Object.entries(upTo));
-  for (const [, record] of records) {
+  for (const record of records.flatMap(versionsIn)) {
     const at = writtenAt(record);
     if (at > (latest.get(record.deviceId) ?? '')) latest.set(record.deviceId, at);
   }
   return Object.fromEntries(latest);
 }
 
-/** How many live records are in no file as they are now, and since when. Photos count apart. */
+/** How many records are in no file as they now are, deleted ones too, and since when. Pictures count apart. */
 export function* unsavedRecords(ledger: Ledger, coverage: Coverage, now: string): Steps<Unsaved> {
   // A time still to come was set by a wrong clock, and would cover records not yet made.
   const upToNow = (instant?: string | null) => (instant && instant <= now ? instant : '');
@@ -39,21 +53,25 @@ export function* unsavedRecords(ledger: Ledger, coverage: Coverage, now: string)
   const imported = new Map(Object.entries(coverage.importedUpTo));
   const unsaved = { count: 0, since: now };
 
-  function visit(record: Stamped) {
-    const at = writtenAt(record);
-    if (at <= exportedAt || !isLive(record) || ahead.has(at)) return;
-    const importedAt = imported.get(record.deviceId) ?? '';
-    if (at <= (at > now ? importedAt : upToNow(importedAt))) return;
-    unsaved.count += 1;
-    if (at < unsaved.since) unsaved.since = at;
+  function isUnsaved(version: Stamped): boolean {
+    const at = writtenAt(version);
+    if (at <= exportedAt || ahead.has(at)) return false;
+    const importedAt = imported.get(version.deviceId) ?? '';
+    return at > (at > now ? importedAt : upToNow(importedAt));
   }
-
+  function visit(stored: StoredRecord) {
+    const version =
+      stored[0] === 'photos' && isLive(stored[1]) ? undefined : versionsIn(stored).find(isUnsaved);
+    if (!version) return;
+    unsaved.count += 1;
+    if (writtenAt(version) < unsaved.since) unsaved.since = writtenAt(version);
+  }
   const days = daysIn(ledger, '', '9999-12-31');
   for (const [done, day] of days.entries()) {
     yield done / days.length;
-    for (const [list, record] of recordsOn(day)) if (list !== 'photos') visit(record);
+    recordsOn(day).forEach(visit);
   }
-  for (const list of undatedLists) ledger[lists[list].table].values().forEach(visit);
+  yield* inSlices(undatedRecords(ledger), [1, 1], slice => slice.forEach(visit));
   return unsaved;
 }
 

@@ -65,6 +65,12 @@ export const integer = (least: number, most = Number.MAX_SAFE_INTEGER) =>
       : `a whole number from ${least} to ${most}`,
   );
 
+export const numberFrom = (least: number, most: number) =>
+  valueThat<number>(
+    value => typeof value === 'number' && value >= least && value <= most,
+    `a number from ${least} to ${most}`,
+  );
+
 export const oneOf = <const T extends string | number>(options: readonly T[]) =>
   valueThat<T>(
     value => options.includes(value as T),

@@ -3,7 +3,7 @@ import { lists } from './lists';
 import type { StoredRecord } from './records';
 
 /** The newest format that this version reads. */
-export const NEWEST_FORMAT = 2;
+export const NEWEST_FORMAT = 3;
 
 /** The oldest format that can say all that a record says. */
 function formatOf([list, record]: StoredRecord): number {
@@ -11,6 +11,7 @@ function formatOf([list, record]: StoredRecord): number {
   return Math.max(format, formatOfValue(schema.about, record));
 }
 
-export function formatOfAll(records: readonly StoredRecord[]): number {
-  return records.reduce((format, stored) => Math.max(format, formatOf(stored)), 1);
+/** The spec's format while nothing is lost in it, and otherwise the newest. */
+export function exportFormatOf(records: readonly StoredRecord[]): number {
+  return records.some(stored => formatOf(stored) > 1) ? NEWEST_FORMAT : 1;
 }

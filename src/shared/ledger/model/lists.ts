@@ -2,8 +2,9 @@ import type { InferOutput } from 'valibot';
 import type { Field } from './fields';
 import type { Kind, StoredRecord } from './records';
 import { cashCount, dailyCost, photo, show } from './schemas/day';
-import { item, stockChange } from './schemas/stock';
-import { deal, order, refund } from './schemas/trading';
+import { shopSetting } from './schemas/shopSettings';
+import { item, sellPrice, stockChange } from './schemas/stock';
+import { deal, estimate, order, refund } from './schemas/trading';
 
 /** What the free plan counts. */
 export type Limited = Kind | 'item';
@@ -13,8 +14,8 @@ interface Described {
   label: string;
   /** The first format that has it. */
   format: number;
-  /** Where the ledger in memory holds it: on its day, or in a table of its own. */
-  table: string;
+  /** Where the ledger in memory keeps it, on its day or by itself. Absent for a part of another record. */
+  table?: string;
   /** Absent for a list whose records go in the file of their day. */
   file?: string;
   /** How many the free plan holds, of each kind. */
@@ -56,21 +57,32 @@ export const lists = {
   refunds: { schema: refund, label: 'Refund', format: 2, table: 'refunds' },
   cashCounts: { schema: cashCount, label: 'Cash count', format: 2, table: 'cashCounts' },
   shows: { schema: show, label: 'Show', format: 2, table: 'shows', file: 'shows.jsonl' },
+  estimates: { schema: estimate, label: 'Estimate', format: 3, table: 'estimates' },
+  shopSettings: {
+    schema: shopSetting,
+    label: 'Shop setting',
+    format: 3,
+    table: 'settings',
+    file: 'settings.jsonl',
+  },
+  prices: { schema: sellPrice, label: 'Sell price', format: 1, file: 'inventory.jsonl' },
 } as const satisfies Record<string, Described>;
 
 type Lists = typeof lists;
 export type ListName = keyof Lists;
 export type RecordIn<List extends ListName> = InferOutput<Lists[List]['schema']>;
 
-export const listNames = Object.keys(lists) as ListName[];
+type ListsWith<Part> = { [List in ListName]: Lists[List] extends Part ? List : never }[ListName];
 
-export type UndatedList = {
-  [List in ListName]: Lists[List] extends { file: string } ? List : never;
-}[ListName];
-export type DatedList = Exclude<ListName, UndatedList>;
+/** The lists that have a table in the ledger, and a place in an export. */
+export type TabledList = ListsWith<{ table: string }>;
+export type UndatedList = ListsWith<{ table: string; file: string }>;
+export type DatedList = Exclude<TabledList, UndatedList>;
 
-export const datedLists = listNames.filter(list => !('file' in lists[list])) as DatedList[];
-export const undatedLists = listNames.filter(list => 'file' in lists[list]) as UndatedList[];
+const listNames = Object.keys(lists) as ListName[];
+export const tabledLists = listNames.filter(list => 'table' in lists[list]) as TabledList[];
+export const datedLists = tabledLists.filter(list => !('file' in lists[list])) as DatedList[];
+export const undatedLists = tabledLists.filter(list => 'file' in lists[list]) as UndatedList[];
 
 export type DatedRecord = Extract<StoredRecord, [DatedList, unknown]>;
 
@@ -79,11 +91,9 @@ export function isDated(stored: StoredRecord): stored is DatedRecord {
 }
 
 /** The name under which the ledger holds a list. */
-export type TableOf<List extends ListName> = Lists[List]['table'];
+export type TableOf<List extends TabledList> = Lists[List]['table'];
 /** The records that the ledger holds under a name. */
-export type StoredIn<Name> = {
-  [List in ListName]: TableOf<List> extends Name ? RecordIn<List> : never;
-}[ListName];
+export type StoredIn<Name> = RecordIn<ListsWith<{ table: Name }>>;
 
 /** Whether a value is a record in just the form that the app stores. */
 export function isStoredRecord(value: unknown): value is StoredRecord {

@@ -1,13 +1,16 @@
 import sortedIndex from 'lodash-es/sortedIndex';
 import sortedLastIndex from 'lodash-es/sortedLastIndex';
 import type { DayKey } from '../../utils/days';
+import { derivedId } from '../../utils/derivedId';
 import { perObject } from '../../utils/memo';
 import { compareText } from '../../utils/text';
 import type { Day, Ledger } from './ledger';
 import { datedLists, isDated, lists, undatedLists } from './lists';
+import { priceOf } from './prices';
 import {
   isDeal,
   isLive,
+  type Estimate,
   type Order,
   type Refund,
   type Stamped,
@@ -40,9 +43,14 @@ export function daysIn(ledger: Ledger, from: DayKey, to: DayKey): Day[] {
     .flatMap(dayKey => days.get(dayKey) ?? []);
 }
 
+export const saleRefOf = (refund: Refund): TransactionRef => ({
+  id: refund.orderId,
+  dayKey: refund.orderDayKey,
+});
+
 /** The sale that a refund is of, deleted or not. */
-export function saleOf(ledger: Ledger, { orderId, orderDayKey }: Refund): Order | undefined {
-  const record = findTransaction(ledger, { id: orderId, dayKey: orderDayKey });
+export function saleOf(ledger: Ledger, refund: Refund): Order | undefined {
+  const record = findTransaction(ledger, saleRefOf(refund));
   return record?.kind === 'sale' ? record : undefined;
 }
 
@@ -54,6 +62,10 @@ export function refundsOf(ledger: Ledger, orderId: string): Refund[] {
 /** The version of a record that the ledger holds, deleted or not. */
 export function storedVersion<T extends StoredRecord>(ledger: Ledger, stored: T): T | undefined {
   const either: StoredRecord = stored;
+  if (either[0] === 'prices') {
+    const item = ledger.items.get(either[1].itemId);
+    return item && (['prices', priceOf(item)] as T);
+  }
   const table = isDated(either)
     ? ledger.days.get(either[1].dayKey)?.[lists[either[0]].table]
     : ledger[lists[either[0]].table];
@@ -74,14 +86,26 @@ export function recordsOn(day: Day, into: StoredRecord[] = []): StoredRecord[] {
   return into;
 }
 
+/** The records of these lists, which belong to no day, deleted ones included. */
+export function undatedRecords(ledger: Ledger, of = undatedLists): StoredRecord[] {
+  return of.flatMap(list =>
+    ledger[lists[list].table].values().map(record => [list, record] as StoredRecord),
+  );
+}
+
 /** Every record, deleted ones included, oldest day first. */
 export function allRecords(ledger: Ledger): StoredRecord[] {
-  const records: StoredRecord[] = [];
-  for (const day of daysIn(ledger, '', '9999-12-31')) recordsOn(day, records);
-  for (const list of undatedLists) {
-    for (const record of ledger[lists[list].table].values()) {
-      records.push([list, record] as StoredRecord);
-    }
-  }
-  return records;
+  const dated: StoredRecord[] = [];
+  for (const day of daysIn(ledger, '', '9999-12-31')) recordsOn(day, dated);
+  return dated.concat(undatedRecords(ledger));
 }
+
+/** The live estimate of a sale. */
+export function estimateOf(ledger: Ledger, sale: TransactionRef): Estimate | undefined {
+  const estimates = ledger.days.get(sale.dayKey)?.estimates;
+  const found = estimates?.size ? estimates.get(estimateIdOf(sale.id)) : undefined;
+  return found && isLive(found) ? found : undefined;
+}
+
+/** A sale has one estimate, with the same id on every device. */
+export const estimateIdOf = (orderId: string) => derivedId('estimate', orderId);

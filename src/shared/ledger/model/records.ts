@@ -2,7 +2,7 @@ import type { InferOutput } from 'valibot';
 import type { DayKey } from '../../utils/days';
 import type { ListName, RecordIn } from './lists';
 import { stamped } from './schemas/common';
-import { line, payment } from './schemas/trading';
+import { linkedLine, payment, unlistedLine } from './schemas/trading';
 
 /** The methods that have a chip of their own. */
 export const mainMethods = ['cash', 'venmo', 'zelle', 'paypal'] as const;
@@ -30,7 +30,8 @@ export const kindLabels: Record<Kind, string> = {
 };
 
 export type Stamped = InferOutput<typeof stamped>;
-export type Line = InferOutput<typeof line>;
+export type LinkedLine = InferOutput<typeof linkedLine>;
+export type UnlistedLine = InferOutput<typeof unlistedLine>;
 export type Payment = InferOutput<typeof payment>;
 export type Order = RecordIn<'orders'>;
 export type Deal = RecordIn<'deals'>;
@@ -41,6 +42,9 @@ export type Photo = RecordIn<'photos'>;
 export type DailyCost = RecordIn<'dailyCosts'>;
 export type CashCount = RecordIn<'cashCounts'>;
 export type Show = RecordIn<'shows'>;
+export type SellPrice = RecordIn<'prices'>;
+export type Estimate = RecordIn<'estimates'>;
+export type ShopSetting = RecordIn<'shopSettings'>;
 
 /** A sale, buy-in or trade-in. */
 export type Transaction = Order | Deal;

@@ -1,11 +1,12 @@
 import groupBy from 'lodash-es/groupBy';
 import sumBy from 'lodash-es/sumBy';
-import type { InventoryItem, Line, Order, StoredRecord } from './records';
+import { agreesWithLines } from './lines';
+import type { InventoryItem, LinkedLine, Order, StoredRecord, Transaction } from './records';
 
-function withOneLinePerItem<T extends { lines?: Line[] }>(record: T): T {
+function withOneLinePerItem<T extends { lines?: LinkedLine[] }>(record: T): T {
   const { lines } = record;
   if (!lines || lines.length < 2) return record;
-  const groups = Object.values(groupBy(lines, line => `item ${line.itemId}`));
+  const groups = Object.values(groupBy(lines, line => `line ${line.id ?? line.itemId}`));
   if (groups.length === lines.length) return record;
   const joined = groups.map(group => ({
     ...group[0],
@@ -18,7 +19,7 @@ function withOneLinePerItem<T extends { lines?: Line[] }>(record: T): T {
 /** A cost basis that no linked card explains was typed in. */
 function withTypedCost(order: Order): Order {
   const { inventoryItemIds, lines, costBasisCents, otherCostCents } = order;
-  const explained = inventoryItemIds.length > 0 || !!lines?.length;
+  const explained = inventoryItemIds.length > 0 || !!lines?.length || !!order.estimate;
   if (explained || costBasisCents === (otherCostCents ?? 0)) return order;
   const typed = costBasisCents || (otherCostCents ?? 0);
   return { ...order, otherCostCents: typed, costBasisCents: typed };
@@ -35,11 +36,29 @@ function asFirstTyped(exported: InventoryItem): InventoryItem {
   return lacksLot ? { ...item, lotCents: item.buyCents * quantity } : item;
 }
 
+/** A price with no stamp, or one that another program has changed, is as new as its card. */
+function withPricedAt(given: InventoryItem): InventoryItem {
+  const { pricedAt, pricedCents, repricedAt = '', sellCents, updatedAt } = given;
+  if (pricedAt !== undefined && pricedCents === undefined) return given;
+  const item = { ...given };
+  delete item.pricedCents;
+  delete item.repricedAt;
+  if (pricedAt !== undefined && pricedCents === sellCents) return item;
+  delete item.pricedBy;
+  item.pricedAt = repricedAt > updatedAt ? repricedAt : updatedAt;
+  return item;
+}
+
+/** Unlisted lines count only while the spec's fields follow from them: another program edits those alone. */
+function withSoundLines<T extends Transaction>(record: T): T {
+  return !record.unlisted || agreesWithLines(record) ? record : { ...record, unlisted: undefined };
+}
+
 /** A record of any format, from a file or from storage, in the one form that the rules know. */
 export function upgraded(stored: StoredRecord): StoredRecord {
   const [list, record] = stored;
-  if (list === 'orders') return [list, withTypedCost(withOneLinePerItem(record))];
-  if (list === 'deals') return [list, withOneLinePerItem(record)];
+  if (list === 'orders') return [list, withSoundLines(withTypedCost(withOneLinePerItem(record)))];
+  if (list === 'deals') return [list, withSoundLines(withOneLinePerItem(record))];
   if (list === 'refunds') return [list, withOneLinePerItem(record)];
-  return list === 'inventory' ? [list, asFirstTyped(record)] : stored;
+  return list === 'inventory' ? [list, withPricedAt(asFirstTyped(record))] : stored;
 }

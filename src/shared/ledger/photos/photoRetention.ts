@@ -1,6 +1,6 @@
 import once from 'lodash-es/once';
-import { linesOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
+import { linkedLinesOf } from '../model/lines';
 import type { InventoryItem, Photo, Stamped } from '../model/records';
 import { fileNameOf, isShown, ownerOf } from './photos';
 
@@ -15,7 +15,7 @@ function releaseTimes(ledger: Ledger): Map<string, number> {
   for (const day of ledger.days.values()) {
     day.transactions.forEach(record => {
       if (record.deletedAt === null) return;
-      for (const { itemId } of linesOf(ledger, record)) {
+      for (const { itemId } of linkedLinesOf(ledger, record)) {
         times.set(itemId, Math.max(times.get(itemId) ?? 0, deletedAt(record)));
       }
     });

@@ -1,7 +1,8 @@
 import { generateRecords } from '../../../../test/generate';
 import { Shop } from '../../../../test/shop';
 import { monthOf } from '../../utils/monthGrid';
-import { withRecords, emptyLedger } from '../model/ledger';
+import { emptyLedger } from '../model/ledger';
+import { withRecords } from '../model/ledgerEdit';
 import { countedKinds, marksIn, nearestRecordedDay } from './calendarDays';
 import { totalsIn } from './totals';
 

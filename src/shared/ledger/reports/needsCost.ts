@@ -2,12 +2,11 @@ import sumBy from 'lodash-es/sumBy';
 import uniqBy from 'lodash-es/uniqBy';
 import type { DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
-import { share } from '../../utils/money';
-import { linesOf } from '../costing/lines';
 import { priceOfUnits } from '../costing/pricing';
 import { certaintyOf } from '../costing/profit';
 import { stockOf, type Stock } from '../costing/stock';
 import type { Day, Ledger } from '../model/ledger';
+import { linkedLinesOf } from '../model/lines';
 import { daysIn, transactionsOf } from '../model/lookup';
 import type { Order } from '../model/records';
 import { suggestStock } from './inventory';
@@ -29,24 +28,18 @@ export function salesNeedingCost(ledger: Ledger, from: DayKey, to: DayKey) {
 
 /** The cards of a sale that are not linked and have no cost, and the price less the linked stickers. */
 export function uncostedPart(ledger: Ledger, sale: Order) {
-  const linked = linesOf(ledger, sale).map(({ itemId, units }) => ({
+  const linked = linkedLinesOf(ledger, sale).map(({ itemId, units }) => ({
     units,
     sellCents: ledger.items.get(itemId)?.sellCents ?? 0,
   }));
-  const cards = sale.otherCostCents === undefined ? sale.cardCount - sumBy(linked, 'units') : 0;
+  const cards =
+    sale.otherCostCents === undefined && !sale.estimate
+      ? sale.cardCount - sumBy(linked, 'units')
+      : 0;
   return cards > 0
     ? { cards, priceCents: Math.max(0, sale.totalCents - priceOfUnits(linked)) }
     : null;
 }
-
-/** What a sale's uncosted cards cost at a percentage of their price. Null where it has none. */
-export function costAtRate(ledger: Ledger, sale: Order, rate: number): number | null {
-  const part = uncostedPart(ledger, sale);
-  return part && share(part.priceCents, Math.round(rate * 10), 1000);
-}
-
-export const totalAtRate = (ledger: Ledger, sales: readonly Order[], rate: number) =>
-  sumBy(sales, sale => costAtRate(ledger, sale, rate) ?? 0);
 
 /** How many copies one tap links: all that are missing if the item is sold by the handful. */
 export function copiesToLink(ledger: Ledger, sale: Order, { item, left }: Stock, pinned: boolean) {
@@ -60,7 +53,7 @@ export function copiesToLink(ledger: Ledger, sale: Order, { item, left }: Stock,
 export function likelyStock(ledger: Ledger, sale: Order, pinnedIds: readonly string[]): Stock[] {
   const part = uncostedPart(ledger, sale);
   if (!part) return [];
-  const linkedNames = linesOf(ledger, sale).map(line => line.name);
+  const linkedNames = linkedLinesOf(ledger, sale).map(line => line.name);
   const found = [
     ...sale.cardNames
       .filter(name => !linkedNames.includes(name))

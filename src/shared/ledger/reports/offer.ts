@@ -1,4 +1,4 @@
-import { percentOf, share } from '../../utils/money';
+import { atRate, percentOf } from '../../utils/money';
 
 /** The offers that every vendor makes, as percentages of what the cards are worth. */
 export const usualRates = [60, 70, 80] as const;
@@ -11,7 +11,7 @@ export interface Sides {
 
 /** The money that settles a deal with their cards taken at `rate` percent: positive if they pay. */
 export function differenceAt({ theirsCents, mineCents }: Sides, rate: number): number {
-  return mineCents - share(theirsCents, Math.round(rate * 10), 1000);
+  return mineCents - atRate(theirsCents, rate);
 }
 
 /** The other way round: what an agreed difference allows for their cards, and at what rate. */

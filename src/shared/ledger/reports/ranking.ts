@@ -34,7 +34,7 @@ function add<T extends CardEarnings>(rows: Map<string, T>, earnings: T): void {
 }
 
 /** Splits a gain or loss equally over a sale's names. */
-function sharesOf(order: Order, cents: number): Share[] {
+function nameShares(order: Order, cents: number): Share[] {
   const names = order.cardNames.length > 0 ? order.cardNames : [''];
   const uncertain = certaintyOf(order) !== 'known';
   const unnamed = [...(order.lines ?? [])];
@@ -50,7 +50,7 @@ const saleShares = perObject((day: Day) => {
   const rows = new Map<string, Share>();
   for (const order of day.transactions.values()) {
     if (order.kind !== 'sale' || !isLive(order)) continue;
-    for (const each of sharesOf(order, profitOf(order))) add(rows, each);
+    for (const each of nameShares(order, profitOf(order))) add(rows, each);
   }
   return [...rows.values()];
 });
@@ -58,7 +58,7 @@ const saleShares = perObject((day: Day) => {
 function refundShares(ledger: Ledger, day: Day): Share[] {
   return [...day.refunds.values()].flatMap(refund => {
     const sale = isLive(refund) && !refund.voided && saleOf(ledger, refund);
-    return sale ? sharesOf(sale, profitOf(refund)) : [];
+    return sale ? nameShares(sale, profitOf(refund)) : [];
   });
 }
 

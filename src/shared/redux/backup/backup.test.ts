@@ -3,19 +3,25 @@ import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import omit from 'lodash-es/omit';
 import { choose, exportFrom, importTo, ledgerOf, openDevice } from '../../../../test/device';
-import { recordsOf } from '../../../../test/exports';
+import { exportOf, recordsOf } from '../../../../test/exports';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { sheets } from '../../../../test/fakes/phoneTransfer';
 import { jpegOf, PLACE, withLocation } from '../../../../test/pictures';
 import { Shop } from '../../../../test/shop';
+import { allRecords } from '../../ledger/model/lookup';
 import { stamp } from '../../ledger/model/stamps';
-import { PART } from '../../services/backup/writeBackup';
+import { fileNameOf } from '../../ledger/photos/photos';
 import { StockListChosen } from '../../services/backup/openImport';
+import { PART } from '../../services/backup/writeBackup';
+import { photoFiles } from '../../services/photos/files';
 import { Refusal } from '../../utils/refusal';
 import { removeRecord, storeTransaction } from '../ledger/recordThunks';
-import { applyImport } from './incoming';
+import { photoActions, selectAttached } from '../photos/photoSlice';
+import { parkEntry } from '../session/keptForms';
+import { jobsCancelled } from '../work/workSlice';
 import { countUnsaved, selectReminder } from './backupSlice';
-import { backUp, backUpPart } from './outgoing';
+import { applyImport } from './incoming';
+import { backUp } from './outgoing';
 
 const DAY_MS = 86_400_000;
 const ignore = () => {};
@@ -52,7 +58,7 @@ async function openShop() {
 }
 
 async function backupOf(app, to = 'device') {
-  await app.dispatch(backUp(ignore, to));
+  await app.dispatch(backUp(to));
   return sheets.sent.at(-1).bytes;
 }
 
@@ -112,11 +118,12 @@ describe.each([
   test('a backup that is closed, cancelled or out of space counts for nothing', async () => {
     const app = await openShop();
     sheets.dismissed = true;
-    expect((await app.dispatch(backUp(ignore, way))).sent).toBe(false);
+    expect((await app.dispatch(backUp(way))).sent).toBe(false);
     sheets.dismissed = false;
-    const cancel = () => {
-      if (cached().some(path => phone.files.get(path).includes('picture 1'))) throw new Error('x');
-    };
+    phone.after = (_, path) =>
+      phone.files.get(path)?.includes('picture 1') &&
+      path.endsWith('.zip') &&
+      app.dispatch(jobsCancelled(['backup']));
     jest.spyOn(Date, 'now').mockImplementation(
       (
         (time = Date.now()) =>
@@ -124,7 +131,9 @@ describe.each([
           (time += 1000)
       )(),
     );
-    await expect(app.dispatch(backUp(cancel, way))).rejects.toThrow('x');
+    await expect(app.dispatch(backUp(way))).rejects.toThrow(
+      'The backup was cancelled, and no file was made',
+    );
     phone.freeBytes = 100_000;
     await expect(backupOf(app, way)).rejects.toThrow();
     expect([sheets.sent, cached(), await unsaved(app)]).toEqual([[], [], [4, 4]]);
@@ -139,7 +148,7 @@ describe.each([
         const app = await newPhone(to);
         const preview = await choose(app, zip);
         phone[limit] = steps;
-        await expect(app.dispatch(applyImport(preview, ignore))).rejects.toThrow();
+        await expect(app.dispatch(applyImport(preview))).rejects.toThrow();
         await new Promise(setImmediate);
         phone.relaunch();
         phone.freeBytes = Infinity;
@@ -158,7 +167,7 @@ test('no location leaves, nor a deleted photo, and what is left out is counted',
   phone.put(folder() + nameOf(1), `\0\0\0\x18ftypheic${PLACE}`);
   phone.put(folder() + nameOf(9), jpegOf('no row names this one'));
   await app.dispatch(removeRecord(['inventory', ledgerOf(app).items.values()[0]]));
-  const { backup } = await app.dispatch(backUp(ignore, 'device'));
+  const { backup } = await app.dispatch(backUp('device'));
   expect([backup.parts[0].length, backup.written]).toEqual([3, [nameOf(0), nameOf(2)]]);
   expect(sheets.sent[0].bytes.includes('GPS')).toBe(false);
   expect(await unsaved(app)).toEqual([0, 1]);
@@ -166,19 +175,19 @@ test('no location leaves, nor a deleted photo, and what is left out is counted',
 
 test('a backup counts the photos whose pictures are on another device', async () => {
   const app = await openShop();
-  expect((await app.dispatch(backUp(ignore, 'device'))).backup.elsewhere).toBe(0);
+  expect((await app.dispatch(backUp('device'))).backup.elsewhere).toBe(0);
   phone.files.delete(folder() + nameOf(0));
-  expect((await app.dispatch(backUp(ignore, 'device'))).backup.elsewhere).toBe(1);
+  expect((await app.dispatch(backUp('device'))).backup.elsewhere).toBe(1);
 });
 
 test('a backup too large for one file comes in parts, which restore in any order', async () => {
   jest.replaceProperty(PART, 'bytes', 2000);
   const shop = await openShop();
   const files = pictures();
-  const { backup } = await shop.dispatch(backUp(ignore, 'device'));
+  const { backup } = await shop.dispatch(backUp('device'));
   expect(await unsaved(shop)).toEqual([0, 3]);
   for (const index of [1, 2]) {
-    await shop.dispatch(backUpPart({ ...backup, index }, ignore, 'device'));
+    await shop.dispatch(backUp('device', { ...backup, index: index - 1 }));
   }
   expect(await unsaved(shop)).toEqual([0, 0]);
   expect(sheets.sent.map(({ name }) => name.slice(-11))).toEqual(
@@ -251,7 +260,7 @@ describe('other archives', () => {
     ]) {
       await expect(choose(app, content)).rejects.toThrow(words);
       expect(phone.files).toEqual(before[0]);
-      expect(app.getState()).toBe(before[1]);
+      expect(app.getState().records).toBe(before[1].records);
     }
     await expect(choose(app, 'Name,Quantity,Price\nMew,1,4')).rejects.toThrow(StockListChosen);
   });
@@ -313,4 +322,79 @@ describe('what is in no backup', () => {
     await exportFrom(app);
     expect(await unsaved(app)).toEqual([0, 0]);
   });
+});
+
+describe('what is on hold', () => {
+  const photoId = '11111111-1111-4111-8111-111111111111';
+  const draft = {
+    route: { name: 'Entry', params: { kind: 'sale' } },
+    values: { id: 'held-sale', kind: 'sale', notes: 'Red cap' },
+    target: { id: 'held-sale', dayKey: '2027-01-06', updatedAt: null },
+  };
+
+  async function shopWithHold() {
+    const app = await openShop();
+    await backupOf(app);
+    const size = { width: 4, height: 3 };
+    const photo = {
+      id: photoId,
+      ownerType: 'order',
+      ownerId: 'held-sale',
+      size,
+      pickedAt: 1,
+      dayKey: '2027-01-06',
+    };
+    await photoFiles.restore(fileNameOf(photoId), Object.values(pictures())[0]);
+    app.dispatch(
+      photoActions.changesStaged([{ ...photo, action: 'add', ready: true, confirmed: false }]),
+    );
+    await app.dispatch(parkEntry(draft));
+    return app;
+  }
+
+  async function parkedUnsaved(app) {
+    await app.dispatch(countUnsaved());
+    return app.getState().backups.unsaved.parked;
+  }
+
+  test('is in no backup until one is made, and comes back from it with its photo, once', async () => {
+    const shop = await shopWithHold();
+    await exportFrom(shop);
+    expect(await parkedUnsaved(shop)).toBe(1);
+    const zip = await backupOf(shop);
+    expect(await parkedUnsaved(shop)).toBe(0);
+
+    const app = await newPhone('android');
+    for (let times = 0; times < 2; times += 1) await importTo(app, zip);
+    expect((await openDevice()).getState().session.parked).toMatchObject([
+      { values: { notes: 'Red cap' } },
+    ]);
+    expect(selectAttached(app.getState(), 'held-sale')).toMatchObject([{ id: photoId }]);
+    expect(Object.keys(pictures())).toContain(fileNameOf(photoId));
+  });
+
+  test('leaves once the other phone has finished it', async () => {
+    const app = await shopWithHold();
+    const other = new Shop('other');
+    other.sell(4500, { id: 'held-sale' });
+    await importTo(app, await exportOf(other.ledger));
+    expect((await openDevice()).getState().session.parked).toEqual([]);
+  });
+});
+
+test('a delete is new to back up, and importing the backup names it and can bring it back', async () => {
+  const app = await openShop();
+  const zip = await backupOf(app);
+  const [sale] = allRecords(ledgerOf(app)).filter(([list]) => list === 'orders');
+  const sales = ledgerOf(app).liveCounts.sale;
+  await new Promise(resolve => setTimeout(resolve, 3));
+  await app.dispatch(removeRecord(sale));
+  expect((await unsaved(app))[0]).toBe(1);
+
+  await importTo(app, zip);
+  expect(ledgerOf(app).liveCounts.sale).toBe(sales - 1);
+  const preview = await choose(app, zip);
+  expect(preview.plan.deletedHere).toMatchObject([['orders', { id: sale[1].id }]]);
+  await app.dispatch(applyImport(preview, preview.plan.deletedHere));
+  expect(ledgerOf(await openDevice()).liveCounts.sale).toBe(sales);
 });

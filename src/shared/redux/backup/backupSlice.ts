@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { unsavedRecords } from '../../ledger/exchange/unsaved';
 import { keptPhotos } from '../../ledger/photos/photos';
 import { backedUpPictures } from '../../services/backup/backedUpPictures';
@@ -9,6 +9,7 @@ import { keepStorage } from '../../services/storage/claim';
 import { loadHistory } from '../ledger/history';
 import { ledgerChanged } from '../ledger/ledgerSlice';
 import { selectLedger } from '../ledger/selectors';
+import { entriesParked, entriesUnparked } from '../session/sessionSlice';
 import type { AppState, Thunk } from '../store';
 
 const DAY_MS = 86_400_000;
@@ -17,6 +18,8 @@ const DAY_MS = 86_400_000;
 interface Unsaved {
   records: number;
   photos: number;
+  /** Sales and deals on hold. */
+  parked: number;
   /** Some of it has been so for a day. */
   overdue: boolean;
 }
@@ -33,17 +36,21 @@ export const backupSlice = createSlice({
   name: 'backups',
   initialState: { unsaved: null, changedSince: false, storageAtRisk: false } as Backups,
   reducers: {
-    backupsChanged(state, { payload }: PayloadAction<Partial<Backups>>) {
-      Object.assign(state, payload);
+    unsavedCounted(state, { payload }: PayloadAction<Pick<Backups, 'unsaved' | 'changedSince'>>) {
+      state.unsaved = payload.unsaved;
+      state.changedSince = payload.changedSince;
+    },
+    storageAnswered(state, { payload: kept }: PayloadAction<boolean>) {
+      state.storageAtRisk = !kept;
     },
   },
   extraReducers: builder =>
-    builder.addCase(ledgerChanged, state => {
+    builder.addMatcher(isAnyOf(ledgerChanged, entriesParked, entriesUnparked), state => {
       state.changedSince = true;
     }),
 });
 
-const { backupsChanged } = backupSlice.actions;
+const { unsavedCounted, storageAnswered } = backupSlice.actions;
 
 /** Why Sell should mention a backup, if it should. */
 export function selectReminder({ backups }: AppState): 'overdue' | 'atRisk' | null {
@@ -54,7 +61,7 @@ export function selectReminder({ backups }: AppState): 'overdue' | 'atRisk' | nu
 }
 
 export const askToKeepStorage = (): Thunk<Promise<void>> => async dispatch => {
-  dispatch(backupsChanged({ storageAtRisk: !(await keepStorage()) }));
+  dispatch(storageAnswered(await keepStorage()));
 };
 
 /** The photos whose pictures are on this device, one for each picture. */
@@ -78,11 +85,12 @@ export const countUnsaved = (): Thunk<Promise<void>> => async (dispatch, getStat
     const here = await dispatch(photosHere()).catch(() => []);
     const safe = here.length > 0 ? await backedUpPictures() : undefined;
     const photos = here.filter(photo => !safe?.has(photo.fileName));
+    const parked = getState().session.parked.filter(draft => !draft.backedUp).length;
     const isOld = (instant: string) => now - Date.parse(instant) >= DAY_MS;
     const overdue = isOld(records.since) || photos.some(photo => isOld(photo.createdAt));
     dispatch(
-      backupsChanged({
-        unsaved: { records: records.count, photos: photos.length, overdue },
+      unsavedCounted({
+        unsaved: { records: records.count, photos: photos.length, parked, overdue },
         changedSince: ledger !== selectLedger(getState()),
       }),
     );

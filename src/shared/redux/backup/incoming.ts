@@ -1,42 +1,40 @@
-import chunk from 'lodash-es/chunk';
+import { bringBack } from '../../ledger/changes/change';
 import type { ExportHead } from '../../ledger/exchange/exportFile';
 import { currencyToAdopt } from '../../ledger/exchange/importCurrency';
-import {
-  clearMarks,
-  planMerge,
-  stillDue,
-  type MergeCounts,
-  type MergePlan,
-} from '../../ledger/exchange/merge';
+import { planMerge, type MergeCounts, type MergePlan } from '../../ledger/exchange/merge';
 import { withImported } from '../../ledger/exchange/unsaved';
+import type { Ledger } from '../../ledger/model/ledger';
+import type { StoredRecord } from '../../ledger/model/records';
+import { keptPhotos } from '../../ledger/photos/photos';
 import { markBackedUp } from '../../services/backup/backedUpPictures';
 import { openImport } from '../../services/backup/openImport';
+import { picturesOf, readHeld, type ParkedEntry } from '../../services/backup/parkedEntries';
 import {
   matchPictures,
   restorePictures,
   type BackupPictures,
 } from '../../services/backup/readBackup';
-import { paced, pacer, within, type OnProgress } from '../../services/pace';
+import { paced, within, type OnProgress } from '../../services/pace';
 import { readExport } from '../../services/sync/readExport';
 import { transfer } from '../../services/sync/transfer';
 import type { Currency } from '../../utils/money';
-import { needEverything } from '../ledger/commit';
+import { momentOf } from '../ledger/commit';
 import { keepSpareCurrency } from '../ledger/currency';
 import { selectLedger } from '../ledger/selectors';
 import { photoActions } from '../photos/photoSlice';
 import { noteSettings } from '../session/settingsSlice';
 import type { Thunk } from '../store';
+import { runWork } from '../work/runner';
 import { countUnsaved } from './backupSlice';
+import { parkImported, selectParkedEntries, stillToPark } from './parked';
 
-const RECORDS_PER_CHANGE = 500;
 /** The part of a check's time that goes on the file, before it is compared with the ledger. */
 const READING = 0.8;
-/** A picture takes about as long to store as this many records. */
-const RECORDS_PER_PICTURE = 50;
-
 export interface ImportPreview {
   head: ExportHead;
   plan: MergePlan;
+  /** What the file has on hold, and this device does not. */
+  parked: ParkedEntry[];
   /** The currency that this empty ledger will take. */
   adopting?: Currency;
   /** For a backup, whose file stays open until it is applied or `close` is called. */
@@ -44,6 +42,7 @@ export interface ImportPreview {
 }
 
 export interface Imported extends MergeCounts {
+  broughtBack: number;
   pictures?: {
     added: number;
     /** In the file, but not whole. */
@@ -53,98 +52,98 @@ export interface Imported extends MergeCounts {
   };
 }
 
+const picturesNamed = (ledger: Ledger, parked: readonly ParkedEntry[]) => [
+  ...keptPhotos(ledger).map(photo => photo.fileName),
+  ...picturesOf(parked),
+];
+
 /** Asks for a file, checks its records and says what it would do. Null when none is chosen. */
 export const previewImport =
-  (onProgress: OnProgress): Thunk<Promise<ImportPreview | null>> =>
-  async (dispatch, getState) => {
+  (): Thunk<Promise<ImportPreview | null>> => async (dispatch, getState) => {
     // A browser opens its picker only straight after a tap, so nothing is awaited before it.
     const file = await transfer.pick();
     if (!file) return null;
-    let backup: ImportPreview['backup'];
-    try {
+    let preview: ImportPreview | undefined;
+    const check = async (onProgress: OnProgress): Promise<ImportPreview> => {
+      const ledger = selectLedger(getState());
       const { records, pictures } = await openImport(file);
-      await dispatch(needEverything());
-      const ledger = () => selectLedger(getState());
-      const { head, entries } = await readExport(records, ledger(), within(onProgress, 0, READING));
+      const { head, entries, held } = await readExport(
+        records,
+        ledger,
+        within(onProgress, 0, READING),
+      );
       const adopting = currencyToAdopt(getState().records, head);
       const plan = await paced(
-        planMerge(ledger(), entries, Date.now()),
+        planMerge(ledger, entries, Date.now()),
         within(onProgress, READING, 1),
       );
-      if (pictures) {
-        const { wanted } = await matchPictures(pictures, plan.after);
-        backup = { pictures, toAdd: wanted.length, close: file.close };
-      }
-      return { head, plan, adopting, backup };
+      const parked = stillToPark(getState(), plan.after, readHeld(held));
+      const backup = pictures && {
+        pictures,
+        toAdd: (await matchPictures(pictures, picturesNamed(plan.after, parked))).wanted.length,
+        close: file.close,
+      };
+      onProgress(1);
+      return { head, plan, parked, adopting, backup };
+    };
+    try {
+      preview = await dispatch(runWork('check', check));
+      return preview;
     } finally {
-      if (!backup) await file.close();
+      if (!preview?.backup) await file.close();
     }
   };
 
-/** Stores the records in many small changes. The free limits do not apply to them. */
+/** Stores a file's records, whole or not at all. The free limits do not apply to them. */
 const mergeRecords =
-  ({ head, plan }: ImportPreview, onProgress: OnProgress): Thunk<Promise<MergeCounts>> =>
-  async (dispatch, getState, store) => {
-    await dispatch(needEverything());
-    const adopting = currencyToAdopt(getState().records, head);
-    if (adopting) {
-      await store.adoptCurrency(adopting);
-      await dispatch(keepSpareCurrency());
-    }
-    if (plan.changes.length > 0) {
-      const importedUpTo = withImported(getState().settings.importedUpTo, plan.changes);
-      await dispatch(noteSettings({ importedUpTo }));
-    }
-    const pause = pacer(onProgress);
-    const counts = { added: 0, updated: 0, skipped: plan.skipped };
-    const slices = chunk(plan.changes, RECORDS_PER_CHANGE);
-    try {
-      for (const [at, slice] of slices.entries()) {
-        await pause(at / slices.length);
-        await store.merge(ledger => {
-          const { records, added } = stillDue(ledger, slice);
-          counts.added += added;
-          counts.updated += records.length - added;
-          counts.skipped += slice.length - records.length;
-          return records;
-        });
-      }
-      await store.merge(ledger => clearMarks(ledger, plan));
-    } finally {
-      await store.recostAll();
-    }
-    return counts;
-  };
+  ({ head, plan }: ImportPreview, broughtBack: readonly StoredRecord[]): Thunk<Promise<void>> =>
+  (dispatch, getState, store) =>
+    dispatch(
+      runWork('import', async (onProgress, id) => {
+        const [ledger, moment] = [selectLedger(getState()), momentOf(getState())];
+        const adopting = currencyToAdopt(getState().records, head);
+        const records = plan.changes.concat(
+          broughtBack.flatMap(stored => bringBack(ledger, stored, moment)),
+        );
+        if (records.length === 0 && !adopting) return;
+        await store.commitBatch({ id, records }, onProgress, adopting);
+        await dispatch(keepSpareCurrency());
+        const importedUpTo = withImported(getState().settings.importedUpTo, plan.changes);
+        await dispatch(noteSettings({ importedUpTo }));
+      }),
+    );
 
 /** Stores the pictures that this device lacks, whether or not their records were new to it. */
 const fillInPictures =
-  (pictures: BackupPictures, onProgress: OnProgress): Thunk<Promise<Imported['pictures']>> =>
-  async (dispatch, getState) => {
-    const { wanted, held, absent } = await matchPictures(pictures, selectLedger(getState()));
-    const added: string[] = [];
-    try {
-      await restorePictures(pictures, wanted, onProgress, fileName => added.push(fileName));
-    } finally {
-      await markBackedUp([...held, ...added]);
-      if (added.length > 0) dispatch(photoActions.picturesArrived());
-    }
-    return { added: added.length, damaged: wanted.length - added.length, absent };
-  };
+  (pictures: BackupPictures, parked: ParkedEntry[]): Thunk<Promise<Imported['pictures']>> =>
+  (dispatch, getState) =>
+    dispatch(
+      runWork('pictures', async onProgress => {
+        const names = picturesNamed(selectLedger(getState()), parked);
+        const { wanted, present, absent } = await matchPictures(pictures, names);
+        const added: string[] = [];
+        try {
+          await restorePictures(pictures, wanted, onProgress, fileName => added.push(fileName));
+        } finally {
+          await markBackedUp([...present, ...added]);
+          if (added.length > 0) dispatch(photoActions.picturesArrived());
+        }
+        return { added: added.length, damaged: wanted.length - added.length, absent };
+      }),
+    );
 
-/** Stores a previewed import: records, then pictures. If it stops, repeating it finishes it. */
+/** Stores a previewed import, with the deleted records that the seller chose to bring back. */
 export const applyImport =
-  (preview: ImportPreview, onProgress: OnProgress): Thunk<Promise<Imported>> =>
-  async dispatch => {
-    const { plan, backup } = preview;
-    const records = plan.changes.length + 1;
-    const share = records / (records + (backup?.toAdd ?? 0) * RECORDS_PER_PICTURE);
+  (preview: ImportPreview, broughtBack: readonly StoredRecord[] = []): Thunk<Promise<Imported>> =>
+  async (dispatch, getState) => {
+    const { plan, parked, backup } = preview;
+    const { added, updated, skipped } = plan;
     try {
-      const counts = await dispatch(mergeRecords(preview, within(onProgress, 0, share)));
-      if (!backup) return counts;
-      const pictures = await dispatch(
-        fillInPictures(backup.pictures, within(onProgress, share, 1)),
-      );
-      return { ...counts, pictures };
+      await dispatch(mergeRecords(preview, broughtBack));
+      await dispatch(parkImported(parked));
+      const waiting = selectParkedEntries(getState());
+      const pictures = backup && (await dispatch(fillInPictures(backup.pictures, waiting)));
+      return { added, updated, skipped, broughtBack: broughtBack.length, pictures };
     } finally {
       await backup?.close();
       await dispatch(countUnsaved());

@@ -18,10 +18,21 @@ export const catalogSlice = createSlice({
   name: 'catalog',
   initialState,
   reducers: {
-    catalogChanged(state, action: PayloadAction<Partial<CatalogState>>) {
-      Object.assign(state, action.payload);
+    catalogReading(state) {
+      state.stored = 'reading';
+    },
+    catalogRead(state, { payload: search }: PayloadAction<CatalogSearch | null>) {
+      state.stored = 'read';
+      state.search = search;
+    },
+    catalogUnreadable(state) {
+      state.stored = 'unreadable';
+    },
+    downloadReached(state, { payload }: PayloadAction<CatalogState['download']>) {
+      state.download = payload;
     },
   },
 });
 
-export const { catalogChanged } = catalogSlice.actions;
+export const { catalogReading, catalogRead, catalogUnreadable, downloadReached } =
+  catalogSlice.actions;

@@ -4,12 +4,12 @@ import { readCatalog, writeCatalog } from '../../services/catalog/catalogFiles';
 import { downloadCatalog } from '../../services/catalog/download';
 import { paced } from '../../services/pace';
 import { createQueue } from '../../services/queue';
-import { searchOf } from '../../utils/search/catalogSearch';
 import { Refusal } from '../../utils/refusal';
+import { searchOf } from '../../utils/search/catalogSearch';
 import { selectLedger } from '../ledger/selectors';
 import { changeSettings } from '../session/settingsSlice';
 import type { Thunk } from '../store';
-import { catalogChanged } from './catalogSlice';
+import { catalogRead, catalogReading, catalogUnreadable, downloadReached } from './catalogSlice';
 
 /** How much of the progress bar the download takes. Building the index takes the rest. */
 const FETCH_PERCENT = 80;
@@ -22,7 +22,7 @@ const adopt =
   (catalog: Catalog | null): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     const search = await inTurn(async () => catalog && paced(searchOf(catalog.index)));
-    dispatch(catalogChanged({ stored: 'read', search }));
+    dispatch(catalogRead(search));
     const catalogVersion = catalog?.version ?? null;
     if (catalogVersion === getState().settings.catalogVersion) return;
     await dispatch(changeSettings({ catalogVersion }));
@@ -32,11 +32,11 @@ const adopt =
 export const loadCatalog = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const { stored } = getState().catalog;
   if (stored === 'reading' || stored === 'read') return;
-  dispatch(catalogChanged({ stored: 'reading' }));
+  dispatch(catalogReading());
   try {
     await dispatch(adopt(await readCatalog()));
   } catch {
-    dispatch(catalogChanged({ stored: 'unreadable' }));
+    dispatch(catalogUnreadable());
   }
 };
 
@@ -53,7 +53,7 @@ export const installCatalog = (): Thunk<Promise<void>> => async (dispatch, getSt
     const percent = Math.floor(from + (to - from) * done);
     const shown = getState().catalog.download;
     if (shown.phase === phase && shown.percent === percent) return;
-    dispatch(catalogChanged({ download: { phase, percent } }));
+    dispatch(downloadReached({ phase, percent }));
   };
   const fetching = report('fetching', 0, FETCH_PERCENT);
   try {
@@ -66,12 +66,12 @@ export const installCatalog = (): Thunk<Promise<void>> => async (dispatch, getSt
       await writeCatalog(catalog);
       await dispatch(adopt(catalog));
     }
-    dispatch(catalogChanged({ download: { phase: unchanged ? 'unchanged' : 'installed' } }));
+    dispatch(downloadReached({ phase: unchanged ? 'unchanged' : 'installed' }));
   } catch (error) {
     const cause =
       error instanceof Refusal
         ? error.message
         : 'The device could not store the card database. Free some space';
-    dispatch(catalogChanged({ download: { phase: 'failed', cause } }));
+    dispatch(downloadReached({ phase: 'failed', cause }));
   }
 };

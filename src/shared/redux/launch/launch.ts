@@ -1,3 +1,6 @@
+import noop from 'lodash-es/noop';
+import { mendText } from '../../ledger/changes/oldRestocks';
+import { adoptSettings, type SettingInput } from '../../ledger/changes/shopSettings';
 import type { Ledger } from '../../ledger/model/ledger';
 import { datedLists, lists, undatedLists } from '../../ledger/model/lists';
 import { storedDraft, type OpenedVersion } from '../../services/drafts';
@@ -10,13 +13,16 @@ import { dayKeyAt } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
 import { followZone } from '../../utils/zone';
+import { momentOf } from '../ledger/commit';
 import { keepSpareCurrency } from '../ledger/currency';
-import { selectLedger } from '../ledger/selectors';
+import { loadHistory, reportDamage } from '../ledger/history';
+import { selectLedger, selectMoney } from '../ledger/selectors';
 import { restoreForms } from '../session/keptForms';
-import { sessionChanged } from '../session/sessionSlice';
-import { applySettings } from '../session/settingsSlice';
-import { reportDamagedValues } from '../session/toastSlice';
+import { clockRead, launchBegan, launchEnded, launchHalted } from '../session/sessionSlice';
+import { applySettings, noteSettings } from '../session/settingsSlice';
+import { reportDamagedValues, showProblem } from '../session/toastSlice';
 import type { Thunk } from '../store';
+import { resumeWork } from '../work/runner';
 
 /** A form whose record has changed since it opened was saved just before the app stopped. */
 function wasSaved(ledger: Ledger, { id, dayKey, updatedAt }: OpenedVersion): boolean {
@@ -35,6 +41,17 @@ function readClock() {
   return { zone, today: dayKeyAt(Date.now()) };
 }
 
+/** Turns the pins and the rate that format 2 kept on the device into records. It is tried until it works. */
+const adoptOldSettings = (): Thunk<Promise<void>> => async (dispatch, getState, store) => {
+  const { pinnedIds = [], ownRate } = getState().settings;
+  const inputs: SettingInput[] = pinnedIds.map(itemId => ({ kind: 'pin', itemId }));
+  if (ownRate) inputs.push({ kind: 'offerRate', rate: ownRate });
+  if (inputs.length === 0) return;
+  await store
+    .commit(ledger => adoptSettings(ledger, inputs, momentOf(getState())))
+    .then(() => dispatch(noteSettings({ pinnedIds: undefined, ownRate: undefined })), noop);
+};
+
 /**
  * Reads just enough to sell: the settings, today, and any form that was left open. It runs again,
  * on the same store, each time that the screens are mounted. `chosen` is the seller's answer when
@@ -43,35 +60,43 @@ function readClock() {
 export const launch =
   (chosen?: Currency): Thunk<Promise<void>> =>
   async (dispatch, getState, store) => {
-    dispatch(sessionChanged({ phase: 'opening' }));
+    dispatch(launchBegan());
     try {
-      await claimStorage(() => dispatch(sessionChanged({ phase: 'otherTab' })));
+      await claimStorage(() => dispatch(launchHalted({ phase: 'otherTab' })));
       const [settings, found] = await Promise.all([loadSettings(), storedDraft.read()]);
       dispatch(applySettings(settings));
       const { zone, today } = readClock();
       const targets = found ? [found.target, ...(found.target.besides ?? [])] : [];
       await store.open(
-        {
-          days: [today, ...targets.flatMap(target => target.dayKey ?? [])],
-          inventory: targets.some(target => !target.dayKey),
-        },
+        { today, also: targets.map(target => target.dayKey ?? 'inventory') },
         deviceCurrency,
         { spare: settings.currency, chosen },
       );
       const saved = targets.some(target => wasSaved(selectLedger(getState()), target));
       await dispatch(restoreForms(found, saved));
       dispatch(reportDamagedValues());
-      dispatch(sessionChanged({ phase: 'open', today, zone }));
+      dispatch(clockRead({ today, zone }));
+      dispatch(launchEnded());
       await dispatch(keepSpareCurrency());
+      await dispatch(adoptOldSettings());
     } catch (error) {
       const failure =
         error instanceof Refusal
           ? error.message
           : 'The device could not read its storage. Nothing was changed. Retry, or restart the device';
       dispatch(
-        sessionChanged({ phase: error instanceof CurrencyLost ? 'noCurrency' : 'failed', failure }),
+        launchHalted({ phase: error instanceof CurrencyLost ? 'noCurrency' : 'failed', failure }),
       );
     }
   };
 
-export const refreshToday = () => sessionChanged(readClock());
+export const refreshToday = () => clockRead(readClock());
+
+/** Reads the rest of history, ends any work that was cut off, and says what it found. */
+export const finishLaunch = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(loadHistory());
+  dispatch(reportDamage());
+  const { mended } = getState().records;
+  if (mended) dispatch(showProblem(mendText(mended, selectMoney(getState()).show)));
+  await dispatch(resumeWork());
+};

@@ -6,7 +6,6 @@ import type { Moment } from '../../ledger/model/stamps';
 import { Refusal } from '../../utils/refusal';
 import { selectPremium } from '../session/settingsSlice';
 import type { AppState, Thunk } from '../store';
-import { loadHistory } from './history';
 import { selectHistoryReady, selectLedger } from './selectors';
 
 /** The free plan has no room for a new record. */
@@ -33,8 +32,8 @@ export function momentOf(state: AppState): Moment {
 }
 
 /** Resolves once all of history is in memory, and refuses if part of it cannot be read. */
-const needHistory = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  await dispatch(loadHistory());
+const needHistory = (): Thunk<Promise<void>> => async (_, getState, store) => {
+  await store.waitFor('all');
   if (!selectHistoryReady(getState())) {
     throw new Refusal(
       'This needs all your records, and some cannot be read. See the notice at the top of Sell',
@@ -48,16 +47,21 @@ export const needEverything = (): Thunk<Promise<void>> => async (dispatch, _, st
   await store.caughtUp();
 };
 
+export function refuseOverLimit(ledger: Ledger, records: readonly StoredRecord[]): void {
+  const broken = limitBrokenBy(ledger, records);
+  if (broken) throw new LimitReached(broken.what, broken.wanted);
+}
+
 /** Stores one atomic change. Every change that a seller makes meets the free limits here. */
 export const commit =
   (build: (ledger: Ledger, moment: Moment) => StoredRecord[]): Thunk<Promise<Change>> =>
-  async (dispatch, getState, store) => {
+  async (_, getState, store) => {
     const free = !selectPremium(getState());
-    if (free) await dispatch(loadHistory());
+    // Sales and deals are counted from the days. What adds a card has waited for the stock already.
+    if (free) await store.waitFor('days');
     return store.commit(ledger => {
       const records = build(ledger, momentOf(getState()));
-      const broken = free && limitBrokenBy(ledger, records);
-      if (broken) throw new LimitReached(broken.what, broken.wanted);
+      if (free) refuseOverLimit(ledger, records);
       return records;
     });
   };
@@ -73,9 +77,9 @@ export const commitWithStock =
 /** Whether the plan has room for one more, asked before the seller types anything. */
 export const hasRoomFor =
   (what: Limited): Thunk<Promise<boolean>> =>
-  async (dispatch, getState, store) => {
+  async (_, getState, store) => {
     if (selectPremium(getState())) return true;
-    await dispatch(loadHistory());
+    await store.waitFor(what === 'item' ? 'all' : 'days');
     await store.caughtUp();
     return hasFreeSlots(selectLedger(getState()), what);
   };

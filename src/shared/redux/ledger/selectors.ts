@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { pinnedIdsOf } from '../../ledger/reports/shopSettings';
 import { deviceLocale } from '../../services/locale';
 import { dayFile } from '../../services/storage/layout';
 import { dateText } from '../../utils/dateText';
@@ -30,3 +31,5 @@ export const selectDates = createSelector([(state: AppState) => state.session.zo
 export const selectMoney = createSelector([(state: AppState) => state.records.currency], currency =>
   moneyText(deviceLocale(), currency),
 );
+
+export const selectPinnedIds = (state: AppState) => pinnedIdsOf(state.records.ledger);

@@ -257,7 +257,7 @@ describe.each(['ios', 'android'])('photos on %s', platform => {
     await choose('library', shots('a', 'b'));
     await done();
     await app.dispatch(removePhoto(sheet(), photosOf(ledger(), sale.id)[0].id));
-    if (outcome === 'saved') await app.dispatch(storeTransaction(sale));
+    if (outcome === 'saved') await app.dispatch(storeTransaction({ ...sale, notes: 'Edited' }));
     else await storedDraft.remove();
     await start();
     expect(await pictures()).toEqual(left);
@@ -295,7 +295,7 @@ describe.each(['ios', 'android'])('photos on %s', platform => {
     const other = `${phone.documents}/ledger/2020-01-01.jsonl`;
     phone.put(other, '\n{damaged');
     expect(await filesAfter(31)).toBe(1);
-    phone.put(other, '');
+    phone.put(other, '\n');
     phone.unreadable.add(other);
     expect(await filesAfter(31)).toBe(1);
     phone.unreadable.clear();

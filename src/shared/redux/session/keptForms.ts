@@ -1,9 +1,13 @@
-import { storedDraft, storedParked, type Draft } from '../../services/drafts';
+import { ENTRY_FORM, storedDraft, storedParked, type Draft } from '../../services/drafts';
 import type { AppState, Thunk } from '../store';
-import { closeEntry, openEntry, sessionChanged, type EntryRequest } from './sessionSlice';
-
-/** The name under which the entry sheet's draft is stored. */
-export const ENTRY_FORM = 'Entry';
+import {
+  closeEntry,
+  entriesParked,
+  entriesUnparked,
+  formsFound,
+  openEntry,
+  type EntryRequest,
+} from './sessionSlice';
 
 const requestOf = ({ route, values }: Draft) =>
   ({ ...route.params, restored: values }) as EntryRequest;
@@ -27,7 +31,7 @@ export const restoreForms =
     const stored = await storedParked.read();
     const parked = without(stored, found?.target.id);
     const draft = wasSaved ? null : found;
-    dispatch(sessionChanged({ draft, parked }));
+    dispatch(formsFound({ draft, parked }));
     dispatch(closeEntry());
     if (draft?.route.name === ENTRY_FORM) dispatch(openEntry(requestOf(draft)));
     const tidy = async () => {
@@ -44,13 +48,12 @@ export const storeParked = (): Thunk<Promise<void>> => (_, getState) =>
 /** Puts the open sheet aside, or rejects if that cannot be stored. */
 export const parkEntry =
   (draft: Draft): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const others = without(getState().session.parked, draft.target.id);
-    dispatch(sessionChanged({ parked: [...others, draft] }));
+  async dispatch => {
+    dispatch(entriesParked([draft]));
     try {
       await dispatch(storeParked());
     } catch (error) {
-      dispatch(sessionChanged({ parked: others }));
+      dispatch(entriesUnparked([draft.target.id]));
       throw error;
     }
   };
@@ -63,7 +66,7 @@ export const resumeEntry =
     const draft = parked.find(({ target }) => target.id === id);
     if (!draft || entry.request) return;
     dispatch(openEntry({ ...requestOf(draft), heldId: id }));
-    dispatch(sessionChanged({ parked: without(parked, id) }));
+    dispatch(entriesUnparked([id]));
     await storedDraft
       .write(draft)
       .then(() => dispatch(storeParked()))

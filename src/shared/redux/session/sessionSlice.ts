@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import differenceBy from 'lodash-es/differenceBy';
 import type { Kind, TransactionRef } from '../../ledger/model/records';
 import type { Draft } from '../../services/drafts';
 import type { DayKey } from '../../utils/days';
+import { sameJson } from '../../utils/json';
 
 /** What the entry sheet opens on: a new record, or `edit`. */
 export interface EntryRequest {
@@ -17,8 +19,10 @@ export interface EntryRequest {
   heldId?: string;
 }
 
+type Halt = 'otherTab' | 'noCurrency' | 'failed';
+
 interface Session {
-  phase: 'opening' | 'otherTab' | 'noCurrency' | 'failed' | 'open';
+  phase: 'opening' | Halt | 'open';
   failure: string;
   today: DayKey;
   /** The phone's time zone. A browser has none. */
@@ -47,8 +51,35 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionChanged(state, action: PayloadAction<Partial<Session>>) {
-      Object.assign(state, action.payload);
+    launchBegan(state) {
+      state.phase = 'opening';
+    },
+    launchHalted(state, { payload }: PayloadAction<{ phase: Halt; failure?: string }>) {
+      state.phase = payload.phase;
+      state.failure = payload.failure ?? '';
+    },
+    launchEnded(state) {
+      state.phase = 'open';
+    },
+    clockRead(state, { payload }: PayloadAction<Pick<Session, 'today' | 'zone'>>) {
+      state.today = payload.today;
+      state.zone = payload.zone;
+    },
+    formsFound(state, { payload }: PayloadAction<Pick<Session, 'draft' | 'parked'>>) {
+      state.draft = payload.draft;
+      state.parked = payload.parked;
+    },
+    entriesParked(state, { payload: drafts }: PayloadAction<Draft[]>) {
+      state.parked = [...differenceBy(state.parked, drafts, 'target.id'), ...drafts];
+    },
+    entriesUnparked(state, { payload: ids }: PayloadAction<string[]>) {
+      state.parked = state.parked.filter(draft => !ids.includes(draft.target.id));
+    },
+    parkedBackedUp(state, { payload: saved }: PayloadAction<Draft[]>) {
+      for (const draft of state.parked) draft.backedUp ||= saved.some(one => sameJson(one, draft));
+    },
+    gapsAccepted(state) {
+      state.gapsAccepted = true;
     },
     /** A sheet that is already open keeps what it holds. */
     openEntry({ entry }, action: PayloadAction<EntryRequest>) {
@@ -60,4 +91,16 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionChanged, openEntry, closeEntry } = sessionSlice.actions;
+export const {
+  launchBegan,
+  launchHalted,
+  launchEnded,
+  clockRead,
+  formsFound,
+  entriesParked,
+  entriesUnparked,
+  parkedBackedUp,
+  gapsAccepted,
+  openEntry,
+  closeEntry,
+} = sessionSlice.actions;

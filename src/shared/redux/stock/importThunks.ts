@@ -1,4 +1,4 @@
-import { hasFreeSlots } from '../../ledger/changes/limits';
+import { allOf } from '../../ledger/changes/bulk';
 import {
   planImport,
   type ImportChoices,
@@ -16,12 +16,10 @@ import { paced, within, type OnProgress } from '../../services/pace';
 import { lastImport } from '../../services/storage/lastImport';
 import { readStockList } from '../../services/sync/readStockList';
 import { transfer } from '../../services/sync/transfer';
-import { LimitReached, needEverything } from '../ledger/commit';
 import { selectLedger, selectMoney, selectToday } from '../ledger/selectors';
-import { selectPremium } from '../session/settingsSlice';
-import type { Thunk } from '../store';
-import { stockChanged } from './stockSlice';
-import { stockWork, storeSlices } from './stockWork';
+import type { AppState, Thunk } from '../store';
+import { runBulkChange, runWork } from '../work/runner';
+import { lastImportRead, type LastImport } from './stockSlice';
 
 export interface ListPreview {
   /** Names the import, so that Apply can be tried again. */
@@ -31,82 +29,88 @@ export interface ListPreview {
   match: ListMatch;
 }
 
+async function compare(
+  state: AppState,
+  list: StockList,
+  onProgress: OnProgress,
+): Promise<ListPreview> {
+  const books = { ...selectMoney(state), code: state.records.currency.code };
+  const reading = await paced(
+    readCards(list, books, selectToday(state)),
+    within(onProgress, 0, 0.5),
+  );
+  const match = await paced(
+    matchList(selectLedger(state), reading.cards),
+    within(onProgress, 0.5, 1),
+  );
+  onProgress(1);
+  return { id: newId(), list, reading, match };
+}
+
 /** Says what a list holds, read with its roles, and how that differs from stock. */
 export const previewList =
-  (list: StockList, onProgress: OnProgress): Thunk<Promise<ListPreview>> =>
-  async (dispatch, getState) => {
-    await dispatch(needEverything());
-    const books = { ...selectMoney(getState()), code: getState().records.currency.code };
-    const steps = readCards(list, books, selectToday(getState()));
-    const reading = await paced(steps, within(onProgress, 0, 0.5));
-    const matching = matchList(selectLedger(getState()), reading.cards);
-    return {
-      id: newId(),
-      list,
-      reading,
-      match: await paced(matching, within(onProgress, 0.5, 1)),
-    };
-  };
+  (list: StockList): Thunk<Promise<ListPreview>> =>
+  (dispatch, getState) =>
+    dispatch(runWork('readList', onProgress => compare(getState(), list, onProgress)));
 
 /** Asks for a file and previews it. Null when none is chosen. */
-export const chooseList =
-  (onProgress: OnProgress): Thunk<Promise<ListPreview | null>> =>
-  async dispatch => {
-    // A browser opens its picker only straight after a tap, so nothing is awaited before it.
-    const file = await transfer.pick();
-    if (!file) return null;
-    const list = await readStockList(file, within(onProgress, 0, 0.3)).finally(file.close);
-    return dispatch(previewList(list, within(onProgress, 0.3, 1)));
+export const chooseList = (): Thunk<Promise<ListPreview | null>> => async (dispatch, getState) => {
+  // A browser opens its picker only straight after a tap, so nothing is awaited before it.
+  const file = await transfer.pick();
+  if (!file) return null;
+  const read = async (onProgress: OnProgress) => {
+    const list = await readStockList(file, within(onProgress, 0, 0.3));
+    return compare(getState(), list, within(onProgress, 0.3, 1));
   };
+  return dispatch(runWork('readList', read)).finally(file.close);
+};
 
-const remembered = ({ at, added, prices, recounted, costed }: ImportReceipt, finished: boolean) =>
-  stockChanged({
-    lastImport: {
-      ...{ at, finished, added },
-      ...{ repriced: prices.length, recounted: recounted.length, costed: costed.length },
-    },
-  });
+const summaryOfImport = (
+  { at, added, prices, recounted, costed }: ImportReceipt,
+  finished: boolean,
+): LastImport => ({
+  at,
+  finished,
+  added,
+  repriced: prices.length,
+  recounted: recounted.length,
+  costed: costed.length,
+});
+
+/** Looks up the import that can be undone. */
+export const recallImport = (): Thunk<Promise<void>> => async dispatch => {
+  const last = await lastImport.read().catch(() => null);
+  dispatch(lastImportRead(last && summaryOfImport(last.receipt, last.finished)));
+};
 
 /** Stores a previewed list. On the free plan, all of its new cards must fit. */
 export const applyList =
   ({ id, match }: ListPreview, choices: ImportChoices): Thunk<Promise<void>> =>
-  (dispatch, getState) =>
-    dispatch(
-      stockWork('import', async pause => {
-        const wanted = match.additions.length;
-        const fits = () => wanted === 0 || hasFreeSlots(selectLedger(getState()), 'item', wanted);
-        if (!selectPremium(getState()) && !fits()) throw new LimitReached('item', wanted);
+  async (dispatch, getState) => {
+    await dispatch(
+      runBulkChange('importList', async () => {
         const now = { id, now: Date.now(), today: selectToday(getState()) };
-        const { receipt, slices } = planImport(match, choices, now);
-        await lastImport.begin(receipt);
-        dispatch(remembered(receipt, false));
-        const stopped = 'The import stopped part-way. Free some space, then tap Apply to finish';
-        await dispatch(storeSlices(slices, pause, stopped));
-        await lastImport.finish();
-        dispatch(remembered(receipt, true));
+        const { receipt, change } = planImport(match, choices, now);
+        await lastImport.prepare(receipt);
+        return change;
       }),
     );
-
-/** Looks for an import of an earlier launch. */
-export const recallImport = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  const last = await lastImport.read().catch(() => null);
-  if (last && !getState().stock.lastImport) dispatch(remembered(last.receipt, last.finished));
-};
+    await dispatch(recallImport());
+  };
 
 /** Takes the last import back, and resolves with how many of its items had been used and so stay. */
-export const undoImport = (): Thunk<Promise<number>> => (dispatch, getState) =>
-  dispatch(
-    stockWork('undo', async pause => {
+export const undoImport = (): Thunk<Promise<number>> => async dispatch => {
+  let kept = 0;
+  await dispatch(
+    runBulkChange('undoList', async ledger => {
       const last = await lastImport.read();
-      let kept = 0;
-      if (last) {
-        const undo = planUndo(selectLedger(getState()), last.receipt);
-        const stopped = 'Undo stopped part-way. Free some space and try again to finish';
-        await dispatch(storeSlices(undo.slices, pause, stopped));
-        await lastImport.forget();
-        kept = undo.kept;
-      }
-      dispatch(stockChanged({ lastImport: null }));
-      return kept;
+      if (!last) return allOf();
+      const plan = planUndo(ledger, last.receipt);
+      kept = plan.kept;
+      return plan.change;
     }),
   );
+  await lastImport.forget();
+  dispatch(lastImportRead(null));
+  return kept;
+};

@@ -1,9 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type StockTask = 'import' | 'undo' | 'reprice' | 'share';
-
 /** The last list imported, while it can be undone. */
-interface LastImport {
+export interface LastImport {
   at: string;
   finished: boolean;
   added: number;
@@ -13,8 +11,6 @@ interface LastImport {
 }
 
 interface StockState {
-  /** Work on many cards. It goes on when the seller leaves the screen that started it. */
-  work: { task: StockTask; fraction: number } | null;
   lastImport: LastImport | null;
   /** A card just saved, which Inventory has yet to bring into view. */
   savedId: string | null;
@@ -22,13 +18,18 @@ interface StockState {
 
 export const stockSlice = createSlice({
   name: 'stock',
-  initialState: { work: null, lastImport: null, savedId: null } as StockState,
+  initialState: { lastImport: null, savedId: null } as StockState,
   reducers: {
-    stockChanged: (state, { payload }: PayloadAction<Partial<StockState>>) => ({
-      ...state,
-      ...payload,
-    }),
+    lastImportRead(state, { payload }: PayloadAction<LastImport | null>) {
+      state.lastImport = payload;
+    },
+    cardSaved(state, { payload: id }: PayloadAction<string>) {
+      state.savedId = id;
+    },
+    savedCardShown(state) {
+      state.savedId = null;
+    },
   },
 });
 
-export const { stockChanged } = stockSlice.actions;
+export const { lastImportRead, cardSaved, savedCardShown } = stockSlice.actions;

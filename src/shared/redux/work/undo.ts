@@ -1,13 +1,13 @@
-import chunk from 'lodash-es/chunk';
-import { Change, undoChange } from '../../ledger/changes/change';
+import { changeEach } from '../../ledger/changes/bulk';
+import { Change, undoChange, undoStep } from '../../ledger/changes/change';
 import { Refusal } from '../../utils/refusal';
 import { commit, LimitReached } from '../ledger/commit';
 import { hideToast, showProblem, showToast } from '../session/toastSlice';
-import { stockWork } from '../stock/stockWork';
 import type { Thunk } from '../store';
+import { runBulkChange } from './runner';
 
-/** More than this many records, as of a stock list, are undone in parts. */
-const STEPS_PER_UNDO = 1000;
+/** A change of more records than this is undone as long work. */
+const MOST_AT_ONCE = 500;
 
 function undoFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
@@ -21,17 +21,12 @@ export const undo =
   (change: Change, redoing = false): Thunk<Promise<void>> =>
   async dispatch => {
     dispatch(hideToast());
-    const done: Change[] = [];
-    const parts = chunk(change.steps, STEPS_PER_UNDO).map(steps => new Change(steps));
-    async function undoParts(pause?: (fraction: number) => Promise<void>) {
-      for (const part of parts) {
-        await pause?.(done.length / parts.length);
-        done.push(await dispatch(commit((ledger, moment) => undoChange(ledger, part, moment))));
-      }
-    }
+    const undoing =
+      change.steps.length > MOST_AT_ONCE
+        ? runBulkChange('undo', () => changeEach(change.steps, undoStep))
+        : commit((ledger, moment) => undoChange(ledger, change, moment));
     try {
-      await (parts.length > 1 ? dispatch(stockWork('undo', undoParts)) : undoParts());
-      dispatch(showToast(redoing ? 'Redone' : 'Undone', Change.of(done), !redoing));
+      dispatch(showToast(redoing ? 'Redone' : 'Undone', await dispatch(undoing), !redoing));
     } catch (error) {
       dispatch(showProblem(undoFailure(error)));
     }

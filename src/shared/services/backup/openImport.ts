@@ -1,10 +1,10 @@
-import { InvalidExport } from '../../ledger/exchange/exportFile';
+import { InvalidExport } from '../../ledger/exchange/invalidExport';
 import { looksLikeStockList } from '../../ledger/exchange/stockList/reading/table';
-import { openBackup, type BackupPictures } from './readBackup';
-import { isZip } from './zipReader';
 import { streamOf, wholeOf, type ByteStream } from '../sync/byteStream';
 import { refuseOver } from '../sync/sizeLimit';
 import type { ByteSource } from '../sync/transfer.types';
+import { openBackup, type BackupPictures } from './readBackup';
+import { isZip } from './zipReader';
 
 const START_BYTES = 64 * 1024;
 

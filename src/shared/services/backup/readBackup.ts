@@ -1,8 +1,7 @@
 import partition from 'lodash-es/partition';
 import sumBy from 'lodash-es/sumBy';
-import { InvalidExport } from '../../ledger/exchange/exportFile';
-import type { Ledger } from '../../ledger/model/ledger';
-import { isPhotoFile, keptPhotos } from '../../ledger/photos/photos';
+import { InvalidExport } from '../../ledger/exchange/invalidExport';
+import { isPhotoFile } from '../../ledger/photos/photos';
 import { pacer, type OnProgress } from '../pace';
 import { photoFiles } from '../photos/files';
 import { wholeOf } from '../sync/byteStream';
@@ -43,16 +42,16 @@ export async function openBackup(file: ByteSource) {
   return { records: await openEntry(file, records), pictures };
 }
 
-/** Sorts a ledger's photos by where their pictures are. A picture that no photo names is ignored. */
-export async function matchPictures({ entries }: BackupPictures, ledger: Ledger) {
+/** Sorts these pictures by where they are. Any other that the file has is ignored. */
+export async function matchPictures({ entries }: BackupPictures, fileNames: string[]) {
   const here = new Set(await photoFiles.list());
-  const names = [...new Set(keptPhotos(ledger).map(photo => photo.fileName))];
-  const [held, wanted] = partition(
+  const names = [...new Set(fileNames)];
+  const [present, wanted] = partition(
     names.filter(name => entries.has(name)),
     name => here.has(name),
   );
   const absent = names.filter(name => !entries.has(name) && !here.has(name)).length;
-  return { wanted, held, absent };
+  return { wanted, present, absent };
 }
 
 /**

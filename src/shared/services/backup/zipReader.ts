@@ -1,6 +1,6 @@
 import { bstr as crcOf } from 'crc-32';
 import { Inflate } from 'fflate';
-import { InvalidExport } from '../../ledger/exchange/exportFile';
+import { InvalidExport } from '../../ledger/exchange/invalidExport';
 import { byteArrayOf, byteStringOf, littleEndian } from '../../utils/bytes';
 import { streamOf, wholeOf, type ByteStream } from '../sync/byteStream';
 import { MEGABYTE } from '../sync/sizeLimit';

@@ -7,7 +7,10 @@ interface FolderSchema extends DBSchema {
   chunks: { key: [name: string, offset: number]; value: string };
 }
 
-const chunksOf = (name: string) => IDBKeyRange.bound([name, 0], [name, Infinity]);
+const chunksOf = (name: string, from = 0, to = Infinity) =>
+  IDBKeyRange.bound([name, from], [name, to]);
+
+const PIECE_CHARACTERS = 1024 * 1024;
 
 export const openFolder: OpenFolder = folderName => {
   const opened = openDB<FolderSchema>(`card-shop-point/${folderName}`, 1, {
@@ -22,6 +25,15 @@ export const openFolder: OpenFolder = folderName => {
     async read(name) {
       const chunks = await (await opened).getAll('chunks', chunksOf(name));
       return chunks.length > 0 ? chunks.join('') : null;
+    },
+    async readInPieces(name, onPiece) {
+      for (let position = 0, more = true; more;) {
+        const range = chunksOf(name, position, position + PIECE_CHARACTERS);
+        const piece = (await (await opened).getAll('chunks', range)).join('');
+        position += piece.length;
+        more = piece.length > PIECE_CHARACTERS;
+        if (piece !== '') await onPiece(piece);
+      }
     },
     async append(name, text) {
       const tx = await write();
@@ -47,5 +59,7 @@ export const openFolder: OpenFolder = folderName => {
     async list() {
       return (await opened).getAllKeys('lengths');
     },
+    // A strict transaction is on the disk when it completes.
+    flushed: async () => {},
   };
 };

@@ -1,8 +1,10 @@
+import range from 'lodash-es/range';
 import { NEWEST_FORMAT } from '../../ledger/model/formats';
 import type { Currency } from '../../utils/money';
 import { currencyOf } from '../../utils/moneyText';
 import { Refusal } from '../../utils/refusal';
-import { isHeader, type Header } from './layout';
+import type { Folder } from './folder.types';
+import { HEADER_FILE, isHeader, type Header } from './layout';
 import { lineOf, readLines } from './lines';
 
 /** Records exist, and nothing that is stored says what their amounts are in. */
@@ -17,7 +19,7 @@ export interface CurrencyHints {
 }
 
 /** The header file's last line, which is the one that counts, and whether it is whole. */
-export function lastHeader(text: string | null) {
+function lastHeader(text: string | null) {
   const line = text?.split('\n').findLast(Boolean) ?? '';
   return { line, whole: readLines(line, isHeader).values[0] };
 }
@@ -30,14 +32,14 @@ function currencyIn(line: string): Currency | undefined {
 }
 
 /** The header of records whose own is torn or gone. The currency is recovered, never guessed. */
-export function recoveredHeader(text: string | null, { spare, chosen }: CurrencyHints): Header {
+function recoveredHeader(text: string | null, { spare, chosen }: CurrencyHints): Header {
   const { line } = lastHeader(text);
   const earlier = readLines(text, isHeader).values.at(-1);
   const format = Number(/"format":(\d+),/.exec(line)?.[1] ?? earlier?.format ?? NEWEST_FORMAT);
   // A kill can cut short a line that only raises the format.
   const repeatsEarlier =
     earlier &&
-    [earlier.format, NEWEST_FORMAT].some(each =>
+    range(earlier.format, NEWEST_FORMAT + 1).some(each =>
       lineOf({ format: each, currency: earlier.currency }).startsWith(`\n${line}`),
     );
   const named = repeatsEarlier ? undefined : currencyIn(line);
@@ -47,4 +49,31 @@ export function recoveredHeader(text: string | null, { spare, chosen }: Currency
   const currency = chosen ?? (disputed ? undefined : known);
   if (!currency) throw new CurrencyLost('The currency of these records could not be read');
   return { format: Math.max(format, earlier?.format ?? 1), currency };
+}
+
+/** Only a ledger with nothing in it gets a new header. One whose header is torn gets it again. */
+export async function openHeader(
+  folder: Folder,
+  newCurrency: () => Currency,
+  hints: CurrencyHints,
+): Promise<Header> {
+  const text = await folder.read(HEADER_FILE);
+  const { whole } = lastHeader(text);
+  if (!whole && (await folder.list()).every(name => name === HEADER_FILE)) {
+    return writeHeader(folder, newCurrency()).catch(() => {
+      throw new Refusal('The device could not store a new ledger. Free some space, then retry');
+    });
+  }
+  const header = whole ?? recoveredHeader(text, hints);
+  if (header.format > NEWEST_FORMAT) {
+    throw new Refusal('These records were saved by a newer version. Update the app to open them');
+  }
+  // On a full disk the records open all the same, and the next launch mends it.
+  return whole ?? writeHeader(folder, header.currency).catch(() => header);
+}
+
+export async function writeHeader(folder: Folder, currency: Currency): Promise<Header> {
+  const header = { format: NEWEST_FORMAT, currency };
+  await folder.append(HEADER_FILE, lineOf(header));
+  return header;
 }

@@ -4,6 +4,7 @@ import { openFolder } from './folder';
 import { lineOf, readLines } from './lines';
 
 const FILE = 'last.jsonl';
+const NEXT_FILE = 'next.jsonl';
 const FINISHED = 'finished';
 const folder = openFolder('imports');
 
@@ -19,16 +20,26 @@ const receiptSchema = v.object({
 const isLine = (value: unknown): value is ImportReceipt | typeof FINISHED =>
   value === FINISHED || v.is(receiptSchema, value);
 
-/** The receipt of the last list imported. It is stored first, so that half an import can be undone. */
+async function readFrom(name: string) {
+  const [receipt, mark] = readLines(await folder.read(name), isLine).values;
+  return typeof receipt === 'object' ? { receipt, finished: mark === FINISHED } : null;
+}
+
+/** The receipt of the last list imported. Only format 2 can have left one that is not finished. */
 export const lastImport = {
-  async begin(receipt: ImportReceipt) {
+  /** Before the import is stored. The receipt of the one before stands until `confirm`. */
+  async prepare(receipt: ImportReceipt) {
+    await folder.remove(NEXT_FILE);
+    await folder.append(NEXT_FILE, lineOf(receipt));
+  },
+  /** Once the import is stored. It can be done again after a kill. */
+  async confirm() {
+    const next = await readFrom(NEXT_FILE);
+    if (!next) return;
     await folder.remove(FILE);
-    await folder.append(FILE, lineOf(receipt));
+    await folder.append(FILE, lineOf(next.receipt) + lineOf(FINISHED));
+    await folder.remove(NEXT_FILE);
   },
-  finish: () => folder.append(FILE, lineOf(FINISHED)),
   forget: () => folder.remove(FILE),
-  async read() {
-    const [receipt, mark] = readLines(await folder.read(FILE), isLine).values;
-    return typeof receipt === 'object' ? { receipt, finished: mark === FINISHED } : null;
-  },
+  read: () => readFrom(FILE),
 };

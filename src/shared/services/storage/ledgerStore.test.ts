@@ -1,7 +1,9 @@
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { link, Shop } from '../../../../test/shop';
-import { storedText, launched, ledgerPath, StoreRun, TODAY } from '../../../../test/storeRig';
+import { launched, ledgerPath, storedText, StoreRun, TODAY } from '../../../../test/storeRig';
 import { saveTransaction } from '../../ledger/changes/transactions';
+import { NEWEST_FORMAT } from '../../ledger/model/formats';
+import { findTransaction } from '../../ledger/model/lookup';
 import { addDays } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
 import { lineOf } from './lines';
@@ -89,7 +91,8 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
       Object.assign(phone, { freeBytes: Infinity, after() {} });
       phone.unwritable.clear();
       phone.undeletable.clear();
-      const saved = (await save()).steps.map(step => step.now);
+      await save();
+      const saved = [['orders', findTransaction(run.snapshot.ledger, input)]];
       await run.save([]);
       for (const { records, snapshot } of [run, await launched()]) {
         expect(records).toBe(storedText(shop.entries, saved));
@@ -161,7 +164,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
   );
 
   test('a newer format is refused and left untouched', async () => {
-    addTo(ledgerPath('header.jsonl'), lineOf({ format: 3 }));
+    addTo(ledgerPath('header.jsonl'), lineOf({ format: NEWEST_FORMAT + 1 }));
     phone.put(journalPath(), '\nsomething new');
     const files = new Map(phone.files);
     run = new StoreRun();

@@ -1,98 +1,96 @@
 import chunk from 'lodash-es/chunk';
-import groupBy from 'lodash-es/groupBy';
-import sum from 'lodash-es/sum';
+import difference from 'lodash-es/difference';
+import noop from 'lodash-es/noop';
+import sumBy from 'lodash-es/sumBy';
 import throttle from 'lodash-es/throttle';
+import uniq from 'lodash-es/uniq';
+import without from 'lodash-es/without';
 import { Change } from '../../ledger/changes/change';
-import { recost } from '../../ledger/costing/recost';
-import { everyScope, settle } from '../../ledger/costing/settle';
-import { formatOfAll, NEWEST_FORMAT } from '../../ledger/model/formats';
-import { withRecords, type Ledger } from '../../ledger/model/ledger';
-import { isStoredRecord } from '../../ledger/model/lists';
-import type { StoredRecord } from '../../ledger/model/records';
+import { mendOf, oldRestocks, OldVersions } from '../../ledger/changes/oldRestocks';
+import { recost, type Scope } from '../../ledger/costing/recost';
+import { everyScope, scopesOf } from '../../ledger/costing/scopes';
+import { settle } from '../../ledger/costing/settle';
+import type { Ledger } from '../../ledger/model/ledger';
+import { editLedger, withRecords, type LedgerEdit } from '../../ledger/model/ledgerEdit';
+import { asStored, type StoredRecord } from '../../ledger/model/records';
 import { upgraded } from '../../ledger/model/upgrade';
+import { hasRecords } from '../../ledger/reports/hasRecords';
 import type { DayKey } from '../../utils/days';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
-import { markInteraction, pacer, yieldToUser } from '../pace';
+import { markInteraction, pacer, yieldToUser, type OnProgress } from '../pace';
 import { createQueue } from '../queue';
+import { batchFile, type Batch } from './batchFile';
+import { compactFiles } from './compaction';
 import type { Folder } from './folder.types';
-import { lastHeader, recoveredHeader, type CurrencyHints } from './header';
-import {
-  dayFile,
-  fileOf,
-  HEADER_FILE,
-  isChange,
-  isDayFile,
-  JOURNAL_FILE,
-  UNDATED_FILES,
-} from './layout';
-import { lineOf, readLines } from './lines';
-import { unopened, type LedgerSnapshot } from './snapshot';
+import type { CurrencyHints } from './header';
+import { BATCH_FILE, dayFile, INVENTORY_FILE, isDayFile, SMALL_FILES } from './layout';
+import { LiveLedger, refuseIncomplete, worthStoring } from './liveLedger';
+import { RECORDS_PER_WRITE } from './recordFiles';
+import type { LedgerSnapshot } from './snapshot';
 
 const FILES_PER_SLICE = 3;
 const PROGRESS_EVERY_MS = 250;
 const FOLDER_LISTING = 'the list of days';
 
-/**
- * The ledger and its append-only files. A change is one line in the journal, which is the commit
- * point; then it is appended to each file that it touches, and the journal is removed.
- */
+/** The ledger and its files: opening and reading them, and storing changes small and large. */
 export class LedgerStore {
   private readonly folder: Folder;
-  private readonly onChange: (snapshot: LedgerSnapshot) => void;
-  private readonly enqueue = createQueue();
-  private snapshot = unopened;
-  /** Damaged lines by file, for each file that has been read. */
-  private readonly filesRead = new Map<string, number>();
-  private journalMayExist = true;
-  /** Committed, but not yet known to be in their own files. */
-  private unfiled: StoredRecord[] = [];
-  /** While set, the files may be in a newer format, so nothing is written. */
-  private headerFailure: unknown;
-  private format = 1;
+  private readonly live: LiveLedger;
+  private readonly batchFile: ReturnType<typeof batchFile>;
+  /** Whatever builds a ledger beside the queue takes its turn here, so that none undoes another. */
+  private readonly inBackground = createQueue();
+  /** Until any restock that they show has been mended. */
+  private oldVersions: OldVersions | undefined = new OldVersions();
+
+  /** Committed, but not yet known to be in its files. */
+  private batch: Batch | undefined;
   /** Costs are worked out only from the whole of history. Until it is read, their caches stand. */
   private allTried = false;
-  private loading: Promise<void> | undefined;
+  private loading: { days: Promise<void>; all: Promise<void> } | undefined;
+  /** A save is waiting for history, so reading it no longer gives way to the seller. */
+  private awaited = false;
+  private compacting = Promise.resolve();
 
   constructor(folder: Folder, onChange: (snapshot: LedgerSnapshot) => void) {
     this.folder = folder;
-    this.onChange = onChange;
+    this.live = new LiveLedger(folder, onChange);
+    this.batchFile = batchFile(folder);
   }
 
   /**
-   * Reads the header, the journal and these few files: enough to sell. `newCurrency` is only for a
-   * ledger with no records, and `hints` only for one whose header is damaged.
+   * Reads the header, the journal, the shop's settings and today: enough to sell. `also` is for a
+   * draft's record. `newCurrency` is only for a ledger with no records, and `hints` only for one
+   * whose header is damaged.
    */
-  open(
-    first: { days: DayKey[]; inventory?: boolean },
+  async open(
+    { today, also = [] }: { today: DayKey; also?: (DayKey | 'inventory')[] },
     newCurrency: () => Currency,
     hints: CurrencyHints = {},
   ): Promise<void> {
-    return this.enqueue(async () => {
-      try {
-        await this.readHeader(newCurrency, hints);
-        this.headerFailure = undefined;
-      } catch (error) {
-        this.headerFailure = error;
-        throw error;
-      }
-      await this.readJournal();
-      // On a full disk the journal stays, and its records are shown all the same.
-      await this.fileJournal().catch(() => undefined);
-      await this.readFiles([...first.days.map(dayFile), ...(first.inventory ? UNDATED_FILES : [])]);
-      this.publish();
-    });
+    await this.live.open(newCurrency, hints);
+    const others = without(also, today).map(each =>
+      each === 'inventory' ? INVENTORY_FILE : dayFile(each),
+    );
+    const listed = others.length > 0 && (await this.list());
+    await this.read([dayFile(today), ...SMALL_FILES, ...(listed ? others : [])]);
+    this.live.publish();
   }
 
-  /** Reads the other files in short slices, newest first. Changes go in between the slices. */
+  /** Reads the other days, newest first, and then the inventory. Changes go on meanwhile. */
   loadAll(): Promise<void> {
-    this.loading ??= this.readRemaining();
-    return this.loading;
+    return this.load().all;
+  }
+
+  /** For a change that cannot be stored until the days are read, or all of history is. */
+  waitFor(part: 'days' | 'all'): Promise<void> {
+    this.awaited = true;
+    return this.load()[part];
   }
 
   /** Tries again whatever could not be read. */
   async reload(): Promise<void> {
-    await this.loading;
+    await this.loading?.all;
     this.loading = undefined;
     return this.loadAll();
   }
@@ -104,183 +102,234 @@ export class LedgerStore {
    */
   commit(build: (ledger: Ledger) => StoredRecord[]): Promise<Change> {
     markInteraction();
-    return this.inTurn(async ledger => {
-      const records = build(ledger);
-      const settled = this.allTried ? settle(ledger, records) : { records, ledger: undefined };
-      await this.write(settled.records, settled.ledger);
-      return Change.to(ledger, records);
+    return this.live.inTurn(async before => {
+      const change = Change.to(before, build(before));
+      const own = change.records;
+      const { ledger, records } = this.allTried
+        ? settle(before, own)
+        : { ledger: withRecords(before, own), records: own };
+      await this.live.write(worthStoring(records, own.length), ledger);
+      return change;
     });
+  }
+
+  /**
+   * Stores any number of records, whole or not at all, while sales go on. If `onProgress` throws,
+   * nothing is stored. `fileBatch` must follow. `currency` is for an empty ledger to take.
+   */
+  async commitBatch(batch: Batch, onProgress: OnProgress, currency?: Currency): Promise<void> {
+    const { live } = this;
+    const { id, records } = batch;
+    await this.fileBatch();
+    await this.batchFile.remove();
+    const before = live.ledger;
+    const pause = pacer(onProgress);
+    await this.inBackground(() =>
+      live.watching(async meanwhile => {
+        const edit = editLedger(live.ledger);
+        try {
+          for (const [at, some] of chunk(records, RECORDS_PER_WRITE).entries()) {
+            await pause((at * RECORDS_PER_WRITE) / records.length);
+            refuseIncomplete(some);
+            await this.batchFile.add(some);
+            edit.put(some);
+          }
+          onProgress(1);
+          await live.inTurn(async () => {
+            if (currency && hasRecords(live.ledger)) {
+              throw new Refusal(
+                `A record was made meanwhile, so the books cannot change to ${currency.code}`,
+              );
+            }
+            await live.writeHeader(currency);
+            await this.batchFile.commit(id);
+            this.batch = batch;
+            edit.put(meanwhile);
+            live.show(edit.done(), records);
+          });
+        } catch (error) {
+          await this.batchFile.remove().catch(() => undefined);
+          throw error;
+        }
+      }),
+    );
+    await this.recost(scopesOf(before, live.ledger, records), pacer(noop));
+  }
+
+  /** The batch that has been committed and not yet filed, in this launch or an earlier one. */
+  get batchId(): string | undefined {
+    return this.batch?.id;
+  }
+
+  /** Appends the batch's records to their own files, between other changes. */
+  async fileBatch(): Promise<void> {
+    if (!this.batch) return;
+    const pause = pacer(noop);
+    for (const some of chunk(this.batch.records, RECORDS_PER_WRITE)) {
+      await pause(0);
+      await this.live.enqueue(() => this.live.files.append(some));
+    }
+    await this.batchFile.remove();
+    this.batch = undefined;
+  }
+
+  /** Rewrites the files that are mostly dead lines. It waits for a ledger that is read whole. */
+  compact(): Promise<void> {
+    this.compacting = this.compacting.then(async () => {
+      const { loaded, unreadable } = this.live.snapshot;
+      const whole = loaded && unreadable.length === 0 && !this.oldVersions;
+      if (whole) await compactFiles(this.live, this.folder.flushed);
+    });
+    return this.compacting;
   }
 
   /** Resolves once each change that has been asked for is in the ledger, or has failed. */
   caughtUp(): Promise<void> {
-    return this.enqueue(async () => {});
-  }
-
-  /** Stores part of an import as it is. `recostAll` must follow the last part. */
-  merge(build: (ledger: Ledger) => StoredRecord[]): Promise<void> {
-    return this.inTurn(ledger => this.write(build(ledger)));
-  }
-
-  /** Works every cost out again, in short slices, and stores the caches that were out of date. */
-  async recostAll(): Promise<void> {
-    if (this.snapshot.unreadable.length > 0) return;
-    const pause = pacer(() => {});
-    for (const scope of everyScope(this.snapshot.ledger)) {
-      await pause(0);
-      await this.inTurn(async before => {
-        const { ledger, refreshed } = recost(before, scope);
-        await this.write(refreshed, ledger);
-      }).catch(() =>
-        // On a full disk the figures are right all the same, and the next launch stores them.
-        this.enqueue(async () => this.show(recost(this.snapshot.ledger, scope).ledger)),
-      );
-    }
+    return this.live.enqueue(async () => {});
   }
 
   adoptCurrency(currency: Currency): Promise<void> {
-    return this.enqueue(async () => {
-      if (this.headerFailure) throw this.headerFailure;
-      await this.writeHeader(currency);
-      this.publish();
+    return this.live.inTurn(async () => {
+      await this.live.writeHeader(currency);
+      this.live.publish();
     });
   }
 
-  private publish = () => this.onChange(this.snapshot);
-
-  private show(ledger: Ledger) {
-    this.snapshot = { ...this.snapshot, ledger };
-    this.publish();
+  /** Notes which of the things tried could not be read. */
+  private noteTried(tried: readonly string[], failed: readonly string[]) {
+    this.live.set({ unreadable: [...difference(this.live.snapshot.unreadable, tried), ...failed] });
   }
 
-  /** Runs a task that writes, once the change before it is filed. */
-  private inTurn<T>(task: (ledger: Ledger) => Promise<T>): Promise<T> {
-    const done = this.enqueue(async () => {
-      if (this.headerFailure) throw this.headerFailure;
-      await this.readJournal();
-      await this.fileJournal();
-      return task(this.snapshot.ledger);
-    });
-    // Filing does not hold up the answer. If it fails, the next change or launch does it.
-    this.enqueue(async () => (this.unfiled.length > 0 ? this.fileJournal() : undefined)).catch(
-      () => undefined,
-    );
-    return done;
+  private async list(): Promise<string[] | undefined> {
+    const names = await this.live.files.list().catch(() => undefined);
+    this.noteTried([FOLDER_LISTING], names ? [] : [FOLDER_LISTING]);
+    return names;
   }
 
-  private async write(records: StoredRecord[], after?: Ledger) {
-    if (records.length === 0) return;
-    // It would be confirmed now and skipped as damage at the next launch.
-    if (!isChange(records)) throw new Refusal('Not saved: this record is incomplete');
-    const format = formatOfAll(records);
-    if (format > this.format) await this.writeHeader(this.snapshot.currency, format);
-    this.journalMayExist = true;
-    try {
-      await this.folder.append(JOURNAL_FILE, lineOf(records));
-    } catch (error) {
-      await this.fileJournal().catch(() => undefined);
-      throw error;
-    }
-    this.take(records, after);
-  }
-
-  private async readHeader(newCurrency: () => Currency, hints: CurrencyHints) {
-    const text = await this.folder.read(HEADER_FILE);
-    const { whole } = lastHeader(text);
-    if (!whole && (await this.folder.list()).every(name => name === HEADER_FILE)) {
-      return this.writeHeader(newCurrency()).catch(() => {
-        throw new Refusal('The device could not store a new ledger. Free some space, then retry');
-      });
-    }
-    const { format, currency } = whole ?? recoveredHeader(text, hints);
-    if (format > NEWEST_FORMAT) {
-      throw new Refusal('These records were saved by a newer version. Update the app to open them');
-    }
-    this.format = format;
-    this.snapshot = { ...this.snapshot, currency };
-    // On a full disk the records open all the same, and the next launch mends it.
-    if (!whole) await this.writeHeader(currency).catch(() => undefined);
-  }
-
-  private async writeHeader(currency: Currency, format = this.format) {
-    await this.folder.append(HEADER_FILE, lineOf({ format, currency }));
-    this.format = format;
-    this.snapshot = { ...this.snapshot, currency };
-  }
-
-  private take(records: StoredRecord[], after = withRecords(this.snapshot.ledger, records)) {
-    this.unfiled = records;
-    this.show(after);
-  }
-
-  private async readJournal() {
-    if (!this.journalMayExist) return;
-    const text = await this.folder.read(JOURNAL_FILE);
-    this.journalMayExist = text !== null;
-    const records = readLines(text, isChange).values.flat();
-    if (records.length > 0) this.take(records.map(upgraded));
-  }
-
-  private async fileJournal() {
-    if (!this.journalMayExist) return;
-    for (const [name, records] of Object.entries(groupBy(this.unfiled, fileOf))) {
-      await this.folder.append(name, records.map(lineOf).join(''));
-    }
-    await this.folder.remove(JOURNAL_FILE);
-    this.unfiled = [];
-    this.journalMayExist = false;
-  }
-
-  private async readFiles(wanted: string[]) {
-    const names = [...new Set(wanted)].filter(name => !this.filesRead.has(name));
-    const failed: string[] = [];
-    const unfiled = groupBy(this.unfiled, fileOf);
-    const files = await Promise.all(
-      names.map(async name => {
-        try {
-          // Read as it will be once filed, so that a line torn by a full disk is not damage.
-          const toCome = (unfiled[name] ?? []).map(lineOf).join('');
-          const text = ((await this.folder.read(name)) ?? '') + toCome;
-          const { values, damaged } = readLines(text, isStoredRecord);
-          this.filesRead.set(name, damaged);
-          return values.map(upgraded);
-        } catch {
-          failed.push(name);
-          return [];
-        }
+  /** Puts records in the ledger beside the queue, or none if `fill` fails. */
+  private absorb(fill: (edit: LedgerEdit, meanwhile: StoredRecord[]) => Promise<void>) {
+    const { live } = this;
+    return this.inBackground(() =>
+      live.watching(async meanwhile => {
+        const edit = editLedger(live.ledger, this.oldVersions?.noteEdited);
+        await fill(edit, meanwhile);
+        await live.enqueue(async () => {
+          edit.put(meanwhile);
+          live.set({ ledger: edit.done() });
+        });
       }),
     );
-    const { ledger, unreadable } = this.snapshot;
-    this.snapshot = {
-      ...this.snapshot,
-      ledger: withRecords(ledger, ([] as StoredRecord[]).concat(...files)),
-      unreadable: [...unreadable.filter(name => !names.includes(name)), ...failed],
-    };
   }
 
-  private async readRemaining() {
+  private async read(wanted: readonly string[], pause = async () => {}): Promise<void> {
+    const { files } = this.live;
+    const names = uniq(wanted).filter(name => !files.isRead(name));
+    if (names.length === 0) return;
+    try {
+      await this.absorb((edit, meanwhile) =>
+        files.read(names, {
+          toCome: () => meanwhile.concat(this.batch?.records ?? []),
+          onRecords: records => {
+            if (this.oldVersions) records.forEach(this.oldVersions.noteLine);
+            edit.put(records.map(upgraded));
+            return pause();
+          },
+        }),
+      );
+      this.noteTried(names, []);
+    } catch {
+      if (names.length === 1) this.noteTried(names, names);
+      else for (const name of names) await this.read([name], pause);
+    }
+  }
+
+  private load() {
+    if (!this.loading) {
+      const [rest, giveWay] = [pacer(noop), yieldToUser()];
+      const pause = async () => {
+        await rest(0);
+        if (!this.awaited) await giveWay();
+      };
+      const days = this.readDays(pause);
+      this.loading = { days, all: days.then(() => this.readTheRest(pause)) };
+    }
+    return this.loading;
+  }
+
+  private async readDays(pause: () => Promise<void>) {
     this.allTried = false;
-    const giveWay = yieldToUser();
-    const showProgress = throttle(this.publish, PROGRESS_EVERY_MS);
-    const listing = await this.folder.list().catch(() => null);
-    const retries = this.snapshot.unreadable.filter(name => name !== FOLDER_LISTING);
-    this.snapshot = {
-      ...this.snapshot,
-      loaded: false,
-      unreadable: listing ? retries : [...retries, FOLDER_LISTING],
-    };
-    const days = (listing ?? []).filter(isDayFile).sort().reverse();
-    for (const names of [[...UNDATED_FILES, ...retries], ...chunk(days, FILES_PER_SLICE)]) {
-      await this.enqueue(() => this.readFiles(names));
-      await giveWay();
+    this.live.set({ loaded: false });
+    const names = (await this.list()) ?? [];
+    if (names.includes(BATCH_FILE) && !this.batch) await this.recoverBatch();
+    const showProgress = throttle(this.live.publish, PROGRESS_EVERY_MS);
+    const days = names.filter(isDayFile).sort().reverse();
+    for (const some of [SMALL_FILES, ...chunk(days, FILES_PER_SLICE)]) {
+      await this.read(some, pause);
       showProgress();
     }
     showProgress.cancel();
+    this.live.publish();
+  }
+
+  /** A batch that was committed is finished, and any other is dropped. */
+  private async recoverBatch() {
+    try {
+      this.batch = await this.batchFile.read();
+      this.noteTried([BATCH_FILE], []);
+      if (!this.batch) await this.batchFile.remove().catch(() => undefined);
+    } catch {
+      this.noteTried([BATCH_FILE], [BATCH_FILE]);
+    }
+  }
+
+  private async readTheRest(pause: () => Promise<void>) {
+    const { live, batch } = this;
+    // Without the listing, its snapshot would be missed.
+    if (!live.snapshot.unreadable.includes(FOLDER_LISTING))
+      await this.read([INVENTORY_FILE], pause);
+    if (batch) await this.absorb(async edit => edit.put(batch.records));
     this.allTried = true;
-    await this.recostAll();
-    const damagedLines = sum([...this.filesRead.values()]);
-    const damagedFiles = [...this.filesRead.keys()].filter(name => this.filesRead.get(name));
-    this.snapshot = { ...this.snapshot, loaded: true, damagedLines, damagedFiles };
-    this.publish();
+    await this.recost(everyScope(live.ledger), pause);
+    await this.mendRestocks();
+    const damage = live.files.damage();
+    live.set({
+      loaded: true,
+      damagedLines: sumBy(damage, ([, lines]) => lines),
+      damagedFiles: damage.map(([name]) => name),
+    });
+    live.publish();
+  }
+
+  /** Works these costs out again, in short slices, and stores the caches that were out of date. */
+  private async recost(scopes: Scope[], pause: (fraction: number) => Promise<void>) {
+    const { live } = this;
+    if (live.snapshot.unreadable.length > 0) return;
+    for (const scope of scopes) {
+      await pause(0);
+      await live
+        .inTurn(before => {
+          const { ledger, refreshed } = recost(before, scope);
+          return live.write(refreshed, ledger);
+        })
+        // On a full disk the figures are right all the same, and the next launch stores them.
+        .catch(() => live.enqueue(async () => live.show(recost(live.ledger, scope).ledger, [])));
+    }
+  }
+
+  /** Until this is stored, the lines that it is made from are not compacted away. */
+  private async mendRestocks() {
+    const { live } = this;
+    if (live.snapshot.unreadable.length > 0 || !this.oldVersions) return;
+    const purchases = oldRestocks(live.ledger, this.oldVersions);
+    try {
+      if (purchases.length > 0) {
+        const mended = mendOf(live.ledger, purchases);
+        await this.commit(() => purchases.map(asStored));
+        live.set({ mended });
+      }
+      this.oldVersions = undefined;
+    } catch {
+      // The next launch tries again.
+    }
   }
 }

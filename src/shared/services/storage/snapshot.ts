@@ -1,3 +1,4 @@
+import type { Mend } from '../../ledger/changes/oldRestocks';
 import { emptyLedger, type Ledger } from '../../ledger/model/ledger';
 import type { Currency } from '../../utils/money';
 
@@ -11,6 +12,8 @@ export interface LedgerSnapshot {
   unreadable: string[];
   damagedLines: number;
   damagedFiles: string[];
+  /** Set in the launch that took format 1's restocks out of their deals. */
+  mended?: Mend;
 }
 
 export const unopened: LedgerSnapshot = {

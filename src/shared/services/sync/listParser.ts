@@ -1,4 +1,4 @@
-import { InvalidExport } from '../../ledger/exchange/exportFile';
+import { InvalidExport } from '../../ledger/exchange/invalidExport';
 import { textOfUtf8 } from '../../utils/utf8';
 import { MEGABYTE } from './sizeLimit';
 

@@ -9,7 +9,7 @@ import {
   send,
 } from '../../../../test/exports';
 import { link, Shop } from '../../../../test/shop';
-import { InvalidExport } from '../../ledger/exchange/exportFile';
+import { InvalidExport } from '../../ledger/exchange/invalidExport';
 import { ListParser } from './listParser';
 
 const order = (fields: object) => fileWith({ orders: [{ ...plain.order, ...fields }] });
@@ -123,7 +123,7 @@ test('an acquired date with a time is the day as written, and null stands for ab
     dealId: null,
     lotCents: null,
   };
-  expect(await recordIn(item(fields))).toEqual(plain.item);
+  expect(await recordIn(item(fields))).toEqual({ ...plain.item, pricedAt: plain.item.updatedAt });
 });
 
 test('amounts and counts that the app works out past a form’s limits come back whole', async () => {
@@ -177,5 +177,5 @@ test.each(
 });
 
 test('a newer format asks for an update, whatever else it holds', async () => {
-  await expect(read('{"sales":[1],"format":3}')).rejects.toThrow(/format 3.*Update the app/);
+  await expect(read('{"sales":[1],"format":4}')).rejects.toThrow(/format 4.*Update the app/);
 });

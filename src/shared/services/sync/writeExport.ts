@@ -1,9 +1,9 @@
 import chunk from 'lodash-es/chunk';
 import { asExported } from '../../ledger/costing/stock';
 import type { ExportHead } from '../../ledger/exchange/exportFile';
-import { formatOfAll } from '../../ledger/model/formats';
+import { exportFormatOf } from '../../ledger/model/formats';
 import type { Ledger } from '../../ledger/model/ledger';
-import { listNames, lists } from '../../ledger/model/lists';
+import { tabledLists, lists } from '../../ledger/model/lists';
 import { allRecords } from '../../ledger/model/lookup';
 import { Refusal } from '../../utils/refusal';
 import { pacer, type OnProgress } from '../pace';
@@ -16,13 +16,13 @@ const RECORDS_PER_WRITE = 500;
 /** Writes the whole ledger, one record to a line, and refuses to write more than can be imported. */
 export async function writeExport(
   ledger: Ledger,
-  head: ExportHead,
+  head: ExportHead & { held?: object[] },
   appendToFile: Append,
   onProgress: OnProgress,
 ): Promise<void> {
   const entries = allRecords(ledger);
   const pause = pacer(onProgress);
-  const format = formatOfAll(entries);
+  const format = exportFormatOf(entries);
   let written = 0;
   let bytes = 0;
   function append(text: string) {
@@ -31,7 +31,7 @@ export async function writeExport(
     throw new Refusal(`These records come to over ${limits.export} MB, the most that a file holds`);
   }
   await append(asciiJson({ format, ...head }).slice(0, -1));
-  for (const name of listNames.filter(list => lists[list].format <= format)) {
+  for (const name of tabledLists.filter(list => lists[list].format <= format)) {
     await append(`,\n"${name}":[`);
     const members = entries.filter(entry => entry[0] === name);
     let separator = '';

@@ -14,8 +14,12 @@ export function useUnsavedText(): string | undefined {
     if (stale) dispatch(countUnsaved());
   }, [dispatch, stale, unsaved]);
   if (!unsaved) return undefined;
-  const { records, photos } = unsaved;
-  const parts = [records > 0 && many(records, 'record'), photos > 0 && many(photos, 'photo')];
+  const { records, photos, parked } = unsaved;
+  const parts = [
+    records > 0 && many(records, 'record'),
+    photos > 0 && many(photos, 'photo'),
+    parked > 0 && `${parked} on hold`,
+  ];
   const what = parts.filter(Boolean).join(' and ');
   return what ? `${what} in no backup` : 'Nothing new to back up';
 }

@@ -43,7 +43,7 @@ export function stockChangeText([list, record]: StockHistoryRecord, { show }: Mo
   }
   switch (record.kind) {
     case 'bought':
-      return `Bought ${record.units} more`;
+      return `Bought ${record.units} more${record.paidCents === undefined ? '' : `, for ${show(record.paidCents)}`}`;
     case 'lost': {
       const cost = record.costUnknown
         ? 'of unknown cost'

@@ -6,7 +6,7 @@ import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady } from '../../../hooks/useLedger';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { retryUnreadable } from '../../../shared/redux/ledger/history';
-import { sessionChanged } from '../../../shared/redux/session/sessionSlice';
+import { gapsAccepted } from '../../../shared/redux/session/sessionSlice';
 import { fileNamesText } from './fileNamesText';
 
 /** Says, on every screen, that part of the ledger cannot be read. */
@@ -28,7 +28,7 @@ export function StorageNotice() {
             label="Go on without them"
             size="small"
             variant="outline"
-            onPress={() => dispatch(sessionChanged({ gapsAccepted: true }))}
+            onPress={() => dispatch(gapsAccepted())}
           />
         )}
       </Notice>

@@ -6,17 +6,19 @@ import { Button } from '../../../design-system/components/Button';
 import { Notice } from '../../../design-system/components/Notice';
 import { flow } from '../../../design-system/layout';
 import { useDates } from '../../../hooks/useLedger';
+import { useCancelOnLeave } from '../../../hooks/useWork';
+import { shareReport } from '../../../shared/redux/backup/report';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { shareReport } from '../../../shared/redux/ledger/dayThunks';
+import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { selectPartial } from '../../../shared/redux/ledger/selectors';
+import { Cancelled } from '../../../shared/redux/work/tasks';
 import { transfer } from '../../../shared/services/sync/transfer';
 import type { Destination } from '../../../shared/services/sync/transfer.types';
 import type { Span } from '../../../shared/utils/monthGrid';
-import { Refusal } from '../../../shared/utils/refusal';
-import { Progress } from '../shell/Progress';
+import { WorkProgress } from '../shell/WorkProgress';
 
 const PARTIAL = 'This report is partial: it leaves out the records that cannot be read';
-const NOT_WRITTEN = 'The report could not be written. Free some space and try again';
+const REPORT = ['report'] as const;
 
 /** Sends a span's records as a spreadsheet. */
 export function ShareReport({ span }: { span: Span }) {
@@ -25,7 +27,7 @@ export function ShareReport({ span }: { span: Span }) {
   const partial = useAppSelector(selectPartial);
   const running = useRef(false);
   const [going, setGoing] = useState<Destination>();
-  const [written, setWritten] = useState(0);
+  useCancelOnLeave(REPORT);
   const [outcome, setOutcome] = useState<{
     message: string;
     tone: 'success' | 'warning' | 'danger';
@@ -38,20 +40,19 @@ export function ShareReport({ span }: { span: Span }) {
     setOutcome(undefined);
     try {
       const saved = to === 'device' || !transfer.hasShareSheet;
-      const left = await dispatch(shareReport(span, to, setWritten));
+      const left = await dispatch(shareReport(span, to));
       if (left && partial) setOutcome({ message: PARTIAL, tone: 'warning' });
       else if (left && saved) {
         setOutcome({ message: `OnProgress saved: ${dates.span(span)}`, tone: 'success' });
       }
     } catch (error) {
       setOutcome({
-        message: error instanceof Refusal ? error.message : NOT_WRITTEN,
-        tone: 'danger',
+        message: failureMessage(error),
+        tone: error instanceof Cancelled ? 'warning' : 'danger',
       });
     }
     running.current = false;
     setGoing(undefined);
-    setWritten(0);
   }
 
   const way = (to: Destination) =>
@@ -69,7 +70,7 @@ export function ShareReport({ span }: { span: Span }) {
           <Button label="Save to device" glyph={Download} {...way('device')} />
         )}
       </View>
-      {written > 0 && written < 1 && <Progress doing="Writing the report" fraction={written} />}
+      <WorkProgress of={REPORT} />
       {outcome && <Notice {...outcome} />}
     </>
   );

@@ -14,12 +14,16 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes } from '../../../design-system/tokens/space';
 import { usualRates } from '../../../shared/ledger/reports/offer';
+import { offerRateOf } from '../../../shared/ledger/reports/shopSettings';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { changeSettings } from '../../../shared/redux/session/settingsSlice';
+import { failureMessage } from '../../../shared/redux/ledger/commit';
+import { storeSetting } from '../../../shared/redux/ledger/dayThunks';
+import { selectLedger } from '../../../shared/redux/ledger/selectors';
+import { showProblem } from '../../../shared/redux/session/toastSlice';
 import { typedRate } from '../../../shared/utils/typedText';
 import { percentText } from '../../elements/records/percentText';
 
-const useOwnRate = () => useAppSelector(state => state.settings.ownRate);
+const useOwnRate = () => useAppSelector(state => offerRateOf(selectLedger(state)));
 
 interface Props {
   /** The rate that the amount is following. */
@@ -64,7 +68,9 @@ function OwnRateSheet({ onChoose, onClose }: Pick<Props, 'onChoose'> & { onClose
 
   function keep() {
     if (wrong) return setRefused(true);
-    dispatch(changeSettings({ ownRate: rate ?? null }));
+    dispatch(storeSetting({ kind: 'offerRate', rate: rate ?? 0 }, rate !== undefined)).catch(
+      error => dispatch(showProblem(failureMessage(error))),
+    );
     if (rate !== undefined) onChoose(rate);
     onClose();
   }

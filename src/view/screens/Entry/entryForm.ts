@@ -2,9 +2,9 @@ import sumBy from 'lodash-es/sumBy';
 import type { UseFormReturn } from 'react-hook-form';
 import * as yup from 'yup';
 import type { Link, TransactionInput } from '../../../shared/ledger/changes/transactions';
-import { linesOf } from '../../../shared/ledger/costing/lines';
 import { cashFlowOf } from '../../../shared/ledger/costing/profit';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { linkedLinesOf } from '../../../shared/ledger/model/lines';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
   methodOf,
@@ -101,7 +101,7 @@ export function withUnitOf(
 
 function valuesOf(ledger: Ledger, record: Transaction, money: MoneyText): EntryValues {
   const names = [...record.cardNames];
-  const links = linesOf(ledger, record).map(({ itemId, units, name }) => {
+  const links = linkedLinesOf(ledger, record).map(({ itemId, units, name }) => {
     const at = record.kind === 'sale' ? names.indexOf(name) : -1;
     if (at >= 0) names.splice(at, 1);
     return {

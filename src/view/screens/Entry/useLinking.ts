@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { linkableUnits } from '../../../shared/ledger/changes/transactions';
-import { linesOf } from '../../../shared/ledger/costing/lines';
 import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { linkedLinesOf } from '../../../shared/ledger/model/lines';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import type { TransactionRef } from '../../../shared/ledger/model/records';
 import { searchKeyOf, suggestStock } from '../../../shared/ledger/reports/inventory';
@@ -23,7 +23,7 @@ export const useWholeLedger = () =>
 /** The cards that a record took when it was saved, which an edit may unlink and link again. */
 export function storedStock(ledger: Ledger, ref: TransactionRef): Stock[] {
   const record = findTransaction(ledger, ref);
-  return (record ? linesOf(ledger, record) : []).flatMap(({ itemId }) => {
+  return (record ? linkedLinesOf(ledger, record) : []).flatMap(({ itemId }) => {
     const item = ledger.items.get(itemId);
     return item ? stockOf(ledger, item) : [];
   });

@@ -4,19 +4,19 @@ import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
 import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
-import { Progress, StockProgress, useStockBusy } from '../../elements/shell/Progress';
+import { useWorking } from '../../../hooks/useWork';
+import { stockTasks } from '../../../shared/redux/work/tasks';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
+import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { LastImportCard } from './LastImportCard';
 import { Preview } from './Preview';
-import { useListPreview } from './useListPreview';
+import { READING, useListPreview } from './useListPreview';
 
 export function ImportCardsScreen() {
-  const { preview, fraction, failure, choose, reread, close } = useListPreview();
-  const busy = useStockBusy();
+  const { preview, failure, choose, reread, close } = useListPreview();
+  const busy = useWorking(stockTasks);
   const [fresh, setFresh] = useState(false);
-  const reading = fraction !== undefined && (
-    <Progress doing="Reading the list" fraction={fraction} />
-  );
+  const reading = useWorking(READING) && <WorkProgress of={READING} />;
 
   function applied() {
     setFresh(true);
@@ -43,7 +43,7 @@ export function ImportCardsScreen() {
             </Txt>
             {failure !== undefined && <Notice tone="danger" message={failure} />}
             {reading}
-            <StockProgress />
+            <WorkProgress of={stockTasks} />
             <Button
               label="Choose file"
               variant={fresh ? 'outline' : 'blue'}

@@ -8,12 +8,13 @@ import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useSave } from '../../../hooks/useSave';
+import { useWorking } from '../../../hooks/useWork';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { recallImport, undoImport } from '../../../shared/redux/stock/importThunks';
+import { stockTasks } from '../../../shared/redux/work/tasks';
 import { figureOf, many } from '../../elements/records/countText';
-import { useStockBusy } from '../../elements/shell/Progress';
 import { useInstantText } from '../Sync/useInstantText';
 
 /** What the last import did, and the way to take it back. It is `fresh` straight after Apply. */
@@ -22,7 +23,7 @@ export function LastImportCard({ fresh }: { fresh?: boolean }) {
   const navigation = useAppNavigation();
   const ask = useAsk();
   const instantText = useInstantText();
-  const busy = useStockBusy();
+  const busy = useWorking(stockTasks);
   const last = useAppSelector(state => state.stock.lastImport);
   const { save, failure } = useSave();
   useEffect(() => {

@@ -9,6 +9,7 @@ import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
+import { useWorking } from '../../../hooks/useWork';
 import { useAppNavigation } from '../../../navigation/routes';
 import { costsGained, type CostRule } from '../../../shared/ledger/exchange/stockList/costs';
 import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
@@ -16,8 +17,9 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
 import { applyList, type ListPreview } from '../../../shared/redux/stock/importThunks';
+import { stockTasks } from '../../../shared/redux/work/tasks';
 import { Refusal } from '../../../shared/utils/refusal';
-import { StockProgress, useStockBusy } from '../../elements/shell/Progress';
+import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { ChangesCard } from './ChangesCard';
 import { ColumnsCard } from './ColumnsCard';
 import { CostCard } from './CostCard';
@@ -44,7 +46,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
   const money = useMoney();
   const { margin } = useLayout();
   const insets = useSafeAreaInsets();
-  const busy = useStockBusy();
+  const busy = useWorking(stockTasks);
   const scroll = useRef<ScrollView>(null);
   const { save, failure } = useSave();
   const [changes, setChanges] = useState({ updatePrices: true, recount: false });
@@ -113,7 +115,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
       >
         {failure !== undefined && <Notice tone="danger" message={failure} />}
         {reading}
-        <StockProgress />
+        <WorkProgress of={stockTasks} />
         <View style={flow.row}>
           <Button label="Cancel" variant="outline" disabled={busy} onPress={onCancel} />
           <Button

@@ -1,58 +1,37 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
+import { useCallback, useRef, useState } from 'react';
+import { useCancelOnLeave } from '../../../hooks/useWork';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import {
   chooseList,
   previewList,
   type ListPreview,
 } from '../../../shared/redux/stock/importThunks';
-import type { OnProgress } from '../../../shared/services/pace';
+import type { Thunk } from '../../../shared/redux/store';
+import { Cancelled, deviceFailure } from '../../../shared/redux/work/tasks';
+import { jobsCancelled } from '../../../shared/redux/work/workSlice';
 import { Refusal } from '../../../shared/utils/refusal';
+import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
 
-interface State {
-  preview?: ListPreview;
-  /** How far the reading is, while there is one. */
-  fraction?: number;
-  failure?: string;
-}
+export const READING = ['readList'] as const;
 
 /** The list that is being looked at. Reading it again, or leaving, stops the reading before. */
 export function useListPreview() {
   const dispatch = useAppDispatch();
-  const [state, setState] = useState<State>({});
-  const turn = useRef(0);
+  const [state, setState] = useState<{ preview?: ListPreview; failure?: string }>({});
   const choosing = useRef(false);
-  useEffect(
-    () => () => {
-      turn.current += 1;
-    },
-    [],
-  );
+  useCancelOnLeave(READING);
 
   const read = useCallback(
-    async (work: (onProgress: OnProgress) => Promise<ListPreview | null>) => {
-      turn.current += 1;
-      const mine = turn.current;
-      const onProgress: OnProgress = fraction => {
-        if (turn.current !== mine) throw new Error('No longer wanted');
-        setState(({ preview }) => ({ preview, fraction }));
-      };
-      const outcome = await work(onProgress).then(
-        (preview): State => ({ preview: preview ?? undefined }),
-        (error: unknown): State => ({
-          failure:
-            error instanceof Refusal
-              ? error.message
-              : 'The file could not be read. Choose it again',
-        }),
-      );
-      if (turn.current === mine) setState(outcome);
+    async (reading: Thunk<Promise<ListPreview | null>>) => {
+      dispatch(jobsCancelled(READING));
+      try {
+        setState({ preview: (await dispatch(reading)) ?? undefined });
+      } catch (error) {
+        if (error instanceof Cancelled) return;
+        setState({ failure: error instanceof Refusal ? error.message : deviceFailure('readList') });
+      }
     },
-    [],
-  );
-  const reread = useCallback(
-    (list: StockList) => read(onProgress => dispatch(previewList(list, onProgress))),
-    [dispatch, read],
+    [dispatch],
   );
 
   return {
@@ -61,12 +40,12 @@ export function useListPreview() {
       // A second picker would make the first one's file unwanted.
       if (choosing.current) return;
       choosing.current = true;
-      await read(onProgress => dispatch(chooseList(onProgress)));
+      await read(chooseList());
       choosing.current = false;
     },
-    reread,
+    reread: useCallback((list: StockList) => read(previewList(list)), [read]),
     close() {
-      turn.current += 1;
+      dispatch(jobsCancelled(READING));
       setState({});
     },
   };

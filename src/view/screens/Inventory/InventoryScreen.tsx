@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button, IconButton } from '../../../design-system/components/Button';
 import { useLayout } from '../../../design-system/layout';
-import { useHistoryReady } from '../../../hooks/useLedger';
+import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -16,7 +16,6 @@ import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { ItemPane } from '../Item/ItemPane';
 import { NoStock, StockList } from './StockList';
-import { useSettledLedger } from './useSettledLedger';
 
 function ImportButton() {
   const navigation = useAppNavigation();
@@ -34,7 +33,7 @@ export function InventoryScreen() {
   const navigation = useAppNavigation();
   const open = useOpenNew();
   const complete = useHistoryReady();
-  const ledger = useSettledLedger();
+  const ledger = useLedger();
   const { tablet } = useLayout();
   const [shownId, setShownId] = useState<string>();
   const onOpen = tablet ? setShownId : (id: string) => navigation.navigate('Item', { id });

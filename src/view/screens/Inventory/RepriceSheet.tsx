@@ -15,11 +15,12 @@ import { planRepricing } from '../../../shared/ledger/changes/prices';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
-import { reprice } from '../../../shared/redux/stock/stockWork';
+import { reprice } from '../../../shared/redux/stock/bulkThunks';
+import { stockTasks } from '../../../shared/redux/work/tasks';
 import { typedRate } from '../../../shared/utils/typedText';
 import { maxLengths } from '../../elements/forms/formRules';
 import { figureOf, many } from '../../elements/records/countText';
-import { StockProgress } from '../../elements/shell/Progress';
+import { WorkProgress } from '../../elements/shell/WorkProgress';
 
 const TITLE = 'Reprice';
 const EXAMPLES = 3;
@@ -34,7 +35,7 @@ export function RepriceSheet(props: { rows: Stock[]; onClose: () => void }) {
   const money = useMoney();
   const { items } = useLedger();
   const { save, saving, failure } = useSave();
-  // As they were on opening, so that a second Apply finishes the first and does not compound it.
+  // As they were on opening, so that a second Apply does not compound the first.
   const [rows] = useState(props.rows);
   const [direction, setDirection] = useState<'raise' | 'lower'>('raise');
   const [text, setText] = useState('');
@@ -56,7 +57,7 @@ export function RepriceSheet(props: { rows: Stock[]; onClose: () => void }) {
   const footer = (
     <>
       {failure !== undefined && <Notice tone="danger" message={failure} />}
-      <StockProgress />
+      <WorkProgress of={stockTasks} />
       <Button
         label="Apply"
         variant="gold"

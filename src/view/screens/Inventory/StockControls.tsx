@@ -12,14 +12,16 @@ import { space } from '../../../design-system/tokens/space';
 import { faces } from '../../../design-system/tokens/type';
 import { useMoney } from '../../../hooks/useLedger';
 import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
+import { useWorking } from '../../../hooks/useWork';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { stockTotals, type StockView } from '../../../shared/ledger/reports/inventory';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
-import { shareStock } from '../../../shared/redux/stock/stockWork';
+import { shareStock } from '../../../shared/redux/stock/bulkThunks';
+import { stockTasks } from '../../../shared/redux/work/tasks';
 import { Refusal } from '../../../shared/utils/refusal';
 import { figureOf, many } from '../../elements/records/countText';
-import { StockProgress, useStockBusy } from '../../elements/shell/Progress';
+import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { RepriceSheet } from './RepriceSheet';
 
 /** Below this height, the filters fold away too, so that five rows still show. */
@@ -41,7 +43,7 @@ const sorts = [
 /** What can be done to all the cards that are shown. */
 function Actions({ rows }: { rows: Stock[] }) {
   const dispatch = useAppDispatch();
-  const busy = useStockBusy();
+  const busy = useWorking(stockTasks);
   const [repricing, setRepricing] = useState(false);
   const [failure, setFailure] = useState<string>();
   const button = {
@@ -132,7 +134,7 @@ export function StockControls({ view, onChange, rows, unfolded }: Props) {
           <FigureLine label={`Cost of ${many(units, 'card')} in stock`} value={shown(costCents)} />
         </>
       )}
-      <StockProgress />
+      <WorkProgress of={stockTasks} />
       <View
         accessible
         role="group"

@@ -9,19 +9,19 @@ import { Button, IconButton } from '../../../design-system/components/Button';
 import { SearchBox } from '../../../design-system/components/SearchBox';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useToday } from '../../../hooks/useLedger';
+import { useLedger, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { listStock, type StockView } from '../../../shared/ledger/reports/inventory';
+import { stockTasks } from '../../../shared/redux/work/tasks';
 import { LongList, type LongListRef } from '../../elements/shell/LongList';
-import { StockProgress } from '../../elements/shell/Progress';
 import { ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';
+import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { StockControls } from './StockControls';
 import { StockRow } from './StockRow';
 import { useJustSaved } from './useJustSaved';
-import { useSettledLedger } from './useSettledLedger';
 
 const unfiltered = { filter: 'all', query: '' } as const;
 
@@ -30,7 +30,7 @@ export function NoStock() {
   const open = useOpenNew();
   return (
     <ScreenScroll>
-      <StockProgress />
+      <WorkProgress of={stockTasks} />
       <Blank glyph={Layers} hint="No cards yet — tap Add card">
         <Button label="Add card" glyph={Plus} onPress={open.item} />
         <Button
@@ -45,7 +45,7 @@ export function NoStock() {
 }
 
 export function StockList(props: { selectedId?: string; onOpen: (id: string) => void }) {
-  const ledger = useSettledLedger();
+  const ledger = useLedger();
   const today = useToday();
   const { margin } = useLayout();
   const list = useRef<LongListRef<Stock>>(null);

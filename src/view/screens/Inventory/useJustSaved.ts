@@ -3,7 +3,7 @@ import partition from 'lodash-es/partition';
 import { useEffect, useMemo, useState, type RefObject } from 'react';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { stockChanged } from '../../../shared/redux/stock/stockSlice';
+import { savedCardShown } from '../../../shared/redux/stock/stockSlice';
 import type { LongListRef } from '../../elements/shell/LongList';
 
 interface Options {
@@ -29,7 +29,7 @@ export function useJustSaved(sorted: Stock[], { list, current, unfilter }: Optio
     if (savedId === null || !current) return;
     const index = sorted.findIndex(stock => stock.item.id === savedId);
     if (index < 0 && unfilter) return unfilter();
-    dispatch(stockChanged({ savedId: null }));
+    dispatch(savedCardShown());
     if (index < 0) return;
     const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
     const leading = index < startIndex || index > endIndex;

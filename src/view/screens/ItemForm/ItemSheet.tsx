@@ -18,7 +18,7 @@ import { needEverything } from '../../../shared/redux/ledger/commit';
 import { storeItem } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { showToast } from '../../../shared/redux/session/toastSlice';
-import { stockChanged } from '../../../shared/redux/stock/stockSlice';
+import { cardSaved } from '../../../shared/redux/stock/stockSlice';
 import { dayKeyAt } from '../../../shared/utils/days';
 import { typedCents } from '../../../shared/utils/typedText';
 import { DateField } from '../../elements/forms/DateField';
@@ -73,7 +73,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
     const change = await dispatch(storeItem(input));
     const batched = stock && makesBatch(stock, input);
     dispatch(showToast(`${input.name} ${batched ? 'added as a new batch' : 'saved'}`, change));
-    dispatch(stockChanged({ savedId: id }));
+    dispatch(cardSaved(id));
     draft.finish();
     if (another) await ifRoomFor('item', () => navigation.navigate('ItemForm', { after: id }));
   }

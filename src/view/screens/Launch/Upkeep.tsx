@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { useOnReturn } from '../../../hooks/useOnReturn';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { refreshToday } from '../../../shared/redux/launch/launch';
-import { loadHistory, reportDamage } from '../../../shared/redux/ledger/history';
+import { finishLaunch, refreshToday } from '../../../shared/redux/launch/launch';
 import { msUntilTomorrow } from '../../../shared/utils/days';
 import { usePhotoUpkeep } from '../../elements/photos/usePhotoUpkeep';
 import { usePremiumUpkeep } from '../Paywall/usePremiumUpkeep';
@@ -16,7 +15,7 @@ export function Upkeep() {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    const timer = setTimeout(() => dispatch(loadHistory()).then(() => dispatch(reportDamage())));
+    const timer = setTimeout(() => dispatch(finishLaunch()));
     return () => clearTimeout(timer);
   }, [dispatch]);
 

@@ -17,9 +17,6 @@ import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { RateSheet } from './RateSheet';
 import { SaleCard } from './SaleCard';
 
-/** They are stored as one change, which Undo takes back. */
-const MOST_AT_ONCE = 500;
-
 /** The sales of a day or a range whose cost is unknown, each with the ways to give it one. */
 export function NeedsCostScreen({ route, navigation }: ScreenProps<'NeedsCost'>) {
   const { from, to } = route.params;
@@ -36,7 +33,7 @@ export function NeedsCostScreen({ route, navigation }: ScreenProps<'NeedsCost'>)
   );
   const open = useMemo(() => withUncostedCards(ledger, sales), [ledger, sales]);
   const ticked = open.filter(sale => tickedIds.has(sale.id));
-  const chosen = (ticked.length > 0 ? ticked : open).slice(0, MOST_AT_ONCE);
+  const chosen = ticked.length > 0 ? ticked : open;
   const share =
     chosen.length < sales.length ? `${chosen.length} of ${sales.length}` : `all ${sales.length}`;
   const which = ticked.length > 0 ? `${chosen.length} ticked` : share;

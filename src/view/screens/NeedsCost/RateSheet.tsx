@@ -1,3 +1,4 @@
+import sumBy from 'lodash-es/sumBy';
 import { useState } from 'react';
 import { Choices } from '../../../design-system/components/Choices';
 import { Field } from '../../../design-system/components/Field';
@@ -6,17 +7,17 @@ import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
-import { giveCostAtRate } from '../../../shared/ledger/changes/missingCosts';
+import { costAtRate } from '../../../shared/ledger/changes/estimates';
 import type { Order } from '../../../shared/ledger/model/records';
-import { totalAtRate } from '../../../shared/ledger/reports/needsCost';
 import { usualRates } from '../../../shared/ledger/reports/offer';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { commitWithStock } from '../../../shared/redux/ledger/commit';
 import { showToast } from '../../../shared/redux/session/toastSlice';
+import { estimateSales } from '../../../shared/redux/stock/bulkThunks';
 import { counted } from '../../../shared/utils/text';
 import { typedRate } from '../../../shared/utils/typedText';
 import { FooterFigure, SaveFooter } from '../../elements/forms/SaveFooter';
 import { percentText } from '../../elements/records/percentText';
+import { WorkProgress } from '../../elements/shell/WorkProgress';
 
 const TITLE = 'Cost as % of price';
 const choices = [50, ...usualRates].map(rate => ({ value: String(rate), label: `${rate}%` }));
@@ -35,10 +36,10 @@ export function RateSheet({ sales, onClose }: { sales: Order[]; onClose: () => v
   function submit() {
     if (rate === undefined) return setTried(true);
     return save(async () => {
-      const change = await dispatch(
-        commitWithStock((now, moment) => giveCostAtRate(now, sales, rate, moment)),
+      const change = await dispatch(estimateSales(sales, rate));
+      dispatch(
+        showToast(`${counted(change.steps.length, 'sale')} costed at ${percentText(rate)}`, change),
       );
-      dispatch(showToast(`${these} costed at ${percentText(rate)}`, change));
       onClose();
     });
   }
@@ -52,14 +53,18 @@ export function RateSheet({ sales, onClose }: { sales: Order[]; onClose: () => v
           <SaveFooter saving={saving} failure={failure} onDone={submit}>
             <FooterFigure
               caption={`Cost of ${these}`}
-              value={rate === undefined ? '—' : money.show(totalAtRate(ledger, sales, rate))}
+              value={
+                rate === undefined
+                  ? '—'
+                  : money.show(sumBy(sales, sale => costAtRate(ledger, sale, rate) ?? 0))
+              }
             />
           </SaveFooter>
         }
       >
         <Txt shade="inkSoft">
-          It is saved as each sale’s Other cost, and stock does not change. Linked cards keep their
-          own cost, and their stickers come off the price first.
+          Each card with no link and no cost counts at this percentage of its part of the price.
+          Stock does not change, and linking the card later replaces the estimate.
         </Txt>
         <Choices label="Usual percentages" choices={choices} value={text} onChange={setText} />
         <Field
@@ -71,6 +76,7 @@ export function RateSheet({ sales, onClose }: { sales: Order[]; onClose: () => v
           onSubmitEditing={submit}
           error={tried && rate === undefined ? 'Enter a percentage from 1 to 100' : undefined}
         />
+        <WorkProgress of={['estimate']} />
       </Sheet>
     </Overlay>
   );

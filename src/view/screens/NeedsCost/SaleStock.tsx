@@ -8,13 +8,14 @@ import { flow } from '../../../design-system/layout';
 import { useLedger } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import { linkCopies, unlinkCard } from '../../../shared/ledger/changes/missingCosts';
-import { linesOf } from '../../../shared/ledger/costing/lines';
 import { stockOf } from '../../../shared/ledger/costing/stock';
+import { linkedLinesOf } from '../../../shared/ledger/model/lines';
 import type { InventoryItem, Order } from '../../../shared/ledger/model/records';
 import { suggestStock } from '../../../shared/ledger/reports/inventory';
 import { copiesToLink, likelyStock } from '../../../shared/ledger/reports/needsCost';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { commitWithStock } from '../../../shared/redux/ledger/commit';
+import { selectPinnedIds } from '../../../shared/redux/ledger/selectors';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { StockChips } from '../../elements/forms/StockChips';
 import { StockSheet } from '../Entry/StockBrowser';
@@ -25,7 +26,7 @@ const MOST_CHIPS = 6;
 export function SaleStock({ sale }: { sale: Order }) {
   const dispatch = useAppDispatch();
   const ledger = useLedger();
-  const pinnedIds = useAppSelector(state => state.settings.pinnedIds);
+  const pinnedIds = useAppSelector(selectPinnedIds);
   const { save, failure } = useSave();
   const [browsing, setBrowsing] = useState<'likely' | 'all'>();
   const likely = useMemo(() => likelyStock(ledger, sale, pinnedIds), [ledger, sale, pinnedIds]);
@@ -52,7 +53,7 @@ export function SaleStock({ sale }: { sale: Order }) {
   const unlink = ({ id, name }: InventoryItem) =>
     store(`Took off ${name}`, (now, moment) => unlinkCard(now, sale, id, moment));
 
-  const linked = linesOf(ledger, sale).flatMap(({ itemId, units }) => {
+  const linked = linkedLinesOf(ledger, sale).flatMap(({ itemId, units }) => {
     const item = ledger.items.get(itemId);
     return item ? { item, linked: units } : [];
   });

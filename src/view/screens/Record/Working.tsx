@@ -5,13 +5,14 @@ import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import { profitOf } from '../../../shared/ledger/costing/bookEntries';
-import { linesOf } from '../../../shared/ledger/costing/lines';
+import { costOfLines } from '../../../shared/ledger/costing/lineCosts';
 import {
   certaintyOf,
   costToPlace,
   tradeGainOf,
   type Certainty,
 } from '../../../shared/ledger/costing/profit';
+import { linkedLinesOf } from '../../../shared/ledger/model/lines';
 import {
   isLive,
   type Deal,
@@ -20,6 +21,7 @@ import {
 } from '../../../shared/ledger/model/records';
 import { directionLabels, directionOf } from '../../../shared/ledger/reports/recordText';
 import { cardDetails } from '../../elements/records/cardText';
+import { percentText } from '../../elements/records/percentText';
 
 const doubts: Record<Certainty, string | null> = {
   known: null,
@@ -32,7 +34,7 @@ function CostLines({ record, show }: { record: Transaction; show: (cents: number
   const other = record.otherCostCents;
   return (
     <>
-      {linesOf(useLedger(), record).map(line => (
+      {linkedLinesOf(useLedger(), record).map(line => (
         <FigureLine
           key={line.itemId}
           label={`Cost of ${line.units} × ${line.name}`}
@@ -40,6 +42,12 @@ function CostLines({ record, show }: { record: Transaction; show: (cents: number
           note={line.costUnknown ? 'From a trade whose cost is unknown' : null}
         />
       ))}
+      {record.kind === 'sale' && record.estimate && (
+        <FigureLine
+          label={`Estimated at ${percentText(record.estimate.rate)}`}
+          value={show(record.costBasisCents - costOfLines(record.lines ?? []) - (other ?? 0))}
+        />
+      )}
       {other !== undefined && <FigureLine label="Other cost" value={show(other)} />}
     </>
   );
@@ -89,7 +97,7 @@ export function TradeWorking({ deal }: { deal: Deal }) {
 export function ItemsTaken({ record }: { record: Transaction }) {
   const navigation = useAppNavigation();
   const ledger = useLedger();
-  const taken = linesOf(ledger, record).flatMap(({ itemId, units }) => {
+  const taken = linkedLinesOf(ledger, record).flatMap(({ itemId, units }) => {
     const item = ledger.items.get(itemId);
     return item && isLive(item) ? { item, units } : [];
   });

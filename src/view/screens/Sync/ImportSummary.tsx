@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
@@ -7,10 +8,11 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useDates, useMoney } from '../../../hooks/useLedger';
 import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
-import type { Order } from '../../../shared/ledger/model/records';
-import { useAppSelector } from '../../../shared/redux/hooks';
+import type { Order, StoredRecord } from '../../../shared/ledger/model/records';
 import type { ImportPreview } from '../../../shared/redux/backup/incoming';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { many } from '../../elements/records/countText';
+import { DeletedHere } from './DeletedHere';
 import { Overwrites } from './Overwrites';
 import { nameOf, type Wording } from './overwriteText';
 import { useInstantText } from './useInstantText';
@@ -64,13 +66,16 @@ function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording):
 
 interface Props {
   preview: ImportPreview;
-  onApply: () => void;
+  onApply: (broughtBack: StoredRecord[]) => void;
   onCancel: () => void;
 }
 
 /** What a checked file would change. */
 export function ImportSummary({ preview, onApply, onCancel }: Props) {
-  const { head, plan, backup } = preview;
+  const { head, plan, parked, backup } = preview;
+  const [broughtBack, setBroughtBack] = useState<StoredRecord[]>([]);
+  const brings =
+    plan.changes.length + parked.length + plan.deletedHere.length + (backup?.toAdd ?? 0) > 0;
   const when = useInstantText()(head.exportedAt);
   const wording = { ledger: plan.after, money: useMoney(), dates: useDates() };
   const deleted = (count: number, what: string) =>
@@ -79,7 +84,7 @@ export function ImportSummary({ preview, onApply, onCancel }: Props) {
     <Card title="Ready to import">
       <Txt shade="inkSoft" role="alert">
         Exported {when}.{' '}
-        {plan.changes.length > 0 || backup?.toAdd
+        {brings
           ? 'Nothing changes until you tap Apply.'
           : 'This device already has everything in it.'}
       </Txt>
@@ -95,6 +100,9 @@ export function ImportSummary({ preview, onApply, onCancel }: Props) {
           wording={wording}
         />
         <FigureLine label="Skipped" value={String(plan.skipped)} />
+        {parked.length > 0 && (
+          <FigureLine label="On hold" value={String(parked.length)} note="That this device lacks" />
+        )}
         {backup && (
           <FigureLine
             label="Pictures"
@@ -103,10 +111,16 @@ export function ImportSummary({ preview, onApply, onCancel }: Props) {
           />
         )}
       </View>
+      <DeletedHere
+        records={plan.deletedHere}
+        chosen={broughtBack}
+        onChoose={setBroughtBack}
+        wording={wording}
+      />
       {useWarnings(preview, wording).map(warning => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}
-      <Button label="Apply" variant="gold" onPress={onApply} />
+      <Button label="Apply" variant="gold" onPress={() => onApply(broughtBack)} />
       <Button label="Cancel" variant="outline" onPress={onCancel} />
     </Card>
   );

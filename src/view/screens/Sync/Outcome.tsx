@@ -2,23 +2,20 @@ import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { Notice } from '../../../design-system/components/Notice';
-import { ProgressBar } from '../../../design-system/components/ProgressBar';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useAppNavigation } from '../../../navigation/routes';
+import { InvalidExport } from '../../../shared/ledger/exchange/invalidExport';
 import type { Outgoing } from '../../../shared/redux/backup/outgoing';
+import { Cancelled } from '../../../shared/redux/work/tasks';
+import { StockListChosen } from '../../../shared/services/backup/openImport';
 import type { Destination } from '../../../shared/services/sync/transfer.types';
+import { Refusal } from '../../../shared/utils/refusal';
 import { many } from '../../elements/records/countText';
+import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { Counts } from './ImportSummary';
 import { pictureWarnings } from './importText';
-import type { Sync, Task } from './useSync';
-
-const doing: Record<Task, string> = {
-  export: 'Writing the file',
-  backup: 'Writing the backup',
-  check: 'Checking the file',
-  apply: 'Importing',
-};
+import type { Sync } from './useSync';
 
 function Success({ children }: { children: string }) {
   return (
@@ -85,7 +82,7 @@ function Sent({ file, to, sync }: FileProps) {
           <Button
             label={`Back up part ${index + 2}`}
             size="small"
-            onPress={() => sync.nextPart(backup, to)}
+            onPress={() => sync.startBackup(to, backup)}
           />
         </Notice>
       )}
@@ -93,36 +90,32 @@ function Sent({ file, to, sync }: FileProps) {
   );
 }
 
+function Failure({ error }: { error: Refusal }) {
+  const navigation = useAppNavigation();
+  if (error instanceof Cancelled) return <Notice tone="warning" message={`${error.message}.`} />;
+  if (!(error instanceof InvalidExport)) return <Notice tone="danger" message={error.message} />;
+  return (
+    <Notice tone="danger" message="This file isn't a valid export">
+      <Txt style={flow.fill}>{error.message}. Nothing was changed.</Txt>
+      {error instanceof StockListChosen && (
+        <Button
+          label="Import cards"
+          size="small"
+          onPress={() => navigation.navigate('ImportCards')}
+        />
+      )}
+    </Notice>
+  );
+}
+
 /** How a task is going, or how it ended. */
 export function Outcome({ sync }: { sync: Sync }) {
-  const navigation = useAppNavigation();
   const { state } = sync;
   switch (state.step) {
     case 'working':
-      return (
-        <View style={flow.row}>
-          <View style={[flow.fill, flow.tight]}>
-            <Txt type="label">{doing[state.task]}…</Txt>
-            <ProgressBar label={doing[state.task]} fraction={state.fraction} />
-          </View>
-          <Button label="Cancel" size="small" variant="outline" onPress={sync.cancel} />
-        </View>
-      );
-    case 'stopped':
-      return <Notice tone="warning" message={`${state.message}.`} />;
+      return <WorkProgress of={[state.action, 'pictures']} />;
     case 'failed':
-      return (
-        <Notice tone="danger" message={state.message}>
-          {!!state.cause && <Txt style={flow.fill}>{state.cause}. Nothing was changed.</Txt>}
-          {state.stockList && (
-            <Button
-              label="Import cards"
-              size="small"
-              onPress={() => navigation.navigate('ImportCards')}
-            />
-          )}
-        </Notice>
-      );
+      return <Failure error={state.error} />;
     case 'written': {
       const Result = state.file.sent ? Sent : NotSent;
       return <Result file={state.file} to={state.to} sync={sync} />;
@@ -132,6 +125,9 @@ export function Outcome({ sync }: { sync: Sync }) {
         <View style={flow.tight}>
           <Success>Import complete</Success>
           <Counts counts={state.counts} />
+          {state.counts.broughtBack > 0 && (
+            <FigureLine label="Brought back" value={String(state.counts.broughtBack)} />
+          )}
           {state.counts.pictures && (
             <FigureLine label="Pictures" value={String(state.counts.pictures.added)} />
           )}

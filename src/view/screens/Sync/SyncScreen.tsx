@@ -25,7 +25,7 @@ const SAVE = 'Save to device';
 
 export function SyncScreen() {
   const sync = useSync();
-  const { state, startExport, startBackup, startImport, apply, cancel } = sync;
+  const { state, startExport, startBackup, startImport, apply, dropPreview } = sync;
   const ask = useAsk();
   const complete = useHistoryReady();
   const lastExportAt = useAppSelector(({ settings }) => settings.lastExportAt);
@@ -53,21 +53,21 @@ export function SyncScreen() {
         <ScreenScroll key="summary">
           <ImportSummary
             preview={state.preview}
-            onApply={() => apply(state.preview)}
-            onCancel={cancel}
+            onApply={broughtBack => apply(state.preview, broughtBack)}
+            onCancel={dropPreview}
           />
         </ScreenScroll>
       ) : (
         <ScreenScroll>
           {!complete && <WaitingNotice />}
           <DamageNotice />
-          {state.task === 'apply' && <Card>{outcome}</Card>}
+          {state.action === 'import' && <Card>{outcome}</Card>}
           <Card title="In case this device is lost">
             <Txt shade="inkSoft">
               A zip of every record and its pictures, without their locations. Import restores it.
             </Txt>
             {state.step !== 'working' && <UnsavedLine />}
-            {state.task === 'backup' && outcome}
+            {state.action === 'backup' && outcome}
             <Button
               label="Back up with photos"
               glyph={Archive}
@@ -83,7 +83,7 @@ export function SyncScreen() {
             <Txt type="label">
               {lastExportAt ? `Last export: ${instantText(lastExportAt)}` : 'No export yet'}
             </Txt>
-            {state.task === 'export' && outcome}
+            {state.action === 'export' && outcome}
             <Button
               label="Export"
               variant="outline"
@@ -105,7 +105,7 @@ export function SyncScreen() {
               Choose an export or a backup. You see what will change first, and nothing is added
               twice.
             </Txt>
-            {state.task === 'check' && outcome}
+            {state.action === 'check' && outcome}
             <Button
               label="Import"
               variant="outline"

@@ -39,6 +39,12 @@ export function nameOf(stored: StoredRecord, { ledger, dates }: Wording): string
       return `Daily cost ${record.label}${day}`;
     case 'stockChanges':
       return `Stock change of ${ledger.items.get(record.itemId)?.name ?? 'a card'}${day}`;
+    case 'prices':
+      return `Sell price of ${ledger.items.get(record.itemId)?.name ?? 'a card'}`;
+    case 'shopSettings':
+      return record.kind === 'pin'
+        ? `Pin of ${ledger.items.get(record.itemId)?.name ?? 'a card'}`
+        : 'My own rate';
     case 'photos': {
       const owner = ownerOf(ledger, record);
       return `Photo${owner ? ` of ${'name' in owner ? owner.name : titleOf(owner)}` : ''}${day}`;
@@ -82,13 +88,20 @@ function textsOf(about: About, record: object, wording: Wording): Record<string,
   );
 }
 
+/** The first thing typed in a record that its name does not say, which is mostly its amount. */
+export function detailOf(stored: StoredRecord, wording: Wording): string | undefined {
+  const name = nameOf(stored, wording);
+  const texts = Object.values(textsOf(lists[stored[0]].schema.about, stored[1], wording));
+  return texts.find(text => !name.includes(text));
+}
+
 /** What an import changes in a record, a line for each thing. */
 export function changesIn({ was, now }: Overwrite, wording: Wording): string[] {
   const [before = {}, after = {}] = [was, now].map(([list, record]) =>
     textsOf(lists[list].schema.about, record, wording),
   );
   if (!isLive(now[1])) {
-    const [first] = Object.values(before).filter(text => !nameOf(was, wording).includes(text));
+    const first = detailOf(was, wording);
     return [isLive(was[1]) ? `Will be deleted${first ? `: ${first}` : ''}` : 'Stays deleted'];
   }
   const lines = Object.keys(after)

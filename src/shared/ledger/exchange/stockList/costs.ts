@@ -1,5 +1,4 @@
-import { share } from '../../../utils/money';
-import { atRate } from '../../changes/prices';
+import { atRate, share } from '../../../utils/money';
 import type { ListMatch } from './match';
 
 /** What the seller says of the cards that the list gives no cost for. */

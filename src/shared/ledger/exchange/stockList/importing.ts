@@ -1,15 +1,15 @@
+import range from 'lodash-es/range';
 import type { DayKey } from '../../../utils/days';
 import { derivedId } from '../../../utils/derivedId';
-import { shardOf } from '../../../utils/table';
-import { priceSlices, type PriceChange } from '../../changes/prices';
-import { RECORDS_PER_SLICE, slicesOf, type Slice } from '../../changes/slices';
+import { allOf, changeEach, type BulkChange } from '../../changes/bulk';
+import { repriced, type PriceChange } from '../../changes/prices';
 import { stockOf } from '../../costing/stock';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem, type StoredRecord } from '../../model/records';
 import { stamp, type Moment } from '../../model/stamps';
 import { costOfEach, costsGained, costsOfAdditions, type CostRule } from './costs';
-import { instant, justAfter, newItemStamp, replacing, withListPrice } from './importStamps';
-import type { Addition, ListMatch, Recount } from './match';
+import { instantOf, justAfter, newItemStamp, replacing } from './importStamps';
+import type { ListMatch, Recount } from './match';
 
 export interface ImportChoices {
   costRule: CostRule;
@@ -32,51 +32,31 @@ export interface ImportReceipt {
 export const changeId = (importId: string, itemId: string, kind: 'recount' | 'price') =>
   derivedId(importId, itemId, kind);
 
-/**
- * The additions' indexes, in slices. A card's batches stay together, so that an import that was cut
- * short is finished by the next; and so do a shard's cards, or each slice would copy the whole table.
- */
-function additionSlices(additions: readonly Addition[]): number[][] {
-  const shards: number[][] = [];
-  let shard = 0;
-  additions.forEach(({ id, card }, index) => {
-    if (card !== additions[index - 1]?.card) shard = shardOf(id);
-    (shards[shard] ??= []).push(index);
-  });
-  const slices: number[][] = [];
-  shards.forEach(indexes => {
-    const open = slices.at(-1);
-    if (open && open.length < RECORDS_PER_SLICE) indexes.forEach(index => open.push(index));
-    else slices.push(indexes);
-  });
-  return slices;
-}
-
 /** The changes that an import makes, and what will undo them. */
 export function planImport(
   match: ListMatch,
   choices: ImportChoices,
   { id: importId, now, today }: { id: string; now: number; today: DayKey },
-): { receipt: ImportReceipt; slices: Slice[] } {
-  const at = instant(now);
+): { receipt: ImportReceipt; change: BulkChange } {
+  const at = instantOf(now);
   const stamps = [newItemStamp(now, false), newItemStamp(now, true)] as const;
   const costOf = costsOfAdditions(match, choices.costRule);
   const prices = choices.updatePrices ? match.prices : [];
   const recounts = choices.recount ? match.recounts : [];
   const costs = costsGained(match, choices.costRule);
 
-  function added(ledger: Ledger, index: number, { deviceId }: Moment): InventoryItem | undefined {
+  function added(ledger: Ledger, index: number, { deviceId }: Moment): StoredRecord[] {
     const addition = match.additions[index];
-    const held = addition && ledger.items.get(addition.id);
-    if (!addition || (held && isLive(held))) return undefined;
+    const stored = addition && ledger.items.get(addition.id);
+    if (!addition || (stored && isLive(stored))) return [];
     const { id, card, batch, sellCents } = addition;
     const cost = costOf(index);
-    const updatedAt = stamps[cost === undefined ? 0 : 1];
+    const updatedAt = replacing(stored, stamps[cost === undefined ? 0 : 1]);
     const buyCents = costOfEach(cost, batch.quantity) ?? 0;
     const item: InventoryItem = {
       id,
       createdAt: at,
-      updatedAt: replacing(held, updatedAt),
+      updatedAt,
       deletedAt: null,
       deviceId,
       name: card.name,
@@ -84,6 +64,7 @@ export function planImport(
       condition: card.condition,
       buyCents,
       sellCents,
+      pricedAt: updatedAt,
       quantity: batch.quantity,
       acquiredAt: batch.acquiredAt ?? today,
       status: 'in_stock',
@@ -95,7 +76,7 @@ export function planImport(
     if (card.variant) item.variant = card.variant;
     if (cost === undefined) item.costUnknown = true;
     else if (cost !== buyCents * batch.quantity) item.lotCents = cost;
-    return item;
+    return [['inventory', item]];
   }
 
   /** It follows what this phone knew, so a sale that another phone has yet to send still counts. */
@@ -114,22 +95,15 @@ export function planImport(
     ];
   }
 
-  const slices: Slice[] = [
-    ...additionSlices(match.additions).map((indexes): Slice => (ledger, moment) => {
-      const records: StoredRecord[] = [];
-      indexes.forEach(index => {
-        const item = added(ledger, index, moment);
-        if (item) records.push(['inventory', item]);
-      });
-      return records;
-    }),
-    ...priceSlices(prices, withListPrice),
-    ...slicesOf(recounts, (_, recount, moment) => [recounted(recount, moment)]),
-    ...slicesOf(costs, (ledger, cost, moment) => {
+  const change = allOf(
+    changeEach(range(match.additions.length), added),
+    changeEach(prices, repriced),
+    changeEach(recounts, (_, recount, moment) => [recounted(recount, moment)]),
+    changeEach(costs, (ledger, cost, moment) => {
       const item = ledger.items.get(cost.itemId);
       return item && stockOf(ledger, item).costUnknown ? [costed(cost, moment)] : [];
     }),
-  ];
+  );
   const receipt: ImportReceipt = {
     id: importId,
     at,
@@ -138,5 +112,5 @@ export function planImport(
     recounted: recounts.map(({ stock }) => stock.item.id),
     costed: costs.map(cost => cost.itemId),
   };
-  return { receipt, slices };
+  return { receipt, change };
 }

@@ -1,11 +1,11 @@
-import { priceSlices, reversed } from '../../changes/prices';
-import { slicesOf } from '../../changes/slices';
+import { allOf, changeEach } from '../../changes/bulk';
+import { repriced, reversed } from '../../changes/prices';
 import { eventsOf } from '../../costing/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem, type StoredRecord } from '../../model/records';
 import { tombstone } from '../../model/stamps';
 import { changeId, type ImportReceipt } from './importing';
-import { instant, justAfter, withListPrice } from './importStamps';
+import { instantOf, justAfter } from './importStamps';
 
 /**
  * Takes an import back, but for its cards that have since been sold or counted. A tombstone is
@@ -15,21 +15,23 @@ export function planUndo(ledger: Ledger, receipt: ImportReceipt) {
   const items = ledger.items.values().filter(item => item.batchId === receipt.id && isLive(item));
   const unused = (now: Ledger, item: InventoryItem) => !now.itemEvents.get(item.id);
   const changesOf = (kind: 'recount' | 'price', itemIds: string[]) =>
-    slicesOf(itemIds, (now, itemId, moment) => {
+    changeEach(itemIds, (now, itemId, moment) => {
       const id = changeId(receipt.id, itemId, kind);
-      const change = eventsOf(now, itemId).find(event => event.id === id);
-      return change && 'itemId' in change ? [['stockChanges', tombstone(change, moment)]] : [];
+      const made = eventsOf(now, itemId).find(event => event.id === id);
+      return made && 'itemId' in made ? [['stockChanges', tombstone(made, moment)]] : [];
     });
-  const slices = [
-    ...changesOf('price', receipt.costed),
-    ...changesOf('recount', receipt.recounted),
-    ...priceSlices(receipt.prices.map(reversed), withListPrice),
-    ...slicesOf(items, (now, { id }, moment): StoredRecord[] => {
+  const change = allOf(
+    changesOf('price', receipt.costed),
+    changesOf('recount', receipt.recounted),
+    changeEach(receipt.prices.map(reversed), repriced),
+    changeEach(items, (now, { id }, moment): StoredRecord[] => {
       const item = now.items.get(id);
       if (!item || !isLive(item) || !unused(now, item)) return [];
       const updatedAt = justAfter(item.updatedAt);
-      return [['inventory', { ...item, updatedAt, deletedAt: instant(moment.now), undone: true }]];
+      return [
+        ['inventory', { ...item, updatedAt, deletedAt: instantOf(moment.now), undone: true }],
+      ];
     }),
-  ];
-  return { slices, kept: items.filter(item => !unused(ledger, item)).length };
+  );
+  return { change, kept: items.filter(item => !unused(ledger, item)).length };
 }

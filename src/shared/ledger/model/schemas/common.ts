@@ -1,6 +1,17 @@
 import { bounds } from '../../../utils/bounds';
 import { since } from '../describe';
-import { day, id, instant, integer, oneOf, shape, text, withAbout, withDefault } from '../fields';
+import {
+  day,
+  id,
+  instant,
+  integer,
+  numberFrom,
+  oneOf,
+  shape,
+  text,
+  withAbout,
+  withDefault,
+} from '../fields';
 import { mainMethods, methods } from '../records';
 
 export const money = (least: number, most?: number) =>
@@ -32,3 +43,5 @@ export const stamps = {
 export const stamped = shape(stamps);
 
 export const dated = { ...stamps, dayKey: day };
+
+export const percent = withAbout(numberFrom(0, 100), { unit: 'percent' });

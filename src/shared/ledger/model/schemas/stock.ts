@@ -44,8 +44,9 @@ export const item = shape({
   dealId: optional(id),
   /** Shared by the items that were added in one go. */
   batchId: optional(id),
-  /** When a stock list last changed its price, which its stamp does not say. */
-  repricedAt: optional(instant),
+  /** The stamp of its sell price, and the device that last changed that. See `prices.ts`. */
+  pricedAt: optional(instant),
+  pricedBy: optional(text),
   /** The exact cost of all its units. */
   lotCents: workedOut(optional(amount), isFromDeal),
   /** Its sell price when stocked, times `quantity`. Absent where the seller fixed its cost. */
@@ -64,27 +65,45 @@ export const item = shape({
   /** Only in an export, whose `quantity` and `buyCents` follow the stock changes. */
   firstQuantity: optional(count(0)),
   firstBuyCents: optional(amount),
+  /** Only in an export: the price that `pricedAt` is the stamp of. */
+  pricedCents: optional(price),
+  /** Only in format 2: when a stock list last changed its price. */
+  repricedAt: optional(instant),
 });
 
-const unitChange = shape({
-  kind: oneOf(['bought', 'lost', 'recount']),
-  ...dated,
+/** A card's sell price, which changes without a new version of the card. */
+export const sellPrice = shape({
+  ...stamps,
+  id: text,
   itemId: id,
-  /** How many were bought or lost, or were on hand at a recount. */
-  units: typed('Copies', count(0, MOST_UNITS)),
-  /** Of a loss. */
-  costCents: workedOut(optional(amount)),
-  costUnknown: workedOut(optional(flag)),
+  sellCents: typed('Sell price', price),
 });
+
+const ofCard = { ...dated, itemId: id };
+const units = typed('Copies', count(0, MOST_UNITS));
 
 export const stockChange = byKind({
-  bought: unitChange,
-  lost: unitChange,
-  recount: unitChange,
+  bought: shape({
+    kind: oneOf(['bought']),
+    ...ofCard,
+    units,
+    /** For all of them. Without it, each costs the card's buy price. */
+    paidCents: since(3, typed('Paid', optional(amount))),
+    /** The card's own quantity and fixed cost include these copies, as format 1 had a restock. */
+    included: since(3, optional(flag)),
+  }),
+  lost: shape({
+    kind: oneOf(['lost']),
+    ...ofCard,
+    units,
+    costCents: workedOut(optional(amount)),
+    costUnknown: workedOut(optional(flag)),
+  }),
+  /** `units` were on hand. */
+  recount: shape({ kind: oneOf(['recount']), ...ofCard, units }),
   price: shape({
     kind: oneOf(['price']),
-    ...dated,
-    itemId: id,
+    ...ofCard,
     buyCents: typed('Buy price', price),
     /** Units that left before it take the price too. */
     correctsPast: typed('For past sales too', optional(flag)),

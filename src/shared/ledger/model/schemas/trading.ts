@@ -15,15 +15,21 @@ import {
   withRule,
   type Field,
 } from '../fields';
-import { amount, count, dated, method, money, price } from './common';
+import { amount, count, dated, method, money, percent, price } from './common';
 
 // Sales, deals and refunds.
 
 /** Units of one item that a sale or trade took, or that a refund brought back. */
-export const line = shape({
+export const linkedLine = shape({
+  /** Without one, its item's id stands in. */
+  id: optional(text),
   itemId: id,
   units: typed('Copies', count(0)),
   name: typed('Name', text),
+  /** The name that was typed before it was linked. */
+  typedName: optional(text),
+  /** The sticker of one copy. */
+  valueCents: typed('Value', optional(price)),
   /** For all the units. */
   costCents: workedOut(amount),
   costUnknown: workedOut(optional(flag)),
@@ -31,6 +37,17 @@ export const line = shape({
   savedCents: since(2, workedOut(optional(amount))),
   /** The card came from this very trade, as edits on two phones can bring about. */
   circular: workedOut(optional(flag)),
+});
+
+/** Cards of a sale, or given in a trade, that are not in inventory. */
+export const unlistedLine = shape({
+  id: text,
+  units: typed('Copies', count(0, bounds.maxCards)),
+  name: typed('Name', optional(text)),
+  /** Of one copy. */
+  valueCents: since(3, typed('Value', optional(price))),
+  /** What all its copies cost, where the seller typed that. */
+  typedCents: since(3, typed('Cost', optional(amount))),
 });
 
 export const payment = shape({
@@ -44,8 +61,10 @@ const transaction = {
   payments: since(2, typed('Split', optional(listOf(payment)))),
   cardCount: typed('Card count', count(1, bounds.maxCards)),
   cardNames: typed('Card names', listOf(text)),
-  lines: typed('Linked cards', optional(listOf(line))),
-  /** The cost of cards that were not in inventory. Zero is a known cost. */
+  lines: typed('Linked cards', optional(listOf(linkedLine))),
+  /** Only where the count, the names and the Other cost do not say it all. See `lines.ts`. */
+  unlisted: typed('Other cards', optional(listOf(unlistedLine))),
+  /** The typed cost of the unlisted cards together. Zero is a known cost. */
   otherCostCents: typed('Other cost', optional(amount)),
   notes: typed('Notes', withDefault(text, '')),
   /** Entered on a later day than `dayKey`. */
@@ -63,6 +82,15 @@ const paidInParts = <T extends { payments?: { cents: number }[] }>(
     'parts that add up to the amount',
   );
 
+const estimated = {
+  rate: typed('Cost as % of price', percent),
+  /** The stickers, at the time, of linked lines that have no value of their own. */
+  stickers: optional(listOf(shape({ lineId: text, valueCents: price }))),
+};
+
+/** The percentage of their price at which a sale's cards of unknown cost are counted. */
+export const estimate = shape({ ...dated, orderId: id, ...estimated });
+
 export const order = paidInParts(
   shape({
     kind: oneOf(['sale']),
@@ -70,6 +98,8 @@ export const order = paidInParts(
     method: typed('Payment method', method),
     ...transaction,
     inventoryItemIds: listOf(id),
+    /** What its estimate says. */
+    estimate: workedOut(optional(shape(estimated))),
     /** The cost of all its cards. */
     costBasisCents: workedOut(amount),
   }),
@@ -105,7 +135,7 @@ export const refund = shape({
   method: typed('Payment method', method),
   /** The cards that came back, linked or not. */
   cardCount: typed('Cards back', count(0, bounds.maxCards)),
-  lines: listOf(line),
+  lines: listOf(linkedLine),
   /** The cost that returns to profit. */
   costBasisCents: workedOut(amount),
   /** Its sale's cost is wholly or partly unknown. */

@@ -5,7 +5,7 @@ import { linkableUnits } from '../../../../shared/ledger/changes/transactions';
 import type { InventoryItem } from '../../../../shared/ledger/model/records';
 import { itemsAtPrice, prepareStickers } from '../../../../shared/ledger/reports/stickers';
 import { useAppSelector, useAppStore } from '../../../../shared/redux/hooks';
-import { selectLedger } from '../../../../shared/redux/ledger/selectors';
+import { selectLedger, selectPinnedIds } from '../../../../shared/redux/ledger/selectors';
 import { paced } from '../../../../shared/services/pace';
 import type { DayKey } from '../../../../shared/utils/days';
 import { typedCents } from '../../../../shared/utils/typedText';
@@ -47,7 +47,7 @@ const Chips = memo(function Row({ typed, ...props }: Props & { typed: Typed }) {
   const store = useAppStore();
   const money = useMoney();
   const ledger = useWholeLedger();
-  const pinnedIds = useAppSelector(state => state.settings.pinnedIds);
+  const pinnedIds = useAppSelector(selectPinnedIds);
   const [showingAll, setShowingAll] = useState(false);
   useEffect(() => {
     if (ledger) paced(prepareStickers(ledger));
@@ -58,14 +58,14 @@ const Chips = memo(function Row({ typed, ...props }: Props & { typed: Typed }) {
       const state = store.getState();
       const values = form.getValues();
       const most = linkableUnits(selectLedger(state), { id: values.id, dayKey }, item.id);
-      const pinned = state.settings.pinnedIds.includes(item.id);
+      const pinned = selectPinnedIds(state).includes(item.id);
       change(withChip(values, item, { money, most, pinned }));
     },
     [change, dayKey, form, money, store],
   );
   const onDrop = useCallback(
     (item: InventoryItem) => {
-      const pinned = store.getState().settings.pinnedIds.includes(item.id);
+      const pinned = selectPinnedIds(store.getState()).includes(item.id);
       change(withoutChip(form.getValues(), item, pinned));
     },
     [change, form, store],

@@ -11,11 +11,12 @@ import { boxLines, typedInBox } from '../../ledger/reports/cashBox';
 import { rankCards } from '../../ledger/reports/ranking';
 import { showsOf } from '../../ledger/reports/shows';
 import { totalsIn } from '../../ledger/reports/totals';
+import { storeBoxField, storeShow } from '../ledger/dayThunks';
 import type { AppStore } from '../store';
-import { shareReport, storeBoxField, storeShow } from './dayThunks';
+import { shareReport } from './report';
 
-async function reportOf(app: AppStore, from: string, to = from, progress = jest.fn()) {
-  await app.dispatch(shareReport({ from, to }, 'share', progress));
+async function reportOf(app: AppStore, from: string, to = from) {
+  await app.dispatch(shareReport({ from, to }, 'share'));
   return phone.text(sheets.shared.at(-1) ?? '') ?? '';
 }
 
@@ -87,10 +88,11 @@ test('a report keeps accents, runs no text as a formula, and has its amounts as 
 
 test('a long report is written in parts and loses no row, and an empty one has its headings', async () => {
   const app = await openDevice(generateRecords({ orders: 3000, today: '2027-01-06' }));
-  const progress = jest.fn();
-  const report = openReport(await reportOf(app, '2026-01-01', '2027-01-06', progress));
+  const shown = [];
+  app.subscribe(() => shown.push(...app.getState().jobs.map(job => job.fraction)));
+  const report = openReport(await reportOf(app, '2026-01-01', '2027-01-06'));
   expect(report.rows).toHaveLength(3000 + 150 + 30);
-  expect([progress.mock.calls[0], progress.mock.lastCall]).toEqual([[0], [1]]);
+  expect([shown[0], shown.at(-1)]).toEqual([0, 1]);
   expect(await reportOf(app, '2020-01-01')).toMatch(/^\ufeffDate,Time,Kind,.*,Notes\r\n$/);
 });
 

@@ -1,29 +1,20 @@
+import { sameJson } from '../../utils/json';
 import { compareText } from '../../utils/text';
-import { savedCostOf } from '../costing/lines';
-import { fixedWhenStocked } from '../costing/spread';
 import { typedPartOf } from '../model/describe';
 import type { Ledger } from '../model/ledger';
 import { lists } from '../model/lists';
+import { noPrice } from '../model/prices';
 import { isLive, type StoredRecord } from '../model/records';
+import { savedCostOf } from './lineCosts';
+import { fixedWhenStocked } from './spread';
 
-type Fields = Record<string, unknown>;
-
-/** Equal as JSON would have them, in any order of fields. */
-function sameJson(a: unknown, b: unknown): boolean {
-  if (a === b) return true;
-  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
-  const [first, second] = [a as Fields, b as Fields];
-  for (const name in first) if (!sameJson(first[name], second[name])) return false;
-  for (const name in second) {
-    if (first[name] === undefined && second[name] !== undefined) return false;
-  }
-  return true;
-}
-
-const inOrder = (_: string, value: unknown) =>
-  typeof value === 'object' && value && !Array.isArray(value)
+/** Fields go in order of name, and a flag that is off is the same as none. */
+function tidied(_: string, value: unknown) {
+  if (value === false) return undefined;
+  return typeof value === 'object' && value && !Array.isArray(value)
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareText(a, b)))
     : value;
+}
 
 /** The typed costs that a record keeps in a cache for as long as the two are the same. */
 function typedCosts(ledger: Ledger, [list, record]: StoredRecord) {
@@ -35,11 +26,11 @@ function typedCosts(ledger: Ledger, [list, record]: StoredRecord) {
 /** A record less its caches and its day, which may differ between devices for one version. */
 function typedFacts(ledger: Ledger, stored: StoredRecord): string {
   const [list, record] = stored;
-  const facts = { ...record, dayKey: undefined };
+  const facts = { ...record, dayKey: undefined, ...(list === 'inventory' && noPrice) };
   // Once it is deleted, only an item is worked out again.
   const frozen = !isLive(record) && list !== 'inventory';
   const typedPart = frozen ? facts : typedPartOf(lists[list].schema.about, facts);
-  return JSON.stringify([typedPart, typedCosts(ledger, stored)], inOrder);
+  return JSON.stringify([typedPart, typedCosts(ledger, stored)], tidied);
 }
 
 /** Whether a version replaces the held one. Of two with one stamp, every device picks the same. */
@@ -49,4 +40,15 @@ export function supersedes(ledger: Ledger, incoming: StoredRecord, current: Stor
   if (theirs.updatedAt !== ours.updatedAt) return theirs.updatedAt > ours.updatedAt;
   if (sameJson(theirs, ours)) return false;
   return typedFacts(ledger, incoming) > typedFacts(ledger, current);
+}
+
+/** Whether saving a record would change anything but its stamps. */
+export function changesAnything(ledger: Ledger, now: StoredRecord, was: StoredRecord): boolean {
+  const [saved, stored] = [now[1], was[1]];
+  if (isLive(saved) !== isLive(stored)) return true;
+  // The mark is otherwise worked out, but only the seller can take an imported one off.
+  if ('status' in saved && 'status' in stored && saved.status !== stored.status) return true;
+  const { createdAt, updatedAt, deletedAt, deviceId } = stored;
+  const unstamped = [now[0], { ...saved, createdAt, updatedAt, deletedAt, deviceId }];
+  return typedFacts(ledger, unstamped as StoredRecord) !== typedFacts(ledger, was);
 }

@@ -1,0 +1,47 @@
+import chunk from 'lodash-es/chunk';
+import { changeEach } from '../../ledger/changes/bulk';
+import { estimateSale } from '../../ledger/changes/estimates';
+import { repriced, type PriceChange } from '../../ledger/changes/prices';
+import type { Stock } from '../../ledger/costing/stock';
+import { sharedHeader, sharedRow } from '../../ledger/exchange/stockList/sharing';
+import type { TransactionRef } from '../../ledger/model/records';
+import { pacer } from '../../services/pace';
+import { csvLines, csvText } from '../../utils/csv';
+import { selectMoney, selectToday } from '../ledger/selectors';
+import type { Thunk } from '../store';
+import { runBulkChange, runSharing } from '../work/runner';
+
+const ROWS_PER_WRITE = 1000;
+
+export const reprice = (prices: readonly PriceChange[]) =>
+  runBulkChange('reprice', () => changeEach(prices, repriced));
+
+/** Cost as %. */
+export const estimateSales = (sales: readonly TransactionRef[], rate: number) =>
+  runBulkChange('estimate', () =>
+    changeEach(sales, (ledger, sale, moment) => estimateSale(ledger, sale, rate, moment)),
+  );
+
+/** Offers these cards as a CSV file, and resolves with whether it left the app. */
+export const shareStock =
+  (rows: readonly Stock[]): Thunk<Promise<boolean>> =>
+  (dispatch, getState) => {
+    const money = selectMoney(getState());
+    const { code } = getState().records.currency;
+    const name = `card-shop-point-stock-${selectToday(getState())}.csv`;
+    return dispatch(
+      runSharing('shareList', name, 'share', async (append, onProgress) => {
+        const pause = pacer(onProgress);
+        await append(csvText([sharedHeader], money));
+        for (const [at, some] of chunk(rows, ROWS_PER_WRITE).entries()) {
+          await pause((at * ROWS_PER_WRITE) / rows.length);
+          await append(
+            csvLines(
+              some.map(stock => sharedRow(stock, code)),
+              money,
+            ),
+          );
+        }
+      }),
+    );
+  };
