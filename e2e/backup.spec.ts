@@ -129,7 +129,7 @@ test('a backup fills in placeholders, past a full disk, and can be cancelled', a
   await expect(page.getByRole('progressbar', { name: 'Writing the backup' })).toBeVisible();
   await button(page, 'Cancel').click();
   await page.evaluate(() => window.resume());
-  await expect(page.getByText('The backup was stopped')).toBeVisible();
+  await expect(page.getByText('The backup was cancelled')).toBeVisible();
   await expect(page.getByText('No export yet')).toBeVisible();
   const zip = await download(page, BACK_UP);
 

@@ -51,7 +51,7 @@ test('a store that cannot be opened offers Retry', async ({ page }) => {
 });
 
 test('records of a newer version are refused, not damaged', async ({ page }) => {
-  await seedStorage(page, { files: { 'header.jsonl': '\n{"format":3}' } });
+  await seedStorage(page, { files: { 'header.jsonl': '\n{"format":4}' } });
   await page.goto('/');
   await expect(screen(page)).toContainText('saved by a newer version');
 });

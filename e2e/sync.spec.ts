@@ -171,7 +171,7 @@ test('a refused file names its cause and changes nothing; a resaved one imports'
   for (const [content, ...words] of [
     ['date,total\n', invalid, 'another kind of file'],
     [changed({ dailyCosts: [{ id: 'a' }] }), invalid, 'Daily cost 1 has no “createdAt”'],
-    [changed({ format: 3 }), 'from a newer version'],
+    [changed({ format: 4 }), 'from a newer version'],
     [changed({ currency: 'EUR' }), 'in EUR, and this device keeps its books in USD'],
     ['', invalid, 'It is empty'],
   ]) {
@@ -202,7 +202,9 @@ test('an import that cannot be stored says so, and finishes when repeated', asyn
   await choose(page, formatOne);
   await failWrites(page, true);
   await button(page, 'Apply').click();
-  await expect(page.getByText('The import stopped part-way')).toBeVisible();
+  await expect(
+    page.getByText('The import could not be stored, and nothing was changed'),
+  ).toBeVisible();
   await failWrites(page, false);
   await choose(page, formatOne);
   await apply(page);

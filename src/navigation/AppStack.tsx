@@ -5,7 +5,7 @@ import { motionReduced } from '../design-system/glide';
 import { flow } from '../design-system/layout';
 import { usePalette, useScheme } from '../design-system/palette';
 import { useAppSelector } from '../shared/redux/hooks';
-import { ENTRY_FORM } from '../shared/services/drafts';
+import { ENTRY_FORM } from '../shared/redux/session/keptForms';
 import { CalendarScreen } from '../view/screens/Calendar/CalendarScreen';
 import { CardDatabaseScreen } from '../view/screens/CardDatabase/CardDatabaseScreen';
 import { CashBoxScreen } from '../view/screens/CashBox/CashBoxScreen';

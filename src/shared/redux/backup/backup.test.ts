@@ -24,7 +24,6 @@ import { applyImport } from './incoming';
 import { backUp } from './outgoing';
 
 const DAY_MS = 86_400_000;
-const ignore = () => {};
 const folder = () => `${phone.documents}/photos/`;
 const nameOf = (number: number) =>
   `00000000-0000-4000-a000-${String(number).padStart(12, '0')}.jpg`;

@@ -9,6 +9,8 @@ import {
   type EntryRequest,
 } from './sessionSlice';
 
+export { ENTRY_FORM };
+
 const requestOf = ({ route, values }: Draft) =>
   ({ ...route.params, restored: values }) as EntryRequest;
 

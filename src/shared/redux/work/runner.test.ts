@@ -29,8 +29,9 @@ const shop = new Shop();
 for (let at = 0; at < CARDS; at += 1) shop.addItem({ name: `Card ${at}`, sellCents: 1000 });
 for (let at = 0; at < 20; at += 1) shop.sell(1000);
 const other = new Shop('other');
-for (let at = 0; at < 30; at += 1)
+for (let at = 0; at < 30; at += 1) {
   other.sell(100, { links: [link(other.addItem({ sellCents: 0 }))] });
+}
 
 const rowsOf = (app: AppStore) =>
   listStock(ledgerOf(app), { filter: 'all', sort: 'name', query: '', today: shop.today });

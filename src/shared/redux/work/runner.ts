@@ -112,8 +112,9 @@ export const runBulkChange =
         const change = Change.to(ledger, await paced(steps, within(onProgress, 0, PLANNING)));
         const { records } = change;
         if (!selectPremium(getState())) refuseOverLimit(ledger, records);
-        if (records.length > 0)
+        if (records.length > 0) {
           await store.commitBatch({ id, records }, within(onProgress, PLANNING, 1));
+        }
         return change;
       }),
     );

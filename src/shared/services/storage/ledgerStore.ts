@@ -285,8 +285,9 @@ export class LedgerStore {
   private async readTheRest(pause: () => Promise<void>) {
     const { live, batch } = this;
     // Without the listing, its snapshot would be missed.
-    if (!live.snapshot.unreadable.includes(FOLDER_LISTING))
+    if (!live.snapshot.unreadable.includes(FOLDER_LISTING)) {
       await this.read([INVENTORY_FILE], pause);
+    }
     if (batch) await this.absorb(async edit => edit.put(batch.records));
     this.allTried = true;
     await this.recost(everyScope(live.ledger), pause);
