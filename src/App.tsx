@@ -1,6 +1,6 @@
 import once from 'lodash-es/once';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { AppState, StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -11,7 +11,7 @@ import { AppStack } from './navigation/AppStack';
 import { useAppSelector } from './shared/redux/hooks';
 import { launch } from './shared/redux/launch/launch';
 import { createAppStore, type AppStore } from './shared/redux/store';
-import { markInteraction } from './shared/services/pace';
+import { markInteraction, setInSight } from './shared/services/pace';
 import { LaunchGate } from './view/screens/Launch/LaunchGate';
 
 function Themed({ children }: { children: ReactNode }) {
@@ -39,6 +39,12 @@ export function App({ store = runtimeStore() }: { store?: AppStore }) {
     store.dispatch(launch());
     setLaunching(true);
   }, [store]);
+  useEffect(() => {
+    const follow = () => setInSight(AppState.currentState !== 'background');
+    follow();
+    const watch = AppState.addEventListener('change', follow);
+    return () => watch.remove();
+  }, []);
   if (!launching) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

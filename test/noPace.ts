@@ -2,6 +2,7 @@
 export const pacer = onProgress => async fraction => onProgress(fraction);
 export const yieldToUser = () => async () => {};
 export const markInteraction = () => {};
+export const setInSight = () => {};
 export const within = onProgress => onProgress;
 
 export async function paced(steps) {

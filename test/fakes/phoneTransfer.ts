@@ -14,6 +14,8 @@ const fresh = () => ({
   shared: [] as string[],
   /** The seller closes the share sheet, or the save dialog, without choosing. */
   dismissed: false,
+  /** On Android, the app that takes the file answers RESULT_OK. Most leave it at cancelled. */
+  readerAnswers: false,
   /** The files that left, by either way, as they were then. */
   sent: [] as { name: string; type?: string; bytes: Buffer; to: 'share' | 'device' }[],
   /** The place chosen in the save dialog takes nothing. */
@@ -70,8 +72,10 @@ export const share = {
     const { url, type, failOnCancel = true } = options;
     if (!url.startsWith(`file://${phone.caches}/`)) throw new Error('Not a file in the cache');
     sheets.shared.push(pathOf(url));
-    if (sheets.dismissed && failOnCancel) throw new Error('User did not share');
     if (!sheets.dismissed) deliver(pathOf(url), type, 'share');
-    return { success: !sheets.dismissed };
+    // RNShareImpl.java passes on the result code of the app that was chosen.
+    const success = !sheets.dismissed && (phone.platform === 'ios' || sheets.readerAnswers);
+    if (!success && failOnCancel) throw new Error('User did not share');
+    return { success };
   },
 };

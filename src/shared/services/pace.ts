@@ -1,3 +1,4 @@
+import noop from 'lodash-es/noop';
 import type { Steps } from '../utils/steps';
 
 /** Hears how far a task is, from 0 to 1. If it throws, the task stops. */
@@ -33,23 +34,48 @@ export function yieldToUser(): () => Promise<void> {
   };
 }
 
+let inSight = true;
+const drawing = new Set<() => void>();
+
+/** Tells whether the app is on the screen. Off it, phones stop timers and browsers slow them. */
+export function setInSight(now: boolean) {
+  inSight = now;
+  if (!now) drawing.forEach(goOn => goOn());
+}
+
+/** Waits for no timer while there is nothing to draw, so work goes on behind the lock screen. */
+function letScreenDraw(): Promise<void> {
+  return new Promise(resolve => {
+    if (!inSight) return resolve();
+    function goOn() {
+      drawing.delete(goOn);
+      resolve();
+    }
+    drawing.add(goOn);
+    setTimeout(goOn, 0);
+  });
+}
+
 /** Something to await between steps, which reports and lets the screen draw when it is due to. */
-export function pacer(onProgress: OnProgress): (fraction: number) => Promise<void> {
+export function pacer(
+  onProgress: OnProgress,
+  pause = letScreenDraw,
+): (fraction: number) => Promise<void> {
   let restedAt = -Infinity;
   return async fraction => {
     if (Math.abs(Date.now() - restedAt) < BUSY_MS) return;
     onProgress(fraction);
-    await rest(0);
+    await pause();
     restedAt = Date.now();
   };
 }
 
-/** With no `report`, nobody is waiting for the work, and it stands back for the seller. */
+/** With no `onProgress`, nobody is waiting: the work stands back for the seller, and stops out of sight. */
 export async function paced<Result>(
   steps: Steps<Result>,
   onProgress?: OnProgress,
 ): Promise<Result> {
-  const pause = pacer(onProgress ?? (() => {}));
+  const pause = onProgress ? pacer(onProgress) : pacer(noop, () => rest(0));
   const giveWay = yieldToUser();
   for (;;) {
     const step = steps.next();

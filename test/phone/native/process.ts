@@ -50,7 +50,7 @@ export function startProcess(host: Host, yoga: Yoga) {
   fabric.behaviours.push(windows, keyboard, scrolling, images(host, fabric), insets);
 
   let appState = 'active';
-  /** Android stops the timers in the background (JavaTimerManager.kt), and iOS all of the app. */
+  /** Android stops the timers in the background (JavaTimerManager.kt). iOS soon stops much more. */
   function setAppState(state: 'active' | 'background') {
     appState = state;
     loop.timersStopped = state === 'background';

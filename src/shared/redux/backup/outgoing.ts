@@ -9,7 +9,7 @@ import { planParts, writeBackup, type Picture } from '../../services/backup/writ
 import type { Draft } from '../../services/drafts';
 import type { OnProgress } from '../../services/pace';
 import { transfer } from '../../services/sync/transfer';
-import type { Append, Destination, Offer } from '../../services/sync/transfer.types';
+import type { Append, Destination, Offer, Sent } from '../../services/sync/transfer.types';
 import { writeExport } from '../../services/sync/writeExport';
 import { clockAt, dayKeyAt } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
@@ -38,8 +38,8 @@ export interface Outgoing {
   name: string;
   records: number;
   partial: boolean;
-  /** Whether it has left the device. Until then nothing counts as backed up. */
-  sent: boolean;
+  /** Whether it has left the device. Until that is known, nothing counts as backed up. */
+  sent: Sent;
   /** Why it did not leave, unless the seller backed out. */
   failure?: string;
   backup?: BackupPart & { written: string[]; parked: Draft[] };
@@ -80,16 +80,10 @@ function snapshot(state: AppState, parked: readonly ParkedEntry[] = []) {
   };
 }
 
-/** Offers a written file. Only if it leaves does what it holds count as backed up. */
-export const offerFile =
-  (file: Outgoing, to: Destination): Thunk<Promise<Outgoing>> =>
+/** Counts what a file holds as backed up, once it is known to have left. */
+export const markSent =
+  (file: Outgoing): Thunk<Promise<Outgoing>> =>
   async dispatch => {
-    try {
-      if (!(await file.offer(to))) return { ...file, failure: undefined };
-    } catch (error) {
-      if (error instanceof Refusal) return { ...file, failure: error.message };
-      throw error;
-    }
     if (file.covers) await dispatch(changeSettings(file.covers));
     if (file.backup) {
       await markBackedUp(file.backup.written);
@@ -98,6 +92,19 @@ export const offerFile =
     }
     await dispatch(countUnsaved());
     return { ...file, sent: true, failure: undefined };
+  };
+
+export const offerFile =
+  (file: Outgoing, to: Destination): Thunk<Promise<Outgoing>> =>
+  async dispatch => {
+    let sent: Sent;
+    try {
+      sent = await file.offer(to);
+    } catch (error) {
+      if (error instanceof Refusal) return { ...file, sent: false, failure: error.message };
+      throw error;
+    }
+    return sent ? dispatch(markSent(file)) : { ...file, sent, failure: undefined };
   };
 
 export const exportLedger =

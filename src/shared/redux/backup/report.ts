@@ -1,7 +1,7 @@
 import { reportHeadings, reportRows } from '../../ledger/exchange/report';
 import { daysIn } from '../../ledger/model/lookup';
 import { pacer } from '../../services/pace';
-import type { Destination } from '../../services/sync/transfer.types';
+import type { Destination, Sent } from '../../services/sync/transfer.types';
 import { csvLines, csvText } from '../../utils/csv';
 import type { Span } from '../../utils/monthGrid';
 import { needEverything } from '../ledger/commit';
@@ -13,7 +13,7 @@ const CHARACTERS_PER_WRITE = 200_000;
 
 /** Writes a span's report, as the ledger is at the start. Resolves with whether the file left. */
 export const shareReport =
-  ({ from, to }: Span, destination: Destination): Thunk<Promise<boolean>> =>
+  ({ from, to }: Span, destination: Destination): Thunk<Promise<Sent>> =>
   async (dispatch, getState) => {
     await dispatch(needEverything());
     const partial = selectPartial(getState()) ? '-partial' : '';

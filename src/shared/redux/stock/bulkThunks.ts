@@ -6,6 +6,7 @@ import type { Stock } from '../../ledger/costing/stock';
 import { sharedHeader, sharedRow } from '../../ledger/exchange/stockList/sharing';
 import type { TransactionRef } from '../../ledger/model/records';
 import { pacer } from '../../services/pace';
+import type { Sent } from '../../services/sync/transfer.types';
 import { csvLines, csvText } from '../../utils/csv';
 import { selectMoney, selectToday } from '../ledger/selectors';
 import type { Thunk } from '../store';
@@ -24,7 +25,7 @@ export const estimateSales = (sales: readonly TransactionRef[], rate: number) =>
 
 /** Offers these cards as a CSV file, and resolves with whether it left the app. */
 export const shareStock =
-  (rows: readonly Stock[]): Thunk<Promise<boolean>> =>
+  (rows: readonly Stock[]): Thunk<Promise<Sent>> =>
   (dispatch, getState) => {
     const money = selectMoney(getState());
     const { code } = getState().records.currency;

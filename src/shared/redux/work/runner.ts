@@ -8,7 +8,7 @@ import { paced, within, type OnProgress } from '../../services/pace';
 import { createQueue } from '../../services/queue';
 import { LedgerStore } from '../../services/storage/ledgerStore';
 import { transfer } from '../../services/sync/transfer';
-import type { Append, Destination } from '../../services/sync/transfer.types';
+import type { Append, Destination, Sent } from '../../services/sync/transfer.types';
 import { perObject } from '../../utils/memo';
 import { Refusal } from '../../utils/refusal';
 import { LimitReached, momentOf, needEverything, refuseOverLimit } from '../ledger/commit';
@@ -119,14 +119,14 @@ export const runBulkChange =
       }),
     );
 
-/** Writes a file from the ledger as it is at one moment, and offers it. False if it did not leave. */
+/** Writes a file from the ledger as it is at one moment, and offers it. */
 export const runSharing =
   (
     task: Task,
     name: string,
     to: Destination,
     write: (append: Append, onProgress: OnProgress) => Promise<void>,
-  ): Thunk<Promise<boolean>> =>
+  ): Thunk<Promise<Sent>> =>
   async dispatch => {
     const make = (onProgress: OnProgress) =>
       transfer.make(name, async append => {

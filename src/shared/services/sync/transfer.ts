@@ -16,12 +16,13 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import { AppState, Platform } from 'react-native';
 import Share from 'react-native-share';
 import { utf8Of } from '../../utils/bytes';
 import { Refusal } from '../../utils/refusal';
 import { typeOfFile } from './fileTypes';
 import { refuseOver } from './sizeLimit';
-import type { Transfer, Write } from './transfer.types';
+import type { Sent, Transfer, Write } from './transfer.types';
 
 const COPY_NAME = 'import.json';
 
@@ -61,13 +62,25 @@ async function writeWhole(path: string, write: Write) {
   }
 }
 
-/** The app that takes the file may read it later, so it stays until the next launch. */
-async function share(path: string, name: string): Promise<boolean> {
+/** An app that is out of sight, as behind the lock screen, may not open a sheet. */
+function whenInSight(): Promise<void> {
+  return new Promise(resolve => {
+    if (AppState.currentState !== 'background') return resolve();
+    const watch = AppState.addEventListener('change', state => {
+      if (state !== 'active') return;
+      watch.remove();
+      resolve();
+    });
+  });
+}
+
+async function share(path: string, name: string): Promise<Sent> {
   const options = { url: `file://${encodeURI(path)}`, type: typeOfFile(name), failOnCancel: false };
   const { success } = await Share.open(options).catch(() => {
     throw new Refusal('The file could not be shared. Try again, and choose another app');
   });
-  return success;
+  // Android passes on the result code of the app that took the file, and most leave it at cancelled.
+  return success || (Platform.OS === 'android' ? null : false);
 }
 
 async function save(path: string, name: string): Promise<boolean> {
@@ -84,12 +97,13 @@ async function save(path: string, name: string): Promise<boolean> {
       'The file could not be saved there. Free some space or choose another place, and try again',
     );
   }
-  // iOS has moved the file, and Android has copied it.
-  await discard(path);
   return true;
 }
 
-/** The last file made, until it leaves. A backup is too large to leave lying about. */
+/**
+ * The last file made, while no other app can have it. A backup is too large to leave lying about.
+ * An app that takes a file may read it much later, so that one stays until the next launch.
+ */
 let unsent: string | undefined;
 
 export const transfer: Transfer = {
@@ -125,13 +139,15 @@ export const transfer: Transfer = {
     await writeWhole(path, write);
     unsent = path;
     return async to => {
-      const left = await (to === 'share' ? share : save)(path, name);
-      if (left) unsent = undefined;
-      return left;
+      await whenInSight();
+      const sent = await (to === 'share' ? share : save)(path, name);
+      if (sent === false || unsent !== path) return sent;
+      unsent = undefined;
+      // iOS has moved the file, and Android has copied it.
+      if (to === 'device') await discard(path);
+      return sent;
     };
   },
-
-  send: async (name, write, to = 'share') => (await transfer.make(name, write))(to),
 
   async sweep() {
     await discard(exportsFolder());

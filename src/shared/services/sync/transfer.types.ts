@@ -22,8 +22,11 @@ export type Write = (append: Append, appendBytes: AppendBytes) => Promise<void>;
 /** The share sheet, or "Save to device". A browser has one way out: a download. */
 export type Destination = 'share' | 'device';
 
-/** Offers a written file, and resolves with whether it left. If not, it can be offered again. */
-export type Offer = (to: Destination) => Promise<boolean>;
+/** Whether a file has left the device. It is null where the platform cannot tell. */
+export type Sent = boolean | null;
+
+/** Offers a written file. Unless it has left, it can be offered again. */
+export type Offer = (to: Destination) => Promise<Sent>;
 
 /** How files leave and enter the device. */
 export interface Transfer {
@@ -33,8 +36,6 @@ export interface Transfer {
   pick(): Promise<PickedFile | null>;
   /** Makes a file of what `write` appends, or nothing if any of it could not be written. */
   make(name: string, write: Write): Promise<Offer>;
-  /** Makes a file and offers it. False when the seller closed the sheet, so it went nowhere. */
-  send(name: string, write: Write, to?: Destination): Promise<boolean>;
   /** Removes the files of earlier launches. Never rejects. */
   sweep(): Promise<void>;
 }

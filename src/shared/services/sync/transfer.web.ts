@@ -48,7 +48,5 @@ export const transfer: Transfer = {
     };
   },
 
-  send: async (name, write) => (await transfer.make(name, write))('device'),
-
   sweep: async () => {},
 };

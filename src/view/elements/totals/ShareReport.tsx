@@ -41,9 +41,9 @@ export function ShareReport({ span }: { span: Span }) {
     try {
       const saved = to === 'device' || !transfer.hasShareSheet;
       const left = await dispatch(shareReport(span, to));
-      if (left && partial) setOutcome({ message: PARTIAL, tone: 'warning' });
+      if (left !== false && partial) setOutcome({ message: PARTIAL, tone: 'warning' });
       else if (left && saved) {
-        setOutcome({ message: `OnProgress saved: ${dates.span(span)}`, tone: 'success' });
+        setOutcome({ message: `Report saved: ${dates.span(span)}`, tone: 'success' });
       }
     } catch (error) {
       setOutcome({

@@ -31,11 +31,23 @@ interface FileProps {
   sync: Sync;
 }
 
+const UNKNOWN = 'Did the file reach the other app? This phone cannot tell.';
+
 function NotSent({ file, sync }: FileProps) {
+  const unknown = file.sent === null;
   const why = file.failure ?? 'The file is ready, but it has not been saved or sent';
+  const refused = `${file.backup ? 'Not backed up' : 'Not exported'}. ${why}.`;
   return (
-    <Notice tone="warning" message={`${file.backup ? 'Not backed up' : 'Not exported'}. ${why}.`}>
-      <Button label="Save to device" size="small" onPress={() => sync.offerAgain(file, 'device')} />
+    <Notice tone="warning" message={unknown ? UNKNOWN : refused}>
+      {unknown && (
+        <Button label="Yes, it was sent" size="small" onPress={() => sync.confirmSent(file)} />
+      )}
+      <Button
+        label="Save to device"
+        size="small"
+        variant={unknown ? 'outline' : 'blue'}
+        onPress={() => sync.offerAgain(file, 'device')}
+      />
       <Button
         label="Share"
         size="small"

@@ -11,6 +11,7 @@ import {
 import {
   backUp,
   exportLedger,
+  markSent,
   offerFile,
   type BackupPart,
   type Outgoing,
@@ -77,6 +78,8 @@ export function useSync() {
     startBackup: (to: Destination, last?: BackupPart) => send('backup', to, backUp(to, last)),
     offerAgain: (file: Outgoing, to: Destination) =>
       send(file.backup ? 'backup' : 'export', to, offerFile(file, to)),
+    confirmSent: (file: Outgoing) =>
+      send(file.backup ? 'backup' : 'export', 'share', markSent(file)),
     startImport: () =>
       run('check', async () => {
         const preview = await dispatch(previewImport());
