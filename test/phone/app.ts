@@ -30,6 +30,8 @@ const quoted = (name: Name) =>
 export class App {
   /** The native side, for what a seller cannot do or see. */
   process!: AppProcess;
+  /** Faults to let pass, for the bundle of an earlier release that has them. */
+  knownFaults?: RegExp;
   private readonly faults = new Set<string>();
 
   constructor(
@@ -56,7 +58,7 @@ export class App {
   }
 
   private check() {
-    const faults = [...this.faults];
+    const faults = [...this.faults].filter(fault => !this.knownFaults?.test(fault));
     this.faults.clear();
     if (faults.length > 0) throw new Error(faults.join('\n'));
   }
