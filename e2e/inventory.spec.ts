@@ -81,7 +81,7 @@ test('the seller mends a spreadsheet’s reading, gives its cost, subscribes, an
 }) => {
   const rows = ['A', 'B', 'C', 'D', 'E'].map(name => `${name}ulk;1;2,50;1/2/2026`);
   const list = (first: string) =>
-    ['Karta;Qty;Price;Date', first, ...rows, 'Onix;lots;1'].join('\n');
+    ['Karta;Qty;Price;Date', first, ...rows, 'Onix;1;about 1'].join('\n');
   await openApp(page, { premium: false });
   await previewList(page, stockLists.cardmarketIds);
   await expect(page.getByRole('alert')).toContainText('product ids but no card names');
@@ -90,7 +90,7 @@ test('the seller mends a spreadsheet’s reading, gives its cost, subscribes, an
   await button(page, 'Karta, Mew, Not used').click();
   await expectSound(page);
   await choice(page, 'Name').click();
-  await expect(screen(page)).toContainText('Line 8, “lots”: Quantity is not a whole number');
+  await expect(screen(page)).toContainText('Line 8, “about 1”: Sell price is not an amount');
 
   await choice(page, 'Total paid').click();
   await field(page, 'Total paid').fill('40');
@@ -100,14 +100,47 @@ test('the seller mends a spreadsheet’s reading, gives its cost, subscribes, an
   await choice(page, 'Day first').click();
   await button(page, 'Apply').click();
   await button(page, 'Subscribe').click();
-  await expect(figure(page, 'Cards added', '7')).toBeVisible();
+  await expect(figure(page, 'Cards added', '8')).toBeVisible();
 
-  await chooseList(page, list('Mew;3;50;').replace('Karta', 'Name').replaceAll('1/2/2026', ''));
+  await chooseList(page, list('Mew;3;50;').replaceAll('1/2/2026', ''));
   await expect(screen(page)).toContainText('Mew: $43.75 to $50.00');
   await page.getByRole('switch', { name: 'Apply 1 changed count' }).click();
   await expectSound(page);
   await apply(page);
   await expect(card(page, 'Mew')).toHaveAccessibleName(/3 left, Stale, \$50\.00, Buy \$17\.50/);
+});
+
+test('Apply waits for what a column holds, and the answers are kept for that header', async ({
+  page,
+}) => {
+  const header = 'Name,Variant,Count,Foil count,Kupno,Price';
+  const variant = 'Alternate Art, Staff Stamp, Misprint, PSA 10';
+  await openApp(page);
+  await previewList(page, `${header}\nOpt,,3,1,0.50,2\nFog,"${variant}",1,,,`);
+  await expect(figure(page, 'Total cost', 'Unknown')).toBeVisible();
+  await button(page, 'Apply').click();
+  await expect(screen(page)).toContainText('Say what “Foil count” holds');
+  await expectSound(page);
+  await choice(page, 'Among the count').click();
+  await choice(page, 'Buy price').click();
+  await expect(figure(page, 'Different cards', '3')).toBeVisible();
+  await expect(figure(page, 'Copies', '4')).toBeVisible();
+  await expect(figure(page, 'Total cost', '$1.50')).toContainText('Leaves out 1 card');
+  await expect(figure(page, 'Total price', '$6.00')).toBeVisible();
+  await apply(page);
+  const caption = page.getByText(variant);
+  expect(
+    await caption.evaluate(text => [
+      text.scrollWidth - text.clientWidth,
+      text.scrollHeight - text.clientHeight,
+    ]),
+  ).toEqual([0, 0]);
+
+  await page.reload();
+  await previewList(page, `${header}\nMew,,5,2,1.10,2`);
+  await expect(figure(page, 'Total cost', '$5.50')).toBeVisible();
+  await button(page, 'Forget my choices').click();
+  await expect(choice(page, 'Among the count')).toBeVisible();
 });
 
 test('the cards shown are repriced, with Undo, and shared as a list that reads back', async ({

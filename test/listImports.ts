@@ -1,6 +1,7 @@
 import { planImport, type ImportChoices } from '../src/shared/ledger/exchange/stockList/importing';
 import { matchList } from '../src/shared/ledger/exchange/stockList/match';
-import { readCards, stockListOf } from '../src/shared/ledger/exchange/stockList/reading/readCards';
+import { readCards } from '../src/shared/ledger/exchange/stockList/reading/readCards';
+import { stockListOf } from '../src/shared/ledger/exchange/stockList/reading/stockList';
 import { TableReader } from '../src/shared/ledger/exchange/stockList/reading/table';
 import { runSteps, Shop } from './shop';
 

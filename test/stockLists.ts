@@ -44,6 +44,27 @@ Box,2,0,Fog,M10,Magic 2010,182,LightPlayed,Normal,French,0.10,3/4/2021,0.20,0.02
 1,0,Sol Ring,Commander,cmd,261,Good (Lightly Played),English,,signed,$0.00,1,$1.54,a
 3,0,Fog,Magic 2010,m10,182,Poor,Japanese,foil,,$2.00,{G},$0.13,b
 `,
+  square: `Token,Item Name,Variation Name,SKU,Category,Price,Default Unit Cost,Archived,Current Quantity High St
+T1,Fossil Pack,Regular,P,Sealed,5.00,3.25,N,48
+T2,Ditto,Lightly Played,S,Singles,8.00,4.00,N,2
+T3,Grab bag,Regular,,,variable,,N,
+`,
+  shopify: `Handle,Title,Option1 Name,Option1 Value,Variant Grams,Variant Inventory Qty,Variant Price,Variant Compare At Price,Image Src,Cost per item,Status
+fog,Fog,Condition,Near Mint,2,5,0.50,0.75,a.jpg,0.10,active
+fog,,,Heavily Played Foil,2,3,0.25,,,0.05,
+fog,,,,,,,,b.jpg,,
+`,
+  ebay: `Item number,Title,Available quantity,Format,Currency,Start price,Current price,Sold quantity,Watchers,Start date,Condition
+200000000001,Onix Base Set,6,FIXED_PRICE,USD,1.5,1.5,3,12,Jan-02-26 10:00:00 PST,Ungraded
+`,
+  priceCharting: `id,product-name,console-name,price-in-pennies,include-string,condition-string,cost-basis-in-pennies,quantity,grading-company,grading-cert-id
+7,Lapras #10,Pokemon Fossil,9950,CGC 9,Normal wear,4000,1,CGC,123
+7,Lapras #10,Pokemon Fossil,700,Ungraded,Normal wear,0,3,,
+`,
+  cardmarket: `idArticle;idProduct;English Name;Local Name;Exp.;Exp. Name;Price;Language;Condition;Foil?;Amount;onSale
+8;9;Fog;Brouillard;M10;Magic 2010;0.40;2;LP;X;3;1
+9;9;Fog;Fog;M10;Magic 2010;0.10;1;PL;;5;1
+`,
   cardmarketIds: `idProduct;groupCount;price;idLanguage;condition;isFoil
 100001;1;12.00;1;2;
 `,

@@ -25,6 +25,8 @@ interface Props {
   selected?: boolean;
   /** For a long list: tighter, and at the usual text size one line each of title and caption. */
   dense?: boolean;
+  /** The caption may take more lines even in a dense row. */
+  longCaption?: boolean;
   onPress: () => void;
   onDelete?: () => void;
 }
@@ -65,7 +67,7 @@ export function ListRow(props: Props) {
             {title}
           </Txt>
           {!!caption && (
-            <Txt type="small" shade="inkSoft" numberOfLines={oneLine ? 1 : 3}>
+            <Txt type="small" shade="inkSoft" numberOfLines={oneLine && !props.longCaption ? 1 : 3}>
               {caption}
             </Txt>
           )}

@@ -5,15 +5,13 @@ import {
   type ImportReceipt,
 } from '../../ledger/exchange/stockList/importing';
 import { matchList, type ListMatch } from '../../ledger/exchange/stockList/match';
-import {
-  readCards,
-  type ListReading,
-  type StockList,
-} from '../../ledger/exchange/stockList/reading/readCards';
+import { readCards, type ListReading } from '../../ledger/exchange/stockList/reading/readCards';
+import type { StockList } from '../../ledger/exchange/stockList/reading/stockList';
 import { planUndo } from '../../ledger/exchange/stockList/undoImport';
 import { newId } from '../../services/ids';
 import { paced, within, type OnProgress } from '../../services/pace';
 import { lastImport } from '../../services/storage/lastImport';
+import { withRememberedColumns } from '../../services/sync/columnChoices';
 import { readStockList } from '../../services/sync/readStockList';
 import { transfer } from '../../services/sync/transfer';
 import { selectLedger, selectMoney, selectToday } from '../ledger/selectors';
@@ -60,7 +58,7 @@ export const chooseList = (): Thunk<Promise<ListPreview | null>> => async (dispa
   if (!file) return null;
   const read = async (onProgress: OnProgress) => {
     const list = await readStockList(file, within(onProgress, 0, 0.3));
-    return compare(getState(), list, within(onProgress, 0.3, 1));
+    return compare(getState(), await withRememberedColumns(list), within(onProgress, 0.3, 1));
   };
   return dispatch(runWork('readList', read)).finally(file.close);
 };

@@ -1,4 +1,4 @@
-import { stockListOf, type StockList } from '../../ledger/exchange/stockList/reading/readCards';
+import { stockListOf, type StockList } from '../../ledger/exchange/stockList/reading/stockList';
 import { TableReader } from '../../ledger/exchange/stockList/reading/table';
 import { Refusal } from '../../utils/refusal';
 import { textOfUtf8 } from '../../utils/utf8';
@@ -16,6 +16,11 @@ const otherFiles: [RegExp, string][] = [
   [
     /^\W{0,3}\s*\{\s*"/,
     'This is a JSON file, not a list of cards. An export goes in under More, Sync',
+  ],
+  [/^\W{0,3}\s*\[\s*[{[]/, 'This is a JSON file, not a table of cards. Export the list as CSV'],
+  [
+    /^\W{0,3}\s*<[?!a-z]|^\{\\rtf/i,
+    `This is a web page or a document, not a CSV file. ${SAVE_AS_CSV}`,
   ],
   [/^(?:%PDF|\x89PNG|\xff\xd8)/, 'This is a document or a picture, not a CSV file'],
 ];

@@ -4,6 +4,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import type { ImportChoices } from '../../../shared/ledger/exchange/stockList/importing';
 import type { ListMatch } from '../../../shared/ledger/exchange/stockList/match';
+import { priceText } from '../../elements/records/cardText';
 import { many } from '../../elements/records/countText';
 import { Few } from './Few';
 
@@ -39,7 +40,7 @@ export function ChangesCard({ match, gained, choices, onChange }: Props) {
           <Few
             list={prices}
             line={([id, from, to]) =>
-              `${items.get(id)?.name}: ${money.show(from)} to ${money.show(to)}`
+              `${items.get(id)?.name}: ${priceText(from, money)} to ${priceText(to, money)}`
             }
           />
         </>

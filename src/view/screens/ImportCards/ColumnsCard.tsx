@@ -5,31 +5,36 @@ import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
 import { Choices } from '../../../design-system/components/Choices';
 import { Icon } from '../../../design-system/components/Icon';
+import { Notice } from '../../../design-system/components/Notice';
 import { Overlay } from '../../../design-system/components/Overlay';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import { withRole, type Roles } from '../../../shared/ledger/exchange/stockList/reading/columns';
 import { roleLabels, type Role } from '../../../shared/ledger/exchange/stockList/reading/layouts';
-import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
+import {
+  withoutChoices,
+  withRole,
+  type StockList,
+} from '../../../shared/ledger/exchange/stockList/reading/stockList';
 import { many } from '../../elements/records/countText';
 
-const UNUSED = 'Not used';
+export const UNUSED = 'Not used';
 const roleChoices = [
   { value: '' as const, label: UNUSED },
   ...(Object.keys(roleLabels) as Role[]).map(value => ({ value, label: roleLabels[value] })),
 ];
 
-function columnsOf({ header, rows, roles }: StockList) {
-  const sample = rows.slice(0, 100);
-  return roles.map((role, at) => ({
+export const columnTitle = ({ columns }: StockList, at: number) =>
+  columns[at]?.title.slice(0, 80) || `Column ${at + 1}`;
+
+const columnsOf = (list: StockList) =>
+  list.columns.map(({ at, sample }) => ({
     at,
-    role,
-    title: header?.[at] || `Column ${at + 1}`,
-    example: sample.map(row => row.cells[at]?.trim()).find(Boolean) ?? 'Empty',
+    role: list.roles[at],
+    title: columnTitle(list, at),
+    example: [...sample.keys()][0] ?? 'Empty',
   }));
-}
 
 type Column = ReturnType<typeof columnsOf>[number];
 
@@ -58,7 +63,7 @@ function ColumnRow({ column, onPress }: { column: Column; onPress: () => void })
 }
 
 /** Which column is which. A tap on one changes what it is taken for. */
-export function ColumnsCard(props: { list: StockList; onChange: (roles: Roles) => void }) {
+export function ColumnsCard(props: { list: StockList; onChange: (list: StockList) => void }) {
   const { list, onChange } = props;
   const [all, setAll] = useState(!list.roles.includes('name'));
   const [chosen, setChosen] = useState<Column>();
@@ -67,6 +72,16 @@ export function ColumnsCard(props: { list: StockList; onChange: (roles: Roles) =
   const close = () => setChosen(undefined);
   return (
     <Card title="Columns">
+      {list.remembered && (
+        <Notice message="These are as you chose them for the last list with this header.">
+          <Button
+            label="Forget my choices"
+            size="small"
+            variant="outline"
+            onPress={() => onChange(withoutChoices(list))}
+          />
+        </Notice>
+      )}
       <View>
         {shown.map(column => (
           <ColumnRow key={column.at} column={column} onPress={() => setChosen(column)} />
@@ -90,7 +105,7 @@ export function ColumnsCard(props: { list: StockList; onChange: (roles: Roles) =
               value={chosen.role ?? ''}
               onChange={role => {
                 close();
-                onChange(withRole(list.roles, chosen.at, role || undefined));
+                onChange(withRole(list, chosen.at, role || undefined));
               }}
             />
           </Sheet>

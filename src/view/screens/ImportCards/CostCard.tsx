@@ -5,9 +5,11 @@ import { Choices } from '../../../design-system/components/Choices';
 import { Field } from '../../../design-system/components/Field';
 import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
-import { withRole } from '../../../shared/ledger/exchange/stockList/reading/columns';
 import { lackingCost } from '../../../shared/ledger/exchange/stockList/costs';
-import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
+import {
+  withRole,
+  type StockList,
+} from '../../../shared/ledger/exchange/stockList/reading/stockList';
 import type { ListPreview } from '../../../shared/redux/stock/importThunks';
 import { CurrencySymbol } from '../../elements/forms/FormFields';
 import { maxLengths } from '../../elements/forms/formRules';
@@ -65,7 +67,7 @@ export function CostCard({ preview: { list, match }, values, problem, onChange, 
             label="Use it as the sell price only"
             size="small"
             variant="outline"
-            onPress={() => onReread({ ...list, roles: withRole(list.roles, costColumn, 'price') })}
+            onPress={() => onReread(withRole(list, costColumn, 'price'))}
           />
         </Notice>
       )}

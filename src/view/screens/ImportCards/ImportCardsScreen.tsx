@@ -38,8 +38,9 @@ export function ImportCardsScreen() {
           {fresh && <LastImportCard fresh />}
           <Card title="Your whole stock from one file">
             <Txt shade="inkSoft">
-              Choose a CSV file from TCGplayer, ManaBox, Collectr, Dragon Shield, Moxfield, Deckbox
-              or your own spreadsheet. You see what will change first, and no card is added twice.
+              Choose a CSV file from TCGplayer, ManaBox, Collectr, Dragon Shield, Moxfield, Deckbox,
+              your shop system or your own spreadsheet. You see what will change first, and no card
+              is added twice.
             </Txt>
             {failure !== undefined && <Notice tone="danger" message={failure} />}
             {reading}

@@ -12,7 +12,8 @@ import { useSave } from '../../../hooks/useSave';
 import { useWorking } from '../../../hooks/useWork';
 import { useAppNavigation } from '../../../navigation/routes';
 import { costsGained, type CostRule } from '../../../shared/ledger/exchange/stockList/costs';
-import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/readCards';
+import { awaitsAnswer } from '../../../shared/ledger/exchange/stockList/reading/readCards';
+import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/stockList';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
@@ -21,14 +22,23 @@ import { stockTasks } from '../../../shared/redux/work/tasks';
 import { Refusal } from '../../../shared/utils/refusal';
 import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { ChangesCard } from './ChangesCard';
-import { ColumnsCard } from './ColumnsCard';
+import { ColumnsCard, columnTitle } from './ColumnsCard';
 import { CostCard } from './CostCard';
 import { costRuleOf, type CostValues } from './costForm';
+import { LinesCard } from './LinesCard';
+import { QuestionsCard } from './QuestionsCard';
+import { RemarksCard } from './RemarksCard';
 import { SampleCard } from './SampleCard';
-import { SkippedCard } from './SkippedCard';
 import { SummaryCard } from './SummaryCard';
 
 const NO_RULE: CostRule = { by: 'nothing' };
+
+function waitingFor({ list, reading: { questions, foreign } }: ListPreview): string {
+  if (questions[0]) return `Say what “${columnTitle(list, questions[0].column)}” holds`;
+  return foreign
+    ? 'The list’s amounts are in another currency'
+    : 'Choose how the list’s dates are written';
+}
 
 interface Props {
   preview: ListPreview;
@@ -48,7 +58,9 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
   const insets = useSafeAreaInsets();
   const busy = useWorking(stockTasks);
   const scroll = useRef<ScrollView>(null);
+  const questionsTop = useRef(0);
   const { save, failure } = useSave();
+  const [asked, setAsked] = useState(false);
   const [changes, setChanges] = useState({ updatePrices: true, recount: false });
   const [costs, setCosts] = useState<CostValues>({ by: 'nothing', percent: '', total: '' });
   const { list, match } = preview;
@@ -60,12 +72,15 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
     (changes.updatePrices && match.prices.length > 0) ||
     (changes.recount && match.recounts.length > 0);
 
+  const waiting = list.roles.includes('name') && awaitsAnswer(preview.reading);
+
+  function showQuestions() {
+    setAsked(true);
+    scroll.current?.scrollTo({ y: questionsTop.current });
+  }
+
   async function apply() {
     if ('problem' in typed) throw new Refusal(`Check the cost. ${typed.problem}`);
-    if (preview.reading.doubtfulDate) {
-      scroll.current?.scrollTo({ y: 0 });
-      throw new Refusal('Choose how the list’s dates are written');
-    }
     // The seller may have gone back to the register meanwhile.
     await dispatch(applyList(preview, { ...changes, costRule })).catch((error: unknown) => {
       if (!navigation.isFocused()) dispatch(showProblem(failureMessage(error)));
@@ -79,7 +94,13 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
   const cards = useMemo(
     () => (
       <>
-        <SummaryCard preview={preview} onReread={onReread} />
+        <View
+          onLayout={event => (questionsTop.current = event.nativeEvent.layout.height + space.md)}
+        >
+          <SummaryCard preview={preview} />
+        </View>
+        <QuestionsCard list={list} reading={preview.reading} onChange={onReread} />
+        <RemarksCard preview={preview} onReread={onReread} />
         <ChangesCard match={match} gained={gained} choices={changes} onChange={setChanges} />
         <CostCard
           preview={preview}
@@ -89,8 +110,9 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
           onReread={onReread}
         />
         <SampleCard match={match} costRule={costRule} />
-        <ColumnsCard list={list} onChange={roles => onReread({ ...list, roles })} />
-        <SkippedCard skipped={preview.reading.skipped} />
+        <ColumnsCard list={list} onChange={onReread} />
+        <LinesCard title="Odd cells" noun="cell" remarks={preview.reading.oddCells} />
+        <LinesCard title="Skipped rows" noun="row" remarks={preview.reading.skipped} />
       </>
     ),
     [changes, costRule, costs, gained, list, match, onReread, preview, typed],
@@ -114,6 +136,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
         ]}
       >
         {failure !== undefined && <Notice tone="danger" message={failure} />}
+        {asked && waiting && <Notice tone="danger" message={waitingFor(preview)} />}
         {reading}
         <WorkProgress of={stockTasks} />
         <View style={flow.row}>
@@ -121,9 +144,9 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
           <Button
             label="Apply"
             variant="gold"
-            disabled={!anything || !!reading}
+            disabled={!(anything || waiting) || !!reading}
             busy={busy}
-            onPress={() => save(apply)}
+            onPress={waiting ? showQuestions : () => save(apply)}
             style={flow.fill}
           />
         </View>

@@ -4,15 +4,20 @@ import { Card, Rule } from '../../../design-system/components/Card';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useMoney } from '../../../hooks/useLedger';
-import {
-  costOfEach,
-  costsOfAdditions,
-  type CostRule,
-} from '../../../shared/ledger/exchange/stockList/costs';
+import { costsOfAdditions, type CostRule } from '../../../shared/ledger/exchange/stockList/costs';
 import type { ListMatch } from '../../../shared/ledger/exchange/stockList/match';
+import type { MoneyText } from '../../../shared/utils/moneyText';
 import { cardDetails, priceText } from '../../elements/records/cardText';
 
 const SHOWN = 3;
+
+/** A cost that does not divide into whole cents is given for the copies together. */
+function costText(cents: number | undefined, copies: number, money: MoneyText): string {
+  if (cents === undefined) return 'cost unknown';
+  return cents % copies === 0
+    ? `Buy ${money.show(cents / copies)}`
+    : `Buy ${money.show(cents)} for all`;
+}
 
 /** The first new cards, as they will be stored. */
 export function SampleCard({ match, costRule }: { match: ListMatch; costRule: CostRule }) {
@@ -22,7 +27,6 @@ export function SampleCard({ match, costRule }: { match: ListMatch; costRule: Co
   return (
     <Card title="The first new cards">
       {match.additions.slice(0, SHOWN).map(({ id, card, batch, sellCents }, index) => {
-        const each = costOfEach(costOf(index), batch.quantity);
         return (
           <Fragment key={id}>
             {index > 0 && <Rule />}
@@ -40,7 +44,7 @@ export function SampleCard({ match, costRule }: { match: ListMatch; costRule: Co
                   {priceText(sellCents, money)}
                 </Txt>
                 <Txt type="small" shade="inkSoft" align="right">
-                  {each === undefined ? 'cost unknown' : `Buy ${money.show(each)}`}
+                  {costText(costOf(index), batch.quantity, money)}
                 </Txt>
               </View>
             </View>

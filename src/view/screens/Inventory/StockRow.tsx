@@ -10,6 +10,9 @@ import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';
 import { cardDetails, priceText } from '../../elements/records/cardText';
 import { stockFlags } from '../../elements/records/stockText';
 
+/** A longer variant may not fit a small phone's line, and its end can be the grade. */
+const SHORT_VARIANT = 14;
+
 interface Props {
   stock: Stock;
   selected: boolean;
@@ -43,6 +46,7 @@ export function StockRow({ stock, selected, onOpen }: Props) {
       }
       title={item.name}
       caption={cardDetails(item)}
+      longCaption={(item.variant?.length ?? 0) > SHORT_VARIANT}
       amount={priceText(item.sellCents, money)}
       amountShade={left > 0 && item.sellCents > 0 ? 'link' : 'inkSoft'}
       aside={hidden ? undefined : costAndProfit(stock, money)}

@@ -38,6 +38,9 @@ export function currencyIn(header: string): string | undefined {
 
 export const withoutCurrency = (header: string) => header.replace(LABEL, '');
 
+export const isCurrency = (label: string) =>
+  signs.has(label.toUpperCase().replace(/\.$/, '')) || withoutCurrency(label) === '';
+
 /** Whether a sign or code is the books' currency or another; undefined when it is no currency. */
 export function whoseCurrency(label: string, books: { code: string; symbol: string }) {
   const upper = label.toUpperCase().replace(/\.$/, '');

@@ -1,20 +1,14 @@
 import type { DayKey } from '../../../../utils/days';
-import { Refusal } from '../../../../utils/refusal';
 import { inSlices, type Steps } from '../../../../utils/steps';
-import { decimalMarkIn, type Books } from './amounts';
-import { isMoney, isProductId, recognise, type Roles } from './columns';
-import { dateOrderIn, type DateOrder } from './dates';
 import { keyMaker, type Identity } from '../identity';
-import type { Source } from './layouts';
-import { rowReader, type Batch, type Skip } from './rowReader';
-import type { ListTable } from './table';
-
-/** A file's rows, and how they are to be read. The seller can change the roles and the order. */
-export interface StockList extends ListTable {
-  source?: Source;
-  roles: Roles;
-  dateOrder?: DateOrder;
-}
+import { notationOf, type Books } from './amounts';
+import type { OddCell } from './cellReaders';
+import { dateOrderIn } from './dates';
+import { isMoney } from './layouts';
+import { questionsAbout, type Question } from './questions';
+import { columnsWith, endsInSums, rowFiller, type Skip } from './rowKinds';
+import { rowReader, type Batch, type RowReading } from './rowReader';
+import type { StockList } from './stockList';
 
 /** One card, from all the rows that list it. It has no batches when the list holds none of it. */
 export interface ListedCard extends Identity {
@@ -22,37 +16,42 @@ export interface ListedCard extends Identity {
   batches: Batch[];
 }
 
-export interface SkippedRow extends Skip {
+/** Something said of a line of the file, and the text there that it is about. */
+export interface Remark {
   line: number;
+  reason: string;
+  text: string;
+}
+
+/** A sum over the copies that have an amount, and how many have none. */
+export interface Total {
+  cents: number;
+  without: number;
 }
 
 export interface ListReading {
   cards: ListedCard[];
-  skipped: SkippedRow[];
-  /** The rows that hold copies, and those copies. */
+  skipped: (Remark & Skip)[];
+  oddCells: (Remark & OddCell)[];
+  /** The rows that hold copies, those copies, and how many different cards they are of. */
   rows: number;
   copies: number;
-  /** Lines with no quantity, read as one copy. */
-  countsAssumed: number[];
-  /** Lines whose date is unreadable or still to come. */
-  datesUnread: number[];
+  distinct: number;
+  cost: Total;
+  price: Total;
+  /** Lines with no quantity, and lines with a cost of zero. */
+  blankQuantities: number[];
+  zeroCosts: number[];
+  questions: Question[];
   /** A date that the seller has yet to say how to read. */
   doubtfulDate?: string;
+  /** One of the amounts, when most are in another currency and the seller has yet to accept that. */
+  foreign?: OddCell;
 }
 
-/** Recognises a table's columns, and refuses one that can name no card. */
-export function stockListOf(table: ListTable): StockList {
-  const { header, rows } = table;
-  const sample = rows.slice(0, 100);
-  const width = Math.max(...sample.map(row => row.cells.length));
-  const { roles, source } = recognise(header ?? new Array<string>(width).fill(''));
-  const worded = (at: number) => sample.some(row => /\p{L}{2}/u.test(row.cells[at] ?? ''));
-  const mayBeNamed = header?.some((title, at) => !roles[at] && !isProductId(title) && worded(at));
-  if (!roles.includes('name') && header?.some(isProductId) && !mayBeNamed) {
-    throw new Refusal('This list has product ids but no card names. Export it again with names');
-  }
-  return { ...table, roles, source };
-}
+/** Whether the list needs the seller's word before it is imported. */
+export const awaitsAnswer = ({ questions, doubtfulDate, foreign }: ListReading) =>
+  questions.length > 0 || doubtfulDate !== undefined || foreign !== undefined;
 
 /** Rows that differ in nothing but where the copies are kept. */
 const alike = (a: Batch, b: Batch) =>
@@ -72,55 +71,94 @@ function addBatch({ batches }: ListedCard, batch: Batch) {
   if (same.costCents !== undefined) same.costCents += batch.costCents ?? 0;
 }
 
-export function* readCards(list: StockList, books: Books, today: DayKey): Steps<ListReading> {
-  const { header, roles, source } = list;
-  const moneyColumns = roles.flatMap((role, at) => (isMoney(role) ? at : []));
-  const dateColumn = roles.indexOf('acquired');
-  const [amounts, dates] = [new Set<string>(), new Set<string>()];
+/** How the list writes its amounts and its dates, as far as all of its rows show. */
+function* habitsOf(list: StockList, books: Books) {
+  const moneyColumns = columnsWith(list, isMoney);
+  const dateColumn = list.roles.indexOf('acquired');
+  const amounts = new Map<string, number>();
+  const dates = new Set<string>();
   yield* inSlices(list.rows, [0, 0.1], slice => {
     for (const { cells } of slice) {
-      moneyColumns.forEach(at => amounts.add(cells[at] ?? ''));
+      moneyColumns.forEach(at => {
+        const cell = cells[at];
+        if (cell) amounts.set(cell, (amounts.get(cell) ?? 0) + 1);
+      });
       if (dateColumn >= 0) dates.add(cells[dateColumn] ?? '');
     }
   });
-  const shown = dateOrderIn(dates);
-  const dateOrder =
-    shown.order ?? list.dateOrder ?? (source?.monthFirst ? 'monthFirst' : undefined);
-  const decimalMark = decimalMarkIn(amounts);
-  const rules = { header, roles, source, books, today, decimalMark };
-  const read = rowReader({ ...rules, dateOrder: dateOrder ?? 'monthFirst' });
+  const { order, doubtful } = dateOrderIn(dates);
+  const dateOrder = order ?? list.dateOrder ?? (list.source?.monthFirst ? 'monthFirst' : undefined);
+  return {
+    notation: notationOf(amounts, books),
+    dateOrder: dateOrder ?? 'monthFirst',
+    doubtfulDate: dateOrder ? undefined : doubtful,
+  };
+}
 
+export function* readCards(list: StockList, books: Books, today: DayKey): Steps<ListReading> {
+  const { notation, dateOrder, doubtfulDate } = yield* habitsOf(list, books);
+  const read = rowReader(list, { books, notation, dateOrder, today });
+  const filled = rowFiller(list);
   const keyOf = keyMaker();
   const cards = new Map<string, ListedCard>();
   const reading: ListReading = {
     cards: [],
     skipped: [],
+    oddCells: [],
     rows: 0,
     copies: 0,
-    countsAssumed: [],
-    datesUnread: [],
-    doubtfulDate: dateOrder ? undefined : shown.doubtful,
+    distinct: 0,
+    cost: { cents: 0, without: 0 },
+    price: { cents: 0, without: 0 },
+    blankQuantities: [],
+    zeroCosts: [],
+    questions: questionsAbout(list),
+    doubtfulDate,
   };
-  yield* inSlices(roles.includes('name') ? list.rows : [], [0.1, 1], slice => {
-    for (const { line, cells } of slice) {
-      const row = read(cells);
-      if ('reason' in row) {
-        reading.skipped.push({ ...row, line });
-        continue;
-      }
-      const key = keyOf(row.card);
-      let card = cards.get(key);
-      if (!card) cards.set(key, (card = Object.assign(row.card, { key, batches: [] })));
-      if (row.batch.quantity === 0) {
-        reading.skipped.push({ reason: 'No copies', text: card.name, line });
-        continue;
-      }
-      reading.rows += 1;
-      reading.copies += row.batch.quantity;
-      if (row.countAssumed) reading.countsAssumed.push(line);
-      if (row.dateUnread) reading.datesUnread.push(line);
-      addBatch(card, row.batch);
+  const lastLine = list.rows[list.rows.length - 1]?.line;
+  let foreignRows = 0;
+
+  function add({ card: identity, batch }: RowReading['entries'][number]) {
+    const { quantity, priceCents, costCents } = batch;
+    const key = keyOf(identity);
+    let card = cards.get(key);
+    if (!card) cards.set(key, (card = Object.assign(identity, { key, batches: [] })));
+    if (quantity === 0) return;
+    if (card.batches.length === 0) reading.distinct += 1;
+    reading.copies += quantity;
+    if (costCents === undefined) reading.cost.without += quantity;
+    else reading.cost.cents += costCents;
+    if (priceCents) reading.price.cents += priceCents * quantity;
+    else reading.price.without += quantity;
+    addBatch(card, batch);
+  }
+
+  function take({ line, cells }: StockList['rows'][number]) {
+    const row = read(filled(cells));
+    if ('reason' in row) return reading.skipped.push({ ...row, line });
+    const { entries, odd } = row;
+    const { card, batch } = entries[0] ?? {};
+    if (batch?.quantity) reading.rows += 1;
+    else reading.skipped.push({ reason: 'No copies', text: card?.name ?? '', line });
+    if (card && line === lastLine && endsInSums(list)) {
+      odd.push({
+        reason: 'The last row adds up those above it. If it is no card, delete it',
+        text: card.name,
+      });
     }
-  });
-  return { ...reading, cards: [...cards.values()] };
+    if (row.blankQuantity) reading.blankQuantities.push(line);
+    if (batch?.costCents === 0) reading.zeroCosts.push(line);
+    entries.forEach(add);
+    if (odd.length === 0) return;
+    if (odd.some(cell => cell.foreign)) foreignRows += 1;
+    for (const cell of odd) {
+      if (!(cell.foreign && list.withoutForeign)) reading.oddCells.push({ ...cell, line });
+    }
+  }
+
+  const rows = list.roles.includes('name') ? list.rows : [];
+  yield* inSlices(rows, [0.1, 1], slice => slice.forEach(take));
+  const foreign =
+    2 * foreignRows > reading.rows ? reading.oddCells.find(cell => cell.foreign) : undefined;
+  return { ...reading, cards: [...cards.values()], foreign };
 }

@@ -1,18 +1,14 @@
 import { bounds } from '../../../../utils/bounds';
 import type { DayKey } from '../../../../utils/days';
 import { perText } from '../../../../utils/memo';
-import { badCount, currencyFault, Fault, readAmount, readCount, type Books } from './amounts';
-import { headerKey, type Roles } from './columns';
-import { currencyIn } from './currencies';
-import { readDay, type DateOrder } from './dates';
+import { share } from '../../../../utils/money';
 import type { Identity } from '../identity';
-import { roleLabels, type Role, type Source } from './layouts';
-import { cellLine, cellText, isWished, readCondition, readNumber, readVariant } from './wording';
-
-/** As much as the card's form takes. */
-const MAX_NAME = 200;
-const MAX_NOTES = 2000;
-const TOTAL = /^(?:grand |sub-? ?)?(?:totals?|sum)(?: cards| value| cost)?(?: ?[:(].*)?$/i;
+import { cellReaders, cutTo, MAX_NAME, type OddCell, type ReadingRules } from './cellReaders';
+import { readCondition, type ConditionReading } from './conditions';
+import { copiesNamedBy, countsWhatIsHeld } from './headerWords';
+import { rejoined, rowSkipper, type Cells, type Skip } from './rowKinds';
+import type { StockList } from './stockList';
+import { variantFrom } from './wording';
 
 /** Copies of a card that one row lists. */
 export interface Batch {
@@ -26,184 +22,186 @@ export interface Batch {
   reference: string;
 }
 
-export interface Skip {
-  reason: string;
-  /** The cell at fault, or else the row's name. */
-  text: string;
-  /** The seller did not mean it to be left out. */
-  faulty?: boolean;
-  foreign?: boolean;
-}
-
 export interface RowReading {
-  card: Identity;
-  batch: Batch;
-  countAssumed: boolean;
-  dateUnread: boolean;
+  /** One card, or more where columns count its foils or its conditions apart. */
+  entries: { card: Identity; batch: Batch }[];
+  blankQuantity: boolean;
+  odd: OddCell[];
 }
 
-export interface ReadingRules {
-  header: string[] | undefined;
-  roles: Roles;
-  source: Source | undefined;
-  books: Books;
-  decimalMark: string | undefined;
-  dateOrder: DateOrder;
-  today: DayKey;
+/** Some of a row's copies, and what their column's header says of them. */
+interface Part {
+  copies: number;
+  named?: ConditionReading;
 }
 
-type Cells = readonly string[];
+/** The price of a copy, which may have part of a cent, and the cost of all the copies. */
+interface Amounts {
+  price?: number;
+  cost?: number;
+}
 
-/** Makes the function that reads each row of a list. What a cell means is worked out once. */
-export function rowReader(rules: ReadingRules): (cells: Cells) => RowReading | Skip {
-  const { header, roles, source, books } = rules;
-  /** The first fault of the row being read. */
-  let skip: Skip | undefined;
+const NO_AMOUNTS: Amounts = {};
+const TOO_FEW = 'The copies come to less than none, so none is counted';
+const TOO_MANY = 'The copies come to over 9,999, so that many are counted';
+const FOIL = /foil|holo|etched|reverse/i;
 
-  const titleOf = (role: Role) => header?.[roles.indexOf(role)] ?? '';
+/** What a blank under a list's quantity stands for. Under "In stock", it is that there is none. */
+export function blankQuantityOf({ blankQuantity, source, roles, header }: StockList) {
+  const title = header?.[roles.indexOf('quantity')];
+  const none =
+    source?.blankQuantityIsNone ||
+    (title ? countsWhatIsHeld(title) : roles.includes('addedQuantity'));
+  return blankQuantity ?? (none ? 'none' : 'one');
+}
 
-  function refuse(role: Role, { reason, foreign }: Fault, text: string): undefined {
-    const subject = roleLabels[role];
-    skip ??= { reason: `${subject} ${reason}`, text: text.trim(), faulty: true, foreign };
-  }
+/** A part of a cent counts before rounding: 5,000 at 1.5 cents cost $75. */
+const timesCopies = (cents: number, copies: number) =>
+  Number.isInteger(cents) ? cents * copies : Math.round(Number((cents * copies).toPrecision(15)));
 
-  function column<T>(role: Role, read: (cell: string) => T | Fault) {
-    const at = roles.indexOf(role);
-    // Few names repeat.
-    const remembered = role === 'name' ? read : perText(read);
-    return (cells: Cells): T | undefined => {
-      if (at < 0) return undefined;
-      const cell = cells[at] ?? '';
-      const value = remembered(cell);
-      return value instanceof Fault ? refuse(role, value, cell) : value;
-    };
-  }
-
-  function checked(text: string, most = MAX_NAME) {
-    if (text.includes('\ufffd')) return new Fault('has a damaged letter');
-    return text.length > most ? new Fault(`is over ${most} characters`) : text;
-  }
-
-  const currency = column(
-    'currency',
-    cell => currencyFault(cell.trim().toUpperCase(), books)?.reason,
-  );
-
-  function money(role: Role, zeroIsNone: boolean | undefined) {
-    const most = bounds.maxCents * (role === 'totalCost' ? bounds.maxCards : 1);
-    const named = currencyIn(titleOf(role)) ?? source?.currency;
-    const foreign = currencyFault(named, books);
-    const amount = column(role, cell => {
-      const cents = readAmount(cell, books, rules.decimalMark);
-      if (typeof cents !== 'number') return cents;
-      if (cents === 0) return zeroIsNone ? undefined : 0;
-      if (cents > most) return new Fault('is more than the app can hold');
-      return foreign ?? cents;
-    });
-    return (cells: Cells) => {
-      const cents = amount(cells);
-      const other = cents && currency(cells);
-      return other ? refuse(role, new Fault(other, true), cells[roles.indexOf(role)] ?? '') : cents;
-    };
-  }
-
-  const name = column('name', cell => checked(cellLine(cell)));
-  const isCode = source?.setIsCode || headerKey(titleOf('set')).endsWith('code');
-  const set = column('set', cell => checked(cellLine(isCode ? cell.toUpperCase() : cell)));
-  const number = column('number', cell => checked(readNumber(cell)));
-  const condition = column('condition', cell => readCondition(cell, source));
-  const quantity = column('quantity', readCount);
-  const added = column('addedQuantity', readCount);
-  const price = money('price', !source?.verbatim);
-  const marketPrice = money('marketPrice', true);
-  const cost = money('cost', source?.zeroCostIsUnknown);
-  const totalCost = money('totalCost', !source?.verbatim);
-  const acquired = column('acquired', cell => {
-    const day = readDay(cell, rules.dateOrder);
-    if (day && day <= rules.today) return day;
-    return cell.trim() === '' ? undefined : null;
-  });
-  // Collectr joins the notes of a card's copies with semicolons, even empty ones.
-  const notes = column('notes', cell => checked(cellText(cell).replace(/^[; ]+$/, ''), MAX_NOTES));
-  const wished = column('wished', isWished);
-  const variantColumns = roles.flatMap((role, at) => {
-    if (role !== 'variant') return [];
-    const title = header?.[at] ?? '';
-    return { at, read: perText(source?.verbatim ? cellLine : cell => readVariant(cell, title)) };
-  });
-  const joined = perText(parts =>
-    checked([...new Set(parts.split('\n'))].filter(Boolean).join(', ')),
-  );
-  const [nameAt, idAt] = [roles.indexOf('name'), roles.indexOf('id')];
+/**
+ * Makes the function that reads each row of a list. What a cell means is worked out once, and the
+ * loops are counted ones, which Hermes runs several times faster.
+ */
+export function rowReader(
+  list: StockList,
+  rules: ReadingRules,
+): (cells: Cells) => RowReading | Skip {
+  const { header, roles, source } = list;
+  /** Those of the row being read. */
+  let odd: OddCell[] = [];
+  const read = cellReaders(list, rules, cell => odd.push(cell));
+  const skipOf = rowSkipper(list);
+  const pricesFoils = roles.includes('foilPrice');
+  const idAt = roles.indexOf('id');
   const counted = roles.includes('quantity') || roles.includes('addedQuantity');
+  const whenBlank = counted && blankQuantityOf(list) === 'none' ? 0 : 1;
+  const moreQuantities = read.moreQuantities.map(column => {
+    const words = copiesNamedBy(column.title);
+    return { ...column, named: words ? readCondition(words, source) : undefined };
+  });
+  const joined = perText(parts => variantFrom(parts.split('\n')));
 
-  function variantOf(cells: Cells, fromCondition: string[]) {
-    const text = variantColumns
-      .map(({ at, read }) => read(cells[at] ?? ''))
-      .concat(fromCondition)
-      .join('\n');
-    const variant = joined(text);
-    return variant instanceof Fault ? refuse('variant', variant, text) : variant;
+  /** A row's copies, the plain ones first, and whether it gives no count at all. */
+  function countsOf(cells: Cells): { parts: Part[]; copies: number; blank: boolean } {
+    const held = read.quantity(cells);
+    const parts: Part[] = [];
+    let plain = held ?? 0;
+    let apart = 0;
+    let blank = held === undefined;
+    for (let at = 0; at < moreQuantities.length; at += 1) {
+      const column = moreQuantities[at];
+      const copies = column?.read(cells);
+      if (!column || copies === undefined) continue;
+      blank = false;
+      const { named, among } = column;
+      if (!named) plain += among ? 0 : copies;
+      if (!named || copies <= 0) continue;
+      parts.push({ copies, named });
+      apart += copies;
+      if (among) plain -= copies;
+    }
+    plain = (blank ? whenBlank : plain) - (read.soldQuantity(cells) ?? 0);
+    if (plain < 0 || plain > bounds.maxCards) {
+      odd.push({ reason: plain < 0 ? TOO_FEW : TOO_MANY, text: String(plain) });
+      plain = plain < 0 ? 0 : bounds.maxCards;
+    }
+    if (plain > 0 || apart === 0) parts.unshift({ copies: plain });
+    return { parts, copies: plain + apart, blank: blank && counted };
   }
 
-  /** A total that no longer agrees with the price of one copy is left over from before an edit. */
-  function costOf(cells: Cells, copies: number) {
-    const each = cost(cells);
-    const all = totalCost(cells);
-    if (each === undefined) return all;
-    return all !== undefined && Math.abs(all - each * copies) < copies ? all : each * copies;
+  function variantOf(lines: string): string | undefined {
+    const variant = joined(lines);
+    if (variant.length <= MAX_NAME) return variant || undefined;
+    odd.push({ reason: `Variant is cut to ${MAX_NAME} characters`, text: cutTo(variant, 60) });
+    return cutTo(variant, MAX_NAME);
   }
 
-  /** Why a row is no card at all. */
-  function notACard(cells: Cells, text: string): Skip | undefined {
-    if (text === '') {
-      const filled = cells.find(cell => cell.trim() !== '')?.trim() ?? '';
-      const total = cells.some(cell => TOTAL.test(cell.trim()));
-      return total
-        ? { reason: 'A total', text: filled }
-        : { reason: 'No name', text: filled, faulty: true };
+  function amountsOf(cells: Cells, copies: number): Amounts {
+    const total = read.totalPrice(cells);
+    const price = read.price(cells) ?? (total && total / copies) ?? read.marketPrice(cells);
+    const each = read.cost(cells);
+    const all = read.totalCost(cells);
+    // A total that no longer agrees with the cost of one copy is left over from before an edit.
+    const agreed =
+      all !== undefined && (each === undefined || Math.abs(all - each * copies) < copies);
+    const cost = agreed ? Math.round(all) : each && timesCopies(each, copies);
+    if ((price ?? 0) <= bounds.maxCents && (cost ?? 0) <= bounds.maxCents * copies) {
+      return { price, cost };
     }
-    if (idAt >= 0 && cells[idAt]) return undefined;
-    if (TOTAL.test(text)) return { reason: 'A total', text };
-    if (text === header?.[nameAt]) return { reason: 'The header again', text };
-    if (counted && cells.every((cell, at) => at === nameAt || cell.trim() === '')) {
-      return { reason: 'Only a name, so it is taken for a title', text, faulty: true };
-    }
-    if (header && cells.slice(header.length).some(cell => cell.trim() !== '')) {
-      const reason = 'More cells than the header has. Text with a comma needs quotation marks';
-      return { reason, text, faulty: true };
-    }
-    return wished(cells) ? { reason: 'On a wish list', text } : undefined;
+    odd.push({ reason: 'An amount is more than the app can hold, so it is left out', text: '' });
+    return NO_AMOUNTS;
   }
 
-  return cells => {
-    skip = undefined;
-    const text = name(cells) ?? '';
-    skip ??= notACard(cells, text);
+  function readRow(cells: Cells, withAmounts: boolean): RowReading | Skip {
+    odd = [];
+    const name = read.name(cells) ?? '';
+    const skip = skipOf(cells, name);
     if (skip) return skip;
 
-    const grade = condition(cells);
-    const card: Identity = {
-      name: text,
-      setName: set(cells) || null,
-      number: number(cells) || undefined,
-      variant: variantOf(cells, grade?.variants ?? []) || undefined,
-      condition: grade?.condition ?? 'NM',
-    };
-    const held = quantity(cells);
-    const more = added(cells);
-    const blank = held === undefined && more === undefined;
-    const copies = blank && !source?.blankQuantityIsNone ? 1 : (held ?? 0) + (more ?? 0);
-    if (copies < 0) refuse('quantity', badCount, String(copies));
-    const day = acquired(cells);
-    const batch: Batch = {
-      quantity: copies,
-      priceCents: copies > 0 ? (price(cells) ?? marketPrice(cells)) : undefined,
-      costCents: copies > 0 ? costOf(cells, copies) : undefined,
-      acquiredAt: day ?? undefined,
-      notes: notes(cells) ?? '',
-      reference: idAt < 0 ? '' : (cells[idAt] ?? '').trim(),
-    };
-    return skip ?? { card, batch, countAssumed: blank && counted, dateUnread: day === null };
+    const { parts, copies, blank } = countsOf(cells);
+    const ofCounts = odd.length;
+    const setName = read.set(cells) || null;
+    const number = read.number(cells) || undefined;
+    const grade = read.condition(cells);
+    let variants = '';
+    for (let at = 0; at < read.variants.length; at += 1) {
+      variants += `${read.variants[at]?.(cells)}\n`;
+    }
+    if (grade) variants += grade.variants.join('\n');
+    const { price, cost } = copies > 0 && withAmounts ? amountsOf(cells, copies) : NO_AMOUNTS;
+    const acquiredAt = read.acquired(cells);
+    const notes = read.notes(cells) ?? '';
+    const reference = idAt < 0 ? '' : (cells[idAt] ?? '').trim();
+    for (let at = 0; at < read.statuses.length; at += 1) read.statuses[at]?.(cells);
+
+    const entries: RowReading['entries'] = [];
+    for (let at = 0, before = 0; at < parts.length; at += 1) {
+      const { copies: quantity = 0, named } = parts[at] ?? {};
+      const variant = variantOf(named ? [variants, ...named.variants].join('\n') : variants);
+      const condition = (named?.kind === 'grade' ? named : grade)?.condition ?? 'NM';
+      const isFoil = pricesFoils && withAmounts && FOIL.test(variant ?? '');
+      const exact = (isFoil ? read.foilPrice(cells) : undefined) ?? price;
+      const costCents =
+        cost && quantity < copies
+          ? share(cost, before + quantity, copies) - share(cost, before, copies)
+          : cost;
+      before += quantity;
+      // A price too small to show is none, but this app's own list may say that it is zero.
+      const priceCents = exact && (Math.round(exact) || undefined);
+      entries.push({
+        card: { name, setName, number, variant, condition },
+        batch: { quantity, priceCents, costCents, acquiredAt, notes, reference },
+      });
+    }
+    return { entries, blankQuantity: blank, odd: copies > 0 ? odd : odd.slice(0, ofCounts) };
+  }
+
+  const width = header?.length ?? Infinity;
+  const overflows = (cells: Cells) =>
+    cells.length > width && cells.slice(width).some(cell => cell.trim() !== '');
+
+  return cells => {
+    const tooMany = overflows(cells);
+    const row = readRow(cells, !tooMany);
+    if (!('odd' in row) || (row.odd.length === 0 && cells.length <= width)) return row;
+
+    const mended = rejoined(list, cells);
+    const again = mended && !overflows(mended) && readRow(mended, true);
+    const text = cutTo(cells.join(list.delimiter), 60);
+    if (again && 'odd' in again && again.odd.length < Math.max(row.odd.length, 1)) {
+      again.odd.push({
+        reason: 'A comma with no quotation marks around it is taken as text',
+        text,
+      });
+      return again;
+    }
+    if (tooMany) {
+      row.odd.push({
+        reason: 'The row has more cells than the header, so its amounts are left out',
+        text,
+      });
+    }
+    return row;
   };
 }

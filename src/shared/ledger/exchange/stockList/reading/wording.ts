@@ -1,13 +1,12 @@
 import { unguarded } from '../../../../utils/csv';
+import { graders } from '../../../../utils/graders';
 import { tidyText } from '../../../../utils/text';
-import type { Condition } from '../../../model/records';
-import { Fault } from './amounts';
-import { wordKey } from './columns';
-import { grades, noWords, variantWords, wishWords, yesWords, type Source } from './layouts';
+import { namesGrade, namesLanguage, wordsIn } from './headerWords';
+import { variantWords, wordKey, type Source } from './layouts';
+import { readTick } from './marks';
 
 // eslint-disable-next-line no-control-regex
 const CONTROLS = /\x1b\[[\d;]*m|[\x00-\x08\x0e-\x1f\x7f\u200b\ufeff]/g;
-const GRADED = /^(?:psa|bgs|cgc|sgc|tag|ace|graded)/;
 
 /** A cell's text, with accents composed as a keyboard types them. */
 export function cellText(cell: string): string {
@@ -26,39 +25,37 @@ export const readNumber = (cell: string) =>
     .replace(/^#\s*|[.,]0$/g, '')
     .replace(/^([1-9]\d?)[., ](\d{3})$/, '$1$2');
 
-const spelled = (text: string) => variantWords.get(wordKey(text)) ?? text;
+export const spelled = (text: string) => variantWords.get(wordKey(text)) ?? text;
 
-/** What a cell adds to the variant. A yes stands for its column's header. */
-export function readVariant(cell: string, header: string): string {
-  const text = cellLine(cell);
-  const key = wordKey(text);
-  if (key === '' || noWords.has(key)) return '';
-  return spelled(yesWords.has(key) ? cellLine(header) : text);
+const GRADE = /^(?:10|[1-9])(?:[.,]\d)?$/;
+
+/** Makes the function that says what a cell adds to the variant. A yes stands for the header. */
+export function variantReader(header: string, source: Source | undefined) {
+  const label = spelled(cellLine(header).replace(/^is(?=[A-Z])|^is[ _]/, ''));
+  const grader = wordsIn(header).find(word => graders.includes(word));
+  const isLanguage = namesLanguage(header);
+  // Under "Graded" a 1 is a yes, and under "Grade" it is the lowest grade.
+  const numbered = isLanguage || (namesGrade(header) && !wordsIn(header).includes('graded'));
+  return (cell: string): string => {
+    const text = cellLine(cell);
+    const language = isLanguage && source?.languages?.[Number(text) - 1];
+    if (language) return spelled(language);
+    if (numbered && GRADE.test(text)) return grader ? `${grader.toUpperCase()} ${text}` : text;
+    // Among languages, "ja" is Japanese.
+    const tick = isLanguage && variantWords.has(wordKey(text)) ? undefined : readTick(text);
+    if (tick !== undefined) return tick ? label : '';
+    return wordKey(text) === '' ? '' : spelled(text);
+  };
 }
 
-/** A condition, and what else its cell says: "Near Mint Holofoil - Japanese". */
-export function readCondition(
-  cell: string,
-  source: Source | undefined,
-): { condition: Condition; variants: string[] } | Fault {
-  const text = cellLine(cell);
-  const words = text.split(' ');
-  for (let length = Math.min(words.length, 4); length > 0; length -= 1) {
-    const key = wordKey(words.slice(0, length).join(' '));
-    const [condition, word = ''] = source?.grades?.get(key) ?? grades.get(key) ?? [];
-    if (!condition) continue;
-    const rest = words
-      .slice(length)
-      .join(' ')
-      .split(/(?:^| )[-–] |, /);
-    return { condition, variants: [...rest.filter(wordKey).map(spelled), word] };
-  }
-  if (wordKey(text) === '') return { condition: 'NM', variants: [] };
-  if (GRADED.test(wordKey(text))) return { condition: 'NM', variants: [text] };
-  return new Fault('is not one that this app knows. Use NM, LP, MP or HP');
-}
-
-export function isWished(cell: string): boolean {
-  const key = wordKey(cell);
-  return yesWords.has(key) || wishWords.has(key);
+/** The parts of a variant as one text. A grader and a grade from two columns are one part. */
+export function variantFrom(all: string[]): string {
+  const parts = [...new Set(all)].filter(Boolean);
+  const grader = parts.find(part => graders.includes(wordKey(part)));
+  if (!grader) return parts.join(', ');
+  const rest = parts.filter(part => part !== grader);
+  if (rest.some(part => wordKey(part).startsWith(wordKey(grader)))) return rest.join(', ');
+  const grade = rest.find(part => GRADE.test(part));
+  if (!grade) return parts.join(', ');
+  return rest.map(part => (part === grade ? `${grader} ${grade}` : part)).join(', ');
 }
