@@ -43,7 +43,7 @@ const addPictures = (page: Page) =>
   );
 
 const previewList = async (page: Page) => {
-  await chooseList(page, 'Name,Price\nLugia,12\n');
+  await chooseList(page, 'Name,Price,Kupno,Sztuk\nLugia,12,4.50,2\n');
   await expect(button(page, 'Apply')).toBeVisible();
 };
 

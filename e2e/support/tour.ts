@@ -56,7 +56,8 @@ async function otherPhonesExport(page: Page) {
   return JSON.stringify(file);
 }
 
-const STOCK_LIST = 'Name,Set,Quantity,Price\nEmber Wyrm,Dawn,2,12.50\nMoss Golem,Dusk,many,3\n';
+const STOCK_LIST =
+  'Name,Set,Quantity,Foil count,Price\nEmber Wyrm,Dawn,2,1,12.50\nMoss Golem,Dusk,many,,3\n';
 
 /** Walks through every screen of a shop with some history, calling `look` on each. */
 export async function tour(page: Page, look: (name: string) => Promise<void>) {
