@@ -9,7 +9,7 @@ const flowOf = deal => (deal.kind === 'buyin' ? -deal.paidCents : deal.tradeDiff
 const placeOf = record => `${record.dayKey} ${record.createdAt} ${record.id}`;
 
 /** Counts one item through the file, and prices each of its units at the buy price of its time. */
-function follow(item, records) {
+function follow(item, records, deleted) {
   const mine = record => record.lines?.find(line => line.itemId === item.id);
   const sales = new Map(records.map(record => [record.id, record]));
   const events = sortBy(
@@ -24,7 +24,8 @@ function follow(item, records) {
   let onHand = item.firstQuantity ?? item.quantity;
   const prices = new Set([price]);
   const out = new Map();
-  const sums = { outCents: 0, outAtPrice: 0, cameBack: false };
+  let [gone, mostGone] = [0, 0];
+  const sums = { outCents: 0, outAtPrice: 0, cameBack: false, backSinceDeleted: 0 };
   events.forEach((event, at) => {
     const { units, costCents = 0 } = mine(event) ?? event;
     if (event.kind === 'price') {
@@ -36,17 +37,24 @@ function follow(item, records) {
       const back = Math.min(units, sale.units);
       sale.units -= back;
       onHand += back;
+      gone -= back;
       sums.outCents -= costCents;
       sums.outAtPrice -= back * sale.price;
       sums.cameBack ||= back > 0;
+      const seen =
+        deleted?.refundsSeen?.includes(event.id) ?? event.createdAt <= deleted?.deletedAt;
+      if (deleted && !seen) sums.backSinceDeleted += back;
     } else {
       out.set(event.id, { units, price });
       onHand -= units;
+      mostGone = Math.max(mostGone, (gone += units));
+      sums.backSinceDeleted = Math.max(0, sums.backSinceDeleted - units);
       sums.outCents += costCents;
       sums.outAtPrice += units * price;
     }
   });
-  return { ...sums, onHand, price, prices: [...prices] };
+  const leastOnHand = onHand + gone - mostGone;
+  return { ...sums, onHand, leastOnHand, price, prices: [...prices] };
 }
 
 /** The terms of the closing law, and each item's units and cost left. */
@@ -61,21 +69,25 @@ export function audit(text: string) {
   const netCostOf = deal => cost(deal.lines) - flowOf(deal);
 
   const items = file.inventory.map(item => {
-    const run = follow(item, [...orders, ...deals, ...refunds, ...changes]);
-    const inLiveDeal = deals.some(deal => deal.id === item.dealId);
-    const shelved = item.deletedAt === null && (inLiveDeal || !item.dealId);
-    const left = shelved ? Math.max(0, run.onHand) : 0;
+    const deal = file.deals.find(each => each.id === item.dealId);
+    const deleted = [item, deal].find(each => each?.deletedAt);
+    const run = follow(item, [...orders, ...deals, ...refunds, ...changes], deleted);
+    const inLiveDeal = deals.includes(deal);
+    const left = Math.max(0, deleted ? Math.min(run.backSinceDeleted, run.onHand) : run.onHand);
+    // Of a deleted lot, only the copies that came back are in stock, at their share of what it has left.
+    const partial = deleted && item.dealId && left > 0;
     // A copy that came back keeps the price that it left with, so the item has no one price.
     const mixed = !item.dealId && run.cameBack && run.prices.length > 1;
-    const leftCents = item.dealId
-      ? left > 0
-        ? item.lotCents - run.outCents
-        : 0
-      : left * run.price;
+    const mistaken = item.deletedAt && !(deal?.deletedAt <= item.deletedAt);
+    const neverThere = mistaken ? Math.max(0, run.leastOnHand) : 0;
+    const lotLeft = partial
+      ? Math.round(((item.lotCents - run.outCents) * left) / (run.onHand - neverThere))
+      : item.lotCents - run.outCents;
+    const leftCents = item.dealId ? (left > 0 ? lotLeft : 0) : left * run.price;
     const byHandCents = item.dealId
       ? inLiveDeal
         ? 0
-        : run.outCents
+        : run.outCents + leftCents
       : leftCents + (mixed ? run.outCents : run.outAtPrice);
     return { ...run, id: item.id, dealId: item.dealId, left, leftCents, byHandCents, mixed };
   });

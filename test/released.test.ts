@@ -67,9 +67,16 @@ function dayIn(app, dayKey: string) {
   };
 }
 
+/** Saturday's $15 sale came back whole on Sunday. It needs no cost, and no longer cancels Sunday's $20. */
+const noLongerCancelled = {
+  '2027-01-09': { unknownRevenueCents: 11_300 - 1500 },
+  '2027-01-10': { unknownRevenueCents: 2000 },
+};
+
 function expectFigures(app) {
   for (const [dayKey, day] of Object.entries(figures.days)) {
-    expect({ dayKey, ...dayIn(app, dayKey) }).toEqual(expect.objectContaining({ dayKey, ...day }));
+    const expected = { dayKey, ...day, ...noLongerCancelled[dayKey] };
+    expect({ dayKey, ...dayIn(app, dayKey) }).toEqual(expect.objectContaining(expected));
   }
   expect(cardsIn(app)).toEqual(figures.cards);
 }

@@ -1,8 +1,9 @@
+import difference from 'lodash-es/difference';
 import sumBy from 'lodash-es/sumBy';
 import { changeEach, type BulkChange } from '../src/shared/ledger/changes/bulk';
 import { Change, deleteRecord, undoChange } from '../src/shared/ledger/changes/change';
 import { saveCost } from '../src/shared/ledger/changes/dailyCosts';
-import { stockDeal, type IncomingRow } from '../src/shared/ledger/changes/dealCards';
+import { itemIdsFor, stockDeal, theirLinesOf } from '../src/shared/ledger/changes/dealCards';
 import { estimateSale } from '../src/shared/ledger/changes/estimates';
 import {
   deleteItem,
@@ -21,10 +22,17 @@ import { settle } from '../src/shared/ledger/costing/settle';
 import { stockOf } from '../src/shared/ledger/costing/stock';
 import { emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
 import { withRecords } from '../src/shared/ledger/model/ledgerEdit';
-import { linkedLinesOf } from '../src/shared/ledger/model/lines';
+import {
+  countedLines,
+  linesOf,
+  linkedLinesOf,
+  typedCardsOf,
+  withOtherCost,
+} from '../src/shared/ledger/model/lines';
 import { findTransaction, storedVersion } from '../src/shared/ledger/model/lookup';
 import {
   asStored,
+  isDeal,
   methodOf,
   type DailyCost,
   type Deal,
@@ -34,6 +42,7 @@ import {
   type Refund,
   type StockEvent,
   type StoredRecord,
+  type TheirLine,
   type Transaction,
   type TransactionRef,
 } from '../src/shared/ledger/model/records';
@@ -56,7 +65,21 @@ export function runSteps<T>(steps: Steps<T>): T {
 /** So many units of an item, as `links` takes them. */
 export const link = (item: { id: string }, units = 1) => ({ itemId: item.id, units });
 
-type Fields = Partial<TransactionInput>;
+/** A record's cards in the spec's terms, which a test may give in place of lines. */
+interface Cards {
+  cardCount: number;
+  cardNames: string[];
+  links: { itemId: string; units: number }[];
+  otherCostCents: number | undefined;
+}
+
+type Fields = Partial<TransactionInput & Cards>;
+
+/** A card that a deal brings. Without a sell price it has no value. */
+type Row = Partial<Pick<TheirLine, 'name' | 'setName' | 'condition' | 'fixedCents'>> & {
+  quantity?: number;
+  sellCents?: number;
+};
 
 /**
  * One device's ledger, driven through the functions that the app calls. Amounts are cents. The
@@ -196,20 +219,40 @@ export class Shop {
     return this.apply(deleteItem(this.ledger, { id, lossId }, this.moment));
   }
 
+  private linesFor(
+    kind: Kind,
+    { cardCount: count, cardNames: names, links, otherCostCents }: Cards,
+  ) {
+    const linked = links.map(({ itemId, units }) => {
+      const { name, sellCents } = this.item({ id: itemId }) ?? {};
+      return { id: itemId, itemId, units, name, valueCents: sellCents || undefined };
+    });
+    const counted = countedLines({ count, names }, kind === 'sale' ? linked : []);
+    if (kind === 'sale') return { lines: [...linked, ...withOtherCost(counted, otherCostCents)] };
+    const theirs = counted.map(line => (line.name ? line : { ...line, together: true }));
+    return { lines: [...linked, ...withOtherCost([], otherCostCents)], theirs };
+  }
+
   /** A filled-in sheet, not yet saved. A sale's count and names follow its links. */
   input(kind: Kind, amountCents: number, fields: Fields = {}): TransactionInput {
-    const sold = kind === 'sale' ? (fields.links ?? []) : [];
+    const { links = [], otherCostCents, cardCount, cardNames, ...rest } = fields;
+    const sold = kind === 'sale' ? links : [];
+    const cards = {
+      links,
+      otherCostCents,
+      cardCount: cardCount ?? (sumBy(sold, 'units') || 1),
+      cardNames: cardNames ?? sold.map(({ itemId }) => this.item({ id: itemId })?.name),
+    };
+    const [id, dayKey] = [this.newId(), this.today];
     return {
-      id: this.newId(),
-      dayKey: this.today,
+      id,
+      dayKey,
       kind,
       amountCents,
-      cardCount: sumBy(sold, 'units') || 1,
-      cardNames: sold.map(({ itemId }) => this.item({ id: itemId }).name),
       method: 'cash',
-      links: [],
       notes: '',
-      ...fields,
+      ...this.linesFor(kind, cards),
+      ...rest,
     };
   }
 
@@ -234,14 +277,38 @@ export class Shop {
   /** Opens the record's sheet, changes these fields and saves. */
   edit<T extends Transaction>(ref: T, fields: Fields) {
     const record = this.record(ref);
-    const { id, dayKey, kind, cardCount, cardNames, notes } = record;
+    const { id, dayKey, kind, notes, otherCostCents } = record;
+    const links = linkedLinesOf(this.ledger, record);
+    const typed = isDeal(record)
+      ? typedCardsOf(record)
+      : {
+          count: record.cardCount,
+          names: difference(record.cardNames, fields.links ? links.map(line => line.name) : []),
+        };
+    const cards = {
+      cardCount: typed.count,
+      cardNames: typed.names,
+      links,
+      otherCostCents,
+      ...fields,
+    };
+    const stored = {
+      lines: linesOf(this.ledger, record),
+      theirs: isDeal(record) ? theirLinesOf(this.ledger, record) : undefined,
+    };
+    const changes = (...names: string[]) => names.some(name => name in fields);
+    const lined = this.linesFor(kind, cards);
+    const counts = changes('cardCount', 'cardNames');
     return this.save({
-      ...{ id, dayKey, kind, cardCount, cardNames, notes },
+      id,
+      dayKey,
+      kind,
+      notes,
       amountCents: record.kind === 'buyin' ? record.paidCents : cashFlowOf(record),
       method: methodOf(record),
-      links: linkedLinesOf(this.ledger, record).map(({ itemId, units }) => ({ itemId, units })),
-      otherCostCents: record.otherCostCents,
       payments: 'amountCents' in fields ? undefined : record.payments,
+      lines: counts || changes('links', 'otherCostCents') ? lined.lines : stored.lines,
+      theirs: counts ? lined.theirs : stored.theirs,
       ...fields,
     }) as T;
   }
@@ -251,27 +318,36 @@ export class Shop {
   }
 
   /** All that is left of a sale comes back, by its method, unless the fields say otherwise. */
-  refund(sale: Order, fields: Partial<RefundInput> = {}) {
-    const { cents: amountCents, links, otherCards } = refundable(this.ledger, this.record(sale));
-    const whole = {
-      amountCents: Math.max(0, amountCents),
-      links,
-      otherCards: Math.max(0, otherCards),
-      method: sale.method,
-      order: sale,
-    };
+  refund(
+    sale: Order,
+    fields: Partial<RefundInput & { links: Cards['links']; otherCards: number }> = {},
+  ) {
+    const { cents, lines } = refundable(this.ledger, this.record(sale));
+    let { otherCards = Infinity } = fields;
+    const returned = lines.map(({ id: lineId, itemId, left }) => {
+      const linked = fields.links
+        ? (fields.links.find(each => each.itemId === itemId)?.units ?? 0)
+        : left;
+      const units = itemId ? linked : Math.min(left, otherCards);
+      if (!itemId) otherCards -= units;
+      return { lineId, units };
+    });
+    const whole = { amountCents: Math.max(0, cents), returned, method: sale.method, order: sale };
     const input = { id: this.newId(), dayKey: this.today, ...whole, ...fields };
     return this.apply(saveRefund(this.ledger, input, this.moment))[0][1] as Refund;
   }
 
-  /** "Add cards to inventory": each row is one unpriced card unless it says otherwise. */
-  stock(deal: Deal, rows: Partial<IncomingRow>[]) {
-    const filled = rows.map((row, at): IncomingRow => {
-      const name = `Card ${at + 1}`;
-      return { name, condition: 'NM', quantity: 1, sellCents: 0, ...row };
-    });
-    const batch = { dealId: deal.id, batchId: this.newId(), rows: filled };
-    const items = stockDeal(this.ledger, batch, this.moment);
+  /** "Add cards to inventory": each row is one card with no value, unless it says otherwise. */
+  stock(deal: Deal, rows: Row[]) {
+    const theirs = rows.map(({ quantity = 1, sellCents, ...row }, at) => ({
+      id: this.newId(),
+      name: `Card ${at + 1}`,
+      units: quantity,
+      valueCents: sellCents,
+      ...row,
+    }));
+    const input = { id: deal.id, theirs, stocking: { batchId: this.newId(), dealName: 'deal' } };
+    const items = stockDeal(this.ledger, input, itemIdsFor(this.ledger, input), this.moment);
     this.apply(items);
     return items.map(([, item]) => this.item(item));
   }

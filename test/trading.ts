@@ -1,8 +1,8 @@
 import { deleteRecord } from '../src/shared/ledger/changes/change';
 import { itemsOfDeal } from '../src/shared/ledger/changes/dealCards';
+import { spareUnits } from '../src/shared/ledger/changes/links';
 import { refundable } from '../src/shared/ledger/changes/refunds';
 import { changeStock } from '../src/shared/ledger/changes/stockChanges';
-import { linkableUnits } from '../src/shared/ledger/changes/transactions';
 import { costToPlace } from '../src/shared/ledger/costing/profit';
 import { isLive, methods } from '../src/shared/ledger/model/records';
 import { addDays } from '../src/shared/utils/days';
@@ -25,7 +25,7 @@ export class Trader extends Shop {
   }
 
   private links(ref = { id: '', dayKey: this.today }) {
-    const most = item => linkableUnits(this.ledger, ref, item.id);
+    const most = item => spareUnits(this.ledger, ref, [], item.id);
     const items = this.ledger.items.values().filter(item => most(item) > 0);
     const chosen = new Set([0, 1, 2].slice(this.upTo(3)).flatMap(() => this.pick(items) ?? []));
     return [...chosen].map(item => link(item, 1 + this.upTo(Math.min(3, most(item) - 1))));
@@ -50,7 +50,7 @@ export class Trader extends Shop {
     return [0, 1, 2].slice(this.upTo(2)).map(() => ({
       name: this.pick(['Mew', 'Lugia', 'Pichu']),
       quantity: 1 + this.upTo(4),
-      sellCents: priced * this.price(),
+      sellCents: priced ? this.price() : undefined,
       fixedCents: this.upTo(3) ? undefined : this.upTo(costToPlace(deal) / 2),
     }));
   }
@@ -76,8 +76,8 @@ export class Trader extends Shop {
   private refundPart(sale) {
     const left = refundable(this.ledger, sale);
     const some = most => this.upTo(Math.max(0, most));
-    const links = left.links.map(each => ({ ...each, units: some(each.units) }));
-    const fields = { amountCents: some(left.cents), links, otherCards: some(left.otherCards) };
+    const returned = left.lines.map(line => ({ lineId: line.id, units: some(line.left) }));
+    const fields = { amountCents: some(left.cents), returned };
     this.refund(sale, { ...fields, method: this.pick(methods) });
   }
 

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 
 /**
@@ -10,4 +10,17 @@ export function useKeyboardLowered(): void {
     Keyboard.isVisible() ? TextInput.State.currentlyFocusedInput() : undefined,
   );
   useLayoutEffect(() => typedIn?.blur(), [typedIn]);
+}
+
+/** Whether the system's keyboard is up. A browser never says that it is. */
+export function useKeyboardShown(): boolean {
+  const [shown, setShown] = useState(() => Keyboard.isVisible());
+  useEffect(() => {
+    const watches = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => watches.forEach(watch => watch.remove());
+  }, []);
+  return shown;
 }

@@ -96,7 +96,7 @@ export function useDelete() {
         ]),
         answers: gone > 0 ? [EDIT, DELETE] : [DELETE],
       });
-      if (answer === EDIT.label) await edit(existing);
+      if (answer === EDIT.label) edit(existing);
       return answer === DELETE.label ? dispatch(removeRecord(asStored(existing))) : null;
     });
 

@@ -21,5 +21,5 @@ export function useDraft<Values extends FieldValues>(options: KeptFormOptions<Va
     [navigation],
   );
 
-  return { keep: draft.keep, finish: draft.finish };
+  return { keep: draft.keep, beforeSave: draft.beforeSave, finish: draft.finish };
 }

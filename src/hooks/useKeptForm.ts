@@ -1,18 +1,20 @@
 import debounce from 'lodash-es/debounce';
 import isEqual from 'lodash-es/isEqual';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { AppState } from 'react-native';
 import { useAsk } from '../design-system/components/Dialog';
 import { storedDraft, type Draft, type DraftTarget } from '../shared/services/drafts';
+import { sameJson } from '../shared/utils/json';
 import { usePhotoDraft, type PhotoOwner } from './usePhotoDraft';
+import type { WatchedForm } from './watchedForm';
 
 /** The draft is stored at a pause in the typing, and this often during a run of it. */
 const PAUSE_MS = 200;
 const LONGEST_MS = 1000;
 
 export interface KeptFormOptions<Values extends FieldValues> {
-  form: UseFormReturn<Values>;
+  form: WatchedForm<NoInfer<Values>>;
   /** Names the form in the question asked on closing it: "sale", "card". */
   noun: string;
   /** The record that saving will store. */
@@ -37,7 +39,13 @@ export function useKeptForm<Values extends FieldValues>(
   const photos = usePhotoDraft(options.photoOwner);
   const ask = useAsk();
   const [opened] = useState(() => JSON.stringify(form.getValues()));
-  const state = useRef({ closed: false, stored: restored !== undefined, flush() {} }).current;
+  const state = useRef({
+    closed: false,
+    stored: restored !== undefined,
+    /** What the stored draft takes its record to be. Unknown for one of an earlier launch. */
+    target: undefined as DraftTarget | undefined,
+    flush() {},
+  }).current;
 
   function hasContent() {
     if (restored !== undefined || photos.hasChanges()) return true;
@@ -55,8 +63,19 @@ export function useKeptForm<Values extends FieldValues>(
   /** Stores the draft now. The record itself is what matters, so a failure here is not shown. */
   async function keep() {
     if (state.closed) return;
+    const draft = current();
     state.stored = true;
-    await storedDraft.write(current()).catch(() => undefined);
+    state.target = draft.target;
+    await storedDraft.write(draft).catch(() => undefined);
+  }
+
+  /**
+   * For Done. The next launch tells from a draft's target whether it was saved, so a stored draft
+   * that names another one is put right first. Otherwise nothing is waited for.
+   */
+  async function beforeSave() {
+    if (state.stored && !sameJson(state.target, current().target)) await keep();
+    else state.flush();
   }
 
   function forget() {
@@ -87,8 +106,7 @@ export function useKeptForm<Values extends FieldValues>(
   return {
     current,
     keep,
-    /** Stores what has been typed since the last pause. */
-    flush: () => state.flush(),
+    beforeSave,
     forget,
     hasContent,
     isClosed: () => state.closed,
@@ -105,17 +123,22 @@ export function useKeptForm<Values extends FieldValues>(
     },
     /** Closes the form if the seller chooses to lose it. Resolves with the answer's label. */
     async askToDiscard(otherAnswers: { label: string }[] = []) {
-      const answer = await ask({
-        title: `Discard this ${noun}?`,
-        message: 'What you entered has not been saved.',
-        answers: [...otherAnswers, { label: 'Discard', variant: 'danger' }],
-        cancel: 'Keep editing',
-      });
+      const answer = await ask(discardQuestion(`this ${noun}`, otherAnswers));
       if (answer === 'Discard') {
         photos.discarded();
         close();
       }
       return answer;
     },
+  };
+}
+
+/** Asked before a form with typing in it is closed. */
+export function discardQuestion(what: string, otherAnswers: { label: string }[] = []) {
+  return {
+    title: `Discard ${what}?`,
+    message: 'What you entered has not been saved.',
+    answers: [...otherAnswers, { label: 'Discard', variant: 'danger' as const }],
+    cancel: 'Keep editing',
   };
 }

@@ -1,6 +1,6 @@
 import { useAppNavigation } from '../navigation/routes';
 import type { Limited } from '../shared/ledger/changes/limits';
-import type { TransactionRef } from '../shared/ledger/model/records';
+import type { Deal } from '../shared/ledger/model/records';
 import { useAppDispatch } from '../shared/redux/hooks';
 import { hasRoomFor } from '../shared/redux/ledger/commit';
 import { openEntry, type EntryRequest } from '../shared/redux/session/sessionSlice';
@@ -21,7 +21,7 @@ export function useOpenNew() {
     entry: (request: Omit<EntryRequest, 'edit' | 'restored'>) =>
       ifRoomFor(request.kind, () => dispatch(openEntry(request))),
     item: () => ifRoomFor('item', () => navigation.navigate('ItemForm', {})),
-    dealCards: ({ id, dayKey }: TransactionRef) =>
-      ifRoomFor('item', () => navigation.navigate('DealCards', { deal: { id, dayKey } })),
+    dealCards: ({ id, dayKey, kind }: Deal) =>
+      ifRoomFor('item', () => dispatch(openEntry({ kind, edit: { id, dayKey }, stock: true }))),
   };
 }

@@ -1,14 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAppNavigation } from '../navigation/routes';
 import { failureMessage, LimitReached } from '../shared/redux/ledger/commit';
 import { usePaywall } from './usePaywall';
+import type { WatchedForm } from './watchedForm';
 
 /**
  * Runs a form's save once at a time. A failure leaves the form as it is, with a message that stays
  * until `form` changes. At a free limit the Paywall opens, and subscribing finishes the save.
  */
-export function useSave<Values extends FieldValues>(form?: UseFormReturn<Values>) {
+export function useSave(form?: WatchedForm<unknown>) {
   const navigation = useAppNavigation();
   const offerPremium = usePaywall();
   const running = useRef(false);

@@ -11,7 +11,6 @@ import { CardDatabaseScreen } from '../view/screens/CardDatabase/CardDatabaseScr
 import { CashBoxScreen } from '../view/screens/CashBox/CashBoxScreen';
 import { CostSheet } from '../view/screens/DailyCosts/CostSheet';
 import { DailyCostsScreen } from '../view/screens/DailyCosts/DailyCostsScreen';
-import { DealCardsSheet } from '../view/screens/DealCards/DealCardsSheet';
 import { EntryLayer } from '../view/screens/Entry/EntryLayer';
 import { ImportCardsScreen } from '../view/screens/ImportCards/ImportCardsScreen';
 import { ItemScreen } from '../view/screens/Item/ItemScreen';
@@ -89,7 +88,7 @@ export function AppStack() {
         <Stack.Screen name="CardDatabase" component={CardDatabaseScreen} />
         <Stack.Group screenOptions={sheets}>
           <Stack.Screen name="ItemForm" component={ItemSheet} />
-          <Stack.Screen name="DealCards" component={DealCardsSheet} />
+
           <Stack.Screen name="CostForm" component={CostSheet} />
           <Stack.Screen name="ShowForm" component={ShowSheet} />
           <Stack.Screen name="Refund" component={RefundSheet} />

@@ -17,7 +17,7 @@ export type StackRoutes = {
   Item: { id: string };
   /** A new card, or `id` to edit one. `after` is the card that was saved just before. */
   ItemForm: Restorable & { id?: string; after?: string };
-  DealCards: Restorable & { deal: TransactionRef };
+
   Calendar: { dayKey?: DayKey } | undefined;
   DailyCosts: { dayKey?: DayKey };
   CostForm: Restorable & { dayKey: DayKey; id?: string; fromBox?: boolean };

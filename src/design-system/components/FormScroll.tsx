@@ -111,6 +111,28 @@ export function useKeptInSight(view: RefObject<View | null>) {
   };
 }
 
+/** Around the empty row at the end of a list, which stays in sight as its `place` there changes. */
+export function KeptInSight({
+  place,
+  children,
+}: {
+  place: number | undefined;
+  children: ReactNode;
+}) {
+  const scroller = useContext(ScrollerContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (place === undefined || place === 1 || !scroller) return;
+    const frame = requestAnimationFrame(() => reveal(scroller, view.current, 0));
+    return () => cancelAnimationFrame(frame);
+  }, [place, scroller]);
+  return (
+    <View ref={view} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
 /** Gives a function that scrolls the form's first error, if it has one, fully into view. */
 export function useShowErrors(): () => void {
   const errors = useContext(ErrorsContext);

@@ -40,6 +40,8 @@ interface Props {
 }
 
 const LEAST_HEIGHT_TO_FLOAT = 600;
+/** On a lower screen, no strip of what is behind the sheet is left above it. */
+const LEAST_HEIGHT_TO_SPARE = 400;
 
 /** A form over the screen: from the bottom on a phone, centred on a tablet. */
 export function Sheet(props: Props) {
@@ -58,7 +60,7 @@ export function Sheet(props: Props) {
   const sides = { paddingHorizontal: width < 375 ? space.md : 20 };
   const bottom = { paddingBottom: Math.max(floats ? 0 : insets.bottom, space.md) };
   const clear = {
-    marginTop: insets.top + space.md,
+    marginTop: insets.top + (height < LEAST_HEIGHT_TO_SPARE ? 0 : space.md),
     marginLeft: insets.left,
     marginRight: insets.right,
   };

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { DayKey } from '../utils/days';
+import type { MoneyText } from '../utils/moneyText';
 import { DRAFT_VERSION, upgradeDraft } from './draftUpgrade';
 import { storedValue } from './keyValue';
 
@@ -58,16 +59,15 @@ export const versioned = (draft: Draft): VersionedDraft => ({ ...draft, version:
 
 /** The form that is open. */
 export const storedDraft = {
-  read: () => open.read().then(found => found && upgradeDraft(found)),
+  /** As it was stored. `upgradeDraft` needs the books' currency, which is read after it. */
+  read: open.read,
   write: (draft: Draft) => open.write(versioned(draft)),
   remove: open.remove,
 };
 
 /** The sales and deals that are on hold, oldest first. */
 export const storedParked = {
-  read: () => parked.read().then(found => (found ?? []).flatMap(one => upgradeDraft(one) ?? [])),
+  read: async (money: MoneyText) =>
+    ((await parked.read()) ?? []).flatMap(one => upgradeDraft(one, money) ?? []),
   write: (drafts: readonly Draft[]) => parked.write(drafts.map(versioned)),
 };
-
-/** The name under which the entry sheet's draft is stored. */
-export const ENTRY_FORM = 'Entry';

@@ -30,6 +30,8 @@ export function dateText(locale: string) {
     long: dayFormat({ month: 'long', day: 'numeric', year: 'numeric' }),
     /** "Jan 6, 2027". */
     short,
+    /** "Jan 6". */
+    monthDay: dayFormat({ month: 'short', day: 'numeric' }),
     /** "Jan 1, 2027 – Jan 3, 2027", or as `short` for one day. */
     span: ({ from, to }: Span) => (from === to ? short(to) : `${short(from)} – ${short(to)}`),
     /** "Wed, Jan 6, 2027". */

@@ -1,5 +1,8 @@
+import uniq from 'lodash-es/uniq';
 import { Refusal } from '../../utils/refusal';
+import { stockOf } from '../costing/stock';
 import { changesAnything } from '../costing/versions';
+import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { storedVersion } from '../model/lookup';
 import { isLive, type StoredRecord } from '../model/records';
@@ -29,10 +32,27 @@ export class Change {
   }
 }
 
+/** The refunds of the cards that go with a record, where any of those has been sold. */
+function refundsSeenBy(ledger: Ledger, [list, record]: StoredRecord) {
+  const items =
+    list === 'inventory' ? [record] : list === 'deals' ? ledger.dealItems.get(record.id) : [];
+  const events = (items ?? []).flatMap(item => eventsOn(ledger.itemEvents.get(item.id)));
+  if (!events.some(event => event.kind === 'sale')) return {};
+  return {
+    refundsSeen: uniq(events.flatMap(event => (event.kind === 'refund' ? event.id : []))).sort(),
+  };
+}
+
 /** Deletes a record of any list. Stock and cost follow from the tombstone. */
 export function deleteRecord(ledger: Ledger, stored: StoredRecord, moment: Moment): StoredRecord[] {
-  const [list, record] = storedVersion(ledger, stored) ?? [];
-  return record && isLive(record) ? [[list, tombstone(record, moment)] as StoredRecord] : [];
+  const current = storedVersion(ledger, stored);
+  if (!current) return [];
+  const [list, record] = current;
+  // A deleted card whose copy has come back can be deleted again.
+  if (!isLive(record) && !(list === 'inventory' && stockOf(ledger, record).left > 0)) return [];
+  return [
+    [list, { ...tombstone(record, moment), ...refundsSeenBy(ledger, current) }] as StoredRecord,
+  ];
 }
 
 /** A record as it was before a change, saved again. So an Undo syncs, and can be undone. */
@@ -41,8 +61,9 @@ export function undoStep(ledger: Ledger, { now, was }: Step, moment: Moment): St
   if (current?.updatedAt !== now[1].updatedAt) {
     throw new Refusal('It has been changed since, so it cannot be undone');
   }
-  if (!was || !isLive(was[1])) return deleteRecord(ledger, now, moment);
-  return [[was[0], { ...was[1], ...stamp(current.id, current, moment) }] as StoredRecord];
+  if (!was) return deleteRecord(ledger, now, moment);
+  const stamps = stamp(current.id, current, moment);
+  return [[was[0], { ...was[1], ...stamps, deletedAt: was[1].deletedAt }] as StoredRecord];
 }
 
 export function undoChange(ledger: Ledger, { steps }: Change, moment: Moment): StoredRecord[] {

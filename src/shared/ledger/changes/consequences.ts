@@ -1,6 +1,7 @@
 import sumBy from 'lodash-es/sumBy';
 import { counted } from '../../utils/text';
 import { movementOf } from '../costing/bookEntries';
+import { costOfLines } from '../costing/lineCosts';
 import { untrackedOf } from '../costing/profit';
 import { settle } from '../costing/settle';
 import { stockOf, type Stock } from '../costing/stock';
@@ -31,6 +32,12 @@ function gainOf(stored: StoredRecord | undefined): number {
   return netCents + tradeGainCents;
 }
 
+/** The cost that a record carries, as against its other caches. */
+function costIn(stored: StoredRecord | undefined): number | undefined {
+  if (stored?.[0] === 'inventory') return stored[1].lotCents;
+  return stored?.[0] === 'deals' ? costOfLines(stored[1].lines ?? []) : gainOf(stored);
+}
+
 export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effects {
   const { ledger: after, records, reached } = settle(ledger, change);
   const own = new Set(change.map(stored => stored[1].id));
@@ -41,7 +48,9 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
   const growth = (of: (stock: Stock) => number) => stocks.map(({ was, now }) => of(now) - of(was));
   const others = records.filter(([, record]) => !own.has(record.id) && isLive(record));
   const voided = others.filter(([list, record]) => list === 'refunds' && record.voided);
-  const recosted = others.filter(stored => !voided.includes(stored));
+  const recosted = others.filter(
+    stored => !voided.includes(stored) && costIn(stored) !== costIn(storedVersion(ledger, stored)),
+  );
   const countOf = (name: StoredRecord[0]) => recosted.filter(([list]) => list === name).length;
   const dealIds = new Set(stocks.flatMap(({ now }) => now.item.dealId ?? []));
   const untrackedIn = (each: Ledger, id: string) => {

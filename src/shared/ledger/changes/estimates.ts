@@ -1,7 +1,7 @@
 import sumBy from 'lodash-es/sumBy';
 import { costedLines, takesItemsWhole } from '../costing/lineCosts';
 import type { Ledger } from '../model/ledger';
-import { idOfLinked } from '../model/lines';
+import { idOfLinked, stickerOf } from '../model/lines';
 import { estimateIdOf, findTransaction } from '../model/lookup';
 import { isLive, type Order, type StoredRecord, type TransactionRef } from '../model/records';
 import { stamp, type Moment } from '../model/stamps';
@@ -9,8 +9,8 @@ import { stamp, type Moment } from '../model/stamps';
 /** What an estimate at this rate says of a sale. */
 function termsFor(ledger: Ledger, sale: Order, rate: number) {
   const stickers = (sale.lines ?? []).flatMap(line => {
-    const item = line.valueCents === undefined ? ledger.items.get(line.itemId) : undefined;
-    return item?.sellCents ? { lineId: idOfLinked(line), valueCents: item.sellCents } : [];
+    const valueCents = line.valueCents === undefined && stickerOf(ledger, line);
+    return valueCents ? { lineId: idOfLinked(line), valueCents } : [];
   });
   return { rate, stickers: stickers.length > 0 ? stickers : undefined };
 }
@@ -22,6 +22,12 @@ export function costAtRate(ledger: Ledger, sale: Order, rate: number): number | 
   const estimated = lines.filter(line => line.source === 'estimated');
   return estimated.length > 0 ? sumBy(estimated, 'costCents') : null;
 }
+
+/** Whether a percentage can give a sale a cost. Most that need one are a single unlisted line. */
+export const canBeEstimated = (ledger: Ledger, sale: Order) =>
+  sale.lines || sale.unlisted
+    ? costAtRate(ledger, sale, 100) !== null
+    : sale.totalCents > 0 && !sale.estimate;
 
 /** Counts a sale's unlisted cards at a percentage of their price. The sale itself is not rewritten. */
 export function estimateSale(

@@ -75,7 +75,7 @@ export const addedByForm = (formId: string, dayKey: DayKey) => [
   { id: idFrom(formId, 'batch'), updatedAt: null },
 ];
 
-function stockChangesOf(stock: Stock, input: ItemInput): StockChangeInput[] {
+function stockChangesOf(stock: Stock, input: ItemInput, returning: boolean): StockChangeInput[] {
   const { formId, buyCents, left, reason = left === stock.left ? undefined : 'recount' } = input;
   const changes: StockChangeInput[] = [];
   const idOf = (kind: StockChangeInput['kind']) => idFrom(formId, kind);
@@ -86,8 +86,12 @@ function stockChangesOf(stock: Stock, input: ItemInput): StockChangeInput[] {
   const units = reason === 'lost' ? stock.left - left : left - stock.left;
   // With none left the count may stand below zero, or above it under an imported mark.
   const startsAfresh = reason === 'bought' && (stock.oversold > 0 || stock.item.status === 'sold');
-  if (reason === 'recount' || startsAfresh) {
-    changes.push({ id: idOf('recount'), kind: 'recount', units: startsAfresh ? 0 : left });
+  if (reason === 'recount' || startsAfresh || returning) {
+    changes.push({
+      id: idOf('recount'),
+      kind: 'recount',
+      units: reason === 'recount' ? left : stock.left,
+    });
   }
   if (reason && reason !== 'recount' && units > 0) {
     changes.push({ id: idOf(reason), kind: reason, units });
@@ -109,8 +113,11 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
 
   const stock = stockOf(ledger, previous);
   const batched = makesBatch(stock, input);
-  const changes = batched ? [] : stockChangesOf(stock, input);
-  const counts = changes.some(change => change.kind !== 'price');
+  // A deleted card that a refund brought back returns with the copies that are there, and no others.
+  const changes = batched
+    ? []
+    : stockChangesOf(stock, input, !isLive(previous) && !stock.dealDeleted);
+  const counts = changes.some(change => change.kind === 'bought' || change.kind === 'recount');
   if (counts && dealOf(ledger, previous)?.deletedAt) {
     throw new Refusal('The deal that these came from was deleted. Add them as a new card');
   }
@@ -121,6 +128,7 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   );
   const fields = {
     ...details,
+    ...(name !== previous.name && { unnamed: undefined }),
     ...(unmarks && ({ status: 'in_stock', soldOrderId: null } as const)),
   };
   const item =
@@ -154,4 +162,18 @@ export function deleteItem(
       ? changeStock(ledger, item, { id: lossId, kind: 'lost', units }, moment)
       : [];
   return [...deleteRecord(ledger, ['inventory', item], moment), ...loss];
+}
+
+/** Gives items their names, by id. */
+export function nameItems(
+  ledger: Ledger,
+  names: Record<string, string>,
+  moment: Moment,
+): StoredRecord[] {
+  return Object.entries(names).flatMap(([id, name]): StoredRecord[] => {
+    const item = ledger.items.get(id);
+    return item && isLive(item)
+      ? [['inventory', revised(item, { name, unnamed: undefined }, moment)]]
+      : [];
+  });
 }

@@ -2,10 +2,10 @@ import clamp from 'lodash-es/clamp';
 import sumBy from 'lodash-es/sumBy';
 import { bounds } from '../../utils/bounds';
 import { atRate } from '../../utils/money';
-import type { Stock } from '../costing/stock';
+import { stockOf, type Stock } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
 import { newPrice } from '../model/prices';
-import { isLive, type StoredRecord } from '../model/records';
+import type { StoredRecord } from '../model/records';
 import type { Moment } from '../model/stamps';
 
 export type PriceChange = [itemId: string, fromCents: number, toCents: number];
@@ -19,7 +19,9 @@ export function repriced(
   moment: Moment,
 ): StoredRecord[] {
   const item = ledger.items.get(id);
-  return item && isLive(item) && item.sellCents === from ? [newPrice(item, to, moment)] : [];
+  return item?.sellCents === from && stockOf(ledger, item).listed
+    ? [newPrice(item, to, moment)]
+    : [];
 }
 
 /** What moving these cards' prices by so many percent would do. No price falls to zero. */

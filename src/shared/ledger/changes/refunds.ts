@@ -1,11 +1,14 @@
+import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
+import { share } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
+import type { CostedLine } from '../costing/lineCosts';
+import { costedAtStickers, linkedBack, returnsOf } from '../costing/returns';
 import type { Ledger } from '../model/ledger';
-import { linkedLinesOf } from '../model/lines';
+import { unitsOf } from '../model/lines';
 import { findTransaction, refundsOf } from '../model/lookup';
 import {
   isLive,
-  type LinkedLine,
   type Method,
   type Order,
   type Refund,
@@ -14,67 +17,87 @@ import {
 } from '../model/records';
 import { stamp, type Moment } from '../model/stamps';
 import { afterStockChanges } from './stockChanges';
-import { mergedLinks, type Link } from './transactions';
 
 export interface RefundInput extends TransactionRef {
   order: TransactionRef;
   amountCents: number;
   method: Method;
-  /** The linked cards that come back. */
-  links: Link[];
-  /** How many come back that were not linked. */
-  otherCards: number;
+  /** The copies of each line that come back. */
+  returned: { lineId: string; units: number }[];
 }
 
-/** What is left of a sale to refund. Below zero where two phones each refunded it. */
+/** A line of a sale, with the copies that can still come back. */
+export interface Returnable extends CostedLine {
+  left: number;
+}
+
+/** What is left of a sale to refund. The money is below zero where two phones each refunded it. */
 export function refundable(ledger: Ledger, order: Order, exceptId?: string) {
   const refunds = refundsOf(ledger, order.id).filter(refund => refund.id !== exceptId);
-  const returned = refunds.flatMap(refund => refund.lines);
-  const sold = linkedLinesOf(ledger, order);
-  const unlinked = Math.max(0, order.cardCount - sumBy(sold, 'units'));
+  const lines = costedAtStickers(ledger, order);
+  const { byLine, unmatched } = returnsOf(lines, refunds);
   return {
     cents: order.totalCents - sumBy(refunds, 'amountCents'),
-    links: sold.map(({ itemId, name, units }) => ({
-      itemId,
-      name,
-      units: units - sumBy(returned, line => (line.itemId === itemId ? line.units : 0)),
-    })),
-    otherCards:
-      unlinked - sumBy(refunds, each => Math.max(0, each.cardCount - sumBy(each.lines, 'units'))),
+    lines: lines
+      .map((line): Returnable => ({ ...line, left: line.units - (byLine.get(line.id) ?? 0) }))
+      .filter(line => line.left > 0),
+    /** Copies that have been refunded and were not sold. */
+    unmatched,
   };
+}
+
+export type Refundable = ReturnType<typeof refundable>;
+
+/** What these copies, a count for each line, went for. All that is left of a sale takes all of its money. */
+export function shareOfReturn({ cents, lines }: Refundable, copies: readonly number[]): number {
+  const left = Math.max(0, cents);
+  if (lines.every((line, at) => copies[at] === line.left)) return left;
+  const shares = lines.map(({ shareCents, units }, at) =>
+    share(shareCents, copies[at] ?? 0, units),
+  );
+  return Math.min(left, sum(shares));
 }
 
 /** Whether a sale's refunds come to more money or cards than the sale did. */
 export function isOverRefunded(ledger: Ledger, order: Order): boolean {
-  const { cents, links, otherCards } = refundable(ledger, order);
-  return cents < 0 || otherCards < 0 || links.some(link => link.units < 0);
+  const { cents, unmatched } = refundable(ledger, order);
+  return cents < 0 || unmatched > 0;
 }
 
 export function saveRefund(ledger: Ledger, input: RefundInput, moment: Moment): StoredRecord[] {
-  const { id, dayKey, amountCents, method, otherCards } = input;
+  const { id, dayKey, amountCents, method } = input;
   const order = findTransaction(ledger, input.order);
   if (order?.kind !== 'sale' || !isLive(order)) throw new Refusal('This sale has been deleted');
   const left = refundable(ledger, order, id);
   if (amountCents > Math.max(0, left.cents)) {
     throw new Refusal('That is more than is left of the sale');
   }
-  const tooMany = new Refusal('More cards would come back than are left of the sale');
-  if (otherCards > Math.max(0, left.otherCards)) throw tooMany;
-  const lines = mergedLinks(input.links).map(({ itemId, units }): LinkedLine => {
-    const sold = left.links.find(link => link.itemId === itemId);
-    if (!sold || units > sold.units) throw tooMany;
-    return { itemId, name: sold.name, units, costCents: 0 };
+  const returned = input.returned.filter(each => each.units > 0);
+  const back = returned.map(({ lineId, units }) => {
+    const line = left.lines.find(each => each.id === lineId);
+    if (!line || units > line.left) {
+      throw new Refusal('More cards would come back than are left of the sale');
+    }
+    return { line, units };
   });
   // An imported sale can take more units than it counts as cards.
-  const cardCount = Math.min(order.cardCount, sumBy(lines, 'units') + otherCards);
+  const cardCount = Math.min(order.cardCount, unitsOf(returned));
   if (amountCents === 0 && cardCount === 0) throw new Refusal('Enter an amount, or return a card');
-
   const previous = ledger.days.get(dayKey)?.refunds.get(id);
+  const lines = linkedBack(previous?.lines ?? [], back);
   const refund: Refund = {
     ...previous,
     ...stamp(id, previous, afterStockChanges(ledger, { lines, dayKey }, moment)),
-    ...{ kind: 'refund', dayKey, orderId: order.id, orderDayKey: order.dayKey },
-    ...{ amountCents, method, cardCount, lines, costBasisCents: 0 },
+    kind: 'refund',
+    dayKey,
+    orderId: order.id,
+    orderDayKey: order.dayKey,
+    amountCents,
+    method,
+    cardCount,
+    returned,
+    lines,
+    costBasisCents: 0,
   };
   return [['refunds', refund]];
 }

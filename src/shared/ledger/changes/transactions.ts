@@ -1,92 +1,55 @@
 import maxBy from 'lodash-es/maxBy';
 import sumBy from 'lodash-es/sumBy';
+import { bounds } from '../../utils/bounds';
 import { dayKeyAt } from '../../utils/days';
-import { share } from '../../utils/money';
+import { sameJson } from '../../utils/json';
 import { Refusal } from '../../utils/refusal';
-import { cameFrom } from '../costing/ancestry';
-import { costBasisOf, savedCostOf } from '../costing/lineCosts';
+import { returnsOf } from '../costing/returns';
+import { withSaleCosts } from '../costing/saleCosts';
 import { costedAsLatest, settle } from '../costing/settle';
-import { stockOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
-import { linkedLinesOf } from '../model/lines';
+import { linesOf, withLines, type Line } from '../model/lines';
 import { findTransaction, refundsOf } from '../model/lookup';
 import {
   asStored,
   isLive,
+  methodOf,
   methods,
   type Kind,
-  type LinkedLine,
   type Method,
+  type Order,
   type Payment,
   type StoredRecord,
   type Transaction,
   type TransactionRef,
 } from '../model/records';
 import { stamp, type Moment } from '../model/stamps';
+import {
+  incomingFields,
+  itemIdsFor,
+  stockDeal,
+  type IncomingLine,
+  type Stocking,
+} from './dealCards';
+import { linkedLinesFor } from './links';
 import { afterStockChanges } from './stockChanges';
-
-export interface Link {
-  itemId: string;
-  units: number;
-}
 
 /** A sale, buy-in or trade-in as the seller entered it. */
 export interface TransactionInput extends TransactionRef {
   kind: Kind;
-  cardCount: number;
   /** The total price, the amount paid, or the signed trade difference. */
   amountCents: number;
   method: Method;
   /** The parts of a split payment, which then stand in for `method`. */
   payments?: Payment[];
-  cardNames: string[];
-  /** The stock that a sale sold or a trade gave away. */
-  links: Link[];
-  otherCostCents?: number;
+  /** The cards that a sale sold or a trade gave. */
+  lines: Line[];
+  /** The cards that came in a deal. */
+  theirs?: IncomingLine[];
+  /** Adds those of them that are not in inventory yet. */
+  stocking?: Stocking;
   notes: string;
   addedLater?: boolean;
-}
-
-function storedLine(ledger: Ledger, ref: TransactionRef, itemId: string): LinkedLine | undefined {
-  const record = findTransaction(ledger, ref);
-  if (!record || !isLive(record)) return undefined;
-  return linkedLinesOf(ledger, record).find(line => line.itemId === itemId);
-}
-
-/** The most units of an item that this record may link: those left, and those it already holds. */
-export function linkableUnits(ledger: Ledger, ref: TransactionRef, itemId: string): number {
-  const item = ledger.items.get(itemId);
-  const current = storedLine(ledger, ref, itemId)?.units ?? 0;
-  if (!item || cameFrom(ledger, itemId, ref.id)) return current;
-  return current + stockOf(ledger, item).left;
-}
-
-/** A line is saved at its card's own buy price, and the costing works out the rest. */
-function lineFor(ledger: Ledger, ref: TransactionRef, { itemId, units }: Link): LinkedLine {
-  const current = storedLine(ledger, ref, itemId);
-  if (current?.units === units) return current;
-  if (current && units < current.units) {
-    const costCents = share(savedCostOf(current), units, current.units);
-    return { ...current, units, costCents, savedCents: undefined };
-  }
-  const item = ledger.items.get(itemId);
-  const most = linkableUnits(ledger, ref, itemId);
-  if (!item || units > most) {
-    const name = item?.name ?? current?.name ?? 'that card';
-    throw new Refusal(
-      most > 0 ? `Only ${most} of ${name} left in stock` : `No ${name} left in stock`,
-    );
-  }
-  const costCents =
-    (current ? savedCostOf(current) : 0) + item.buyCents * (units - (current?.units ?? 0));
-  return { itemId, name: current?.name ?? item.name, units, costCents };
-}
-
-/** One link per item, so that each is checked against the stock once. */
-export function mergedLinks(links: readonly Link[]): Link[] {
-  const totals = new Map<string, number>();
-  for (const { itemId, units } of links) totals.set(itemId, (totals.get(itemId) ?? 0) + units);
-  return [...totals].flatMap(([itemId, units]) => (units > 0 ? [{ itemId, units }] : []));
 }
 
 /** One part for each method that was used. A split with one part left is a plain payment. */
@@ -105,38 +68,60 @@ function paidBy({ method, payments, amountCents }: TransactionInput) {
   return { method: largest, payments: parts.length > 1 ? parts : undefined };
 }
 
+/** Whether the record that is stored has just these lines. Its count and names then stay as they are. */
+function hasLines(ledger: Ledger, record: Transaction, lines: readonly Line[]): boolean {
+  const stored = linesOf(ledger, record);
+  // A form shows the sticker of a linked line that has no value, which is no change.
+  const given = lines.map((line, at) =>
+    line.itemId !== undefined && stored[at]?.valueCents === undefined
+      ? { ...line, valueCents: undefined }
+      : line,
+  );
+  return isLive(record) && sameJson(given, stored);
+}
+
 function typedRecord(ledger: Ledger, input: TransactionInput, moment: Moment): Transaction {
-  const { id, kind, dayKey, amountCents, cardCount, cardNames, notes } = input;
+  const { id, kind, dayKey, amountCents, notes } = input;
   const previous = findTransaction(ledger, input);
   if (!previous && input.addedLater && dayKey > dayKeyAt(moment.now)) {
     throw new Refusal('A future day cannot take a record');
   }
-  const gives = kind !== 'buyin';
-  const lines = gives ? mergedLinks(input.links).map(link => lineFor(ledger, input, link)) : [];
+  const lines = kind === 'buyin' ? [] : input.lines;
+  const same = previous && hasLines(ledger, previous, lines);
+  const linked = same ? [] : linkedLinesFor(ledger, input, lines);
+  const paid = paidBy(input);
   const common = {
+    cardCount: 1,
+    cardNames: [],
     ...previous,
-    ...stamp(id, previous, afterStockChanges(ledger, { lines, dayKey }, moment)),
-    ...paidBy(input),
+    ...stamp(id, previous, afterStockChanges(ledger, { lines: linked, dayKey }, moment)),
+    ...paid,
     dayKey,
-    cardCount,
-    cardNames,
     notes,
-    otherCostCents: gives ? input.otherCostCents : undefined,
     addedLater: previous ? previous.addedLater : input.addedLater || undefined,
   };
   const record: Transaction =
     kind === 'sale'
-      ? { ...common, kind, totalCents: amountCents, inventoryItemIds: [], costBasisCents: 0 }
+      ? { inventoryItemIds: [], costBasisCents: 0, ...common, kind, totalCents: amountCents }
       : {
           ...common,
+          ...incomingFields(ledger, input),
           kind,
+          // An imported deal may have no method, which is cash.
+          method: previous && methodOf(previous) === paid.method ? previous.method : paid.method,
           paidCents: kind === 'buyin' ? amountCents : 0,
           tradeDiffCents: kind === 'tradein' ? amountCents : 0,
         };
-  const linked = { ...record, lines: lines.length > 0 ? lines : undefined };
-  if (linked.kind !== 'sale') return linked;
-  const sale = { ...linked, inventoryItemIds: lines.map(line => line.itemId) };
-  return { ...sale, costBasisCents: costBasisOf(sale) };
+  if (same) return record;
+  const lined = withLines(
+    record,
+    linked,
+    lines.filter(line => line.itemId === undefined),
+  );
+  if (lined.cardCount < 1 || lined.cardCount > bounds.maxCards) {
+    throw new Refusal('A record holds from 1 to 9,999 cards');
+  }
+  return lined.kind === 'sale' ? withSaleCosts(ledger, lined) : lined;
 }
 
 /** The record that saving this input would store, with its costs worked out. */
@@ -146,8 +131,7 @@ export function buildTransaction(
   moment: Moment,
 ): Transaction {
   const record = typedRecord(ledger, input, moment);
-  const [lines, current] = [record.lines ?? [], findTransaction(ledger, record)?.lines ?? []];
-  if (lines.length === current.length && lines.every(line => current.includes(line))) return record;
+  if (record.lines === findTransaction(ledger, record)?.lines) return record;
   return (
     costedAsLatest(ledger, record) ??
     findTransaction(settle(ledger, [asStored(record)]).ledger, record) ??
@@ -155,15 +139,33 @@ export function buildTransaction(
   );
 }
 
+/** An edit may not leave a refund with more money or cards than the sale has. */
+function refuseUnderRefunds(ledger: Ledger, sale: Order, input: TransactionInput): void {
+  const refunds = refundsOf(ledger, sale.id);
+  if (input.amountCents < Math.min(sale.totalCents, sumBy(refunds, 'amountCents'))) {
+    throw new Refusal('More than this has been refunded. Delete the refund first');
+  }
+  if (
+    returnsOf(input.lines, refunds).unmatched > returnsOf(linesOf(ledger, sale), refunds).unmatched
+  ) {
+    throw new Refusal(
+      'A card that came back in a refund would not be on this sale. Keep it, or delete the refund first',
+    );
+  }
+}
+
+/** A sale or a deal, and the cards that a deal adds to inventory, as one change. */
 export function saveTransaction(
   ledger: Ledger,
   input: TransactionInput,
   moment: Moment,
 ): StoredRecord[] {
   const previous = findTransaction(ledger, input);
-  const lowered = previous?.kind === 'sale' && input.amountCents < previous.totalCents;
-  if (lowered && input.amountCents < sumBy(refundsOf(ledger, input.id), 'amountCents')) {
-    throw new Refusal('More than this has been refunded. Delete the refund first');
+  if (previous?.kind === 'sale' && ledger.orderRefunds.get(input.id)?.length) {
+    refuseUnderRefunds(ledger, previous, input);
   }
-  return [asStored(typedRecord(ledger, input, moment))];
+  const saved = [asStored(typedRecord(ledger, input, moment))];
+  if (input.kind === 'sale' || !input.stocking) return saved;
+  const ids = itemIdsFor(ledger, input);
+  return [...saved, ...stockDeal(settle(ledger, saved).ledger, input, ids, moment)];
 }

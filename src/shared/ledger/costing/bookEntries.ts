@@ -1,3 +1,4 @@
+import { unitsOf } from '../model/lines';
 import {
   asStored,
   isLive,
@@ -11,12 +12,14 @@ import {
   type StockChange,
   type StoredRecord,
 } from '../model/records';
-import { cashFlowOf, certaintyOf, paymentsOf, tradeGainOf } from './profit';
+import { cashFlowOf, certaintyOf, needsCost, paymentsOf, tradeGainOf } from './profit';
 
 export const noFigures = () => ({
   /** Less the cards that came back. */
   cardsSold: 0,
   cardsIn: 0,
+  /** In trades. */
+  cardsGiven: 0,
   /** Less refunds. */
   revenueCents: 0,
   /** The cost of the cards sold, less that of those that came back. */
@@ -25,8 +28,10 @@ export const noFigures = () => ({
   grossCents: 0,
   /** Gross profit less daily costs and losses. */
   netCents: 0,
-  /** The revenue of sales whose cost is wholly or partly unknown. */
+  /** The revenue of sales that need a cost. */
   unknownRevenueCents: 0,
+  /** Cards of unknown cost that were sold and came back: one up on the sale's day, one down on the refund's. */
+  unknownCardsBack: 0,
   refunds: 0,
   refundCents: 0,
   /** Daily costs. */
@@ -88,7 +93,8 @@ function saleEntry(sale: Order): Movement {
       cardsSold: sale.cardCount,
       revenueCents: sale.totalCents,
       soldCostCents: sale.costBasisCents,
-      unknownRevenueCents: certaintyOf(sale) === 'known' ? 0 : sale.totalCents,
+      unknownRevenueCents: needsCost(sale) ? sale.totalCents : 0,
+      unknownCardsBack: sale.unknownBack ?? 0,
     },
   };
 }
@@ -102,6 +108,7 @@ function dealEntry(deal: Deal): Movement {
       flow > 0 ? received('tradeReceived', parts) : paidOut(isTrade ? 'tradePaid' : 'buyin', parts),
     figures: {
       cardsIn: deal.cardCount,
+      cardsGiven: unitsOf(deal.lines ?? []) + unitsOf(deal.unlisted ?? []),
       paidCents: isTrade ? 0 : deal.paidCents,
       tradeDiffCents: isTrade ? deal.tradeDiffCents : 0,
       stockSpendCents: Math.max(0, 0 - flow),
@@ -112,7 +119,7 @@ function dealEntry(deal: Deal): Movement {
 }
 
 function refundEntry(refund: Refund): Movement {
-  const { method, amountCents, cardCount, costBasisCents, costUnknown } = refund;
+  const { method, amountCents, cardCount, costBasisCents, unknownBack = 0 } = refund;
   return {
     money: paidOut('refund', [{ method, cents: amountCents }]),
     figures: {
@@ -121,7 +128,7 @@ function refundEntry(refund: Refund): Movement {
       cardsSold: 0 - cardCount,
       revenueCents: 0 - amountCents,
       soldCostCents: 0 - costBasisCents,
-      unknownRevenueCents: costUnknown ? 0 - amountCents : 0,
+      unknownCardsBack: 0 - unknownBack,
     },
   };
 }

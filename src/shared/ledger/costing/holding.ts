@@ -1,6 +1,12 @@
 import type { ItemEvents } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
-import type { Deal, InventoryItem, StockEvent } from '../model/records';
+import {
+  isLive,
+  type Deal,
+  type InventoryItem,
+  type Refund,
+  type StockEvent,
+} from '../model/records';
 import { costMoves, costTake, type Cost, type Pool } from './pool';
 import { countMove, includedIn, placeOf, stockMovesOf, type Count } from './stockMoves';
 
@@ -9,6 +15,10 @@ export interface Holding {
   item: InventoryItem;
   /** The item is deleted, and what it had left was never there. */
   mistaken: boolean;
+  /** The item or its deal, once one of them is deleted. */
+  deleted: InventoryItem | Deal | undefined;
+  /** The units that refunds have brought back since then, and that have not left again. */
+  cameBack: number;
   count: Count;
   pool: Pool;
   /** The units that a deal's cost is spread over. */
@@ -33,12 +43,21 @@ function isMistaken(ledger: Ledger, item: InventoryItem): boolean {
   return !dealDeletedAt || dealDeletedAt > item.deletedAt;
 }
 
+function deletedOf(ledger: Ledger, item: InventoryItem) {
+  const deal = dealOf(ledger, item);
+  return isLive(item) ? (deal && !isLive(deal) ? deal : undefined) : item;
+}
+
+/** Whether a refund is later than a deletion, or was made on a phone that had yet to send it. */
+const isNewsTo = ({ deletedAt, refundsSeen }: InventoryItem | Deal, refund: Refund) =>
+  refundsSeen ? !refundsSeen.includes(refund.id) : refund.createdAt > (deletedAt ?? '');
+
 const remembered = new WeakMap<ItemEvents | InventoryItem, Holding>();
 
 /** Works an item out from its first event to its last, with the cost of each by its id. */
 export function replay(ledger: Ledger, item: InventoryItem) {
   const { moves, count } = stockMovesOf(ledger, item);
-  const mistaken = isMistaken(ledger, item);
+  const [mistaken, deleted] = [isMistaken(ledger, item), deletedOf(ledger, item)];
   const stocked = count.acquired - count.bought;
   const trueUnits = mistaken ? Math.min(stocked, count.mostOut) : stocked;
   const lotUnits = Math.max(0, trueUnits - count.circular);
@@ -54,6 +73,8 @@ export function replay(ledger: Ledger, item: InventoryItem) {
   const holding: Holding = {
     item,
     mistaken,
+    deleted,
+    cameBack: 0,
     count,
     pool,
     lotUnits,
@@ -64,6 +85,10 @@ export function replay(ledger: Ledger, item: InventoryItem) {
   };
   let inLot = true;
   for (const move of moves) {
+    if (deleted && move.does === 'return' && isNewsTo(deleted, move.event)) {
+      holding.cameBack += move.units;
+    }
+    if (move.does === 'take') holding.cameBack = Math.max(0, holding.cameBack - move.units);
     inLot &&= move.event.kind !== 'bought';
     if (move.does === 'reprice' && inLot) holding.typedCents = move.event.buyCents;
     if (move.does === 'reprice' || move.does === 'add') holding.lastChange = move.event;
@@ -82,7 +107,7 @@ export function afterLatest(
 ): { holding: Holding; cost: Cost } | undefined {
   const { item } = before;
   const lastPlace = placeOf(event);
-  if (before.mistaken || lastPlace <= before.lastPlace) return undefined;
+  if (before.deleted || lastPlace <= before.lastPlace) return undefined;
   const [count, pool] = [{ ...before.count }, { ...before.pool }];
   const move = countMove(ledger, item.id, event, { count, sold: new Map() });
   if (move.does !== 'take' || move.line?.circular) return undefined;
@@ -95,7 +120,10 @@ export function holdingOf(ledger: Ledger, item: InventoryItem): Holding {
   const history = ledger.itemEvents.get(item.id);
   function recall(key: ItemEvents | null | undefined) {
     const holding = remembered.get(key ?? item);
-    const current = holding?.item === item && holding.mistaken === isMistaken(ledger, item);
+    const current =
+      holding?.item === item &&
+      holding.mistaken === isMistaken(ledger, item) &&
+      holding.deleted === deletedOf(ledger, item);
     return current ? holding : undefined;
   }
   const known = recall(history);

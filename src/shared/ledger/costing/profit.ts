@@ -44,6 +44,9 @@ function doubtsOf(sale: Order): { unknown: number; anyKnown: boolean } {
   return { unknown: linked - known + unlisted, anyKnown: typed || known > 0 };
 }
 
+/** Whether a sale has a card of unknown cost that has not come back. */
+export const needsCost = (sale: Order) => doubtsOf(sale).unknown > (sale.unknownBack ?? 0);
+
 export function certaintyOf(record: Transaction): Certainty {
   if (record.kind === 'sale') {
     const { unknown, anyKnown } = doubtsOf(record);

@@ -1,36 +1,25 @@
-import sumBy from 'lodash-es/sumBy';
-import { sameJson } from '../../utils/json';
-import { share } from '../../utils/money';
+import { allocate } from '../../utils/money';
+import { itemIdsOf } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { withRecords } from '../model/ledgerEdit';
-import { linkedLinesOf } from '../model/lines';
-import { estimateOf, findTransaction, refundsOf, saleOf, saleRefOf } from '../model/lookup';
+import { saleRefOf, storedVersion } from '../model/lookup';
 import {
   asStored,
   isDeal,
   isLive,
-  type Deal,
   type InventoryItem,
   type LinkedLine,
-  type Order,
-  type Refund,
   type StockEvent,
   type StoredRecord,
   type TransactionRef,
 } from '../model/records';
 import { closesCircle } from './ancestry';
+import { withShares, withStockedCards } from './dealCosts';
 import { replay } from './holding';
-import { costBasisOf, costOfLines, savedCostOf } from './lineCosts';
+import { costBasisOf, savedCostOf } from './lineCosts';
 import type { Cost } from './pool';
-import { certaintyOf, costToPlace } from './profit';
-import { claimsOn, fixedWhenStocked, spreadOver } from './spread';
-
-// Each function here gives back the very record that it was handed while its caches are right.
-
-function updated<T extends object>(record: T, caches: Partial<T>): T {
-  const stale = (Object.keys(caches) as (keyof T)[]).some(name => record[name] !== caches[name]);
-  return stale ? { ...record, ...caches } : record;
-}
+import { recostedSale, relinkedRefunds } from './saleCosts';
+import { updated } from './updated';
 
 function mapLines<T extends StockEvent>(event: T, update: (line: LinkedLine) => LinkedLine): T {
   const existing: StockEvent = event;
@@ -47,66 +36,27 @@ export function withCost<T extends StockEvent>(event: T, item: InventoryItem, co
   const existing: StockEvent = event;
   if (existing.kind === 'lost') return updated(existing, caches) as T;
   const keepsSaved = item.dealId === undefined && event.kind !== 'refund';
+  const own =
+    ('lines' in existing && existing.lines?.filter(line => line.itemId === item.id)) || [];
+  const costs =
+    own.length > 1
+      ? allocate(
+          cost.cents,
+          own.map(line => line.units),
+        )
+      : [cost.cents];
   return mapLines(event, line => {
-    if (line.itemId !== item.id) return line;
+    const costCents = costs[own.indexOf(line)];
+    if (costCents === undefined) return line;
     // A line that had no cost has none to keep, when another phone's copy of its card brings one.
     const saved = line.costUnknown ? item.buyCents * line.units : savedCostOf(line);
-    const savedCents = keepsSaved ? saved : cost.cents;
+    const savedCents = keepsSaved ? saved : costCents;
     return updated(line, {
       ...caches,
-      savedCents: savedCents === cost.cents ? undefined : savedCents,
+      costCents,
+      savedCents: savedCents === costCents ? undefined : savedCents,
     });
   });
-}
-
-/** A deal's items with their shares of its cost. */
-function withShares(ledger: Ledger, deal: Deal): InventoryItem[] {
-  const claims = claimsOn(ledger, deal.id);
-  const { costs } = spreadOver(costToPlace(deal), claims);
-  const unknown = certaintyOf(deal) !== 'known';
-  return claims.map(({ item, units, fixedCents }, at) => {
-    const lotCents = costs[at] ?? 0;
-    const typed = fixedWhenStocked(item);
-    return updated(item, {
-      lotCents,
-      buyCents: units > 0 ? share(lotCents, 1, units) : 0,
-      fixedCents: typed === lotCents ? undefined : typed,
-      // A cost that the seller typed is known.
-      costUnknown: (unknown && fixedCents === undefined) || undefined,
-    });
-  });
-}
-
-/** A sale's refunds with the cost that each returns. Unlinked cards share the sale's other cost. */
-function withReturnedCosts(ledger: Ledger, orderId: string): Refund[] {
-  const refunds = refundsOf(ledger, orderId);
-  const sale = refunds[0] && saleOf(ledger, refunds[0]);
-  if (!sale || !isLive(sale)) {
-    return refunds.map(each =>
-      updated(each, { costBasisCents: 0, costUnknown: undefined, voided: true }),
-    );
-  }
-  let cards = Math.max(0, sale.cardCount - sumBy(linkedLinesOf(ledger, sale), 'units'));
-  let cents = sale.costBasisCents - costOfLines(linkedLinesOf(ledger, sale));
-  return refunds.map(refund => {
-    const back = Math.min(cards, Math.max(0, refund.cardCount - sumBy(refund.lines, 'units')));
-    const otherCents = back > 0 ? share(cents, back, cards) : 0;
-    cards -= back;
-    cents -= otherCents;
-    return updated(refund, {
-      costBasisCents: costOfLines(refund.lines) + otherCents,
-      costUnknown: certaintyOf(sale) !== 'known' || undefined,
-      voided: undefined,
-    });
-  });
-}
-
-/** A sale with what its estimate says, and the cost that follows. */
-export function withEstimate(ledger: Ledger, sale: Order): Order {
-  const record = estimateOf(ledger, sale);
-  const estimate = record && { rate: record.rate, stickers: record.stickers };
-  const estimated = sameJson(estimate, sale.estimate) ? sale : { ...sale, estimate };
-  return updated(estimated, { costBasisCents: costBasisOf(estimated) });
 }
 
 /** The ids of what may be out of date. */
@@ -152,6 +102,13 @@ export function recost(start: Ledger, scope: Scope): Recosted {
     .filter(deal => deal !== ledger.deals.get(deal.id));
   put(cut.map(asStored));
   for (const deal of cut) deal.lines?.forEach(line => items.add(line.itemId));
+  const relinked = [...sales.values()].flatMap(sale => relinkedRefunds(ledger, sale));
+  for (const stored of relinked.map(asStored)) {
+    for (const version of [stored, storedVersion(ledger, stored)]) {
+      if (version?.[0] === 'refunds') itemIdsOf(version[1]).forEach(id => items.add(id));
+    }
+  }
+  put(relinked.map(asStored));
   for (const id of items) deals.add(ledger.items.get(id)?.dealId ?? '');
 
   while (items.size + deals.size > 0) {
@@ -160,6 +117,11 @@ export function recost(start: Ledger, scope: Scope): Recosted {
       .filter(item => item !== ledger.items.get(item.id));
     put(respread.map(item => ['inventory', item]));
     for (const item of respread) items.add(item.id);
+    put(
+      storedDeals()
+        .flatMap(deal => withStockedCards(ledger, deal))
+        .map(asStored),
+    );
     deals.clear();
 
     const events = new Map<string, StockEvent>();
@@ -181,19 +143,6 @@ export function recost(start: Ledger, scope: Scope): Recosted {
     }
   }
 
-  put(
-    [...sales.values()].flatMap((ref): StoredRecord[] => {
-      const sale = findTransaction(ledger, ref);
-      const costed = sale?.kind === 'sale' && isLive(sale) && withEstimate(ledger, sale);
-      return costed && costed !== sale ? [['orders', costed]] : [];
-    }),
-  );
-  const refunds = [...sales.keys()].flatMap(id => {
-    const existing = ledger.orderRefunds.get(id);
-    return existing
-      ? withReturnedCosts(ledger, id).filter(refund => !existing.includes(refund))
-      : [];
-  });
-  put(refunds.map(asStored));
+  put([...sales.values()].flatMap(sale => recostedSale(ledger, sale)));
   return { ledger, refreshed: [...refreshed.values()], reached };
 }

@@ -23,26 +23,34 @@ export interface Stock {
   costUnknown: boolean;
   potentialCents: number;
   dealDeleted: boolean;
-  /** Shown in inventory: not deleted, and not an untouched item of a deleted deal. */
+  /** Shown in inventory: in stock, or neither deleted nor an untouched item of a deleted deal. */
   listed: boolean;
 }
 
 /** An item's stock, worked out from what was typed. */
 export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
-  const { count, pool } = holdingOf(ledger, item);
+  const { count, pool, deleted, cameBack } = holdingOf(ledger, item);
   const { acquired, sold, traded, lost, onHand } = count;
   const dealDeleted = !!dealOf(ledger, item)?.deletedAt;
-  const gone = !isLive(item) || dealDeleted || item.status === 'sold';
-  const left = gone ? 0 : Math.max(0, onHand);
-  const leftCents = left > 0 ? pool.cents : 0;
+  const left =
+    item.status === 'sold' ? 0 : Math.max(0, deleted ? Math.min(cameBack, onHand) : onHand);
+  const leftCents =
+    left === 0 ? 0 : left < pool.units ? share(pool.cents, left, pool.units) : pool.cents;
   const usual = pool.inLot ? item.buyCents : pool.price;
   return {
-    ...{ item, left, acquired, sold, traded, lost, leftCents, dealDeleted },
+    item,
+    left,
+    acquired,
+    sold,
+    traded,
+    lost,
+    leftCents,
+    dealDeleted,
     oversold: Math.max(0, 0 - onHand),
     buyCents: leftCents === usual * left ? usual : share(leftCents, 1, left),
     costUnknown: pool.unknown,
     potentialCents: item.sellCents * left - leftCents,
-    listed: isLive(item) && (!dealDeleted || sold + traded + lost > 0),
+    listed: left > 0 || (isLive(item) && (!dealDeleted || sold + traded + lost > 0)),
   };
 }
 
@@ -64,3 +72,6 @@ export function asExported(ledger: Ledger, item: InventoryItem): InventoryItem {
     ...(last && { status: 'sold', soldOrderId: last.id }),
   };
 }
+
+/** False for the cards that can never be listed. A deleted one can, once a refund brings a copy back. */
+export const mayBeListed = (item: InventoryItem) => isLive(item) || !item.undone;

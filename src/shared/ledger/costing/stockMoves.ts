@@ -2,8 +2,9 @@ import sumBy from 'lodash-es/sumBy';
 import { compareText } from '../../utils/text';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
-import { linkedLinesOf } from '../model/lines';
+import { linkedLinesOf, unitsOf } from '../model/lines';
 import type { InventoryItem, LinkedLine, Refund, StockChange, StockEvent } from '../model/records';
+import { costOfLines, savedCostOf } from './lineCosts';
 
 /** Events apply in the order of this text: day, time made, and id. */
 export const placeOf = ({ dayKey, createdAt, id }: StockEvent) => `${dayKey} ${createdAt} ${id}`;
@@ -64,6 +65,18 @@ function openingCount({ quantity }: InventoryItem, events: readonly StockEvent[]
   return { acquired, onHand: acquired, ...none };
 }
 
+/** A record's lines of one item, as one. */
+function asOne(lines: readonly LinkedLine[]): LinkedLine | undefined {
+  const [first, second] = lines;
+  if (!first || !second) return first;
+  return {
+    ...first,
+    units: unitsOf(lines),
+    costCents: costOfLines(lines),
+    savedCents: sumBy(lines, savedCostOf),
+  };
+}
+
 /** Applies an event to the count. `sold` has, by sale, the units that have not come back. */
 export function countMove(
   ledger: Ledger,
@@ -83,7 +96,7 @@ export function countMove(
     case 'sale':
     case 'buyin':
     case 'tradein': {
-      const line = linkedLinesOf(ledger, event).find(ofItem);
+      const line = asOne(linkedLinesOf(ledger, event).filter(ofItem));
       const units = line?.units ?? 0;
       if (event.kind === 'sale') sold.set(event.id, units);
       if (line?.circular) count.circular += units;

@@ -2,6 +2,7 @@ import { sameJson } from '../../utils/json';
 import { compareText } from '../../utils/text';
 import { typedPartOf } from '../model/describe';
 import type { Ledger } from '../model/ledger';
+import { typedCardsOf } from '../model/lines';
 import { lists } from '../model/lists';
 import { noPrice } from '../model/prices';
 import { isLive, type StoredRecord } from '../model/records';
@@ -16,11 +17,14 @@ function tidied(_: string, value: unknown) {
     : value;
 }
 
-/** The typed costs that a record keeps in a cache for as long as the two are the same. */
-function typedCosts(ledger: Ledger, [list, record]: StoredRecord) {
+/** What was typed, that a record keeps in a cache for as long as the two are the same. */
+function typedInCaches(ledger: Ledger, [list, record]: StoredRecord) {
   if (list === 'inventory') return record.dealId && fixedWhenStocked(record);
   if (list !== 'orders' && list !== 'deals') return undefined;
-  return record.lines?.map(line => !ledger.items.get(line.itemId)?.dealId && savedCostOf(line));
+  const saved = record.lines?.map(
+    line => !ledger.items.get(line.itemId)?.dealId && savedCostOf(line),
+  );
+  return [saved, list === 'deals' && typedCardsOf(record)];
 }
 
 /** A record less its caches and its day, which may differ between devices for one version. */
@@ -30,7 +34,7 @@ function typedFacts(ledger: Ledger, stored: StoredRecord): string {
   // Once it is deleted, only an item is worked out again.
   const frozen = !isLive(record) && list !== 'inventory';
   const typedPart = frozen ? facts : typedPartOf(lists[list].schema.about, facts);
-  return JSON.stringify([typedPart, typedCosts(ledger, stored)], tidied);
+  return JSON.stringify([typedPart, typedInCaches(ledger, stored)], tidied);
 }
 
 /** Whether a version replaces the held one. Of two with one stamp, every device picks the same. */

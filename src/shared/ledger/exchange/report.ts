@@ -5,7 +5,8 @@ import { compareText } from '../../utils/text';
 import { movementOf, noFigures, type Figures, type Movement } from '../costing/bookEntries';
 import { certaintyLabels, certaintyOf, untrackedOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
-import { recordsOn, saleOf } from '../model/lookup';
+import { linesOf } from '../model/lines';
+import { recordsOn } from '../model/lookup';
 import {
   kindLabels,
   methodLabels,
@@ -13,6 +14,7 @@ import {
   type Method,
   type StoredRecord,
 } from '../model/records';
+import { linesText, refundedNames } from '../reports/recordText';
 
 /** A spreadsheet's cell holds 32,767 characters, and spills the rest into another row. */
 const LONGEST_CELL = 32_000;
@@ -20,6 +22,8 @@ const LONGEST_CELL = 32_000;
 interface Words {
   kind: string;
   cards?: string[];
+  /** The cards that a trade gave. */
+  given?: string[];
   /** Said of a cost that is wholly or partly unknown. */
   doubt?: string | null;
   notes?: string;
@@ -28,23 +32,32 @@ interface Words {
 }
 
 function wordsOf(ledger: Ledger, [list, record]: StoredRecord): Words | undefined {
-  const doubt = 'costUnknown' in record && record.costUnknown ? certaintyLabels.unknown : null;
+  const doubtIf = (unknown: unknown) => (unknown ? certaintyLabels.unknown : null);
   switch (list) {
     case 'orders':
     case 'deals':
       return {
         kind: kindLabels[record.kind],
         cards: record.cardNames,
+        given: list === 'deals' ? linesText(linesOf(ledger, record)) : undefined,
         doubt: certaintyLabels[certaintyOf(record)],
         notes: record.notes,
         untimed: record.addedLater,
       };
     case 'refunds': {
-      const cards = saleOf(ledger, record)?.cardNames;
-      return { kind: 'Refund', cards, doubt, notes: `Of a sale on ${record.orderDayKey}` };
+      return {
+        kind: 'Refund',
+        cards: refundedNames(ledger, record),
+        doubt: doubtIf(record.unknownBack),
+        notes: `Of a sale on ${record.orderDayKey}`,
+      };
     }
     case 'stockChanges':
-      return { kind: 'Loss', cards: [ledger.items.get(record.itemId)?.name ?? ''], doubt };
+      return {
+        kind: 'Loss',
+        cards: [ledger.items.get(record.itemId)?.name ?? ''],
+        doubt: doubtIf(record.kind === 'lost' && record.costUnknown),
+      };
     case 'dailyCosts':
       return { kind: 'Daily cost', notes: record.label, untimed: true };
     default:
@@ -73,7 +86,7 @@ export const reportHeadings = [
   ...['Date', 'Time', 'Kind', 'Cards', 'Cards sold', 'Cards in', 'Cards lost'],
   ...methods.map(method => methodLabels[method]),
   ...amounts.map(([heading]) => heading),
-  ...['Spent on untracked stock', 'Cost note', 'Notes'],
+  ...['Spent on untracked stock', 'Cards given', 'Names of cards given', 'Cost note', 'Notes'],
 ];
 
 const amountCell = (cents: number): CsvCell => (cents === 0 ? null : { cents });
@@ -92,6 +105,8 @@ function rowOf(ledger: Ledger, day: Day, stored: StoredRecord): CsvCell[] | unde
     ...methods.map(method => amountCell(moneyBy(method, movement))),
     ...amounts.map(([, figure]) => amountCell(figures[figure])),
     stored[0] === 'deals' ? amountCell(untrackedOf(ledger, stored[1])) : null,
+    figures.cardsGiven || null,
+    words.given?.join('; ').slice(0, LONGEST_CELL) || null,
     words.doubt,
     words.notes,
   ];

@@ -75,11 +75,11 @@ export function typedPartOf(about: About, value: unknown): unknown {
 
 const withLabels = fieldsThat(about => about.label);
 
-/** An object's labelled fields, in the order of its schema. A cache has no value here. */
+/** An object's labelled fields, in the order of its schema.  */
 export function labelledFields(about: About, record: object) {
   return withLabels(about, record).map(field => ({
     label: field.about.label ?? '',
     about: field.about,
-    value: field.about.workedOut?.(record as never) ? undefined : (record as Values)[field.name],
+    value: (record as Values)[field.name],
   }));
 }

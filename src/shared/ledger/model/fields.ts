@@ -5,7 +5,7 @@ import { isDayKey } from '../../utils/days';
 // What a field of a record may hold. A message finishes the sentence "It must be …".
 
 /** What a value is, for whatever adds it up or shows it. */
-export type Unit = 'money' | 'count' | 'percent' | 'day' | 'method' | 'flag';
+type Unit = 'money' | 'count' | 'percent' | 'day' | 'method' | 'flag';
 
 /** What is known of a field besides its type. `describe.ts` sets and reads it. */
 export interface About {

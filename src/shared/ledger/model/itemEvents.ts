@@ -1,5 +1,5 @@
 import type { Table, TableEdit } from '../../utils/table';
-import { isLive, type StockEvent } from './records';
+import { isLive, type LinkedLine, type StockEvent } from './records';
 
 /** An item's events, the last to arrive first. One more is added without a copy of the rest. */
 export interface ItemEvents {
@@ -14,14 +14,20 @@ export function eventsOn(history: ItemEvents | null | undefined): StockEvent[] {
   return events.reverse();
 }
 
+/** Two lines can be of one item. */
+function itemsOn(lines: readonly LinkedLine[]): string[] {
+  const ids = lines.map(line => line.itemId);
+  return ids.length > 1 ? [...new Set(ids)] : ids;
+}
+
 export function itemIdsOf(event: StockEvent): string[] {
   switch (event.kind) {
     case 'sale':
-      return event.lines?.map(line => line.itemId) ?? [...new Set(event.inventoryItemIds)];
+      return event.lines ? itemsOn(event.lines) : [...new Set(event.inventoryItemIds)];
     case 'buyin':
     case 'tradein':
     case 'refund':
-      return event.lines?.map(line => line.itemId) ?? [];
+      return itemsOn(event.lines ?? []);
     case 'bought':
     case 'lost':
     case 'recount':

@@ -4,7 +4,7 @@ import { sameJson } from '../../utils/json';
 import { allocate, share } from '../../utils/money';
 import { itemIdsOf } from './itemEvents';
 import type { Ledger } from './ledger';
-import type { Kind, LinkedLine, Transaction, UnlistedLine } from './records';
+import type { Deal, Kind, LinkedLine, Transaction, UnlistedLine } from './records';
 
 // A sale is a list of lines, and so are the cards that a trade gives. A record keeps the linked ones
 // in `lines`. It keeps the others in `unlisted`, unless the spec's fields already say them.
@@ -24,6 +24,12 @@ export const OTHER_COST_ID = 'other';
 
 /** The id of a card that a sale only names: the first of that name, the second, and so on. */
 export const namedId = (name: string, copy: number) => `name ${copy} ${name}`;
+
+/** Whether a line is of cards that its sale only counted or named at first. */
+export const wasOnlyCounted = ({ id }: Line) => id.startsWith(BLANK_ID) || id.startsWith('name ');
+
+/** Copies that are linked one at a time leave their line for one whose id starts like this. */
+export const splitPrefixOf = (id: string) => `${id}/`;
 
 export const idOfLinked = (line: LinkedLine) => line.id ?? line.itemId;
 
@@ -48,20 +54,32 @@ export function withOtherCost(lines: UnlistedLine[], cents: number | undefined):
   });
 }
 
-/** The unlisted lines that a record's count, names and Other cost imply beside its linked ones. */
-function impliedLines(record: Transaction, linked: readonly LinkedLine[]): UnlistedLine[] {
-  if (record.kind !== 'sale') return withOtherCost([], record.otherCostCents);
-  const names = [...record.cardNames];
-  for (const { name } of linked) if (names.includes(name)) names.splice(names.indexOf(name), 1);
-  const copies = Math.max(0, record.cardCount - unitsOf(linked));
+/** The lines that a count and some names imply, beside the linked cards that they include. */
+export function countedLines(
+  { count, names: all }: { count: number; names: readonly string[] },
+  linked: readonly { name?: string; units: number }[],
+): UnlistedLine[] {
+  const names = [...all];
+  for (const { name = '' } of linked) {
+    if (names.includes(name)) names.splice(names.indexOf(name), 1);
+  }
+  const copies = Math.max(0, count - unitsOf(linked));
   const seen = new Map<string, number>();
   const lines = names.map((name, at): UnlistedLine => {
     const copy = (seen.get(name) ?? 0) + 1;
     seen.set(name, copy);
     return { id: namedId(name, copy), units: at < copies ? 1 : 0, name };
   });
-  if (copies > names.length) lines.push({ id: BLANK_ID, units: copies - names.length });
-  return withOtherCost(lines, record.otherCostCents);
+  return copies > names.length ? [...lines, { id: BLANK_ID, units: copies - names.length }] : lines;
+}
+
+/** The unlisted lines that a record's own fields imply. A deal's count and names are of the other side. */
+function impliedLines(record: Transaction, linked: readonly LinkedLine[]): UnlistedLine[] {
+  const cards = { count: record.cardCount, names: record.cardNames };
+  return withOtherCost(
+    record.kind === 'sale' ? countedLines(cards, linked) : [],
+    record.otherCostCents,
+  );
 }
 
 export function unlistedOf(record: Transaction, linked = record.lines ?? []): UnlistedLine[] {
@@ -96,7 +114,7 @@ export function linesOf(ledger: Ledger, record: Transaction): Line[] {
   return [...linked.map(asLine), ...unlistedOf(record, linked)];
 }
 
-/** The spec's fields as they follow from lines. A deal's count and names are of the other side. */
+/** The spec's fields as they follow from lines. */
 function summaryOfLines(kind: Kind, linked: LinkedLine[], unlisted: UnlistedLine[]) {
   const otherCostCents = otherCostOf(unlisted);
   if (kind !== 'sale') return { otherCostCents };
@@ -130,3 +148,11 @@ export function withLines<T extends Transaction>(
   };
   return sameJson(impliedLines(plain, linked), unlisted) ? plain : { ...plain, unlisted };
 }
+
+/** A deal's count and names as the seller typed them. */
+export const typedCardsOf = (deal: Deal) =>
+  deal.typedCards ?? { count: deal.cardCount, names: deal.cardNames };
+
+/** The sell price that a linked line's card has now, if it has one. */
+export const stickerOf = (ledger: Ledger, { itemId = '' }: { itemId?: string }) =>
+  ledger.items.get(itemId)?.sellCents || undefined;

@@ -2,7 +2,7 @@ import type { InferOutput } from 'valibot';
 import type { DayKey } from '../../utils/days';
 import type { ListName, RecordIn } from './lists';
 import { stamped } from './schemas/common';
-import { linkedLine, payment, unlistedLine } from './schemas/trading';
+import { linkedLine, payment, theirLine, unlistedLine } from './schemas/trading';
 
 /** The methods that have a chip of their own. */
 export const mainMethods = ['cash', 'venmo', 'zelle', 'paypal'] as const;
@@ -32,6 +32,7 @@ export const kindLabels: Record<Kind, string> = {
 export type Stamped = InferOutput<typeof stamped>;
 export type LinkedLine = InferOutput<typeof linkedLine>;
 export type UnlistedLine = InferOutput<typeof unlistedLine>;
+export type TheirLine = InferOutput<typeof theirLine>;
 export type Payment = InferOutput<typeof payment>;
 export type Order = RecordIn<'orders'>;
 export type Deal = RecordIn<'deals'>;

@@ -1,7 +1,15 @@
 import groupBy from 'lodash-es/groupBy';
+import omit from 'lodash-es/omit';
 import sumBy from 'lodash-es/sumBy';
-import { agreesWithLines } from './lines';
-import type { InventoryItem, LinkedLine, Order, StoredRecord, Transaction } from './records';
+import { agreesWithLines, unitsOf } from './lines';
+import type {
+  InventoryItem,
+  LinkedLine,
+  Order,
+  Refund,
+  StoredRecord,
+  Transaction,
+} from './records';
 
 function withOneLinePerItem<T extends { lines?: LinkedLine[] }>(record: T): T {
   const { lines } = record;
@@ -54,11 +62,22 @@ function withSoundLines<T extends Transaction>(record: T): T {
   return !record.unlisted || agreesWithLines(record) ? record : { ...record, unlisted: undefined };
 }
 
+/** Format 2 named a refund's linked cards by their items, and only counted the others. */
+function withReturned(refund: Refund): Refund {
+  if (refund.returned) return refund;
+  const others = refund.cardCount - unitsOf(refund.lines);
+  const returned = [
+    ...refund.lines.map(({ itemId, units }) => ({ lineId: itemId, units })),
+    ...(others > 0 ? [{ units: others }] : []),
+  ];
+  return { ...omit(refund, 'costUnknown'), returned } as Refund;
+}
+
 /** A record of any format, from a file or from storage, in the one form that the rules know. */
 export function upgraded(stored: StoredRecord): StoredRecord {
   const [list, record] = stored;
   if (list === 'orders') return [list, withSoundLines(withTypedCost(withOneLinePerItem(record)))];
   if (list === 'deals') return [list, withSoundLines(withOneLinePerItem(record))];
-  if (list === 'refunds') return [list, withOneLinePerItem(record)];
+  if (list === 'refunds') return [list, withReturned(withOneLinePerItem(record))];
   return list === 'inventory' ? [list, withPricedAt(asFirstTyped(record))] : stored;
 }

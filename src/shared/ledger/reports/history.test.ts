@@ -1,5 +1,7 @@
 import { link, Shop } from '../../../../test/shop';
+import { tidy } from '../../../../test/till';
 import { foldText } from '../../utils/text';
+import { namedId } from '../model/lines';
 import { historyPage } from './history';
 
 let shop: Shop;
@@ -106,12 +108,12 @@ test('a refund is listed with the sales of its own day, and found by its sale’
   const refund = shop.on('2027-01-03').refund(sale, { amountCents: 1000 });
   expect(page('').days.map(day => day.tally.revenueCents)).toEqual([-1000, 6500]);
   expect([found('lugia'), found('refund'), found('', 'buyin')]).toEqual([
-    [refund, sale],
+    [refund, shop.record(sale)],
     [refund],
     [],
   ]);
 
-  shop.edit(sale, { cardNames: ['Ho-Oh'] });
+  tidy(shop, sale, 'editLine', 'mine', namedId('Lugia', 1), { name: 'Ho-Oh' });
   expect([found('lugia').length, found('ho oh').length]).toEqual([0, 2]);
   shop.remove(sale);
   expect(found('')).toEqual([]);

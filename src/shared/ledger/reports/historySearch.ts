@@ -8,11 +8,12 @@ import {
   type SearchKey,
 } from '../../utils/search/searchKey';
 import { paymentsOf } from '../costing/profit';
+import { itemIdsOf } from '../model/itemEvents';
 import type { Day, Ledger } from '../model/ledger';
 import { saleOf } from '../model/lookup';
 import { methodLabels, type InventoryItem, type Refund, type Transaction } from '../model/records';
-import { itemIdsOf } from '../model/itemEvents';
 import { listedLabels, listedOn, refundsOn, type Listed } from './dayRecords';
+import { refundedNames } from './recordText';
 
 const NO_KEY = searchKey();
 const printingKey = perObject((item: InventoryItem) =>
@@ -53,11 +54,7 @@ function indexDay(ledger: Ledger, day: Day): DayIndex {
   }
 
   const refundKey = (refund: Refund) =>
-    searchKey(
-      ...(saleOf(ledger, refund)?.cardNames ?? []),
-      listedLabels.refund,
-      methodLabels[refund.method],
-    );
+    searchKey(...refundedNames(ledger, refund), listedLabels.refund, methodLabels[refund.method]);
 
   const keys = listedOn(day).map(record =>
     record.kind === 'refund' ? refundKey(record) : transactionKey(record),

@@ -5,9 +5,9 @@ import { searchFor } from '../../utils/search/search';
 import { keyList, searchKey } from '../../utils/search/searchKey';
 import type { Table } from '../../utils/table';
 import { compareText, foldText } from '../../utils/text';
-import { stockOf, type Stock } from '../costing/stock';
+import { mayBeListed, stockOf, type Stock } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
-import { isLive, type InventoryItem } from '../model/records';
+import type { InventoryItem } from '../model/records';
 
 const STALE_AFTER_DAYS = 60;
 
@@ -36,7 +36,7 @@ const byProfit = (a: Stock, b: Stock) =>
 const byName = perObject((items: Table<InventoryItem>) =>
   items
     .values()
-    .filter(isLive)
+    .filter(mayBeListed)
     .map(keyed)
     .sort((a, b) => compareText(a.key, b.key) || byAge(a.item, b.item))
     .map(({ item }) => item),

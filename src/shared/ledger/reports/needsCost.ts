@@ -1,70 +1,71 @@
+import clamp from 'lodash-es/clamp';
 import sumBy from 'lodash-es/sumBy';
+import uniq from 'lodash-es/uniq';
 import uniqBy from 'lodash-es/uniqBy';
 import type { DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
-import { priceOfUnits } from '../costing/pricing';
-import { certaintyOf } from '../costing/profit';
+import type { CostedLine } from '../costing/lineCosts';
+import { needsCost } from '../costing/profit';
+import { costedAtStickers, returnsOf } from '../costing/returns';
 import { stockOf, type Stock } from '../costing/stock';
 import type { Day, Ledger } from '../model/ledger';
-import { linkedLinesOf } from '../model/lines';
-import { daysIn, transactionsOf } from '../model/lookup';
+import { daysIn, refundsOf, transactionsOf } from '../model/lookup';
 import type { Order } from '../model/records';
 import { suggestStock } from './inventory';
-import { stockAtPrice } from './stickers';
+import { pinnedIdsOf } from './shopSettings';
+import { itemsAtPrice, itemsNearPrice } from './stickers';
 
 const MATCHES_PER_NAME = 4;
+const MOST_AT_A_PRICE = 30;
 
 const needingCostOn = perObject((day: Day) =>
   transactionsOf(day).filter(
-    (record): record is Order => record.kind === 'sale' && certaintyOf(record) !== 'known',
+    (record): record is Order => record.kind === 'sale' && needsCost(record),
   ),
 );
 
-/** The sales of these days whose cost is wholly or partly unknown, newest first. */
+/** The sales of these days that have a card of unknown cost, newest first. */
 export function salesNeedingCost(ledger: Ledger, from: DayKey, to: DayKey) {
   const sales = daysIn(ledger, from, to).flatMap(needingCostOn).reverse();
   return { sales, revenueCents: sumBy(sales, 'totalCents') };
 }
 
-/** The cards of a sale that are not linked and have no cost, and the price less the linked stickers. */
-export function uncostedPart(ledger: Ledger, sale: Order) {
-  const linked = linkedLinesOf(ledger, sale).map(({ itemId, units }) => ({
-    units,
-    sellCents: ledger.items.get(itemId)?.sellCents ?? 0,
-  }));
-  const cards =
-    sale.otherCostCents === undefined && !sale.estimate
-      ? sale.cardCount - sumBy(linked, 'units')
-      : 0;
-  return cards > 0
-    ? { cards, priceCents: Math.max(0, sale.totalCents - priceOfUnits(linked)) }
-    : null;
+/** A line whose cost is unknown, and how many of its copies have come back. */
+export interface UncostedLine extends CostedLine {
+  back: number;
 }
 
-/** How many copies one tap links: all that are missing if the item is sold by the handful. */
-export function copiesToLink(ledger: Ledger, sale: Order, { item, left }: Stock, pinned: boolean) {
-  const part = uncostedPart(ledger, sale);
-  if (!part) return 0;
-  const all = pinned || item.sellCents * part.cards === part.priceCents;
-  return Math.min(left, all ? part.cards : 1);
+/** A sale's lines of unknown cost. Those that have all come back are left out: they move no profit. */
+export function uncostedLines(ledger: Ledger, sale: Order): UncostedLine[] {
+  const lines = costedAtStickers(ledger, sale);
+  const { byLine } = returnsOf(lines, refundsOf(ledger, sale.id));
+  return lines
+    .map(line => ({ ...line, back: byLine.get(line.id) ?? 0 }))
+    .filter(line => line.source === 'unknown' && line.back < line.units);
 }
 
-/** The cards in stock that a sale probably sold: by its typed names, by its price, then the pinned. */
-export function likelyStock(ledger: Ledger, sale: Order, pinnedIds: readonly string[]): Stock[] {
-  const part = uncostedPart(ledger, sale);
-  if (!part) return [];
-  const linkedNames = linkedLinesOf(ledger, sale).map(line => line.name);
+/** What one copy of a line went for. */
+const priceOfEach = (line: CostedLine) => line.valueCents ?? line.shareCents / line.units;
+
+/** How many copies one tap links: all of the line's if the item is sold by the handful. */
+export function copiesToLink(ledger: Ledger, line: CostedLine, { item, left }: Stock): number {
+  const alike = line.name !== undefined || line.valueCents !== undefined;
+  const all =
+    alike || pinnedIdsOf(ledger).includes(item.id) || item.sellCents === priceOfEach(line);
+  return clamp(left, 1, all ? line.units : 1);
+}
+
+/** The cards in stock that a line probably was: by its name, by its price, then the pinned. */
+export function likelyStock(ledger: Ledger, line: CostedLine): Stock[] {
+  const prices = uniq([line.valueCents ?? line.shareCents, Math.round(priceOfEach(line))]);
+  const items = [
+    ...prices.flatMap(cents => itemsAtPrice(ledger, cents, MOST_AT_A_PRICE)),
+    ...pinnedIdsOf(ledger).flatMap(id => ledger.items.get(id) ?? []),
+    ...itemsNearPrice(ledger, prices.at(-1) ?? 0, MATCHES_PER_NAME),
+  ];
   const found = [
-    ...sale.cardNames
-      .filter(name => !linkedNames.includes(name))
-      .flatMap(name => suggestStock(ledger, name, MATCHES_PER_NAME)),
-    ...stockAtPrice(ledger, part.priceCents),
-    ...stockAtPrice(ledger, part.priceCents / part.cards),
-    ...pinnedIds.flatMap(id => ledger.items.get(id) ?? []).map(item => stockOf(ledger, item)),
+    ...(line.name ? suggestStock(ledger, line.name, MATCHES_PER_NAME) : []),
+    ...items.map(item => stockOf(ledger, item)),
   ];
   return uniqBy(found, stock => stock.item.id).filter(stock => stock.left > 0);
 }
-
-/** The sales that a percentage can give a cost. The others wait for a linked card's buy price. */
-export const withUncostedCards = (ledger: Ledger, sales: readonly Order[]) =>
-  sales.filter(sale => uncostedPart(ledger, sale));

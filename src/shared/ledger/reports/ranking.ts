@@ -8,6 +8,7 @@ import { certaintyOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, saleOf } from '../model/lookup';
 import { isLive, type Order } from '../model/records';
+import { refundedNames } from './recordText';
 
 export interface CardEarnings {
   key: string;
@@ -34,8 +35,8 @@ function add<T extends CardEarnings>(rows: Map<string, T>, earnings: T): void {
 }
 
 /** Splits a gain or loss equally over a sale's names. */
-function nameShares(order: Order, cents: number): Share[] {
-  const names = order.cardNames.length > 0 ? order.cardNames : [''];
+function nameShares(order: Order, cents: number, named = order.cardNames): Share[] {
+  const names = named.length > 0 ? named : [''];
   const uncertain = certaintyOf(order) !== 'known';
   const unnamed = [...(order.lines ?? [])];
   return names.map((name, index) => {
@@ -58,7 +59,10 @@ const saleShares = perObject((day: Day) => {
 function refundShares(ledger: Ledger, day: Day): Share[] {
   return [...day.refunds.values()].flatMap(refund => {
     const sale = isLive(refund) && !refund.voided && saleOf(ledger, refund);
-    return sale ? nameShares(sale, profitOf(refund)) : [];
+    if (!sale) return [];
+    // Cards that have no name had their profit under the sale's other names.
+    const names = refundedNames(ledger, refund);
+    return nameShares(sale, profitOf(refund), names.length > 0 ? names : undefined);
   });
 }
 

@@ -1,7 +1,18 @@
+import uniqBy from 'lodash-es/uniqBy';
 import type { MoneyText } from '../../utils/moneyText';
 import { counted } from '../../utils/text';
 import { cashFlowOf } from '../costing/profit';
-import { methodLabels, methodOf, type Payment, type Transaction } from '../model/records';
+import { returnsOf } from '../costing/returns';
+import type { Ledger } from '../model/ledger';
+import { linesOf, type Line } from '../model/lines';
+import { refundsOf, saleOf } from '../model/lookup';
+import {
+  methodLabels,
+  methodOf,
+  type Payment,
+  type Refund,
+  type Transaction,
+} from '../model/records';
 
 export const directionLabels = { received: 'They paid me', paid: 'I paid them', even: 'Even' };
 export type Direction = keyof typeof directionLabels;
@@ -34,4 +45,29 @@ export function summaryOf(record: Transaction, money: MoneyText): string {
   const paid = `${money.show(Math.abs(flow))}, ${paymentText(record, money)}`;
   if (record.kind !== 'tradein') return paid;
   return flow === 0 ? 'Even trade' : `${directionLabels[directionOf(flow)]} ${paid}`;
+}
+
+/** "Mew", "3 × Pack", "2 unlisted": one for each line that has copies. */
+export function linesText(lines: readonly Pick<Line, 'name' | 'units'>[]): string[] {
+  return lines.flatMap(({ name, units }) =>
+    units === 0 ? [] : !name ? `${units} unlisted` : units === 1 ? name : `${units} × ${name}`,
+  );
+}
+
+/** The lines that a refund brought back, with the copies of each. */
+export function refundedLines(ledger: Ledger, refund: Refund): Line[] {
+  const sale = saleOf(ledger, refund);
+  const refunds = refundsOf(ledger, refund.orderId);
+  const back =
+    sale &&
+    returnsOf(linesOf(ledger, sale), refunds).byRefund[
+      refunds.findIndex(each => each.id === refund.id)
+    ];
+  return (back ?? []).map(({ line, units }) => ({ ...line, units }));
+}
+
+/** The names of the cards that came back. Money alone goes back on all of a sale's cards. */
+export function refundedNames(ledger: Ledger, refund: Refund): string[] {
+  if (refund.cardCount === 0) return saleOf(ledger, refund)?.cardNames ?? [];
+  return uniqBy(refundedLines(ledger, refund), 'id').flatMap(line => line.name ?? []);
 }

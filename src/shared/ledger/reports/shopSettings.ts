@@ -6,7 +6,7 @@ import type { ShopSetting } from '../model/records';
 const inOrderMade = perObject((settings: Ledger['settings']) => inTimeOrder(settings.values()));
 
 /** The live settings of one kind, oldest first. */
-export function settingsOf<Kind extends ShopSetting['kind']>(
+function settingsOf<Kind extends ShopSetting['kind']>(
   ledger: Pick<Ledger, 'settings'>,
   kind: Kind,
 ) {

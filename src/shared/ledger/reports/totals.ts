@@ -133,9 +133,11 @@ export function totalsIn(ledger: Ledger, from: DayKey, to: DayKey): Totals {
 
 /** What must be said beside a profit total that includes sales of unknown cost. */
 export function unknownCostNote(sum: Tally, show: (cents: number) => string): string | null {
-  const cents = sum.unknownRevenueCents;
-  if (cents === 0) return null;
-  return `Includes ${show(Math.abs(cents))} of ${cents > 0 ? 'sales' : 'refunds'} with cost unknown`;
+  const { unknownRevenueCents: cents, unknownCardsBack: cards } = sum;
+  if (cents > 0) return `Includes ${show(cents)} of sales with cost unknown`;
+  return cards === 0
+    ? null
+    : `Includes ${counted(Math.abs(cards), 'refunded card')} with cost unknown`;
 }
 
 /** "2 sales", "1 buy-in". */

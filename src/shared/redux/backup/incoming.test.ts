@@ -13,6 +13,7 @@ import { emptyLedger, type Ledger } from '../../ledger/model/ledger';
 import { withRecords } from '../../ledger/model/ledgerEdit';
 import { allRecords } from '../../ledger/model/lookup';
 import { kinds, type StoredRecord } from '../../ledger/model/records';
+import { upgraded } from '../../ledger/model/upgrade';
 import { historyPage } from '../../ledger/reports/history';
 import { listStock, stockTotals } from '../../ledger/reports/inventory';
 import { rankCards } from '../../ledger/reports/ranking';
@@ -37,7 +38,8 @@ const DOLLARS = { code: 'USD', digits: 2 };
 const ignore = () => {};
 const history = (orders: number) =>
   generateRecords({ orders, items: orders / 20, photos: orders / 20, today: '2026-12-01' });
-const recordsIn = (entries: StoredRecord[]) => recordsOf(withRecords(emptyLedger, entries));
+const recordsIn = (entries: StoredRecord[]) =>
+  recordsOf(withRecords(emptyLedger, entries.map(upgraded)));
 const cached = () =>
   [...phone.files.keys(), ...phone.folders].filter(path => path.startsWith(phone.caches));
 const oneSale = () => {

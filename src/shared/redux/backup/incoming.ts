@@ -20,7 +20,7 @@ import { transfer } from '../../services/sync/transfer';
 import type { Currency } from '../../utils/money';
 import { momentOf } from '../ledger/commit';
 import { keepSpareCurrency } from '../ledger/currency';
-import { selectLedger } from '../ledger/selectors';
+import { selectLedger, selectMoney } from '../ledger/selectors';
 import { photoActions } from '../photos/photoSlice';
 import { noteSettings } from '../session/settingsSlice';
 import type { Thunk } from '../store';
@@ -77,7 +77,7 @@ export const previewImport =
         planMerge(ledger, entries, Date.now()),
         within(onProgress, READING, 1),
       );
-      const parked = stillToPark(getState(), plan.after, readHeld(held));
+      const parked = stillToPark(getState(), plan.after, readHeld(held, selectMoney(getState())));
       const backup = pictures && {
         pictures,
         toAdd: (await matchPictures(pictures, picturesNamed(plan.after, parked))).wanted.length,

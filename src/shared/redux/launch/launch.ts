@@ -73,7 +73,7 @@ export const launch =
         { spare: settings.currency, chosen },
       );
       const saved = targets.some(target => wasSaved(selectLedger(getState()), target));
-      await dispatch(restoreForms(found, saved));
+      await dispatch(restoreForms(found, saved, selectMoney(getState())));
       dispatch(reportDamagedValues());
       dispatch(clockRead({ today, zone }));
       dispatch(launchEnded());

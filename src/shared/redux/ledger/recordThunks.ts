@@ -1,12 +1,13 @@
 import { Change, deleteRecord } from '../../ledger/changes/change';
 import { costSentences, effectsOf, type Effects } from '../../ledger/changes/consequences';
 import { saveCost, type CostInput } from '../../ledger/changes/dailyCosts';
-import { saveDealWithCards, stockDeal, type IncomingList } from '../../ledger/changes/dealCards';
 import { deleteItem, saveItem, type ItemInput } from '../../ledger/changes/items';
 import { saveRefund, type RefundInput } from '../../ledger/changes/refunds';
 import { saveTransaction, type TransactionInput } from '../../ledger/changes/transactions';
+import type { Ledger } from '../../ledger/model/ledger';
 import { findTransaction } from '../../ledger/model/lookup';
-import type { StoredRecord } from '../../ledger/model/records';
+import type { StoredRecord, TransactionRef } from '../../ledger/model/records';
+import type { DayKey } from '../../utils/days';
 import type { Thunk } from '../store';
 import { commit, commitWithStock, momentOf, needEverything } from './commit';
 import { selectLedger, selectMoney } from './selectors';
@@ -14,16 +15,25 @@ import { selectLedger, selectMoney } from './selectors';
 type Storing = Thunk<Promise<Change>>;
 type Build = Parameters<typeof commit>[0];
 
-/** Stores a sale or deal, and with `cards` the cards that a deal brings in, as one change. */
+/** A write that seemed to fail may have landed, on the day of that try. It then stays there. */
+function onItsDay<Input extends TransactionRef>(
+  ledger: Ledger,
+  input: Input,
+  triedOn?: DayKey,
+): Input {
+  const day = triedOn && ledger.days.get(triedOn);
+  const landed = day && (day.transactions.has(input.id) || day.refunds.has(input.id));
+  return landed ? { ...input, dayKey: day.dayKey } : input;
+}
+
+/** Stores a sale or a deal, with the cards that a deal adds to inventory. */
 export const storeTransaction =
-  (input: TransactionInput, cards?: IncomingList): Storing =>
+  (input: TransactionInput, triedOn?: DayKey): Storing =>
   (dispatch, getState) => {
     const build: Build = (ledger, moment) =>
-      cards
-        ? saveDealWithCards(ledger, input, cards, moment)
-        : saveTransaction(ledger, input, moment);
-    const correctsDeal = input.kind !== 'sale' && findTransaction(selectLedger(getState()), input);
-    const readsStock = input.links.length > 0 || cards || correctsDeal;
+      saveTransaction(ledger, onItsDay(ledger, input, triedOn), moment);
+    const edits = findTransaction(selectLedger(getState()), input);
+    const readsStock = input.lines.some(line => line.itemId) || input.stocking || edits;
     return dispatch(readsStock ? commitWithStock(build) : commit(build));
   };
 
@@ -43,7 +53,9 @@ export const previewCorrection =
     const effects = await dispatch(
       preview((ledger, moment) => saveTransaction(ledger, input, moment)),
     );
-    return costSentences(effects, selectMoney(getState()).show).join(' ') || null;
+    // Cards that join a deal are bound to move its other cards' costs.
+    const expected = input.stocking && effects.profitCents === 0;
+    return (!expected && costSentences(effects, selectMoney(getState()).show).join(' ')) || null;
   };
 
 export const removeRecord = (stored: StoredRecord): Storing =>
@@ -55,11 +67,8 @@ export const storeItem = (input: ItemInput): Storing =>
 export const removeItem = (input: Parameters<typeof deleteItem>[1]): Storing =>
   commitWithStock((ledger, moment) => deleteItem(ledger, input, moment));
 
-export const storeDealItems = (list: Parameters<typeof stockDeal>[1]): Storing =>
-  commitWithStock((ledger, moment) => stockDeal(ledger, list, moment));
-
-export const storeRefund = (input: RefundInput): Storing =>
-  commitWithStock((ledger, moment) => saveRefund(ledger, input, moment));
+export const storeRefund = (input: RefundInput, triedOn?: DayKey): Storing =>
+  commitWithStock((ledger, moment) => saveRefund(ledger, onItsDay(ledger, input, triedOn), moment));
 
 export const storeCost = (input: CostInput): Storing =>
   commit((ledger, moment) => saveCost(ledger, input, moment));

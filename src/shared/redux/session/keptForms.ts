@@ -1,4 +1,6 @@
-import { ENTRY_FORM, storedDraft, storedParked, type Draft } from '../../services/drafts';
+import { storedDraft, storedParked, type Draft, type VersionedDraft } from '../../services/drafts';
+import { ENTRY_FORM, upgradeDraft } from '../../services/draftUpgrade';
+import type { MoneyText } from '../../utils/moneyText';
 import type { AppState, Thunk } from '../store';
 import {
   closeEntry,
@@ -28,11 +30,11 @@ export function selectKeptFormIds({ session: { draft, parked, entry } }: AppStat
  * place before it leaves the old one, so one that is found in both counts as open.
  */
 export const restoreForms =
-  (found: Draft | null, wasSaved: boolean): Thunk<Promise<void>> =>
+  (found: VersionedDraft | null, wasSaved: boolean, money: MoneyText): Thunk<Promise<void>> =>
   async dispatch => {
-    const stored = await storedParked.read();
+    const stored = await storedParked.read(money);
     const parked = without(stored, found?.target.id);
-    const draft = wasSaved ? null : found;
+    const draft = wasSaved || !found ? null : upgradeDraft(found, money);
     dispatch(formsFound({ draft, parked }));
     dispatch(closeEntry());
     if (draft?.route.name === ENTRY_FORM) dispatch(openEntry(requestOf(draft)));

@@ -11,6 +11,8 @@ export interface EntryRequest {
   edit?: TransactionRef;
   /** Adds the record to this day, whenever it is finished. */
   forDay?: DayKey;
+  /** Opens a stored deal on its lines, to add them to inventory. */
+  stock?: boolean;
   /** Starts with this card linked. */
   itemId?: string;
   /** The values that it held at the last launch, or when it was put on hold. */

@@ -55,15 +55,19 @@ export function CurrencySymbol() {
   );
 }
 
-export function MoneyField<Values extends FieldValues>(props: Props<Values>) {
+export function AmountField(props: FieldProps) {
   return (
-    <TextField
+    <Field
       inputMode="decimal"
       maxLength={maxLengths.amount}
       before={<CurrencySymbol />}
       {...props}
     />
   );
+}
+
+export function MoneyField<Values extends FieldValues>({ control, name, ...field }: Props<Values>) {
+  return <AmountField {...field} {...useBoundText({ control, name })} />;
 }
 
 export function QuantityField<Values extends FieldValues>(
@@ -84,7 +88,7 @@ export function QuantityField<Values extends FieldValues>(
   );
 }
 
-const conditionChoices = conditions.map(value => ({ value, label: value }));
+export const conditionChoices = conditions.map(value => ({ value, label: value }));
 
 export function ConditionChoices<Values extends FieldValues>(props: Bound<Values>) {
   const { value, onChangeText } = useBoundText(props);

@@ -1,7 +1,7 @@
-import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useRef } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon } from '../../../design-system/components/Icon';
+import { IconButton } from '../../../design-system/components/Button';
 import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { keepsFocus } from '../../../design-system/keys';
@@ -11,130 +11,127 @@ import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
 import type { InventoryItem } from '../../../shared/ledger/model/records';
-import { cardDetails } from '../records/cardText';
+import { cardDetails, priceText } from '../records/cardText';
 
-interface StockChip {
+interface ChipProps {
   item: InventoryItem;
-  /** The copies that the record has taken, if any. */
-  linked?: number;
-  /** It is tapped once for each copy, so a quick second tap counts, and it never changes size. */
+  /** It is tapped once for each copy, so a quick second tap counts. */
   pinned?: boolean;
-}
-
-interface Actions {
   onPick: (item: InventoryItem) => void;
-  /** Takes a linked card off the record. */
-  onDrop?: (item: InventoryItem) => void;
 }
 
-const Chip = memo(function Card(props: StockChip & Actions) {
-  const { item, linked, pinned, onPick, onDrop } = props;
-  const { fill, goldTint, goldRim } = usePalette();
-  const money = useMoney();
-  const state = linked ? `${linked} linked` : pinned && money.show(item.sellCents);
-  const detail = [state, item.condition, cardDetails(item)].filter(Boolean);
-  const colors = linked
-    ? { backgroundColor: fill, borderColor: fill }
+const Chip = memo(function Card({ item, pinned, onPick }: ChipProps) {
+  const { goldTint, goldRim, well, line } = usePalette();
+  const price = priceText(item.sellCents, useMoney());
+  const detail = [price, item.condition, cardDetails(item)].filter(Boolean);
+  const colors = pinned
+    ? { backgroundColor: well, borderColor: line }
     : { backgroundColor: goldTint, borderColor: goldRim };
   return (
-    <>
-      <Touch
-        label={[item.name, ...detail].join(', ')}
-        identity={pinned ? item.id : undefined}
-        onPress={() => onPick(item)}
-        style={[
-          styles.chip,
-          colors,
-          pinned && styles.pinned,
-          linked ? styles.joined : pinned && styles.roomToJoin,
-        ]}
-      >
-        <Txt type="label" shade={linked ? 'onFill' : 'ink'} numberOfLines={1} maxScale={1.2}>
-          {item.name}
-        </Txt>
-        <Txt type="small" shade={linked ? 'onFill' : 'inkSoft'} numberOfLines={1} maxScale={1.2}>
-          {detail.join(' · ')}
-        </Txt>
-      </Touch>
-      {!!linked && (
-        <Touch
-          label={`Take off ${item.name}`}
-          onPress={() => onDrop?.(item)}
-          style={[styles.drop, colors]}
-        >
-          <Icon glyph={X} shade="onFill" size={18} />
-        </Touch>
-      )}
-    </>
+    <Touch
+      label={[item.name, ...detail].join(', ')}
+      identity={pinned ? item.id : undefined}
+      onPress={() => onPick(item)}
+      style={[styles.chip, pinned ? styles.pinned : styles.found, colors]}
+    >
+      <Txt type="label" numberOfLines={1} maxScale={1.2}>
+        {item.name}
+      </Txt>
+      <Txt type="small" shade="inkSoft" numberOfLines={1} maxScale={1.2}>
+        {pinned ? price : detail.join(' · ')}
+      </Txt>
+    </Touch>
   );
 });
 
-interface Props extends Actions {
-  chips: readonly StockChip[];
-  /** Where there are more cards than chips. */
-  all?: { count: number; onPress: () => void };
+/** The least width at which a chip still says which card it is. */
+const NARROWEST = 88;
+const GAP = 6;
+
+interface Props {
+  /** They keep their places, whatever else is offered. */
+  pinned?: readonly InventoryItem[];
+  /** The pins have a row of their own. */
+  stacked?: boolean;
+  found: readonly InventoryItem[];
+  /** There are more cards than `found`. */
+  more?: boolean;
+  onShowAll: () => void;
   /** Stands in while there is no chip. */
-  hint?: string;
+  hint: string;
+  /** Takes the place of the last row. */
+  instead?: ReactNode;
+  onPick: (item: InventoryItem) => void;
 }
 
-/** One row of cards in stock, each a tap from being linked. It is always the same height. */
-export function StockChips({ chips, all, hint, onPick, onDrop }: Props) {
-  const scroll = useRef<ScrollView>(null);
-  const scrolled = useRef(false);
-  const first = chips[0]?.item;
-  useEffect(() => {
-    if (scrolled.current) scroll.current?.scrollTo({ x: 0, animated: false });
-  }, [first]);
+/** As many whole chips as fit, and a way to the others. */
+function Found({ found, more, onShowAll, hint, onPick }: Props) {
+  const [width, setWidth] = useState(Infinity);
+  const fitting = (room: number) => Math.max(1, Math.floor((room + GAP) / (NARROWEST + GAP)));
+  const overflows = more || found.length > fitting(width);
+  const shown = overflows ? found.slice(0, fitting(width - sizes.target - GAP)) : found;
   return (
-    <View role="group" aria-label="Stock" {...keepsFocus} style={styles.row}>
-      <ScrollView
-        ref={scroll}
-        horizontal
-        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.x > 0)}
-        scrollEventThrottle={100}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {chips.map((chip, at) => (
-          // By place, so that each key of a price redraws the chips and does not rebuild them.
-          <Chip key={at} {...chip} onPick={onPick} onDrop={onDrop} />
-        ))}
-      </ScrollView>
-      {chips.length === 0 && (
-        <Txt type="small" shade="inkSoft" maxScale={1.3} style={styles.hint}>
+    <View
+      style={[styles.row, flow.fill]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {shown.map((item, at) => (
+        // By place, so that each key of a price redraws the chips and does not rebuild them.
+        <Chip key={at} item={item} onPick={onPick} />
+      ))}
+      {overflows && (
+        <IconButton label="Show all" glyph={Ellipsis} shade="link" onPress={onShowAll} />
+      )}
+      {found.length === 0 && (
+        <Txt type="small" shade="inkSoft" maxScale={1.3} numberOfLines={2} style={styles.hint}>
           {hint}
         </Txt>
       )}
-      {all && (
-        <Touch label={`Show all ${all.count}`} onPress={all.onPress} style={styles.all}>
-          <Txt type="label" shade="link" align="center" maxScale={1.2}>
-            {`Show all\n${all.count}`}
-          </Txt>
-        </Touch>
+    </View>
+  );
+}
+
+/** Cards in stock, each a tap from being linked. The height does not change as they come and go. */
+export function StockChips(props: Props) {
+  const { pinned = [], stacked, found, hint, instead, onPick } = props;
+  const pins = pinned.length > 0 && (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.pins, !stacked && found.length > 0 && styles.beside]}
+      contentContainerStyle={styles.row}
+    >
+      {pinned.map(item => (
+        <Chip key={item.id} item={item} pinned onPick={onPick} />
+      ))}
+    </ScrollView>
+  );
+  return (
+    <View role="group" aria-label="Stock" {...keepsFocus} style={flow.tight}>
+      {stacked && pins}
+      {instead || (
+        <View style={styles.row}>
+          {!stacked && pins}
+          <Found {...props} hint={pins && !stacked ? '' : hint} />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...flow.row, height: sizes.target },
-  chips: { gap: 6 },
+  row: { ...flow.row, gap: GAP, height: sizes.target },
+  pins: { flexGrow: 0 },
+  beside: { maxWidth: '55%' },
   chip: {
     justifyContent: 'center',
-    maxWidth: 200,
-    paddingHorizontal: 10,
+
+    paddingHorizontal: space.sm,
     borderRadius: corners.control,
     borderWidth: 1,
   },
-  pinned: { width: 120 },
-  roomToJoin: { marginRight: sizes.target + 1 },
-  joined: { borderTopRightRadius: 0, borderBottomRightRadius: 0, marginRight: -5 },
-  drop: {
-    ...flow.center,
-    borderTopRightRadius: corners.control,
-    borderBottomRightRadius: corners.control,
-  },
-  hint: { position: 'absolute', left: space.xs, right: 0 },
-  all: flow.center,
+  pinned: { maxWidth: 96 },
+  found: { flex: 1, maxWidth: 220 },
+  hint: { ...flow.fill, paddingLeft: space.xs },
 });

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { FieldValues, Resolver } from 'react-hook-form';
 import * as yup from 'yup';
 import type { MoneyText } from '../../../shared/utils/moneyText';
-import { moneyProblem, optionalMoneyProblem } from '../../../shared/utils/typedText';
+import { moneyProblem } from '../../../shared/utils/typedText';
 
 export const maxLengths = { name: 200, notes: 2000, amount: 24, count: 6 } as const;
 
@@ -27,9 +27,6 @@ export function textRule<Values>(problemOf: (text: string, values: Values) => st
 }
 
 export const moneyRule = (money: MoneyText) => textRule(text => moneyProblem(money, text));
-
-export const optionalMoneyRule = (money: MoneyText) =>
-  textRule(text => optionalMoneyProblem(money, text));
 
 export const nameRule = (missing: string) =>
   textRule(text => (text.trim() === '' ? missing : undefined));

@@ -22,7 +22,7 @@ export function NeedsCostLink({ sum, from, to, onHero }: Props) {
   const note = unknownCostNote(sum, useMoney().show);
   if (note === null) return null;
   // Refunds alone leave no sale to open.
-  if (sum.unknownRevenueCents < 0) {
+  if (sum.unknownRevenueCents === 0) {
     return (
       <Txt type="small" shade={onHero ? 'onHeroSoft' : 'inkSoft'}>
         {note}

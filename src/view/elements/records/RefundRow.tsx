@@ -6,7 +6,7 @@ import { ListRow } from '../../../design-system/components/ListRow';
 import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
-import { saleOf } from '../../../shared/ledger/model/lookup';
+import { saleOf, saleRefOf } from '../../../shared/ledger/model/lookup';
 import {
   methodLabels,
   type Refund,
@@ -14,7 +14,7 @@ import {
   type TransactionRef,
 } from '../../../shared/ledger/model/records';
 import { refundedCents } from '../../../shared/ledger/reports/dayRecords';
-import { titleOf } from '../../../shared/ledger/reports/recordText';
+import { refundedNames, titleOf } from '../../../shared/ledger/reports/recordText';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { counted } from '../../../shared/utils/text';
@@ -59,15 +59,19 @@ export const RefundRow = memo(function Row({ refund, selected, onOpen, dated }: 
   const remove = useDeleteRefund();
   const money = useMoney();
   const dates = useDates();
-  const sale = useAppSelector(state => saleOf(selectLedger(state), refund));
-  const saleRef = { id: refund.orderId, dayKey: refund.orderDayKey };
+  const title = useAppSelector(state => {
+    const sale = saleOf(selectLedger(state), refund);
+    const cardNames = refundedNames(selectLedger(state), refund);
+    return sale && titleOf({ cardNames, cardCount: refund.cardCount || sale.cardCount });
+  });
+  const saleRef = saleRefOf(refund);
   const when = dated ? dates.short(refund.dayKey) : dates.time(refund.createdAt);
   return (
     <ListRow
       key={refund.id}
       spoken={{ first: 'Refund' }}
       leading={<IconDisc {...refundLook} />}
-      title={sale ? titleOf(sale) : `A sale of ${dates.short(refund.orderDayKey)}`}
+      title={title ?? `A sale of ${dates.short(refund.orderDayKey)}`}
       caption={[when, methodLabels[refund.method], returnedText(refund.cardCount)].join(' · ')}
       amount={money.show(-refund.amountCents)}
       amountShade="dangerInk"

@@ -6,13 +6,15 @@ import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
 import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
-import type { Totals } from '../../../shared/ledger/reports/totals';
+import { unknownCostNote, type Totals } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
 import { NeedsCostLink } from '../../elements/records/NeedsCostLink';
+import { dealFigures } from '../../elements/totals/dealFigures';
 
-/** A day's four figures in one low strip, which leaves room for its records on a small phone. */
+/** A day's figures in one low strip, which leaves room for its records on a small phone. */
 export function DayHero({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
-  const { show } = useMoney();
+  const money = useMoney();
+  const { show } = money;
   const { hero, heroLine } = usePalette();
   const hidden = useProfitHidden();
   const figures = {
@@ -20,6 +22,7 @@ export function DayHero({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) 
     'Cards sold': String(totals.cardsSold),
     'Gross profit': hidden ? HIDDEN : show(totals.grossCents),
     'Net cash': show(totals.netCashCents),
+    ...Object.fromEntries(dealFigures(totals, money).map(({ label, value }) => [label, value])),
   };
   return (
     <View style={[styles.hero, { backgroundColor: hero, borderColor: heroLine }]}>
@@ -35,7 +38,7 @@ export function DayHero({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) 
           </View>
         ))}
       </View>
-      {!hidden && totals.unknownRevenueCents !== 0 && (
+      {!hidden && unknownCostNote(totals, show) !== null && (
         <View style={styles.note}>
           <NeedsCostLink onHero sum={totals} from={dayKey} to={dayKey} />
         </View>

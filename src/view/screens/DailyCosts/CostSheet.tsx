@@ -52,7 +52,11 @@ export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
     ),
   });
   const noun = cost ? 'change' : 'cost';
-  const { finish } = useDraft({ form, noun, target: () => ({ id, dayKey, updatedAt }) });
+  const { finish } = useDraft<CostValues>({
+    form,
+    noun,
+    target: () => ({ id, dayKey, updatedAt }),
+  });
   const { save, saving, failure } = useSave(form);
   const { field: box } = useController({ control: form.control, name: 'fromBox' });
 

@@ -6,9 +6,9 @@ import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useDates, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
-import { kindLabels, type Kind } from '../../../shared/ledger/model/records';
+import { kindLabels, type Deal, type Kind } from '../../../shared/ledger/model/records';
 import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
-import type { EntryForm } from './entryForm';
+import { useSteps } from './sheetStore';
 
 const dealChoices = (['buyin', 'tradein'] as const).map(value => ({
   value,
@@ -24,7 +24,7 @@ export function useDayRemark({ edit, forDay, restored, heldId }: EntryRequest, n
   return leftOpen ? `This ${noun} was left unsaved. Done adds it to today` : undefined;
 }
 
-interface Props extends Pick<EntryForm, 'change'> {
+interface Props {
   title: string;
   kind: Kind;
   /** A stored record keeps its kind, and cannot be held. */
@@ -35,18 +35,19 @@ interface Props extends Pick<EntryForm, 'change'> {
 }
 
 /** The sheet's name or the choice of deal, and Hold. */
-export function EntryHeader({ title, kind, editing, remark, change, onHold }: Props) {
+export function EntryHeader({ title, kind, editing, remark, onHold }: Props) {
+  const steps = useSteps();
   const open = useOpenNew();
   return (
     <View style={flow.row}>
       <View style={flow.fill}>
         {kind !== 'sale' && !editing ? (
-          <Choices
+          <Choices<Deal['kind']>
             label="Type"
             look="segments"
             choices={dealChoices}
             value={kind}
-            onChange={next => next !== kind && open.ifRoomFor(next, () => change({ kind: next }))}
+            onChange={next => next !== kind && open.ifRoomFor(next, () => steps.switchTo(next))}
           />
         ) : (
           <>

@@ -1,119 +1,91 @@
 import { useDeferredValue, useRef } from 'react';
-import { useWatch } from 'react-hook-form';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import { FormScroll } from '../../../design-system/components/FormScroll';
+import { ScrollView } from 'react-native';
 import { Sheet } from '../../../design-system/components/Sheet';
-import { flow } from '../../../design-system/layout';
-import { space } from '../../../design-system/tokens/space';
-import { useToday } from '../../../hooks/useLedger';
-import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
-import { PriceSheet } from '../DealCards/PriceSheet';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectHistoryReady } from '../../../shared/redux/ledger/selectors';
+import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
+import { PlainSheet, UnfoldedSheet, type SheetParts } from './arrangements';
 import { Details } from './Details';
 import { EntryHeader, useDayRemark } from './EntryHeader';
 import { BackButton } from './inFront';
+import { SheetContext, useEntry, useNewSheet } from './sheetStore';
 import { DueFooter } from './till/DueFooter';
-import { useTill } from './till/useTill';
+import { PaymentRow } from './till/PaymentRow';
 import { TillFields, TillKeys } from './till/Register';
+import { useTill } from './till/useTill';
 import { useTillLayout } from './till/useTillLayout';
 import { useEntryActions } from './useEntryActions';
-import { useEntryForm } from './useEntryForm';
 
-/** Room for a field's focus ring, which a pane would cut off. */
-const FOCUS_RING = 2;
-
-/** A sale, buy-in or trade-in: the till, and below or beside it the cards, photos and notes. */
-export function EntrySheet({ request }: { request: EntryRequest }) {
-  const today = useToday();
-  const dayKey = request.edit?.dayKey ?? request.forDay ?? today;
-  const entry = useEntryForm(request, dayKey);
-  const actions = useEntryActions(entry, request);
+function OpenSheet({ request }: { request: EntryRequest }) {
+  const actions = useEntryActions(request);
   const { kind, saving, failure, done, close } = actions;
-  const till = useTill(entry);
-  const { arrangement, keyHeight } = useTillLayout(kind);
+  const till = useTill();
+  const unfolded = useEntry(entry => entry.unfolded);
+  const layout = useTillLayout(kind, unfolded);
   const remark = useDayRemark(request, actions.noun);
   const scroll = useRef<ScrollView>(null);
   // The fast path is drawn first, and the rest straight after.
   const detailed = useDeferredValue(true, false);
-
-  const pricing = useWatch({ control: entry.form.control, compute: all => !!all.pricing?.open });
-  if (pricing) {
-    return <PriceSheet {...entry} {...{ till, dayKey, saving, failure }} onDone={done} />;
-  }
-
   const title = `${request.edit ? 'Edit' : 'New'} ${actions.noun}`;
-  const fields = <TillFields {...entry} till={till} kind={kind} dayKey={dayKey} onDone={done} />;
-  const keys = <TillKeys till={till} keyHeight={keyHeight} />;
-  const footer = (
-    <DueFooter
-      form={entry.form}
-      dayKey={dayKey}
-      remark={kind === 'sale' ? undefined : remark}
-      saving={saving}
-      failure={failure}
-      onDone={done}
-    />
-  );
-  const details = detailed && (
-    <Details
-      {...entry}
-      {...actions.photoOwner}
-      dayKey={dayKey}
-      scroll={scroll}
-      keepDraft={actions.keepDraft}
-    />
-  );
-  const frame = {
-    tall: true,
-    title,
-    header: (
-      <EntryHeader
-        change={entry.change}
-        {...{ title, kind, remark }}
-        editing={!!request.edit}
-        onHold={actions.hold}
+
+  const parts: SheetParts = {
+    frame: {
+      title,
+      header: (
+        <EntryHeader
+          title={title}
+          kind={kind}
+          remark={remark}
+          editing={!!request.edit}
+          onHold={actions.hold}
+        />
+      ),
+      onClose: close,
+    },
+    scroll,
+    fields: <TillFields till={till} onDone={done} />,
+    payment: <PaymentRow onChosen={till.focus} />,
+    keys: <TillKeys till={till} keyHeight={layout.keyHeight} />,
+    footer: (
+      <DueFooter
+        remark={kind === 'sale' ? undefined : remark}
+        saving={saving}
+        failure={failure}
+        onDone={done}
       />
     ),
-    onClose: close,
+    details: detailed && (
+      <Details {...actions.photoOwner} scroll={scroll} keepDraft={actions.keepDraft} />
+    ),
   };
-
+  const Arranged = unfolded ? UnfoldedSheet : PlainSheet;
   return (
     <>
       <BackButton onPress={close} />
-      {arrangement === 'column' ? (
-        <Sheet {...frame} scrollRef={scroll} footer={footer}>
-          <View style={styles.till}>
-            {fields}
-            {keys}
-          </View>
-          {details}
-        </Sheet>
-      ) : (
-        <Sheet {...frame} wide ownScroll>
-          <View style={styles.panes}>
-            <View style={flow.fill}>
-              <FormScroll ref={scroll} contentStyle={styles.scroll}>
-                {arrangement === 'low' && fields}
-                {details}
-              </FormScroll>
-            </View>
-            <View style={[flow.fill, styles.tillPane]}>
-              <FormScroll contentStyle={[styles.scroll, styles.tillScroll]}>
-                {arrangement === 'panes' && fields}
-                {keys}
-              </FormScroll>
-              {footer}
-            </View>
-          </View>
-        </Sheet>
-      )}
+      <Arranged {...parts} arrangement={layout.arrangement} roomy={layout.roomy} />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  till: { gap: space.sm },
-  panes: { flex: 1, flexDirection: 'row', gap: space.lg, marginHorizontal: -FOCUS_RING },
-  scroll: { paddingHorizontal: FOCUS_RING },
-  tillPane: { gap: space.sm, maxWidth: 460 },
-  tillScroll: { gap: space.sm, paddingBottom: 0 },
-});
+function WithState({ request }: { request: EntryRequest }) {
+  return (
+    <SheetContext value={useNewSheet(request)}>
+      <OpenSheet request={request} />
+    </SheetContext>
+  );
+}
+
+/** A sale, buy-in or trade-in. A stored one opens once its refunds and its stock are known. */
+export function EntrySheet({ request }: { request: EntryRequest }) {
+  const dispatch = useAppDispatch();
+  const waiting = useAppSelector(state => !!request.edit && !selectHistoryReady(state));
+  if (!waiting) return <WithState request={request} />;
+  const close = () => dispatch(closeEntry());
+  return (
+    <Sheet title="Edit" onClose={close}>
+      <BackButton onPress={close} />
+      <WaitingNotice />
+    </Sheet>
+  );
+}

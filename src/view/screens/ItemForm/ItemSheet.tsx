@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { FieldMessage, Labelled } from '../../../design-system/components/Field';
@@ -29,13 +29,25 @@ import {
   NotesField,
   QuantityField,
   TextField,
+  useBoundText,
 } from '../../elements/forms/FormFields';
 import { resolverOf } from '../../elements/forms/formRules';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
+import { SetField } from '../../elements/forms/SetField';
 import { PhotoField } from '../../elements/photos/PhotoField';
 import { inputOf, itemSchema, leastQuantity, startingValues, type ItemValues } from './itemForm';
-import { SetField } from './SetField';
 import { useItemQuestions } from './useItemQuestions';
+
+function PrintedIn({ control }: { control: Control<ItemValues> }) {
+  const { value, onChangeText } = useBoundText({ control, name: 'setName' });
+  return (
+    <SetField
+      name={useWatch({ control, name: 'name' })}
+      value={value}
+      onChangeText={onChangeText}
+    />
+  );
+}
 
 export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemForm'>) {
   const dispatch = useAppDispatch();
@@ -56,7 +68,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
   const photoOwner = { ownerType: 'inventory', ownerId: id } as const;
   const noun = updatedAt ? 'edit' : 'card';
   const target = () => ({ id, updatedAt, besides: addedByForm(formId, dayKeyAt(Date.now())) });
-  const draft = useDraft({ form, noun, photoOwner, target });
+  const draft = useDraft<ItemValues>({ form, noun, photoOwner, target });
   const [buy, sell, acquiredAt] = useWatch({ control, name: ['buy', 'sell', 'acquiredAt'] });
   const atALoss = (typedCents(money, sell) ?? Infinity) < (typedCents(money, buy) ?? 0);
   const previous = ledger.items.get(params.after ?? '');
@@ -69,7 +81,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
     const typed = inputOf(values, money, stock);
     const input = stock && updatedAt ? await answered(stock, typed) : typed;
     if (!input) return;
-    await draft.keep();
+    await draft.beforeSave();
     const change = await dispatch(storeItem(input));
     const batched = stock && makesBatch(stock, input);
     dispatch(showToast(`${input.name} ${batched ? 'added as a new batch' : 'saved'}`, change));
@@ -105,7 +117,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
         </Txt>
       )}
       <NameField control={control} name="name" autoFocus={!updatedAt} />
-      <SetField control={control} />
+      <PrintedIn control={control} />
       <View style={flow.columns}>
         <View style={flow.fill}>
           <TextField

@@ -8,8 +8,9 @@ import { useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useDates, useHistoryReady, useLedger, useMoney } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
+import { canBeEstimated } from '../../../shared/ledger/changes/estimates';
 import type { Order } from '../../../shared/ledger/model/records';
-import { salesNeedingCost, withUncostedCards } from '../../../shared/ledger/reports/needsCost';
+import { salesNeedingCost } from '../../../shared/ledger/reports/needsCost';
 import { counted } from '../../../shared/utils/text';
 import { LongList } from '../../elements/shell/LongList';
 import { Screen, useScrollPadding } from '../../elements/shell/Screen';
@@ -31,7 +32,7 @@ export function NeedsCostScreen({ route, navigation }: ScreenProps<'NeedsCost'>)
     () => salesNeedingCost(ledger, from, to),
     [ledger, from, to],
   );
-  const open = useMemo(() => withUncostedCards(ledger, sales), [ledger, sales]);
+  const open = useMemo(() => sales.filter(sale => canBeEstimated(ledger, sale)), [ledger, sales]);
   const ticked = open.filter(sale => tickedIds.has(sale.id));
   const chosen = ticked.length > 0 ? ticked : open;
   const share =

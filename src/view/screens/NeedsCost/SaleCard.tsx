@@ -1,24 +1,26 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
-import { memo } from 'react';
+import partition from 'lodash-es/partition';
+import uniqBy from 'lodash-es/uniqBy';
+import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
-import { Icon } from '../../../design-system/components/Icon';
+import { Tick } from '../../../design-system/components/Tick';
 import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
+import { canBeEstimated } from '../../../shared/ledger/changes/estimates';
+import { unitsOf } from '../../../shared/ledger/model/lines';
 import type { Order } from '../../../shared/ledger/model/records';
 import { photosOf } from '../../../shared/ledger/photos/photos';
-import { uncostedPart } from '../../../shared/ledger/reports/needsCost';
+import { uncostedLines } from '../../../shared/ledger/reports/needsCost';
 import { titleOf } from '../../../shared/ledger/reports/recordText';
 import { counted } from '../../../shared/utils/text';
 import { PhotoTile } from '../../elements/photos/PhotoTile';
 import { methodsText } from '../../elements/records/TransactionRow';
-import { SaleStock } from './SaleStock';
+import { LineToCost } from './LineToCost';
 
 const PHOTO_SIDE = 96;
 
@@ -37,25 +39,19 @@ export const SaleCard = memo(function Sale({ sale, dated, ticked, onTick }: Prop
   const dates = useDates();
   const { id, dayKey } = sale;
   const price = useMoney().show(sale.totalCents);
-  const part = uncostedPart(ledger, sale);
+  const lines = useMemo(() => uncostedLines(ledger, sale), [ledger, sale]);
+  const [linked, unlisted] = partition(lines, line => line.itemId);
+  const toGo = unitsOf(unlisted);
   const photos = photosOf(ledger, id);
   const when = sale.addedLater ? 'Added later' : dates.time(sale.createdAt);
-  const missing = part && part.cards < sale.cardCount && `${counted(part.cards, 'card')} to go`;
+  const missing = toGo > 0 && toGo < sale.cardCount && `${counted(toGo, 'card')} to go`;
   const facts = [dated && dates.short(dayKey), when, methodsText(sale), missing].filter(Boolean);
   const name = [titleOf(sale), price, when].join(', ');
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <View style={flow.row}>
-        {part && (
-          <Touch
-            role="checkbox"
-            label={name}
-            aria-checked={ticked}
-            onPress={() => onTick(id)}
-            style={[flow.center, styles.tick]}
-          >
-            <Icon glyph={ticked ? SquareCheck : Square} shade={ticked ? 'link' : 'inkSoft'} />
-          </Touch>
+        {canBeEstimated(ledger, sale) && (
+          <Tick label={name} ticked={ticked} onChange={() => onTick(id)} style={styles.tick} />
         )}
         <Touch
           label={['Sale', titleOf(sale), ...facts, price].join(', ')}
@@ -93,18 +89,23 @@ export const SaleCard = memo(function Sale({ sale, dated, ticked, onTick }: Prop
           ))}
         </ScrollView>
       )}
-      {part && <SaleStock sale={sale} />}
-      {sale.lines
-        ?.filter(line => line.costUnknown)
-        .map(({ itemId, name: card }) => (
-          <Button
-            key={itemId}
-            label={`Give ${card} a buy price`}
-            variant="outline"
-            size="small"
-            onPress={() => navigation.navigate('ItemForm', { id: itemId })}
-          />
-        ))}
+      {unlisted.map(line => (
+        <LineToCost
+          key={line.id}
+          sale={sale}
+          line={line}
+          alone={lines.length === 1 && toGo === sale.cardCount}
+        />
+      ))}
+      {uniqBy(linked, 'itemId').map(({ itemId, name: card }) => (
+        <Button
+          key={itemId}
+          label={`Give ${card} a buy price`}
+          variant="outline"
+          size="small"
+          onPress={() => navigation.navigate('ItemForm', { id: itemId })}
+        />
+      ))}
     </Card>
   );
 });

@@ -14,6 +14,7 @@ import { untrackedOf } from '../../../shared/ledger/costing/profit';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import type { Deal, InventoryItem } from '../../../shared/ledger/model/records';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
+import { NAME_THE_CARDS, NameCards } from './NameCards';
 
 /** A deal may have hundreds of items, and its detail must open at once. */
 const FIRST_ITEMS = 30;
@@ -25,10 +26,15 @@ export function DealStock({ deal }: { deal: Deal }) {
   const ledger = useLedger();
   const money = useMoney();
   const [shown, setShown] = useState(FIRST_ITEMS);
+  const [naming, setNaming] = useState(false);
   const hidden = useProfitHidden();
   const show = (cents: number) => (hidden ? HIDDEN : money.show(cents));
   if (!useHistoryReady()) return <WaitingNotice />;
   const items = itemsOfDeal(ledger, deal);
+  const unnamed = sortBy(
+    items.filter(item => item.unnamed),
+    'createdAt',
+  );
   const untracked = untrackedOf(ledger, deal);
   function detailOf(item: InventoryItem) {
     const { left, acquired } = stockOf(ledger, item);
@@ -36,6 +42,10 @@ export function DealStock({ deal }: { deal: Deal }) {
   }
   return (
     <>
+      {unnamed.length > 0 && (
+        <Button label={NAME_THE_CARDS} variant="outline" onPress={() => setNaming(true)} />
+      )}
+      {naming && <NameCards deal={deal} items={unnamed} onClose={() => setNaming(false)} />}
       {items.length > 0 && (
         <MenuGroup title="Added to inventory">
           {sortBy(items, ['name', 'id'])

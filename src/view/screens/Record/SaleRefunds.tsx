@@ -9,12 +9,12 @@ import { flow } from '../../../design-system/layout';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
 import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
-import { isOverRefunded } from '../../../shared/ledger/changes/refunds';
+import { isOverRefunded, refundable } from '../../../shared/ledger/changes/refunds';
 import { refundsOf } from '../../../shared/ledger/model/lookup';
 import { methodLabels, type Order, type Refund } from '../../../shared/ledger/model/records';
+import { linesText, refundedLines } from '../../../shared/ledger/reports/recordText';
 import { tally } from '../../../shared/ledger/reports/totals';
 import { refundLook, returnedText, useDeleteRefund } from '../../elements/records/RefundRow';
-import { leftOf } from '../Refund/refundForm';
 
 const TOO_MUCH = 'More has been refunded than was sold. Delete the refund that is one too many.';
 
@@ -22,7 +22,7 @@ function RefundLine({ refund }: { refund: Refund }) {
   const remove = useDeleteRefund();
   const day = useDates().short(refund.dayKey);
   const amount = useMoney().show(refund.amountCents);
-  const names = refund.lines.map(line => `${line.units} × ${line.name}`);
+  const names = linesText(refundedLines(useLedger(), refund).filter(line => line.name));
   return (
     <View style={flow.row}>
       <View style={flow.fill}>
@@ -48,11 +48,11 @@ export function SaleRefunds({ order }: { order: Order }) {
   const { show } = useMoney();
   const hidden = useProfitHidden();
   const refunds = refundsOf(ledger, order.id);
-  const left = leftOf(ledger, order);
+  const left = refundable(ledger, order);
   const { id, dayKey } = order;
   return (
     <>
-      {(left.cents > 0 || left.cards.length > 0) && (
+      {(left.cents > 0 || left.lines.length > 0) && (
         <Button
           label="Refund"
           glyph={refundLook.glyph}

@@ -1,25 +1,30 @@
+import groupBy from 'lodash-es/groupBy';
+import sumBy from 'lodash-es/sumBy';
 import Layers from 'lucide-react-native/icons/layers';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { View } from 'react-native';
+import { IconButton } from '../../../design-system/components/Button';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
+import { flow } from '../../../design-system/layout';
+import { useDelete } from '../../../hooks/useDelete';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import { profitOf } from '../../../shared/ledger/costing/bookEntries';
-import { costOfLines } from '../../../shared/ledger/costing/lineCosts';
+import { costedLines } from '../../../shared/ledger/costing/lineCosts';
 import {
   certaintyOf,
   costToPlace,
   tradeGainOf,
   type Certainty,
 } from '../../../shared/ledger/costing/profit';
-import { linkedLinesOf } from '../../../shared/ledger/model/lines';
-import {
-  isLive,
-  type Deal,
-  type Order,
-  type Transaction,
-} from '../../../shared/ledger/model/records';
-import { directionLabels, directionOf } from '../../../shared/ledger/reports/recordText';
+import { stockOf } from '../../../shared/ledger/costing/stock';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { idOfLinked, linkedLinesOf, unitsOf, unlistedOf } from '../../../shared/ledger/model/lines';
+import { estimateOf } from '../../../shared/ledger/model/lookup';
+import type { Deal, LinkedLine, Order, Transaction } from '../../../shared/ledger/model/records';
+import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
 import { cardDetails } from '../../elements/records/cardText';
 import { percentText } from '../../elements/records/percentText';
 
@@ -29,27 +34,68 @@ const doubts: Record<Certainty, string | null> = {
   unknown: 'Cost unknown. Edit to link cards, or to enter Other cost.',
 };
 
+function linkedNote(ledger: Ledger, line: LinkedLine): string | null {
+  if (!line.costUnknown) return null;
+  return ledger.items.get(line.itemId)?.dealId
+    ? 'From a trade whose cost is unknown'
+    : 'It has no buy price';
+}
+
 /** The cost of each card that left, as a deduction on a sale and an addition on a trade. */
 function CostLines({ record, show }: { record: Transaction; show: (cents: number) => string }) {
-  const other = record.otherCostCents;
+  const ledger = useLedger();
+  const linked = linkedLinesOf(ledger, record);
+  const unlisted = unlistedOf(record, linked);
+  // One Other cost for several cards stays one line.
+  const typed = record.unlisted ? unlisted.filter(line => line.typedCents !== undefined) : [];
+  const other = record.unlisted ? undefined : record.otherCostCents;
   return (
     <>
-      {linkedLinesOf(useLedger(), record).map(line => (
+      {linked.map(line => (
         <FigureLine
-          key={line.itemId}
+          key={idOfLinked(line)}
           label={`Cost of ${line.units} × ${line.name}`}
           value={show(line.costCents)}
-          note={line.costUnknown ? 'From a trade whose cost is unknown' : null}
+          note={linkedNote(ledger, line)}
         />
       ))}
-      {record.kind === 'sale' && record.estimate && (
+      {typed.map(line => (
         <FigureLine
-          label={`Estimated at ${percentText(record.estimate.rate)}`}
-          value={show(record.costBasisCents - costOfLines(record.lines ?? []) - (other ?? 0))}
+          key={line.id}
+          label={line.units > 0 ? `Cost of ${linesText([line]).join()}` : 'Other cost'}
+          value={show(line.typedCents ?? 0)}
         />
-      )}
+      ))}
       {other !== undefined && <FigureLine label="Other cost" value={show(other)} />}
     </>
+  );
+}
+
+/** What Cost as % gave the sale's unlisted cards, and the way to take that off. */
+function Estimated({ order }: { order: Order }) {
+  const ledger = useLedger();
+  const remove = useDelete();
+  const { show } = useMoney();
+  const estimate = estimateOf(ledger, order);
+  const lines = costedLines(order).filter(line => line.source === 'estimated');
+  if (!estimate || lines.length === 0) return null;
+  const label = `Estimated at ${percentText(estimate.rate)}`;
+  return (
+    <View style={flow.row}>
+      <View style={flow.fill}>
+        <FigureLine
+          label={label}
+          value={show(0 - sumBy(lines, 'costCents'))}
+          note={linesText(lines).join(', ')}
+        />
+      </View>
+      <IconButton
+        label="Remove the estimate"
+        glyph={Trash}
+        shade="dangerInk"
+        onPress={() => remove.record(['estimates', estimate], 'The sale will need a cost again.')}
+      />
+    </View>
   );
 }
 
@@ -59,6 +105,7 @@ export function SaleWorking({ order }: { order: Order }) {
     <Card title="How the profit was reached">
       <FigureLine label="Total price" value={money.show(order.totalCents)} />
       <CostLines record={order} show={cents => money.show(-cents)} />
+      <Estimated order={order} />
       <Rule />
       <FigureLine
         total
@@ -97,10 +144,12 @@ export function TradeWorking({ deal }: { deal: Deal }) {
 export function ItemsTaken({ record }: { record: Transaction }) {
   const navigation = useAppNavigation();
   const ledger = useLedger();
-  const taken = linkedLinesOf(ledger, record).flatMap(({ itemId, units }) => {
-    const item = ledger.items.get(itemId);
-    return item && isLive(item) ? { item, units } : [];
-  });
+  const taken = Object.entries(groupBy(linkedLinesOf(ledger, record), 'itemId')).flatMap(
+    ([itemId, lines]) => {
+      const item = ledger.items.get(itemId);
+      return item && stockOf(ledger, item).listed ? { item, units: unitsOf(lines) } : [];
+    },
+  );
   if (taken.length === 0) return null;
   return (
     <MenuGroup title={record.kind === 'sale' ? 'Sold from inventory' : 'Given from inventory'}>

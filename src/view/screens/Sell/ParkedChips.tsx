@@ -7,36 +7,40 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import { useMoney, useToday } from '../../../hooks/useLedger';
+import { flowOf } from '../../../shared/ledger/entry/amounts';
+import { countOf } from '../../../shared/ledger/entry/formLines';
+import { linkTrouble } from '../../../shared/ledger/entry/readings';
+import { asIfDone } from '../../../shared/ledger/entry/saving';
+import { countedSide, newEntry, type Entry } from '../../../shared/ledger/entry/state';
 import { kindLabels } from '../../../shared/ledger/model/records';
 import { titleOf } from '../../../shared/ledger/reports/recordText';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectEntryContext } from '../../../shared/redux/ledger/entryContext';
 import { resumeEntry } from '../../../shared/redux/session/keptForms';
 import type { Draft } from '../../../shared/services/drafts';
-import { inputOf, type EntryValues } from '../Entry/entryForm';
-import { stockGone } from '../Entry/linkTrouble';
-import { useWholeLedger } from '../Entry/useLinking';
 
 function ParkedChip({ draft }: { draft: Draft }) {
   const dispatch = useAppDispatch();
-  const money = useMoney();
-  const ledger = useWholeLedger();
-  const values = draft.values as EntryValues;
-  const input = inputOf(values, useToday(), money);
-  const amount = values.amount === '' ? '' : ` ${money.show(Math.abs(input.amountCents))}`;
-  const name = `Held ${kindLabels[input.kind].toLowerCase()}${amount}`;
-  const gone = ledger && input.kind !== 'buyin' && stockGone(ledger, input, values.links);
-  const detail = gone || input.notes || titleOf(input);
+  const context = useAppSelector(selectEntryContext);
+  const { money } = context;
+  const { kind = 'sale', ...values } = draft.values as Partial<Entry>;
+  const entry = asIfDone({ ...newEntry(kind, draft.target.id), ...values }, money);
+  const cents = flowOf(entry, money);
+  const name = `Held ${kindLabels[kind].toLowerCase()}${cents === undefined ? '' : ` ${money.show(Math.abs(cents))}`}`;
+  const trouble = linkTrouble(entry, context);
+  const cardNames = entry[countedSide(entry)].flatMap(line => line.name.trim() || []);
+  const detail =
+    trouble || entry.notes.trim() || titleOf({ cardNames, cardCount: countOf(entry, money) });
   return (
     <Touch
       label={`${name}, ${detail}`}
-      onPress={() => dispatch(resumeEntry(input.id))}
+      onPress={() => dispatch(resumeEntry(draft.target.id))}
       style={[styles.chip, useSurface()]}
     >
-      <IconDisc glyph={Pause} tone={gone ? 'warning' : 'blue'} size={28} />
+      <IconDisc glyph={Pause} tone={trouble ? 'warning' : 'blue'} size={28} />
       <View style={flow.shrink}>
         <Txt type="label">{name}</Txt>
-        <Txt type="small" shade={gone ? 'warningInk' : 'inkSoft'} numberOfLines={1}>
+        <Txt type="small" shade={trouble ? 'warningInk' : 'inkSoft'} numberOfLines={1}>
           {detail}
         </Txt>
       </View>

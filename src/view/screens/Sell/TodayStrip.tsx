@@ -6,6 +6,7 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectTodayReadable } from '../../../shared/redux/ledger/selectors';
 import { NeedsCostLink } from '../../elements/records/NeedsCostLink';
 import { ProfitCover } from '../../elements/records/ProfitCover';
+import { dealFigures } from '../../elements/totals/dealFigures';
 
 export function TodayStrip() {
   const money = useMoney();
@@ -25,6 +26,8 @@ export function TodayStrip() {
       <ProfitCover caption="Profit" profit={shown(money.show(sum.grossCents))} shade="onHeroSoft">
         {value => <HeroFigure label="Profit" value={value} testID="today-profit" />}
       </ProfitCover>
+      {readable &&
+        dealFigures(sum, money).map(figure => <HeroFigure key={figure.label} {...figure} />)}
     </HeroSummary>
   );
 }

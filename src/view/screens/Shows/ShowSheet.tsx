@@ -45,7 +45,7 @@ export function ShowSheet({ navigation, route: { params } }: ScreenProps<'ShowFo
   });
   const span = useWatch({ control: form.control, name: 'span' });
   const noun = updatedAt ? 'change' : 'show';
-  const { finish } = useDraft({ form, noun, target: () => ({ id, updatedAt }) });
+  const { finish } = useDraft<ShowValues>({ form, noun, target: () => ({ id, updatedAt }) });
   const { save, saving, failure } = useSave(form);
 
   const submit = form.handleSubmit(values =>

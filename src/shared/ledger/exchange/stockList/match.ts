@@ -11,7 +11,7 @@ import { batchItemId, keyMaker, referencedId } from './identity';
 import type { ListedCard } from './reading/readCards';
 import type { Batch } from './reading/rowReader';
 
-export interface Addition {
+interface Addition {
   id: string;
   card: ListedCard;
   batch: Batch;

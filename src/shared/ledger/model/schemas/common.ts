@@ -5,8 +5,10 @@ import {
   id,
   instant,
   integer,
+  listOf,
   numberFrom,
   oneOf,
+  optional,
   shape,
   text,
   withAbout,
@@ -45,3 +47,9 @@ export const stamped = shape(stamps);
 export const dated = { ...stamps, dayKey: day };
 
 export const percent = withAbout(numberFrom(0, 100), { unit: 'percent' });
+
+/** For a card or a deal. A copy that any other refund brings back is in stock, deleted or not. */
+export const deletion = {
+  /** The refunds of its cards that were known when it was deleted. */
+  refundsSeen: optional(listOf(id)),
+};

@@ -13,7 +13,7 @@ import {
   withDefault,
 } from '../fields';
 import { conditions } from '../records';
-import { amount, count, dated, price, stamps } from './common';
+import { amount, count, dated, deletion, price, stamps } from './common';
 
 // Cards, and what happens to them besides a sale or a trade.
 
@@ -51,6 +51,10 @@ export const item = shape({
   lotCents: workedOut(optional(amount), isFromDeal),
   /** Its sell price when stocked, times `quantity`. Absent where the seller fixed its cost. */
   lotWeight: optional(integer(0)),
+  /** Whether it was given a value then. Older formats do not say. */
+  hasValue: optional(flag),
+  /** The app made its name up, as the seller gave none. */
+  unnamed: optional(flag),
   /** The cost that the seller fixed, while `lotCents` differs from it. */
   fixedCents: since(
     2,
@@ -62,6 +66,7 @@ export const item = shape({
   restockOf: optional(id),
   /** Deleted by the undoing of a stock list's import, so a later import may bring it back. */
   undone: optional(flag),
+  ...deletion,
   /** Only in an export, whose `quantity` and `buyCents` follow the stock changes. */
   firstQuantity: optional(count(0)),
   firstBuyCents: optional(amount),

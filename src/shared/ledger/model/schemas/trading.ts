@@ -15,7 +15,8 @@ import {
   withRule,
   type Field,
 } from '../fields';
-import { amount, count, dated, method, money, percent, price } from './common';
+import { conditions } from '../records';
+import { amount, count, dated, deletion, method, money, percent, price } from './common';
 
 // Sales, deals and refunds.
 
@@ -48,6 +49,21 @@ export const unlistedLine = shape({
   valueCents: since(3, typed('Value', optional(price))),
   /** What all its copies cost, where the seller typed that. */
   typedCents: since(3, typed('Cost', optional(amount))),
+});
+
+/** Cards that came in a deal and are not in inventory yet. */
+export const theirLine = shape({
+  id: text,
+  units: typed('Copies', count(0, bounds.maxCards)),
+  name: typed('Name', optional(text)),
+  setName: typed('Set', optional(text)),
+  condition: typed('Condition', optional(oneOf(conditions))),
+  /** Of one copy, or with `together` of them all. */
+  valueCents: typed('Value', optional(price)),
+  /** They are the rest of the deal's count, and were not priced one by one. */
+  together: optional(flag),
+  /** The part of the deal's cost that the seller fixed for all its copies. */
+  fixedCents: typed('Fixed cost', optional(price)),
 });
 
 export const payment = shape({
@@ -100,6 +116,8 @@ export const order = paidInParts(
     inventoryItemIds: listOf(id),
     /** What its estimate says. */
     estimate: workedOut(optional(shape(estimated))),
+    /** Its copies of unknown cost that have come back. */
+    unknownBack: workedOut(optional(count(0))),
     /** The cost of all its cards. */
     costBasisCents: workedOut(amount),
   }),
@@ -117,6 +135,16 @@ const dealWith = (paidCents: Field<number>, tradeDiffCents: Field<number>) =>
       tradeDiffCents,
       method: typed('Payment method', optional(method)),
       ...transaction,
+      /** Its count and names include every card stocked from it. */
+      cardCount: workedOut(transaction.cardCount),
+      cardNames: workedOut(transaction.cardNames),
+      /** The two as they were typed, while they differ. */
+      typedCards: workedOut(
+        optional(shape({ count: transaction.cardCount, names: transaction.cardNames })),
+      ),
+      /** Only where the count and the names do not say it all. */
+      theirs: since(3, typed('Priced cards', optional(listOf(theirLine)))),
+      ...deletion,
     }),
     deal => (deal.kind === 'buyin' ? deal.paidCents : deal.tradeDiffCents),
   );
@@ -135,11 +163,14 @@ export const refund = shape({
   method: typed('Payment method', method),
   /** The cards that came back, linked or not. */
   cardCount: typed('Cards back', count(0, bounds.maxCards)),
-  lines: listOf(linkedLine),
+  /** Which they were. Copies with no line are any that the sale had not linked. */
+  returned: since(3, optional(listOf(shape({ lineId: optional(text), units: count(0) })))),
+  /** Those of them that are linked, as its sale now has them. */
+  lines: workedOut(listOf(linkedLine)),
   /** The cost that returns to profit. */
   costBasisCents: workedOut(amount),
-  /** Its sale's cost is wholly or partly unknown. */
-  costUnknown: workedOut(optional(flag)),
+  /** How many of its cards are of unknown cost. */
+  unknownBack: workedOut(optional(count(0))),
   /** Its sale is deleted, so it counts for nothing. */
   voided: workedOut(optional(flag)),
 });

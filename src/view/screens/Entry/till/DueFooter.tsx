@@ -1,47 +1,42 @@
 import { memo, useDeferredValue } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../../design-system/components/Button';
 import { Txt } from '../../../../design-system/components/Txt';
 import { keepsFocus } from '../../../../design-system/keys';
-import { flow } from '../../../../design-system/layout';
+import { flow, useLayout } from '../../../../design-system/layout';
 import { sizes, space } from '../../../../design-system/tokens/space';
-import { useDates, useMoney } from '../../../../hooks/useLedger';
-import { emptyLedger } from '../../../../shared/ledger/model/ledger';
-import { useAppStore } from '../../../../shared/redux/hooks';
-import { momentOf } from '../../../../shared/redux/ledger/commit';
-import type { DayKey } from '../../../../shared/utils/days';
+import { useMoney } from '../../../../hooks/useLedger';
+import { flowOf, settled } from '../../../../shared/ledger/entry/amounts';
+import { outcomeOf } from '../../../../shared/ledger/entry/outcome';
+import {
+  answersFor,
+  dueCaption,
+  linkTrouble,
+  quietLines,
+} from '../../../../shared/ledger/entry/readings';
+import { asIfDone } from '../../../../shared/ledger/entry/saving';
+import type { Entry } from '../../../../shared/ledger/entry/state';
 import { SaveFooter } from '../../../elements/forms/SaveFooter';
-import { dueCents, inputOf, isEven, type EntryForm, type EntryValues } from '../entryForm';
-import { linkTrouble } from '../linkTrouble';
-import { useWholeLedger } from '../useLinking';
-import { dueCaption, outcomeOf, quietLines } from './dueText';
-import { Outcome } from './Outcome';
+import { percentText } from '../../../elements/records/percentText';
+import { useEntry, useEntryContext, useSteps } from '../sheetStore';
+import { OutcomeFigure } from './OutcomeFigure';
 
-type Watched = Pick<EntryForm, 'form'>;
-
-interface Where {
-  dayKey: DayKey;
-  /** What the header has no room to say. */
-  remark?: string;
-}
-
-const useValues = ({ form }: Watched) => useWatch({ control: form.control, compute: all => all });
-
-const isBlank = (values: EntryValues) => values.amount === '' && !isEven(values);
-
-function AmountDue(props: Watched) {
-  const money = useMoney();
-  const values = useValues(props);
-  const due = money.show(dueCents(values, money));
+function AmountDue() {
+  const { textScale } = useLayout();
+  const caption = useEntry((entry, money) => dueCaption(settled(entry, money), money));
+  const cents = useEntry((entry, money) => flowOf(settled(entry, money), money));
+  const due = useMoney().show(Math.abs(cents ?? 0));
+  const length = due.length * Math.min(textScale, 1.1);
   return (
     <>
       <Txt type="label" shade="inkSoft" maxScale={1.2} numberOfLines={1}>
-        {dueCaption(values)}
+        {caption}
       </Txt>
       <Txt
-        type={due.length > 9 ? 'figure' : 'metric'}
-        shade={isBlank(values) ? 'inkSoft' : 'ink'}
+        type={length > 11 ? 'heading' : length > 8 ? 'figure' : 'metric'}
+        shade={cents === undefined ? 'inkSoft' : 'ink'}
         maxScale={1.1}
+        numberOfLines={1}
         testID="amount-due"
       >
         {due}
@@ -50,58 +45,76 @@ function AmountDue(props: Watched) {
   );
 }
 
-/** The quiet lines: the stickers, the change, and what the seller makes. */
-const Remarks = memo(function Lines({ values, dayKey, remark }: Where & { values: EntryValues }) {
-  const money = useMoney();
-  const input = inputOf(values, dayKey, money);
-  const store = useAppStore();
-  const dates = useDates();
-  const ledger = useWholeLedger();
-  const links = values.kind === 'buyin' ? [] : values.links;
-  const trouble = ledger && linkTrouble(ledger, input, links, dates);
-  const known = ledger ?? (links.length === 0 && emptyLedger);
-  const outcome =
-    known &&
-    (!isBlank(values) || links.length > 0) &&
-    outcomeOf(known, input, momentOf(store.getState()), money);
+/** The sheet's reading, the change, and what the seller makes. */
+const Remarks = memo(function Lines({ entry: typed, remark }: { entry: Entry; remark?: string }) {
+  const context = useEntryContext();
+  const { money } = context;
+  const entry = asIfDone(typed, money);
+  const trouble = entry.refusal ?? linkTrouble(entry, context);
+  const outcome = outcomeOf(entry, context);
   return (
-    <View {...keepsFocus} style={styles.remarks}>
+    <>
       <Txt
         type="small"
         shade={trouble ? 'warningInk' : 'inkSoft'}
         role={trouble ? 'alert' : undefined}
         maxScale={1.2}
         numberOfLines={3}
+        testID="reading"
         style={flow.fill}
       >
         {!trouble && remark && (
           <Txt type="caption" shade="goldInk" maxScale={1.2}>{`${remark}\n`}</Txt>
         )}
-        {trouble ?? quietLines(values, input, money)}
+        {trouble ?? quietLines(entry, money, percentText)}
       </Txt>
-      {outcome && <Outcome {...outcome} />}
-    </View>
+      {outcome && <OutcomeFigure {...outcome} />}
+    </>
   );
 });
 
-/** They follow a key by a frame, so that the price and its chips do not wait for the costing. */
-function LateRemarks({ form, ...where }: Watched & Where) {
-  return <Remarks values={useDeferredValue(useValues({ form }))} {...where} />;
+/** They follow a key by a frame, so that its digit and its chips do not wait for the costing. */
+function LateRemarks({ remark }: { remark?: string }) {
+  return <Remarks entry={useDeferredValue(useEntry(all => all))} remark={remark} />;
 }
 
-interface Props extends Watched, Where {
+/** A discount and a forgotten Add are the same keys. An answer to Done's question also saves. */
+function Question({ onDone }: { onDone: () => unknown }) {
+  const steps = useSteps();
+  const entry = useEntry(all => all);
+  const answers = answersFor(entry, useMoney());
+  return (['card', 'total'] as const).map(meant => (
+    <Button
+      key={meant}
+      label={answers[meant]}
+      size="small"
+      style={styles.answer}
+      onPress={() => {
+        steps.answer(meant);
+        if (entry.asking === 'done') onDone();
+      }}
+    />
+  ));
+}
+
+interface Props {
+  /** What the header has no room to say. */
+  remark?: string;
   saving: boolean;
   failure: string | undefined;
   onDone: () => unknown;
 }
 
 /** What is to be paid and how, as the largest figure on the sheet, beside Done. */
-export function DueFooter({ form, dayKey, remark, ...save }: Props) {
+export function DueFooter({ remark, ...save }: Props) {
+  const asking = useEntry(entry => entry.asking !== null);
   return (
     <>
-      <LateRemarks form={form} dayKey={dayKey} remark={remark} />
+      <View {...keepsFocus} aria-live={asking ? 'assertive' : undefined} style={styles.remarks}>
+        {asking ? <Question onDone={save.onDone} /> : <LateRemarks remark={remark} />}
+      </View>
       <SaveFooter {...save}>
-        <AmountDue form={form} />
+        <AmountDue />
       </SaveFooter>
     </>
   );
@@ -109,4 +122,5 @@ export function DueFooter({ form, dayKey, remark, ...save }: Props) {
 
 const styles = StyleSheet.create({
   remarks: { ...flow.row, minHeight: sizes.field, marginTop: -6, marginBottom: -space.xs },
+  answer: { flex: 1, paddingHorizontal: space.xs, paddingVertical: 0 },
 });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../../design-system/components/Button';
 import { Choices } from '../../../../design-system/components/Choices';
@@ -8,16 +7,24 @@ import { Overlay } from '../../../../design-system/components/Overlay';
 import { Sheet } from '../../../../design-system/components/Sheet';
 import { flow, useLayout } from '../../../../design-system/layout';
 import { useMoney } from '../../../../hooks/useLedger';
+import { flowOf, settled } from '../../../../shared/ledger/entry/amounts';
+import {
+  newSplit,
+  paymentsIn,
+  splitProblem,
+  toggled,
+  withAmount,
+} from '../../../../shared/ledger/entry/split';
 import {
   mainMethods,
   methodLabels,
   methods,
   type Method,
 } from '../../../../shared/ledger/model/records';
+import { bounds } from '../../../../shared/utils/bounds';
 import { CurrencySymbol } from '../../../elements/forms/FormFields';
 import { maxLengths } from '../../../elements/forms/formRules';
-import { dueCents, type EntryForm } from '../entryForm';
-import { newSplit, paymentsIn, splitProblem, toggled, withAmount } from '../split';
+import { useSheet } from '../sheetStore';
 import { MethodChip } from './MethodChip';
 
 const TITLE = 'More ways to pay';
@@ -27,21 +34,35 @@ const choices = [
   { value: 'split', label: 'Split' } as const,
 ];
 
-type Props = EntryForm & { onClose: () => void };
+interface Props {
+  onClose: () => void;
+}
 
-function SplitSheet({ form, change, onClose }: Props) {
+/** Nothing reaches the sheet until the split is used, so closing this cancels it. */
+function SplitSheet({ onClose }: Props) {
+  const sheet = useSheet();
   const money = useMoney();
   const { cramped } = useLayout();
-  const parts = useWatch({ control: form.control, name: 'parts' });
-  const total = dueCents(form.getValues(), money);
+  const entry = settled(sheet.getValues(), money);
+  const [parts, setParts] = useState(entry.parts.length > 0 ? entry.parts : newSplit(entry.method));
+  const [tried, setTried] = useState(false);
+  const total = Math.abs(flowOf(entry, money) ?? 0);
   const payments = paymentsIn(parts, total, money);
-  const typed = total > 0 && parts.every(part => part.amount !== '');
+  // With no total yet, only the parts themselves can be wrong. Done checks the rest.
+  const problem = splitProblem(parts, total || bounds.maxCents * methods.length, money);
+  const typed = parts.every(part => part.amount !== '');
+
+  function accept() {
+    if (problem && parts.length > 1) return setTried(true);
+    sheet.steps.split(parts);
+    onClose();
+  }
 
   return (
     <Sheet
       title={total > 0 ? `Split ${money.show(total)}` : 'Split'}
       onClose={onClose}
-      footer={<Button label="Use this split" onPress={onClose} />}
+      footer={<Button label="Use this split" onPress={accept} />}
     >
       <View role="group" aria-label="Methods in the split" style={flow.wrap}>
         {methods.map(method => {
@@ -54,7 +75,7 @@ function SplitSheet({ form, change, onClose }: Props) {
               label={methodLabels[method]}
               text={methodLabels[method]}
               chosen={chosen}
-              onPress={() => change({ parts: toggled(parts, method) })}
+              onPress={() => setParts(toggled(parts, method))}
             />
           );
         })}
@@ -65,8 +86,8 @@ function SplitSheet({ form, change, onClose }: Props) {
             <Field
               label={methodLabels[method]}
               value={amount ?? money.typed(payments[at]?.cents ?? 0)}
-              onChangeText={text => change({ parts: withAmount(parts, method, text) })}
-              onSubmitEditing={onClose}
+              onChangeText={text => setParts(withAmount(parts, method, text))}
+              onSubmitEditing={accept}
               hint={amount === null ? 'The rest' : undefined}
               autoFocus={at === 0}
               selectTextOnFocus
@@ -78,37 +99,29 @@ function SplitSheet({ form, change, onClose }: Props) {
           </View>
         ))}
       </View>
-      <FieldMessage error={typed ? splitProblem(parts, total, money) : undefined} />
+      <FieldMessage error={typed || tried ? problem : undefined} />
     </Sheet>
   );
 }
 
 /** The methods that have no chip, and the parts of a split. */
-export function MorePayments({ form, change, onClose }: Props) {
-  const [splitting, setSplitting] = useState(() => form.getValues('parts').length > 0);
-  const method = form.getValues('method');
+export function MorePayments({ onClose }: Props) {
+  const { steps, getValues } = useSheet();
+  const [splitting, setSplitting] = useState(false);
+  const { method, parts } = getValues();
 
   function choose(value: Method | 'split') {
-    if (value === 'split') {
-      change({ parts: newSplit(method) });
-      return setSplitting(true);
-    }
-    change({ method: value });
-    onClose();
-  }
-
-  function close() {
-    const [only, ...others] = form.getValues('parts');
-    if (only && others.length === 0) change({ parts: [], method: only.method });
+    if (value === 'split') return setSplitting(true);
+    steps.payBy(value);
     onClose();
   }
 
   return (
-    <Overlay label={TITLE} onClose={close}>
-      {splitting ? (
-        <SplitSheet form={form} change={change} onClose={close} />
+    <Overlay label={TITLE} onClose={onClose}>
+      {splitting || parts.length > 0 ? (
+        <SplitSheet onClose={onClose} />
       ) : (
-        <Sheet title={TITLE} onClose={close}>
+        <Sheet title={TITLE} onClose={onClose}>
           <Choices<Method | 'split'>
             label={TITLE}
             choices={choices}

@@ -1,23 +1,23 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Choices } from '../../../../design-system/components/Choices';
 import { Icon } from '../../../../design-system/components/Icon';
 import { keepsFocus } from '../../../../design-system/keys';
 import { flow } from '../../../../design-system/layout';
 import { mainMethods, methodLabels, type Method } from '../../../../shared/ledger/model/records';
-import type { EntryForm } from '../entryForm';
+import { useEntry, useSteps } from '../sheetStore';
 import { MethodChip } from './MethodChip';
 import { MorePayments } from './MorePayments';
 
 const methodChoices = mainMethods.map(value => ({ value, label: methodLabels[value] }));
 
 /** The four chips, and one more control for the other methods and a split. */
-export function PaymentRow({ form, change, onChosen }: EntryForm & { onChosen: () => void }) {
-  const [method, parts] = useWatch({ control: form.control, name: ['method', 'parts'] });
+export function PaymentRow({ onChosen }: { onChosen: () => void }) {
+  const steps = useSteps();
+  const chosen = useEntry(({ method, parts }) => (parts.length > 0 ? 'split' : method));
   const [choosing, setChoosing] = useState(false);
-  const chosen = parts.length > 0 ? 'split' : method;
+
   const onChip = mainMethods.some(main => main === chosen);
   const other = onChip ? null : chosen === 'split' ? 'Split' : methodLabels[chosen];
   return (
@@ -29,7 +29,7 @@ export function PaymentRow({ form, change, onChosen }: EntryForm & { onChosen: (
             choices={methodChoices}
             value={chosen}
             onChange={value => {
-              change({ method: value as Method, parts: [] });
+              steps.payBy(value as Method);
               onChosen();
             }}
           />
@@ -44,7 +44,7 @@ export function PaymentRow({ form, change, onChosen }: EntryForm & { onChosen: (
           {onChip && <Icon glyph={Ellipsis} />}
         </MethodChip>
       </View>
-      {choosing && <MorePayments form={form} change={change} onClose={() => setChoosing(false)} />}
+      {choosing && <MorePayments onClose={() => setChoosing(false)} />}
     </>
   );
 }

@@ -1,27 +1,27 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { memo, useContext, useEffect } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../../design-system/components/Button';
 import { Choices } from '../../../../design-system/components/Choices';
 import { FieldMessage, Input, Labelled } from '../../../../design-system/components/Field';
 import { Keypad } from '../../../../design-system/components/Keypad';
 import { Stepper } from '../../../../design-system/components/Stepper';
+import { Txt } from '../../../../design-system/components/Txt';
+import { inBrowser } from '../../../../design-system/inBrowser';
 import { keepsFocus } from '../../../../design-system/keys';
 import { flow, useLayout } from '../../../../design-system/layout';
 import { sizes } from '../../../../design-system/tokens/space';
 import { useMoney } from '../../../../hooks/useLedger';
-import type { Kind } from '../../../../shared/ledger/model/records';
+import { amountText, isEven, keysTotal, payerOf } from '../../../../shared/ledger/entry/amounts';
+import { countOf } from '../../../../shared/ledger/entry/formLines';
 import { directionLabels, type Direction } from '../../../../shared/ledger/reports/recordText';
-import type { DayKey } from '../../../../shared/utils/days';
-import { stepped } from '../../../../shared/utils/typedText';
 import { CurrencySymbol } from '../../../elements/forms/FormFields';
 import { maxLengths } from '../../../elements/forms/formRules';
 import { kindLooks } from '../../../elements/records/kindLooks';
-import { OfferRow } from '../../DealCards/OfferRow';
-import { isEven, type EntryForm, type Slot } from '../entryForm';
 import { InFront } from '../inFront';
-import { PaymentRow } from './PaymentRow';
+import { useEntry, useProblem, useSteps } from '../sheetStore';
 import { PriceChips } from './PriceChips';
-import type { Till } from './useTill';
+import type { TillControls, TillField } from './useTill';
 
 const directionChoices = Object.entries(directionLabels).map(([value, label]) => ({
   value: value as Direction,
@@ -30,93 +30,120 @@ const directionChoices = Object.entries(directionLabels).map(([value, label]) =>
 
 const currency = <CurrencySymbol />;
 
-interface Props extends EntryForm {
-  till: Till;
-  kind: Kind;
-  dayKey: DayKey;
+interface Props {
+  till: TillControls;
   onDone: () => void;
 }
 
 /** The props of a field that the keypad types into. */
-function useTypable({ form: { control }, till, onDone }: Props, slot: Slot) {
-  const [value, active] = useWatch({ control, name: [slot, 'slot'], exact: true });
-  const { errors } = useFormState({ control, name: slot, exact: true });
+function useTypable({ till, onDone }: Props, field: TillField) {
+  const steps = useSteps();
+  const tap = () => steps.aimAt(field);
   return {
-    ref: till.refs[slot],
-    value,
+    ref: till.refs[field],
     inputMode: 'none' as const,
-    active: active === slot,
-    invalid: errors[slot] !== undefined,
-    maxLength: maxLengths[slot],
-    selectTextOnFocus: !till.isTyping(slot),
-    onFocus: () => till.onFocus(slot),
-    onChangeText: (text: string) => till.type(slot, text),
+    invalid: useProblem(problems => problems[field] !== undefined),
+    onPressIn: tap,
+    ...inBrowser({ onPointerDown: tap }),
+    onFocus: () => till.onFocus(field),
     onSubmitEditing: onDone,
     blurOnSubmit: false,
   };
 }
 
 function AmountInput(props: Props) {
-  const { form, kind } = props;
-  const input = useTypable(props, 'amount');
-  const direction = useWatch({ control: form.control, name: 'direction' });
+  const steps = useSteps();
+  const value = useEntry(amountText);
+  const { textScale } = useLayout();
   return (
     <Input
-      {...input}
-      label={kindLooks[kind].amount}
-      type={input.value.length > 7 ? 'amount' : 'figure'}
-      placeholder={isEven({ kind, direction }) ? 'Even' : undefined}
+      {...useTypable(props, 'total')}
+      label={useEntry(entry => kindLooks[entry.kind].amount)}
+      value={value}
+      onChangeText={steps.amountTyped}
+      active={useEntry(
+        entry => entry.keysTo === 'total' || (entry.keysTo === 'amount' && !entry.unfolded),
+      )}
+      selectTextOnFocus={useEntry(entry => entry.keyed === null)}
+      maxLength={maxLengths.amount}
+      type={value.length * Math.min(textScale, 1.3) > 7 ? 'amount' : 'figure'}
+      placeholder={useEntry(entry => (isEven(entry) ? 'Even' : undefined))}
       before={currency}
     />
   );
 }
 
 function CountInput(props: Props) {
-  const input = useTypable(props, 'count');
+  const steps = useSteps();
   return (
     <Stepper
-      {...input}
+      {...useTypable(props, 'count')}
       label="Card count"
+      value={useEntry((entry, money) => entry.count ?? String(countOf(entry, money)))}
+      onChangeText={steps.countTyped}
+      active={useEntry(entry => entry.keysTo === 'count')}
+      selectTextOnFocus={useEntry(entry => entry.count === null)}
+      maxLength={maxLengths.count}
       stepLabels={['One card fewer', 'One card more']}
-      onStep={by => props.change({ count: stepped(input.value, by) })}
+      onStep={steps.stepCount}
     />
   );
 }
 
-export function WhoPaid({ form, till }: Pick<Props, 'form' | 'till'>) {
+function WhoPaid() {
   return (
     <View {...keepsFocus}>
       <Choices
         label="Who paid the difference"
         choices={directionChoices}
-        value={useWatch({ control: form.control, name: 'direction' })}
-        onChange={till.onDirection}
+        value={useEntry(payerOf)}
+        onChange={useSteps().whoPaid}
       />
     </View>
   );
 }
 
-/** The row under the two fields. Their errors take it over, so that the keypad stays where it is. */
-function UnderFields({ form, change, kind, dayKey }: Props) {
-  const { amount, count, parts } = useFormState({
-    control: form.control,
-    name: ['amount', 'count', 'parts'],
-  }).errors;
-  const errors = (amount ?? count ?? parts) && (
-    <>
-      <FieldMessage error={amount?.message} />
-      <FieldMessage error={count?.message} />
-      <FieldMessage error={parts?.message} />
-    </>
+/** Above the amount: what the digits in it are, where that is not the total. */
+function AmountLabel() {
+  const label = useEntry((entry, money) =>
+    entry.kind === 'sale' && entry.keyed && !keysTotal(entry, money)
+      ? 'Next amount'
+      : kindLooks[entry.kind].amount,
   );
   return (
+    <Txt type="label" shade="inkSoft">
+      {label}
+    </Txt>
+  );
+}
+
+const useTillError = () => useProblem(({ total, count, parts }) => total ?? count ?? parts);
+
+export function TillErrors() {
+  return <FieldMessage error={useTillError()} />;
+}
+
+/** The row under the two fields. Their errors take it over, so that the keypad stays where it is. */
+export function UnderFields({ roomy }: { roomy: boolean }) {
+  const steps = useSteps();
+  const error = useTillError();
+  const selling = useEntry(entry => entry.kind === 'sale');
+  const message = !!error && (
     <View style={styles.under}>
-      {kind === 'sale' ? (
-        (errors ?? <PriceChips form={form} change={change} dayKey={dayKey} />)
-      ) : (
-        <OfferRow form={form} change={change} errors={errors} />
-      )}
+      <FieldMessage error={error} />
     </View>
+  );
+  if (selling) return <PriceChips stacked={roomy} instead={message} />;
+  return (
+    message || (
+      <Button
+        label="Price the cards"
+        glyph={ListPlus}
+        variant="text"
+        size="small"
+        onPress={() => steps.unfold(true)}
+      />
+    )
   );
 }
 
@@ -128,18 +155,16 @@ function FocusInFront({ till }: Pick<Props, 'till'>) {
   return null;
 }
 
-/** The amount, the count and the method. Each part watches only what it shows. */
+/** The amount and the count. Each part watches only what it shows. */
 export function TillFields(props: Props) {
-  const { form, change, till, kind } = props;
   const { cramped } = useLayout();
   return (
-    <View style={styles.register}>
-      {kind === 'tradein' && <WhoPaid {...props} />}
+    <>
+      {useEntry(entry => entry.kind === 'tradein') && <WhoPaid />}
       <View style={cramped ? flow.tight : styles.fields}>
-        <View style={!cramped && flow.fill}>
-          <Labelled label={kindLooks[kind].amount}>
-            <AmountInput {...props} />
-          </Labelled>
+        <View style={[flow.tight, !cramped && flow.fill]}>
+          <AmountLabel />
+          <AmountInput {...props} />
         </View>
         <View style={!cramped && styles.count}>
           <Labelled label="Card count">
@@ -147,14 +172,18 @@ export function TillFields(props: Props) {
           </Labelled>
         </View>
       </View>
-      <UnderFields {...props} />
-      <PaymentRow form={form} change={change} onChosen={till.askForAmount} />
-      <FocusInFront till={till} />
-    </View>
+      <FocusInFront till={props.till} />
+    </>
   );
 }
 
-export const TillKeys = memo(function Keys({ till, keyHeight }: { till: Till; keyHeight: number }) {
+export const TillKeys = memo(function Keys({
+  till,
+  keyHeight,
+}: {
+  till: TillControls;
+  keyHeight: number;
+}) {
   const { digits, decimalMark } = useMoney();
   return (
     <View {...keepsFocus}>
@@ -168,7 +197,6 @@ export const TillKeys = memo(function Keys({ till, keyHeight }: { till: Till; ke
 });
 
 const styles = StyleSheet.create({
-  register: flow.tight,
   fields: { ...flow.columns, gap: 10 },
   count: { width: 144 },
   under: { minHeight: sizes.target, justifyContent: 'center' },

@@ -8,23 +8,37 @@ import type { Kind } from '../../../../shared/ledger/model/records';
 const FRAME = 228;
 const FIELDS = 180;
 const DIRECTION = 52;
+/** From this height the pins have a row of their own. */
+const ROOMY = 720;
+const PINS = 50;
 const TABLET_MARGINS = 24;
+/** Above a keypad that has a pane to itself: the header, and one row. */
+const LOW_FRAME = 152;
+/** What a deal's lines and their rate take, at least, before the keys grow. */
+const LINES = 360;
 
 /** The least width of two panes, and the least height at which one of them holds the whole till. */
 const TWO_PANES = 640;
 const WHOLE_TILL = 660;
 
-/**
- * `column` on an upright phone. `panes` puts the cards beside the whole till. `low`, as on a phone
- * on its side, leaves the keypad and Done a pane to themselves.
- */
-export function useTillLayout(kind: Kind) {
+/** `column` on an upright phone, `panes` on a tablet, and `low` on a phone on its side. */
+export type Arrangement = 'column' | 'panes' | 'low';
+
+export function useTillLayout(kind: Kind, unfolded: boolean) {
   const { width, height: window } = useLayout();
   const insets = useSafeAreaInsets();
   const height = window - insets.top - Math.max(0, insets.bottom - space.md);
-  const arrangement = width < TWO_PANES ? 'column' : height < WHOLE_TILL ? 'low' : 'panes';
-  const fields = FIELDS + (kind === 'sale' ? 0 : DIRECTION);
-  const taken = FRAME + { column: fields, panes: fields + TABLET_MARGINS, low: 0 }[arrangement];
-  const tallest = arrangement === 'panes' ? 96 : 62;
-  return { arrangement, keyHeight: clamp(Math.floor((height - taken) / 4), sizes.target, tallest) };
+  const arrangement: Arrangement =
+    width < TWO_PANES ? 'column' : height < WHOLE_TILL ? 'low' : 'panes';
+  const roomy = height >= ROOMY;
+  const above = unfolded ? LINES : FIELDS + (kind !== 'sale' ? DIRECTION : roomy ? PINS : 0);
+  const taken = { column: FRAME + above, panes: FRAME + above + TABLET_MARGINS, low: LOW_FRAME }[
+    arrangement
+  ];
+  const tallest = unfolded ? 54 : arrangement === 'panes' ? 96 : 62;
+  return {
+    arrangement,
+    roomy,
+    keyHeight: clamp(Math.floor((height - taken) / 4), sizes.target, tallest),
+  };
 }

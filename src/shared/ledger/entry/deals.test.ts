@@ -1,0 +1,221 @@
+import pick from 'lodash-es/pick';
+import omit from 'lodash-es/omit';
+import { plain, send } from '../../../../test/exports';
+import { Shop } from '../../../../test/shop';
+import { dollars, Till } from '../../../../test/till';
+import { stockedCards } from '../costing/dealCosts';
+import { certaintyOf } from '../costing/profit';
+import { historyPage } from '../reports/history';
+import { countItems } from '../reports/inventory';
+import { settled } from './amounts';
+import { costsOfTheirs } from './outcome';
+import { linkTrouble } from './readings';
+import { problemsOf } from './saving';
+
+// Cases 54 to 56 and 75, on the deal's one sheet.
+
+jest.mock('../../services/pace', () => require('../../../../test/noPace'));
+
+let shop: Shop;
+
+beforeEach(() => {
+  shop = new Shop();
+});
+
+const pricing = (opened, at = shop) => new Till(at, opened).step('unfold', true);
+const adding = (deal, at = shop) => new Till(at, deal).step('setStocking', true);
+
+/** Each of a deal's cards: its name, its copies, its sell price and what they cost together. */
+const cardsOf = (deal, at = shop) =>
+  stockedCards(at.ledger, deal.id).map(({ item }) => [
+    item.name,
+    item.quantity,
+    item.sellCents,
+    item.lotCents,
+  ]);
+
+const noteOn = (till: Till) => costsOfTheirs(settled(till.entry, dollars), till.context)?.note;
+
+test('a deal that is one amount stores no more than the spec’s fields, and stocks nothing', () => {
+  const deal = new Till(shop, 'buyin').keys(140).count(3).step('addName', 'theirs', 'Mew').done();
+  expect(JSON.parse(JSON.stringify(deal))).toEqual({
+    ...pick(deal, Object.keys(plain.deal)),
+    method: 'cash',
+    tradeDiffCents: 0,
+  });
+  expect([deal, cardsOf(deal)]).toMatchObject([
+    { paidCents: 14_000, cardCount: 3, cardNames: ['Mew'] },
+    [],
+  ]);
+});
+
+test('75: three values and a rate, with no keyboard', () => {
+  const till = pricing('buyin').keys('100+60+40').step('offer', 70);
+  expect(till.reading).toBe('I pay them $140: 70% of their $200');
+  const deal = till.done();
+  expect(deal).toMatchObject({ paidCents: 14_000, cardCount: 3, cardNames: [] });
+  expect(cardsOf(deal)).toEqual([
+    ['Card 1, buy-in Jan 6', 1, 10_000, 7000],
+    ['Card 2, buy-in Jan 6', 1, 6000, 4200],
+    ['Card 3, buy-in Jan 6', 1, 4000, 2800],
+  ]);
+  const [second] = new Till(shop).keys(60).chips;
+  shop.editItem(second, { name: 'Mew' });
+  expect(shop.record(deal)).toMatchObject({ cardNames: ['Mew'], updatedAt: deal.updatedAt });
+});
+
+test('a buy-in with values and no rate waits for one', () => {
+  const till = pricing('buyin').keys('100+');
+  expect([till.done(), problemsOf(till.entry, dollars).total]).toEqual([
+    undefined,
+    'Tap a rate, or type the amount',
+  ]);
+});
+
+test.each(['now', 'in an older format'])(
+  '54: a forgotten card joins 50 that were stocked %s with no values',
+  when => {
+    const deal = new Till(shop, 'buyin').keys(100).count(50).step('setStocking', true).done();
+    if (when !== 'now') {
+      shop.merge(
+        shop.ledger.items.values().map(item => ['inventory', { ...item, hasValue: undefined }]),
+      );
+    }
+    const till = adding(deal).step('addLine', { name: 'Mew', value: '5' });
+    expect(noteOn(till)).toContain('every copy takes an equal share');
+    till.done();
+    expect(cardsOf(deal)).toEqual([
+      ['50 cards, buy-in Jan 6', 50, 0, 9804],
+      ['Mew', 1, 500, 196],
+    ]);
+    expect(shop.record(deal)).toMatchObject({
+      cardCount: 51,
+      cardNames: ['Mew'],
+      updatedAt: deal.updatedAt,
+    });
+    expect(historyPage(shop.ledger, { kind: 'buyin', query: 'mew', enough: 9 }).days).toHaveLength(
+      1,
+    );
+  },
+);
+
+test('55: the rest of the cards are worth one amount together', () => {
+  const till = pricing('buyin')
+    .count(40)
+    .step('light', 'theirs')
+    .keys('150+100+50+30+36')
+    .step('valueTheRest');
+  const deal = till.step('offer', 70).done();
+  expect([deal.paidCents, deal.cardCount, cardsOf(deal).at(-1)]).toEqual([
+    25_620,
+    40,
+    ['36 cards, buy-in Jan 6', 36, 100, 2520],
+  ]);
+});
+
+test('56: my unlisted card has a value and a cost', () => {
+  const till = pricing('tradein').keys(50).step('light', 'mine').keys('50+').step('offer', 80);
+  till.step('editLine', 'mine', till.entry.mine[0].id, { cost: '20' });
+  expect(till.reading).toBe('They pay me $10: my $50 for their $50 at 80%');
+  const deal = till.done();
+  expect([deal.tradeDiffCents, certaintyOf(deal), cardsOf(deal)[0][3]]).toEqual([
+    1000,
+    'known',
+    1000,
+  ]);
+  expect(shop.totals().cardsGiven).toBe(1);
+});
+
+test.each([true, false])('rows with no values keep their details, with stocking %s', stocking => {
+  const row = { name: 'Mew', condition: 'LP', setName: 'Fossil', units: 3 } as const;
+  const deal = pricing('buyin').total(30).step('addLine', row).step('setStocking', stocking).done();
+  if (!stocking) adding(deal).done();
+  expect(shop.ledger.items.values()).toMatchObject([
+    { ...omit(row, 'units'), quantity: 3, lotCents: 3000 },
+  ]);
+});
+
+test('a card that is counted and has no row is stocked too', () => {
+  const deal = pricing('buyin').keys('60+40+').step('stepCount', 1).total(90).done();
+  expect(cardsOf(deal).map(card => card[3])).toEqual([3000, 3000, 3000]);
+});
+
+test('the amount follows after They paid me, and not after Even or a typed amount', () => {
+  const mew = shop.addItem({ name: 'Mew', sellCents: 12_000 });
+  const trade = () =>
+    pricing('tradein')
+      .keys('100+')
+      .step('light', 'mine')
+      .keys(120)
+      .chip(mew)
+      .step('light', 'theirs');
+  expect(trade().step('whoPaid', 'received').keys('5+').due).toBe(1500);
+  expect(trade().step('whoPaid', 'even').keys('5+').due).toBe(0);
+  expect(trade().total(25).step('light', 'theirs').keys('5+').due).toBe(2500);
+});
+
+test('switching the kind and back leaves the same deal', () => {
+  const there = (till, kinds) => kinds.reduce((now, kind) => now.step('switchTo', kind), till).due;
+  expect(there(new Till(shop, 'tradein').keys(30), ['buyin', 'tradein'])).toBe(3000);
+  expect(
+    there(new Till(shop, 'tradein').step('whoPaid', 'paid').keys(30), ['buyin', 'tradein']),
+  ).toBe(-3000);
+  expect(there(new Till(shop, 'buyin').keys(30), ['tradein'])).toBe(-3000);
+});
+
+test('as a calculator, the lines are stocked only when the seller says so', () => {
+  const deal = pricing('buyin').step('setStocking', false).keys('100+60+').step('offer', 70).done();
+  new Till(shop, deal).step('notesTyped', 'Later').done();
+  expect(cardsOf(deal)).toEqual([]);
+  adding(deal).done();
+  expect(cardsOf(deal).map(card => card[3])).toEqual([7000, 4200]);
+  expect(shop.record(deal)).toMatchObject({ cardCount: 2, theirs: undefined });
+});
+
+test('a held trade says that my card has been repriced', () => {
+  const mew = shop.addItem({ name: 'Mew', sellCents: 4000 });
+  const till = pricing('tradein').step('pick', mew).held();
+  shop.reprice(10);
+  expect(linkTrouble(till.entry, till.context)).toBe(
+    'Mew was $40 when you added it, and is now $44',
+  );
+});
+
+test('fixed costs that miss the deal’s amount say by how much as they are typed', () => {
+  const fixed = cost => pricing('buyin').total(50).step('addLine', { name: 'Mew', cost });
+  expect(noteOn(fixed('60'))).toBe('The fixed costs are $10.00 more than the deal cost');
+  expect(noteOn(fixed('45'))).toBe('The fixed costs leave $5.00 of the deal on no card');
+});
+
+test('two phones make two cards of different ones with one name, and one of the deal’s own', async () => {
+  const other = new Shop('other');
+  const deal = new Till(shop, 'buyin').keys(60).step('addName', 'theirs', 'Lugia').done();
+  await send(shop, other);
+  for (const [at, setName] of [
+    [shop, 'Fossil'],
+    [other, 'Jungle'],
+  ] as const) {
+    adding(deal, at).step('addLine', { name: 'Pikachu', setName }).done();
+  }
+  await send(other, shop);
+  expect(
+    cardsOf(deal)
+      .map(card => [card[0], card[3]])
+      .sort(),
+  ).toEqual([
+    ['Lugia', 2000],
+    ['Pikachu', 2000],
+    ['Pikachu', 2000],
+  ]);
+  expect(shop.record(deal).cardCount).toBe(3);
+});
+
+test('Done again after a failed write stocks nothing twice, and Undo takes back the deal with its cards', () => {
+  const till = pricing('buyin').keys('100+60+').step('offer', 70);
+  const deal = till.done();
+  const first = shop.last;
+  till.done();
+  expect([cardsOf(deal).length, shop.last.steps]).toEqual([2, []]);
+  shop.undo(first);
+  expect([countItems(shop.ledger), shop.totals().paidCents]).toEqual([0, 0]);
+});

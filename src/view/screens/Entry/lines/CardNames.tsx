@@ -1,0 +1,95 @@
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../../design-system/components/Button';
+import { keepsFocus } from '../../../../design-system/keys';
+import type { Stock } from '../../../../shared/ledger/costing/stock';
+import { cardsToLink } from '../../../../shared/ledger/entry/chips';
+import { countedSide, type Side } from '../../../../shared/ledger/entry/state';
+import { isEnoughTyped } from '../../../../shared/utils/search/catalogSearch';
+import { CardNameField } from '../../../elements/forms/CardNameField';
+import { StockSheet } from '../../../elements/forms/StockSheet';
+import { WaitingNotice } from '../../../elements/shell/StorageNotice';
+import { useEntry, useEntryContext, useSheet } from '../sheetStore';
+
+const BROWSE = 'Browse stock';
+
+interface Props {
+  side: Side;
+  onFocus?: () => void;
+}
+
+/** Adds a line by its name. On my side, typing offers stock first, and a button browses it. */
+export function CardNames({ side, onFocus }: Props) {
+  const { steps, getValues } = useSheet();
+  const context = useEntryContext();
+  const text = useEntry(entry => entry.nameText[side]);
+  const given = useEntry(entry => side !== countedSide(entry));
+  const [browsing, setBrowsing] = useState(false);
+  const fromStock = side === 'mine';
+  const find = useCallback(
+    (typed: string) => cardsToLink(getValues(), context, typed),
+    [context, getValues],
+  );
+  const matches = useMemo(
+    () => (fromStock && isEnoughTyped(text) ? find(text) : []),
+    [find, fromStock, text],
+  );
+  const add = (name: string) => steps.addName(side, name);
+
+  function onPick({ item }: Stock) {
+    steps.nameTyped(side, '');
+    steps.pick(item);
+  }
+
+  return (
+    <>
+      <CardNameField
+        label={given ? 'Cards given' : 'Card names'}
+        placeholder={fromStock ? 'Type a name, or browse stock' : 'The cards coming in'}
+        value={text}
+        onChangeText={typed => steps.nameTyped(side, typed)}
+        onFocus={onFocus}
+        onSubmitEditing={() => add(getValues().nameText[side])}
+        blurOnSubmit={false}
+        enterKeyHint="next"
+        onPickName={add}
+        stock={fromStock ? { matches, onPick, onShowAll: () => setBrowsing(true) } : undefined}
+        after={
+          text.trim() === '' ? (
+            fromStock && (
+              <IconButton
+                label={BROWSE}
+                glyph={Layers}
+                look="bare"
+                shade="link"
+                onPress={() => setBrowsing(true)}
+              />
+            )
+          ) : (
+            <View {...keepsFocus}>
+              <IconButton
+                label="Add this name"
+                glyph={Plus}
+                look="bare"
+                shade="link"
+                onPress={() => add(text)}
+              />
+            </View>
+          )
+        }
+      />
+      {fromStock && !context.ledger && text !== '' && <WaitingNotice />}
+      {browsing && (
+        <StockSheet
+          title={BROWSE}
+          typed={text}
+          find={find}
+          onPick={onPick}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { ScrollView, View } from 'react-native';
+import { useLayout } from '../../../../design-system/layout';
+import { sizes } from '../../../../design-system/tokens/space';
+import { SuggestionList, TextSuggestion } from '../../../elements/forms/Suggestion';
+
+/** Card names side by side, in one fixed place, so that no row of the list moves to make room. */
+export function NameStrip({ names, onPick }: { names: string[]; onPick: (name: string) => void }) {
+  // A long name wraps, and leaves the start of the next one in sight.
+  const widest = { maxWidth: 0.75 * Math.min(useLayout().width, sizes.sheet) };
+  return (
+    <SuggestionList label="Suggestions">
+      <ScrollView
+        key={names[0]}
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+      >
+        {names.map(name => (
+          <View key={name} style={widest}>
+            <TextSuggestion text={name} onPick={onPick} />
+          </View>
+        ))}
+      </ScrollView>
+    </SuggestionList>
+  );
+}

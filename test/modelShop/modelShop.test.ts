@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import sumBy from 'lodash-es/sumBy';
+import { refundsOf } from '../../src/shared/ledger/model/lookup';
+import { salesNeedingCost } from '../../src/shared/ledger/reports/needsCost';
+import { tally } from '../../src/shared/ledger/reports/totals';
+import { Shop } from '../shop';
+import { dealing } from './dealing';
+import { selling, tell } from './selling';
+import { out, trueProfit, World } from './world';
+
+// Law 5: the books match the table.
+
+jest.mock('../../src/shared/services/pace', () => require('../noPace'));
+
+const RUNS = Number(process.env.LAW_RUNS ?? 40);
+
+const actions = { ...selling, ...dealing };
+const everyday = ['stockUp', 'sell', 'sell', 'sell', 'refund', 'tidyUp'];
+
+/** Once the phones have swapped, stock and cash are right, and each profit is true or is marked. */
+function expectBooksToMatch(world: World, phone: Shop) {
+  const sold = world.sales.flatMap(sale => sale.cards);
+  for (const kind of world.kinds.filter(each => each.id)) {
+    const notYetLinked = sumBy(sold, each => (each.kind === kind && !each.told ? out(each) : 0));
+    const { left, leftCents } = phone.stockOf({ id: kind.id });
+    expect([kind.name, left, leftCents]).toEqual([
+      kind.name,
+      kind.onTable + notYetLinked,
+      left * kind.paid,
+    ]);
+  }
+  expect(phone.totals()).toMatchObject({
+    netCashCents: world.cashInBox,
+    cardsSold: sumBy(sold, out),
+  });
+  const waiting = salesNeedingCost(phone.ledger, '', '9999').sales.map(sale => sale.id);
+  for (const sale of world.sales) {
+    const { grossCents } = tally([phone.record(sale.ref), ...refundsOf(phone.ledger, sale.ref.id)]);
+    const untold = sale.cards.some(each => !each.told && out(each) > 0);
+    if (!untold) {
+      expect([grossCents, waiting.includes(sale.ref.id)]).toEqual([trueProfit(sale), false]);
+    } else if (!sale.rate) expect(waiting).toContain(sale.ref.id);
+  }
+}
+
+test.each([1, 2, 3])('the books match the table on %i phones', async phones => {
+  const script = fc.array(fc.noBias(fc.constantFrom(...Object.keys(actions), ...everyday)), {
+    maxLength: 70,
+    size: 'max',
+  });
+  const holds = fc.asyncProperty(fc.nat(), script, async (seed, names) => {
+    const world = new World(seed, phones);
+    for (const name of names) {
+      await actions[name](world);
+      if (phones === 1 || name === 'swap') expectBooksToMatch(world, world.phone());
+    }
+    await world.swap();
+    const phone = world.phone();
+    for (const sale of world.sales) {
+      for (const sold of sale.cards.filter(each => !each.told && out(each) > 0)) {
+        tell(world, phone, sale, sold);
+      }
+    }
+    await world.swap();
+    for (const each of world.phones) {
+      expectBooksToMatch(world, each);
+      expect(each.totals()).toMatchObject({
+        grossCents: sumBy(world.sales, trueProfit),
+        unknownRevenueCents: 0,
+      });
+    }
+  });
+  await fc.assert(holds, { seed: 5 + phones, numRuns: RUNS, endOnFailure: true });
+});
