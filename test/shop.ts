@@ -334,7 +334,7 @@ export class Shop {
     });
     const whole = { amountCents: Math.max(0, cents), returned, method: sale.method, order: sale };
     const input = { id: this.newId(), dayKey: this.today, ...whole, ...fields };
-    return this.apply(saveRefund(this.ledger, input, this.moment))[0][1] as Refund;
+    return this.apply(saveRefund(this.ledger, input, this.moment))[0]?.[1] as Refund;
   }
 
   /** "Add cards to inventory": each row is one card with no value, unless it says otherwise. */
@@ -354,7 +354,7 @@ export class Shop {
 
   addCost(amountCents: number, label = 'Table', dayKey = this.today) {
     const input = { id: this.newId(), dayKey, label, amountCents };
-    return this.apply(saveCost(this.ledger, input, this.moment))[0][1] as DailyCost;
+    return this.apply(saveCost(this.ledger, input, this.moment))[0]?.[1] as DailyCost;
   }
 
   item({ id }: { id: string }) {

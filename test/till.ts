@@ -134,7 +134,7 @@ export function refundAtTill(
     dayKey: shop.today,
     order,
   };
-  return shop.apply(saveRefund(shop.ledger, input, shop.moment))[0][1] as Refund;
+  return shop.apply(saveRefund(shop.ledger, input, shop.moment))[0]?.[1] as Refund;
 }
 
 export function pin(shop: Shop, { id: itemId }: { id: string }) {

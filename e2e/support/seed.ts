@@ -12,6 +12,8 @@ export interface Seed {
   /** Ledger files by name, as they would be on disk. */
   files?: Record<string, string>;
   settings?: Partial<Settings>;
+  /** Other stored values by key, such as `held`. */
+  values?: Record<string, string>;
   /** Another server than the configured one. */
   origin?: string;
 }
@@ -53,7 +55,8 @@ export async function seedStorage(page: Page, seed: Seed = {}) {
   await watchDisk(page);
   await page.goto(`${origin}/privacy.html`);
   if (premium) await page.evaluate(() => localStorage.setItem('demo-store-subscribed', 'true'));
-  await put(page, 'card-shop-point', { entries: [['settings', JSON.stringify(settings)]] });
+  const values = { settings: JSON.stringify(settings), ...seed.values };
+  await put(page, 'card-shop-point', { entries: Object.entries(values) });
   for (const some of chunk(files, FILES_PER_MESSAGE)) {
     await put(page, 'card-shop-point/ledger', {
       chunks: some.map(([name, text]) => [[name, 0], text]),
