@@ -91,6 +91,11 @@ module.exports = {
               'MemberExpression[property.name=/^get(FullYear|Month|Date|Day|Hours|Minutes)$/]',
             message: 'On Hermes this stays in the zone that the app started in. Use wallTime.',
           },
+          {
+            selector:
+              'CallExpression[callee.property.name=/^scrollTo/]:not(:has(Property[key.name="animated"]))',
+            message: 'A scroll slides by default. Set animated to false, or to !motionReduced().',
+          },
         ],
         'no-restricted-properties': [
           'error',

@@ -10,6 +10,8 @@ export function useLayout() {
     width,
     height,
     tablet,
+    /** A phone on its side, where height is scarce. */
+    low: height < sizes.low && width >= sizes.sheet,
     textScale,
     /** Text is so large for this width, or a tablet's pane, that things side by side should stack. */
     cramped: (tablet ? width / 2 : width) / textScale < 280,

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useMemo, type ReactNode } from 'react';
-import { motionReduced } from '../design-system/glide';
+import { useMotionReduced } from '../design-system/glide';
 import { flow } from '../design-system/layout';
 import { usePalette, useScheme } from '../design-system/palette';
 import { useAppSelector } from '../shared/redux/hooks';
@@ -32,13 +32,20 @@ import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
 
-const pages = (): StackNavigationOptions => ({
+const pages: StackNavigationOptions = {
   headerShown: false,
   // A detached screen has no height in a browser, and its list would then mount every row.
   detachPreviousScreen: false,
   cardStyle: flow.fill,
-  ...(motionReduced() && { animation: 'none' }),
-});
+};
+
+const atOnce = { animation: 'timing', config: { duration: 0 } } as const;
+
+/** For reduced motion. `animation: 'none'` would also take away the swipe back on iOS. */
+const stillPages: StackNavigationOptions = {
+  ...pages,
+  transitionSpec: { open: atOnce, close: atOnce },
+};
 
 /** Sheets draw their own scrim and entrance, and leave at once. */
 const sheets: StackNavigationOptions = {
@@ -55,6 +62,7 @@ const underEntry = ({ state, children }: { state: { index: number }; children: R
 export function AppStack() {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
+  const options = useMotionReduced() ? stillPages : pages;
   const theme = useMemo(
     () => ({ ...base, colors: { ...base.colors, background: page } }),
     [base, page],
@@ -71,7 +79,7 @@ export function AppStack() {
       documentTitle={{ enabled: false }}
       initialState={reopened ? { routes: [{ name: 'Tabs' }, reopened] } : undefined}
     >
-      <Stack.Navigator screenOptions={pages} screenLayout={stackFrame} layout={underEntry}>
+      <Stack.Navigator screenOptions={options} screenLayout={stackFrame} layout={underEntry}>
         <Stack.Screen name="Tabs" component={AppTabs} />
         <Stack.Screen name="Record" component={RecordScreen} />
         <Stack.Screen name="Item" component={ItemScreen} />

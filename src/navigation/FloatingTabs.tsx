@@ -5,7 +5,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import { memo, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSurface } from '../design-system/components/Card';
 import { Icon, type Glyph } from '../design-system/components/Icon';
 import { Touch } from '../design-system/components/Touch';
@@ -41,23 +41,34 @@ const TabFace = memo(function Face({ name, active }: { name: keyof TabRoutes; ac
   );
 });
 
+/** Along the bottom, or up the left of a phone on its side. */
 export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps) {
   const { fill, pillRim } = usePalette();
-  const layout = useLayout();
-  const width = Math.min(layout.width - 2 * layout.margin, sizes.sheet);
-  const slot = (width - 2 * RIM) / state.routes.length;
+  const { low, width, height, margin } = useLayout();
+  const room = low ? height - insets.top - insets.bottom - 2 * space.sm : width - 2 * margin;
+  const length = Math.min(room, sizes.sheet);
+  const slot = (length - 2 * RIM) / state.routes.length;
   const [position] = useState(() => new Animated.Value(state.index));
   useEffect(() => glide(position, state.index, motion.pillSpring), [position, state.index]);
 
+  const offset = Animated.multiply(position, slot);
+  const dock = low
+    ? { top: insets.top, bottom: insets.bottom, left: insets.left + space.sm }
+    : { left: 0, right: 0, bottom: Math.max(insets.bottom, space.md) };
+  const bar: ViewStyle = low
+    ? { width: sizes.tabRail, height: length, paddingVertical: space.xs }
+    : { flexDirection: 'row', width: length, height: sizes.tabBar, paddingHorizontal: space.xs };
+  const pill = low
+    ? { right: space.xs, height: slot, transform: [{ translateY: offset }] }
+    : { bottom: space.xs, width: slot, transform: [{ translateX: offset }] };
+
   return (
-    <View role="navigation" style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>
-      <View role="tablist" style={[styles.bar, useSurface('raised'), { width }]}>
+    <View role="navigation" style={[styles.dock, dock]}>
+      <View role="tablist" style={[styles.bar, useSurface('raised'), bar]}>
+        {/* Made anew as the phone turns, since the native driver would keep its old offset. */}
         <Animated.View
-          style={[
-            styles.pill,
-            { width: slot, backgroundColor: fill, borderColor: pillRim },
-            { transform: [{ translateX: Animated.multiply(position, slot) }] },
-          ]}
+          key={String(low)}
+          style={[styles.pill, pill, { backgroundColor: fill, borderColor: pillRim }]}
         />
         {state.routes.map(({ key, name }, index) => (
           <Touch
@@ -79,24 +90,11 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  dock: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  bar: {
-    flexDirection: 'row',
-    height: sizes.tabBar,
-    paddingHorizontal: space.xs,
-    borderRadius: 26,
-    boxShadow: shadows.tabBar,
-  },
+  dock: { ...flow.center, position: 'absolute', pointerEvents: 'box-none' },
+  bar: { borderRadius: 26, boxShadow: shadows.tabBar },
   pill: {
     position: 'absolute',
     top: space.xs,
-    bottom: space.xs,
     left: space.xs,
     borderRadius: corners.header,
     borderWidth: 1,

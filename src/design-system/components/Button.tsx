@@ -12,13 +12,19 @@ import { Txt } from './Txt';
 const variants = {
   blue: { ground: 'fill', rim: 'fill', ink: 'onFill' },
   gold: { ground: 'gold', rim: 'goldRim', ink: 'onGold' },
-  outline: { ground: 'clear', rim: 'outline', ink: 'ink' },
+  outline: { ground: 'control', rim: 'controlLine', ink: 'ink' },
   text: { ground: 'clear', rim: 'clear', ink: 'link' },
   danger: { ground: 'dangerFill', rim: 'dangerFill', ink: 'onFill' },
-  caution: { ground: 'clear', rim: 'outline', ink: 'dangerInk' },
+  caution: { ground: 'clear', rim: 'clear', ink: 'dangerInk' },
 } satisfies Record<string, Record<'ground' | 'rim' | 'ink', Shade>>;
 
 export type ButtonVariant = keyof typeof variants;
+
+/** A form's main button looks the same on every form, and what deletes is never the largest. */
+const usualSizes: Partial<Record<ButtonVariant, Props['size']>> = {
+  gold: 'large',
+  caution: 'small',
+};
 
 interface Props {
   label: string;
@@ -35,7 +41,8 @@ interface Props {
 }
 
 export function Button(props: Props) {
-  const { label, onPress, variant = 'blue', size = 'medium', glyph, busy, disabled, style } = props;
+  const { label, onPress, variant = 'blue', glyph, busy, disabled, style } = props;
+  const size = props.size ?? usualSizes[variant] ?? 'medium';
   const palette = usePalette();
   const { ground, rim, ink } = variants[variant];
   const colors = { backgroundColor: palette[ground], borderColor: palette[rim] };
@@ -73,7 +80,8 @@ type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'disabled'> & {
 
 export function IconButton({ glyph, look = 'well', shade, onPress, ...rest }: IconButtonProps) {
   const palette = usePalette();
-  const backgroundColor = palette[({ well: 'well', blue: 'fill', bare: 'clear' } as const)[look]];
+  const backgroundColor =
+    palette[({ well: 'control', blue: 'fill', bare: 'clear' } as const)[look]];
   return (
     <Touch
       {...rest}

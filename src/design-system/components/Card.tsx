@@ -39,8 +39,8 @@ const styles = StyleSheet.create({
   hero: {
     borderRadius: corners.hero,
     borderWidth: sizes.border,
-    paddingVertical: 20,
-    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+    paddingHorizontal: 20,
     gap: space.md,
     boxShadow: shadows.floating,
   },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { flow, useLayout } from '../layout';
 import { usePalette } from '../palette';
 import { corners } from '../tokens/corners';
-import { sizes, space } from '../tokens/space';
+import { space } from '../tokens/space';
 import { Icon, type Glyph } from './Icon';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
@@ -25,20 +25,26 @@ interface Props<T> {
   look?: 'chips' | 'pills' | 'segments';
 }
 
+/** Gives a chip's ground and border. */
+export function useChipColors() {
+  const { fill, control, controlLine } = usePalette();
+  return (chosen: boolean) => ({
+    backgroundColor: chosen ? fill : control,
+    borderColor: chosen ? fill : controlLine,
+  });
+}
+
 /** One choice out of a few, all in sight. */
 export function Choices<T extends string>(props: Props<T>) {
   const { label, choices, value, onChange, look = 'chips' } = props;
-  const palette = usePalette();
+  const colorsOf = useChipColors();
   const { textScale } = useLayout();
   const joined = look === 'segments';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[
-        flow.wrap,
-        joined && [styles.well, { backgroundColor: palette.well, borderColor: palette.line }],
-      ]}
+      style={[flow.wrap, joined && [styles.well, colorsOf(false)]]}
     >
       {choices.map(choice => {
         const chosen = choice.value === value;
@@ -53,10 +59,7 @@ export function Choices<T extends string>(props: Props<T>) {
             style={[
               styles.choice,
               look === 'pills' ? styles.pill : textScale > 1.2 ? styles.roomy : styles.equal,
-              {
-                backgroundColor: chosen ? palette.fill : joined ? palette.clear : palette.well,
-                borderColor: chosen ? palette.fill : joined ? palette.clear : palette.outline,
-              },
+              joined && !chosen ? styles.bare : colorsOf(chosen),
             ]}
           >
             {choice.glyph && <Icon glyph={choice.glyph} shade={ink} size={14} />}
@@ -78,8 +81,9 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.xs,
     borderRadius: corners.control,
-    borderWidth: sizes.border,
+    borderWidth: 1,
   },
+  bare: { borderColor: 'transparent' },
   equal: { flexGrow: 1, flexBasis: 0 },
   roomy: { flexGrow: 1, paddingHorizontal: space.sm },
   pill: { borderRadius: corners.pill, paddingHorizontal: 14 },

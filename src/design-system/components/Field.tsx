@@ -69,7 +69,9 @@ export function Input(props: InputProps) {
   const { label, invalid, active, type = 'input', align, pill, before, after, ...input } = props;
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const rim = invalid ? palette.dangerInk : focused || active ? palette.link : palette.outline;
+  // A search box is known by its magnifier, and needs no strong edge.
+  const idle = pill ? palette.controlLine : palette.outline;
+  const rim = invalid ? palette.dangerInk : focused || active ? palette.link : idle;
   const maxScale = type === 'input' ? undefined : 1.3;
   const control = useControl(label);
   const sight = useKeptInSight(control.ref);

@@ -19,7 +19,7 @@ interface Props {
 
 /** Put it in a `Rollover`, so that thumbs may overlap on it. */
 export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Props) {
-  const { well, blueTint } = usePalette();
+  const { control, blueTint } = usePalette();
   const rows = [[...'123'], [...'456'], [...'789'], [decimalMark ?? '00', '0', 'backspace']];
   return (
     <View role="group" aria-label="Keypad" style={styles.row}>
@@ -37,7 +37,7 @@ export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Prop
                   onLongPress={erases ? () => onKey('clear') : undefined}
                   style={[
                     styles.key,
-                    { height: keyHeight, backgroundColor: /\d/.test(key) ? blueTint : well },
+                    { height: keyHeight, backgroundColor: /\d/.test(key) ? blueTint : control },
                   ]}
                 >
                   {erases ? (

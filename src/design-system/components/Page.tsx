@@ -38,15 +38,18 @@ export interface PageProps {
   actions?: ReactNode;
   /** Uses a tablet's whole width, as two panes or a grid do. */
   wide?: boolean;
+  /** Room that is left free on the left, for a bar that floats there. */
+  indent?: number;
   children: ReactNode;
 }
 
 /** A full screen under its floating header. */
-export function Page({ title, subtitle, onBack, mark, actions, wide, children }: PageProps) {
-  const { margin } = useLayout();
+export function Page(props: PageProps) {
+  const { title, subtitle, onBack, mark, actions, wide, indent, children } = props;
+  const { margin, low } = useLayout();
   return (
     <Ground>
-      <View style={[styles.column, !wide && styles.narrow]}>
+      <View style={[styles.column, !wide && styles.narrow, { paddingLeft: indent }]}>
         <View
           style={[
             styles.header,
@@ -54,6 +57,7 @@ export function Page({ title, subtitle, onBack, mark, actions, wide, children }:
             { marginHorizontal: margin },
             onBack && styles.withBack,
             !!mark && styles.withMark,
+            low && styles.low,
           ]}
         >
           {onBack && <IconButton label="Back" glyph={ArrowLeft} onPress={onBack} />}
@@ -90,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.header,
     boxShadow: shadows.header,
   },
+  low: { minHeight: 54, marginTop: space.xs, paddingVertical: 3 },
   withMark: { paddingLeft: space.sm, gap: space.xs },
   withBack: { paddingLeft: 7, gap: space.md },
 });

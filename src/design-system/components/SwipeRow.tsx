@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
+import { useMotionReduced } from '../glide';
 import { onKeys } from '../keys';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
@@ -20,9 +21,13 @@ interface Props {
   children: ReactNode;
 }
 
+/** A spring that counts as at rest anywhere ends on its first frame. */
+const AT_ONCE = { restDisplacementThreshold: 1e6, restSpeedThreshold: 1e6 };
+
 /** A row that a swipe to the left, the Delete key or a screen reader's action can delete. */
 export function SwipeRow({ label, onPress, onDelete, style, children }: Props) {
   const { dangerFill } = usePalette();
+  const still = useMotionReduced();
   const swipe = useRef<Swipeable>(null);
   const [revealed, setRevealed] = useState(false);
   // With a mouse, the release that ends a swipe is also a press.
@@ -50,6 +55,7 @@ export function SwipeRow({ label, onPress, onDelete, style, children }: Props) {
     <Swipeable
       ref={swipe}
       overshootRight={false}
+      animationOptions={still ? AT_ONCE : undefined}
       useNativeAnimations={motion.useNativeDriver}
       onSwipeableOpenStartDrag={startDrag}
       onSwipeableCloseStartDrag={startDrag}

@@ -6,9 +6,12 @@ export const sizes = {
   field: 48,
   border: 1.5,
   tabBar: 64,
+  /** The tab bar's width, where it stands upright. */
+  tabRail: 76,
   /** The widest that a sheet or the tab bar gets. */
   sheet: 560,
   /** The widest that a one-column page gets. */
   column: 720,
   tablet: 744,
+  low: 500,
 } as const;

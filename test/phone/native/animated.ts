@@ -24,6 +24,14 @@ interface EventMapping {
   animatedValueTag: number;
 }
 
+interface Animation {
+  toValue: number;
+  /** A timing's. */
+  frames?: number[];
+  /** A spring ends once it is this near. */
+  restDisplacementThreshold?: number;
+}
+
 const SPRING_MS = 300;
 
 function interpolate(input: number, node: AnimatedNode): number {
@@ -92,7 +100,7 @@ export function nativeAnimations(host: Host, fabric: Fabric) {
     startAnimatingNode(
       id: number,
       tag: number,
-      { toValue, frames }: { toValue: number; frames?: number[] },
+      { toValue, frames, restDisplacementThreshold = 0 }: Animation,
       onEnd: (result: object) => void,
     ) {
       function end(finished: boolean) {
@@ -102,7 +110,9 @@ export function nativeAnimations(host: Host, fabric: Fabric) {
         const { value, offset } = nodes.get(tag) ?? {};
         host.loop.add(() => onEnd(host.copy({ finished, value, offset })));
       }
-      const delay = frames ? frames.length * FRAME_MS : SPRING_MS;
+      const atRest = Math.abs(toValue - valueOf(tag)) <= restDisplacementThreshold;
+      const delay = frames ? frames.length * FRAME_MS : atRest ? FRAME_MS : SPRING_MS;
+      if (delay > FRAME_MS) host.device.animations += 1;
       const cancel = host.loop.add(() => end(true), { delay });
       running.set(id, () => end(false));
     },

@@ -52,6 +52,9 @@ function appearance(host: Host) {
   };
 }
 
+const reduceMotion = (host: Host) => (answer: (on: boolean) => void) =>
+  host.loop.add(() => answer(host.device.reduceMotion));
+
 function iosModules(host: Host, linking: object, off: unknown): Modules {
   const { width, height, top } = host.device.screen;
   return {
@@ -63,7 +66,7 @@ function iosModules(host: Host, linking: object, off: unknown): Modules {
       reactNativeVersion: { major: 0, minor: 86, patch: 3 },
     }),
     AccessibilityManager: {
-      getCurrentReduceMotionState: off,
+      getCurrentReduceMotionState: reduceMotion(host),
       getCurrentVoiceOverState: off,
       announceForAccessibility() {},
     },
@@ -94,7 +97,7 @@ function androidModules(host: Host, linking: object, off: unknown, leave: () => 
       reactNativeVersion: { major: 0, minor: 86, patch: 3 },
     }),
     AccessibilityInfo: {
-      isReduceMotionEnabled: off,
+      isReduceMotionEnabled: reduceMotion(host),
       isTouchExplorationEnabled: off,
       announceForAccessibility() {},
     },

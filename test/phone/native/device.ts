@@ -28,6 +28,9 @@ export interface Device {
   timeZone: string;
   locale: string;
   appearance: 'light' | 'dark';
+  reduceMotion: boolean;
+  /** How many animations have been started that last more than a frame. */
+  animations: number;
   /** AsyncStorage, by key. */
   values: Map<string, string>;
   /** The store account has Premium. */
@@ -45,6 +48,8 @@ export const newDevice = (platform: Platform): Device => ({
   timeZone: 'America/New_York',
   locale: 'en-US',
   appearance: 'light',
+  reduceMotion: false,
+  animations: 0,
   values: new Map(),
   subscribed: false,
   answerMs: 1,

@@ -49,8 +49,10 @@ export class Scrolling implements Behaviour {
     }
   }
 
-  command(view: View, name: string, [x, y]: unknown[]) {
+  command(view: View, name: string, args: unknown[]) {
     if (!isScroller(view)) return false;
+    const [x, y] = args;
+    if (args.at(-1) === true) this.host.device.animations += 1;
     if (name === 'scrollTo') this.scrollTo(view, { x: Number(x), y: Number(y) });
     else if (name === 'scrollToEnd') this.scrollTo(view, { x: Infinity, y: Infinity });
     else return false;

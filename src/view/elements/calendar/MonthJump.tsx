@@ -26,7 +26,7 @@ interface Props {
 /** A year to step or type, and its twelve months. */
 export function MonthJump({ shown, within, onJump }: Props) {
   const dates = useDates();
-  const { fill, well } = usePalette();
+  const { fill, control } = usePalette();
   const [text, setText] = useState(String(yearOf(shown.from)));
   const [first, last] = [yearOf(within.from), yearOf(within.to)];
   const typed = typedCount(text) ?? 0;
@@ -55,7 +55,7 @@ export function MonthJump({ shown, within, onJump }: Props) {
                 label={dates.month(month.from)}
                 disabled={!valid || !overlaps(month, within)}
                 onPress={() => onJump(month)}
-                style={[styles.month, { backgroundColor: current ? fill : well }]}
+                style={[styles.month, { backgroundColor: current ? fill : control }]}
               >
                 <Txt type="strong" shade={current ? 'onFill' : 'ink'} align="center" maxScale={1.2}>
                   {dates.monthName(month.from)}

@@ -21,11 +21,11 @@ interface ChipProps {
 }
 
 const Chip = memo(function Card({ item, pinned, onPick }: ChipProps) {
-  const { goldTint, goldRim, well, line } = usePalette();
+  const { goldTint, goldRim, control, controlLine } = usePalette();
   const price = priceText(item.sellCents, useMoney());
   const detail = [price, item.condition, cardDetails(item)].filter(Boolean);
   const colors = pinned
-    ? { backgroundColor: well, borderColor: line }
+    ? { backgroundColor: control, borderColor: controlLine }
     : { backgroundColor: goldTint, borderColor: goldRim };
   return (
     <Touch

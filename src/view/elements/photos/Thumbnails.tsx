@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../design-system/components/Icon';
 import { Touch } from '../../../design-system/components/Touch';
+import { motionReduced } from '../../../design-system/glide';
 import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
@@ -27,7 +28,7 @@ export function Thumbnails({ photos, noun = 'Photo', onOpen, onRemove }: Props) 
   const count = useRef(photos.length);
 
   function showAdded() {
-    if (photos.length > count.current) strip.current?.scrollToEnd();
+    if (photos.length > count.current) strip.current?.scrollToEnd({ animated: !motionReduced() });
     count.current = photos.length;
   }
 

@@ -1,17 +1,26 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
-import { Button } from '../../../design-system/components/Button';
+import { Button, IconButton } from '../../../design-system/components/Button';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { ScreenScroll } from '../shell/Screen';
 
-export function EditAndDelete({ onEdit, onDelete }: { onEdit: () => void; onDelete: () => void }) {
+interface Actions {
+  onEdit: () => void;
+  onDelete: () => void;
+  /** More buttons, between the two. */
+  children?: ReactNode;
+}
+
+export function EditAndDelete({ onEdit, onDelete, children }: Actions) {
   return (
     <View style={flow.wrap}>
       <Button label="Edit" glyph={Pencil} onPress={onEdit} style={flow.grow} />
-      <Button label="Delete" glyph={Trash} variant="caution" onPress={onDelete} style={flow.grow} />
+      {children}
+      <IconButton label="Delete" glyph={Trash} look="bare" shade="dangerInk" onPress={onDelete} />
     </View>
   );
 }

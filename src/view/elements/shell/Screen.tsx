@@ -12,10 +12,16 @@ import { Toasts } from './Toasts';
 
 const useInTabs = () => useContext(BottomTabBarHeightContext) !== undefined;
 
+/** On a phone on its side, the tab bar stands at the left. */
+function useTabBarPlace() {
+  const { low } = useLayout();
+  return useInTabs() ? (low ? 'left' : 'bottom') : undefined;
+}
+
 /** The height at the bottom that the home bar and the tab bar take. */
 function useClearance(): number {
   const { bottom } = useSafeAreaInsets();
-  return Math.max(bottom, space.md) + (useInTabs() ? sizes.tabBar + space.md : 0);
+  return Math.max(bottom, space.md) + (useTabBarPlace() === 'bottom' ? sizes.tabBar + space.md : 0);
 }
 
 /** Where a tab's content ends: behind the bar, or above one that is too narrow to hide its edge. */
@@ -23,7 +29,9 @@ function useTuck(): number {
   const { width, margin } = useLayout();
   const spanned = width - 2 * margin <= sizes.sheet;
   const clearance = useClearance();
-  return useInTabs() ? clearance - (spanned ? space.md + sizes.tabBar / 2 : space.xs) : 0;
+  return useTabBarPlace() === 'bottom'
+    ? clearance - (spanned ? space.md + sizes.tabBar / 2 : space.xs)
+    : 0;
 }
 
 /** Padding for what scrolls on a `Screen`, so that its end clears the bars and a toast. */
@@ -34,10 +42,12 @@ export function useScrollPadding() {
 }
 
 /** A tab or a pushed page, with its header, storage trouble and toasts. */
-export function Screen({ children, ...page }: Omit<PageProps, 'onBack'>) {
+export function Screen({ children, ...page }: Omit<PageProps, 'onBack' | 'indent'>) {
   const navigation = useAppNavigation();
+  const { margin } = useLayout();
+  const indent = useTabBarPlace() === 'left' ? sizes.tabRail + space.sm + space.md - margin : 0;
   return (
-    <Page {...page} onBack={useInTabs() ? undefined : navigation.goBack}>
+    <Page {...page} indent={indent} onBack={useInTabs() ? undefined : navigation.goBack}>
       <StorageNotice />
       <View style={[flow.fill, { marginBottom: useTuck() }]}>{children}</View>
       <Toasts bottom={useClearance()} />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../design-system/components/Button';
 import { useSurface } from '../../../design-system/components/Card';
 import { Notice } from '../../../design-system/components/Notice';
+import { motionReduced } from '../../../design-system/glide';
 import { flow, useLayout } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
@@ -76,7 +77,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
 
   function showQuestions() {
     setAsked(true);
-    scroll.current?.scrollTo({ y: questionsTop.current });
+    scroll.current?.scrollTo({ y: questionsTop.current, animated: !motionReduced() });
   }
 
   async function apply() {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import partition from 'lodash-es/partition';
 import { useEffect, useMemo, useState, type RefObject } from 'react';
+import { motionReduced } from '../../../design-system/glide';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { savedCardShown } from '../../../shared/redux/stock/stockSlice';
@@ -37,7 +38,9 @@ export function useJustSaved(sorted: Stock[], { list, current, unfilter }: Optio
     // The first row may be cut off, and the last two are behind the toast and the tab bar.
     const atEdge = index === startIndex || index >= endIndex - 2;
     if (leading) list.current?.scrollToOffset({ offset: 0, animated: false });
-    else if (atEdge) list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+    else if (atEdge) {
+      list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: !motionReduced() });
+    }
   }, [current, dispatch, focused, list, savedId, sorted, unfilter]);
 
   const rows = useMemo(

@@ -36,7 +36,7 @@ export function CurrencyQuestion() {
           hint={sample ? `Amounts will look like ${sample}` : 'Such as USD, EUR or JPY'}
           error={refused && !currency ? 'Enter three letters, such as USD' : undefined}
         />
-        <Button label="Open my records" onPress={open} />
+        <Button label="Open my records" variant="gold" onPress={open} />
       </FullMessage>
     </KeyboardAvoidingView>
   );

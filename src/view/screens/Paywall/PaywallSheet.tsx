@@ -70,7 +70,7 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
           style={flow.grow}
         />
         {price === null ? (
-          <Button label="Retry" onPress={retry} style={styles.major} />
+          <Button label="Retry" variant="gold" onPress={retry} style={styles.major} />
         ) : (
           <Button
             label="Subscribe"

@@ -4,15 +4,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../../../design-system/components/Button';
+import { useChipColors } from '../../../../design-system/components/Choices';
 import { Field } from '../../../../design-system/components/Field';
 import { Overlay } from '../../../../design-system/components/Overlay';
 import { Sheet } from '../../../../design-system/components/Sheet';
 import { Touch } from '../../../../design-system/components/Touch';
 import { Txt } from '../../../../design-system/components/Txt';
 import { flow } from '../../../../design-system/layout';
-import { usePalette } from '../../../../design-system/palette';
 import { corners } from '../../../../design-system/tokens/corners';
-import { sizes } from '../../../../design-system/tokens/space';
 import { usualRates } from '../../../../shared/ledger/reports/offer';
 import { offerRateOf } from '../../../../shared/ledger/reports/shopSettings';
 import { useAppDispatch, useAppSelector } from '../../../../shared/redux/hooks';
@@ -33,13 +32,10 @@ interface Props {
 
 /** The usual offers and the seller's own, as siblings for a row. */
 export function RateChips({ chosen, onChoose }: Props) {
-  const palette = usePalette();
+  const colorsOf = useChipColors();
   const own = useOwnRate();
   return sortBy(union<number>(usualRates, own === null ? [] : [own])).map(rate => {
     const selected = rate === chosen;
-    const colors = selected
-      ? { backgroundColor: palette.fill, borderColor: palette.fill }
-      : { backgroundColor: palette.well, borderColor: palette.outline };
     return (
       <Touch
         key={rate}
@@ -47,7 +43,7 @@ export function RateChips({ chosen, onChoose }: Props) {
         // Browsers know a pressed button, and phones a selected one.
         {...{ [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: selected }}
         onPress={() => onChoose(rate)}
-        style={[styles.chip, colors]}
+        style={[styles.chip, colorsOf(selected)]}
       >
         <Txt type="label" shade={selected ? 'onFill' : 'ink'} maxScale={1.15}>
           {percentText(rate)}
@@ -117,5 +113,5 @@ export function OwnRateButton({ onChoose }: Pick<Props, 'onChoose'>) {
 }
 
 const styles = StyleSheet.create({
-  chip: { ...flow.center, flexGrow: 1, borderRadius: corners.control, borderWidth: sizes.border },
+  chip: { ...flow.center, flexGrow: 1, borderRadius: corners.control, borderWidth: 1 },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useChipColors } from '../../../../design-system/components/Choices';
 import { Touch, type TouchProps } from '../../../../design-system/components/Touch';
 import { Txt } from '../../../../design-system/components/Txt';
 import { flow } from '../../../../design-system/layout';
-import { usePalette } from '../../../../design-system/palette';
 import { corners } from '../../../../design-system/tokens/corners';
-import { sizes, space } from '../../../../design-system/tokens/space';
+import { space } from '../../../../design-system/tokens/space';
 
 interface Props extends TouchProps {
   text: string | null;
@@ -15,8 +15,7 @@ interface Props extends TouchProps {
 
 /** Looks like a payment chip, where the choice is not one out of a few. */
 export function MethodChip({ text, chosen, style, children, ...touch }: Props) {
-  const { fill, well, outline } = usePalette();
-  const colors = { backgroundColor: chosen ? fill : well, borderColor: chosen ? fill : outline };
+  const colors = useChipColors()(chosen);
   return (
     <Touch {...touch} style={[styles.chip, colors, style]}>
       {children}
@@ -34,6 +33,6 @@ const styles = StyleSheet.create({
     ...flow.center,
     paddingHorizontal: space.md,
     borderRadius: corners.control,
-    borderWidth: sizes.border,
+    borderWidth: 1,
   },
 });
