@@ -12,8 +12,8 @@ export function useOpenNew() {
   const navigation = useAppNavigation();
   const offerPremium = usePaywall();
 
-  async function ifRoomFor(what: Limited, open: () => void) {
-    if ((await dispatch(hasRoomFor(what))) || (await offerPremium({ reason: what }))) open();
+  async function ifRoomFor(what: Limited, open: () => void, saved?: string) {
+    if ((await dispatch(hasRoomFor(what))) || (await offerPremium({ reason: what, saved }))) open();
   }
 
   return {

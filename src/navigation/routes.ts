@@ -39,7 +39,8 @@ export type StackRoutes = {
   };
   Sync: undefined;
   CardDatabase: undefined;
-  Paywall: { reason?: Limited | 'analytics'; wanted?: number };
+  /** `saved` confirms what the same tap stored before it met the limit. */
+  Paywall: { reason?: Limited | 'analytics'; wanted?: number; saved?: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

@@ -41,3 +41,6 @@ export const emptyLedger: Ledger = {
   ownerPhotos: new Table(),
   liveCounts: { sale: 0, buyin: 0, tradein: 0 },
 };
+
+/** What a change of currency leaves. A deleted record goes too, or its amounts could come back. */
+export const startedAfresh = ({ settings }: Ledger): Ledger => ({ ...emptyLedger, settings });

@@ -3,9 +3,10 @@ import type { ExportHead } from '../../ledger/exchange/exportFile';
 import { currencyToAdopt } from '../../ledger/exchange/importCurrency';
 import { planMerge, type MergeCounts, type MergePlan } from '../../ledger/exchange/merge';
 import { withImported } from '../../ledger/exchange/unsaved';
-import type { Ledger } from '../../ledger/model/ledger';
+import { emptyLedger, startedAfresh, type Ledger } from '../../ledger/model/ledger';
 import type { StoredRecord } from '../../ledger/model/records';
 import { keptPhotos } from '../../ledger/photos/photos';
+import { hasRecords } from '../../ledger/reports/hasRecords';
 import { markBackedUp } from '../../services/backup/backedUpPictures';
 import { openImport } from '../../services/backup/openImport';
 import { picturesOf, readHeld, type ParkedEntry } from '../../services/backup/parkedEntries';
@@ -14,13 +15,15 @@ import {
   restorePictures,
   type BackupPictures,
 } from '../../services/backup/readBackup';
+import { deviceLocale } from '../../services/locale';
 import { paced, within, type OnProgress } from '../../services/pace';
 import { readExport } from '../../services/sync/readExport';
 import { transfer } from '../../services/sync/transfer';
 import type { Currency } from '../../utils/money';
+import { moneyText } from '../../utils/moneyText';
 import { momentOf } from '../ledger/commit';
-import { keepSpareCurrency } from '../ledger/currency';
-import { selectLedger, selectMoney } from '../ledger/selectors';
+import { keepSpareCurrency, leaveCurrency } from '../ledger/currency';
+import { selectLedger } from '../ledger/selectors';
 import { photoActions } from '../photos/photoSlice';
 import { noteSettings } from '../session/settingsSlice';
 import type { Thunk } from '../store';
@@ -67,17 +70,19 @@ export const previewImport =
     const check = async (onProgress: OnProgress): Promise<ImportPreview> => {
       const ledger = selectLedger(getState());
       const { records, pictures } = await openImport(file);
+      // Books that may yet take the file's currency must not lend it their own amounts.
       const { head, entries, held } = await readExport(
         records,
-        ledger,
+        hasRecords(ledger) ? ledger : emptyLedger,
         within(onProgress, 0, READING),
       );
       const adopting = currencyToAdopt(getState().records, head);
       const plan = await paced(
-        planMerge(ledger, entries, Date.now()),
+        planMerge(adopting ? startedAfresh(ledger) : ledger, entries, Date.now()),
         within(onProgress, READING, 1),
       );
-      const parked = stillToPark(getState(), plan.after, readHeld(held, selectMoney(getState())));
+      const money = moneyText(deviceLocale(), adopting ?? getState().records.currency);
+      const parked = stillToPark(getState(), plan.after, readHeld(held, money));
       const backup = pictures && {
         pictures,
         toAdd: (await matchPictures(pictures, picturesNamed(plan.after, parked))).wanted.length,
@@ -101,7 +106,8 @@ const mergeRecords =
     dispatch(
       runWork('import', async (onProgress, id) => {
         const [ledger, moment] = [selectLedger(getState()), momentOf(getState())];
-        const adopting = currencyToAdopt(getState().records, head);
+        const currency = currencyToAdopt(getState().records, head);
+        const adopting = currency && { currency, prepare: () => dispatch(leaveCurrency(id)) };
         const records = plan.changes.concat(
           broughtBack.flatMap(stored => bringBack(ledger, stored, moment)),
         );

@@ -43,10 +43,12 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect([run.records, run.snapshot.loaded]).toEqual([everything(), true]);
   });
 
-  test('the currency is fixed at first launch, until another is adopted', async () => {
-    expect((await new StoreRun().open(YEN)).snapshot.currency.code).toBe('USD');
-    await run.store.adoptCurrency(YEN);
-    expect((await launched()).snapshot.currency).toEqual(YEN);
+  test('the currency is fixed at first launch, and records that are live or unread keep it so', async () => {
+    const unread = await new StoreRun().open(YEN);
+    await expect(unread.store.changeCurrency({ currency: YEN })).rejects.toThrow('unread');
+    await expect(run.store.changeCurrency({ currency: YEN })).rejects.toThrow(Refusal);
+    run = await launched();
+    expect([run.snapshot.currency.code, run.records]).toEqual(['USD', everything()]);
   });
 
   test('changes made at once each see the one before', async () => {
@@ -170,7 +172,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     run = new StoreRun();
     await expect(run.open()).rejects.toThrow(/newer version/);
     await expect(run.save(latest())).rejects.toThrow(Refusal);
-    await expect(run.store.adoptCurrency(YEN)).rejects.toThrow(Refusal);
+    await expect(run.store.changeCurrency({ currency: YEN })).rejects.toThrow(Refusal);
     expect(phone.files).toEqual(files);
   });
 

@@ -10,14 +10,12 @@ import { mendOf, oldRestocks, OldVersions } from '../../ledger/changes/oldRestoc
 import { recost, type Scope } from '../../ledger/costing/recost';
 import { everyScope, scopesOf } from '../../ledger/costing/scopes';
 import { settle } from '../../ledger/costing/settle';
-import type { Ledger } from '../../ledger/model/ledger';
+import { startedAfresh, type Ledger } from '../../ledger/model/ledger';
 import { editLedger, withRecords, type LedgerEdit } from '../../ledger/model/ledgerEdit';
 import { asStored, type StoredRecord } from '../../ledger/model/records';
 import { upgraded } from '../../ledger/model/upgrade';
-import { hasRecords } from '../../ledger/reports/hasRecords';
 import type { DayKey } from '../../utils/days';
 import type { Currency } from '../../utils/money';
-import { Refusal } from '../../utils/refusal';
 import { markInteraction, pacer, yieldToUser, type OnProgress } from '../pace';
 import { createQueue } from '../queue';
 import { batchFile, type Batch } from './batchFile';
@@ -25,7 +23,7 @@ import { compactFiles } from './compaction';
 import type { Folder } from './folder.types';
 import type { CurrencyHints } from './header';
 import { BATCH_FILE, dayFile, INVENTORY_FILE, isDayFile, SMALL_FILES } from './layout';
-import { LiveLedger, refuseIncomplete, worthStoring } from './liveLedger';
+import { LiveLedger, refuseIncomplete, worthStoring, type CurrencyChange } from './liveLedger';
 import { RECORDS_PER_WRITE } from './recordFiles';
 import type { LedgerSnapshot } from './snapshot';
 
@@ -115,18 +113,24 @@ export class LedgerStore {
 
   /**
    * Stores any number of records, whole or not at all, while sales go on. If `onProgress` throws,
-   * nothing is stored. `fileBatch` must follow. `currency` is for an empty ledger to take.
+   * nothing is stored. `fileBatch` must follow. `adopting` is for an empty ledger.
    */
-  async commitBatch(batch: Batch, onProgress: OnProgress, currency?: Currency): Promise<void> {
+  async commitBatch(
+    batch: Batch,
+    onProgress: OnProgress,
+    adopting?: CurrencyChange,
+  ): Promise<void> {
     const { live } = this;
     const { id, records } = batch;
     await this.fileBatch();
     await this.batchFile.remove();
-    const before = live.ledger;
+    if (adopting) await this.compacting;
+    const start = () => (adopting ? startedAfresh(live.ledger) : live.ledger);
+    const before = start();
     const pause = pacer(onProgress);
     await this.inBackground(() =>
       live.watching(async meanwhile => {
-        const edit = editLedger(live.ledger);
+        const edit = editLedger(start());
         try {
           for (const [at, some] of chunk(records, RECORDS_PER_WRITE).entries()) {
             await pause((at * RECORDS_PER_WRITE) / records.length);
@@ -136,15 +140,10 @@ export class LedgerStore {
           }
           onProgress(1);
           await live.inTurn(async () => {
-            if (currency && hasRecords(live.ledger)) {
-              throw new Refusal(
-                `A record was made meanwhile, so the books cannot change to ${currency.code}`,
-              );
-            }
-            await live.writeHeader(currency);
+            await (adopting ? live.changeCurrency(adopting) : live.writeHeader());
             await this.batchFile.commit(id);
             this.batch = batch;
-            edit.put(meanwhile);
+            edit.put(meanwhile.filter(([list]) => !adopting || list === 'shopSettings'));
             live.show(edit.done(), records);
           });
         } catch (error) {
@@ -188,11 +187,11 @@ export class LedgerStore {
     return this.live.enqueue(async () => {});
   }
 
-  adoptCurrency(currency: Currency): Promise<void> {
-    return this.live.inTurn(async () => {
-      await this.live.writeHeader(currency);
-      this.live.publish();
-    });
+  async changeCurrency(change: CurrencyChange): Promise<void> {
+    await this.fileBatch();
+    await this.compacting;
+    await this.live.inTurn(() => this.live.changeCurrency(change));
+    this.live.publish();
   }
 
   /** Notes which of the things tried could not be read. */

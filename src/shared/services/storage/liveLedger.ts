@@ -1,17 +1,19 @@
+import difference from 'lodash-es/difference';
 import orderBy from 'lodash-es/orderBy';
 import { NEWEST_FORMAT } from '../../ledger/model/formats';
-import type { Ledger } from '../../ledger/model/ledger';
+import { startedAfresh, type Ledger } from '../../ledger/model/ledger';
 import { withRecords } from '../../ledger/model/ledgerEdit';
-import { isDated } from '../../ledger/model/lists';
+import { isDated, lists } from '../../ledger/model/lists';
 import type { StoredRecord } from '../../ledger/model/records';
 import { upgraded } from '../../ledger/model/upgrade';
+import { hasRecords } from '../../ledger/reports/hasRecords';
 import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
 import { createQueue } from '../queue';
 import type { Folder } from './folder.types';
 import { openHeader, writeHeader, type CurrencyHints } from './header';
 import { Journal } from './journal';
-import { isChange, type Header } from './layout';
+import { BATCH_FILE, HEADER_FILE, isChange, JOURNAL_FILE, type Header } from './layout';
 import { RecordFiles } from './recordFiles';
 import { unopened, type LedgerSnapshot } from './snapshot';
 
@@ -25,6 +27,12 @@ export function worthStoring(records: StoredRecord[], own: number): StoredRecord
   if (records.length <= own + MOST_CACHES) return records;
   const caches = orderBy(records.slice(own), dayOf, 'desc');
   return [...records.slice(0, own), ...caches.slice(0, MOST_CACHES)];
+}
+
+export interface CurrencyChange {
+  currency: Currency;
+  /** Sees to the amounts that are kept outside the ledger, and rejects if there are any to lose. */
+  prepare?: () => Promise<void>;
 }
 
 /**
@@ -93,10 +101,27 @@ export class LiveLedger {
     return done;
   }
 
-  /** In turn only. Without a currency, it writes only to a header of an older format. */
-  async writeHeader(currency?: Currency): Promise<void> {
-    if (!currency && this.format === NEWEST_FORMAT) return;
-    this.useHeader(await writeHeader(this.folder, currency ?? this.snapshot.currency));
+  /** In turn only. It writes only to a header of an older format. */
+  async writeHeader(): Promise<void> {
+    if (this.format === NEWEST_FORMAT) return;
+    this.useHeader(await writeHeader(this.folder, this.snapshot.currency));
+  }
+
+  /** In turn only. Starts empty books afresh in another currency. */
+  async changeCurrency({ currency, prepare }: CurrencyChange): Promise<void> {
+    if (!this.snapshot.loaded || this.snapshot.unreadable.length > 0) {
+      throw new Refusal('The currency cannot change while some records are unread');
+    }
+    if (hasRecords(this.ledger)) {
+      throw new Refusal(
+        `A record was made meanwhile, so the books cannot change to ${currency.code}`,
+      );
+    }
+    await prepare?.();
+    const kept = [HEADER_FILE, JOURNAL_FILE, BATCH_FILE, lists.shopSettings.file];
+    await this.files.remove(difference(await this.files.list(), kept));
+    this.show(startedAfresh(this.ledger), []);
+    this.useHeader(await writeHeader(this.folder, currency));
   }
 
   /** In turn only. Commits the records, and then shows the ledger that has them. */

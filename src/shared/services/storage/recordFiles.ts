@@ -79,6 +79,18 @@ export class RecordFiles {
     }
   }
 
+  /** Removes these files, each one's oldest lines first, so that a kill brings no record back. */
+  async remove(names: readonly string[]): Promise<void> {
+    for (const name of names) {
+      for (const nth of this.snapshots.get(name) ?? []) {
+        await this.folder.remove(snapshotName(name, nth));
+      }
+      await this.folder.remove(name);
+      this.snapshots.delete(name);
+      this.known.set(name, { lines: 0, damaged: [], snapshots: [] });
+    }
+  }
+
   /** The files whose lines are mostly dead. */
   wasteful(ledger: Ledger): string[] {
     return [...this.known].flatMap(([name, { lines }]) => {

@@ -87,7 +87,13 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
     dispatch(showToast(`${input.name} ${batched ? 'added as a new batch' : 'saved'}`, change));
     dispatch(cardSaved(id));
     draft.finish();
-    if (another) await ifRoomFor('item', () => navigation.navigate('ItemForm', { after: id }));
+    if (another) {
+      await ifRoomFor(
+        'item',
+        () => navigation.navigate('ItemForm', { after: id }),
+        `${input.name} saved`,
+      );
+    }
   }
 
   const submit = (another: boolean) => () =>

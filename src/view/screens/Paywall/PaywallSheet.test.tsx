@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { Provider } from 'react-redux';
+import { showToast } from '../../../shared/redux/session/toastSlice';
 import { createAppStore } from '../../../shared/redux/store';
 import { billing } from '../../../shared/services/billing/billing';
 import { PaywallSheet } from './PaywallSheet';
@@ -17,10 +18,10 @@ const press = (name: string, role = 'button') =>
     fireEvent.press(screen.getByRole(role, { name }));
   });
 
-async function openPaywall() {
+async function openPaywall(params = {}, store = createAppStore()) {
   render(
-    <Provider store={createAppStore()}>
-      <PaywallSheet navigation={{ goBack, isFocused: () => true }} route={{ params: {} }} />
+    <Provider store={store}>
+      <PaywallSheet navigation={{ goBack, isFocused: () => true }} route={{ params }} />
     </Provider>,
   );
   await act(async () => undefined);
@@ -67,5 +68,17 @@ test('links to this phone’s own store, and says when a page does not open', as
   const store = Platform.OS === 'ios' ? 'apps.apple.com' : 'play.google.com/store';
   expect(Linking.openURL).toHaveBeenLastCalledWith(
     expect.stringContaining(`https://${store}/account/subscriptions`),
+  );
+});
+
+test.each([
+  [{ reason: 'sale' }, null],
+  [{ reason: 'item', saved: 'Mew saved' }, 'Mew saved'],
+])('opened for %j, it confirms only what that tap stored', async (params, confirmed) => {
+  const store = createAppStore();
+  store.dispatch(showToast('Sale saved: $45.00, Cash'));
+  await openPaywall(params, store);
+  expect(screen.queryAllByText(/saved/).map(text => text.props.children)[0] ?? null).toBe(
+    confirmed,
   );
 });

@@ -7,7 +7,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { usePaywallAnswer } from '../../../hooks/usePaywall';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAppSelector, useAppStore } from '../../../shared/redux/hooks';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectPremium } from '../../../shared/redux/session/settingsSlice';
 import { billing } from '../../../shared/services/billing/billing';
 import { DemoStore } from './DemoStore';
@@ -27,17 +27,8 @@ function usePrice() {
   return { price, ask };
 }
 
-/** The confirmation that was showing as the Paywall opened over it, such as "Buy-in saved". */
-function useCoveredMessage() {
-  const store = useAppStore();
-  return useState(() => {
-    const { toast } = store.getState().toasts;
-    return toast && toast.until > Date.now() ? toast.message : null;
-  })[0];
-}
-
 export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
-  const { reason } = route.params;
+  const { reason, saved } = route.params;
   const premium = useAppSelector(selectPremium);
   const { price, ask } = usePrice();
   const { visit, busy, outcome, forget } = useStoreVisit();
@@ -51,7 +42,6 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
     if (openedFree && premium) close();
   }, [openedFree, premium, close]);
   usePaywallAnswer();
-  const covered = useCoveredMessage();
 
   function retry() {
     forget();
@@ -86,7 +76,7 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
 
   return (
     <Sheet title="Premium" onClose={close} footer={!premium && footer}>
-      {reason && covered && <Notice message={covered} />}
+      {saved !== undefined && <Notice tone="success" message={saved} />}
       <Offer
         reason={reason}
         premium={premium}
