@@ -8,6 +8,49 @@ const cost = lines => sumBy(lines ?? [], 'costCents');
 const flowOf = deal => (deal.kind === 'buyin' ? -deal.paidCents : deal.tradeDiffCents);
 const placeOf = record => `${record.dayKey} ${record.createdAt} ${record.id}`;
 
+/** What a trade brought in beyond the cost of the cards given, where that cost is known. */
+export function knownGainOf({ lines = [], tradeDiffCents }) {
+  const known = lines.length > 0 && lines.every(line => !line.costUnknown);
+  return known ? Math.max(0, tradeDiffCents - sumBy(lines, 'costCents')) : 0;
+}
+
+/** The latest of the file's rates that pass a test and had begun by a day. */
+const inForce = (rates, dayKey, passes) =>
+  sortBy(
+    live(rates).filter(each => passes(each) && each.from <= dayKey),
+    ['from', 'createdAt', 'id'],
+  ).at(-1);
+
+/** The sales tax and the payment fees, from the rates as they were typed. */
+function chargesOf(file, orders, deals, refunds) {
+  const taxCents = sumBy(orders, sale => {
+    const show = inForce(
+      file.shows,
+      sale.dayKey,
+      each => each.taxRate >= 0 && each.to >= sale.dayKey,
+    );
+    const shop = inForce(file.shopSettings, sale.dayKey, each => each.kind === 'tax');
+    const rate = sale.taxFree ? 0 : (sale.addedRate ?? show?.taxRate ?? shop?.rate ?? 0);
+    const within = cents => Math.round((cents * rate) / (100 + rate));
+    return (
+      within(sale.totalCents) -
+      within(sumBy(refunds, each => (each.orderId === sale.id ? each.amountCents : 0)))
+    );
+  });
+  const feeCents = sumBy([...orders, ...deals], record => {
+    const received = record.totalCents ?? flowOf(record);
+    if (record.feeOff || received <= 0) return 0;
+    return sumBy(
+      record.payments ?? [{ method: record.method, cents: received }],
+      ({ method, cents }) => {
+        const fee = inForce(file.shopSettings, record.dayKey, each => each.method === method);
+        return fee ? Math.round((cents * fee.rate) / 100) + fee.fixedCents : 0;
+      },
+    );
+  });
+  return { taxCents, feeCents };
+}
+
 /** Counts one item through the file, and prices each of its units at the buy price of its time. */
 function follow(item, records, deleted) {
   const mine = record => record.lines?.find(line => line.itemId === item.id);
@@ -27,7 +70,8 @@ function follow(item, records, deleted) {
   let [gone, mostGone] = [0, 0];
   const sums = { outCents: 0, outAtPrice: 0, cameBack: false, backSinceDeleted: 0 };
   events.forEach((event, at) => {
-    const { units, costCents = 0 } = mine(event) ?? event;
+    const { units, costCents: wholeCents = 0, owedCents = 0 } = mine(event) ?? event;
+    const costCents = wholeCents - owedCents;
     if (event.kind === 'price') {
       if (at > correction) prices.add((price = event.buyCents));
     } else if (event.kind === 'recount') onHand = units;
@@ -92,15 +136,30 @@ export function audit(text: string) {
     return { ...run, id: item.id, dealId: item.dealId, left, leftCents, byHandCents, mixed };
   });
 
+  const { taxCents, feeCents } = chargesOf(file, orders, deals, refunds);
+  const payoutCents = sumBy(live(file.payouts), 'amountCents');
+  // What a sale costs beyond its stock is due to an owner.
+  const dueOn = record => record.costBasisCents - cost(record.lines);
+  const dueCents =
+    sumBy(orders, dueOn) -
+    sumBy(refunds, dueOn) +
+    sumBy([...deals.flatMap(deal => deal.lines ?? []), ...changes], each => each.owedCents ?? 0);
+
   return {
     items,
     revenueCents,
+    taxCents,
+    feeCents,
+    owedCents: dueCents - payoutCents,
     netCents:
       revenueCents -
       sumBy(orders, 'costBasisCents') +
       sumBy(refunds, 'costBasisCents') -
-      sumBy(changes, change => change.costCents ?? 0) -
-      dailyCents,
+      sumBy(changes, change => change.costCents ?? 0) +
+      sumBy(deals, knownGainOf) -
+      dailyCents -
+      taxCents -
+      feeCents,
     tradeGainCents: sumBy(deals, deal => Math.max(0, -netCostOf(deal))),
     /** For each deal. */
     untracked: deals.map(
@@ -108,7 +167,7 @@ export function audit(text: string) {
         Math.max(0, netCostOf(deal)) -
         sumBy(items, item => (item.dealId === deal.id ? item.outCents + item.leftCents : 0)),
     ),
-    moneyCents: revenueCents + sumBy(deals, flowOf) - dailyCents,
+    moneyCents: revenueCents + sumBy(deals, flowOf) - dailyCents - payoutCents,
     leftCents: sumBy(items, 'leftCents'),
     byHandCents: sumBy(items, 'byHandCents'),
   };
@@ -127,8 +186,13 @@ export function withoutCaches(text: string) {
       if (!fromDeal.has(line.itemId) && record.kind !== 'refund') {
         line.savedCents ??= line.costCents;
       }
-      Object.assign(line, { costCents: 1, costUnknown: null, circular: null });
+      Object.assign(line, { costCents: 1, costUnknown: null, circular: null, owner: null });
     }
+    if (record.kind === 'sale') Object.assign(record, { taxCents: 1, taxRate: 1 });
+    Object.assign(
+      record,
+      record.kind === 'refund' ? { taxCents: 1, owedCents: 1 } : { feeCents: 1 },
+    );
     if (record.kind === 'refund') Object.assign(record, { costBasisCents: 1, voided: null });
   }
   for (const change of live(file.stockChanges)) if (change.kind === 'lost') change.costCents = 1;

@@ -2,7 +2,7 @@ import difference from 'lodash-es/difference';
 import sumBy from 'lodash-es/sumBy';
 import { changeEach, type BulkChange } from '../src/shared/ledger/changes/bulk';
 import { Change, deleteRecord, undoChange } from '../src/shared/ledger/changes/change';
-import { saveCost } from '../src/shared/ledger/changes/dailyCosts';
+import { saveMoney } from '../src/shared/ledger/changes/dayMoney';
 import { itemIdsFor, stockDeal, theirLinesOf } from '../src/shared/ledger/changes/dealCards';
 import { estimateSale } from '../src/shared/ledger/changes/estimates';
 import {
@@ -207,6 +207,8 @@ export class Shop {
     const details = { id, name, setName, number, variant, condition, sellCents, acquiredAt, notes };
     return this.addItem({
       ...details,
+      owner: stock.item.owner,
+      ownerRate: stock.item.ownerRate,
       buyCents: shownBuyCents(stock),
       left: stock.left,
       ...fields,
@@ -354,7 +356,9 @@ export class Shop {
 
   addCost(amountCents: number, label = 'Table', dayKey = this.today) {
     const input = { id: this.newId(), dayKey, label, amountCents };
-    return this.apply(saveCost(this.ledger, input, this.moment))[0]?.[1] as DailyCost;
+    return this.apply(
+      saveMoney(this.ledger, ['dailyCosts', input], this.moment),
+    )[0]?.[1] as DailyCost;
   }
 
   item({ id }: { id: string }) {

@@ -1,8 +1,9 @@
 import sumBy from 'lodash-es/sumBy';
+import { saveMoney } from '../src/shared/ledger/changes/dayMoney';
 import { refundable } from '../src/shared/ledger/changes/refunds';
-import { saveCost } from '../src/shared/ledger/changes/dailyCosts';
 import { methods, type Order } from '../src/shared/ledger/model/records';
 import { addDays } from '../src/shared/utils/days';
+import { knownGainOf } from './audit';
 import { link, Shop } from './shop';
 
 const NAMES = ['Flabébé', 'Mew', '=1+1', 'Jace, the "Mind" Sculptor', 'Eevee'];
@@ -70,7 +71,13 @@ export function showWeek(seed: number, today = '2027-01-06', movesPerDay = 9): S
         label: '-Café',
         amountCents: upTo(4000),
       };
-      shop.apply(saveCost(shop.ledger, { ...cost, fromBox: pick([true, undefined]) }, shop.moment));
+      shop.apply(
+        saveMoney(
+          shop.ledger,
+          ['dailyCosts', { ...cost, fromBox: pick([true, undefined]) }],
+          shop.moment,
+        ),
+      );
     },
     () => sales.length > 2 && shop.remove(sales.splice(upTo(sales.length - 2), 1)[0] as Order),
   ];
@@ -137,7 +144,12 @@ export function sumsOfExport(text: string, from: string, to = from) {
       'Gross profit': revenue - soldCost,
       'Daily costs': sum(costs, 'amountCents'),
       Losses: sum(losses, 'costCents'),
-      'Net profit': revenue - soldCost - sum(costs, 'amountCents') - sum(losses, 'costCents'),
+      'Net profit':
+        revenue -
+        soldCost +
+        sumBy(deals, knownGainOf) -
+        sum(costs, 'amountCents') -
+        sum(losses, 'costCents'),
       'Paid for buy-ins': sum(deals, 'paidCents'),
       'Trade differences': sum(deals, 'tradeDiffCents'),
     },

@@ -1,6 +1,6 @@
 import { refundable, saveRefund, type Returnable } from '../src/shared/ledger/changes/refunds';
 import { saveSetting } from '../src/shared/ledger/changes/shopSettings';
-import { flowOf, settled } from '../src/shared/ledger/entry/amounts';
+import { settled } from '../src/shared/ledger/entry/amounts';
 import { cardsForAmount, chipAmount, pinnedCards } from '../src/shared/ledger/entry/chips';
 import { saleAfterStep } from '../src/shared/ledger/entry/missingCosts';
 import { answersFor, quietLines } from '../src/shared/ledger/entry/readings';
@@ -8,6 +8,7 @@ import { fullRefund, refundInputOf } from '../src/shared/ledger/entry/refundForm
 import { asIfDone, inputOf, isReady } from '../src/shared/ledger/entry/saving';
 import { entryOfRecord, newEntry, type Entry } from '../src/shared/ledger/entry/state';
 import { reduceEntry, type StepArguments, type StepName } from '../src/shared/ledger/entry/steps';
+import { dueOf } from '../src/shared/ledger/entry/tax';
 import type { Kind, Order, Refund, TransactionRef } from '../src/shared/ledger/model/records';
 import { dateText } from '../src/shared/utils/dateText';
 import { moneyText } from '../src/shared/utils/moneyText';
@@ -17,6 +18,7 @@ export const dollars = moneyText('en-US', { code: 'USD', digits: 2 });
 
 const contextOf = (shop: Shop, dayKey = shop.today) => ({
   ledger: shop.ledger,
+  rates: shop.ledger,
   money: dollars,
   dayKey,
   addsToInventory: { buyin: false, tradein: false },
@@ -86,7 +88,7 @@ export class Till {
 
   /** The amount beside Done. */
   get due() {
-    return flowOf(settled(this.entry, dollars), dollars);
+    return dueOf(settled(this.entry, dollars), dollars);
   }
 
   /** The footer's first line. */

@@ -1,12 +1,14 @@
 import { deleteRecord } from '../src/shared/ledger/changes/change';
 import { itemsOfDeal } from '../src/shared/ledger/changes/dealCards';
 import { spareUnits } from '../src/shared/ledger/changes/links';
+import { feeMethods } from '../src/shared/ledger/changes/rates';
 import { refundable } from '../src/shared/ledger/changes/refunds';
 import { changeStock } from '../src/shared/ledger/changes/stockChanges';
 import { costToPlace } from '../src/shared/ledger/costing/profit';
 import { isLive, methods } from '../src/shared/ledger/model/records';
 import { addDays } from '../src/shared/utils/days';
 import { Refusal } from '../src/shared/utils/refusal';
+import { addMoney, consign, nameShow, setRates } from './charges';
 import { link, Shop } from './shop';
 
 /** A shop that does, at random, each thing that a seller can do to the books. */
@@ -132,6 +134,45 @@ export class Trader extends Shop {
           ),
         ),
       ),
+    setRates: () => {
+      const rate = () => this.pick(['', '2.5', '8', '12.5']);
+      const fees = { [this.pick(feeMethods)]: { rate: rate(), fixed: this.pick(['', '0.15']) } };
+      this.aimedAt = this.ledger.settings.values().map(setting => setting.id);
+      setRates(this, {
+        from: addDays(this.today, -this.upTo(3)),
+        tax: { rate: rate(), added: false },
+        fees,
+      });
+    },
+    nameShow: () =>
+      nameShow(this, {
+        from: addDays(this.today, -this.upTo(2)),
+        taxRate: this.pick([undefined, 0, 10]),
+      }),
+    sellOddly: () =>
+      this.ring(
+        'sale',
+        undefined,
+        this.pick([{ addedRate: 6.25 }, { taxFree: true }, { feeOff: true }]),
+      ),
+    consign: () => consign(this, { sellCents: this.price(), left: 1 + this.upTo(5) }),
+    changeTerms: () =>
+      this.withOne('inventory', item => {
+        const terms = this.pick([
+          { owner: 'Club', ownerRate: 62.5, buyCents: 0 },
+          { owner: undefined, ownerRate: undefined },
+        ]);
+        this.editItem(item, { ...terms, correctPast: !this.upTo(1) });
+      }),
+    payOwner: () =>
+      addMoney(this, 'payouts', this.price(), { owner: 'Club', method: this.pick(methods) }),
+    moveCash: () =>
+      addMoney(this, 'cashMoves', this.price(), {
+        kind: this.pick(['takenOut', 'putIn']),
+        note: '',
+      }),
+    deleteRate: () => this.deleteOne('shopSettings'),
+    deleteShow: () => this.deleteOne('shows'),
     repriceAll: () => this.reprice(this.upTo(40) - 20),
     deleteSale: () => this.deleteOne('orders'),
     deleteDeal: () => this.deleteOne('deals'),

@@ -4,6 +4,7 @@ import { deleteRecord, type Change } from '../shared/ledger/changes/change';
 import { costSentences, stockSentences } from '../shared/ledger/changes/consequences';
 import { itemsOfDeal } from '../shared/ledger/changes/dealCards';
 import { deleteItem } from '../shared/ledger/changes/items';
+import { daysUnder } from '../shared/ledger/costing/scopes';
 import { stockOf } from '../shared/ledger/costing/stock';
 import { lists } from '../shared/ledger/model/lists';
 import {
@@ -57,7 +58,7 @@ export function useDelete() {
     const alone =
       list === 'orders'
         ? record.inventoryItemIds.length === 0 && !ledger().orderRefunds.get(record.id)
-        : list !== 'deals' && list !== 'refunds' && list !== 'stockChanges';
+        : list !== 'deals' && list !== 'refunds' && list !== 'stockChanges' && !daysUnder(stored);
     if (alone) return [];
     const effects = await dispatch(preview((now, moment) => deleteRecord(now, stored, moment)));
     return [...stockSentences(effects), ...costSentences(effects, money().show)];

@@ -6,9 +6,12 @@ import { flow } from '../design-system/layout';
 import { usePalette, useScheme } from '../design-system/palette';
 import { useAppSelector } from '../shared/redux/hooks';
 import { ENTRY_FORM } from '../shared/redux/session/keptForms';
+import { BehindScreen } from '../view/screens/Analytics/BehindScreen';
+import { ShowScreen } from '../view/screens/Analytics/ShowScreen';
 import { CalendarScreen } from '../view/screens/Calendar/CalendarScreen';
 import { CardDatabaseScreen } from '../view/screens/CardDatabase/CardDatabaseScreen';
 import { CashBoxScreen } from '../view/screens/CashBox/CashBoxScreen';
+import { CashMoveSheet } from '../view/screens/CashBox/CashMoveSheet';
 import { CostSheet } from '../view/screens/DailyCosts/CostSheet';
 import { DailyCostsScreen } from '../view/screens/DailyCosts/DailyCostsScreen';
 import { EntryLayer } from '../view/screens/Entry/EntryLayer';
@@ -16,12 +19,15 @@ import { ImportCardsScreen } from '../view/screens/ImportCards/ImportCardsScreen
 import { ItemScreen } from '../view/screens/Item/ItemScreen';
 import { ItemSheet } from '../view/screens/ItemForm/ItemSheet';
 import { NeedsCostScreen } from '../view/screens/NeedsCost/NeedsCostScreen';
+import { OwedScreen } from '../view/screens/Owed/OwedScreen';
+import { OwnerScreen } from '../view/screens/Owed/OwnerScreen';
+import { PayoutSheet } from '../view/screens/Owed/PayoutSheet';
 import { PaywallSheet } from '../view/screens/Paywall/PaywallSheet';
 import { PhotoViewerScreen } from '../view/screens/PhotoViewer/PhotoViewerScreen';
 import { PhotoWallScreen } from '../view/screens/PhotoWall/PhotoWallScreen';
+import { RatesSheet } from '../view/screens/Rates/RatesSheet';
 import { RecordScreen } from '../view/screens/Record/RecordScreen';
 import { RefundSheet } from '../view/screens/Refund/RefundSheet';
-import { ShowScreen } from '../view/screens/Shows/ShowScreen';
 import { ShowSheet } from '../view/screens/Shows/ShowSheet';
 import { ShowsScreen } from '../view/screens/Shows/ShowsScreen';
 import { SyncScreen } from '../view/screens/Sync/SyncScreen';
@@ -91,6 +97,9 @@ export function AppStack() {
         <Stack.Screen name="CashBox" component={CashBoxScreen} />
         <Stack.Screen name="Shows" component={ShowsScreen} />
         <Stack.Screen name="Show" component={ShowScreen} />
+        <Stack.Screen name="Behind" component={BehindScreen} />
+        <Stack.Screen name="Owed" component={OwedScreen} />
+        <Stack.Screen name="Owner" component={OwnerScreen} />
         <Stack.Screen name="PhotoWall" component={PhotoWallScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="CardDatabase" component={CardDatabaseScreen} />
@@ -98,6 +107,9 @@ export function AppStack() {
           <Stack.Screen name="ItemForm" component={ItemSheet} />
 
           <Stack.Screen name="CostForm" component={CostSheet} />
+          <Stack.Screen name="CashMoveForm" component={CashMoveSheet} />
+          <Stack.Screen name="PayoutForm" component={PayoutSheet} />
+          <Stack.Screen name="Rates" component={RatesSheet} />
           <Stack.Screen name="ShowForm" component={ShowSheet} />
           <Stack.Screen name="Refund" component={RefundSheet} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />

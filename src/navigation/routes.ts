@@ -1,7 +1,9 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { Limited } from '../shared/ledger/changes/limits';
-import type { TransactionRef } from '../shared/ledger/model/records';
+import type { CashMove, TransactionRef } from '../shared/ledger/model/records';
+import type { Amount } from '../shared/ledger/reports/figureLabels';
+import type { Period } from '../shared/ledger/reports/periods';
 import type { DayKey } from '../shared/utils/days';
 
 export type TabRoutes = Record<'Sell' | 'History' | 'Inventory' | 'Analytics' | 'More', undefined>;
@@ -20,7 +22,14 @@ export type StackRoutes = {
 
   Calendar: { dayKey?: DayKey } | undefined;
   DailyCosts: { dayKey?: DayKey };
-  CostForm: Restorable & { dayKey: DayKey; id?: string; fromBox?: boolean };
+  CostForm: Restorable & { dayKey: DayKey; id?: string; fromBox?: boolean; showId?: string };
+  CashMoveForm: Restorable & { dayKey: DayKey; id?: string; kind: CashMove['kind'] };
+  Rates: Restorable | undefined;
+  Owed: undefined;
+  Owner: { owner: string };
+  PayoutForm: Restorable & { dayKey: DayKey; id?: string; owner: string; dueCents?: number };
+  /** The records behind a figure. */
+  Behind: { figure: Amount; period: Period };
   NeedsCost: { from: DayKey; to: DayKey };
   Untracked: { from: DayKey; to: DayKey };
   ImportCards: undefined;

@@ -2,7 +2,7 @@ import range from 'lodash-es/range';
 import sumBy from 'lodash-es/sumBy';
 import { Shop } from '../shop';
 import { dollars, Till } from '../till';
-import { World, type CardKind } from './world';
+import { FRIENDS_PART, World, type CardKind } from './world';
 
 /** Prices their cards by the keypad, and names them in their rows. */
 function priceTheirs(till: Till, kinds: CardKind[]) {
@@ -50,7 +50,9 @@ export const dealing = {
     else till.step('add').step('otherCostTyped', dollars.typed(mine.paid));
     till.done();
     const cash = theirs.sticker - mine.sticker;
-    theirs.paid = mine.paid + cash;
+    const owed = mine.consigned ? mine.sticker * FRIENDS_PART : 0;
+    world.owedBesidesSales += owed;
+    theirs.paid = mine.paid + owed + cash;
     mine.onTable -= 1;
     world.cashInBox -= cash;
     shelve(phone, [theirs]);

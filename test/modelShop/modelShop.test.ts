@@ -3,10 +3,12 @@ import sumBy from 'lodash-es/sumBy';
 import { refundsOf } from '../../src/shared/ledger/model/lookup';
 import { salesNeedingCost } from '../../src/shared/ledger/reports/needsCost';
 import { tally } from '../../src/shared/ledger/reports/totals';
+import { balances } from '../charges';
 import { Shop } from '../shop';
+import { charging, feeOf, openForBusiness, taxOf, tellRates } from './charging';
 import { dealing } from './dealing';
 import { selling, tell } from './selling';
-import { out, trueProfit, World } from './world';
+import { dueToFriend, out, trueProfit, World } from './world';
 
 // Law 5: the books match the table.
 
@@ -14,7 +16,7 @@ jest.mock('../../src/shared/services/pace', () => require('../noPace'));
 
 const RUNS = Number(process.env.LAW_RUNS ?? 40);
 
-const actions = { ...selling, ...dealing };
+const actions = { ...selling, ...dealing, ...charging };
 const everyday = ['stockUp', 'sell', 'sell', 'sell', 'refund', 'tidyUp'];
 
 /** Once the phones have swapped, stock and cash are right, and each profit is true or is marked. */
@@ -35,10 +37,19 @@ function expectBooksToMatch(world: World, phone: Shop) {
   });
   const waiting = salesNeedingCost(phone.ledger, '', '9999').sales.map(sale => sale.id);
   for (const sale of world.sales) {
-    const { grossCents } = tally([phone.record(sale.ref), ...refundsOf(phone.ledger, sale.ref.id)]);
+    const { grossCents, owedCents } = tally([
+      phone.record(sale.ref),
+      ...refundsOf(phone.ledger, sale.ref.id),
+    ]);
     const untold = sale.cards.some(each => !each.told && out(each) > 0);
     if (!untold) {
-      expect([grossCents, waiting.includes(sale.ref.id)]).toEqual([trueProfit(sale), false]);
+      expect([grossCents + owedCents, waiting.includes(sale.ref.id)]).toEqual([
+        trueProfit(sale),
+        false,
+      ]);
+      if (world.tax.told) {
+        expect(Math.abs(owedCents - dueToFriend(world, sale))).toBeLessThan(2 * sale.cards.length);
+      }
     } else if (!sale.rate) expect(waiting).toContain(sale.ref.id);
   }
 }
@@ -50,10 +61,12 @@ test.each([1, 2, 3])('the books match the table on %i phones', async phones => {
   });
   const holds = fc.asyncProperty(fc.nat(), script, async (seed, names) => {
     const world = new World(seed, phones);
+    await openForBusiness(world);
     for (const name of names) {
       await actions[name](world);
       if (phones === 1 || name === 'swap') expectBooksToMatch(world, world.phone());
     }
+    tellRates(world);
     await world.swap();
     const phone = world.phone();
     for (const sale of world.sales) {
@@ -64,8 +77,11 @@ test.each([1, 2, 3])('the books match the table on %i phones', async phones => {
     await world.swap();
     for (const each of world.phones) {
       expectBooksToMatch(world, each);
+      const owedOnSales = (balances(each).Friend ?? 0) - world.owedBesidesSales;
+      const takeHome = sale => trueProfit(sale) - taxOf(world, sale) - feeOf(sale);
       expect(each.totals()).toMatchObject({
-        grossCents: sumBy(world.sales, trueProfit),
+        grossCents: sumBy(world.sales, trueProfit) - owedOnSales,
+        netCents: sumBy(world.sales, takeHome) - owedOnSales,
         unknownRevenueCents: 0,
       });
     }

@@ -6,7 +6,7 @@ import type { Order } from '../../src/shared/ledger/model/records';
 import { listStock } from '../../src/shared/ledger/reports/inventory';
 import { Shop } from '../shop';
 import { dollars, refundAtTill, tidy, Till } from '../till';
-import { out, World, type CardKind, type Sale, type Sold } from './world';
+import { out, withTax, World, type CardKind, type Sale, type Sold } from './world';
 
 // What happens at the table, and what the seller then taps.
 
@@ -22,14 +22,16 @@ function isLineOf({ kind, rung }: Sold, line: Line): boolean {
 /** Rings these cards, each in a way that the phone allows. */
 function ring(world: World, phone: Shop, kinds: CardKind[]) {
   const till = new Till(phone);
+  // The friend is owed by the sticker, so such a sale is rung at its stickers.
+  const exact = kinds.some(kind => kind.consigned);
   const cards = kinds.map((kind, at): Sold => {
     const last = at === kinds.length - 1;
     let rung = world.pick([
       'chip',
       'chip',
       'amount',
-      'name',
-      ...(last ? ['count', 'count'] : []),
+      ...(exact ? [] : ['name']),
+      ...(last && !exact ? ['count', 'count'] : []),
     ]) as Sold['rung'];
     let copies = 1;
     if (rung === 'name') till.step('addName', 'mine', kind.name);
@@ -49,14 +51,15 @@ function ring(world: World, phone: Shop, kinds: CardKind[]) {
     return { kind, copies, back: 0, rung, told: rung === 'chip' };
   });
   const stickers = sumBy(cards, sold => sold.copies * sold.kind.sticker);
-  const total = stickers - 100 * world.upTo(1) * world.upTo(3);
+  const price = stickers - (exact ? 0 : 100 * world.upTo(1) * world.upTo(3));
+  const total = withTax(world, price);
   if (till.due !== total) {
-    if (world.upTo(1)) till.total(typed(total));
-    else if (till.keys(typed(total)).step('done').question) till.step('answer', 'total');
+    if (world.upTo(1)) till.total(typed(price));
+    else if (till.keys(typed(price)).step('done').question) till.step('answer', 'total');
   }
   const cash = world.upTo(2) > 0;
   if (!cash) till.step('payBy', 'venmo');
-  return { ref: till.done(), total, cash, cards };
+  return { ref: till.done(), price, total, cash, cards };
 }
 
 const someKinds = (world: World) =>
@@ -115,13 +118,19 @@ export const selling = {
   correctTotal(world: World) {
     const phone = world.phone();
     const sale = world.pick(
-      world.sales.filter(each => each.edits.has(phone) && each.refunded === 0),
+      world.sales.filter(
+        each =>
+          each.edits.has(phone) &&
+          each.refunded === 0 &&
+          !each.cards.some(sold => sold.kind.consigned),
+      ),
     );
     if (!sale) return;
-    const more = 100 * world.upTo(3);
+    sale.price += 100 * world.upTo(3);
+    const more = withTax(world, sale.price) - sale.total;
     sale.total += more;
     if (sale.cash) world.cashInBox += more;
-    new Till(phone, sale.ref).total(typed(sale.total)).done();
+    new Till(phone, sale.ref).total(typed(sale.price)).done();
     sale.edits = new Set([phone]);
   },
 
@@ -170,7 +179,12 @@ export const selling = {
       query: '',
       today: phone.today,
     });
-    if (rows.length > 0) phone.removeItem(world.pick(rows).item);
+    // A row stays while a sale of its card has yet to be linked to it.
+    const awaited = world.sales.flatMap(sale =>
+      sale.cards.filter(sold => !sold.told).map(sold => sold.kind.id),
+    );
+    const row = world.pick(rows.filter(({ item }) => !awaited.includes(item.id)));
+    if (row) phone.removeItem(row.item);
   },
 
   nextDay: (world: World) => world.phone(24),

@@ -15,6 +15,8 @@ export interface CardKind {
   /** Its row in inventory. A card that was never entered has none. */
   id?: string;
   onTable: number;
+  /** It is a friend's, who gets `FRIENDS_PART` of what it makes. */
+  consigned?: boolean;
 }
 
 /** Copies of one kind that a customer took. */
@@ -30,6 +32,8 @@ export interface Sold {
 
 export interface Sale {
   ref: { id: string; dayKey: string };
+  /** Before any tax that is added. */
+  price: number;
   total: number;
   cash: boolean;
   cards: Sold[];
@@ -44,6 +48,10 @@ export class World {
   kinds: CardKind[] = [];
   sales: Sale[] = [];
   cashInBox = 0;
+  /** What the state and the payment app take, which the books may hear of late. */
+  tax = { rate: 0, added: false, told: true };
+  /** To the friend: for cards that were traded away, less what has been paid. */
+  owedBesidesSales = 0;
   phones: Shop[];
   random: () => number;
   private now = new Date(2027, 0, 6, 9).getTime();
@@ -93,3 +101,13 @@ export const out = (sold: Sold) => sold.copies - sold.back;
 
 export const trueProfit = ({ total, refunded, cards }: Sale) =>
   total - refunded - sumBy(cards, sold => out(sold) * sold.kind.paid);
+
+export const FRIENDS_PART = 0.8;
+
+export const withTax = ({ tax }: World, price: number) =>
+  price + (tax.added ? Math.round((price * tax.rate) / 100) : 0);
+
+/** The friend's part of a sale. It is not rounded, so the books may differ by a cent for each line. */
+export const dueToFriend = ({ tax }: World, { cards }: Sale) =>
+  (sumBy(cards, sold => (sold.kind.consigned ? out(sold) * sold.kind.sticker : 0)) * FRIENDS_PART) /
+  (tax.added ? 1 : 1 + tax.rate / 100);

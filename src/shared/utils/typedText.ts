@@ -41,3 +41,19 @@ export function typedRate(text: string): number | undefined {
   const rate = Number(figure?.replace(',', '.'));
   return rate >= 1 && rate <= 100 ? rate : undefined;
 }
+
+/** A percentage from 0 to 100 with at most three decimals, as tax and fees have: "8.875", ",5 %". */
+export function typedPercent(text: string): number | undefined {
+  const figure = /^(\d+[.,]?|\d*[.,]\d{1,3})\s*%?$/.exec(text.normalize('NFKC').trim())?.[1];
+  const percent = Number(figure?.replace(',', '.'));
+  return percent <= 100 ? percent : undefined;
+}
+
+export function optionalPercentProblem(text: string): string | undefined {
+  if (text.trim() === '' || typedPercent(text) !== undefined) return undefined;
+  return 'Enter a percentage from 0 to 100, with at most three decimals';
+}
+
+/** A percentage as it would be typed. */
+export const percentAsTyped = (percent: number, { decimalMark }: MoneyText) =>
+  String(percent).replace('.', decimalMark);

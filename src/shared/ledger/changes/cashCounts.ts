@@ -3,7 +3,7 @@ import { derivedId } from '../../utils/derivedId';
 import type { Ledger } from '../model/ledger';
 import { isLive, type StoredRecord } from '../model/records';
 import { stamp, type Moment } from '../model/stamps';
-import { countsWith, typedInBox, type BoxField } from '../reports/cashBox';
+import { countsWith, type BoxField } from '../reports/cashBox';
 
 export interface BoxInput {
   dayKey: DayKey;
@@ -13,18 +13,22 @@ export interface BoxInput {
 }
 
 /**
- * A day's float and its count are a record each, with the same id on every device. So one phone
- * can take the float and another the count, and a merge keeps both.
+ * A day's float and its count are a record each, so one phone can take the float and another the
+ * count. Two phones that each type one make two, and both stand until the seller saves one figure.
  */
 export function saveBoxField(ledger: Ledger, input: BoxInput, moment: Moment): StoredRecord[] {
   const { dayKey, field, cents } = input;
   const day = ledger.days.get(dayKey);
-  if (typedInBox(day, field) === cents) return [];
-  const counts = countsWith(day, field);
-  const ids = counts.length > 0 ? counts.map(each => each.id) : [derivedId(field, dayKey)];
-  return ids.map(id => {
+  const ids = countsWith(day, field)
+    .map(each => each.id)
+    .sort();
+  if (ids.length === 0 && cents !== null) ids.push(derivedId(field, dayKey, moment.deviceId));
+  return ids.map((id, at) => {
     const previous = day?.cashCounts.get(id);
     const kept = previous && isLive(previous) ? previous : { floatCents: null, countedCents: null };
-    return ['cashCounts', { ...kept, ...stamp(id, previous, moment), dayKey, [field]: cents }];
+    return [
+      'cashCounts',
+      { ...kept, ...stamp(id, previous, moment), dayKey, [field]: at === 0 ? cents : null },
+    ];
   });
 }

@@ -1,6 +1,7 @@
+import difference from 'lodash-es/difference';
 import sumBy from 'lodash-es/sumBy';
 import { counted } from '../../utils/text';
-import { movementOf } from '../costing/bookEntries';
+import { movementOf, type Figures } from '../costing/bookEntries';
 import { costOfLines } from '../costing/lineCosts';
 import { untrackedOf } from '../costing/profit';
 import { settle } from '../costing/settle';
@@ -20,6 +21,9 @@ export interface Effects {
   recosted: { items: number; sales: number; trades: number; losses: number };
   /** How the profit of those records moves. */
   profitCents: number;
+  /** How their sales tax and their payment fees move. */
+  taxCents: number;
+  feeCents: number;
   /** Cost that is on no card afterwards, and was on one before. */
   untrackedCents: number;
   voidedRefunds: number;
@@ -27,15 +31,18 @@ export interface Effects {
   lossCents: number;
 }
 
-function gainOf(stored: StoredRecord | undefined): number {
-  const { netCents = 0, tradeGainCents = 0 } = (stored && movementOf(stored))?.figures ?? {};
-  return netCents + tradeGainCents;
-}
+const figuresOf = (stored: StoredRecord | undefined) =>
+  (stored && movementOf(stored))?.figures ?? {};
+
+const gainIn = ({ netCents = 0, unknownGainCents = 0 }: Partial<Figures>) =>
+  netCents + unknownGainCents;
 
 /** The cost that a record carries, as against its other caches. */
 function costIn(stored: StoredRecord | undefined): number | undefined {
   if (stored?.[0] === 'inventory') return stored[1].lotCents;
-  return stored?.[0] === 'deals' ? costOfLines(stored[1].lines ?? []) : gainOf(stored);
+  if (stored?.[0] === 'deals') return costOfLines(stored[1].lines ?? []);
+  const { soldCostCents = 0, lossCents = 0 } = figuresOf(stored);
+  return soldCostCents + lossCents;
 }
 
 export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effects {
@@ -51,6 +58,12 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
   const recosted = others.filter(
     stored => !voided.includes(stored) && costIn(stored) !== costIn(storedVersion(ledger, stored)),
   );
+  const counting = difference(others, voided).map(stored => ({
+    was: figuresOf(storedVersion(ledger, stored)),
+    now: figuresOf(stored),
+  }));
+  const rise = (of: (figures: Partial<Figures>) => number) =>
+    sumBy(counting, ({ was, now }) => of(now) - of(was));
   const countOf = (name: StoredRecord[0]) => recosted.filter(([list]) => list === name).length;
   const dealIds = new Set(stocks.flatMap(({ now }) => now.item.dealId ?? []));
   const untrackedIn = (each: Ledger, id: string) => {
@@ -75,7 +88,9 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
       trades: countOf('deals'),
       losses: countOf('stockChanges'),
     },
-    profitCents: sumBy(recosted, stored => gainOf(stored) - gainOf(storedVersion(ledger, stored))),
+    profitCents: rise(gainIn),
+    taxCents: rise(figures => figures.taxCents ?? 0),
+    feeCents: rise(figures => figures.feeCents ?? 0),
     untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
     voidedRefunds: voided.length,
     lossCents: sumBy(
@@ -91,7 +106,9 @@ const sentences = (all: (string | false)[]) => all.filter(sentence => sentence !
 
 /** What a change does to other records' costs, in sentences. */
 export function costSentences(effects: Effects, show: Show): string[] {
-  const { recosted, profitCents, untrackedCents } = effects;
+  const { recosted, profitCents, taxCents, feeCents, untrackedCents } = effects;
+  const moves = (what: string, cents: number) =>
+    cents !== 0 && `${what} ${cents > 0 ? 'rises' : 'falls'} by ${show(Math.abs(cents))}.`;
   const parts = sentences([
     recosted.items > 0 && counted(recosted.items, 'inventory item'),
     recosted.sales > 0 && counted(recosted.sales, 'past sale'),
@@ -101,8 +118,9 @@ export function costSentences(effects: Effects, show: Show): string[] {
   return sentences([
     parts.length > 0 &&
       `This corrects the cost of ${parts.join(', ').replace(/, ([^,]*)$/, ' and $1')}.`,
-    profitCents !== 0 &&
-      `Past profit ${profitCents > 0 ? 'rises' : 'falls'} by ${show(Math.abs(profitCents))}.`,
+    moves('Sales tax', taxCents),
+    moves('The total of payment fees', feeCents),
+    moves('Past profit', profitCents),
     untrackedCents > 0 && `${show(untrackedCents)} will count as spent on untracked stock.`,
   ]);
 }

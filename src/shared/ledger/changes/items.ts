@@ -2,6 +2,7 @@ import { dayKeyAt, type DayKey } from '../../utils/days';
 import { derivedId } from '../../utils/derivedId';
 import { Refusal } from '../../utils/refusal';
 import { dealOf } from '../costing/holding';
+import type { Terms } from '../costing/lineCosts';
 import { stockOf, type Stock } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
 import { withRecords } from '../model/ledgerEdit';
@@ -10,9 +11,10 @@ import { isLive, type Condition, type InventoryItem, type StoredRecord } from '.
 import { revised, stamp, type Moment } from '../model/stamps';
 import { deleteRecord } from './change';
 import { changeStock, type StockChangeInput } from './stockChanges';
+import { sameTerms, withTerms } from './terms';
 
 /** What the item itself holds. Its quantity and buy price change through stock changes. */
-interface Details {
+interface Details extends Terms {
   name: string;
   setName: string | null;
   number?: string;
@@ -102,12 +104,15 @@ function stockChangesOf(stock: Stock, input: ItemInput, returning: boolean): Sto
 /** A new item, or the records for what changed: the item only if one of its details did. */
 export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): StoredRecord[] {
   const { id, formId, buyCents, left, name, setName, number, variant, condition } = input;
-  const { sellCents, acquiredAt, notes } = input;
+  const { sellCents, acquiredAt, notes, owner, ownerRate } = input;
   const details = { name, setName, number, variant, condition, acquiredAt, notes };
   const previous = ledger.items.get(id);
   if (!previous) {
     return [
-      ['inventory', newItem({ ...details, id, buyCents, sellCents, quantity: left }, moment)],
+      [
+        'inventory',
+        newItem({ ...details, id, buyCents, sellCents, quantity: left, owner, ownerRate }, moment),
+      ],
     ];
   }
 
@@ -128,11 +133,14 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   );
   const fields = {
     ...details,
+    ...withTerms(ledger, previous, input, moment),
     ...(name !== previous.name && { unnamed: undefined }),
     ...(unmarks && ({ status: 'in_stock', soldOrderId: null } as const)),
   };
   const item =
-    edited || unmarks || !isLive(previous) ? revised(previous, fields, moment) : previous;
+    edited || unmarks || !sameTerms(previous, input) || !isLive(previous)
+      ? revised(previous, fields, moment)
+      : previous;
   const records: StoredRecord[] = item === previous ? [] : [['inventory', item]];
   if (sellCents !== previous.sellCents) records.push(newPrice(previous, sellCents, moment));
   for (const change of changes) {

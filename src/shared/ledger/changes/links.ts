@@ -9,7 +9,13 @@ import { stockOf } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
 import { idOfLinked, linesOf, linkedLinesOf, unitsOf, type Line } from '../model/lines';
 import { findTransaction, refundsOf } from '../model/lookup';
-import { isLive, type LinkedLine, type Refund, type TransactionRef } from '../model/records';
+import {
+  isLive,
+  type Kind,
+  type LinkedLine,
+  type Refund,
+  type TransactionRef,
+} from '../model/records';
 
 // The stock that a sale or trade may take, and the lines that take it.
 
@@ -63,7 +69,7 @@ export function shortageIn(ledger: Ledger, ref: TransactionRef, lines: readonly 
 /** The linked lines as a record keeps them. Each is saved at its card's own buy price, and the costing works out the rest. */
 export function linkedLinesFor(
   ledger: Ledger,
-  ref: TransactionRef,
+  ref: TransactionRef & { kind: Kind },
   lines: readonly Line[],
 ): LinkedLine[] {
   const shortage = shortageIn(ledger, ref, lines);
@@ -73,7 +79,15 @@ export function linkedLinesFor(
     if (itemId === undefined || units === 0) return [];
     const item = ledger.items.get(itemId);
     const was = stored.find(line => idOfLinked(line) === id && line.itemId === itemId);
-    const typed = { id: id === itemId ? undefined : id, itemId, typedName, valueCents };
+    const price = was ? (was.listedCents ?? was.valueCents) : item?.sellCents;
+    const listedCents = ref.kind === 'tradein' && price !== valueCents ? price : undefined;
+    const typed = {
+      id: id === itemId ? undefined : id,
+      itemId,
+      typedName,
+      valueCents,
+      listedCents,
+    };
     if (was?.units === units) return { ...was, ...typed };
     const kept = was
       ? share(savedCostOf(was), Math.min(units, was.units), Math.max(1, was.units))

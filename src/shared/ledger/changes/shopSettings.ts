@@ -16,6 +16,10 @@ function keyOf(setting: SettingInput): string[] {
       return [setting.itemId];
     case 'offerRate':
       return [];
+    case 'tax':
+      return [setting.from];
+    case 'fee':
+      return [setting.method, setting.from];
   }
 }
 

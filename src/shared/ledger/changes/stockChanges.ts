@@ -45,6 +45,7 @@ export function changeStock(
   const current = ledger.days.get(dayKey)?.stockChanges.get(input.id);
   const stamps = stamp(input.id, current, momentAfter(moment, today));
   const change: StockChange = { ...stamps, dayKey, itemId: item.id, ...input };
+  if (change.kind === 'lost') change.listedCents = item.sellCents;
   if (change.kind === 'price') refuseOverDeal(ledger, item, change);
   if (change.kind === 'recount' && events.some(event => event.dayKey > dayKey)) {
     // What a fast clock has dated after today has already left the shelf.

@@ -48,6 +48,10 @@ export interface TransactionInput extends TransactionRef {
   theirs?: IncomingLine[];
   /** Adds those of them that are not in inventory yet. */
   stocking?: Stocking;
+  /** For a sale: the rate of the tax that was added to make `amountCents`. */
+  addedRate?: number;
+  taxFree?: boolean;
+  feeOff?: boolean;
   notes: string;
   addedLater?: boolean;
 }
@@ -98,11 +102,20 @@ function typedRecord(ledger: Ledger, input: TransactionInput, moment: Moment): T
     ...paid,
     dayKey,
     notes,
+    feeOff: input.feeOff || undefined,
     addedLater: previous ? previous.addedLater : input.addedLater || undefined,
   };
   const record: Transaction =
     kind === 'sale'
-      ? { inventoryItemIds: [], costBasisCents: 0, ...common, kind, totalCents: amountCents }
+      ? {
+          inventoryItemIds: [],
+          costBasisCents: 0,
+          ...common,
+          kind,
+          totalCents: amountCents,
+          addedRate: input.addedRate,
+          taxFree: input.taxFree || undefined,
+        }
       : {
           ...common,
           ...incomingFields(ledger, input),
@@ -112,12 +125,13 @@ function typedRecord(ledger: Ledger, input: TransactionInput, moment: Moment): T
           paidCents: kind === 'buyin' ? amountCents : 0,
           tradeDiffCents: kind === 'tradein' ? amountCents : 0,
         };
-  if (same) return record;
-  const lined = withLines(
-    record,
-    linked,
-    lines.filter(line => line.itemId === undefined),
-  );
+  const lined = same
+    ? record
+    : withLines(
+        record,
+        linked,
+        lines.filter(line => line.itemId === undefined),
+      );
   if (lined.cardCount < 1 || lined.cardCount > bounds.maxCards) {
     throw new Refusal('A record holds from 1 to 9,999 cards');
   }

@@ -1,17 +1,21 @@
+import sumBy from 'lodash-es/sumBy';
 import { unitsOf } from '../model/lines';
 import {
   asStored,
   isLive,
+  type CashMove,
   type DailyCost,
   type Deal,
   type Kind,
   type Method,
   type Order,
   type Payment,
+  type Payout,
   type Refund,
   type StockChange,
   type StoredRecord,
 } from '../model/records';
+import { costedLines, isConsignedSale } from './lineCosts';
 import { cashFlowOf, certaintyOf, needsCost, paymentsOf, tradeGainOf } from './profit';
 
 export const noFigures = () => ({
@@ -26,7 +30,7 @@ export const noFigures = () => ({
   soldCostCents: 0,
   /** Revenue less the cost of the cards sold. */
   grossCents: 0,
-  /** Gross profit less daily costs and losses. */
+  /** Gross profit and the trade gains of known cost, less daily costs, losses, tax and fees. */
   netCents: 0,
   /** The revenue of sales that need a cost. */
   unknownRevenueCents: 0,
@@ -46,8 +50,18 @@ export const noFigures = () => ({
   /** Paid for buy-ins and in trades. */
   stockSpendCents: 0,
   tradeGainCents: 0,
-  /** The part of the trade gains that comes from trades of unknown cost. */
+  /** The part of the trade gains that is in net profit. */
+  knownGainCents: 0,
+  /** The rest of them, from trades of unknown cost. */
   unknownGainCents: 0,
+  /** The sales that bear tax, without it, less their refunds. */
+  taxableCents: 0,
+  taxCents: 0,
+  feeCents: 0,
+  /** The part of the costs and losses that is due to the owners of consigned cards. */
+  owedCents: 0,
+  /** Paid to those owners. */
+  payoutCents: 0,
 });
 
 export type Figures = ReturnType<typeof noFigures>;
@@ -60,6 +74,9 @@ export const moneyReasonLabels = {
   tradeReceived: 'Received in trades',
   tradePaid: 'Paid in trades',
   cost: 'Costs paid from the box',
+  payout: 'Paid to owners',
+  takenOut: 'Taken out',
+  putIn: 'Put in',
 } as const;
 
 export type MoneyReason = keyof typeof moneyReasonLabels;
@@ -85,6 +102,9 @@ const received = (reason: MoneyReason, parts: Payment[]): MoneyMove[] =>
 const paidOut = (reason: MoneyReason, parts: Payment[]): MoneyMove[] =>
   parts.map(({ method, cents }) => ({ reason, method, cents: 0 - cents }));
 
+/** The tax in an amount that came in, or below zero went back. */
+const taxed = (cents: number, taxCents: number) => ({ taxCents, taxableCents: cents - taxCents });
+
 function saleEntry(sale: Order): Movement {
   return {
     counts: 'sale',
@@ -95,6 +115,9 @@ function saleEntry(sale: Order): Movement {
       soldCostCents: sale.costBasisCents,
       unknownRevenueCents: needsCost(sale) ? sale.totalCents : 0,
       unknownCardsBack: sale.unknownBack ?? 0,
+      ...(sale.taxCents !== undefined && taxed(sale.totalCents, sale.taxCents)),
+      ...(sale.feeCents !== undefined && { feeCents: sale.feeCents }),
+      ...(isConsignedSale(sale) && { owedCents: sumBy(costedLines(sale), 'owedCents') }),
     },
   };
 }
@@ -113,7 +136,9 @@ function dealEntry(deal: Deal): Movement {
       tradeDiffCents: isTrade ? deal.tradeDiffCents : 0,
       stockSpendCents: Math.max(0, 0 - flow),
       tradeGainCents: gain,
-      unknownGainCents: certaintyOf(deal) === 'known' ? 0 : gain,
+      [certaintyOf(deal) === 'known' ? 'knownGainCents' : 'unknownGainCents']: gain,
+      feeCents: deal.feeCents ?? 0,
+      owedCents: sumBy(deal.lines, line => line.owedCents ?? 0),
     },
   };
 }
@@ -129,6 +154,8 @@ function refundEntry(refund: Refund): Movement {
       revenueCents: 0 - amountCents,
       soldCostCents: 0 - costBasisCents,
       unknownCardsBack: 0 - unknownBack,
+      owedCents: 0 - (refund.owedCents ?? 0),
+      ...(refund.taxCents !== undefined && taxed(0 - amountCents, 0 - refund.taxCents)),
     },
   };
 }
@@ -138,7 +165,12 @@ function stockChangeEntry(change: StockChange): Movement | null {
   const { units, costCents = 0, costUnknown } = change;
   return {
     money: [],
-    figures: { cardsLost: units, lossCents: costCents, unknownCardsLost: costUnknown ? units : 0 },
+    figures: {
+      cardsLost: units,
+      lossCents: costCents,
+      unknownCardsLost: costUnknown ? units : 0,
+      owedCents: change.owedCents ?? 0,
+    },
   };
 }
 
@@ -147,6 +179,17 @@ function costEntry({ amountCents, fromBox }: DailyCost): Movement {
     money: fromBox ? paidOut('cost', [{ method: 'cash', cents: amountCents }]) : [],
     figures: { costsCents: amountCents },
   };
+}
+
+function cashMoveEntry({ kind, amountCents: cents }: CashMove): Movement {
+  return {
+    money: (kind === 'putIn' ? received : paidOut)(kind, [{ method: 'cash', cents }]),
+    figures: {},
+  };
+}
+
+function payoutEntry({ method, amountCents: cents }: Payout): Movement {
+  return { money: paidOut('payout', [{ method, cents }]), figures: { payoutCents: cents } };
 }
 
 function entryOf([list, record]: StoredRecord): Movement | null {
@@ -161,6 +204,10 @@ function entryOf([list, record]: StoredRecord): Movement | null {
       return stockChangeEntry(record);
     case 'dailyCosts':
       return costEntry(record);
+    case 'cashMoves':
+      return cashMoveEntry(record);
+    case 'payouts':
+      return payoutEntry(record);
     case 'inventory':
     case 'prices':
     case 'estimates':
@@ -179,7 +226,9 @@ export function movementOf(stored: StoredRecord): Movement | null {
   const { figures } = movement;
   const { revenueCents = 0, soldCostCents = 0, costsCents = 0, lossCents = 0 } = figures;
   figures.grossCents = revenueCents - soldCostCents;
-  figures.netCents = figures.grossCents - costsCents - lossCents;
+  const { knownGainCents = 0, taxCents = 0, feeCents = 0 } = figures;
+  figures.netCents =
+    figures.grossCents + knownGainCents - costsCents - lossCents - taxCents - feeCents;
   return movement;
 }
 

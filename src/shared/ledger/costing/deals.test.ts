@@ -95,11 +95,11 @@ describe('trading away a card that cost $60', () => {
     const given = shop.addItem({ buyCents: 6000 });
     const [got] = shop.stock(shop.trade(difference, { links: [link(given)] }), [{}]);
     expect([shop.stockOf(given).left, got.buyCents]).toEqual([0, cost]);
-    expect(shop.totals()).toMatchObject({ revenueCents: 0, netCents: 0, tradeGainCents: gain });
+    expect(shop.totals()).toMatchObject({ revenueCents: 0, netCents: gain, tradeGainCents: gain });
 
     const sale = shop.sell(7000, { links: [link(got)] });
     expect([shop.profit(sale), certaintyOf(sale)]).toEqual([7000 - cost, 'known']);
-    expect(shop.totals().netWithTradesCents).toBe(1000 + difference);
+    expect(shop.totals().netCents).toBe(1000 + difference);
   });
 
   test('a trade cannot give away a card that came from it', () => {

@@ -8,6 +8,7 @@ import { everyMove, Trader } from '../../../../test/trading';
 import { eventsOn } from '../model/itemEvents';
 import { emptyLedger } from '../model/ledger';
 import { withRecords } from '../model/ledgerEdit';
+import { ownersOf } from '../reports/owed';
 import { rankCards } from '../reports/ranking';
 import { recost } from './recost';
 import { everyScope } from './scopes';
@@ -44,12 +45,21 @@ async function followsFromFacts(shop: Shop) {
 async function booksClose(shop: Shop) {
   const file = audit(await exportOf(shop.ledger));
   const totals = shop.totals();
-  expect(totals.netCents + totals.tradeGainCents - totals.untrackedCents + 0).toBe(
-    file.moneyCents + file.leftCents - file.byHandCents + 0,
+  expect(totals.netCents + totals.unknownGainCents - totals.untrackedCents + 0).toBe(
+    file.moneyCents +
+      file.leftCents -
+      file.byHandCents -
+      file.taxCents -
+      file.feeCents -
+      file.owedCents +
+      0,
   );
+  expect(sumBy(ownersOf(shop.ledger), 'balanceCents')).toBe(file.owedCents);
   expect(totals).toMatchObject({
     revenueCents: file.revenueCents,
     netCents: file.netCents,
+    taxCents: file.taxCents,
+    feeCents: file.feeCents,
     tradeGainCents: file.tradeGainCents,
     untrackedCents: sum(file.untracked),
   });

@@ -1,3 +1,4 @@
+import type { DayKey } from '../../utils/days';
 import { allocate } from '../../utils/money';
 import { itemIdsOf } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
@@ -14,10 +15,12 @@ import {
   type TransactionRef,
 } from '../model/records';
 import { closesCircle } from './ancestry';
+import { debtFor } from './consignment';
 import { withShares, withStockedCards } from './dealCosts';
 import { replay } from './holding';
 import { costBasisOf, savedCostOf } from './lineCosts';
 import type { Cost } from './pool';
+import { withCharges } from './rates';
 import { recostedSale, relinkedRefunds } from './saleCosts';
 import { updated } from './updated';
 
@@ -34,7 +37,14 @@ function mapLines<T extends StockEvent>(event: T, update: (line: LinkedLine) => 
 export function withCost<T extends StockEvent>(event: T, item: InventoryItem, cost: Cost): T {
   const caches = { costCents: cost.cents, costUnknown: cost.unknown || undefined };
   const existing: StockEvent = event;
-  if (existing.kind === 'lost') return updated(existing, caches) as T;
+  if (existing.kind === 'lost') {
+    const debt = debtFor(item, existing, existing);
+    return updated(existing, {
+      ...caches,
+      ...debt,
+      costCents: cost.cents + (debt.owedCents ?? 0),
+    }) as T;
+  }
   const keepsSaved = item.dealId === undefined && event.kind !== 'refund';
   const own =
     ('lines' in existing && existing.lines?.filter(line => line.itemId === item.id)) || [];
@@ -46,13 +56,16 @@ export function withCost<T extends StockEvent>(event: T, item: InventoryItem, co
         )
       : [cost.cents];
   return mapLines(event, line => {
-    const costCents = costs[own.indexOf(line)];
-    if (costCents === undefined) return line;
+    const fromStock = costs[own.indexOf(line)];
+    if (fromStock === undefined) return line;
+    const debt = debtFor(item, event, line);
+    const costCents = fromStock + (debt.owedCents ?? 0);
     // A line that had no cost has none to keep, when another phone's copy of its card brings one.
     const saved = line.costUnknown ? item.buyCents * line.units : savedCostOf(line);
     const savedCents = keepsSaved ? saved : costCents;
     return updated(line, {
       ...caches,
+      ...debt,
       costCents,
       savedCents: savedCents === costCents ? undefined : savedCents,
     });
@@ -64,6 +77,8 @@ export interface Scope {
   items: Iterable<string>;
   deals: Iterable<string>;
   sales: Iterable<TransactionRef>;
+  /** The days whose rates may have changed. */
+  days: Iterable<DayKey>;
 }
 
 export interface Recosted {
@@ -91,6 +106,16 @@ export function recost(start: Ledger, scope: Scope): Recosted {
     ledger = withRecords(ledger, records);
     for (const stored of records) refreshed.set(stored[1].id, stored);
   }
+
+  const onDays = [...scope.days].flatMap(dayKey => [
+    ...(ledger.days.get(dayKey)?.transactions.values() ?? []),
+  ]);
+  const recharged = [...onDays, ...storedDeals()].filter(isLive).flatMap(record => {
+    const charged = withCharges(ledger, record);
+    return charged === record ? [] : charged;
+  });
+  put(recharged.filter(isDeal).map(asStored));
+  for (const record of recharged) if (record.kind === 'sale') sales.set(record.id, record);
 
   const cut = storedDeals()
     .filter(isLive)

@@ -1,6 +1,7 @@
 import difference from 'lodash-es/difference';
 import groupBy from 'lodash-es/groupBy';
 import mapValues from 'lodash-es/mapValues';
+import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 import { sameJson } from '../../utils/json';
 import { share } from '../../utils/money';
@@ -15,7 +16,9 @@ import {
   type StoredRecord,
   type TransactionRef,
 } from '../model/records';
-import { costBasisOf, costOfLines, type CostedLine } from './lineCosts';
+import { cancelledDebts } from './consignment';
+import { costBasisOf, costOfLines, isConsignedSale, type CostedLine } from './lineCosts';
+import { taxIn, withCharges } from './rates';
 import { linkedBack, returnsOf, returnsOfSale } from './returns';
 import { updated } from './updated';
 
@@ -38,11 +41,14 @@ export function relinkedRefunds(ledger: Ledger, ref: TransactionRef): Refund[] {
   });
 }
 
-/** A sale with what its estimate says, and the cost that follows. */
+/** A sale with its tax and fees, what its estimate says, and the cost that follows. */
 export function withSaleCosts(ledger: Ledger, sale: Order): Order {
   const record = estimateOf(ledger, sale);
   const estimate = record && { rate: record.rate, stickers: record.stickers };
-  const estimated = sameJson(estimate, sale.estimate) ? sale : { ...sale, estimate };
+  const estimated = withCharges(
+    ledger,
+    sameJson(estimate, sale.estimate) ? sale : { ...sale, estimate },
+  );
   return updated(estimated, { costBasisCents: costBasisOf(estimated) });
 }
 
@@ -56,9 +62,17 @@ function withReturnedCosts(ledger: Ledger, sale: Order, refunds: Refund[]): Refu
     units: unitsOf(pooled),
     cents: sumBy(pooled, 'costCents'),
   }));
+  const cancelled = isConsignedSale(sale) ? cancelledDebts(lines, refunds, byRefund) : [];
+  let refunded = 0;
   return refunds.map((refund, at) => {
     const back = byRefund[at] ?? [];
-    let costBasisCents = costOfLines(refund.lines);
+    const owedCents = sum(cancelled[at]) || undefined;
+    // Rounded as a running sum, so that refunds of the whole total return the whole tax.
+    const taxCents =
+      sale.taxRate &&
+      taxIn(refunded + refund.amountCents, sale.taxRate) - taxIn(refunded, sale.taxRate);
+    refunded += refund.amountCents;
+    let costBasisCents = costOfLines(refund.lines) + (owedCents ?? 0);
     const others = back.filter(({ line }) => line.itemId === undefined);
     for (const [key, some] of Object.entries(groupBy(others, ({ line }) => poolOf(line)))) {
       const pool = pools[key] ?? { units: 1, cents: 0 };
@@ -68,7 +82,7 @@ function withReturnedCosts(ledger: Ledger, sale: Order, refunds: Refund[]): Refu
       costBasisCents += cents;
     }
     const unknownBack = unitsOf(back.filter(({ line }) => line.source === 'unknown')) || undefined;
-    return updated(refund, { costBasisCents, unknownBack, voided: undefined });
+    return updated(refund, { costBasisCents, owedCents, taxCents, unknownBack, voided: undefined });
   });
 }
 
@@ -80,7 +94,13 @@ export function recostedSale(ledger: Ledger, ref: TransactionRef): StoredRecord[
     sale && refunds.length > 0
       ? withReturnedCosts(ledger, sale, refunds)
       : refunds.map(refund =>
-          updated(refund, { costBasisCents: 0, unknownBack: undefined, voided: true }),
+          updated(refund, {
+            costBasisCents: 0,
+            owedCents: undefined,
+            taxCents: undefined,
+            unknownBack: undefined,
+            voided: true,
+          }),
         );
   const unknownBack = sumBy(costed, refund => refund.unknownBack ?? 0) || undefined;
   const now = sale && updated(sale, { unknownBack });

@@ -1,25 +1,41 @@
 import chunk from 'lodash-es/chunk';
+import type { DayKey } from '../../utils/days';
+import { allDays, type Span } from '../../utils/monthGrid';
 import { itemIdsOf } from '../model/itemEvents';
 import type { Day, Ledger } from '../model/ledger';
-import { saleRefOf, storedVersion } from '../model/lookup';
+import { daysIn, saleRefOf, storedVersion } from '../model/lookup';
 import type { InventoryItem, StoredRecord, TransactionRef } from '../model/records';
 import { dealsBehind } from './ancestry';
+import { isRate } from './rates';
 import type { Scope } from './recost';
 
 // Which caches a change may have put out of date.
 
 const IDS_PER_SCOPE = 250;
+const DAYS_PER_SCOPE = 3;
 
 /** Past this many records, working everything out is quicker than finding what they reach. */
 const MOST_TO_FOLLOW = 5000;
 
-const none: Scope = { items: [], deals: [], sales: [] };
+const none: Scope = { items: [], deals: [], sales: [], days: [] };
+
+/** The days that a version of a rate, or of a show with a rate of its own, may hold on. */
+export function daysUnder([list, record]: StoredRecord): Span | undefined {
+  if (list === 'shows') return record.taxRate === undefined ? undefined : record;
+  return list === 'shopSettings' && isRate(record)
+    ? { from: record.from, to: allDays.to }
+    : undefined;
+}
 
 /** What depends on these records, as they were before a change and as they are after it. */
 export function scopeOf(before: Ledger, after: Ledger, records: readonly StoredRecord[]): Scope {
   const [items, deals, sales]: [string[], string[], TransactionRef[]] = [[], [], []];
+  const days = new Set<DayKey>();
   function add(ledger: Ledger, stored: StoredRecord) {
-    const [list, record] = storedVersion(ledger, stored) ?? stored;
+    const version = storedVersion(ledger, stored) ?? stored;
+    const [list, record] = version;
+    const span = daysUnder(version);
+    if (span) for (const day of daysIn(after, span.from, span.to)) days.add(day.dayKey);
     if (list === 'inventory') {
       items.push(record.id);
       if (record.dealId !== undefined) deals.push(record.dealId);
@@ -38,7 +54,7 @@ export function scopeOf(before: Ledger, after: Ledger, records: readonly StoredR
     }
   }
   for (const ledger of [before, after]) for (const stored of records) add(ledger, stored);
-  return { items, deals, sales };
+  return { items, deals, sales, days };
 }
 
 /** A card added by hand to which nothing has happened, as most of a stock list are. */
@@ -67,6 +83,7 @@ export function everyScope(ledger: Ledger): Scope[] {
   const sales = ledger.days.values().flatMap(salesReachedBy);
   return [
     { ...none, deals: trades.map(deal => deal.id) },
+    ...chunk(ledger.dayKeys, DAYS_PER_SCOPE).map(days => ({ ...none, days })),
     ...groups.map(items => ({ ...none, items })),
     ...chunk(sales, IDS_PER_SCOPE).map(some => ({ ...none, sales: some })),
   ];
@@ -79,7 +96,10 @@ export function scopesOf(before: Ledger, after: Ledger, records: readonly Stored
   );
   // A deal or one of its cards may close a circle of trades.
   const ofDeals = costed.some(([list, record]) => list === 'deals' || 'dealId' in record);
-  if (ofDeals || costed.length > MOST_TO_FOLLOW) {
+  const ofRates = costed.some(
+    stored => daysUnder(stored) ?? daysUnder(storedVersion(before, stored) ?? stored),
+  );
+  if (ofDeals || ofRates || costed.length > MOST_TO_FOLLOW) {
     return everyScope(after);
   }
   return chunk(costed, IDS_PER_SCOPE).map(some => scopeOf(before, after, some));

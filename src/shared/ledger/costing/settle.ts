@@ -4,6 +4,7 @@ import { withRecords } from '../model/ledgerEdit';
 import { estimateOf, findTransaction } from '../model/lookup';
 import { asStored, isLive, type StoredRecord, type Transaction } from '../model/records';
 import { afterLatest, holdingOf } from './holding';
+import { withCharges } from './rates';
 import { recost, withCost } from './recost';
 import { scopeOf } from './scopes';
 
@@ -22,7 +23,7 @@ export function costedAsLatest(ledger: Ledger, record: Transaction): Transaction
     ledger.dealItems.get(record.id) ??
     estimateOf(ledger, record);
   if (!isLive(record) || awaited || findTransaction(ledger, record)) return undefined;
-  let costed = record;
+  let costed = withCharges(ledger, record);
   for (const item of itemIdsOf(record).flatMap(id => ledger.items.get(id) ?? [])) {
     const next = afterLatest(ledger, holdingOf(ledger, item), record);
     if (!next) return undefined;

@@ -3,6 +3,7 @@ import type { Ledger } from '../model/ledger';
 import { withPriceStamp } from '../model/prices';
 import { isLive, type InventoryItem } from '../model/records';
 import { dealOf, holdingOf } from './holding';
+import { ownersPart } from './lineCosts';
 import { eventsOf } from './stockMoves';
 
 export interface Stock {
@@ -49,7 +50,7 @@ export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
     oversold: Math.max(0, 0 - onHand),
     buyCents: leftCents === usual * left ? usual : share(leftCents, 1, left),
     costUnknown: pool.unknown,
-    potentialCents: item.sellCents * left - leftCents,
+    potentialCents: item.sellCents * left - ownersPart(item, item.sellCents * left) - leftCents,
     listed: left > 0 || (isLive(item) && (!dealDeleted || sold + traded + lost > 0)),
   };
 }

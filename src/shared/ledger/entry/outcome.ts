@@ -10,6 +10,7 @@ import { unitsOf } from '../model/lines';
 import type { Transaction } from '../model/records';
 import { flowOf } from './amounts';
 import { readTheirs } from './formLines';
+import { briefly } from './readings';
 import { inputOf } from './saving';
 import type { Entry, EntryContext } from './state';
 
@@ -45,7 +46,12 @@ export function outcomeOf(entry: Entry, context: EntryContext): Outcome | null {
   const record = recordOf(entry, context);
   if (!record) return null;
   const note = certaintyLabels[certaintyOf(record)];
-  if (record.kind === 'sale') return { caption: 'Profit', cents: profitOf(record), note };
+  if (record.kind === 'sale') {
+    const taxed = record.taxCents
+      ? `with ${briefly(record.taxCents, context.money)} tax in it`
+      : null;
+    return { caption: 'Profit', cents: profitOf(record), note: note ?? taxed };
+  }
   if (record.kind === 'buyin') {
     const cards = Math.max(1, readTheirs(entry, context.money).units);
     return { caption: 'Per card', cents: share(record.paidCents, 1, cards), note };

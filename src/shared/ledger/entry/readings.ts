@@ -13,6 +13,7 @@ import { flowOf, followedRate, keyedAsLine, keyedAsTotal, payerOf, sidesOf } fro
 import { readMine } from './formLines';
 import { paymentsIn } from './split';
 import type { Entry, EntryContext } from './state';
+import { addedCentsOf, dueOf } from './tax';
 
 // The sheet in words, so that the seller sees how it was understood before Done.
 
@@ -43,9 +44,19 @@ function differenceText(entry: Entry, money: MoneyText): string {
   return `${briefly(Math.abs(offCents), money)} ${offCents > 0 ? 'off' : 'over'}`;
 }
 
+/** "plus $8 tax", or "no tax" where that was chosen. */
+function taxText(entry: Entry, money: MoneyText): string {
+  const cents = addedCentsOf(entry, money);
+  return cents > 0 ? `plus ${briefly(cents, money)} tax` : entry.tax === 'none' ? 'no tax' : '';
+}
+
 /** "Mew + 1 unlisted, $5 off". */
 function saleReading(entry: Entry, money: MoneyText): string {
-  return [cardsText(readMine(entry, money).lines), differenceText(entry, money)]
+  return [
+    cardsText(readMine(entry, money).lines),
+    differenceText(entry, money),
+    taxText(entry, money),
+  ]
     .filter(Boolean)
     .join(', ');
 }
@@ -117,7 +128,7 @@ export function quietLines(
   money: MoneyText,
   percent: (rate: number) => string,
 ): string {
-  const flow = flowOf(entry, money) ?? 0;
+  const flow = dueOf(entry, money) ?? 0;
   const split = flow !== 0 && entry.parts.length > 0;
   const payments = split
     ? paymentsIn(entry.parts, Math.abs(flow), money)

@@ -11,11 +11,12 @@ import {
 import type { TransactionInput } from '../changes/transactions';
 import { unitsOf, type Line } from '../model/lines';
 import { kindLabels, type TheirLine } from '../model/records';
-import { flowOf, settled } from './amounts';
+import { settled } from './amounts';
 import { readMine, readTheirs } from './formLines';
 import { paymentsIn, splitProblem } from './split';
 import { countedSide, type Entry, type EntryContext, type FormLine } from './state';
 import { withTypedNames } from './steps';
+import { dueOf } from './tax';
 
 // What the sheet would save, and what stops that.
 
@@ -37,7 +38,7 @@ export const asIfDone = (entry: Entry, money: MoneyText) => doneWith(money)(entr
 export function inputOf(entry: Entry, context: EntryContext): TransactionInput {
   const { money, dayKey, dayText } = context;
   const { id, kind, method, parts } = entry;
-  const flow = flowOf(entry, money) ?? 0;
+  const flow = dueOf(entry, money) ?? 0;
   const isCard = (line: TheirLine | Line) => line.units > 0 || line.name !== undefined;
   const dealName = () => `${kindLabels[kind].toLowerCase()} ${dayText(dayKey)}`;
   return {
@@ -57,6 +58,9 @@ export function inputOf(entry: Entry, context: EntryContext): TransactionInput {
     stocking: isStocking(entry, context)
       ? { batchId: entry.formId, dealName: dealName() }
       : undefined,
+    addedRate: entry.addedRate ?? undefined,
+    taxFree: entry.tax === 'none',
+    feeOff: entry.feeOff,
     notes: entry.notes.trim(),
   };
 }
@@ -89,7 +93,7 @@ const firstProblemWith = perObject((money: MoneyText) => {
 });
 
 function totalProblem(entry: Entry, money: MoneyText): string | undefined {
-  const flow = flowOf(entry, money);
+  const flow = dueOf(entry, money);
   if (flow !== undefined) return moneyProblem(money, money.typed(Math.abs(flow)));
   const lacksRate = entry.total === null && readTheirs(entry, money).valued;
   return lacksRate ? 'Tap a rate, or type the amount' : moneyProblem(money, entry.total ?? '');
@@ -104,7 +108,7 @@ function countedProblem(entry: Entry): string | undefined {
 
 /** What is wrong with each part of the sheet. A part that its kind does not show is not checked. */
 export function problemsOf(entry: Entry, money: MoneyText) {
-  const due = Math.abs(flowOf(entry, money) ?? 0);
+  const due = Math.abs(dueOf(entry, money) ?? 0);
   const firstIn = firstProblemWith(money);
   const gives = entry.kind !== 'buyin';
   return {

@@ -2,7 +2,9 @@ import * as v from 'valibot';
 import type { DayKey } from '../../utils/days';
 import type { MoneyText } from '../../utils/moneyText';
 import { theirLinesOf, type IncomingLine } from '../changes/dealCards';
+import { addedTaxOf } from '../costing/lineCosts';
 import { cashFlowOf } from '../costing/profit';
+import type { RateBook } from '../costing/rates';
 import type { Ledger } from '../model/ledger';
 import { BLANK_ID, linesOf, stickerOf, type Line } from '../model/lines';
 import {
@@ -83,6 +85,11 @@ const entrySchema = v.object({
   /** "Add cards to inventory", once the seller has set it for this deal. */
   stocking: v.nullable(v.boolean()),
 
+  /** Null while a new sale follows the day's tax. */
+  tax: v.nullable(v.picklist(['added', 'included', 'none'])),
+  /** The rate that goes on top of the total, while tax is added. */
+  addedRate: v.nullable(v.number()),
+  feeOff: v.boolean(),
   method: v.picklist(methods),
   /** Empty unless the payment is split. */
   parts: v.array(v.object({ method: v.picklist(methods), amount: v.nullable(v.string()) })),
@@ -106,6 +113,7 @@ export const isEntryDraft = (values: unknown): values is Partial<Entry> =>
 export interface EntryContext {
   /** Null until stock can be told from it. */
   ledger: Ledger | null;
+  rates: RateBook;
   money: MoneyText;
   dayKey: DayKey;
   /** "Add cards to inventory", as the seller last set it for each kind of deal. */
@@ -153,6 +161,9 @@ export function newEntry(kind: Kind, id: string, formId = id): Entry {
     rate: null,
     direction: null,
     stocking: null,
+    tax: null,
+    addedRate: null,
+    feeOff: false,
     method: 'cash',
     parts: [],
     notes: '',
@@ -192,7 +203,8 @@ export function entryOfRecord(
   formId: string,
   money: MoneyText,
 ): Entry {
-  const flow = cashFlowOf(record);
+  const sale = record.kind === 'sale' ? record : undefined;
+  const flow = cashFlowOf(record) - (sale ? addedTaxOf(sale) : 0);
   // A linked line of an older format has no value, so today's sticker stands in.
   const mine = linesOf(ledger, record).map(line => ({
     ...line,
@@ -209,6 +221,9 @@ export function entryOfRecord(
     direction: directionOf(flow),
     // Lines that were priced and left out of inventory stay out until the seller says otherwise.
     stocking: isDeal(record) && record.theirs ? false : null,
+    tax: sale?.taxFree ? 'none' : sale?.addedRate === undefined ? 'included' : 'added',
+    addedRate: sale?.addedRate ?? null,
+    feeOff: record.feeOff === true,
     method: methodOf(record),
     parts: splitOf(record.payments ?? [], money),
     notes: record.notes,

@@ -9,6 +9,7 @@ import {
   typedCents,
   typedCount,
 } from '../../utils/typedText';
+import { updated } from '../costing/updated';
 import { unitsOf } from '../model/lines';
 import type { Deal, InventoryItem, Method } from '../model/records';
 import type { Direction } from '../reports/recordText';
@@ -41,6 +42,7 @@ import {
 } from './linking';
 import type { Part } from './split';
 import { countedSide, type Entry, type EntryContext, type FormLine, type Side } from './state';
+import { withDaysTax, withTax, type TaxChoice } from './tax';
 
 // Everything that a seller can do on the entry sheet. Each step is a pure function of the sheet.
 
@@ -257,6 +259,11 @@ const steps = {
     parts: [],
   }),
 
+  setTax: (entry: Entry, context: EntryContext, tax: TaxChoice) =>
+    withTax(movedOn(entry, context.money), context, tax),
+
+  setFeeOff: (entry: Entry, _: EntryContext, feeOff: boolean): Entry => ({ ...entry, feeOff }),
+
   /** A split of one part is a plain payment. */
   split(entry: Entry, { money }: EntryContext, parts: Part[]): Entry {
     const [first, second] = parts;
@@ -333,7 +340,9 @@ export function reduceEntry<Name extends StepName>(
   ...rest: StepArguments<Name>
 ): Entry {
   const step = steps[name] as (entry: Entry, context: EntryContext, ...rest: unknown[]) => Entry;
-  const next = step(entry.refusal === null ? entry : { ...entry, refusal: null }, context, ...rest);
+  // Done charges what the sheet last showed.
+  const current = name === 'done' ? entry : withDaysTax(entry, context);
+  const next = step(updated(current, { refusal: null }), context, ...rest);
   if (next.mine === entry.mine && next.theirs === entry.theirs) return next;
   // Lines that change in any other way take over from what was typed in these two fields.
   const typesCount = name === 'countTyped' || (name === 'key' && entry.keysTo === 'count');

@@ -14,6 +14,9 @@ import {
 
 const emptyDay = Object.fromEntries(datedLists.map(list => [lists[list].table, new Map()]));
 
+/** A day with no records. */
+export const blankDay = (dayKey: DayKey) => ({ ...emptyDay, dayKey }) as Day;
+
 const copyList = <T>(list: T[] | undefined) => (list ? list.slice() : []);
 
 /** Moves a record from the group of its old version to its own. No key means no group. */
@@ -57,7 +60,7 @@ export function editLedger(ledger: Ledger, onEdited?: (earlier: Transaction) => 
     if (day?.dayKey !== dayKey) {
       day = days.own(dayKey, current => {
         if (!current) newDays.push(dayKey);
-        return { ...(current ?? emptyDay), dayKey } as Day;
+        return current ? { ...current } : blankDay(dayKey);
       });
     }
     const { table } = lists[list];

@@ -1,7 +1,7 @@
 import type { InferOutput } from 'valibot';
 import type { Field } from './fields';
 import type { Kind, StoredRecord } from './records';
-import { cashCount, dailyCost, photo, show } from './schemas/day';
+import { cashCount, cashMove, dailyCost, payout, photo, show } from './schemas/day';
 import { shopSetting } from './schemas/shopSettings';
 import { item, sellPrice, stockChange } from './schemas/stock';
 import { deal, estimate, order, refund } from './schemas/trading';
@@ -58,6 +58,8 @@ export const lists = {
   cashCounts: { schema: cashCount, label: 'Cash count', format: 2, table: 'cashCounts' },
   shows: { schema: show, label: 'Show', format: 2, table: 'shows', file: 'shows.jsonl' },
   estimates: { schema: estimate, label: 'Estimate', format: 3, table: 'estimates' },
+  cashMoves: { schema: cashMove, label: 'Cash move', format: 3, table: 'cashMoves' },
+  payouts: { schema: payout, label: 'Payout', format: 3, table: 'payouts' },
   shopSettings: {
     schema: shopSetting,
     label: 'Shop setting',

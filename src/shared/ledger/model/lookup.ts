@@ -19,13 +19,18 @@ import {
   type TransactionRef,
 } from './records';
 
+// Times are stored in UTC, so they sort as text.
+const byTimeMade = (a: Stamped, b: Stamped) =>
+  compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+
 /** The live records, oldest first, in the same order on every device. */
 export function inTimeOrder<T extends Stamped>(records: Iterable<T>): T[] {
-  // Times are stored in UTC, so they sort as text.
-  return Array.from(records)
-    .filter(isLive)
-    .sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id));
+  return Array.from(records).filter(isLive).sort(byTimeMade);
 }
+
+/** Records of any lists, oldest first. */
+export const inOrderMade = (records: readonly StoredRecord[]) =>
+  [...records].sort(([, a], [, b]) => byTimeMade(a, b));
 
 /** A day's live sales and deals, oldest first. */
 export const transactionsOf = perObject((day: Day) => inTimeOrder(day.transactions.values()));

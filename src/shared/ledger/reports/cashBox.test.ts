@@ -1,6 +1,6 @@
 import { Shop } from '../../../../test/shop';
 import { saveBoxField } from '../changes/cashCounts';
-import { saveCost } from '../changes/dailyCosts';
+import { saveMoney } from '../changes/dayMoney';
 import { boxLines, lastCountBefore, reckonBox, typedInBox, type BoxField } from './cashBox';
 
 const DAY = '2027-01-06';
@@ -26,7 +26,7 @@ test('case 43: the box should hold $575, so $570 is $5 short', () => {
   shop.trade(3000);
   shop.addCost(7500);
   const lunch = { id: shop.newId(), dayKey: DAY, label: 'Lunch', amountCents: 1500, fromBox: true };
-  shop.apply(saveCost(shop.ledger, lunch, shop.moment));
+  shop.apply(saveMoney(shop.ledger, ['dailyCosts', lunch], shop.moment));
   expect(boxLines(shop.totals(DAY, DAY)).map(line => line.cents)).toEqual([
     50_000, -14_000, 3000, -1500,
   ]);

@@ -1,13 +1,15 @@
 import findLast from 'lodash-es/findLast';
 import maxBy from 'lodash-es/maxBy';
 import { addDays, type DayKey } from '../../utils/days';
+import { allDays } from '../../utils/monthGrid';
 import { moneyReasonLabels, type MoneyReason } from '../costing/bookEntries';
 import type { Day, Ledger } from '../model/ledger';
-import { daysIn } from '../model/lookup';
+import { daysIn, inTimeOrder } from '../model/lookup';
 import { isLive, type CashCount } from '../model/records';
 import type { Tally } from './totals';
 
 export interface BoxLine {
+  reason: MoneyReason;
   label: string;
   /** Negative for what left the box. */
   cents: number;
@@ -17,7 +19,7 @@ export interface BoxLine {
 export function boxLines({ cash }: Tally): BoxLine[] {
   return (Object.keys(cash) as MoneyReason[])
     .filter(reason => reason === 'sale' || cash[reason] !== 0)
-    .map(reason => ({ label: moneyReasonLabels[reason], cents: cash[reason] }));
+    .map(reason => ({ reason, label: moneyReasonLabels[reason], cents: cash[reason] }));
 }
 
 /** What the box should hold, and by how much a count is over that: below zero when it is short. */
@@ -44,3 +46,23 @@ export function countsWith(day: Day | undefined, field: BoxField): CashCount[] {
 export function typedInBox(day: Day | undefined, field: BoxField): number | null {
   return maxBy(countsWith(day, field), each => each.updatedAt + each.id)?.[field] ?? null;
 }
+
+/** A float or a count that was typed on more than one device, neither knowing of the other. */
+export interface BoxRivals {
+  dayKey: DayKey;
+  field: BoxField;
+  /** Oldest first. */
+  amounts: number[];
+}
+
+export function boxRivalsOn(day: Day | undefined): BoxRivals[] {
+  return (['floatCents', 'countedCents'] as const).flatMap(field => {
+    const amounts = inTimeOrder(countsWith(day, field)).map(each => each[field] ?? 0);
+    return day && amounts.length > 1 ? { dayKey: day.dayKey, field, amounts } : [];
+  });
+}
+
+export const boxRivalsIn = (ledger: Ledger) =>
+  daysIn(ledger, allDays.from, allDays.to)
+    .filter(day => day.cashCounts.size > 1)
+    .flatMap(boxRivalsOn);

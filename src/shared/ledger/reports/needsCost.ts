@@ -45,7 +45,7 @@ export function uncostedLines(ledger: Ledger, sale: Order): UncostedLine[] {
 }
 
 /** What one copy of a line went for. */
-const priceOfEach = (line: CostedLine) => line.valueCents ?? line.shareCents / line.units;
+const priceOfEach = (line: CostedLine) => line.valueCents ?? line.rungCents / line.units;
 
 /** How many copies one tap links: all of the line's if the item is sold by the handful. */
 export function copiesToLink(ledger: Ledger, line: CostedLine, { item, left }: Stock): number {
@@ -57,7 +57,7 @@ export function copiesToLink(ledger: Ledger, line: CostedLine, { item, left }: S
 
 /** The cards in stock that a line probably was: by its name, by its price, then the pinned. */
 export function likelyStock(ledger: Ledger, line: CostedLine): Stock[] {
-  const prices = uniq([line.valueCents ?? line.shareCents, Math.round(priceOfEach(line))]);
+  const prices = uniq([line.valueCents ?? line.rungCents, Math.round(priceOfEach(line))]);
   const items = [
     ...prices.flatMap(cents => itemsAtPrice(ledger, cents, MOST_AT_A_PRICE)),
     ...pinnedIdsOf(ledger).flatMap(id => ledger.items.get(id) ?? []),

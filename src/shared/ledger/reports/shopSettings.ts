@@ -3,14 +3,14 @@ import type { Ledger } from '../model/ledger';
 import { inTimeOrder } from '../model/lookup';
 import type { ShopSetting } from '../model/records';
 
-const inOrderMade = perObject((settings: Ledger['settings']) => inTimeOrder(settings.values()));
+const oldestFirst = perObject((settings: Ledger['settings']) => inTimeOrder(settings.values()));
 
 /** The live settings of one kind, oldest first. */
 function settingsOf<Kind extends ShopSetting['kind']>(
   ledger: Pick<Ledger, 'settings'>,
   kind: Kind,
 ) {
-  return inOrderMade(ledger.settings).filter(
+  return oldestFirst(ledger.settings).filter(
     (setting): setting is Extract<ShopSetting, { kind: Kind }> => setting.kind === kind,
   );
 }

@@ -2,9 +2,9 @@ import orderBy from 'lodash-es/orderBy';
 import { perObject } from '../../utils/memo';
 import { overlaps, type Span } from '../../utils/monthGrid';
 import type { Ledger } from '../model/ledger';
-import { daysIn } from '../model/lookup';
 import { isLive, type Show } from '../model/records';
-import { isQuiet, totalsIn } from './totals';
+import { daysOf, type Period } from './periods';
+import { dayTally, isQuiet } from './totals';
 
 const latestFirst = perObject((shows: Ledger['shows']) =>
   orderBy(shows.values().filter(isLive), ['from', 'to', 'id'], 'desc'),
@@ -20,9 +20,9 @@ export function showsIn(ledger: Ledger, span: Span): Show[] {
     .reverse();
 }
 
-/** The days of a span on which anything happened, each with its totals. */
-export function busyDays(ledger: Ledger, { from, to }: Span) {
-  return daysIn(ledger, from, to)
-    .map(({ dayKey }) => ({ dayKey, totals: totalsIn(ledger, dayKey, dayKey) }))
-    .filter(day => !isQuiet(day.totals));
+/** A period's days on which anything happened, each with what it adds to the period. */
+export function busyDays(ledger: Ledger, period: Period) {
+  return daysOf(ledger, period)
+    .map(day => ({ dayKey: day.dayKey, sum: dayTally(day) }))
+    .filter(day => !isQuiet(day.sum));
 }

@@ -33,7 +33,7 @@ const noMoney = () => ({
   /** Less refunds. */
   revenueCents: 0,
   refundCents: 0,
-  /** To and from customers. */
+  /** To and from customers and the owners of consigned cards. */
   inCents: 0,
   outCents: 0,
   /** All that came in by the method, less all that went out. */
@@ -52,7 +52,7 @@ export interface Tally extends Figures {
 export interface Totals extends Tally {
   /** A percentage; null without revenue. */
   margin: number | null;
-  netWithTradesCents: number;
+
   untrackedCents: number;
   netCashCents: number;
 }
@@ -76,11 +76,14 @@ function add<T extends Record<string, number>>(sum: T, more: Partial<T>): void {
   for (const name in more) (sum[name] as number) += more[name] ?? 0;
 }
 
+/** Money that only enters or leaves the box, with nobody at the table on the other side. */
+const boxReasons: readonly MoneyReason[] = ['cost', 'takenOut', 'putIn'];
+
 function addMoney(sum: Tally, { reason, method, cents }: MoneyMove): void {
   const money = sum.byMethod[method];
   money.netCents += cents;
   if (method === 'cash') sum.cash[reason] += cents;
-  if (reason !== 'cost') money[cents > 0 ? 'inCents' : 'outCents'] += Math.abs(cents);
+  if (!boxReasons.includes(reason)) money[cents > 0 ? 'inCents' : 'outCents'] += Math.abs(cents);
   if (reason === 'sale' || reason === 'refund') money.revenueCents += cents;
   if (reason === 'sale') money.sales += 1;
   if (reason === 'refund') money.refundCents -= cents;
@@ -112,9 +115,12 @@ export const dayTally = perObject((day: Day) => addUp(recordsOn(day)));
 const figureNames = Object.keys(noFigures()) as (keyof Figures)[];
 
 /** The totals from `from` to `to`, both included. */
-export function totalsIn(ledger: Ledger, from: DayKey, to: DayKey): Totals {
+export const totalsIn = (ledger: Ledger, from: DayKey, to: DayKey) =>
+  totalsOf(ledger, daysIn(ledger, from, to));
+
+export function totalsOf(ledger: Ledger, days: readonly Day[]): Totals {
   const sum = tally([]);
-  for (const day of daysIn(ledger, from, to).map(dayTally)) {
+  for (const day of days.map(dayTally)) {
     for (const name of figureNames) sum[name] += day[name];
     for (const kind of kinds) sum.counts[kind] += day.counts[kind];
     for (const method of methods) add(sum.byMethod[method], day.byMethod[method]);
@@ -125,7 +131,7 @@ export function totalsIn(ledger: Ledger, from: DayKey, to: DayKey): Totals {
   return {
     ...sum,
     margin: sum.revenueCents > 0 ? percentOf(netCents, sum.revenueCents) : null,
-    netWithTradesCents: netCents + sum.tradeGainCents,
+
     untrackedCents: sumBy(sum.deals, deal => untrackedOf(ledger, deal)),
     netCashCents: sum.byMethod.cash.netCents,
   };

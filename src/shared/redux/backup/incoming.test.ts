@@ -277,11 +277,11 @@ describe('damaged exports', () => {
       }
     }
     const range = ['0000-01-01', '9999-12-31'] as const;
-    const { netWithTradesCents, untrackedCents, netCashCents } = totalsIn(ledger, ...range);
+    const { netCents, untrackedCents, netCashCents } = totalsIn(ledger, ...range);
     const stock = listStock(ledger, { filter: 'all', sort: 'age', query: '', today: '2027-01-06' });
     const ranked = rankCards(ledger, ...range).map(row => row.profitCents);
     return [
-      netWithTradesCents,
+      netCents,
       untrackedCents,
       netCashCents,
       ...ranked,

@@ -93,7 +93,9 @@ test('a long report is written in parts and loses no row, and an empty one has i
   const report = openReport(await reportOf(app, '2026-01-01', '2027-01-06'));
   expect(report.rows).toHaveLength(3000 + 150 + 30);
   expect([shown[0], shown.at(-1)]).toEqual([0, 1]);
-  expect(await reportOf(app, '2020-01-01')).toMatch(/^\ufeffDate,Time,Kind,.*,Notes\r\n$/);
+  expect(await reportOf(app, '2020-01-01')).toMatch(
+    /^\ufeffDate,Time,Kind,.*,Notes,Cards given,Names of cards given\r\n$/,
+  );
 });
 
 test('refunds, costs from the box, the count and a show reach another phone', async () => {

@@ -1,4 +1,5 @@
 import { saveBoxField, type BoxInput } from '../../ledger/changes/cashCounts';
+import { saveMoney, type MoneyRecord } from '../../ledger/changes/dayMoney';
 import { clearSetting, saveSetting, type SettingInput } from '../../ledger/changes/shopSettings';
 import { saveShow, type ShowInput } from '../../ledger/changes/shows';
 import { commit } from './commit';
@@ -11,3 +12,6 @@ export const storeShow = (input: ShowInput) =>
 
 export const storeSetting = (input: SettingInput, on = true) =>
   commit((ledger, moment) => (on ? saveSetting : clearSetting)(ledger, input, moment));
+
+export const storeMoney = (record: MoneyRecord) =>
+  commit((ledger, moment) => saveMoney(ledger, record, moment));

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { Change } from '../../ledger/changes/change';
+import type { RateBook } from '../../ledger/costing/rates';
 import { saleAfterStep } from '../../ledger/entry/missingCosts';
 import type { EntryContext } from '../../ledger/entry/state';
 import type { StepArguments, StepName } from '../../ledger/entry/steps';
@@ -18,17 +19,27 @@ import {
 const selectWholeLedger = (state: AppState) =>
   selectHistoryReady(state) ? selectLedger(state) : null;
 
+const selectRates = createSelector(
+  [
+    (state: AppState) => selectLedger(state).settings,
+    (state: AppState) => selectLedger(state).shows,
+  ],
+  (settings, shows): RateBook => ({ settings, shows }),
+);
+
 /** What the entry sheet's steps need to know, for a record of today. */
 export const selectEntryContext = createSelector(
   [
     selectWholeLedger,
+    selectRates,
     selectMoney,
     selectToday,
     selectDates,
     (state: AppState) => state.settings.addToInventory,
   ],
-  (ledger, money, dayKey, dates, addsToInventory): EntryContext => ({
+  (ledger, rates, money, dayKey, dates, addsToInventory): EntryContext => ({
     ledger,
+    rates,
     money,
     dayKey,
     addsToInventory,

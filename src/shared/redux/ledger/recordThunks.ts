@@ -1,6 +1,5 @@
 import { Change, deleteRecord } from '../../ledger/changes/change';
 import { costSentences, effectsOf, type Effects } from '../../ledger/changes/consequences';
-import { saveCost, type CostInput } from '../../ledger/changes/dailyCosts';
 import { deleteItem, saveItem, type ItemInput } from '../../ledger/changes/items';
 import { saveRefund, type RefundInput } from '../../ledger/changes/refunds';
 import { saveTransaction, type TransactionInput } from '../../ledger/changes/transactions';
@@ -69,6 +68,3 @@ export const removeItem = (input: Parameters<typeof deleteItem>[1]): Storing =>
 
 export const storeRefund = (input: RefundInput, triedOn?: DayKey): Storing =>
   commitWithStock((ledger, moment) => saveRefund(ledger, onItsDay(ledger, input, triedOn), moment));
-
-export const storeCost = (input: CostInput): Storing =>
-  commit((ledger, moment) => saveCost(ledger, input, moment));

@@ -4,12 +4,14 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Choices } from '../../../design-system/components/Choices';
 import { Field, Labelled, type FieldProps } from '../../../design-system/components/Field';
 import { Stepper } from '../../../design-system/components/Stepper';
 import { Txt } from '../../../design-system/components/Txt';
+import { space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
-import { conditions } from '../../../shared/ledger/model/records';
+import { conditions, methodLabels, methods } from '../../../shared/ledger/model/records';
 import { stepped } from '../../../shared/utils/typedText';
 import { CardNameField } from './CardNameField';
 import { maxLengths } from './formRules';
@@ -88,6 +90,8 @@ export function QuantityField<Values extends FieldValues>(
   );
 }
 
+export const methodChoices = methods.map(value => ({ value, label: methodLabels[value] }));
+
 export const conditionChoices = conditions.map(value => ({ value, label: value }));
 
 export function ConditionChoices<Values extends FieldValues>(props: Bound<Values>) {
@@ -101,3 +105,14 @@ export function ConditionChoices<Values extends FieldValues>(props: Bound<Values
     />
   );
 }
+
+export function PercentField(props: FieldProps) {
+  const sign = (
+    <Txt aria-hidden type="title" shade="inkSoft" maxScale={1.3} style={styles.percent}>
+      %
+    </Txt>
+  );
+  return <Field inputMode="decimal" maxLength={maxLengths.percent} after={sign} {...props} />;
+}
+
+const styles = StyleSheet.create({ percent: { paddingRight: space.md } });

@@ -4,7 +4,7 @@ import * as yup from 'yup';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { moneyProblem } from '../../../shared/utils/typedText';
 
-export const maxLengths = { name: 200, notes: 2000, amount: 24, count: 6 } as const;
+export const maxLengths = { name: 200, notes: 2000, amount: 24, count: 6, percent: 9 } as const;
 
 /** Checks a form's fields, and hands on its values as typed. Opening a form builds no schema. */
 export function resolverOf<Values extends FieldValues>(

@@ -2,7 +2,7 @@ import once from 'lodash-es/once';
 import { deviceLocale } from '../../../shared/services/locale';
 
 const format = once(
-  () => new Intl.NumberFormat(deviceLocale(), { style: 'percent', maximumFractionDigits: 1 }),
+  () => new Intl.NumberFormat(deviceLocale(), { style: 'percent', maximumFractionDigits: 3 }),
 );
 
 /** "70%", "62.5%". */

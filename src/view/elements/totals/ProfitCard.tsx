@@ -1,120 +1,146 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
-import { Icon } from '../../../design-system/components/Icon';
-import { Touch } from '../../../design-system/components/Touch';
-import { flow } from '../../../design-system/layout';
 import { useHistoryReady, useMoney, useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
+import { figureLabels, type Amount } from '../../../shared/ledger/reports/figureLabels';
+import type { Period } from '../../../shared/ledger/reports/periods';
 import type { Totals } from '../../../shared/ledger/reports/totals';
-import type { Span } from '../../../shared/utils/monthGrid';
 import { counted } from '../../../shared/utils/text';
-import { NeedsCostLink } from '../records/NeedsCostLink';
 import { percentText } from '../records/percentText';
 import { WaitingNotice } from '../shell/StorageNotice';
+import { FigureLink } from './FigureLink';
 
 interface Props {
   totals: Totals;
-  span: Span;
+  span: Period;
 }
 
-/** From the cost of the cards sold down to net profit and margin. */
-function ProfitLines({ totals, span }: Props) {
-  const { show } = useMoney();
-  const { netCents, margin, cardsLost, unknownCardsLost } = totals;
-  const lossNote = `Includes ${counted(unknownCardsLost, 'card')} with cost unknown`;
+function AmountLink({
+  totals,
+  span,
+  of,
+  ...line
+}: Props & { of: Amount; note?: string | false; signed?: boolean }) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const { from, to, showId } = span;
   return (
-    <>
-      <FigureLine label="Cost of cards sold" value={show(totals.soldCostCents)} />
-      <View>
-        <FigureLine label="Gross profit" value={show(totals.grossCents)} />
-        <NeedsCostLink sum={totals} from={span.from} to={span.to} />
-      </View>
-      <FigureLine label="Daily costs" value={show(totals.costsCents)} />
+    <FigureLink
+      label={figureLabels[of]}
+      value={money[line.signed ? 'signed' : 'show'](totals[of])}
+      note={line.note || null}
+      onPress={() => navigation.push('Behind', { figure: of, period: { from, to, showId } })}
+    />
+  );
+}
+
+/** From revenue down to what comes off gross profit. The spec's steps are always there, and the others once used. */
+export function ProfitSteps(props: Props) {
+  const { show } = useMoney();
+  const { totals } = props;
+  const { refunds, refundCents, cardsLost, unknownCardsLost, owedCents } = totals;
+  return (
+    <View>
+      <AmountLink
+        {...props}
+        of="revenueCents"
+        note={refunds > 0 && `After ${show(refundCents)} refunded`}
+      />
+      <AmountLink
+        {...props}
+        of="soldCostCents"
+        note={owedCents !== 0 && 'With what is owed for consigned cards'}
+      />
+      <Rule />
+      <AmountLink {...props} of="grossCents" />
+      {totals.knownGainCents > 0 && <AmountLink {...props} of="knownGainCents" signed />}
+      <AmountLink {...props} of="costsCents" />
       {cardsLost > 0 && (
-        <FigureLine
-          label="Losses"
-          value={show(totals.lossCents)}
-          note={unknownCardsLost > 0 ? lossNote : null}
+        <AmountLink
+          {...props}
+          of="lossCents"
+          note={
+            unknownCardsLost > 0 &&
+            `Includes ${counted(unknownCardsLost, 'card')} with cost unknown`
+          }
         />
       )}
-      <Rule />
-      <FigureLine
-        total
-        label="Net profit"
-        value={show(netCents)}
-        shade={netCents < 0 ? 'dangerInk' : undefined}
-      />
-      <FigureLine label="Margin" value={margin === null ? '—' : percentText(margin)} />
-    </>
+      {totals.taxCents !== 0 && <AmountLink {...props} of="taxCents" />}
+      {totals.feeCents !== 0 && <AmountLink {...props} of="feeCents" />}
+    </View>
   );
 }
 
-/** What deals moved, which is no part of net profit. */
-function DealLines({ totals, span: { from, to } }: Props) {
-  const navigation = useAppNavigation();
-  const { show, signed } = useMoney();
-  const { tradeGainCents, unknownGainCents, untrackedCents } = totals;
-  const gainNote = `Includes ${show(unknownGainCents)} from trades with cost unknown`;
-  const untracked = { label: 'Spent on untracked stock', value: show(untrackedCents) };
-  return (
-    <>
-      <FigureLine label="Paid for buy-ins" value={show(totals.paidCents)} />
-      {totals.counts.tradein > 0 && (
-        <FigureLine label="Trade differences" value={signed(totals.tradeDiffCents)} />
-      )}
-      {tradeGainCents > 0 && (
-        <>
-          <FigureLine
-            label="Trade gains"
-            value={show(tradeGainCents)}
-            note={unknownGainCents > 0 ? gainNote : null}
-          />
-          <FigureLine label="Net with trades" value={show(totals.netWithTradesCents)} />
-        </>
-      )}
-      {untrackedCents > 0 && (
-        <Touch
-          label={`${untracked.label}, ${untracked.value}`}
-          onPress={() => navigation.navigate('Untracked', { from, to })}
-          style={flow.row}
-        >
-          <View style={flow.fill}>
-            <FigureLine {...untracked} shade="link" />
-          </View>
-          <Icon glyph={ChevronRight} shade="inkSoft" size={16} />
-        </Touch>
-      )}
-    </>
-  );
-}
-
-/** The profit of a run of days, and the way to the daily costs of its last day so far. */
-export function ProfitCard(props: Props) {
+/** The way to the daily costs of a span's last day so far. */
+export function DailyCostsButton({ span }: Pick<Props, 'span'>) {
   const navigation = useAppNavigation();
   const today = useToday();
-  const dayKey = props.span.to < today ? props.span.to : today;
-  // What a deal spent on untracked stock depends on inventory, and on the sales of any day.
-  const complete = useHistoryReady();
+  const dayKey = span.to < today ? span.to : today;
   return (
-    <Card title="Profit">
-      {complete ? (
-        <>
-          <ProfitLines {...props} />
-          <Rule />
-          <DealLines {...props} />
-        </>
-      ) : (
-        <WaitingNotice />
-      )}
-      <Button
-        label="Daily costs"
-        variant="outline"
-        size="small"
-        onPress={() => navigation.navigate('DailyCosts', { dayKey })}
-      />
+    <Button
+      label="Daily costs"
+      variant="outline"
+      size="small"
+      onPress={() => navigation.navigate('DailyCosts', { dayKey })}
+    />
+  );
+}
+
+/** What moved besides, where anything did. None of it is in net profit. */
+export function BesidesProfit(props: Props) {
+  const navigation = useAppNavigation();
+  const { show } = useMoney();
+  const { totals, span } = props;
+  const others = (['unknownGainCents', 'taxableCents', 'owedCents', 'payoutCents'] as const).filter(
+    of => totals[of] !== 0,
+  );
+  const { buyin, tradein } = totals.counts;
+  if (buyin + tradein + others.length === 0) return null;
+  return (
+    <Card title="Besides profit">
+      <View>
+        {buyin > 0 && <AmountLink {...props} of="paidCents" />}
+        {tradein > 0 && <AmountLink {...props} of="tradeDiffCents" signed />}
+        {totals.untrackedCents > 0 && (
+          <FigureLink
+            label="Spent on untracked stock"
+            value={show(totals.untrackedCents)}
+            onPress={() => navigation.navigate('Untracked', { from: span.from, to: span.to })}
+          />
+        )}
+        {others.map(of => (
+          <AmountLink key={of} {...props} of={of} />
+        ))}
+      </View>
     </Card>
+  );
+}
+
+export const marginText = ({ margin }: Totals) => (margin === null ? '—' : percentText(margin));
+
+/** A day's steps from revenue to net profit, and what moved besides. */
+export function ProfitCard(props: Props) {
+  const { show } = useMoney();
+  const { totals, span } = props;
+  // What a deal spent on untracked stock depends on inventory, and on the sales of any day.
+  if (!useHistoryReady()) return <WaitingNotice />;
+  return (
+    <>
+      <Card title="Profit">
+        <ProfitSteps {...props} />
+        <Rule />
+        <FigureLine
+          total
+          label="Net profit"
+          value={show(totals.netCents)}
+          shade={totals.netCents < 0 ? 'dangerInk' : undefined}
+        />
+        <FigureLine label="Margin" value={marginText(totals)} />
+        <DailyCostsButton span={span} />
+      </Card>
+      <BesidesProfit {...props} />
+    </>
   );
 }

@@ -58,7 +58,7 @@ function MethodLine({ method, money }: { method: Method; money: Totals['byMethod
   );
 }
 
-/** Where deals or costs from the box moved a method's money too, what is left after them. */
+/** Where more than sales moved a method's money, what is left of it. */
 function NetLines({ totals }: { totals: Totals }) {
   const { show } = useMoney();
   const moved = methods.filter(
@@ -69,7 +69,7 @@ function NetLines({ totals }: { totals: Totals }) {
     <>
       <Rule />
       <Txt type="small" shade="inkSoft">
-        After deals and costs from the box
+        After deals and other money in or out
       </Txt>
       {moved.map(method => (
         <FigureLine

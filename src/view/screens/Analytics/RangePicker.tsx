@@ -3,28 +3,29 @@ import { Choices } from '../../../design-system/components/Choices';
 import { useToday } from '../../../hooks/useLedger';
 import { SpanFields } from '../../elements/forms/SpanFields';
 import { SideScroll, useShortName } from '../../elements/shell/SideScroll';
-import { CUSTOM, type Range, type useRange } from './useRange';
+import { CUSTOM, type useRange } from './useRange';
 
 export function RangePicker({ range }: { range: ReturnType<typeof useRange> }) {
-  const { key, span, main, more, isLocked, choose, setCustom } = range;
+  const { key, period, ranges, choose, setCustom } = range;
   const today = useToday();
   const shorten = useShortName();
-  const among = (ranges: Range[]) => ({
-    value: key,
-    choices: ranges.map(each => ({
-      value: each.key,
-      label: shorten(each.name),
-      ...(isLocked(each) && { glyph: Lock, hint: 'needs Premium' }),
-    })),
-    onChange: (chosen: string) => ranges.filter(each => each.key === chosen).forEach(choose),
-  });
+  const choices = ranges.map(each => ({
+    value: each.key,
+    label: shorten(each.name),
+    ...(each.locked && { glyph: Lock, hint: 'needs Premium' }),
+  }));
   return (
     <>
-      <Choices label="Range" look="segments" {...among(main)} />
       <SideScroll>
-        <Choices label="This year and shows" look="pills" {...among(more)} />
+        <Choices
+          label="Range"
+          look="pills"
+          choices={choices}
+          value={key}
+          onChange={chosen => ranges.filter(each => each.key === chosen).forEach(choose)}
+        />
       </SideScroll>
-      {key === CUSTOM && <SpanFields value={span} max={today} onChange={setCustom} />}
+      {key === CUSTOM && <SpanFields value={period} max={today} onChange={setCustom} />}
     </>
   );
 }

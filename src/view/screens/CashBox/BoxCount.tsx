@@ -1,32 +1,25 @@
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Card, Rule } from '../../../design-system/components/Card';
-import { Field, type FieldProps } from '../../../design-system/components/Field';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { useDates, useHistoryReady, useMoney } from '../../../hooks/useLedger';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
-import { boxLines, lastCountBefore, reckonBox } from '../../../shared/ledger/reports/cashBox';
+import {
+  boxLines,
+  boxRivalsOn,
+  lastCountBefore,
+  reckonBox,
+} from '../../../shared/ledger/reports/cashBox';
 import type { Totals } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
-import { CurrencySymbol } from '../../elements/forms/FormFields';
-import { maxLengths } from '../../elements/forms/formRules';
+import { AmountField } from '../../elements/forms/FormFields';
+import { RivalAmounts } from '../../elements/totals/RivalAmounts';
+import { CashMoves } from './CashMoves';
+import { moveLabels } from './CashMoveSheet';
 import { useBoxField } from './useBoxField';
-
-function AmountField(props: FieldProps) {
-  return (
-    <View style={!useLayout().cramped && flow.fill}>
-      <Field
-        inputMode="decimal"
-        maxLength={maxLengths.amount}
-        before={<CurrencySymbol />}
-        {...props}
-      />
-    </View>
-  );
-}
 
 function Difference({ overCents }: { overCents: number | null }) {
   const { show } = useMoney();
@@ -63,14 +56,24 @@ export function BoxCount({ ledger, dayKey, totals }: Props) {
     float.cents ?? 0,
     counted.cents,
   );
-  const expected = float.wrong ? '—' : money.show(expectedCents);
+  const day = ledger.days.get(dayKey);
+  const rivals = boxRivalsOn(day);
+  const unsure = float.wrong || rivals.some(each => each.field === 'floatCents');
+  const expected = unsure ? '—' : money.show(expectedCents);
   const failed = [float, counted].filter(field => field.failure !== undefined);
   return (
     <>
+      {rivals.map(each => (
+        <RivalAmounts key={each.field} rivals={each} />
+      ))}
       <Card>
         <View style={cramped ? flow.stack : flow.columns}>
-          <AmountField label="Float" hint="In the box at the start" {...float.input} />
-          <AmountField label="Counted" hint="In the box now" {...counted.input} />
+          <View style={!cramped && flow.fill}>
+            <AmountField label="Float" hint="In the box at the start" {...float.input} />
+          </View>
+          <View style={!cramped && flow.fill}>
+            <AmountField label="Counted" hint="In the box now" {...counted.input} />
+          </View>
         </View>
         {last && (
           <Button
@@ -92,17 +95,20 @@ export function BoxCount({ ledger, dayKey, totals }: Props) {
         <Rule />
         <View aria-live="polite" style={flow.tight}>
           <FigureLine total label="Expected" value={expected} />
-          {!float.wrong && <Difference overCents={overCents} />}
+          {!unsure && rivals.length === 0 && <Difference overCents={overCents} />}
         </View>
         <Txt type="small" shade="inkSoft">
           Saved as you type. A later record just changes the difference.
         </Txt>
       </Card>
       <Card title="What adds up to it">
-        <FigureLine label="Float" value={float.wrong ? '—' : money.show(float.cents ?? 0)} />
-        {boxLines(totals).map(({ label, cents }) => (
-          <FigureLine key={label} label={label} value={money.signed(cents)} />
-        ))}
+        <FigureLine label="Float" value={unsure ? '—' : money.show(float.cents ?? 0)} />
+        {boxLines(totals)
+          .filter(({ reason }) => !(reason in moveLabels))
+          .map(({ label, cents }) => (
+            <FigureLine key={label} label={label} value={money.signed(cents)} />
+          ))}
+        <CashMoves day={day} dayKey={dayKey} />
       </Card>
     </>
   );

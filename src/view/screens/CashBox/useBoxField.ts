@@ -14,6 +14,8 @@ export function useBoxField(ledger: Ledger, dayKey: DayKey, field: BoxField) {
   const money = useMoney();
   const stored = typedInBox(ledger.days.get(dayKey), field);
   const [typed, setTyped] = useState<string>();
+  /** What was stored before this typing began. */
+  const [lastGood, setLastGood] = useState(stored);
   const [focused, setFocused] = useState(false);
   const [failure, setFailure] = useState<string>();
   const text = typed ?? (stored === null ? '' : money.typed(stored));
@@ -25,8 +27,13 @@ export function useBoxField(ledger: Ledger, dayKey: DayKey, field: BoxField) {
 
   function change(next: string) {
     setTyped(next);
-    if (optionalMoneyProblem(money, next)) return;
-    dispatch(storeBoxField({ dayKey, field, cents: typedCents(money, next) ?? null })).then(
+    // The first digits of a refused entry were stored as they were typed, and were never meant.
+    const good = typed === undefined ? stored : lastGood;
+    setLastGood(good);
+    const wrong = optionalMoneyProblem(money, next) !== undefined;
+    dispatch(
+      storeBoxField({ dayKey, field, cents: wrong ? good : (typedCents(money, next) ?? null) }),
+    ).then(
       () => setFailure(undefined),
       error => setFailure(failureMessage(error)),
     );

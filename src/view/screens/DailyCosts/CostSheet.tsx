@@ -1,90 +1,67 @@
-import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import * as yup from 'yup';
+import { useWatch } from 'react-hook-form';
 import { Button } from '../../../design-system/components/Button';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Toggle } from '../../../design-system/components/Toggle';
 import { Txt } from '../../../design-system/components/Txt';
-import { useDraft } from '../../../hooks/useDraft';
-import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
-import { useSave } from '../../../hooks/useSave';
+import { useDates, useLedger, useToday } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAppDispatch } from '../../../shared/redux/hooks';
-import { storeCost } from '../../../shared/redux/ledger/recordThunks';
-import { newId } from '../../../shared/services/ids';
+import { showOfCost } from '../../../shared/ledger/reports/periods';
 import { tidyText } from '../../../shared/utils/text';
-import { typedCents } from '../../../shared/utils/typedText';
+import { DateField } from '../../elements/forms/DateField';
 import { MoneyField, TextField } from '../../elements/forms/FormFields';
-import { moneyRule, nameRule, resolverOf } from '../../elements/forms/formRules';
+import { nameRule } from '../../elements/forms/formRules';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
+import { useMoneyForm, type MoneyValues } from '../../elements/forms/useMoneyForm';
 import { useDeleteCost } from './useDeleteCost';
 
-interface CostValues {
-  id: string;
-  /** The version being edited; null for a new cost. */
-  updatedAt: string | null;
+interface CostValues extends MoneyValues {
   label: string;
-  amount: string;
   fromBox: boolean;
+  /** Empty where it names no show. */
+  showId: string;
 }
 
-export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
-  const { dayKey } = route.params;
-  const dispatch = useAppDispatch();
-  const money = useMoney();
+export function CostSheet({ navigation, route: { params } }: ScreenProps<'CostForm'>) {
   const dates = useDates();
   const ledger = useLedger();
-  const remove = useDeleteCost();
-  const [start] = useState((): CostValues => {
-    const id = route.params.id ?? newId();
-    const stored = ledger.days.get(dayKey)?.costs.get(id);
-    const amount = stored ? money.typed(stored.amountCents) : '';
-    const values = { id, updatedAt: stored?.updatedAt ?? null, label: stored?.label ?? '', amount };
-    const fromBox = (stored ?? route.params).fromBox ?? false;
-    return { ...values, fromBox, ...route.params.restored };
-  });
-  const { id, updatedAt } = start;
-  const cost = updatedAt ? ledger.days.get(dayKey)?.costs.get(id) : undefined;
-  const form = useForm<CostValues>({
-    defaultValues: start,
-    resolver: resolverOf(() =>
-      yup.object({ label: nameRule('Enter what the cost was for'), amount: moneyRule(money) }),
-    ),
-  });
-  const noun = cost ? 'change' : 'cost';
-  const { finish } = useDraft<CostValues>({
-    form,
-    noun,
-    target: () => ({ id, dayKey, updatedAt }),
-  });
-  const { save, saving, failure } = useSave(form);
-  const { field: box } = useController({ control: form.control, name: 'fromBox' });
+  const today = useToday();
 
-  const submit = form.handleSubmit(({ label, amount, fromBox }) =>
-    save(async () => {
-      const amountCents = typedCents(money, amount) ?? 0;
-      await dispatch(
-        storeCost({
-          id,
-          dayKey,
-          label: tidyText(label),
-          amountCents,
-          fromBox: fromBox || undefined,
-        }),
-      );
-      finish();
-    }),
-  );
+  const remove = useDeleteCost();
+  const cost = ledger.days.get(params.dayKey)?.costs.get(params.id ?? '');
+  const { form, finish, footer } = useMoneyForm<CostValues>({
+    noun: 'cost',
+    stored: cost,
+    opening: {
+      dayKey: params.dayKey,
+      label: cost?.label ?? '',
+      fromBox: (cost ?? params).fromBox ?? false,
+      showId: (cost ? showOfCost(ledger, cost)?.id : params.showId) ?? '',
+    },
+    rules: { label: nameRule('Enter what the cost was for') },
+    recordOf: ({ label, fromBox, showId }, common) => [
+      'dailyCosts',
+      {
+        ...common,
+        label: tidyText(label),
+        fromBox: fromBox || undefined,
+        showId: showId || undefined,
+      },
+    ],
+  });
+  const { control } = form;
+  const [dayKey, fromBox, showId] = useWatch({ control, name: ['dayKey', 'fromBox', 'showId'] });
+  const forShow = ledger.shows.get(params.showId ?? '');
+  const named = cost && showOfCost(ledger, cost);
 
   return (
     <Sheet
       title={cost ? 'Edit cost' : 'Add cost'}
       onClose={navigation.goBack}
-      footer={<SaveFooter saving={saving} failure={failure} onDone={submit} />}
+      footer={<SaveFooter {...footer} />}
     >
-      <Txt shade="inkSoft">{dates.withWeekday(dayKey)}</Txt>
+      <Txt shade="inkSoft">{forShow ? `For ${forShow.name}` : dates.withWeekday(dayKey)}</Txt>
       <TextField
-        control={form.control}
+        control={control}
         name="label"
         label="Label"
         placeholder="Table fee"
@@ -94,12 +71,31 @@ export function CostSheet({ navigation, route }: ScreenProps<'CostForm'>) {
         onSubmitEditing={() => form.setFocus('amount')}
       />
       <MoneyField
-        control={form.control}
+        control={control}
         name="amount"
         label="Amount"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => footer.onDone()}
       />
-      <Toggle label="Paid from the cash box" value={box.value} onChange={box.onChange} />
+      {forShow && (
+        <DateField
+          label="Paid on"
+          value={dayKey}
+          max={today}
+          onChange={day => form.setValue('dayKey', day)}
+        />
+      )}
+      <Toggle
+        label="Paid from the cash box"
+        value={fromBox}
+        onChange={on => form.setValue('fromBox', on)}
+      />
+      {named && (
+        <Toggle
+          label={`For ${named.name}`}
+          value={showId !== ''}
+          onChange={on => form.setValue('showId', on ? named.id : '')}
+        />
+      )}
       {cost && (
         <Button
           label="Delete"

@@ -12,6 +12,7 @@ import { flow } from '../../../design-system/layout';
 import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
 import { inTimeOrder } from '../../../shared/ledger/model/lookup';
+import { showOfCost } from '../../../shared/ledger/reports/periods';
 import { dayTally } from '../../../shared/ledger/reports/totals';
 import { DateField } from '../../elements/forms/DateField';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
@@ -25,7 +26,8 @@ export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'
   const remove = useDeleteCost();
   const [dayKey, setDayKey] = useState(route.params.dayKey ?? today);
   const known = useDayKnown(dayKey);
-  const day = useLedger().days.get(dayKey);
+  const ledger = useLedger();
+  const day = ledger.days.get(dayKey);
   const costs = inTimeOrder(day?.costs.values() ?? []);
   const add = (
     <Button
@@ -52,7 +54,9 @@ export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'
                   key={cost.id}
                   leading={<IconDisc glyph={Receipt} tone="gold" />}
                   title={cost.label}
-                  caption={cost.fromBox ? 'From the cash box' : undefined}
+                  caption={[showOfCost(ledger, cost)?.name, cost.fromBox && 'From the cash box']
+                    .filter(Boolean)
+                    .join(' · ')}
                   amount={money.show(cost.amountCents)}
                   onPress={() => navigation.navigate('CostForm', { dayKey, id: cost.id })}
                   onDelete={() => remove(cost)}

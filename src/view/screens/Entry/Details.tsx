@@ -11,6 +11,7 @@ import type { PhotoOwner } from '../../../shared/ledger/photos/photos';
 import { AmountField } from '../../elements/forms/FormFields';
 import { maxLengths } from '../../elements/forms/formRules';
 import { PhotoField } from '../../elements/photos/PhotoField';
+import { Charges } from './Charges';
 import { CardNames } from './lines/CardNames';
 import { StockingToggle } from './lines/DealControls';
 import { Lines } from './lines/Lines';
@@ -91,6 +92,7 @@ export function Details({ scroll, keepDraft, ownerType, ownerId }: Props) {
       ))}
       <PhotoField ownerType={ownerType} ownerId={ownerId} beforeLeaving={keepDraft} />
       {kind !== 'buyin' && <OtherCost selling={kind === 'sale'} />}
+      <Charges />
       <Notes />
       {roomy && <View style={styles.room} />}
     </>

@@ -13,6 +13,7 @@ import {
   type StepArguments,
   type StepName,
 } from '../../../shared/ledger/entry/steps';
+import { withDaysTax } from '../../../shared/ledger/entry/tax';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import { useAppSelector, useAppStore } from '../../../shared/redux/hooks';
 import { selectEntryContext } from '../../../shared/redux/ledger/entryContext';
@@ -63,7 +64,7 @@ function openedEntry(state: AppState, request: EntryRequest): Entry {
     : newEntry(request.kind, newId());
   if (request.stock) entry = reduceEntry(entry, context, 'setStocking', true);
   if (item) entry = reduceEntry(entry, context, 'pick', item);
-  return { ...entry, ...request.restored };
+  return withDaysTax({ ...entry, ...request.restored }, onDay(context, request.forDay));
 }
 
 const onDay = (context: EntryContext, dayKey: DayKey | undefined) =>

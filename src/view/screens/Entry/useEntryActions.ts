@@ -29,6 +29,7 @@ const INCIDENTAL = [
   'side',
   'stocking',
   'checked',
+  'addedRate',
   'refusal',
 ] as const;
 

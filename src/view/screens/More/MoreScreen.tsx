@@ -1,6 +1,8 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Database from 'lucide-react-native/icons/database';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Images from 'lucide-react-native/icons/images';
+import Percent from 'lucide-react-native/icons/percent';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -9,7 +11,9 @@ import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
 import { Txt } from '../../../design-system/components/Txt';
 import { usePalette } from '../../../design-system/palette';
 import { space } from '../../../design-system/tokens/space';
+import { useLedger } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
+import { usesConsignment } from '../../../shared/ledger/reports/owed';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { changeSettings, selectPremium } from '../../../shared/redux/session/settingsSlice';
 import type { AppearanceChoice } from '../../../shared/services/settings';
@@ -79,6 +83,7 @@ function PlanGroup() {
 }
 
 export function MoreScreen() {
+  const consigns = usesConsignment(useLedger());
   const catalogStatus = useCatalogStatus();
   const navigation = useAppNavigation();
   return (
@@ -90,6 +95,14 @@ export function MoreScreen() {
             glyph={Images}
             onPress={() => navigation.navigate('PhotoWall')}
           />
+          <MenuLink
+            label="Tax and fees"
+            glyph={Percent}
+            onPress={() => navigation.navigate('Rates')}
+          />
+          {consigns && (
+            <MenuLink label="Owed" glyph={HandCoins} onPress={() => navigation.navigate('Owed')} />
+          )}
           <BackupLink label="Sync" glyph={RefreshCw} />
           <MenuLink
             label="Card database"

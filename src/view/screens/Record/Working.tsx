@@ -11,7 +11,7 @@ import { flow } from '../../../design-system/layout';
 import { useDelete } from '../../../hooks/useDelete';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
-import { profitOf } from '../../../shared/ledger/costing/bookEntries';
+import { movementOf, profitOf } from '../../../shared/ledger/costing/bookEntries';
 import { costedLines } from '../../../shared/ledger/costing/lineCosts';
 import {
   certaintyOf,
@@ -23,7 +23,13 @@ import { stockOf } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { idOfLinked, linkedLinesOf, unitsOf, unlistedOf } from '../../../shared/ledger/model/lines';
 import { estimateOf } from '../../../shared/ledger/model/lookup';
-import type { Deal, LinkedLine, Order, Transaction } from '../../../shared/ledger/model/records';
+import {
+  asStored,
+  type Deal,
+  type LinkedLine,
+  type Order,
+  type Transaction,
+} from '../../../shared/ledger/model/records';
 import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
 import { cardDetails } from '../../elements/records/cardText';
 import { percentText } from '../../elements/records/percentText';
@@ -35,6 +41,7 @@ const doubts: Record<Certainty, string | null> = {
 };
 
 function linkedNote(ledger: Ledger, line: LinkedLine): string | null {
+  if (line.owner !== undefined) return `${percentText(line.ownerRate ?? 0)} goes to ${line.owner}`;
   if (!line.costUnknown) return null;
   return ledger.items.get(line.itemId)?.dealId
     ? 'From a trade whose cost is unknown'
@@ -45,17 +52,18 @@ function linkedNote(ledger: Ledger, line: LinkedLine): string | null {
 function CostLines({ record, show }: { record: Transaction; show: (cents: number) => string }) {
   const ledger = useLedger();
   const linked = linkedLinesOf(ledger, record);
+  const costs = record.kind === 'sale' ? costedLines(record, linked) : linked;
   const unlisted = unlistedOf(record, linked);
   // One Other cost for several cards stays one line.
   const typed = record.unlisted ? unlisted.filter(line => line.typedCents !== undefined) : [];
   const other = record.unlisted ? undefined : record.otherCostCents;
   return (
     <>
-      {linked.map(line => (
+      {linked.map((line, at) => (
         <FigureLine
           key={idOfLinked(line)}
           label={`Cost of ${line.units} × ${line.name}`}
-          value={show(line.costCents)}
+          value={show(costs[at]?.costCents ?? 0)}
           note={linkedNote(ledger, line)}
         />
       ))}
@@ -99,6 +107,29 @@ function Estimated({ order }: { order: Order }) {
   );
 }
 
+/** The tax and the fee that came off a record's profit, where it bore any. */
+function Charged({ record }: { record: Transaction }) {
+  const { show } = useMoney();
+  const { taxCents = 0, feeCents = 0, netCents = 0 } = movementOf(asStored(record))?.figures ?? {};
+  const sale = record.kind === 'sale' ? record : undefined;
+  const how = sale?.addedRate === undefined ? 'inside the total' : 'added at the register';
+  return (
+    <>
+      {sale?.taxRate !== undefined && (
+        <FigureLine
+          label="Sales tax"
+          value={show(0 - taxCents)}
+          note={`${percentText(sale.taxRate)}, ${how}`}
+        />
+      )}
+      {feeCents > 0 && <FigureLine label="Payment fee" value={show(0 - feeCents)} />}
+      {sale && taxCents + feeCents > 0 && (
+        <FigureLine total label="Net profit" value={show(netCents)} />
+      )}
+    </>
+  );
+}
+
 export function SaleWorking({ order }: { order: Order }) {
   const money = useMoney();
   return (
@@ -113,6 +144,7 @@ export function SaleWorking({ order }: { order: Order }) {
         value={money.show(profitOf(order))}
         note={doubts[certaintyOf(order)]}
       />
+      <Charged record={order} />
     </Card>
   );
 }
@@ -136,6 +168,7 @@ export function TradeWorking({ deal }: { deal: Deal }) {
         note={gain > 0 ? null : note}
       />
       {gain > 0 && <FigureLine total label="Trade gain" value={money.show(gain)} note={note} />}
+      <Charged record={deal} />
     </Card>
   );
 }

@@ -23,7 +23,7 @@ import {
 } from '../../../shared/ledger/entry/refundForm';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
-import { isLive, methodLabels, methods, type Order } from '../../../shared/ledger/model/records';
+import { isLive, methodLabels, type Order } from '../../../shared/ledger/model/records';
 import { summaryOf, titleOf } from '../../../shared/ledger/reports/recordText';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeRefund } from '../../../shared/redux/ledger/recordThunks';
@@ -31,7 +31,7 @@ import { showToast } from '../../../shared/redux/session/toastSlice';
 import { newId } from '../../../shared/services/ids';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { moneyProblem, typedCents, typedCount } from '../../../shared/utils/typedText';
-import { AmountField } from '../../elements/forms/FormFields';
+import { AmountField, methodChoices } from '../../elements/forms/FormFields';
 import { resolverOf, textRule } from '../../elements/forms/formRules';
 import { FooterFigure, SaveFooter } from '../../elements/forms/SaveFooter';
 import { returnedText } from '../../elements/records/RefundRow';
@@ -39,8 +39,6 @@ import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { CardsBack } from './CardsBack';
 
 const TITLE = 'Refund';
-
-const methodChoices = methods.map(value => ({ value, label: methodLabels[value] }));
 
 function refundRules(left: Refundable, money: MoneyText) {
   const most = Math.max(0, left.cents);

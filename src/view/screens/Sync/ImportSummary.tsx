@@ -9,9 +9,11 @@ import { flow } from '../../../design-system/layout';
 import { useDates, useMoney } from '../../../hooks/useLedger';
 import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
 import type { Order, StoredRecord } from '../../../shared/ledger/model/records';
+import { boxRivalsIn } from '../../../shared/ledger/reports/cashBox';
 import type { ImportPreview } from '../../../shared/redux/backup/incoming';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { many } from '../../elements/records/countText';
+import { rivalsText } from '../../elements/totals/RivalAmounts';
 import { DeletedHere } from './DeletedHere';
 import { Overwrites } from './Overwrites';
 import { nameOf, type Wording } from './overwriteText';
@@ -44,6 +46,9 @@ function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording):
   );
   const sales = (orders: Order[]) => firstFew(orders, order => nameOf(['orders', order], wording));
   const [dealless, overRefunded] = [sales(plan.fromDeletedDeals), sales(plan.overRefunded)];
+  const rivals = firstFew(boxRivalsIn(plan.after), each =>
+    rivalsText(each, wording.money, wording.dates.short),
+  );
   const future = firstFew(
     plan.fromTheFuture,
     stored => `${nameOf(stored, wording)} (stamped ${instantText(stored[1].updatedAt)})`,
@@ -59,6 +64,7 @@ function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording):
       `Sold from a deal that was deleted: ${dealless}. Each sale keeps its cost, but the money paid for the cards is no longer in the books.`,
     overRefunded &&
       `Refunded for more than was sold: ${overRefunded}. Every refund is kept, so delete any that is there twice.`,
+    rivals && `${rivals}. After Apply, keep one or add them.`,
     future &&
       `Stamped in the future: ${future}. The clock on one of the devices is wrong, so an older edit can win over a newer one.`,
   ].flatMap(warning => warning || []);

@@ -4,8 +4,10 @@ import { FigureLine } from '../../../design-system/components/Figures';
 import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
+import { useLedger } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import { InvalidExport } from '../../../shared/ledger/exchange/invalidExport';
+import { boxRivalsIn } from '../../../shared/ledger/reports/cashBox';
 import type { Outgoing } from '../../../shared/redux/backup/outgoing';
 import { Cancelled } from '../../../shared/redux/work/tasks';
 import { StockListChosen } from '../../../shared/services/backup/openImport';
@@ -13,6 +15,7 @@ import type { Destination } from '../../../shared/services/sync/transfer.types';
 import { Refusal } from '../../../shared/utils/refusal';
 import { many } from '../../elements/records/countText';
 import { WorkProgress } from '../../elements/shell/WorkProgress';
+import { RivalAmounts } from '../../elements/totals/RivalAmounts';
 import { Counts } from './ImportSummary';
 import { pictureWarnings } from './importText';
 import type { Sync } from './useSync';
@@ -120,6 +123,12 @@ function Failure({ error }: { error: Refusal }) {
   );
 }
 
+function Rivals() {
+  return boxRivalsIn(useLedger()).map(each => (
+    <RivalAmounts key={each.dayKey + each.field} rivals={each} />
+  ));
+}
+
 /** How a task is going, or how it ended. */
 export function Outcome({ sync }: { sync: Sync }) {
   const { state } = sync;
@@ -137,6 +146,7 @@ export function Outcome({ sync }: { sync: Sync }) {
         <View style={flow.tight}>
           <Success>Import complete</Success>
           <Counts counts={state.counts} />
+          <Rivals />
           {state.counts.broughtBack > 0 && (
             <FigureLine label="Brought back" value={String(state.counts.broughtBack)} />
           )}

@@ -1,3 +1,5 @@
+import { moneyReasonLabels } from '../../../shared/ledger/costing/bookEntries';
+import { isRate, rateName } from '../../../shared/ledger/costing/rates';
 import type { Overwrite } from '../../../shared/ledger/exchange/merge';
 import { labelledFields } from '../../../shared/ledger/model/describe';
 import type { About } from '../../../shared/ledger/model/fields';
@@ -42,9 +44,14 @@ export function nameOf(stored: StoredRecord, { ledger, dates }: Wording): string
     case 'prices':
       return `Sell price of ${ledger.items.get(record.itemId)?.name ?? 'a card'}`;
     case 'shopSettings':
+      if (isRate(record)) return `${rateName(record)} from ${dates.short(record.from)}`;
       return record.kind === 'pin'
         ? `Pin of ${ledger.items.get(record.itemId)?.name ?? 'a card'}`
         : 'My own rate';
+    case 'cashMoves':
+      return moneyReasonLabels[record.kind] + day;
+    case 'payouts':
+      return `Payout to ${record.owner}${day}`;
     case 'photos': {
       const owner = ownerOf(ledger, record);
       return `Photo${owner ? ` of ${'name' in owner ? owner.name : titleOf(owner)}` : ''}${day}`;

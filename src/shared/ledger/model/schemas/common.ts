@@ -1,5 +1,5 @@
 import { bounds } from '../../../utils/bounds';
-import { since } from '../describe';
+import { since, typed, workedOut } from '../describe';
 import {
   day,
   id,
@@ -52,4 +52,18 @@ export const percent = withAbout(numberFrom(0, 100), { unit: 'percent' });
 export const deletion = {
   /** The refunds of its cards that were known when it was deleted. */
   refundsSeen: optional(listOf(id)),
+};
+
+/** The terms on which a card is sold for someone else. A card that is the seller's own has neither. */
+export const consignment = {
+  owner: since(3, typed('Owner', optional(text))),
+  ownerRate: since(3, typed('Owner’s percentage', optional(percent))),
+};
+
+/** What the owner of a consigned card is due for the copies that a record took. */
+export const debt = {
+  owner: workedOut(optional(text)),
+  ownerRate: workedOut(optional(percent)),
+  /** The part of the cost that is owed. A sale's follows from its shares, and is not stored. */
+  owedCents: workedOut(optional(amount)),
 };

@@ -12,7 +12,7 @@ import {
   withDefault,
   withRule,
 } from '../fields';
-import { dated, price, stamps } from './common';
+import { dated, method, percent, price, stamps } from './common';
 
 // What else a day holds, and the shows that name a run of days.
 
@@ -34,6 +34,24 @@ export const dailyCost = shape({
   label: typed('Label', text),
   amountCents: typed('Amount', price),
   fromBox: since(2, typed('From the cash box', optional(flag)), fromBox => fromBox === true),
+  /** Among shows it counts in this one alone, whatever its day. */
+  showId: since(3, optional(id)),
+});
+
+/** Cash that leaves or enters the box, and is neither earned nor spent. */
+export const cashMove = shape({
+  ...dated,
+  kind: oneOf(['takenOut', 'putIn']),
+  amountCents: typed('Amount', price),
+  note: typed('Note', withDefault(text, '')),
+});
+
+/** Money paid to the owner of consigned cards. */
+export const payout = shape({
+  ...dated,
+  owner: typed('Owner', text),
+  amountCents: typed('Amount', price),
+  method: typed('Payment method', method),
 });
 
 export const cashCount = shape({
@@ -43,7 +61,15 @@ export const cashCount = shape({
 });
 
 export const show = withRule(
-  shape({ ...stamps, name: typed('Name', text), from: typed('From', day), to: typed('To', day) }),
+  shape({
+    ...stamps,
+    name: typed('Name', text),
+    from: typed('From', day),
+    to: typed('To', day),
+    /** In place of the shop's rate. */
+    taxRate: since(3, typed('Sales tax', optional(percent))),
+    taxAdded: since(3, typed('Added at the register', optional(flag))),
+  }),
   'to',
   ({ from, to }) => from <= to,
   'no earlier than “from”',

@@ -1,11 +1,13 @@
 import { since, typed, workedOut } from '../describe';
 import {
   byKind,
+  day,
   dayOfTime,
   flag,
   id,
   instant,
   integer,
+  listOf,
   oneOf,
   optional,
   shape,
@@ -13,7 +15,7 @@ import {
   withDefault,
 } from '../fields';
 import { conditions } from '../records';
-import { amount, count, dated, deletion, price, stamps } from './common';
+import { amount, consignment, count, dated, debt, deletion, price, stamps } from './common';
 
 // Cards, and what happens to them besides a sale or a trade.
 
@@ -41,6 +43,11 @@ export const item = shape({
   status: workedOut(oneOf(['in_stock', 'sold'])),
   soldOrderId: workedOut(withDefault(id, null)),
   notes: typed('Notes', withDefault(text, '')),
+  ...consignment,
+  /** The terms that held before these, oldest first, each until a moment of a day. */
+  earlierTerms: since(3, optional(listOf(shape({ dayKey: day, until: instant, ...consignment })))),
+  /** Its sell price when it was consigned, for a trade or loss of an older format, which has none. */
+  consignedAtCents: optional(price),
   dealId: optional(id),
   /** Shared by the items that were added in one go. */
   batchId: optional(id),
@@ -101,8 +108,11 @@ export const stockChange = byKind({
     kind: oneOf(['lost']),
     ...ofCard,
     units,
+    /** The card's sell price then. */
+    listedCents: optional(price),
     costCents: workedOut(optional(amount)),
     costUnknown: workedOut(optional(flag)),
+    ...debt,
   }),
   /** `units` were on hand. */
   recount: shape({ kind: oneOf(['recount']), ...ofCard, units }),

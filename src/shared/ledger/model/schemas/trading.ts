@@ -16,7 +16,7 @@ import {
   type Field,
 } from '../fields';
 import { conditions } from '../records';
-import { amount, count, dated, deletion, method, money, percent, price } from './common';
+import { amount, count, dated, debt, deletion, method, money, percent, price } from './common';
 
 // Sales, deals and refunds.
 
@@ -31,6 +31,8 @@ export const linkedLine = shape({
   typedName: optional(text),
   /** The sticker of one copy. */
   valueCents: typed('Value', optional(price)),
+  /** In a trade: its card's sell price then, where that is not its value. */
+  listedCents: optional(price),
   /** For all the units. */
   costCents: workedOut(amount),
   costUnknown: workedOut(optional(flag)),
@@ -38,6 +40,7 @@ export const linkedLine = shape({
   savedCents: since(2, workedOut(optional(amount))),
   /** The card came from this very trade, as edits on two phones can bring about. */
   circular: workedOut(optional(flag)),
+  ...debt,
 });
 
 /** Cards of a sale, or given in a trade, that are not in inventory. */
@@ -83,6 +86,8 @@ const transaction = {
   /** The typed cost of the unlisted cards together. Zero is a known cost. */
   otherCostCents: typed('Other cost', optional(amount)),
   notes: typed('Notes', withDefault(text, '')),
+  feeOff: since(3, typed('No payment fee', optional(flag))),
+  feeCents: workedOut(optional(amount)),
   /** Entered on a later day than `dayKey`. */
   addedLater: optional(flag),
 };
@@ -114,6 +119,12 @@ export const order = paidInParts(
     method: typed('Payment method', method),
     ...transaction,
     inventoryItemIds: listOf(id),
+    /** The rate that was charged on top of its price. The total includes that tax. */
+    addedRate: since(3, typed('Sales tax added', optional(percent))),
+    taxFree: since(3, typed('No sales tax', optional(flag))),
+    /** The tax in its total. Both are absent where it bears none. */
+    taxRate: workedOut(optional(percent)),
+    taxCents: workedOut(optional(amount)),
     /** What its estimate says. */
     estimate: workedOut(optional(shape(estimated))),
     /** Its copies of unknown cost that have come back. */
@@ -169,6 +180,10 @@ export const refund = shape({
   lines: workedOut(listOf(linkedLine)),
   /** The cost that returns to profit. */
   costBasisCents: workedOut(amount),
+  /** The part of that cost that is no longer owed to the owners of consigned cards. */
+  owedCents: workedOut(optional(amount)),
+  /** The tax in its amount. */
+  taxCents: workedOut(optional(amount)),
   /** How many of its cards are of unknown cost. */
   unknownBack: workedOut(optional(count(0))),
   /** Its sale is deleted, so it counts for nothing. */

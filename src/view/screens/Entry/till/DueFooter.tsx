@@ -6,7 +6,7 @@ import { keepsFocus } from '../../../../design-system/keys';
 import { flow, useLayout } from '../../../../design-system/layout';
 import { sizes, space } from '../../../../design-system/tokens/space';
 import { useMoney } from '../../../../hooks/useLedger';
-import { flowOf, settled } from '../../../../shared/ledger/entry/amounts';
+import { settled } from '../../../../shared/ledger/entry/amounts';
 import { outcomeOf } from '../../../../shared/ledger/entry/outcome';
 import {
   answersFor,
@@ -16,6 +16,7 @@ import {
 } from '../../../../shared/ledger/entry/readings';
 import { asIfDone } from '../../../../shared/ledger/entry/saving';
 import type { Entry } from '../../../../shared/ledger/entry/state';
+import { dueOf } from '../../../../shared/ledger/entry/tax';
 import { SaveFooter } from '../../../elements/forms/SaveFooter';
 import { percentText } from '../../../elements/records/percentText';
 import { useEntry, useEntryContext, useSteps } from '../sheetStore';
@@ -24,7 +25,7 @@ import { OutcomeFigure } from './OutcomeFigure';
 function AmountDue() {
   const { textScale } = useLayout();
   const caption = useEntry((entry, money) => dueCaption(settled(entry, money), money));
-  const cents = useEntry((entry, money) => flowOf(settled(entry, money), money));
+  const cents = useEntry((entry, money) => dueOf(settled(entry, money), money));
   const due = useMoney().show(Math.abs(cents ?? 0));
   const length = due.length * Math.min(textScale, 1.1);
   return (

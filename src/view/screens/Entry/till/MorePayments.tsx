@@ -7,7 +7,7 @@ import { Overlay } from '../../../../design-system/components/Overlay';
 import { Sheet } from '../../../../design-system/components/Sheet';
 import { flow, useLayout } from '../../../../design-system/layout';
 import { useMoney } from '../../../../hooks/useLedger';
-import { flowOf, settled } from '../../../../shared/ledger/entry/amounts';
+import { settled } from '../../../../shared/ledger/entry/amounts';
 import {
   newSplit,
   paymentsIn,
@@ -15,6 +15,7 @@ import {
   toggled,
   withAmount,
 } from '../../../../shared/ledger/entry/split';
+import { dueOf } from '../../../../shared/ledger/entry/tax';
 import {
   mainMethods,
   methodLabels,
@@ -46,7 +47,7 @@ function SplitSheet({ onClose }: Props) {
   const entry = settled(sheet.getValues(), money);
   const [parts, setParts] = useState(entry.parts.length > 0 ? entry.parts : newSplit(entry.method));
   const [tried, setTried] = useState(false);
-  const total = Math.abs(flowOf(entry, money) ?? 0);
+  const total = Math.abs(dueOf(entry, money) ?? 0);
   const payments = paymentsIn(parts, total, money);
   // With no total yet, only the parts themselves can be wrong. Done checks the rest.
   const problem = splitProblem(parts, total || bounds.maxCents * methods.length, money);

@@ -1,3 +1,4 @@
+import capitalize from 'lodash-es/capitalize';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
@@ -5,25 +6,29 @@ import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Notice } from '../../../design-system/components/Notice';
 import { flow } from '../../../design-system/layout';
-import { useDates } from '../../../hooks/useLedger';
 import { useCancelOnLeave } from '../../../hooks/useWork';
-import { shareReport } from '../../../shared/redux/backup/report';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { selectPartial } from '../../../shared/redux/ledger/selectors';
+import type { Thunk } from '../../../shared/redux/store';
 import { Cancelled } from '../../../shared/redux/work/tasks';
 import { transfer } from '../../../shared/services/sync/transfer';
-import type { Destination } from '../../../shared/services/sync/transfer.types';
-import type { Span } from '../../../shared/utils/monthGrid';
+import type { Destination, Sent } from '../../../shared/services/sync/transfer.types';
 import { WorkProgress } from '../shell/WorkProgress';
 
-const PARTIAL = 'This report is partial: it leaves out the records that cannot be read';
 const REPORT = ['report'] as const;
 
-/** Sends a span's records as a spreadsheet. */
-export function ShareReport({ span }: { span: Span }) {
+interface Props {
+  noun: 'report' | 'statement';
+  /** What the file is of, for the message that it was saved. */
+  subject: string;
+  share: (to: Destination) => Thunk<Promise<Sent>>;
+}
+
+/** Sends a spreadsheet to another app, or saves it on the device. */
+export function ShareFile({ noun, subject, share }: Props) {
   const dispatch = useAppDispatch();
-  const dates = useDates();
+
   const partial = useAppSelector(selectPartial);
   const running = useRef(false);
   const [going, setGoing] = useState<Destination>();
@@ -40,10 +45,14 @@ export function ShareReport({ span }: { span: Span }) {
     setOutcome(undefined);
     try {
       const saved = to === 'device' || !transfer.hasShareSheet;
-      const left = await dispatch(shareReport(span, to));
-      if (left !== false && partial) setOutcome({ message: PARTIAL, tone: 'warning' });
-      else if (left && saved) {
-        setOutcome({ message: `Report saved: ${dates.span(span)}`, tone: 'success' });
+      const left = await dispatch(share(to));
+      if (left !== false && partial) {
+        setOutcome({
+          message: `This ${noun} is partial: it leaves out the records that cannot be read`,
+          tone: 'warning',
+        });
+      } else if (left && saved) {
+        setOutcome({ message: `${capitalize(noun)} saved: ${subject}`, tone: 'success' });
       }
     } catch (error) {
       setOutcome({
@@ -65,7 +74,7 @@ export function ShareReport({ span }: { span: Span }) {
   return (
     <>
       <View style={flow.wrap}>
-        <Button label="Share report" glyph={Share} {...way('share')} />
+        <Button label={`Share ${noun}`} glyph={Share} {...way('share')} />
         {transfer.hasShareSheet && (
           <Button label="Save to device" glyph={Download} {...way('device')} />
         )}

@@ -1,5 +1,5 @@
-import { useDelete } from '../../../hooks/useDelete';
-import type { Show } from '../../../shared/ledger/model/records';
+import { useDelete } from './useDelete';
+import type { Show } from '../shared/ledger/model/records';
 
 /** Deletes a show after a confirmation, and resolves with whether it is gone. */
 export function useDeleteShow() {

@@ -1,0 +1,109 @@
+import { addMoney, balances, consign, setTax } from '../../../../test/charges';
+import { send } from '../../../../test/exports';
+import { link, Shop } from '../../../../test/shop';
+import { dollars, refundAtTill, Till } from '../../../../test/till';
+import { csvLines } from '../../utils/csv';
+import { itemsOfDeal } from '../changes/dealCards';
+import { ownersOf, statementRows } from '../reports/owed';
+
+jest.mock('../../services/pace', () => require('../../../../test/noPace'));
+
+let shop: Shop;
+beforeEach(() => {
+  shop = new Shop().on('2027-01-09');
+});
+
+const pay = (cents, method = 'cash') =>
+  addMoney(shop, 'payouts', cents, { owner: 'friend', method });
+
+test('71: a friend’s card makes the seller’s part, and paying the friend is no cost', () => {
+  const card = consign(shop);
+  expect(shop.stockOf(card)).toMatchObject({ leftCents: 0, potentialCents: 4000 });
+  new Till(shop).keys(200).chip(card).total(180).done();
+  expect([shop.totals().netCents, balances(shop)]).toEqual([3600, { Friend: 14_400 }]);
+  pay(14_400);
+  expect(balances(shop)).toEqual({ Friend: 0 });
+  expect(shop.totals()).toMatchObject({ netCents: 3600, netCashCents: 3600 });
+});
+
+test('76: the owner’s part is of the share less tax, whenever the cards are linked', () => {
+  setTax(shop, 8);
+  const cards = [consign(shop), shop.addItem({ sellCents: 1000 })];
+  const sale = new Till(shop).keys('226.80').count(2).done();
+  for (const card of cards) new Till(shop, sale).step('pick', card).done();
+  expect(balances(shop)).toEqual({ Friend: 16_000 });
+});
+
+test('77: a lost copy is owed at its price then', () => {
+  const card = consign(shop, { left: 2 });
+  shop.editItem(card, { left: 1, reason: 'lost' });
+  pay(16_000, 'venmo');
+  shop.reprice(10);
+  expect([shop.totals().lossCents, balances(shop)]).toEqual([16_000, { Friend: 0 }]);
+});
+
+test('a traded copy is owed at its price then, which the new card costs', () => {
+  const card = consign(shop);
+  const till = new Till(shop, 'tradein').step('unfold', true).keys('190+').step('light', 'mine');
+  const trade = till.keys(190).chip(card).done();
+  shop.reprice(50);
+  new Till(shop, trade).step('notesTyped', 'Later').done();
+  const [got] = itemsOfDeal(shop.ledger, trade);
+  expect([balances(shop), shop.stockOf(got).leftCents]).toEqual([{ Friend: 16_000 }, 16_000]);
+});
+
+test('money back lowers the shares, and a card that comes back cancels what is left of its debt', () => {
+  const [theirs, mine] = [consign(shop), shop.addItem({ sellCents: 10_000, buyCents: 5000 })];
+  const sale = new Till(shop).keys(200).chip(theirs).keys(100).chip(mine).done();
+  refundAtTill(shop, sale, () => 0, '30');
+  // $180 for theirs, and $90 for mine.
+  expect([balances(shop), shop.totals().netCents]).toEqual([{ Friend: 14_400 }, 3600 + 4000]);
+  refundAtTill(shop, sale, line => (line.owner ? 1 : 0), '180');
+  expect([balances(shop), shop.totals().netCents]).toEqual([{ Friend: 0 }, 4000]);
+  expect(shop.stockOf(theirs)).toMatchObject({ left: 1, leftCents: 0 });
+
+  shop.remove(sale);
+  expect([balances(shop), shop.totals().owedCents]).toEqual([{ Friend: 0 }, 0]);
+});
+
+test.each([
+  [false, 16_000 + 14_000 + 16_000],
+  [true, 3 * 14_000],
+])(
+  'a new percentage changes past sales only if that is accepted: %s',
+  async (correctPast, owed) => {
+    const card = consign(shop, { left: 3 });
+    const other = new Shop('device-b').on('2027-01-09', '13:00');
+    await send(shop, other);
+    other.sell(20_000, { links: [link(card)] });
+    shop.sell(20_000, { links: [link(card)] });
+    shop.on('2027-01-10').editItem(card, { ownerRate: 70, correctPast });
+    shop.sell(20_000, { links: [link(card)] });
+    await send(other, shop);
+    await send(shop, other);
+    expect([balances(shop), balances(other)]).toEqual([{ Friend: owed }, { Friend: owed }]);
+  },
+);
+
+test('copies that the seller buys from their owner leave the earlier debt as it was', () => {
+  const card = consign(shop, { left: 2 });
+  shop.sell(20_000, { links: [link(card)] });
+  shop.editItem(card, { owner: undefined, ownerRate: undefined, buyCents: 12_000 });
+  shop.sell(20_000, { links: [link(card)] });
+  expect([balances(shop), shop.totals().netCents]).toEqual([{ Friend: 16_000 }, 4000 + 8000]);
+});
+
+test('a statement has the owner’s cards and payouts, and nothing of the seller’s', () => {
+  const [theirs, mine] = [consign(shop), shop.addItem({ sellCents: 5000 })];
+  const sale = shop.sell(25_000, { links: [link(theirs), link(mine)], notes: 'Private' });
+  pay(10_000, 'zelle');
+  refundAtTill(shop.on('2027-01-10'), sale);
+  expect(csvLines(statementRows(ownersOf(shop.ledger)[0]).slice(1), dollars).split('\r\n')).toEqual(
+    [
+      '2027-01-09,Sold,Lugia,1,200.00,80,160.00,160.00',
+      '2027-01-09,Paid by Zelle,,,,,-100.00,60.00',
+      '2027-01-10,Came back,Lugia,-1,,,-160.00,-100.00',
+      '',
+    ],
+  );
+});

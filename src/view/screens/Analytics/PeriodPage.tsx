@@ -1,0 +1,113 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Blank } from '../../../design-system/components/Blank';
+import { Button } from '../../../design-system/components/Button';
+import { Card } from '../../../design-system/components/Card';
+import { Heading } from '../../../design-system/components/Txt';
+import { flow, useLayout } from '../../../design-system/layout';
+import { space } from '../../../design-system/tokens/space';
+import { useDates, useHistoryReady, useLedger, useToday } from '../../../hooks/useLedger';
+import { useOpenNew } from '../../../hooks/useOpenNew';
+import { daysOf, type Period } from '../../../shared/ledger/reports/periods';
+import { rankCards, type CardEarnings } from '../../../shared/ledger/reports/ranking';
+import { totalsOf } from '../../../shared/ledger/reports/totals';
+import { shareReport } from '../../../shared/redux/backup/report';
+import { kindLooks } from '../../elements/records/kindLooks';
+import { LongList } from '../../elements/shell/LongList';
+import { useScrollPadding } from '../../elements/shell/Screen';
+import { WaitingNotice } from '../../elements/shell/StorageNotice';
+import { BesidesProfit, DailyCostsButton, ProfitSteps } from '../../elements/totals/ProfitCard';
+import { RankRow } from '../../elements/totals/RankRow';
+import { ShareFile } from '../../elements/totals/ShareFile';
+import { NetHero } from './NetHero';
+import { PaymentCard } from './PaymentCard';
+import { AddShowCost, ShowActions, ShowDays } from './ShowParts';
+
+const keyOf = (card: CardEarnings) => `card ${card.key}`;
+const renderCard = ({ item, index }: { item: CardEarnings; index: number }) => (
+  <RankRow card={item} place={index + 1} />
+);
+
+function NoSales() {
+  const open = useOpenNew();
+  const { glyph, action } = kindLooks.sale;
+  return (
+    <Blank glyph={glyph} hint={`No sales in this range — tap ${action}`}>
+      <Button label={action} variant="gold" onPress={() => open.entry({ kind: 'sale' })} />
+    </Blank>
+  );
+}
+
+interface Props {
+  period: Period;
+  /** Goes above the figures. */
+  picker?: ReactNode;
+  onShowDeleted?: () => void;
+}
+
+/** What a run of days or a show made, and how. */
+export function PeriodPage({ period: { from, to, showId }, picker, onShowDeleted }: Props) {
+  const ledger = useLedger();
+  const complete = useHistoryReady();
+  const dates = useDates();
+  const today = useToday();
+  const { tablet } = useLayout();
+  const period = useMemo(() => ({ from, to, showId }), [from, to, showId]);
+  const report = useMemo(
+    () =>
+      complete
+        ? { totals: totalsOf(ledger, daysOf(ledger, period)), cards: rankCards(ledger, from, to) }
+        : null,
+    [complete, ledger, period, from, to],
+  );
+  const show = ledger.shows.get(showId ?? '');
+  const column = [flow.stack, tablet && flow.fill];
+
+  const header = (
+    <View style={styles.header}>
+      {picker}
+      {report ? (
+        <>
+          <View style={tablet ? flow.columns : flow.stack}>
+            <View style={column}>
+              <NetHero totals={report.totals} period={period} />
+              <Card>
+                <ProfitSteps totals={report.totals} span={period} />
+                {show ? <AddShowCost show={show} /> : <DailyCostsButton span={period} />}
+              </Card>
+            </View>
+            <View style={column}>
+              {from <= today && <PaymentCard totals={report.totals} />}
+              <BesidesProfit totals={report.totals} span={period} />
+              {show && <ShowDays ledger={ledger} show={show} />}
+              <ShareFile
+                noun="report"
+                subject={dates.span(period)}
+                share={destination => shareReport(period, destination)}
+              />
+              {show && <ShowActions show={show} onDeleted={onShowDeleted} />}
+            </View>
+          </View>
+          {report.cards.length > 0 ? (
+            <Heading>Most profitable cards</Heading>
+          ) : (
+            !show && <NoSales />
+          )}
+        </>
+      ) : (
+        <WaitingNotice />
+      )}
+    </View>
+  );
+  return (
+    <LongList
+      data={report?.cards}
+      keyExtractor={keyOf}
+      renderItem={renderCard}
+      ListHeaderComponent={header}
+      contentContainerStyle={useScrollPadding()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { ...flow.stack, paddingBottom: space.sm } });
