@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { AppState } from 'react-native';
 import { useAsk } from '../design-system/components/Dialog';
+import type { Saved } from '../shared/redux/photos/photoForms';
 import { storedDraft, type Draft, type DraftTarget } from '../shared/services/drafts';
 import { sameJson } from '../shared/utils/json';
 import { usePhotoDraft, type PhotoOwner } from './usePhotoDraft';
@@ -116,9 +117,9 @@ export function useKeptForm<Values extends FieldValues>(
       photos.parked();
       close();
     },
-    /** Closes the form once its record is stored. */
-    finish() {
-      photos.saved();
+    /** Closes the form once its record is stored. A form with photos confirms its save here. */
+    finish(saved?: Saved) {
+      photos.saved(saved);
       close();
     },
     /** Closes the form if the seller chooses to lose it. Resolves with the answer's label. */

@@ -43,8 +43,8 @@ export type StackRoutes = {
   PhotoViewer: {
     photoId: string;
     ownerId?: string;
-    /** Opened from a card that came from the owner, so the owner is not underneath. */
-    fromCard?: boolean;
+    /** Opened from another record's page, so the owner is not underneath. */
+    borrowed?: boolean;
   };
   Sync: undefined;
   CardDatabase: undefined;

@@ -37,19 +37,24 @@ interface Props {
   glyph: Glyph;
   tone?: Tone;
   flag?: Flag;
+  /** Draws something in the place of the icon, which it is given to fall back on. */
+  leading?: (icon: ReactNode) => ReactNode;
   /** Shown before the chevron. It holds no text. */
   trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function MenuLink({ label, detail, glyph, tone = 'blue', flag, trailing, onPress }: Props) {
+export function MenuLink(props: Props) {
+  const { label, detail, glyph, tone = 'blue', flag, leading, trailing, onPress } = props;
+  const icon = <IconDisc glyph={glyph} tone={tone} size={32} />;
   return (
     <Touch
       label={[label, detail, flag?.text].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.link}
     >
-      <IconDisc glyph={glyph} tone={tone} size={32} />
+      {' '}
+      {leading ? leading(icon) : icon}{' '}
       <View style={flow.fill}>
         <Txt type="strong">{label}</Txt>
         {!!detail && (

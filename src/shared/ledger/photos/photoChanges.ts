@@ -1,8 +1,11 @@
+import xorBy from 'lodash-es/xorBy';
 import type { DayKey } from '../../utils/days';
+import { Change } from '../changes/change';
 import type { Ledger } from '../model/ledger';
-import type { StoredRecord, Photo } from '../model/records';
+import { storedVersion } from '../model/lookup';
+import { isLive, type Photo, type StoredRecord } from '../model/records';
 import { stamp, tombstone, type Moment } from '../model/stamps';
-import { fileNameOf, findOwner, type PhotoOwner, type PhotoSize } from './photos';
+import { fileNameOf, findOwner, photosOf, type PhotoOwner, type PhotoSize } from './photos';
 
 interface Pending extends PhotoOwner {
   /** The photo's id. */
@@ -81,4 +84,34 @@ export function outlivesForm(ledger: Ledger, change: PhotoChange): boolean {
   const owner = findOwner(ledger, change);
   if (!owner) return false;
   return change.confirmed || isAddition(change) || change.ownerVersion !== owner.updatedAt;
+}
+
+/** What these changes stored between two ledgers, for Undo to take back. */
+export function changeOfPhotos(
+  before: Ledger,
+  after: Ledger,
+  ownerId: string,
+  changes: readonly PhotoChange[],
+): Change {
+  const ids = new Set(changes.map(change => change.id));
+  const moved = xorBy(photosOf(before, ownerId), photosOf(after, ownerId), 'id');
+  const stored = moved.flatMap(photo => {
+    const now = ids.has(photo.id) && storedVersion<StoredRecord>(after, ['photos', photo]);
+    return now ? [now] : [];
+  });
+  return Change.to(before, stored);
+}
+
+/** By owner id: how many more photos a record has once a change is undone. */
+export function photosGainedByUndo({ steps }: Change): Map<string, number> {
+  const gains = new Map<string, number>();
+  for (const {
+    now: [list, photo],
+    was,
+  } of steps) {
+    if (list !== 'photos') continue;
+    const gain = Number(!!was && isLive(was[1])) - Number(isLive(photo));
+    gains.set(photo.ownerId, (gains.get(photo.ownerId) ?? 0) + gain);
+  }
+  return gains;
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { link, Shop } from '../../../../test/shop';
 import { stamp, tombstone } from '../model/stamps';
 import { sortOutFiles } from './photoRetention';
-import { fileNameOf, photosByDay } from './photos';
+import { coverOf, fileNameOf, photosByDay, pictureOfCard } from './photos';
 
 const DAY_MS = 86_400_000;
 
@@ -41,6 +41,19 @@ test('the wall is newest first, and shows only the photos of records that are sh
     ['2027-01-04', second, first],
     ['2027-01-01', imported],
   ]);
+});
+
+test('a sale shows its own photo, or else that of a card that it sold', () => {
+  const shop = new Shop();
+  const [plain, pictured] = [shop.addItem(), shop.addItem({ left: 2 })];
+  const [front] = [attach(shop, pictured), attach(shop, pictured)];
+  const sale = shop.sell(100, { links: [link(plain), link(pictured)] });
+  const trade = shop.trade(100, { links: [link(pictured)] });
+  expect([sale, trade].map(record => coverOf(shop.ledger, record))).toEqual([front, undefined]);
+  const own = attach(shop, sale);
+  expect(coverOf(shop.ledger, sale)).toEqual(own);
+  shop.removeItem(pictured);
+  expect(pictureOfCard(shop.ledger, pictured.id)).toBeUndefined();
 });
 
 test('a file stays until 30 days after its photo or its record is deleted', () => {

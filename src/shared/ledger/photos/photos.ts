@@ -7,6 +7,8 @@ import { inTimeOrder } from '../model/lookup';
 import { isLive, type InventoryItem, type Photo, type Transaction } from '../model/records';
 
 export const MAX_PHOTOS = 50;
+export const RECORD_FULL = `A record holds up to ${MAX_PHOTOS} photos`;
+export const NO_ROOM_TO_RETURN = `${RECORD_FULL}, so there is no room to bring that one back`;
 
 export type PhotoOwner = Pick<Photo, 'ownerType' | 'ownerId'>;
 export type PhotoSize = Pick<Photo, 'width' | 'height'>;
@@ -63,6 +65,20 @@ const ordered = perObject((photos: Photo[]) => inTimeOrder(photos));
 /** A record's photos, oldest first. The list stays the same object until they change. */
 export function photosOf(ledger: Ledger, ownerId: string): Photo[] {
   return ordered(ledger.ownerPhotos.get(ownerId) ?? NONE);
+}
+
+/** A card's own picture: its first photo, for as long as the card is in inventory. */
+export function pictureOfCard(ledger: Ledger, itemId: string): Photo | undefined {
+  const [first] = photosOf(ledger, itemId);
+  const item = first && ledger.items.get(itemId);
+  return item && isShown(ledger, item) ? first : undefined;
+}
+
+/** The picture that stands for a record: its own first, or else that of a card that it sold. */
+export function coverOf(ledger: Ledger, record: Transaction): Photo | undefined {
+  const sold = record.kind === 'sale' ? record.inventoryItemIds : [];
+  const pictured = () => sold.find(itemId => pictureOfCard(ledger, itemId)) ?? '';
+  return photosOf(ledger, record.id)[0] ?? pictureOfCard(ledger, pictured());
 }
 
 const newestFirst = perObject((day: Day) => inTimeOrder(day.photos.values()).reverse());

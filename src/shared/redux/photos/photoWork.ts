@@ -13,7 +13,7 @@ import { perObject } from '../../utils/memo';
 import { commit } from '../ledger/commit';
 import { loadHistory } from '../ledger/history';
 import { dismissProblem, reportDamagedValues, showProblem } from '../session/toastSlice';
-import type { Thunk } from '../store';
+import type { AppState, Thunk } from '../store';
 import { photoActions, selectPhotoChanges } from './photoSlice';
 
 type Work = Thunk<Promise<void>>;
@@ -24,21 +24,12 @@ const NOT_JOINED =
 const CUT_SHORT =
   'The app was closed while the camera or library was open, so no photo from it was kept';
 
-const faultTexts: Record<PhotoFault, string> = {
-  unreadable: 'it could not be read',
-  notImage: 'it is damaged, or not a picture that this device can open',
-  tooLarge: 'it is larger than 64 MB',
-  noSpace: 'the device could not store it. Free some space and add it again',
-  lost: 'it did not reach the app. Check for free space and add it again',
-};
-
-export const faultMessage = (label: string, fault: PhotoFault) =>
-  `${label} was not added: ${faultTexts[fault]}`;
-
 /** One for each store. Files and rows have a queue each, so that neither holds up the other. */
-const photoQueuesOf = perObject((_store: object) => ({
+export const photoQueuesOf = perObject((_store: object) => ({
   fileQueue: createQueue(),
   rowQueue: createQueue(),
+  /** Resolves with the additions of the latest opening of the camera or the library. */
+  picking: Promise.resolve<Addition[]>([]),
   restoring: undefined as Promise<PhotoChange[] | null> | undefined,
 }));
 
@@ -68,12 +59,28 @@ export const storeChanges = (): Work => async (dispatch, getState) => {
   await storedPhotoChanges.write(selectPhotoChanges(getState())).catch(() => undefined);
 };
 
-/** Tells the seller inside the form while it is open, and on the screen in front otherwise. */
+type Whose = Pick<PhotoChange, 'ownerId' | 'confirmed'>;
+
+/** The seller is told inside the form while it is open, and on the screen in front otherwise. */
+const selectFormOpen = (state: AppState, { ownerId, confirmed }: Whose) =>
+  !confirmed && !state.session.parked.some(({ target }) => target.id === ownerId);
+
 export const report =
-  ({ ownerId, confirmed }: Pick<PhotoChange, 'ownerId' | 'confirmed'>, note: string): Thunk<void> =>
+  (whose: Whose, note: string): Thunk<void> =>
   (dispatch, getState) => {
-    const parked = getState().session.parked.some(({ target }) => target.id === ownerId);
-    dispatch(confirmed || parked ? showProblem(note) : photoActions.noteAdded({ ownerId, note }));
+    const { ownerId } = whose;
+    dispatch(
+      selectFormOpen(getState(), whose)
+        ? photoActions.noteAdded({ ownerId, note })
+        : showProblem(note),
+    );
+  };
+
+export const reportFailure =
+  (whose: Whose, label: string, fault: PhotoFault): Thunk<void> =>
+  (dispatch, getState) => {
+    const inForm = selectFormOpen(getState(), whose);
+    dispatch(photoActions.photoFailed({ ownerId: whose.ownerId, label, fault, inForm }));
   };
 
 /** Clears temporary storage of whatever no photo is waiting on. */
@@ -137,7 +144,7 @@ const takeIn =
     } catch (error) {
       const current = selectPhotoChanges(getState()).find(change => change.id === id);
       const fault = error instanceof PhotoError ? error.fault : 'unreadable';
-      if (current) dispatch(report(current, faultMessage(label, fault)));
+      if (current) dispatch(reportFailure(current, label, fault));
       dispatch(photoActions.changesDropped([addition]));
     }
     await dispatch(storeChanges());
@@ -158,5 +165,6 @@ export const advance = (): Work => async (dispatch, getState, store) => {
     }
     await dispatch(sweepSources());
   });
-  await Promise.all(joins);
+  // An earlier call may have taken in the last photo, and still be storing its row.
+  await Promise.all([...joins, photoQueuesOf(store).rowQueue(async () => {})]);
 };

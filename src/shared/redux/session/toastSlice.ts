@@ -9,6 +9,8 @@ interface Toast {
   message: string;
   /** What its button takes back. */
   change?: Change;
+  /** The photos that follow that change, and are taken back with it. Null if they were not stored. */
+  photos?: Promise<Change | null>;
   /** That change was itself an Undo. */
   undone?: boolean;
   until: number;
@@ -31,6 +33,9 @@ export const toastSlice = createSlice({
       }),
       reducer: (state, action: PayloadAction<Toast>) => ({ ...state, toast: action.payload }),
     },
+    photosFollow(state, { payload }: PayloadAction<Toast['photos']>) {
+      if (state.toast) state.toast.photos = payload;
+    },
     hideToast(state) {
       state.toast = null;
     },
@@ -43,7 +48,8 @@ export const toastSlice = createSlice({
   },
 });
 
-export const { showToast, hideToast, showProblem, dismissProblem } = toastSlice.actions;
+export const { showToast, photosFollow, hideToast, showProblem, dismissProblem } =
+  toastSlice.actions;
 
 /** Tells the seller of each small stored value that was found damaged and dropped. */
 export const reportDamagedValues = (): Thunk<void> => dispatch => {

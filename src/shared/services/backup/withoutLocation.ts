@@ -96,10 +96,16 @@ function gif(bytes: string): string {
 }
 /* eslint-enable no-bitwise */
 
+/** A picture's real format, as a file's extension. A stored photo is named .jpg whatever it is. */
+export function formatOfPicture(bytes: string) {
+  if (bytes.startsWith('\xff\xd8\xff')) return 'jpg';
+  if (bytes.startsWith('\x89PNG\r\n\x1a\n')) return 'png';
+  if (bytes.startsWith('RIFF') && bytes.startsWith('WEBP', 8)) return 'webp';
+  return bytes.startsWith('GIF8') ? 'gif' : null;
+}
+
 /** A picture without its metadata. Null for any other kind of file, whose location is unknown. */
 export function withoutLocation(bytes: string): string | null {
-  if (bytes.startsWith('\xff\xd8\xff')) return jpeg(bytes);
-  if (bytes.startsWith('\x89PNG\r\n\x1a\n')) return png(bytes);
-  if (bytes.startsWith('RIFF') && bytes.startsWith('WEBP', 8)) return webp(bytes);
-  return bytes.startsWith('GIF8') ? gif(bytes) : null;
+  const format = formatOfPicture(bytes);
+  return format && { jpg: jpeg, png, webp, gif }[format](bytes);
 }

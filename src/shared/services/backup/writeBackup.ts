@@ -1,9 +1,9 @@
+import { utf8Of } from '../../utils/bytes';
 import { pacer, type OnProgress } from '../pace';
 import { photoFiles } from '../photos/files';
-import { isOver, MEGABYTE } from '../sync/sizeLimit';
+import { MEGABYTE } from '../sync/sizeLimit';
 import type { Append, AppendBytes } from '../sync/transfer.types';
-import { utf8Of } from '../../utils/bytes';
-import { withoutLocation } from './withoutLocation';
+import { cleanCopyOf } from './cleanCopy';
 import { zipWriter } from './zipWriter';
 
 /** With the largest export, a part is still a file that can be imported. */
@@ -39,14 +39,6 @@ export interface BackupContents {
   pictures: Picture[];
 }
 
-/** Null for a picture that cannot be read, or that could not be read back or cleaned. */
-async function cleanCopyOf({ fileName, size }: Picture) {
-  if (isOver('picture', size)) return null;
-  const file = await photoFiles.read(fileName).catch(() => null);
-  const bytes = file && withoutLocation(file.bytes);
-  return bytes ? { bytes, stored: bytes === file.bytes ? file.stored : undefined } : null;
-}
-
 /** Writes one part, holding one picture at a time, and resolves with the pictures that are in it. */
 export async function writeBackup(
   { exportName, writeExport, pictures }: BackupContents,
@@ -66,7 +58,7 @@ export async function writeBackup(
   const written: string[] = [];
   for (const [at, picture] of pictures.entries()) {
     done = exportShare + ((1 - exportShare) * at) / pictures.length;
-    const copy = await cleanCopyOf(picture);
+    const copy = await cleanCopyOf(picture.fileName, picture.size);
     if (!copy) continue;
     await zip.add(`photos/${picture.fileName}`, append => append(copy.bytes, copy.stored));
     written.push(picture.fileName);

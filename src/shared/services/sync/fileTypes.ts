@@ -2,6 +2,10 @@ const types = new Map([
   ['json', 'application/json'],
   ['csv', 'text/csv'],
   ['zip', 'application/zip'],
+  ['jpg', 'image/jpeg'],
+  ['png', 'image/png'],
+  ['webp', 'image/webp'],
+  ['gif', 'image/gif'],
 ]);
 
 /** The media type of a file that the app writes. */

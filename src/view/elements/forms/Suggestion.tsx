@@ -9,6 +9,7 @@ import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
 import type { Stock } from '../../../shared/ledger/costing/stock';
+import { CardPicture } from '../photos/CardPicture';
 import { cardDetails } from '../records/cardText';
 
 /** Browsers want options inside a listbox, a role that phones do not have. */
@@ -62,7 +63,9 @@ export function StockSuggestion({ stock, role = 'option', onPick }: StockProps) 
       onPress={() => onPick(stock)}
       style={styles.option}
     >
+      <CardPicture itemId={stock.item.id} />
       <View style={flow.fill}>
+        {' '}
         <Txt type="title">{name}</Txt>
         <Txt type="small" shade="inkSoft">
           {detail.join(' · ')}

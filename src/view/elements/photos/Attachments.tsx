@@ -19,6 +19,7 @@ import type { CameraFeed, Chooser, Obstacle } from '../../../shared/services/pho
 import { counted } from '../../../shared/utils/text';
 import { ObstacleNotice } from './ObstacleNotice';
 import { Thumbnails } from './Thumbnails';
+import { useFailures } from './useFailures';
 import { usePhotoRemoval } from './usePhotoRemoval';
 import { Viewfinder } from './Viewfinder';
 
@@ -43,6 +44,7 @@ export function Attachments(place: PhotoPlace) {
   const { remove, undo } = usePhotoRemoval(place);
   const photos = useAppSelector(state => selectAttached(state, ownerId));
   const notes = useAppSelector(state => state.photos.notes[ownerId]);
+  const failed = useFailures(ownerId);
   const choosing = useAppSelector(state => state.photos.choosing !== null);
   const [obstacle, setObstacle] = useState<Obstacle>();
   const [feed, setFeed] = useState<CameraFeed>();
@@ -78,7 +80,20 @@ export function Attachments(place: PhotoPlace) {
     navigation.navigate('PhotoViewer', { photoId, ownerId });
   }
 
-  const messages = notes?.map(note => <Notice key={note} tone="danger" message={note} />);
+  const messages = (failed || notes) && (
+    <>
+      {failed && (
+        <Notice tone="danger" message={failed.message}>
+          {failed.open && (
+            <Button label="Show" size="small" variant="outline" onPress={failed.open} />
+          )}
+        </Notice>
+      )}
+      {notes?.map(note => (
+        <Notice key={note} tone="danger" message={note} />
+      ))}
+    </>
+  );
   return (
     <View style={styles.stack}>
       {photos.length > 0 && <Thumbnails photos={photos} onOpen={open} onRemove={remove} />}
@@ -95,7 +110,7 @@ export function Attachments(place: PhotoPlace) {
       )}
       {!feed && (messages || obstacle || undo) && (
         // A new key brings each new message into sight.
-        <ErrorSpot key={[notes, obstacle, !undo].join()}>
+        <ErrorSpot key={[failed?.message, notes, obstacle, !undo].join()}>
           <View style={styles.stack}>
             {undo && (
               <View style={flow.row}>
@@ -137,5 +152,5 @@ export function Attachments(place: PhotoPlace) {
 
 const styles = StyleSheet.create({
   stack: { gap: space.sm },
-  slot: { flexGrow: 1, minHeight: sizes.field, borderStyle: 'dashed', borderRadius: corners.row },
+  slot: { flexGrow: 1, minHeight: sizes.field, borderRadius: corners.row },
 });

@@ -19,7 +19,7 @@ export function DealPhotos({ item }: { item: InventoryItem }) {
         photos={photos}
         noun={`${noun} photo`}
         onOpen={photoId =>
-          navigation.push('PhotoViewer', { photoId, ownerId: deal.id, fromCard: true })
+          navigation.push('PhotoViewer', { photoId, ownerId: deal.id, borrowed: true })
         }
       />
     </Card>

@@ -1,10 +1,9 @@
-import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSurface } from '../../../design-system/components/Card';
 import { Touch } from '../../../design-system/components/Touch';
 import { corners } from '../../../design-system/tokens/corners';
 import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
-import { MISSING, Picture } from './Picture';
+import { MISSING, Picture, useMissing } from './Picture';
 
 interface Props {
   photo: AttachedPhoto;
@@ -15,13 +14,8 @@ interface Props {
 
 /** A square thumbnail that opens its photo. */
 export function PhotoTile({ photo, label, side, onPress }: Props) {
-  // By id, since a list reuses a tile for other photos.
-  const [missingId, setMissingId] = useState<string>();
-  const onMissing = useCallback(
-    (missing: boolean) => setMissingId(missing ? photo.id : undefined),
-    [photo.id],
-  );
-  const state = photo.copying ? 'Being added' : missingId === photo.id && MISSING;
+  const [missing, onMissing] = useMissing(photo);
+  const state = photo.copying ? 'Being added' : missing && MISSING;
   return (
     <Touch
       label={state ? `${label}, ${state}` : label}

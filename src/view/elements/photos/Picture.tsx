@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../design-system/components/Icon';
 import { Txt } from '../../../design-system/components/Txt';
@@ -20,6 +20,18 @@ interface Props {
   oversize?: number;
   /** Told whether the file is missing, once that is known. */
   onMissing?: (missing: boolean) => void;
+}
+
+/** Whether a photo's file has been found missing, and the `onMissing` that finds out. */
+export function useMissing(photo: AttachedPhoto | undefined) {
+  // By photo, since a list reuses a view for others, and only until a backup brings pictures.
+  const key = `${photo?.id} ${useAppSelector(state => state.photos.arrivals)}`;
+  const [missingKey, setMissingKey] = useState<string>();
+  const onMissing = useCallback(
+    (missing: boolean) => setMissingKey(missing ? key : undefined),
+    [key],
+  );
+  return [missingKey === key, onMissing] as const;
 }
 
 function StoredPicture({ photo: { fileName }, rendition, oversize = 1, onMissing }: Props) {

@@ -5,10 +5,12 @@ import { Txt } from '../../../design-system/components/Txt';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
-import { photosOf } from '../../../shared/ledger/photos/photos';
+import type { Transaction } from '../../../shared/ledger/model/records';
+import { coverOf, photosOf } from '../../../shared/ledger/photos/photos';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { counted } from '../../../shared/utils/text';
+import { Illustration } from './CardPicture';
 import { Picture } from './Picture';
 
 const usePhotos = (ownerId: string) =>
@@ -45,6 +47,14 @@ export function RowThumb({ ownerId, upright, fallback }: Props) {
       </View>
     </View>
   );
+}
+
+/** As `RowThumb`, but a sale with no photo of its own shows that of a card that it sold. */
+export function RecordThumb({ record, fallback }: { record: Transaction; fallback: ReactNode }) {
+  const cover = useAppSelector(state => coverOf(selectLedger(state), record));
+  if (!cover) return fallback;
+  if (cover.ownerId === record.id) return <RowThumb ownerId={record.id} fallback={fallback} />;
+  return <Illustration photo={cover} frame={styles.thumb} fallback={fallback} />;
 }
 
 const styles = StyleSheet.create({

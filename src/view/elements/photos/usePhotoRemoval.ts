@@ -1,12 +1,8 @@
-import { useState } from 'react';
 import { useAsk } from '../../../design-system/components/Dialog';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectLastRemoved, undoFormRemoval } from '../../../shared/redux/photos/photoForms';
 import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
-import {
-  removePhoto,
-  undoFormRemoval,
-  type PhotoPlace,
-} from '../../../shared/redux/photos/photoThunks';
+import { removePhoto, type PhotoPlace } from '../../../shared/redux/photos/photoThunks';
 import { photoFiles } from '../../../shared/services/photos/files';
 
 const ELSEWHERE =
@@ -16,8 +12,8 @@ const ELSEWHERE =
 export function usePhotoRemoval(place: PhotoPlace) {
   const dispatch = useAppDispatch();
   const ask = useAsk();
-  const [removed, setRemoved] = useState<string[]>([]);
   const inForm = place.keepForm !== undefined;
+  const undoable = useAppSelector(state => inForm && !!selectLastRemoved(state, place.ownerId));
 
   async function remove({ id, fileName, copying }: AttachedPhoto) {
     const here = copying || (await photoFiles.has(fileName).catch(() => false));
@@ -28,16 +24,8 @@ export function usePhotoRemoval(place: PhotoPlace) {
         message: here ? 'The record and its other photos stay.' : ELSEWHERE,
         answers: [{ label: 'Remove', variant: 'danger' }],
       }));
-    if (!sure) return;
-    dispatch(removePhoto(place, id));
-    if (inForm) setRemoved(ids => (ids.includes(id) ? ids : [...ids, id]));
+    if (sure) dispatch(removePhoto(place, id));
   }
 
-  const last = removed.at(-1);
-  function undo(id: string) {
-    dispatch(undoFormRemoval(id));
-    setRemoved(ids => ids.filter(other => other !== id));
-  }
-
-  return { remove, undo: last === undefined ? undefined : () => undo(last) };
+  return { remove, undo: undoable ? () => dispatch(undoFormRemoval(place.ownerId)) : undefined };
 }

@@ -16,7 +16,7 @@ import {
 import { kindLabels, methodLabels, type Transaction } from '../../../shared/ledger/model/records';
 import { titleOf } from '../../../shared/ledger/reports/recordText';
 import { counted } from '../../../shared/utils/text';
-import { RowThumb, usePhotoWords } from '../photos/RowThumb';
+import { RecordThumb, usePhotoWords } from '../photos/RowThumb';
 import { kindLooks } from './kindLooks';
 import { useRefundFlag } from './RefundRow';
 
@@ -60,7 +60,7 @@ export const TransactionRow = memo(function Row(props: Props) {
     <ListRow
       key={id}
       spoken={{ first: kindLabels[kind], last: photos }}
-      leading={<RowThumb ownerId={id} fallback={<IconDisc glyph={glyph} tone={tone} />} />}
+      leading={<RecordThumb record={record} fallback={<IconDisc glyph={glyph} tone={tone} />} />}
       title={titleOf(record)}
       caption={[when, !even && methodsText(record), count].filter(Boolean).join(' · ')}
       amount={even ? 'Even' : kind === 'sale' ? money.show(flowCents) : money.signed(flowCents)}

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import takeRight from 'lodash-es/takeRight';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FloatingBar } from '../../../design-system/components/FloatingBar';
@@ -8,6 +9,10 @@ import { sizes, space } from '../../../design-system/tokens/space';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { dismissProblem, hideToast } from '../../../shared/redux/session/toastSlice';
 import { undo } from '../../../shared/redux/work/undo';
+import { useFailures } from '../photos/useFailures';
+
+/** The others come into sight as these are dismissed, so that they never bury the screen. */
+const MOST_PROBLEMS = 2;
 
 function Bars({ bottom }: { bottom: number }) {
   const dispatch = useAppDispatch();
@@ -20,11 +25,23 @@ function Bars({ bottom }: { bottom: number }) {
   }, [dispatch, toast]);
 
   const { dock, content, rise } = useClearOfMainButton();
-  const { change, undone } = toast ?? {};
+  const { change, undone, photos } = toast ?? {};
+  const failed = useFailures();
   return (
     <View {...dock} style={[styles.dock, { bottom, left: margin, right: margin }]}>
       <View {...content} style={[styles.stack, { marginBottom: rise }]}>
-        {problems.map(message => (
+        {failed && (
+          <FloatingBar
+            urgent
+            message={failed.message}
+            action={
+              failed.open
+                ? { label: 'Show', onPress: failed.open }
+                : { label: 'Dismiss', onPress: failed.dismiss }
+            }
+          />
+        )}
+        {takeRight(problems, MOST_PROBLEMS - (failed ? 1 : 0)).map(message => (
           <FloatingBar
             key={message}
             urgent
@@ -36,8 +53,11 @@ function Bars({ bottom }: { bottom: number }) {
           <FloatingBar
             message={toast.message}
             action={
-              change?.steps.length
-                ? { label: undone ? 'Redo' : 'Undo', onPress: () => dispatch(undo(change, undone)) }
+              change && (change.steps.length > 0 || photos)
+                ? {
+                    label: undone ? 'Redo' : 'Undo',
+                    onPress: () => dispatch(undo(change, undone, photos)),
+                  }
                 : undefined
             }
           />
@@ -49,7 +69,10 @@ function Bars({ bottom }: { bottom: number }) {
 
 /** Toasts show on the screen in front, and never over a sheet or a main button. */
 export function Toasts({ bottom }: { bottom: number }) {
-  const any = useAppSelector(({ toasts }) => !!toasts.toast || toasts.problems.length > 0);
+  const any = useAppSelector(
+    ({ toasts, photos }) =>
+      !!toasts.toast || toasts.problems.length > 0 || photos.failures.some(each => !each.inForm),
+  );
   return useIsFocused() && any ? <Bars bottom={bottom} /> : null;
 }
 

@@ -3,7 +3,7 @@ import { useKeptForm } from '../../../hooks/useKeptForm';
 import { useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import { useSaveDay } from '../../../hooks/useSaveDay';
-import { isReady } from '../../../shared/ledger/entry/saving';
+import { inputOf, isReady } from '../../../shared/ledger/entry/saving';
 import type { Entry } from '../../../shared/ledger/entry/state';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import { kindLabels } from '../../../shared/ledger/model/records';
@@ -13,10 +13,8 @@ import { previewCorrection, storeTransaction } from '../../../shared/redux/ledge
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { parkEntry, storeParked } from '../../../shared/redux/session/keptForms';
 import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
-import { showToast } from '../../../shared/redux/session/toastSlice';
 import { ENTRY_FORM } from '../../../shared/services/draftUpgrade';
 import { dayKeyAt } from '../../../shared/utils/days';
-import { inputOf } from '../../../shared/ledger/entry/saving';
 import { useEntry, useSheet } from './sheetStore';
 
 const HOLD = 'Hold';
@@ -79,8 +77,7 @@ export function useEntryActions(request: EntryRequest) {
     const saved = await dispatch(storeTransaction(input, triedOn));
     const stored = findTransaction(selectLedger(store.getState()), input);
     const summary = stored ? `: ${summaryOf(stored, money)}` : '';
-    dispatch(showToast(`${kindLabels[kind]} saved${summary}`, saved));
-    draft.finish();
+    draft.finish({ message: `${kindLabels[kind]} saved${summary}`, change: saved });
   }
 
   const whileOpen = (task: () => Promise<unknown>) => () =>

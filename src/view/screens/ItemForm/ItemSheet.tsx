@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm, type Control, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { FieldMessage, Labelled } from '../../../design-system/components/Field';
@@ -17,7 +17,6 @@ import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { needEverything } from '../../../shared/redux/ledger/commit';
 import { storeItem } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
-import { showToast } from '../../../shared/redux/session/toastSlice';
 import { cardSaved } from '../../../shared/redux/stock/stockSlice';
 import { dayKeyAt } from '../../../shared/utils/days';
 import { typedCents } from '../../../shared/utils/typedText';
@@ -84,9 +83,11 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
     await draft.beforeSave();
     const change = await dispatch(storeItem(input));
     const batched = stock && makesBatch(stock, input);
-    dispatch(showToast(`${input.name} ${batched ? 'added as a new batch' : 'saved'}`, change));
     dispatch(cardSaved(id));
-    draft.finish();
+    draft.finish({
+      message: `${input.name} ${batched ? 'added as a new batch' : 'saved'}`,
+      change,
+    });
     if (another) {
       await ifRoomFor(
         'item',

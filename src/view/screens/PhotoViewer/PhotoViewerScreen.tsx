@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -8,6 +9,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Button, IconButton } from '../../../design-system/components/Button';
+import { Notice } from '../../../design-system/components/Notice';
 import { Heading, Txt } from '../../../design-system/components/Txt';
 import { inBrowser } from '../../../design-system/inBrowser';
 import { onKeys } from '../../../design-system/keys';
@@ -27,6 +29,7 @@ import { selectAttached, type AttachedPhoto } from '../../../shared/redux/photos
 import { EdgeBar } from '../../elements/photos/EdgeBar';
 import { ownerText } from '../../elements/photos/ownerText';
 import { Pages } from './Pages';
+import { useShare } from './useShare';
 import { useStage } from './useStage';
 
 const KEY_STEP = 80;
@@ -80,6 +83,7 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
     '-': () => zoom(1 / KEY_ZOOM),
   });
   const opacity = moves.drop.interpolate({ inputRange: [0, stage.height], outputRange: [1, 0] });
+  const { share, failure } = useShare(photo);
   const about = owner && ownerText(owner);
   return (
     <View
@@ -112,8 +116,10 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
           <Heading maxScale={1.5}>{positionOf(index)}</Heading>
           <Txt type="small" numberOfLines={2} maxScale={1.5}>
             {[dates.withWeekday(photo.dayKey), about?.title].filter(Boolean).join(' · ')}
-          </Txt>
-        </View>
+          </Txt>{' '}
+          {failure !== undefined && <Notice tone="danger" message={failure} />}
+        </View>{' '}
+        <IconButton label="Share" glyph={Share} disabled={photo.copying} onPress={share} />{' '}
         <IconButton
           label={zoomed ? 'Zoom out' : 'Zoom in'}
           glyph={zoomed ? ZoomOut : ZoomIn}
@@ -150,7 +156,7 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
 }
 
 export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>) {
-  const { ownerId, fromCard } = route.params;
+  const { ownerId, borrowed } = route.params;
   const ledger = useLedger();
   const focused = useIsFocused();
   const attached = useAppSelector(state => (ownerId ? selectAttached(state, ownerId) : null));
@@ -169,7 +175,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
 
   function openOwner(owner: OwnerRecord) {
     // One record's photos are opened from that record, which is still underneath.
-    if (ownerId && !fromCard) navigation.goBack();
+    if (ownerId && !borrowed) navigation.goBack();
     else if ('kind' in owner) navigation.push('Record', { id: owner.id, dayKey: owner.dayKey });
     else navigation.push('Item', { id: owner.id });
   }

@@ -1,10 +1,14 @@
+import { StyleSheet, View } from 'react-native';
 import { Card, Hero } from '../../../design-system/components/Card';
 import { FigureLine, HeroFigure } from '../../../design-system/components/Figures';
+import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
+import { flow, useLayout } from '../../../design-system/layout';
 import { useDelete } from '../../../hooks/useDelete';
 import { useEditEntry } from '../../../hooks/useEditEntry';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
+import { useAppNavigation } from '../../../navigation/routes';
 import { cashFlowOf } from '../../../shared/ledger/costing/profit';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
@@ -14,31 +18,59 @@ import {
   type Transaction,
   type TransactionRef,
 } from '../../../shared/ledger/model/records';
+import { coverOf } from '../../../shared/ledger/photos/photos';
 import { directionLabels, directionOf } from '../../../shared/ledger/reports/recordText';
 import { dayKeyAt } from '../../../shared/utils/days';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
+import { Picture, useMissing } from '../../elements/photos/Picture';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
 import { kindLooks } from '../../elements/records/kindLooks';
 import { ScreenScroll } from '../../elements/shell/Screen';
 import { DealStock } from './DealStock';
-import { SaleRefunds } from './SaleRefunds';
+import { RefundButton, SaleRefunds } from './SaleRefunds';
 import { ItemsTaken, SaleWorking, TradeWorking } from './Working';
+
+/** The record's first photo, or that of a card that it sold. */
+function Cover({ record }: { record: Transaction }) {
+  const navigation = useAppNavigation();
+  const photo = coverOf(useLedger(), record);
+  const [missing, onMissing] = useMissing(photo);
+  if (!photo || missing) return null;
+  const { id: photoId, ownerId } = photo;
+  const borrowed = ownerId !== record.id;
+  return (
+    <Touch
+      label={borrowed ? 'Open the card’s picture' : 'Open the first photo'}
+      onPress={() => navigation.push('PhotoViewer', { photoId, ownerId, borrowed })}
+      style={styles.cover}
+    >
+      <Picture photo={photo} rendition="thumbnail" onMissing={onMissing} />
+    </Touch>
+  );
+}
 
 function Headline({ record }: { record: Transaction }) {
   const dates = useDates();
   const money = useMoney();
-  const flow = cashFlowOf(record);
+  const { cramped } = useLayout();
+  const cents = cashFlowOf(record);
   const label =
-    record.kind === 'tradein' ? directionLabels[directionOf(flow)] : kindLooks[record.kind].amount;
+    record.kind === 'tradein' ? directionLabels[directionOf(cents)] : kindLooks[record.kind].amount;
   const when = record.addedLater
     ? `Added later, on ${dates.short(dayKeyAt(Date.parse(record.createdAt)))}`
     : dates.time(record.createdAt);
   return (
     <Hero>
-      <HeroFigure main label={label} value={money.show(Math.abs(flow))} />
-      <Txt type="label" shade="onHeroSoft">
-        {dates.withWeekday(record.dayKey)} · {when}
-      </Txt>
+      <View style={flow.row}>
+        <View style={[flow.fill, flow.tight]}>
+          {' '}
+          <HeroFigure main label={label} value={money.show(Math.abs(cents))} />
+          <Txt type="label" shade="onHeroSoft">
+            {dates.withWeekday(record.dayKey)} · {when}{' '}
+          </Txt>
+        </View>
+        {!cramped && <Cover record={record} />}
+      </View>
     </Hero>
   );
 }
@@ -69,7 +101,9 @@ export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDelet
       <EditAndDelete
         onEdit={() => edit(record)}
         onDelete={async () => (await remove.transaction(record)) && onDeleted()}
-      />
+      >
+        {record.kind === 'sale' && <RefundButton order={record} />}
+      </EditAndDelete>
       {record.kind === 'sale' && <SaleRefunds order={record} />}
       <Card title="Details">
         <Payments record={record} />
@@ -88,3 +122,7 @@ export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDelet
     </ScreenScroll>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { width: 63, height: 88, borderRadius: 8, overflow: 'hidden' },
+});

@@ -41,39 +41,42 @@ function RefundLine({ refund }: { refund: Refund }) {
   );
 }
 
-/** The way to refund what is left of a sale, and the refunds that it has had. */
-export function SaleRefunds({ order }: { order: Order }) {
+/** The way to refund what is left of a sale. */
+export function RefundButton({ order }: { order: Order }) {
   const navigation = useAppNavigation();
+  const left = refundable(useLedger(), order);
+  const { id, dayKey } = order;
+  if (left.cents <= 0 && left.lines.length === 0) return null;
+  return (
+    <Button
+      label="Refund"
+      glyph={refundLook.glyph}
+      variant="outline"
+      onPress={() => navigation.navigate('Refund', { order: { id, dayKey } })}
+      style={flow.grow}
+    />
+  );
+}
+
+/** The refunds that a sale has had. */
+export function SaleRefunds({ order }: { order: Order }) {
   const ledger = useLedger();
   const { show } = useMoney();
   const hidden = useProfitHidden();
   const refunds = refundsOf(ledger, order.id);
-  const left = refundable(ledger, order);
-  const { id, dayKey } = order;
+  if (refunds.length === 0) return null;
   return (
-    <>
-      {(left.cents > 0 || left.lines.length > 0) && (
-        <Button
-          label="Refund"
-          glyph={refundLook.glyph}
-          variant="outline"
-          onPress={() => navigation.navigate('Refund', { order: { id, dayKey } })}
-        />
-      )}
-      {refunds.length > 0 && (
-        <Card title="Refunds">
-          {isOverRefunded(ledger, order) && <Notice tone="warning" message={TOO_MUCH} />}
-          {refunds.map(refund => (
-            <RefundLine key={refund.id} refund={refund} />
-          ))}
-          <Rule />
-          <FigureLine
-            total
-            label="Profit after refunds"
-            value={hidden ? HIDDEN : show(tally([order, ...refunds]).grossCents)}
-          />
-        </Card>
-      )}
-    </>
+    <Card title="Refunds">
+      {isOverRefunded(ledger, order) && <Notice tone="warning" message={TOO_MUCH} />}
+      {refunds.map(refund => (
+        <RefundLine key={refund.id} refund={refund} />
+      ))}
+      <Rule />
+      <FigureLine
+        total
+        label="Profit after refunds"
+        value={hidden ? HIDDEN : show(tally([order, ...refunds]).grossCents)}
+      />
+    </Card>
   );
 }

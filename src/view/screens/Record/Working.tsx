@@ -31,6 +31,7 @@ import {
   type Transaction,
 } from '../../../shared/ledger/model/records';
 import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
+import { CardPicture } from '../../elements/photos/CardPicture';
 import { cardDetails } from '../../elements/records/cardText';
 import { percentText } from '../../elements/records/percentText';
 
@@ -190,6 +191,7 @@ export function ItemsTaken({ record }: { record: Transaction }) {
         <MenuLink
           key={item.id}
           glyph={Layers}
+          leading={icon => <CardPicture itemId={item.id} fallback={icon} />}
           label={item.name}
           detail={[units > 1 && `${units} copies`, item.condition, cardDetails(item)]
             .filter(Boolean)

@@ -20,6 +20,7 @@ import { useAppSelector } from '../../../../shared/redux/hooks';
 import { selectLedger } from '../../../../shared/redux/ledger/selectors';
 import { typedCents, typedCount } from '../../../../shared/utils/typedText';
 import { maxLengths } from '../../../elements/forms/formRules';
+import { CardPicture } from '../../../elements/photos/CardPicture';
 import { cardDetails } from '../../../elements/records/cardText';
 import { useProblem, useSteps } from '../sheetStore';
 import { LineEditor, LinkOffer } from './LineEditor';
@@ -73,14 +74,18 @@ export const LineRow = memo(function Row(props: Props) {
   );
   const setUnits = (units: number) => steps.editLine(side, line.id, { units });
   const about = (
-    <>
-      <Txt type="strong">{name}</Txt>
-      {detail !== '' && (
-        <Txt type="small" shade="inkSoft">
-          {detail}
-        </Txt>
-      )}
-    </>
+    <View style={flow.row}>
+      {line.itemId !== undefined && <CardPicture itemId={line.itemId} />}
+      <View style={flow.fill}>
+        {' '}
+        <Txt type="strong">{name}</Txt>
+        {detail !== '' && (
+          <Txt type="small" shade="inkSoft">
+            {detail}
+          </Txt>
+        )}{' '}
+      </View>
+    </View>
   );
   const room = [styles.about, { flexBasis: NAME_WIDTH * textScale }];
   return (
