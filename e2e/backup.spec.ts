@@ -146,7 +146,7 @@ test('a backup fills in placeholders, past a full disk, and can be cancelled', a
   await expect(figure(other, 'Skipped', String(entries.length))).toBeVisible();
   await failWrites(other, true);
   await button(other, 'Apply').click();
-  await expect(other.getByText(/stopped part-way.*Free some space/)).toBeVisible();
+  await expect(other.getByText(/nothing was changed.*Free some space/)).toBeVisible();
   await failWrites(other, false);
   await leave(other);
   await importTo(other, zip, () => expect(figure(other, 'Pictures', '3')).toBeVisible());

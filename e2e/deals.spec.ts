@@ -19,6 +19,7 @@ import {
   fixCost,
   LOT,
   price,
+  reading,
   rowDetails,
   sell,
   today,
@@ -40,9 +41,7 @@ test('a Done with no amount still leaves the way to Price the cards', async ({ p
   await expect(rows(page)).toContainText('$140.00');
 });
 
-test('cards that are counted but not priced get a row before the cost is spread', async ({
-  page,
-}) => {
+test('cards that are counted but not priced are worth one amount together', async ({ page }) => {
   await openApp(page);
   await button(page, 'Buy-in').click();
   await fillEntry(page, { amount: '50', count: '20' });
@@ -51,10 +50,10 @@ test('cards that are counted but not priced get a row before the cost is spread'
     ['Abra', '10'],
     ['Onix', '22'],
   ]);
-  await button(page, 'Done').click();
-  await expect(field(page, 'Card name 3')).toHaveValue('Bulk cards');
-  await expect(sheet(page).getByRole('alert')).toHaveText('Enter what it is worth, or 0');
-  await field(page, 'Value 3').fill('1');
+  await expect(sheet(page)).toContainText('The rest, together: 18 cards');
+  await expect(sheet(page).getByRole('alert')).toContainText('every copy takes an equal share');
+  await field(page, 'The rest, together').fill('18');
+  await expect(sheet(page).getByRole('alert')).toHaveCount(0);
   await done(page);
   await rows(page).click();
   await expect(figure(page, 'Cards in', '20')).toBeVisible();
@@ -66,9 +65,9 @@ test('priced cards make the offer, one Done stores it all, and Undo takes it all
 }) => {
   await openApp(page);
   await price(page, 'Buy-in', LOT);
-  await expect(figure(page, '3 cards worth', '$200.00')).toBeVisible();
+  await expect(reading(page)).toHaveText('Their cards are worth $200. Tap a rate');
   await field(page, 'Amount paid').fill('125');
-  await expect(sheet(page)).toContainText('62.5% of $200.00');
+  await expect(sheet(page)).toContainText('62.5% of their $200');
   await button(page, '70%').click();
   await expect(field(page, 'Amount paid')).toHaveValue('140');
   await expect(rowDetails(page, 2)).toContainText('$42.00');
@@ -80,8 +79,8 @@ test('priced cards make the offer, one Done stores it all, and Undo takes it all
 
   await openTab(page, 'Sell');
   await price(page, 'Buy-in', LOT);
-  await button(page, 'Close').click();
   await button(page, '70%').click();
+  await button(page, 'Fold the cards away').click();
   await expect(field(page, 'Card count')).toHaveValue('3');
   await choice(page, 'Venmo').click();
   await done(page);
@@ -100,15 +99,17 @@ test('priced cards make the offer, one Done stores it all, and Undo takes it all
   await expectCosts(page, { Lugia: '50.00', 'Ho-Oh': '30.00', Celebi: '20.00', Mew: '40.00' });
 });
 
-test('thirty cards need no tap, eight rows show, and a wrong row is found', async ({ page }) => {
+test('thirty cards need one tap, the last stays in sight, and a wrong row is found', async ({
+  page,
+}) => {
   await openApp(page);
   const cards = Array.from({ length: 30 }, (_, at): [string, string] => [
     `Card ${at + 1}`,
-    at === 1 ? '' : '10.05',
+    at === 1 ? 'ten' : '10.05',
   ]);
   await price(page, 'Buy-in', cards);
-  await expect(figure(page, '30 cards worth', '$291.45')).toBeInViewport();
-  for (let row = 24; row <= 31; row += 1) {
+  await expect(reading(page)).toContainText('$291.45');
+  for (const row of [30, 31]) {
     await expect(field(page, `Value ${row}`)).toBeInViewport({ ratio: 1 });
   }
   await button(page, 'My own rate').click();
@@ -116,17 +117,17 @@ test('thirty cards need no tap, eight rows show, and a wrong row is found', asyn
   await button(page, 'Keep this rate').click();
   await expect(field(page, 'Amount paid')).toHaveValue('189.44');
 
-  await button(page, 'Close').click();
   await button(page, 'Done').click();
-  await expect(page.getByRole('alert')).toHaveText('Enter what it is worth, or 0');
-  await expect(field(page, 'Value 2')).toBeFocused();
-  await page.keyboard.type('0');
+  await expect(page.getByRole('alert').first()).toContainText('Enter an amount');
+  await expect(field(page, 'Value 2')).toBeInViewport({ ratio: 1 });
+  await field(page, 'Value 2').fill('0');
   await expect(page.getByRole('alert')).toHaveCount(0);
   await expect(rowDetails(page, 2)).toContainText('$0.00');
   await done(page);
 
   await restart(page);
   await button(page, 'Trade-in').click();
+  await button(page, 'Price the cards').click();
   await button(page, '65%').click();
   await typeRows(page, [['Mew', '10']]);
   await expect(field(page, 'Trade difference')).toHaveValue('6.50');
@@ -147,8 +148,11 @@ test('a row opens to its copies, condition, set and fixed cost', async ({ page }
   await expect(field(page, 'Amount paid')).toHaveValue('144');
 
   await fixCost(page, 4, '150');
+  await expect(page.getByRole('alert')).toHaveText(
+    'The fixed costs are $6.00 more than the deal cost',
+  );
   await button(page, 'Done').click();
-  await expect(page.getByRole('alert')).toContainText('add up to more than');
+  await expect(page.getByRole('alert').last()).toContainText('add up to more than');
   await fixCost(page, 4, '4');
   await expect(page.getByRole('alert')).toHaveCount(0);
   await done(page);
@@ -173,7 +177,7 @@ test('names are suggested until the field is left, and double taps act once', as
   await expect(suggestion).toHaveCount(0);
   await page.keyboard.type('30');
 
-  for (const name of ['70%', 'Close', 'Price the cards', 'Done']) {
+  for (const name of ['70%', 'Fold the cards away', 'Price the cards', 'Done']) {
     await button(page, name).click({ trial: true });
     const { x, y, width, height } = await button(page, name).boundingBox();
     const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
@@ -190,15 +194,13 @@ test('a trade shows both sides, and who pays follows until it is typed over', as
   await price(page, 'Trade-in', [['Venusaur', '100']]);
   await button(page, '80%').click();
   await expect(choice(page, 'I paid them')).toBeChecked();
+  await choice(page, 'My cards').click();
   await linkCard(page, 'blast', 'Cards given');
-  await expect(figure(page, 'Their cards, 80% of \\$100.00', '$80.00')).toBeInViewport();
-  await expect(figure(page, 'My cards', '$120.00')).toBeInViewport();
-  await field(page, 'Trade difference').fill('30');
-  await expect(figure(page, 'Their cards, 90% of \\$100.00', '$90.00')).toBeVisible();
+  await expect(reading(page)).toHaveText('They pay me $40: my $120 for their $100 at 80%');
+  await fillEntry(page, { amount: '30' });
+  await expect(reading(page)).toHaveText('They pay me $30: my $120 for their $100 at 90%');
 
-  await button(page, 'Close').click();
   await button(page, '80%').click();
-  await expect(sheet(page)).toContainText(/Theirs \$80\.00 at 80%\s+Mine \$120\.00/);
   await done(page);
   await expect(screen(page)).toContainText('They paid me $40.00');
   await sell(page, 'venu');
@@ -213,15 +215,11 @@ test('an even trade has no method, and its cards’ cost comes from Other cost',
   await expect(choice(page, 'I paid them')).toBeChecked();
   await choice(page, 'Even').click();
   await toggle(page).click();
-  await button(page, 'Done').click();
-
   await field(page, 'Value 1').fill('50');
   await fixCost(page, 1, '20');
   await button(page, 'Done').click();
-  await expect(page.getByRole('alert')).toContainText('Other cost');
-  await button(page, 'Edit the trade').click();
+  await expect(page.getByRole('alert').last()).toContainText('type what you paid for them');
   await field(page, 'Other cost').fill('20');
-  await button(page, 'Done').click();
   await expect(field(page, 'Value 1')).toHaveValue('50');
   await expect(page.getByRole('alert')).toHaveCount(0);
   await done(page);

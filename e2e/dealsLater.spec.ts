@@ -5,15 +5,15 @@ import {
   dayKey,
   done,
   field,
-  figure,
   fillEntry,
+  keyIn,
   openApp,
   openTab,
   rows,
   screen,
   sheet,
 } from './support/app';
-import { card, expectCosts, LOT, rowDetails, sell, today } from './support/deals';
+import { card, expectCosts, LOT, reading, rowDetails, sell, today } from './support/deals';
 import { restart } from './support/disk';
 import { storedDraft } from './support/faults';
 import { exportFrom, importTo, twoPhones as test } from './support/sync';
@@ -24,22 +24,18 @@ test('a half-priced list survives a kill, Hold and the Paywall', async ({ page }
   await openApp(page, { premium: false, entries: shop.entries });
   await button(page, 'Buy-in').click();
   await fillEntry(page, { names: LOT.map(([name]) => name) });
-  await button(page, '70%').click();
-  await expect(field(page, 'Value 1')).toBeFocused();
-  await page.keyboard.type('100\n6');
-  await expect.poll(() => storedDraft(page)).toContain('74.20');
+  for (const name of ['Price the cards', '70%']) await button(page, name).click();
+  await keyIn(page, '100+6');
+  await expect.poll(() => storedDraft(page)).toContain('"keyed":"6"');
   await page.reload();
   await expect(field(page, 'Value 2')).toHaveValue('6');
-  await field(page, 'Value 2').fill('60');
+  await keyIn(page, '0+');
 
-  await button(page, 'Close').click();
   await button(page, 'Hold').click();
   await expect(button(page, /^Held buy-in \$112\.00/)).toBeVisible();
   await restart(page);
   await button(page, /^Held buy-in/).click();
-  await button(page, 'Price the cards').click();
-  await expect(field(page, 'Value 3')).toBeFocused();
-  await page.keyboard.type('40');
+  await keyIn(page, '40');
 
   await button(page, 'Done').click();
   await expect(sheet(page)).toContainText('To add these 3, delete 1 inventory card');
@@ -72,17 +68,17 @@ test('a half-priced list of the first release opens, and 500 rows draw a screenf
   };
   await storedDraft(page, JSON.stringify(draft));
   await page.reload();
-  await expect(field(page, 'Value 401')).toBeFocused();
   await expect(field(page, 'Value 401')).toBeInViewport();
-  await expect(rowDetails(page, 400)).toHaveAccessibleName(/cost \$9\.00, Fixed, ×2, LP/);
   expect(await page.getByRole('textbox', { name: /^Value/ }).count()).toBeLessThan(45);
-  await page.keyboard.type('1');
-  await expect(figure(page, '501 cards worth', '$501.00')).toBeVisible();
+  await button(page, 'Show 400 earlier lines').click();
+  await expect(rowDetails(page, 400)).toHaveAccessibleName(/LP ×2, cost \$9\.00/);
+  await keyIn(page, '1');
+  await expect(reading(page)).toContainText('of their $501');
 
   await expect.poll(() => storedDraft(page)).toContain('version');
   const before = await storedDraft(page);
   await done(page);
-  await expect(screen(page)).toContainText('501 cards added to inventory');
+  await expect(screen(page)).toContainText('Buy-in saved: $140.00');
   // As if the app had been killed between storing the cards and dropping the draft.
   await expect.poll(() => storedDraft(page)).toBeNull();
   await storedDraft(page, before);
@@ -102,16 +98,16 @@ test('untracked money leads to its deals, and a corrected amount reaches their c
   await button(page, /^Spent on untracked stock/).click();
   const deal = (name: RegExp) => screen(page).getByRole('group', { name });
   await button(deal(/^500 cards/), 'Add cards to inventory').click();
-  await expect(field(page, 'Card name 1')).toHaveValue('Bulk cards');
-  await field(page, 'Value 1').fill('.10');
-  await expect(figure(page, '500 cards worth', '$50.00')).toBeVisible();
+  await field(page, 'Name of the rest').fill('Bulk cards');
+  await field(page, 'The rest, together').fill('50');
+  await expect(reading(page)).toContainText('of their $50');
   await done(page);
   await expect(deal(/^500 cards/)).toHaveCount(0);
 
   await button(deal(/^Lugia/), 'Add cards to inventory').click();
-  await expect(field(page, 'Value 1')).toBeFocused();
+  await field(page, 'Value 1').click();
   await page.keyboard.type('100\n60\n40');
-  await expect(sheet(page)).toContainText('70% of $200.00');
+  await expect(sheet(page)).toContainText('70% of their $200');
   await done(page);
   await button(page, 'Go back').click();
   await expect(screen(page)).not.toContainText('untracked');

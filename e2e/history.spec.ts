@@ -156,7 +156,7 @@ test('hidden profit shows on no screen that a customer may see, nor does the cos
   await button(page, 'Hide Profit $13.63').click();
   await looks('Today’s revenue');
   for (const name of ['Complete Sale', '4', '5', /^Gengar/]) await button(page, name).click();
-  await looks('1 linked', sheet(page));
+  await looks('Profit ••••', sheet(page));
   for (const name of ['Close', 'Discard']) await button(page, name).click();
 
   await openTab(page, 'Inventory');

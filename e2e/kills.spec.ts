@@ -73,9 +73,7 @@ test('killed at random moments, the browser keeps each confirmed record once', a
     if (await button(browser.page, 'Done').isVisible()) {
       expect(record.confirmed, 'a confirmed record came back as a draft').toBe(false);
       restored += 1;
-      // A priced list closes to its sheet.
-      const closes = record.kind === 'pricedLot' ? 2 : 1;
-      for (let at = 0; at < closes; at += 1) await button(browser.page, 'Close').click();
+      await button(browser.page, 'Close').click();
       await button(browser.page, 'Discard').click();
       await expect.poll(() => storedDraft(browser.page)).toBeNull();
     }

@@ -131,18 +131,17 @@ test.describe('free limits', () => {
     await expect(screen(page)).toContainText('Trade-in saved: I paid them $12.00');
   });
 
-  test('a buy-in is saved, and says so, when inventory has no room for its cards', async ({
-    page,
-  }) => {
+  test('a buy-in can be saved without its cards when inventory has no room', async ({ page }) => {
     await openFree(page, { items: 5 });
     await button(page, 'Buy-in').click();
     await fillEntry(page, { amount: '30', names: ['Mew'] });
-    await page.getByRole('switch', { name: 'Add cards to inventory' }).click();
+    const toggle = page.getByRole('switch', { name: 'Add cards to inventory' });
+    await toggle.click();
     await button(page, 'Done').click();
-    await expect(paywall(page)).toContainText('Buy-in saved: $30.00');
-    await button(page, 'Subscribe').click();
+    await closePaywall(page, 'holds 5 inventory cards');
     await expect(field(page, 'Card name 1')).toHaveValue('Mew');
-    await button(page, 'Close').click();
+    await toggle.click();
+    await done(page);
     await expect(rows(page)).toHaveAccessibleName(/^Buy-in.*Mew/);
   });
 
@@ -151,7 +150,6 @@ test.describe('free limits', () => {
     await button(page, 'Buy-in').click();
     await fillEntry(page, { amount: '30', count: '2', names: ['Mew', 'Eevee'] });
     await page.getByRole('switch', { name: 'Add cards to inventory' }).click();
-    await button(page, 'Done').click();
     await field(page, 'Value 1').fill('40');
     await field(page, 'Value 2').fill('20');
     await expect(sheet(page)).toContainText('room in inventory for 1 more row');
@@ -162,7 +160,7 @@ test.describe('free limits', () => {
 
     await button(page, 'Done').click();
     await button(page, 'Subscribe').click();
-    await expect(screen(page)).toContainText('2 cards added to inventory');
+    await expect(screen(page)).toContainText('Buy-in saved: $30.00');
     await openTab(page, 'Inventory');
     await expect(button(page, /^(Card \d|Mew|Eevee), /)).toHaveCount(6);
   });

@@ -94,10 +94,11 @@ test('copies are sold one by one, and a deleted sale returns its copy', async ({
 
   await sell(page, 'chari');
   await field(page, 'Units of Charizard').fill('4');
-  await expect(page.getByRole('alert')).toHaveText('Only 3 in stock');
+  await expect(page.getByRole('alert')).toHaveText('Only 3 of Charizard left in stock');
+  await field(page, 'Units of Charizard').fill('3');
   await expect(field(page, 'Card count')).toHaveValue('3');
   await expect(field(page, 'Total price')).toHaveValue('75');
-  for (const name of ['7', '0']) await button(page, name).click();
+  await fillEntry(page, { amount: '70' });
   await expect(outcome(page)).toHaveText('$40.00');
   await done(page);
   await expect(page.getByTestId('today-profit')).toHaveText('$55.00');

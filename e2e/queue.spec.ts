@@ -55,13 +55,13 @@ test('a chip makes the exact sale five taps, links nothing by itself, and can be
   await expect(today(page, 'profit')).toHaveText('$15.00');
 
   await tap(page, 'Complete Sale', '4', '5');
-  await expect(sheet(page)).toContainText('No card in stock at $45.00');
+  await expect(sheet(page)).toContainText('No card in stock near $45.00');
   await tap(page, 'Close', 'Discard');
 
   await rows(page).click();
-  await tap(page, 'Edit', 'Unlink Umbreon');
+  await tap(page, 'Edit', /^Change Umbreon/, 'Unlink Umbreon');
   await linkCard(page, 'umbr');
-  await tap(page, 'Take off Umbreon');
+  await tap(page, 'Remove Umbreon');
   await chip(page, 'Umbreon').tap();
   await done(page);
   await expect(figure(page, 'Profit', '$15.00')).toBeVisible();
@@ -73,13 +73,14 @@ test('a bundle is rung by its stickers, and shows what is due, the discount and 
   await openShop(page);
   await tap(page, 'Complete Sale', '4', '5', /^Umbreon, /, '2', '0', /^Espeon, /, '1', '5');
   await expect(chip(page, 'Pikachu 1')).toBeInViewport({ ratio: 1 });
-  await tap(page, 'Show all 12');
+  await tap(page, 'Show all');
   await field(page, 'Search stock').fill('chu 7');
   await button(sheet(page), /^Pikachu 7, /).tap();
   await expect(due(page)).toHaveText('$80.00');
   await expect(field(page, 'Card count')).toHaveValue('3');
+  await field(page, 'Total price').tap();
   await tap(page, '7', '3');
-  await expect(sheet(page)).toContainText('Sticker $80.00 · $7.00 off');
+  await expect(sheet(page)).toContainText('Umbreon + Espeon + 1 more, $7 off');
   await expect(sheet(page)).toContainText('Change: $2 from $75 · $7 from $80');
   await expect(sheet(page)).toContainText('Due · Cash$73.00');
   const largest = await sheet(page)
@@ -111,19 +112,24 @@ test('a second copy adds its sticker, and a key after any chip starts a new pric
   await expect(due(page)).toHaveText('$46.00');
   await tap(page, '1', /^Dollar box, /);
   await expect(due(page)).toHaveText('$47.00');
-  await tap(page, '4', '0', /^Dollar box, /, '4', '1');
-  await expect(due(page)).toHaveText('$41.00');
+  await tap(page, '4', '1', 'Done', 'Total $41, $6 off');
+  await expect(today(page, 'revenue')).toHaveText('$41.00');
 });
 
-test('pinned chips keep their places as they are tapped', async ({ page }) => {
+test('pinned chips keep their places as they are tapped, and as a price finds others', async ({
+  page,
+}) => {
   const shop = new Shop().on(dayKey(3));
   const pins = ['Dollar box', 'Pack'].map(name => shop.addItem({ name, left: 50 }).id);
+  shop.addItem({ name: 'Mew' });
   await openApp(page, { entries: shop.entries, settings: { pinnedIds: pins } });
   await tap(page, 'Complete Sale');
   await chip(page, 'Pack').tap({ trial: true });
   const place = await chip(page, 'Pack').boundingBox();
   await tap(page, /^Dollar box, /, /^Pack, /);
-  await expect(chip(page, 'Pack')).toContainText('1 linked');
+  await tap(page, '2', '5');
+  await expect(page.getByTestId('reading')).toContainText('Dollar box + Pack');
+  await expect(chip(page, 'Mew')).toBeVisible();
   expect(await chip(page, 'Pack').boundingBox()).toEqual(place);
 });
 
@@ -204,7 +210,7 @@ test('a held sale keeps its photo over a restart, counts nowhere, and notices st
   await button(sheet(page), 'Hold').tap();
   await tap(page, 'Held sale $45.00, Umbreon is no longer in stock');
   await expect(page.getByRole('alert').last()).toHaveText('Umbreon is no longer in stock');
-  await tap(page, 'Take off Umbreon');
+  await tap(page, 'Remove Umbreon');
   await done(page);
   await expect(button(page, /^Sale, .*1 photo$/)).toBeVisible();
   await restart(page);
@@ -242,6 +248,7 @@ for (const [width, height] of [
   [744, 1133],
   [1024, 768],
   [915, 412],
+  [800, 336],
 ]) {
   test(`at ${width}×${height} the keypad and the cards are side by side`, async ({ page }) => {
     await page.setViewportSize({ width, height });
@@ -249,9 +256,12 @@ for (const [width, height] of [
     await tap(page, 'Complete Sale', '4', '5', /^Umbreon, /);
     const keys = [...'1234567890', 'Done'].map(name => button(page, name));
     const till = [field(page, 'Total price'), choice(page, 'PayPal'), due(page), ...keys];
-    for (const part of [...till, field(page, 'Card names')]) {
-      await expect(part).toBeInViewport({ ratio: 1 });
-    }
+    for (const part of till) await expect(part).toBeInViewport({ ratio: 1 });
+    const [names, one] = [
+      await field(page, 'Card names').boundingBox(),
+      await keys[0].boundingBox(),
+    ];
+    expect(names.x + names.width).toBeLessThan(one.x);
     await fillEntry(page, { names: Array(30).fill('Energy'), notes: 'At the very bottom' });
     for (const part of [due(page), ...keys]) await expect(part).toBeInViewport({ ratio: 1 });
     await page.setViewportSize({ width: 390, height: 844 });

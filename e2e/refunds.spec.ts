@@ -73,7 +73,7 @@ test('case 41: $10 back with the card kept, through a restart, and never more th
   await button(page, 'Refund').click();
   await field(page, 'Amount').fill('10');
   await choice(page, 'Venmo').click();
-  await page.getByRole('switch', { name: 'Charizard comes back' }).click();
+  await page.getByRole('checkbox', { name: 'Charizard comes back' }).click();
   await expect.poll(() => storedDraft(page)).toContain('"back":["0"]');
   const draft = await storedDraft(page);
   await page.reload();

@@ -89,7 +89,9 @@ test('an empty or out-of-range value gets a message, and a typed 0 saves', async
   await button(page, 'Done').click();
   await expect(page.getByRole('alert')).toHaveText('Enter an amount');
   await fillEntry(page, { amount: '1000000', count: '10000' });
-  await expect(page.getByRole('alert')).toHaveText([/The most is \$999,999\.99/, /1 to 9,999/]);
+  await expect(page.getByRole('alert')).toHaveText('The most is $999,999.99');
+  await fillEntry(page, { amount: '1' });
+  await expect(page.getByRole('alert')).toHaveText(/1 to 9,999/);
   await fillEntry(page, { amount: '0', count: '2' });
   await expect(page.getByRole('alert')).toHaveCount(0);
   await done(page);
@@ -175,7 +177,7 @@ test('a half-entered record comes back after a restart, and a saved one does not
   });
   await expect.poll(() => storedDraft(page)).toContain('Top loader');
   await page.reload();
-  await expect(field(page, 'Trade difference')).toHaveValue('12.5');
+  await expect(field(page, 'Trade difference')).toHaveValue('12.50');
   await expect(choice(page, 'I paid them')).toBeChecked();
   await expect(button(page, 'Remove Mew')).toBeVisible();
 

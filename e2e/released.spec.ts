@@ -60,6 +60,7 @@ test('a shop stored by 2.0.0 opens with its figures, pins and own rate', async (
   ]);
   await button(page, 'Close').click();
   await button(page, 'Buy-in').click();
+  await button(page, 'Price the cards').click();
   await expect(button(page, '65%')).toBeVisible();
   await button(page, 'Close').click();
 

@@ -45,7 +45,7 @@ test('a typed name that is in stock offers to link, and is then named once', asy
   await rows(page).click();
   await button(page, 'Edit').click();
   await button(page, 'Link gengar').click();
-  await expect(sheet(page)).toContainText('Sticker $40.00 · $5.00 off');
+  await expect(sheet(page)).toContainText('Gengar, $5 off');
   await done(page);
   await button(page, 'Back').click();
   await expect(rows(page)).toHaveAccessibleName(/^Sale, Gengar, /);
@@ -62,10 +62,10 @@ test('the count rises with the cards, and cannot be saved below them', async ({ 
   await fillEntry(page, { names: ['Mew', 'Eevee'] });
   await expect(field(page, 'Card count')).toHaveValue('4');
   await fillEntry(page, { count: '6' });
-  await expect(sheet(page)).toContainText('5 of 6 cards named');
+  await expect(sheet(page)).toContainText('2 × Gengar + Mew + 3 more');
   await fillEntry(page, { count: '2' });
   await button(page, 'Done').click();
-  await expect(page.getByRole('alert')).toHaveText('3 cards are named');
+  await expect(page.getByRole('alert')).toHaveText('4 cards are listed');
 });
 
 test('a field that a buy-in does not show cannot block it', async ({ page }) => {
@@ -118,7 +118,7 @@ test('a restored sale says so, keeps its active field, and a key starts the valu
   await expect(field(page, 'Total price')).toHaveValue('50');
 
   await field(page, 'Card count').click();
-  await expect.poll(() => storedDraft(page)).toContain('"slot":"count"');
+  await expect.poll(() => storedDraft(page)).toContain('"keysTo":"count"');
   await page.reload();
   await button(page, '3').click();
   await expect(field(page, 'Card count')).toHaveValue('3');
@@ -154,10 +154,11 @@ test('a buy-in that becomes a trade is still paid by the seller, and each keeps 
   await toggle.click();
   await choice(page, 'Trade-in').click();
   await expect(choice(page, 'I paid them')).toBeChecked();
-  await expect(toggle).not.toBeChecked();
   await done(page);
   await expect(page.getByRole('status')).toHaveText('Trade-in saved: I paid them $60.00, Cash');
   await restart(page);
-  await button(page, 'Buy-in').click();
+  await button(page, 'Trade-in').click();
+  await expect(toggle).not.toBeChecked();
+  await choice(page, 'Buy-in').click();
   await expect(toggle).toBeChecked();
 });

@@ -23,13 +23,13 @@ test('the right of Done on an upright tablet does not undo the sale', async ({ p
   await expect(page.getByTestId('today-revenue')).toHaveText('$180.00');
 });
 
-test('a buy-in’s Done does not save its card list unseen', async ({ page }) => {
-  await goTo(page, 'the buy-in sheet');
-  await page.getByRole('switch').click();
-  const row = field(page, 'Value 1');
-  await doubleTap(page, await pointOn(button(page, 'Done')), () => row.waitFor());
-  await row.fill('20');
-  await expect(page.getByRole('alert')).toHaveCount(0);
+test('a Done that asks is not answered by its second tap', async ({ page }) => {
+  await goTo(page, 'a linked sale');
+  await button(page, '5').click();
+  const answer = button(page, /^Total \$5/);
+  await doubleTap(page, await pointOn(button(page, 'Done')), () => answer.waitFor());
+  await button(page, 'Another card, $50').click();
+  await expect(page.getByRole('status')).toHaveText('Sale saved: $50.00, Cash');
 });
 
 test('a key under a tile waits its 400 ms, while any other touch is instant and 55 types', async ({

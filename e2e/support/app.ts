@@ -45,6 +45,12 @@ export async function openApp(page: Page, seed: Seed = {}) {
   await expect(button(page, 'Complete Sale')).toBeVisible();
 }
 
+/** Taps the keypad's keys, where `+` is Add. */
+export async function keyIn(page: Page, keys: string) {
+  const names: Record<string, string> = { '+': 'Add', '.': 'Decimal point' };
+  for (const key of keys) await button(page, names[key] ?? key).click();
+}
+
 export async function done(page: Page) {
   await button(page, 'Done').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -63,9 +69,9 @@ export interface SheetValues {
 export async function fillEntry(page: Page, values: SheetValues) {
   if (values.direction) await choice(page, values.direction).click();
   if (values.amount) {
-    await page
-      .getByRole('textbox', { name: /Total price|Amount paid|Trade difference/ })
-      .fill(values.amount);
+    const amount = page.getByRole('textbox', { name: /Total price|Amount paid|Trade difference/ });
+    await amount.click();
+    await amount.fill(values.amount);
   }
   if (values.count) await field(page, 'Card count').fill(values.count);
   if (values.method) await choice(page, values.method).click();

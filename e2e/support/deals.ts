@@ -2,15 +2,21 @@ import { expect, type Page } from '@playwright/test';
 import { Shop } from '../../test/shop';
 import { button, dayKey, done, field, linkCard, openTab } from './app';
 
-/** Types rows into the card list as a seller does, with Enter between them and no tap. */
+/** Types rows into a deal's empty row and those after it, with Enter between them and one tap. */
 export async function typeRows(page: Page, rows: [name: string, value: string][]) {
-  await expect(page.getByRole('textbox', { name: /^Card name \d/ }).last()).toBeFocused();
+  await page
+    .getByRole('textbox', { name: /^Card name \d/ })
+    .last()
+    .click();
   await page.keyboard.type(rows.map(row => `${row.join('\n')}\n`).join(''));
 }
 
 /** The button at the end of a row, whose name holds its condition, copies and cost. */
 export const rowDetails = (page: Page, row: number) =>
-  button(page, new RegExp(`^Details of row ${row}, `));
+  button(page, new RegExp(`^Details of card ${row}, `));
+
+/** The footer's words for how the sheet was understood. */
+export const reading = (page: Page) => page.getByTestId('reading');
 
 export async function fixCost(page: Page, row: number, cost: string) {
   await rowDetails(page, row).click();

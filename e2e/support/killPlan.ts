@@ -62,7 +62,7 @@ export const kinds = {
       await button(page, 'Buy-in').click();
       await button(page, 'Price the cards').click();
       await typeRows(page, [[name, '5']]);
-      await field(page, 'Amount paid').fill(typed(cents));
+      await fillEntry(page, { amount: typed(cents) });
     },
     toast: sale.toast,
     copies: (file, { cents, name }) => [

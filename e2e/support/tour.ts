@@ -103,6 +103,13 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await chooseFiles(page, sheet(page), await cardPhotos(page));
   await expect(thumbnails(page)).toHaveCount(3);
   await look('sale-cards');
+  await tap(/^Change Tidal Oracle/);
+  await look('line-editor');
+  await tap(/^Change Tidal Oracle/);
+  await tap('9');
+  await choice(page, 'Zelle').click();
+  await look('discount-or-card');
+  await tap(/^Another card/);
   await tap('Browse stock');
   await look('stock-browser');
   await button(sheet(page), 'Close').click();
@@ -121,20 +128,31 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
     names: ['Storm Titan', 'Iron Lynx'],
   });
   await page.getByRole('switch').click();
-  await tap('Done');
+  await field(page, 'Card count').fill('12');
   await field(page, 'Value 1').fill('40');
   await look('deal-cards');
-  await field(page, 'Value 2').fill('20');
   await done(page);
+  await openTab(page, 'History');
+  await choice(page, 'Trade-ins').click();
+  await tap(/^Trade-in, Storm Titan/);
+  await look('deal');
+  await tap('Name the cards');
+  await look('name-cards');
+  await tap('Close');
+  if (!tablet) await tap('Back');
+  await choice(page, 'Orders').click();
+  await openTab(page, 'Sell');
 
   await tap('Trade-in');
+  await tap('Price the cards');
   await tap('70%');
   await field(page, 'Value 1').fill('1234.50');
   await field(page, 'Card name 1').fill('Tidal');
   await look('price-cards');
-  await tap(/^Details of row 1/);
+  await tap(/^Details of card 1/);
   await look('row-details');
   await tap('Back to the list');
+  await choice(page, 'My cards').click();
   await linkCard(page, 'amber', 'Cards given');
   await tap('My own rate');
   await look('own-rate');
@@ -142,7 +160,7 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await tap('Keep this rate');
   await look('trade-sides');
   await page.getByRole('switch').click();
-  await tap('Close');
+  await tap('Fold the cards away');
   await look('trade-priced');
   await done(page);
 

@@ -2,6 +2,7 @@ import {
   countedSide,
   myFormLine,
   theirFormLine,
+  whoPays,
   type Entry,
   type FormLine,
 } from '../ledger/entry/state';
@@ -77,7 +78,7 @@ export function entryOfVersion2(values: object, money: MoneyText): Partial<Entry
     nameText: typing,
     unfolded: pricing?.open ?? false,
     rate: pricing?.rate ?? null,
-    direction: old.amountSet || old.direction !== 'even' ? old.direction : null,
+    ...((old.amountSet || old.direction !== 'even') && whoPays(old.direction)),
     stocking: old.addToInventory,
   };
 }

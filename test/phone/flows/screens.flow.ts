@@ -6,7 +6,7 @@ import type { App } from '../app';
 import { outOfReach, type Name } from '../controls';
 import { expect, test } from '../fixture';
 import { screens } from '../native/device';
-import { addCard, outwaitToast, RECORD, tab } from '../steps';
+import { addCard, choice, outwaitToast, RECORD, tab } from '../steps';
 
 const NAVIGATION = join(__dirname, '../../../src/navigation');
 const routes = readdirSync(NAVIGATION).flatMap(file =>
@@ -51,9 +51,11 @@ test('a small phone stops at every screen, where each control is in reach', asyn
   await stopAfter('Back', tab('Sell'), 'Complete Sale', '4', '5', 'Camera');
   await stopAfter('More ways to pay');
   await stopAfter('Close', 'Done');
-  await stopAfter('Buy-in', '70%');
-  await stopAfter('Close', '9', { role: 'switch', name: /inventory/ }, 'Done');
-  await stopAfter('Close', 'Cash box');
+  await stopAfter('Trade-in', 'Price the cards', '9', '70%');
+  await stopAfter(/^Details of card 1/);
+  await stopAfter('Back to the list', choice('My cards'), '2', '5', /^Charizard, /);
+  await stopAfter('Close', 'Discard', 'Buy-in', '9');
+  await stopAfter('Done', 'Cash box');
 
   await stopAfter('Back', tab('History'));
   await stopAfter(/^Includes .* cost unknown$/);

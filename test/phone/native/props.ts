@@ -32,8 +32,8 @@ const HANDED_ON: [RegExp, string[]][] = [
   [/ProgressBar$/, names(`hidesWhenStopped size`)],
   [
     /TextInput/,
-    names(`blurOnSubmit forwardedRef onChangeText rejectResponderTermination underlineColorAndroid
-      value`),
+    names(`blurOnSubmit forwardedRef onChangeText onPress rejectResponderTermination
+      underlineColorAndroid value`),
   ],
 ];
 

@@ -3,8 +3,8 @@ import type { MoneyText } from '../../utils/moneyText';
 import { typedCents } from '../../utils/typedText';
 import { differenceAt, type Sides } from '../reports/offer';
 import { directionOf, type Direction } from '../reports/recordText';
-import { readMine, readTheirs, withUnlisted } from './formLines';
-import { countedSide, type Entry, type Side } from './state';
+import { readMine, readTheirs, withLine, withUnlisted } from './formLines';
+import { countedSide, type Entry, type FormLine, type Side } from './state';
 
 // What the amount that is being typed means, and what is due.
 
@@ -26,21 +26,28 @@ export function keyedAsTotal(entry: Entry): Entry {
   const mine = entry.mine.some(line => line.onTop)
     ? entry.mine.map(line => ({ ...line, onTop: undefined }))
     : entry.mine;
-  const direction = total !== null && entry.direction === 'even' ? null : entry.direction;
-  return { ...entry, total, mine, direction, keyed: null, asking: null };
+  return { ...entry, total, mine, even: entry.even && total === null, keyed: null, asking: null };
 }
 
-/** The amount being typed, as one more card. */
+const firstUnvalued = perObject(
+  (lines: FormLine[]) =>
+    lines.find(line => !line.itemId && !line.rest && line.value === '' && line.cost === '') ?? null,
+);
+
+/** The card of theirs that has a row and no value yet. The keypad types for it before a new one. */
+export const awaitingValue = (entry: Entry) => firstUnvalued(entry.theirs);
+
+/** The amount being typed, as the value of the next card. */
 export function keyedAsLine(entry: Entry, money: MoneyText): Entry {
   const onTop = (entry.kind === 'sale' && entry.total !== null) || undefined;
   const cents = typedCents(money, entry.keyed ?? '');
   const value = cents === undefined ? (entry.keyed ?? '') : money.typed(cents);
-  return withUnlisted(
-    { ...entry, keyed: null, asking: null },
-    litSide(entry),
-    { value, onTop },
-    money,
-  );
+  const next = { ...entry, keyed: null, asking: null };
+  const side = litSide(entry);
+  const named = side === 'theirs' && awaitingValue(entry);
+  return named
+    ? withLine(next, side, named.id, { value })
+    : withUnlisted(next, side, { value, onTop }, money);
 }
 
 const settledWith = perObject((money: MoneyText) =>
@@ -68,7 +75,7 @@ export const sidesOf = (entry: Entry, money: MoneyText): Sides => ({
   mineCents: entry.kind === 'tradein' ? readMine(entry, money).worthCents : 0,
 });
 
-export const isEven = (entry: Entry) => entry.kind === 'tradein' && entry.direction === 'even';
+export const isEven = (entry: Entry) => entry.kind === 'tradein' && entry.even;
 
 /** The rate that a deal's amount follows. Until one is chosen, a trade is card for card at full value. */
 export function followedRate(entry: Entry): number | null {
@@ -95,6 +102,7 @@ export function flowOf(entry: Entry, money: MoneyText): number | undefined {
 
 /** Who pays a trade's difference, as the sheet shows it. */
 export function payerOf(entry: Entry, money: MoneyText): Direction {
+  if (isEven(entry)) return 'even';
   const flow = followedRate(entry) === null ? undefined : flowOf(entry, money);
   return flow === undefined ? (entry.direction ?? 'received') : directionOf(flow);
 }

@@ -1,3 +1,4 @@
+import union from 'lodash-es/union';
 import { share } from '../../utils/money';
 import type { MoneyText } from '../../utils/moneyText';
 import { searchFor } from '../../utils/search/search';
@@ -16,7 +17,7 @@ import { isPinned, spareCopies } from './linking';
 import type { Entry, EntryContext } from './state';
 
 /** More cards than this for one amount are behind "Show all". */
-const MOST_CHIPS = 3;
+export const MOST_CHIPS = 3;
 
 /** The amount that stock chips are offered for. A stored sale offers them for its first unlisted card. */
 export function chipAmount(entry: Entry, money: MoneyText): number | undefined {
@@ -30,6 +31,12 @@ export function chipAmount(entry: Entry, money: MoneyText): number | undefined {
     line.valueCents ??
     share(sharesOf(Math.abs(flowOf(entry, money) ?? 0), lines)[at] ?? 0, 1, line.units)
   );
+}
+
+/** The cards of the record being edited. It may take one off and link it again, though none is left. */
+function storedItems({ id }: Entry, { ledger, dayKey }: EntryContext): InventoryItem[] {
+  const record = ledger && findTransaction(ledger, { id, dayKey });
+  return record ? itemIdsOf(record).flatMap(itemId => ledger.items.get(itemId) ?? []) : [];
 }
 
 /**
@@ -48,11 +55,11 @@ export function cardsForAmount(
   const offered = (item: InventoryItem) =>
     !isPinned(context, item.id) &&
     (!linked.has(item.id) || spareCopies(entry, context, item.id) > 0);
-  const exact = itemsAtPrice(
-    ledger,
-    cents,
-    most + 1 + linked.size + pinnedIdsOf(ledger).length,
-  ).filter(offered);
+  const takenOff = storedItems(entry, context).filter(
+    item => item.sellCents === cents && !linked.has(item.id),
+  );
+  const enough = most + 1 + linked.size + pinnedIdsOf(ledger).length;
+  const exact = union(takenOff, itemsAtPrice(ledger, cents, enough)).filter(offered);
   const near = itemsNearPrice(
     ledger,
     cents,
@@ -77,20 +84,24 @@ export function pinnedCards(entry: Entry, { ledger }: EntryContext): InventoryIt
 export function cardsToLink(entry: Entry, context: EntryContext, typed: string): Stock[] {
   const { ledger, dayKey } = context;
   if (!ledger) return [];
-  const record = findTransaction(ledger, { id: entry.id, dayKey });
-  const own = new Set([
-    ...entry.mine.flatMap(line => line.itemId ?? []),
-    ...(record ? itemIdsOf(record) : []),
-  ]);
+  const stored = findTransaction(ledger, { id: entry.id, dayKey });
+  const own = union(
+    storedItems(entry, context),
+    entry.mine.flatMap(line => ledger.items.get(line.itemId ?? '') ?? []),
+  ).map(item => stockOf(ledger, item));
+  const ownIds = new Set(own.map(stock => stock.item.id));
   const { matches } = searchFor(typed);
-  // An edit may take a card off and link it again, though none is left.
-  const soldOut = [...own]
-    .flatMap(id => ledger.items.get(id) ?? [])
-    .map(item => stockOf(ledger, item))
-    .filter(stock => stock.left === 0 && matches(searchKeyOf(stock.item)));
+  const soldOut = own.filter(stock => stock.left === 0 && matches(searchKeyOf(stock.item)));
   return [...soldOut, ...suggestStock(ledger, typed)].flatMap(stock => {
     const { id, dealId } = stock.item;
-    const left = own.has(id) || (record && dealId) ? spareCopies(entry, context, id) : stock.left;
+    const left =
+      ownIds.has(id) || (stored && dealId) ? spareCopies(entry, context, id) : stock.left;
     return left > 0 ? { ...stock, left } : [];
   });
 }
+
+/** Text that is left in a trade's Cards given may be a search for a card in stock, or another card. */
+export const isGivenInDoubt = (entry: Entry, context: EntryContext) =>
+  entry.kind === 'tradein' &&
+  entry.nameText.mine.trim() !== '' &&
+  cardsToLink(entry, context, entry.nameText.mine).length > 0;

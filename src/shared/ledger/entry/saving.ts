@@ -8,6 +8,7 @@ import {
   optionalMoneyProblem,
   typedCount,
 } from '../../utils/typedText';
+import { itemIdsFor, linesToStock } from '../changes/dealCards';
 import type { TransactionInput } from '../changes/transactions';
 import { unitsOf, type Line } from '../model/lines';
 import { kindLabels, type TheirLine } from '../model/records';
@@ -63,6 +64,15 @@ export function inputOf(entry: Entry, context: EntryContext): TransactionInput {
     feeOff: entry.feeOff,
     notes: entry.notes.trim(),
   };
+}
+
+/** Cards join a stored deal with no edit of it, so the first of them tells that its sheet was saved. */
+export function firstStocked(entry: Entry, context: EntryContext) {
+  const { ledger, money } = context;
+  if (!ledger || entry.updatedAt === null || !isStocking(entry, context)) return undefined;
+  const input = inputOf(asIfDone(entry, money), context);
+  const theirs = linesToStock(input).slice(0, 1);
+  return itemIdsFor(ledger, { ...input, theirs }).map(id => ({ id, updatedAt: null }));
 }
 
 interface LineProblem {
@@ -125,4 +135,6 @@ export type Problems = ReturnType<typeof problemsOf>;
 
 /** Whether the sheet, after its Done step, can be saved. */
 export const isReady = (entry: Entry, money: MoneyText) =>
-  entry.asking === null && !Object.values(problemsOf(entry, money)).some(Boolean);
+  entry.asking === null &&
+  (entry.kind !== 'tradein' || entry.nameText.mine.trim() === '') &&
+  !Object.values(problemsOf(entry, money)).some(Boolean);

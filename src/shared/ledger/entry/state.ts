@@ -17,7 +17,7 @@ import {
   type Kind,
   type Transaction,
 } from '../model/records';
-import { directionOf } from '../reports/recordText';
+import { directionOf, type Direction } from '../reports/recordText';
 import { splitOf } from './split';
 
 // What the entry sheet holds, for a sale or either kind of deal. Amounts are text, as typed.
@@ -81,7 +81,9 @@ const entrySchema = v.object({
   side: v.picklist(['mine', 'theirs']),
   rate: v.nullable(v.number()),
   /** Who pays a trade's typed amount. Null until that has been said or shown. */
-  direction: v.nullable(v.picklist(['received', 'paid', 'even'])),
+  direction: v.nullable(v.picklist(['received', 'paid'])),
+  /** A trade in which no money changes hands, until an amount is typed or a rate chosen. */
+  even: v.boolean(),
   /** "Add cards to inventory", once the seller has set it for this deal. */
   stocking: v.nullable(v.boolean()),
 
@@ -160,6 +162,7 @@ export function newEntry(kind: Kind, id: string, formId = id): Entry {
     side: countedSide({ kind }),
     rate: null,
     direction: null,
+    even: false,
     stocking: null,
     tax: null,
     addedRate: null,
@@ -171,6 +174,9 @@ export function newEntry(kind: Kind, id: string, formId = id): Entry {
     checked: false,
   };
 }
+
+export const whoPays = (direction: Direction): Pick<Entry, 'direction' | 'even'> =>
+  direction === 'even' ? { direction: null, even: true } : { direction, even: false };
 
 const textOf = (cents: number | undefined, money: MoneyText) =>
   cents === undefined ? '' : money.typed(cents);
@@ -218,7 +224,7 @@ export function entryOfRecord(
     theirs: isDeal(record)
       ? theirLinesOf(ledger, record).map(line => theirFormLine(line, money))
       : [],
-    direction: directionOf(flow),
+    ...whoPays(directionOf(flow)),
     // Lines that were priced and left out of inventory stay out until the seller says otherwise.
     stocking: isDeal(record) && record.theirs ? false : null,
     tax: sale?.taxFree ? 'none' : sale?.addedRate === undefined ? 'included' : 'added',

@@ -16,12 +16,14 @@ import type { Direction } from '../reports/recordText';
 import {
   amountInHand,
   amountText,
-  isEven,
+  awaitingValue,
   keyedAsLine,
   keyedAsTotal,
   keysTotal,
+  litSide,
   settled,
 } from './amounts';
+import { isGivenInDoubt } from './chips';
 import {
   tidied,
   withCostOfUnlisted,
@@ -115,17 +117,17 @@ const steps = {
     return { ...next, keysTo, count: keysTo === 'count' ? null : entry.count };
   },
 
-  /** The amount's field after a hardware keyboard. On a sale one character is a key, and more at once is a total. */
+  /** The amount's field after a hardware keyboard. Once a sale has lines, one character is a key, and more at once is a total. */
   amountTyped(entry: Entry, { money }: EntryContext, text: string): Entry {
     const shown = amountText(entry, money);
     const appended = text.length === shown.length + 1 && text.startsWith(shown);
     const isKey = appended || text.length === 1 || (entry.keyed !== null && shown.startsWith(text));
-    if (entry.kind === 'sale' && entry.keysTo !== 'total' && isKey) {
+    if (entry.kind === 'sale' && !keysTotal(entry, money) && isKey) {
       const keyed = entry.keyed === null && appended ? text.slice(-1) : text;
       return appended && entry.asking ? entry : { ...entry, keyed, asking: null, keysTo: 'amount' };
     }
-    const next = keysTotal(entry, money) ? entry : settled(entry, money);
-    return { ...next, keyed: text, asking: null, keysTo: 'total' };
+    if (keysTotal(entry, money) && entry.keysTo !== 'count') return { ...entry, keyed: text };
+    return { ...settled(entry, money), keyed: text, asking: null, keysTo: 'total' };
   },
 
   /** The value of a deal's next card after a hardware keyboard. */
@@ -226,10 +228,18 @@ const steps = {
     if (!line) return entry;
     // The rest of their cards stay together whatever they are called. Any other becomes a card of its own.
     const staysRest = (side === 'theirs' && line.units > 1) || !(changes.name || changes.value);
-    const edited = withLine(entry, side, id, {
-      ...changes,
-      rest: (line.rest && staysRest) || undefined,
-    });
+    // A value that is typed into the lit row itself replaces the one that the keypad had begun.
+    const replaces =
+      changes.value !== undefined && entry.keysTo === 'amount' && line === awaitingValue(entry);
+    const edited = withLine(
+      replaces && litSide(entry) === side ? { ...entry, keyed: null } : entry,
+      side,
+      id,
+      {
+        ...changes,
+        rest: (line.rest && staysRest) || undefined,
+      },
+    );
     return side === 'mine' && line.itemId ? ifInStock(entry, edited, context, line.itemId) : edited;
   },
 
@@ -253,11 +263,11 @@ const steps = {
 
   notesTyped: (entry: Entry, _: EntryContext, notes: string): Entry => ({ ...entry, notes }),
 
-  payBy: (entry: Entry, { money }: EntryContext, method: Method): Entry => ({
-    ...movedOn(entry, money),
-    method,
-    parts: [],
-  }),
+  /** Thumbs overlap, so a method that lands between two digits of a plain total does not end it. */
+  payBy(entry: Entry, { money }: EntryContext, method: Method): Entry {
+    const goesOn = entry.keysTo === 'amount' && keysTotal(entry, money);
+    return { ...(goesOn ? entry : movedOn(entry, money)), method, parts: [] };
+  },
 
   setTax: (entry: Entry, context: EntryContext, tax: TaxChoice) =>
     withTax(movedOn(entry, context.money), context, tax),
@@ -283,7 +293,9 @@ const steps = {
 
   whoPaid(entry: Entry, { money }: EntryContext, direction: Direction): Entry {
     const next = movedOn(entry, money);
-    return { ...next, direction, total: direction === 'even' ? null : next.total };
+    return direction === 'even'
+      ? { ...next, even: true, total: null }
+      : { ...next, even: false, direction };
   },
 
   unfold: (entry: Entry, { money }: EntryContext, unfolded: boolean): Entry => ({
@@ -299,7 +311,7 @@ const steps = {
   /** From now on the amount follows the lines at this rate. */
   offer(entry: Entry, { money }: EntryContext, rate: number): Entry {
     const next = movedOn(entry, money);
-    return { ...next, rate, total: null, direction: isEven(next) ? null : next.direction };
+    return { ...next, rate, total: null, even: false };
   },
 
   /** The amount being typed is what the cards that were not priced are worth together. */
@@ -314,9 +326,17 @@ const steps = {
     return { ...steps.unfold(entry, context, stocking || entry.unfolded), stocking };
   },
 
+  /** Back from Hold or a restart, where no total or count has just been typed. */
+  resume(entry: Entry, { money }: EntryContext): Entry {
+    const next = keysTotal(entry, money) ? settled(entry, money) : entry;
+    return countProblem(next.count ?? '') ? next : { ...next, count: null };
+  },
+
   /** Done, up to the saving. That may follow unless the sheet is then asking or has a problem. */
-  done(entry: Entry, { money }: EntryContext): Entry {
-    return { ...withTypedNames(movedOn(entry, money, 'done'), money), checked: true };
+  done(entry: Entry, context: EntryContext): Entry {
+    const { money } = context;
+    const next = { ...movedOn(entry, money, 'done'), checked: true };
+    return isGivenInDoubt(next, context) ? { ...next, side: 'mine' } : withTypedNames(next, money);
   },
 };
 

@@ -1,3 +1,4 @@
+import times from 'lodash-es/times';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,7 +15,8 @@ import type { InventoryItem } from '../../../shared/ledger/model/records';
 import { cardDetails, priceText } from '../records/cardText';
 
 interface ChipProps {
-  item: InventoryItem;
+  /** Absent in a place that is empty for now. */
+  item: InventoryItem | undefined;
   /** It is tapped once for each copy, so a quick second tap counts. */
   pinned?: boolean;
   onPick: (item: InventoryItem) => void;
@@ -22,7 +24,10 @@ interface ChipProps {
 
 const Chip = memo(function Card({ item, pinned, onPick }: ChipProps) {
   const { goldTint, goldRim, control, controlLine } = usePalette();
-  const price = priceText(item.sellCents, useMoney());
+  const money = useMoney();
+  // The view stays, since Android drops every finger once the one that the first landed on has gone.
+  if (!item) return <Touch label="" disabled aria-hidden style={styles.empty} />;
+  const price = priceText(item.sellCents, money);
   const detail = [price, item.condition, cardDetails(item)].filter(Boolean);
   const colors = pinned
     ? { backgroundColor: control, borderColor: controlLine }
@@ -54,6 +59,8 @@ interface Props {
   /** The pins have a row of their own. */
   stacked?: boolean;
   found: readonly InventoryItem[];
+  /** So many places for them are kept, filled or not. */
+  places?: number;
   /** There are more cards than `found`. */
   more?: boolean;
   onShowAll: () => void;
@@ -65,7 +72,7 @@ interface Props {
 }
 
 /** As many whole chips as fit, and a way to the others. */
-function Found({ found, more, onShowAll, hint, onPick }: Props) {
+function Found({ found, places = 0, more, onShowAll, hint, onPick }: Props) {
   const [width, setWidth] = useState(Infinity);
   const fitting = (room: number) => Math.max(1, Math.floor((room + GAP) / (NARROWEST + GAP)));
   const overflows = more || found.length > fitting(width);
@@ -75,9 +82,9 @@ function Found({ found, more, onShowAll, hint, onPick }: Props) {
       style={[styles.row, flow.fill]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {shown.map((item, at) => (
+      {times(Math.max(places, shown.length), at => (
         // By place, so that each key of a price redraws the chips and does not rebuild them.
-        <Chip key={at} item={item} onPick={onPick} />
+        <Chip key={at} item={shown[at]} onPick={onPick} />
       ))}
       {overflows && (
         <IconButton label="Show all" glyph={Ellipsis} shade="link" onPress={onShowAll} />
@@ -125,12 +132,13 @@ const styles = StyleSheet.create({
   pins: { flexGrow: 0 },
   beside: { maxWidth: '55%' },
   chip: {
+    pointerEvents: 'box-only',
     justifyContent: 'center',
-
     paddingHorizontal: space.sm,
     borderRadius: corners.control,
     borderWidth: 1,
   },
+  empty: { position: 'absolute', pointerEvents: 'none' },
   pinned: { maxWidth: 96 },
   found: { flex: 1, maxWidth: 220 },
   hint: { ...flow.fill, paddingLeft: space.xs },

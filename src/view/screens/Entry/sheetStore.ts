@@ -64,7 +64,8 @@ function openedEntry(state: AppState, request: EntryRequest): Entry {
     : newEntry(request.kind, newId());
   if (request.stock) entry = reduceEntry(entry, context, 'setStocking', true);
   if (item) entry = reduceEntry(entry, context, 'pick', item);
-  return withDaysTax({ ...entry, ...request.restored }, onDay(context, request.forDay));
+  if (request.restored) entry = reduceEntry({ ...entry, ...request.restored }, context, 'resume');
+  return withDaysTax(entry, onDay(context, request.forDay));
 }
 
 const onDay = (context: EntryContext, dayKey: DayKey | undefined) =>

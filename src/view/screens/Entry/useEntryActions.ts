@@ -3,7 +3,7 @@ import { useKeptForm } from '../../../hooks/useKeptForm';
 import { useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import { useSaveDay } from '../../../hooks/useSaveDay';
-import { inputOf, isReady } from '../../../shared/ledger/entry/saving';
+import { firstStocked, inputOf, isReady } from '../../../shared/ledger/entry/saving';
 import type { Entry } from '../../../shared/ledger/entry/state';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import { kindLabels } from '../../../shared/ledger/model/records';
@@ -51,7 +51,12 @@ export function useEntryActions(request: EntryRequest) {
       noun: request.edit ? 'edit' : noun,
       photoOwner,
       incidental: INCIDENTAL,
-      target: ({ updatedAt }) => ({ id, dayKey: day.now(), updatedAt }),
+      target: entry => ({
+        id,
+        dayKey: day.now(),
+        updatedAt: entry.updatedAt,
+        besides: firstStocked(entry, sheet.contextNow()),
+      }),
     },
     {
       name: ENTRY_FORM,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../../design-system/components/Button';
 import { keepsFocus } from '../../../../design-system/keys';
 import type { Stock } from '../../../../shared/ledger/costing/stock';
-import { cardsToLink } from '../../../../shared/ledger/entry/chips';
+import { cardsToLink, isGivenInDoubt } from '../../../../shared/ledger/entry/chips';
 import { countedSide, type Side } from '../../../../shared/ledger/entry/state';
 import { isEnoughTyped } from '../../../../shared/utils/search/catalogSearch';
 import { CardNameField } from '../../../elements/forms/CardNameField';
@@ -26,6 +26,7 @@ export function CardNames({ side, onFocus }: Props) {
   const context = useEntryContext();
   const text = useEntry(entry => entry.nameText[side]);
   const given = useEntry(entry => side !== countedSide(entry));
+  const inDoubt = useEntry(entry => given && entry.checked && isGivenInDoubt(entry, context));
   const [browsing, setBrowsing] = useState(false);
   const fromStock = side === 'mine';
   const find = useCallback(
@@ -49,6 +50,7 @@ export function CardNames({ side, onFocus }: Props) {
         label={given ? 'Cards given' : 'Card names'}
         placeholder={fromStock ? 'Type a name, or browse stock' : 'The cards coming in'}
         value={text}
+        error={inDoubt ? 'Tap the card to link it, or + for one that is not in stock' : undefined}
         onChangeText={typed => steps.nameTyped(side, typed)}
         onFocus={onFocus}
         onSubmitEditing={() => add(getValues().nameText[side])}

@@ -97,7 +97,7 @@ export const LineRow = memo(function Row(props: Props) {
       <View style={flow.wrap}>
         {onOpen ? (
           <Touch
-            label={`${name}, ${detail}. Change`}
+            label={`Change ${name}, ${detail}`}
             identity={line.id}
             aria-expanded={open}
             onPress={() => onOpen(open ? undefined : line.id)}

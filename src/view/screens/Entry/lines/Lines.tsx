@@ -13,7 +13,7 @@ import { CurrencySymbol } from '../../../elements/forms/FormFields';
 import { useEntry, useProblem, useSteps } from '../sheetStore';
 import { CardNames } from './CardNames';
 import { LineRow } from './LineRow';
-import { useLatest } from './useLatest';
+import { useLineWindow } from './useLineWindow';
 
 /** By line id: the copies that the sale's refunds have brought back. */
 function useCopiesBack() {
@@ -29,7 +29,7 @@ export function Lines({ side }: { side: Side }) {
   const lines = side === 'theirs' ? all.filter(line => !line.itemId) : all;
   const back = useCopiesBack();
   const [openId, setOpenId] = useState<string>();
-  const { shown, more } = useLatest(
+  const { shown, earlier, later } = useLineWindow(
     lines,
     useProblem(problems => problems[side]?.id),
   );
@@ -39,7 +39,7 @@ export function Lines({ side }: { side: Side }) {
   }
   return (
     <View style={flow.tight}>
-      {more}
+      {earlier}
       {shown.map(line => (
         <LineRow
           key={line.id}
@@ -50,6 +50,7 @@ export function Lines({ side }: { side: Side }) {
           onOpen={side === 'mine' ? setOpenId : undefined}
         />
       ))}
+      {later}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { Txt } from '../../../../design-system/components/Txt';
 import { flow } from '../../../../design-system/layout';
 import { useMoney } from '../../../../hooks/useLedger';
 import { useProfitHidden } from '../../../../hooks/useProfitHidden';
-import { flowOf, litSide, settled } from '../../../../shared/ledger/entry/amounts';
+import { awaitingValue, flowOf, litSide, settled } from '../../../../shared/ledger/entry/amounts';
 import { costsOfTheirs } from '../../../../shared/ledger/entry/outcome';
 import { briefly } from '../../../../shared/ledger/entry/readings';
 import type { FormLine } from '../../../../shared/ledger/entry/state';
@@ -18,7 +18,7 @@ import { useEntry, useEntryContext, useProblem, useSheet, useSteps } from '../sh
 import { useStocking } from './DealControls';
 import { FreeRoom } from './FreeRoom';
 import { TheirRow } from './TheirRow';
-import { useLatest } from './useLatest';
+import { useLineWindow } from './useLineWindow';
 
 /** The costs follow the lines by a frame, and do not change while the next value is being typed. */
 function useCosts() {
@@ -76,10 +76,9 @@ export function TheirLines() {
   const inputs = useRef(new Map<string, TextInput | null>()).current;
   const [stocked, open] = useMemo(() => partition(all, line => line.itemId), [all]);
   const [rests, lines] = useMemo(() => partition(open, line => line.rest), [open]);
-  const { from, shown, more } = useLatest(
-    lines,
-    useProblem(problems => problems.theirs?.id),
-  );
+  const wrongId = useProblem(problems => problems.theirs?.id);
+  const awaitingId = useEntry(entry => awaitingValue(entry)?.id);
+  const { from, shown, earlier, later } = useLineWindow(lines, wrongId ?? awaitingId);
   // One counted card and nothing else is just the empty row.
   const rest = rests.find(line => line.value !== '' || line.units > (all.length > 1 ? 0 : 1));
   const note = stocking ? costs?.note : undefined;
@@ -90,17 +89,20 @@ export function TheirLines() {
           {`${counted(unitsOf(stocked), 'card')} from this deal ${unitsOf(stocked) === 1 ? 'is' : 'are'} in inventory. Its cost is spread again over them and these.`}
         </Txt>
       )}
-      {more}
-      {[...shown, undefined].map((line, at) => (
+      {earlier}
+      {(later ? shown : [...shown, undefined]).map((line, at) => (
         // By place, so that the empty row keeps the keyboard as it becomes a line.
         <TheirRow
           key={from + at}
           line={line}
           place={from + at + 1}
+          isNext={line?.id === awaitingId}
+          namedBelow={!!shown[at + 1]?.name}
           costCents={line && costs?.byLine.get(line.id)}
           inputs={inputs}
         />
       ))}
+      {later}
       {rest && <RestRow line={rest} costCents={costs?.byLine.get(rest.id)} />}
       <FieldMessage warning={note} />
       {stocking && <FreeRoom rows={open.filter(line => line.units > 0).length} />}

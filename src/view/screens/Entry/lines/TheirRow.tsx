@@ -21,6 +21,10 @@ interface Props {
   /** From 1. The rest of the cards have labels in its place. */
   place?: number;
   labels?: { name: string; value: string };
+  /** The keypad's next value is this row's. */
+  isNext?: boolean;
+  /** The next row has its name, so Enter goes on to its value. */
+  namedBelow?: boolean;
   costCents: number | undefined;
   /** The rows' fields by label, for Enter to go on to the next. */
   inputs?: Map<string, TextInput | null>;
@@ -33,6 +37,8 @@ export const TheirRow = memo(function Row({
   line,
   place = 0,
   labels = labelsAt(place),
+  isNext = false,
+  namedBelow,
   costCents,
   inputs,
 }: Props) {
@@ -42,7 +48,7 @@ export const TheirRow = memo(function Row({
   const [naming, setNaming] = useState(false);
   const [detailed, setDetailed] = useState(false);
   const [focused, watchFocus] = useFocusWithin();
-  const lit = useEntry(entry => !line && litSide(entry) === 'theirs' && entry.keysTo === 'amount');
+  const lit = useEntry(entry => isNext && litSide(entry) === 'theirs' && entry.keysTo === 'amount');
   const keyed = useEntry(entry => (lit ? entry.keyed : null));
   const problem = useProblem(({ theirs }) => (line && theirs?.id === line.id ? theirs : undefined));
   const names = useCatalogNames(naming && focused ? (line?.name ?? '') : '');
@@ -62,7 +68,7 @@ export const TheirRow = memo(function Row({
   const cost = costCents === undefined ? '' : money.show(costCents);
 
   return (
-    <KeptInSight place={line ? undefined : place}>
+    <KeptInSight place={isNext ? place : undefined}>
       <View {...watchFocus} style={flow.tight}>
         <View style={[styles.row, cramped && styles.wrapped]}>
           <View style={cramped ? styles.wholeLine : flow.fill}>
@@ -81,17 +87,17 @@ export const TheirRow = memo(function Row({
           </View>
           <View style={cramped ? flow.fill : styles.value}>
             <Input
-              {...typable(labels.value, labelsAt(place + 1).name)}
+              {...typable(labels.value, labelsAt(place + 1)[namedBelow ? 'value' : 'name'])}
               inputMode={line ? 'decimal' : 'none'}
               placeholder="Value"
-              selectTextOnFocus={!!line}
+              selectTextOnFocus={!!line?.value}
               maxLength={maxLengths.amount}
-              value={line ? line.value : (keyed ?? '')}
+              value={keyed ?? line?.value ?? ''}
               active={lit}
               invalid={problem?.part === 'value'}
               onFocus={() => {
                 setNaming(false);
-                if (!line && !lit) steps.light('theirs');
+                if (isNext && !lit) steps.light('theirs');
               }}
               onChangeText={value => edit({ value })}
             />
@@ -99,7 +105,7 @@ export const TheirRow = memo(function Row({
           {line ? (
             <Touch
               label={[
-                `Details of ${line.name.trim() || (line.rest ? 'the rest' : `card ${place}`)}`,
+                `Details of ${line.rest ? 'the rest' : `card ${place}`}`,
                 summary,
                 cost && `cost ${cost}`,
               ]

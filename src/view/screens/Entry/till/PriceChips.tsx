@@ -1,6 +1,11 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { stockOf } from '../../../../shared/ledger/costing/stock';
-import { cardsForAmount, chipAmount, pinnedCards } from '../../../../shared/ledger/entry/chips';
+import {
+  cardsForAmount,
+  chipAmount,
+  MOST_CHIPS,
+  pinnedCards,
+} from '../../../../shared/ledger/entry/chips';
 import { searchKeyOf } from '../../../../shared/ledger/reports/inventory';
 import { prepareStickers } from '../../../../shared/ledger/reports/stickers';
 import { paced } from '../../../../shared/services/pace';
@@ -57,6 +62,7 @@ export function PriceChips({ stacked, instead }: { stacked?: boolean; instead?: 
       <StockChips
         pinned={pinnedCards(entry, context)}
         found={items}
+        places={MOST_CHIPS}
         hint={hint}
         more={more}
         stacked={stacked}

@@ -43,8 +43,8 @@ function useTypable({ till, onDone }: Props, field: TillField) {
     ref: till.refs[field],
     inputMode: 'none' as const,
     invalid: useProblem(problems => problems[field] !== undefined),
-    onPressIn: tap,
-    ...inBrowser({ onPointerDown: tap }),
+    onPress: tap,
+    ...inBrowser({ onClick: tap }),
     onFocus: () => till.onFocus(field),
     onSubmitEditing: onDone,
     blurOnSubmit: false,
@@ -135,15 +135,17 @@ export function UnderFields({ roomy }: { roomy: boolean }) {
   );
   if (selling) return <PriceChips stacked={roomy} instead={message} />;
   return (
-    message || (
+    <View style={flow.row}>
+      {message && <View style={flow.fill}>{message}</View>}
       <Button
         label="Price the cards"
         glyph={ListPlus}
         variant="text"
         size="small"
+        style={flow.fill}
         onPress={() => steps.unfold(true)}
       />
-    )
+    </View>
   );
 }
 
