@@ -234,7 +234,7 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await choice(page, 'Custom').click();
   await page.getByRole('heading', { name: 'Most profitable cards' }).scrollIntoViewIfNeeded();
   await look('analytics-ranking');
-  await tap(/daily costs/i);
+  await tap('Daily costs');
   await look('daily-costs');
   await tap('Add cost');
   await look('cost-form');

@@ -68,7 +68,7 @@ test('6: a linked sale and a daily cost give the margin', async ({ launch }) => 
   await app.tap(tab('Sell'), 'Complete Sale');
   await keyIn(app, '40');
   await linkCard(app, 'char');
-  await app.tap('Done', tab('Analytics'), /daily costs/i, 'Add cost');
+  await app.tap('Done', tab('Analytics'), 'Daily costs', 'Add cost');
   await app.fill('Label', 'Table');
   await app.fill('Amount', '5');
   await app.tap('Done', 'Back');

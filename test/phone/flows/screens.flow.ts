@@ -69,7 +69,7 @@ test('a small phone stops at every screen, where each control is in reach', asyn
 
   await stopAfter('Back', 'Back', 'Back', tab('Analytics'));
   await stopAfter(/^Spent on untracked stock/);
-  await stopAfter('Back', /daily costs/i);
+  await stopAfter('Back', 'Daily costs');
   await stopAfter('Add cost');
 
   await stopAfter('Close', 'Back', tab('More'));

@@ -77,13 +77,12 @@ export const LineRow = memo(function Row(props: Props) {
     <View style={flow.row}>
       {line.itemId !== undefined && <CardPicture itemId={line.itemId} />}
       <View style={flow.fill}>
-        {' '}
         <Txt type="strong">{name}</Txt>
         {detail !== '' && (
           <Txt type="small" shade="inkSoft">
             {detail}
           </Txt>
-        )}{' '}
+        )}
       </View>
     </View>
   );
@@ -144,5 +143,5 @@ const styles = StyleSheet.create({
   row: { gap: 6, borderRadius: corners.row, padding: 6, paddingLeft: space.md },
   about: { flexGrow: 1, gap: 0 },
   controls: { flexDirection: 'row', alignItems: 'center' },
-  units: { width: 124 },
+  units: { width: 136 },
 });

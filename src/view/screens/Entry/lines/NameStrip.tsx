@@ -6,7 +6,8 @@ import { SuggestionList, TextSuggestion } from '../../../elements/forms/Suggesti
 /** Card names side by side, in one fixed place, so that no row of the list moves to make room. */
 export function NameStrip({ names, onPick }: { names: string[]; onPick: (name: string) => void }) {
   // A long name wraps, and leaves the start of the next one in sight.
-  const widest = { maxWidth: 0.75 * Math.min(useLayout().width, sizes.sheet) };
+  const { width, tablet } = useLayout();
+  const widest = { maxWidth: 0.75 * Math.min(tablet ? width / 2 : width, sizes.sheet) };
   return (
     <SuggestionList label="Suggestions">
       <ScrollView
