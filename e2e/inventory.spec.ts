@@ -128,7 +128,7 @@ test('Apply waits for what a column holds, and the answers are kept for that hea
   await expect(figure(page, 'Total cost', '$1.50')).toContainText('Leaves out 1 card');
   await expect(figure(page, 'Total price', '$6.00')).toBeVisible();
   await apply(page);
-  const caption = page.getByText(variant);
+  const caption = page.getByText('Alternate Art, Staff Stamp, Misprint');
   expect(
     await caption.evaluate(text => [
       text.scrollWidth - text.clientWidth,
@@ -154,7 +154,6 @@ test('the cards shown are repriced, with Undo, and shared as a list that reads b
   await apply(page);
   await expect(figure(page, 'Potential profit', '$6.05')).toContainText('leaves out 1');
   await field(page, 'Search inventory').fill('realms');
-  await button(page, 'Sort and more').click();
   await button(page, 'Reprice').click();
   await field(page, 'Percent').fill('10');
   await expect(figure(page, 'Afterwards', '$12.16')).toBeVisible();
@@ -164,6 +163,7 @@ test('the cards shown are repriced, with Undo, and shared as a list that reads b
   await button(page, 'Undo').click();
   await expect(card(page, 'Flabébé')).toContainText('$1.05');
 
+  await button(page, 'Sort and more').click();
   const download = page.waitForEvent('download');
   await button(page, 'Share list').click();
   const shared = await readFile(await (await download).path());
@@ -204,7 +204,7 @@ test('five rows show on a small phone, and the last card of a run comes into vie
   };
   for (const [name, text] of Object.entries(next)) await field(page, name).fill(text);
   await done(page);
-  await expect(card(page, 'Zz Slab, PSA 9 · #4 · Jungle')).toBeInViewport();
+  await expect(card(page, 'Zz Slab, #4 · Jungle, PSA 9')).toBeInViewport();
   await field(page, 'Search inventory').fill('zz');
   await expect(card(page, 'Zz Box, Sealed · Jungle')).toContainText('cost unknown');
 });

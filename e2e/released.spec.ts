@@ -50,7 +50,7 @@ async function expectStock(page: Page, rows: string[][]) {
 
 test('a shop stored by 2.0.0 opens with its figures, pins and own rate', async ({ page }) => {
   await page.goto('/');
-  await expectToday(page, '-$26.00', '-3', '-$22.33');
+  await expectToday(page, '-$26.00', '-3', '-$18.73');
   await expectInBox(page, '$129.00');
 
   await button(page, 'Complete Sale').click();
@@ -90,7 +90,7 @@ test('what 2.0.0 put on hold resumes, and saves what it held', async ({ page }) 
 
   await expect(button(page, /^Held /)).toHaveCount(0);
   // The sale adds $45, for Tidal Oracle, which cost $18, and a card of unknown cost.
-  await expectToday(page, '$19.00', '-1', '$4.67');
+  await expectToday(page, '$19.00', '-1', '$8.27');
   await expect(button(page, /^Sale, Tidal Oracle · Fog Piper, .*Venmo.*1 photo$/)).toBeVisible();
   // $129, less $56 for the buy-in, and $15 from the trade.
   await expectInBox(page, '$88.00');
@@ -121,7 +121,7 @@ test('each sale, deal and refund that 2.0.0 left open saves what it held', async
   await finishDraft(page, 'buy-in-edit', 'Correct');
 
   // A $32 sale of two cards that cost $14.60 and $4, and $38 back for a card that cost $20.
-  await expectToday(page, '-$32.00', '-2', '-$26.93');
+  await expectToday(page, '-$32.00', '-2', '-$23.33');
   // $129, with $20 of the sale, less $24 for the buy-in and $6 for the trade.
   await expectInBox(page, '$119.00');
   await openTab(page, 'History');
@@ -142,7 +142,7 @@ test('each card, cost and show that 2.0.0 left open saves what it held', async (
   for (const name of ['card', 'card-edit', 'deal-cards', 'cost', 'show']) {
     await finishDraft(page, name);
   }
-  await finishDraft(page, 'card-restock', 'Bought more');
+  await finishDraft(page, 'card-restock', 'Recount');
 
   await expectInBox(page, '$116.50');
   await expectStock(page, [

@@ -64,19 +64,31 @@ function follow(item, records, deleted) {
   );
   const correction = events.findLastIndex(event => event.correctsPast);
   let price = events[correction]?.buyCents ?? item.firstBuyCents ?? item.buyCents;
-  let onHand = item.firstQuantity ?? item.quantity;
-  const prices = new Set([price]);
+  const split = records.find(record => record.toItemId === item.id);
+  const typed = item.splitFrom ? 0 : (item.firstQuantity ?? item.quantity);
+  let onHand = split?.takenUnits ?? split?.units ?? typed;
+  // The copies of a split row cost whatever they did in the row that they came from.
+  const prices = new Set(item.splitFrom ? [0, Number.MAX_SAFE_INTEGER] : [price]);
   const out = new Map();
   let [gone, mostGone] = [0, 0];
-  const sums = { outCents: 0, outAtPrice: 0, cameBack: false, backSinceDeleted: 0 };
+  const sums = { outCents: 0, outAtPrice: 0, averaged: !!item.splitFrom, backSinceDeleted: 0 };
   events.forEach((event, at) => {
-    const { units, costCents: wholeCents = 0, owedCents = 0 } = mine(event) ?? event;
-    const costCents = wholeCents - owedCents;
+    const {
+      takenUnits,
+      units: all,
+      costCents: wholeCents = 0,
+      owedCents = 0,
+    } = mine(event) ?? event;
+    const [units, costCents] = [takenUnits ?? all, wholeCents - owedCents];
+    if (event.kind === 'paid' || (event.kind === 'cost' && !event.toItemId)) return;
     if (event.kind === 'price') {
       if (at > correction) prices.add((price = event.buyCents));
     } else if (event.kind === 'recount') onHand = units;
-    else if (event.kind === 'bought') onHand += units;
-    else if (event.kind === 'refund') {
+    else if (event.kind === 'bought') {
+      onHand += units;
+      if (at > correction) prices.add((price = event.paidCents / units));
+      sums.averaged = true;
+    } else if (event.kind === 'refund') {
       const sale = out.get(event.orderId) ?? { units: 0, price: 0 };
       const back = Math.min(units, sale.units);
       sale.units -= back;
@@ -84,7 +96,7 @@ function follow(item, records, deleted) {
       gone -= back;
       sums.outCents -= costCents;
       sums.outAtPrice -= back * sale.price;
-      sums.cameBack ||= back > 0;
+      sums.averaged ||= back > 0;
       const seen =
         deleted?.refundsSeen?.includes(event.id) ?? event.createdAt <= deleted?.deletedAt;
       if (deleted && !seen) sums.backSinceDeleted += back;
@@ -112,16 +124,20 @@ export function audit(text: string) {
   const revenueCents = sumBy(orders, 'totalCents') - sumBy(refunds, 'amountCents');
   const netCostOf = deal => cost(deal.lines) - flowOf(deal);
 
+  const firstRow = item =>
+    item.splitFrom ? firstRow(file.inventory.find(({ id }) => id === item.splitFrom)) : item;
+  const costOfChanges = kind => sumBy(changes, each => (each.kind === kind && each.costCents) || 0);
+
   const items = file.inventory.map(item => {
-    const deal = file.deals.find(each => each.id === item.dealId);
+    const deal = file.deals.find(each => each.id === firstRow(item).dealId);
     const deleted = [item, deal].find(each => each?.deletedAt);
     const run = follow(item, [...orders, ...deals, ...refunds, ...changes], deleted);
     const inLiveDeal = deals.includes(deal);
     const left = Math.max(0, deleted ? Math.min(run.backSinceDeleted, run.onHand) : run.onHand);
     // Of a deleted lot, only the copies that came back are in stock, at their share of what it has left.
     const partial = deleted && item.dealId && left > 0;
-    // A copy that came back keeps the price that it left with, so the item has no one price.
-    const mixed = !item.dealId && run.cameBack && run.prices.length > 1;
+    // A copy that came back or was bought later has its own price, so the item has no one price.
+    const mixed = !item.dealId && run.averaged && run.prices.length > 1;
     const mistaken = item.deletedAt && !(deal?.deletedAt <= item.deletedAt);
     const neverThere = mistaken ? Math.max(0, run.leastOnHand) : 0;
     const lotLeft = partial
@@ -155,7 +171,7 @@ export function audit(text: string) {
       revenueCents -
       sumBy(orders, 'costBasisCents') +
       sumBy(refunds, 'costBasisCents') -
-      sumBy(changes, change => change.costCents ?? 0) +
+      costOfChanges('lost') +
       sumBy(deals, knownGainOf) -
       dailyCents -
       taxCents -
@@ -169,7 +185,7 @@ export function audit(text: string) {
     ),
     moneyCents: revenueCents + sumBy(deals, flowOf) - dailyCents - payoutCents,
     leftCents: sumBy(items, 'leftCents'),
-    byHandCents: sumBy(items, 'byHandCents'),
+    byHandCents: sumBy(items, 'byHandCents') - costOfChanges('cost'),
   };
 }
 
@@ -195,6 +211,10 @@ export function withoutCaches(text: string) {
     );
     if (record.kind === 'refund') Object.assign(record, { costBasisCents: 1, voided: null });
   }
-  for (const change of live(file.stockChanges)) if (change.kind === 'lost') change.costCents = 1;
+  for (const change of live(file.stockChanges)) {
+    if (change.kind !== 'lost' && !change.toItemId) continue;
+    Object.assign(change, { costCents: 1, takenUnits: null, costUnknown: null });
+    if (change.toItemId) change.addedCents = null;
+  }
   return file;
 }

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import reject from 'lodash-es/reject';
 import { typedInBox } from '../src/shared/ledger/reports/cashBox';
 import { listStock } from '../src/shared/ledger/reports/inventory';
 import { totalsIn } from '../src/shared/ledger/reports/totals';
@@ -73,23 +74,33 @@ const noLongerCancelled = {
   '2027-01-10': { unknownRevenueCents: 2000 },
 };
 
+/** 2.0.0 made all 5 Ember Wyrm cost $26, though 3 had cost $20. One was then sold, for $22.40 of the $112. */
+const noLongerRevalued = {
+  '2027-01-10': { grossCents: -2233 + 2600 - 2240 },
+  'Ember Wyrm': { leftCents: 11_200 - 2240 },
+};
+const cards = figures.cards.map(card => ({ ...card, ...noLongerRevalued[card.name] }));
+
 function expectFigures(app) {
   for (const [dayKey, day] of Object.entries(figures.days)) {
-    const expected = { dayKey, ...day, ...noLongerCancelled[dayKey] };
+    const expected = { dayKey, ...day, ...noLongerCancelled[dayKey], ...noLongerRevalued[dayKey] };
     expect({ dayKey, ...dayIn(app, dayKey) }).toEqual(expect.objectContaining(expected));
   }
-  expect(cardsIn(app)).toEqual(figures.cards);
+  expect(cardsIn(app)).toEqual(cards);
 }
 
 /** What the seller typed in each record, and no later format may drop or reword. */
 function typedIn(file) {
   const records = Object.values(file).filter(Array.isArray).flat();
-  return records.map(({ id, deletedAt, dayKey, name, cardNames, notes, label, fileName }) => ({
-    id,
-    deletedAt,
-    dayKey,
-    words: [name, cardNames, notes, label, fileName],
-  }));
+  // The price of that purchase is now part of it.
+  return reject(records, { kind: 'price', buyCents: 2600 }).map(
+    ({ id, deletedAt, dayKey, name, cardNames, notes, label, fileName }) => ({
+      id,
+      deletedAt,
+      dayKey,
+      words: [name, cardNames, notes, label, fileName],
+    }),
+  );
 }
 
 describe.each(['ios', 'android'] as const)('on %s', platform => {
@@ -107,6 +118,12 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(typedIn(again)).toEqual(expect.arrayContaining(typedIn(exported)));
     expectFigures(await openDevice());
   });
+});
+
+test('the first launch says which purchases of 2.0.0 are read anew, and the next says nothing', async () => {
+  const told = app => app.getState().toasts.problems;
+  expect(told(await openStored())).toEqual([expect.stringMatching(/Ember Wyrm.* \$3\.60 higher/)]);
+  expect(told(await openDevice())).toEqual([]);
 });
 
 test('the backup of 2.0.0 brings its picture', async () => {
@@ -140,7 +157,7 @@ test('the last list that 2.0.0 imported can be undone', async () => {
     'Tidal Oracle': { sellCents: 3000 },
   };
   expect(cardsIn(await openDevice())).toEqual(
-    figures.cards
+    cards
       .filter(card => card.name !== 'Quartz Newt')
       .map(card => ({ ...card, ...before[card.name] })),
   );

@@ -11,8 +11,10 @@ import {
   shownBuyCents,
   type ItemInput,
 } from '../src/shared/ledger/changes/items';
-import { planRepricing, repriced } from '../src/shared/ledger/changes/prices';
+import { asTheyAre, planRepricing, repriced } from '../src/shared/ledger/changes/prices';
+import { addCost, buyMore, idsOfForm } from '../src/shared/ledger/changes/purchases';
 import { refundable, saveRefund, type RefundInput } from '../src/shared/ledger/changes/refunds';
+import { undoStockChange } from '../src/shared/ledger/changes/stockUndo';
 import { saveTransaction, type TransactionInput } from '../src/shared/ledger/changes/transactions';
 import { profitOf } from '../src/shared/ledger/costing/bookEntries';
 import { cashFlowOf } from '../src/shared/ledger/costing/profit';
@@ -49,10 +51,20 @@ import {
 import type { Moment } from '../src/shared/ledger/model/stamps';
 import { listStock } from '../src/shared/ledger/reports/inventory';
 import { salesNeedingCost } from '../src/shared/ledger/reports/needsCost';
+import { stockHistory } from '../src/shared/ledger/reports/stockHistory';
 import { totalsIn } from '../src/shared/ledger/reports/totals';
+import {
+  cardCostOf,
+  newCardCost,
+  newPurchase,
+  purchaseOf,
+  type CardCostValues,
+  type PurchaseValues,
+} from '../src/shared/ledger/stockForms/purchaseForms';
 import { dayKeyAt } from '../src/shared/utils/days';
 import type { Steps } from '../src/shared/utils/steps';
 import { seededRandom } from './generate';
+import { dollars } from './till';
 
 const seedOf = (seed: string | number) =>
   [...`${seed}`].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 2 ** 31, 7);
@@ -159,14 +171,16 @@ export class Shop {
   }
 
   /** Reprice, for every card that is listed. */
-  reprice(rate: number) {
+  reprice(rate: number, rule = {}) {
     const rows = listStock(this.ledger, {
       filter: 'all',
       sort: 'name',
       query: '',
       today: this.today,
     });
-    return this.bulk(changeEach(planRepricing(rows, rate).changes, repriced));
+    return this.bulk(
+      changeEach(planRepricing(rows, { ...asTheyAre, rate, ...rule }).changes, repriced),
+    );
   }
 
   /** Cost as %, for every sale that needs a cost unless they are given. */
@@ -213,6 +227,26 @@ export class Shop {
       left: stock.left,
       ...fields,
     });
+  }
+
+  /** Bought more, with these fields typed. Gives the row that the copies are in. */
+  buyMore(ref: { id: string }, fields: Partial<PurchaseValues>) {
+    const opened = newPurchase(this.stockOf(ref), this.newId(), dollars, this.today);
+    this.apply(buyMore(this.ledger, purchaseOf({ ...opened, ...fields }, dollars), this.moment));
+    return this.item({ id: idsOfForm(opened.formId).rowId }) ?? this.item(ref);
+  }
+
+  /** Add a cost, with these fields typed. Gives the row that the copies are in. */
+  addCardCost(ref: { id: string }, fields: Partial<CardCostValues>) {
+    const opened = newCardCost(this.stockOf(ref), this.newId(), dollars);
+    this.apply(addCost(this.ledger, cardCostOf({ ...opened, ...fields }, dollars), this.moment));
+    return this.item({ id: idsOfForm(opened.formId).rowId }) ?? this.item(ref);
+  }
+
+  /** Undo, beside an entry of a card's history: the newest, unless another is named. */
+  undoInHistory(ref: { id: string }, at = 0) {
+    const { stored } = stockHistory(this.ledger, this.item(ref))[at];
+    return this.apply(undoStockChange(this.ledger, stored, this.moment));
   }
 
   /** Deletes an item as entered by mistake, unless its units were lost. */

@@ -4,12 +4,14 @@ import { spareUnits } from '../src/shared/ledger/changes/links';
 import { feeMethods } from '../src/shared/ledger/changes/rates';
 import { refundable } from '../src/shared/ledger/changes/refunds';
 import { changeStock } from '../src/shared/ledger/changes/stockChanges';
+import { undoStockChange } from '../src/shared/ledger/changes/stockUndo';
 import { costToPlace } from '../src/shared/ledger/costing/profit';
 import { isLive, methods } from '../src/shared/ledger/model/records';
 import { addDays } from '../src/shared/utils/days';
 import { Refusal } from '../src/shared/utils/refusal';
 import { addMoney, consign, nameShow, setRates } from './charges';
 import { link, Shop } from './shop';
+import { dollars } from './till';
 
 /** A shop that does, at random, each thing that a seller can do to the books. */
 export class Trader extends Shop {
@@ -70,6 +72,14 @@ export class Trader extends Shop {
     this.aimedAt = [];
   }
 
+  /** A card, its stock changes and the rows that they made. */
+  private aimAtCard(id: string) {
+    const changes = this.live('stockChanges').filter(each =>
+      [each.itemId, each.toItemId].includes(id),
+    );
+    this.aimedAt = [id, ...changes.flatMap(each => [each.id, each.toItemId])];
+  }
+
   private deleteOne = (list: string) =>
     this.withOne(list, record =>
       this.apply(deleteRecord(this.ledger, [list, record], this.moment)),
@@ -114,8 +124,21 @@ export class Trader extends Shop {
         this.editItem(item, { buyCents: this.price(), correctPast: !this.upTo(1) }),
       ),
     buyMore: () =>
-      this.withStock((item, left) =>
-        this.editItem(item, { left: left + 1 + this.upTo(3), reason: 'bought' }),
+      this.withStock(item =>
+        this.buyMore(item, {
+          quantity: `${1 + this.upTo(3)}`,
+          buy: dollars.typed(this.price()),
+          dayKey: addDays(this.today, -this.upTo(1)),
+          fromBox: !this.upTo(2),
+        }),
+      ),
+    addCardCost: () =>
+      this.withStock(item =>
+        this.addCardCost(item, {
+          quantity: `${1 + this.upTo(1)}`,
+          amount: dollars.typed(this.price()),
+          fromBox: !this.upTo(2),
+        }),
       ),
     lose: () =>
       this.withStock((item, left) =>
@@ -178,8 +201,16 @@ export class Trader extends Shop {
     deleteDeal: () => this.deleteOne('deals'),
     deleteRefund: () => this.deleteOne('refunds'),
     deleteCost: () => this.deleteOne('dailyCosts'),
-    undoStockChange: () => this.deleteOne('stockChanges'),
-    deleteItem: () => this.withOne('inventory', item => this.removeItem(item, !this.upTo(1))),
+    undoStockChange: () =>
+      this.withOne('stockChanges', change => {
+        this.aimAtCard(change.itemId);
+        this.apply(undoStockChange(this.ledger, ['stockChanges', change], this.moment));
+      }),
+    deleteItem: () =>
+      this.withOne('inventory', item => {
+        this.aimAtCard(item.id);
+        this.removeItem(item, !this.upTo(1));
+      }),
     undo: () => {
       this.aimedAt = this.last.steps.map(step => step.now[1].id);
       this.undo();

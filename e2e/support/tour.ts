@@ -208,6 +208,9 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await field(page, 'Percent').fill('10');
   await look('reprice');
   await button(sheet(page), 'Close').click();
+  await tap('Losses');
+  await look('losses');
+  await tap('Back');
   await tap('Sort and more');
   await tap('Import cards');
   await look('import-cards');
@@ -218,6 +221,12 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await field(page, 'Search inventory').fill('amber drake ex');
   await tap(/^Amber Drake ex, /);
   await look('item');
+  await tap('Bought more');
+  await look('bought-more');
+  await tap('Close');
+  await tap('Add a cost');
+  await look('add-a-cost');
+  await tap('Close');
   await tap('Edit');
   await look('item-form');
   await tap(/^Acquired date/);

@@ -110,7 +110,9 @@ export function useDelete() {
         ledger(),
         ledger().items.get(id) ?? existing,
       );
-      const ifMistaken = costSentences(effects, show).join(' ') || 'No profit changes.';
+      const rejoins = effects.returning > 0 ? ['They go back to the row that they came from.'] : [];
+      const ifMistaken =
+        [...rejoins, ...costSentences(effects, show)].join(' ') || 'No profit changes.';
       const ifLost = costUnknown
         ? 'Their cost is not known.'
         : `${show(leftCents)} comes off today’s profit.`;

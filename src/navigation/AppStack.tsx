@@ -16,7 +16,10 @@ import { CostSheet } from '../view/screens/DailyCosts/CostSheet';
 import { DailyCostsScreen } from '../view/screens/DailyCosts/DailyCostsScreen';
 import { EntryLayer } from '../view/screens/Entry/EntryLayer';
 import { ImportCardsScreen } from '../view/screens/ImportCards/ImportCardsScreen';
+import { LossesScreen } from '../view/screens/Inventory/LossesScreen';
 import { ItemScreen } from '../view/screens/Item/ItemScreen';
+import { AddCostSheet } from '../view/screens/ItemForm/AddCostSheet';
+import { BuyMoreSheet } from '../view/screens/ItemForm/BuyMoreSheet';
 import { ItemSheet } from '../view/screens/ItemForm/ItemSheet';
 import { NeedsCostScreen } from '../view/screens/NeedsCost/NeedsCostScreen';
 import { OwedScreen } from '../view/screens/Owed/OwedScreen';
@@ -89,6 +92,7 @@ export function AppStack() {
         <Stack.Screen name="Tabs" component={AppTabs} />
         <Stack.Screen name="Record" component={RecordScreen} />
         <Stack.Screen name="Item" component={ItemScreen} />
+        <Stack.Screen name="Losses" component={LossesScreen} />
         <Stack.Screen name="Calendar" component={CalendarScreen} />
         <Stack.Screen name="DailyCosts" component={DailyCostsScreen} />
         <Stack.Screen name="NeedsCost" component={NeedsCostScreen} />
@@ -105,6 +109,8 @@ export function AppStack() {
         <Stack.Screen name="CardDatabase" component={CardDatabaseScreen} />
         <Stack.Group screenOptions={sheets}>
           <Stack.Screen name="ItemForm" component={ItemSheet} />
+          <Stack.Screen name="BuyMore" component={BuyMoreSheet} />
+          <Stack.Screen name="AddCost" component={AddCostSheet} />
 
           <Stack.Screen name="CostForm" component={CostSheet} />
           <Stack.Screen name="CashMoveForm" component={CashMoveSheet} />

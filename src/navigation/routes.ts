@@ -19,6 +19,9 @@ export type StackRoutes = {
   Item: { id: string };
   /** A new card, or `id` to edit one. `after` is the card that was saved just before. */
   ItemForm: Restorable & { id?: string; after?: string };
+  BuyMore: Restorable & { id: string };
+  AddCost: Restorable & { id: string };
+  Losses: { from: DayKey; to: DayKey };
 
   Calendar: { dayKey?: DayKey } | undefined;
   DailyCosts: { dayKey?: DayKey };

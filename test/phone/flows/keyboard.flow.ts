@@ -39,7 +39,7 @@ test('on a small phone a sale needs no scrolling, and the keyboard hides nothing
 test('a field that opens with its overlay brings up the keyboard', async ({ launch }) => {
   const app = await launch({ screen: screens.small });
   await addCard(app, 'Charizard', '10', '25');
-  await app.tap('Sort and more', 'Reprice');
+  await app.tap('Reprice');
   expect([app.focus, app.keyboardShown]).toEqual(['Percent', true]);
   expect(outOfReach(app.process)).toEqual([]);
 });

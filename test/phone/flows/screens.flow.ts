@@ -41,9 +41,12 @@ test('a small phone stops at every screen, where each control is in reach', asyn
   await addCard(app, 'Charizard', '10', '25');
   await stopAfter();
   await stopAfter(/^Charizard, /);
-  await stopAfter('Edit');
+  await stopAfter('Bought more');
+  await stopAfter('Close', 'Add a cost');
+  await stopAfter('Close', 'Edit');
   await stopAfter(/^Acquired date/);
-  await stopAfter('Close', 'Close', 'Back', 'Sort and more', 'Import cards');
+  await stopAfter('Close', 'Close', 'Back', 'Sort and more', 'Losses');
+  await stopAfter('Back', 'Import cards');
   sheets.chosen = 'Name,Quantity,Price\nEmber Wyrm,2,12.50\nMoss Golem,many,3\n';
   await stopAfter('Choose file');
 

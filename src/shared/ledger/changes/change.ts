@@ -1,5 +1,6 @@
 import uniq from 'lodash-es/uniq';
 import { Refusal } from '../../utils/refusal';
+import { withSplitRows } from '../costing/ancestry';
 import { stockOf } from '../costing/stock';
 import { changesAnything } from '../costing/versions';
 import { eventsOn } from '../model/itemEvents';
@@ -36,7 +37,9 @@ export class Change {
 function refundsSeenBy(ledger: Ledger, [list, record]: StoredRecord) {
   const items =
     list === 'inventory' ? [record] : list === 'deals' ? ledger.dealItems.get(record.id) : [];
-  const events = (items ?? []).flatMap(item => eventsOn(ledger.itemEvents.get(item.id)));
+  const events = withSplitRows(ledger, items ?? []).flatMap(item =>
+    eventsOn(ledger.itemEvents.get(item.id)),
+  );
   if (!events.some(event => event.kind === 'sale')) return {};
   return {
     refundsSeen: uniq(events.flatMap(event => (event.kind === 'refund' ? event.id : []))).sort(),

@@ -1,7 +1,7 @@
 import difference from 'lodash-es/difference';
 import sumBy from 'lodash-es/sumBy';
 import { counted } from '../../utils/text';
-import { movementOf, type Figures } from '../costing/bookEntries';
+import { movementOf, paidFromBox, type Figures } from '../costing/bookEntries';
 import { costOfLines } from '../costing/lineCosts';
 import { untrackedOf } from '../costing/profit';
 import { settle } from '../costing/settle';
@@ -29,6 +29,8 @@ export interface Effects {
   voidedRefunds: number;
   /** The cost of the units that it writes off. */
   lossCents: number;
+  /** What its stock changes take from the cash box. Below zero for what they give back. */
+  boxCents: number;
 }
 
 const figuresOf = (stored: StoredRecord | undefined) =>
@@ -65,6 +67,15 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
   const rise = (of: (figures: Partial<Figures>) => number) =>
     sumBy(counting, ({ was, now }) => of(now) - of(was));
   const countOf = (name: StoredRecord[0]) => recosted.filter(([list]) => list === name).length;
+  const recostedSplits = stocks.filter(
+    ({ was, now }) =>
+      now.item.splitFrom !== undefined &&
+      !change.some(([, record]) => 'itemId' in record && record.itemId === now.item.id) &&
+      now.left === was.left &&
+      now.leftCents !== was.leftCents,
+  );
+  const fromBox = (stored: StoredRecord | undefined) =>
+    stored?.[0] === 'stockChanges' && isLive(stored[1]) ? paidFromBox(stored[1]) : 0;
   const dealIds = new Set(stocks.flatMap(({ now }) => now.item.dealId ?? []));
   const untrackedIn = (each: Ledger, id: string) => {
     const deal = each.deals.get(id);
@@ -81,9 +92,9 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
     ),
     oversold: sumBy(growth(stock => stock.oversold)),
     recosted: {
-      items: recosted.filter(
-        ([list, record]) => list === 'inventory' && stockOf(after, record).listed,
-      ).length,
+      items:
+        recosted.filter(([list, record]) => list === 'inventory' && stockOf(after, record).listed)
+          .length + recostedSplits.length,
       sales: countOf('orders'),
       trades: countOf('deals'),
       losses: countOf('stockChanges'),
@@ -93,6 +104,7 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
     feeCents: rise(figures => figures.feeCents ?? 0),
     untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
     voidedRefunds: voided.length,
+    boxCents: sumBy(change, stored => fromBox(stored) - fromBox(storedVersion(ledger, stored))),
     lossCents: sumBy(
       records,
       stored => (own.has(stored[1].id) && movementOf(stored)?.figures.lossCents) || 0,
@@ -122,6 +134,8 @@ export function costSentences(effects: Effects, show: Show): string[] {
     moves('The total of payment fees', feeCents),
     moves('Past profit', profitCents),
     untrackedCents > 0 && `${show(untrackedCents)} will count as spent on untracked stock.`,
+    effects.boxCents < 0 &&
+      `${show(-effects.boxCents)} no longer counts as paid from the cash box.`,
   ]);
 }
 

@@ -1,14 +1,24 @@
-import { dayKeyAt, type DayKey } from '../../utils/days';
+import omit from 'lodash-es/omit';
+import type { DayKey } from '../../utils/days';
 import { derivedId } from '../../utils/derivedId';
+import { share } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
-import { dealOf } from '../costing/holding';
+import { sourceDealOf } from '../costing/ancestry';
+import { paidFromBox } from '../costing/bookEntries';
 import type { Terms } from '../costing/lineCosts';
 import { stockOf, type Stock } from '../costing/stock';
+import { eventsOf, opens, unitsTakenBy } from '../costing/stockMoves';
 import type { Ledger } from '../model/ledger';
 import { withRecords } from '../model/ledgerEdit';
 import { newPrice } from '../model/prices';
-import { isLive, type Condition, type InventoryItem, type StoredRecord } from '../model/records';
-import { revised, stamp, type Moment } from '../model/stamps';
+import {
+  asStored,
+  isLive,
+  type Condition,
+  type InventoryItem,
+  type StoredRecord,
+} from '../model/records';
+import { revised, stamp, tombstone, type Moment } from '../model/stamps';
 import { deleteRecord } from './change';
 import { changeStock, type StockChangeInput } from './stockChanges';
 import { sameTerms, withTerms } from './terms';
@@ -25,7 +35,7 @@ interface Details extends Terms {
   notes: string;
 }
 
-export type CountReason = 'bought' | 'lost' | 'recount';
+export type CountReason = 'lost' | 'recount';
 
 /** An item's form, as the seller left it. */
 export interface ItemInput extends Details {
@@ -59,51 +69,67 @@ export function newItem(
   };
 }
 
-/** The buy price that an item's form opens with. */
-export const shownBuyCents = (stock: Stock) => (stock.costUnknown ? null : stock.buyCents);
+/** What belongs to one row alone. Every other field follows a card into a new row. */
+const ownFields = [
+  ...(['id', 'createdAt', 'updatedAt', 'deletedAt', 'deviceId', 'pricedAt', 'pricedBy'] as const),
+  ...(['dealId', 'batchId', 'lotCents', 'lotWeight', 'hasValue', 'fixedCents'] as const),
+  ...(['costUnknown', 'restockOf', 'splitFrom', 'undone', 'refundsSeen'] as const),
+] as const;
 
-/** More of a deal's card is a batch of its own, which is no part of that deal. */
-export const makesBatch = (stock: Stock, input: Pick<ItemInput, 'reason'>) =>
-  input.reason === 'bought' && stock.item.dealId !== undefined;
+/** Another row of the same card. */
+export function rowLike(
+  ledger: Ledger,
+  item: InventoryItem,
+  fields: Partial<InventoryItem> & Pick<InventoryItem, 'id' | 'quantity' | 'buyCents'>,
+  moment: Moment,
+): InventoryItem {
+  const row = newItem({ ...omit(item, ownFields), ...fields }, moment);
+  const stamps = stamp(row.id, ledger.items.get(row.id), moment);
+  return { ...row, ...stamps, pricedAt: stamps.updatedAt };
+}
 
-const changeKinds = ['price', 'recount', 'bought', 'lost'] as const;
+/** The buy price that an item's form opens with. It leaves out the costs that were added. */
+export function shownBuyCents({ costUnknown, buyCents, leftCents, addedCents, left }: Stock) {
+  if (costUnknown) return null;
+  return addedCents > 0 ? share(leftCents - addedCents, 1, left) : buyCents;
+}
 
-const idFrom = (formId: string, what: (typeof changeKinds)[number] | 'batch') =>
-  derivedId(formId, what);
+/** The stock changes that a form, saved on this day, may add without rewriting its item. */
+export const addedByForm = (formId: string, dayKey: DayKey) =>
+  ['price', 'recount', 'lost'].map(kind => ({
+    id: derivedId(formId, kind),
+    dayKey,
+    updatedAt: null,
+  }));
 
-/** The records that a form, saved on this day, may add without rewriting its item. */
-export const addedByForm = (formId: string, dayKey: DayKey) => [
-  ...changeKinds.map(kind => ({ id: idFrom(formId, kind), dayKey, updatedAt: null })),
-  { id: idFrom(formId, 'batch'), updatedAt: null },
-];
+/** A recount would drop the part of a deal's cost that these copies brought with them. */
+const cannotRecountDown = (ledger: Ledger, item: InventoryItem) =>
+  item.splitFrom !== undefined && sourceDealOf(ledger, item) !== undefined;
 
 function stockChangesOf(stock: Stock, input: ItemInput, returning: boolean): StockChangeInput[] {
   const { formId, buyCents, left, reason = left === stock.left ? undefined : 'recount' } = input;
   const changes: StockChangeInput[] = [];
-  const idOf = (kind: StockChangeInput['kind']) => idFrom(formId, kind);
+  const idOf = (kind: StockChangeInput['kind']) => derivedId(formId, kind);
   if (buyCents !== null && buyCents !== shownBuyCents(stock)) {
     const correctsPast = input.correctPast || stock.costUnknown || undefined;
     changes.push({ id: idOf('price'), kind: 'price', buyCents, correctsPast });
   }
-  const units = reason === 'lost' ? stock.left - left : left - stock.left;
-  // With none left the count may stand below zero, or above it under an imported mark.
-  const startsAfresh = reason === 'bought' && (stock.oversold > 0 || stock.item.status === 'sold');
-  if (reason === 'recount' || startsAfresh || returning) {
+  if (reason === 'recount' || returning) {
     changes.push({
       id: idOf('recount'),
       kind: 'recount',
       units: reason === 'recount' ? left : stock.left,
     });
   }
-  if (reason && reason !== 'recount' && units > 0) {
-    changes.push({ id: idOf(reason), kind: reason, units });
+  if (reason === 'lost' && left < stock.left) {
+    changes.push({ id: idOf('lost'), kind: 'lost', units: stock.left - left });
   }
   return changes;
 }
 
 /** A new item, or the records for what changed: the item only if one of its details did. */
 export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): StoredRecord[] {
-  const { id, formId, buyCents, left, name, setName, number, variant, condition } = input;
+  const { id, buyCents, left, name, setName, number, variant, condition } = input;
   const { sellCents, acquiredAt, notes, owner, ownerRate } = input;
   const details = { name, setName, number, variant, condition, acquiredAt, notes };
   const previous = ledger.items.get(id);
@@ -117,14 +143,22 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   }
 
   const stock = stockOf(ledger, previous);
-  const batched = makesBatch(stock, input);
+
   // A deleted card that a refund brought back returns with the copies that are there, and no others.
-  const changes = batched
-    ? []
-    : stockChangesOf(stock, input, !isLive(previous) && !stock.dealDeleted);
-  const counts = changes.some(change => change.kind === 'bought' || change.kind === 'recount');
-  if (counts && dealOf(ledger, previous)?.deletedAt) {
-    throw new Refusal('The deal that these came from was deleted. Add them as a new card');
+  const changes = stockChangesOf(stock, input, !isLive(previous) && !stock.dealDeleted);
+  const counts = changes.some(change => change.kind === 'recount');
+  if (counts && stock.dealDeleted) {
+    throw new Refusal('The deal that these came from was deleted. Add them with Bought more');
+  }
+  if (
+    counts &&
+    input.reason !== 'lost' &&
+    left < stock.left &&
+    cannotRecountDown(ledger, previous)
+  ) {
+    throw new Refusal(
+      'These came from another row. Record a loss, or undo the added cost to put them back there',
+    );
   }
 
   const unmarks = counts && previous.status === 'sold';
@@ -146,14 +180,28 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   for (const change of changes) {
     records.push(...changeStock(withRecords(ledger, records), item, change, moment));
   }
-  if (batched && left > stock.left) {
-    const batchId = idFrom(formId, 'batch');
-    const bought = { id: batchId, buyCents, sellCents, quantity: left - stock.left };
-    const batch = newItem({ ...details, ...bought, acquiredAt: dayKeyAt(moment.now) }, moment);
-    const stamps = stamp(batchId, ledger.items.get(batchId), moment);
-    records.push(['inventory', { ...batch, ...stamps, restockOf: id }]);
-  }
   return records;
+}
+
+/** What else was never so, when the copies that a row has left were never there. */
+function mistakesWith(ledger: Ledger, { item, left }: Stock, moment: Moment): StoredRecord[] {
+  const events = eventsOf(ledger, item.id);
+  const split = events.find(event => opens(event, item.id));
+  const lastOut = events.findLastIndex(
+    event =>
+      'cardNames' in event ||
+      event.kind === 'lost' ||
+      (event.kind === 'cost' && event.toItemId !== undefined && event !== split),
+  );
+  const unspent = events
+    .slice(lastOut + 1)
+    .flatMap(event => ('itemId' in event && event !== split && paidFromBox(event) > 0 ? event : []))
+    .map(change => tombstone(change, moment));
+  // Copies that were split off by mistake are still in the row that they came from.
+  const kept = split && Math.max(0, unitsTakenBy(split) - left);
+  const resplit =
+    split && (kept ? revised(split, { units: kept }, moment) : tombstone(split, moment));
+  return left > 0 ? [...unspent, ...(resplit ? [resplit] : [])].map(asStored) : [];
 }
 
 /** Deletes an item. Its units left were lost, where `lossId` is given, or else were never there. */
@@ -164,12 +212,12 @@ export function deleteItem(
 ): StoredRecord[] {
   const item = ledger.items.get(id);
   if (!item) return [];
-  const { left: units } = stockOf(ledger, item);
-  const loss =
-    lossId !== undefined && units > 0
-      ? changeStock(ledger, item, { id: lossId, kind: 'lost', units }, moment)
-      : [];
-  return [...deleteRecord(ledger, ['inventory', item], moment), ...loss];
+  const stock = stockOf(ledger, item);
+  const others =
+    lossId !== undefined && stock.left > 0
+      ? changeStock(ledger, item, { id: lossId, kind: 'lost', units: stock.left }, moment)
+      : mistakesWith(ledger, stock, moment);
+  return [...deleteRecord(ledger, ['inventory', item], moment), ...others];
 }
 
 /** Gives items their names, by id. */

@@ -16,8 +16,9 @@ export const freeLimits: Record<Limited, number> = {
 /** The Analytics ranges of the free plan, in days up to today. */
 export const FREE_ANALYTICS_DAYS = 7;
 
-/** More of a deal's card is a stock change, though it is kept as a batch of its own. */
-const takesSlot = (item: InventoryItem) => item.restockOf === undefined;
+/** Bought more and Add a cost are stock changes, even where they make a row. */
+const takesSlot = (item: InventoryItem) =>
+  item.restockOf === undefined && item.splitFrom === undefined;
 
 const itemSlots = perObject(
   (ledger: Ledger) =>

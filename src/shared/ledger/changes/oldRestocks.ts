@@ -124,27 +124,37 @@ export function oldRestocks(ledger: Ledger, versions: OldVersions): StockChange[
   });
 }
 
-/** What mending restocks changes, for the seller. */
+/** What mending the purchases that one release stored changes, for the seller. */
 export interface Mend {
+  release: '1.0.0' | '2.0.0';
   restocks: number;
   names: string[];
   profitCents: number;
 }
 
-export function mendOf(ledger: Ledger, purchases: readonly StockChange[]): Mend {
+export function mendOf(
+  ledger: Ledger,
+  release: Mend['release'],
+  changes: readonly StockChange[],
+): Mend {
   return {
-    restocks: purchases.length,
-    names: uniq(purchases.flatMap(({ itemId }) => ledger.items.get(itemId)?.name ?? [])),
-    profitCents: effectsOf(ledger, purchases.map(asStored)).profitCents,
+    release,
+    restocks: changes.filter(change => change.kind === 'bought').length,
+    names: uniq(changes.flatMap(({ itemId }) => ledger.items.get(itemId)?.name ?? [])),
+    profitCents: effectsOf(ledger, changes.map(asStored)).profitCents,
   };
 }
 
-export function mendText({ restocks, names, profitCents }: Mend, show: (cents: number) => string) {
+export function mendText(mend: Mend, show: (cents: number) => string) {
+  const { release, restocks, names, profitCents } = mend;
   const cards = titleOf({ cardNames: names, cardCount: names.length });
   const way = profitCents > 0 ? 'higher' : 'lower';
   const profit =
     profitCents === 0
       ? 'Past profit is as it was'
       : `Past profit is ${show(Math.abs(profitCents))} ${way} than version 2.0.0 made it`;
-  return `${counted(restocks, 'restock')} from version 1.0.0 (${cards}) no longer ${restocks === 1 ? 'counts' : 'count'} as part of a deal. ${profit}. Each card’s page lists its purchases`;
+  const s = restocks === 1 ? 's' : '';
+  const what =
+    release === '1.0.0' ? `count${s} as part of a deal` : `change${s} the cost of the copies held`;
+  return `${counted(restocks, 'restock')} from version ${release} (${cards}) no longer ${what}. ${profit}. Each card’s page lists its purchases`;
 }

@@ -1,7 +1,7 @@
 import clamp from 'lodash-es/clamp';
 import sumBy from 'lodash-es/sumBy';
 import { bounds } from '../../utils/bounds';
-import { atRate } from '../../utils/money';
+import { share } from '../../utils/money';
 import { stockOf, type Stock } from '../costing/stock';
 import type { Ledger } from '../model/ledger';
 import { newPrice } from '../model/prices';
@@ -24,16 +24,40 @@ export function repriced(
     : [];
 }
 
-/** What moving these cards' prices by so many percent would do. No price falls to zero. */
-export function planRepricing(rows: readonly Stock[], rate: number) {
+/** How prices are made into stickers: moved by a percentage, then rounded, then held to a minimum. */
+export interface PriceRule {
+  /** Below zero to lower them. */
+  rate: number;
+  /** They go to the nearest multiple of this. */
+  stepCents: number;
+  leastCents: number;
+}
+
+export const asTheyAre: PriceRule = { rate: 0, stepCents: 1, leastCents: 0 };
+
+/** Gives each price's new one. None falls to zero, and a card with no price gets none. */
+export function pricer({ rate, stepCents, leastCents }: PriceRule): (cents: number) => number {
+  if (rate === 0 && stepCents === 1 && leastCents === 0) return cents => cents;
+  const known = new Map<number, number>([[0, 0]]);
+  return from => {
+    let to = known.get(from);
+    if (to === undefined) {
+      const steps = share(from, Math.round((100 + rate) * 1000), 100_000 * stepCents);
+      to = clamp(Math.max(1, steps) * stepCents, leastCents, bounds.maxCents);
+      known.set(from, to);
+    }
+    return to;
+  };
+}
+
+/** What a rule would do to these cards' prices. */
+export function planRepricing(rows: readonly Stock[], rule: PriceRule) {
   const changes: PriceChange[] = [];
   const beforeCents = sumBy(rows, stock => stock.item.sellCents * stock.left);
   let afterCents = beforeCents;
-  const prices = new Map<number, number>([[0, 0]]);
+  const priceOf = pricer(rule);
   for (const { item, left } of rows) {
-    const from = item.sellCents;
-    const to = prices.get(from) ?? clamp(atRate(from, 100 + rate), 1, bounds.maxCents);
-    prices.set(from, to);
+    const [from, to] = [item.sellCents, priceOf(item.sellCents)];
     if (to !== from) changes.push([item.id, from, to]);
     afterCents += (to - from) * left;
   }

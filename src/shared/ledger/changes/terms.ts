@@ -1,5 +1,6 @@
 import { dayKeyAt } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
+import { firstRowOf } from '../costing/ancestry';
 import type { Terms } from '../costing/lineCosts';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
@@ -16,7 +17,9 @@ export function withTerms(
   moment: Moment,
 ): Partial<InventoryItem> {
   if (sameTerms(item, { owner, ownerRate })) return {};
-  if (item.dealId !== undefined) throw new Refusal('A card from a deal is your own');
+  if (firstRowOf(ledger, item)?.dealId !== undefined) {
+    throw new Refusal('A card from a deal is your own');
+  }
   const events = eventsOn(ledger.itemEvents.get(item.id));
   const dayKey = dayKeyAt(moment.now);
   const today = events.filter(event => event.dayKey === dayKey);

@@ -1,8 +1,38 @@
+import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
-import { isLive, type Deal, type LinkedLine } from '../model/records';
+import { isLive, type Deal, type InventoryItem, type LinkedLine } from '../model/records';
 
-const sourceOf = (ledger: Ledger, itemId: string) =>
-  ledger.deals.get(ledger.items.get(itemId)?.dealId ?? '');
+/** The card that a row was first split off, or the row itself. None if a file has made a circle. */
+export function firstRowOf(ledger: Ledger, item: InventoryItem): InventoryItem | undefined {
+  if (item.splitFrom === undefined) return item;
+  const rows = new Set([item]);
+  for (const row of rows) {
+    const parent = ledger.items.get(row.splitFrom ?? '');
+    if (!parent) return row;
+    rows.add(parent);
+  }
+  return undefined;
+}
+
+/** The deal that a card came in, also once its copies have a row of their own. */
+export function sourceDealOf(ledger: Ledger, item: InventoryItem | undefined): Deal | undefined {
+  const dealId = item && firstRowOf(ledger, item)?.dealId;
+  return dealId === undefined ? undefined : ledger.deals.get(dealId);
+}
+
+const sourceOf = (ledger: Ledger, itemId: string) => sourceDealOf(ledger, ledger.items.get(itemId));
+
+/** These cards, and every row that has been split off them. */
+export function withSplitRows(ledger: Ledger, items: readonly InventoryItem[]): InventoryItem[] {
+  const rows = new Set(items);
+  for (const row of rows) {
+    for (const event of eventsOn(ledger.itemEvents.get(row.id))) {
+      const split = event.kind === 'cost' && ledger.items.get(event.toItemId ?? '');
+      if (split) rows.add(split);
+    }
+  }
+  return [...rows];
+}
 
 /** The deals whose cost reaches these items: their own, and those of the cards given in them. */
 export function dealsBehind(ledger: Ledger, itemIds: readonly string[]): Set<Deal> {

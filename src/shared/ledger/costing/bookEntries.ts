@@ -77,6 +77,7 @@ export const moneyReasonLabels = {
   payout: 'Paid to owners',
   takenOut: 'Taken out',
   putIn: 'Put in',
+  stock: 'Stock paid from the box',
 } as const;
 
 export type MoneyReason = keyof typeof moneyReasonLabels;
@@ -160,9 +161,18 @@ function refundEntry(refund: Refund): Movement {
   };
 }
 
+/** What a purchase, or a cost added to a card, took from the cash box. */
+export function paidFromBox(change: StockChange): number {
+  if (change.kind === 'paid') return change.paidCents;
+  if (change.kind === 'bought') return change.fromBox ? (change.paidCents ?? 0) : 0;
+  return change.kind === 'cost' && change.fromBox ? change.amountCents : 0;
+}
+
 function stockChangeEntry(change: StockChange): Movement | null {
-  if (change.kind !== 'lost') return null;
-  const { units, costCents = 0, costUnknown } = change;
+  const cents = paidFromBox(change);
+  if (cents > 0) return { money: paidOut('stock', [{ method: 'cash', cents }]), figures: {} };
+  if (change.kind !== 'lost' || change.takenUnits === 0) return null;
+  const { takenUnits: units = change.units, costCents = 0, costUnknown } = change;
   return {
     money: [],
     figures: {

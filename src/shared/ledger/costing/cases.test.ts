@@ -80,7 +80,7 @@ describe('two phones', () => {
   test('29: a restock outlives a later note', async () => {
     const item = a.addItem({ left: 2 });
     await send(a, b);
-    a.editItem(item, { left: 10, reason: 'bought' });
+    a.buyMore(item, { quantity: '8', buy: '10' });
     later(b).editItem(item, { notes: 'Top shelf' });
     await afterSwap(shop =>
       expect(shop.stockOf(item)).toMatchObject({ left: 10, item: { notes: 'Top shelf' } }),
@@ -179,10 +179,10 @@ describe('one phone', () => {
   test('33: a copy bought later is no part of the deal', () => {
     const { deal, items } = lot(14000, threeCards);
     sellOne(a, items[0]);
-    a.editItem(items[0], { left: 1, reason: 'bought', buyCents: 8000 });
+    const batch = a.buyMore(items[0], { buy: '80' });
     a.edit(deal, { amountCents: 15000 });
     expect(lots(items)).toEqual([7500, 4500, 3000]);
-    const batch = a.ledger.items.values().find(item => item.restockOf === items[0].id);
+
     expect(a.stockOf(batch)).toMatchObject({ left: 1, leftCents: 8000 });
   });
 

@@ -41,8 +41,19 @@ async function followsFromFacts(shop: Shop) {
   expect(recordsOf(fresh.ledger)).toEqual(recordsOf(shop.ledger));
 }
 
+/** A file does not say which part of a cost was added. The model shop follows those amounts. */
+async function withoutAddedCosts(shop: Shop) {
+  if (!shop.entries.some(([, record]) => record.kind === 'cost')) return shop;
+  const file = JSON.parse(await exportOf(shop.ledger));
+  for (const change of file.stockChanges) if (change.kind === 'cost') change.amountCents = 0;
+  const copy = new Shop('copy');
+  await importInto(copy, JSON.stringify(file));
+  return copy;
+}
+
 /** Law 3, with each term held against the exported file. */
-async function booksClose(shop: Shop) {
+async function booksClose(whole: Shop) {
+  const shop = await withoutAddedCosts(whole);
   const file = audit(await exportOf(shop.ledger));
   const totals = shop.totals();
   expect(totals.netCents + totals.unknownGainCents - totals.untrackedCents + 0).toBe(

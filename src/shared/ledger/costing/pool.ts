@@ -2,7 +2,7 @@ import clamp from 'lodash-es/clamp';
 import { share } from '../../utils/money';
 import type { InventoryItem } from '../model/records';
 import { savedCostOf } from './lineCosts';
-import type { StockMove } from './stockMoves';
+import { givesWay, type StockMove } from './stockMoves';
 
 /** The units of an item that are in stock, and what they cost together. */
 export interface Pool {
@@ -19,11 +19,16 @@ export interface Pool {
 export interface Cost {
   cents: number;
   unknown: boolean;
+  /** The part of `cents` that is grading and the like. */
+  addedCents?: number;
+  /** For a loss or a split: the copies that it took. */
+  units?: number;
 }
 
 type Take = Extract<StockMove, { does: 'take' }>;
 
-const part = (cents: number, units: number, of: number) =>
+/** What so many of the units cost, where `of` them cost `cents`. */
+export const part = (cents: number, units: number, of: number) =>
   units === of ? cents : units === 0 ? 0 : share(cents, units, of);
 
 /** Units take their share of what is left, so the last takes the remainder. */
@@ -123,6 +128,7 @@ export function costMoves(pool: Pool, item: InventoryItem, moves: readonly Stock
       const cost = costTake(pool, item, move, at < correctedUpTo);
       const short = pool.inLot ? clamp(-pool.units, 0, before - pool.units) : 0;
       const out = { cost, units: move.units, cents: cost.cents, short };
+      if (givesWay(move.event)) cost.units = move.units;
       costs.set(move.event.id, cost);
       outs.set(move.event.id, out);
       if (short > 0) oversold.push(out);
@@ -131,7 +137,8 @@ export function costMoves(pool: Pool, item: InventoryItem, moves: readonly Stock
       const cents = from ? giveBack(pool, from, move.units, oversold) : 0;
       costs.set(move.event.id, { cents, unknown: from?.cost.unknown ?? false });
     } else if (move.event.kind === 'bought' && move.event.paidCents !== undefined) {
-      const { units, paidCents } = move.event;
+      const { units } = move.event;
+      const paidCents = at < correctedUpTo ? units * pool.price : move.event.paidCents;
       restock(pool, units, paidCents, oversold);
       pool.inLot = false;
       if (units > 0) pool.price = part(paidCents, 1, units);

@@ -79,7 +79,8 @@ export function tradeGainOf(deal: Deal): number {
 export function untrackedOf(ledger: Ledger, deal: Deal): number {
   const placed = sumBy(ledger.dealItems.get(deal.id), item => {
     const { pool } = holdingOf(ledger, item);
-    const stranded = pool.inLot ? pool.cents - stockOf(ledger, item).leftCents : 0;
+    const { leftCents, addedCents } = stockOf(ledger, item);
+    const stranded = pool.inLot ? pool.cents - (leftCents - addedCents) : 0;
     return (item.lotCents ?? 0) - stranded;
   });
   return costToPlace(deal) - placed;

@@ -14,7 +14,7 @@ import {
   type StoredRecord,
   type TransactionRef,
 } from '../model/records';
-import { closesCircle } from './ancestry';
+import { closesCircle, firstRowOf } from './ancestry';
 import { debtFor } from './consignment';
 import { withShares, withStockedCards } from './dealCosts';
 import { replay } from './holding';
@@ -37,11 +37,17 @@ function mapLines<T extends StockEvent>(event: T, update: (line: LinkedLine) => 
 export function withCost<T extends StockEvent>(event: T, item: InventoryItem, cost: Cost): T {
   const caches = { costCents: cost.cents, costUnknown: cost.unknown || undefined };
   const existing: StockEvent = event;
+  const takenUnits = 'units' in existing && cost.units !== existing.units ? cost.units : undefined;
+  if (existing.kind === 'cost') {
+    const moved = { ...caches, takenUnits, addedCents: cost.addedCents };
+    return existing.toItemId === undefined ? event : (updated(existing, moved) as T);
+  }
   if (existing.kind === 'lost') {
-    const debt = debtFor(item, existing, existing);
+    const debt = debtFor(item, existing, { ...existing, units: takenUnits ?? existing.units });
     return updated(existing, {
       ...caches,
       ...debt,
+      takenUnits,
       costCents: cost.cents + (debt.owedCents ?? 0),
     }) as T;
   }
@@ -150,6 +156,7 @@ export function recost(start: Ledger, scope: Scope): Recosted {
     deals.clear();
 
     const events = new Map<string, StockEvent>();
+    const splitRows: string[] = [];
     for (const item of [...items].flatMap(id => ledger.items.get(id) ?? [])) {
       reached.add(item.id);
       const { moves, costs } = replay(ledger, item);
@@ -157,9 +164,12 @@ export function recost(start: Ledger, scope: Scope): Recosted {
         const cost = costs.get(event.id);
         const costed = cost && withCost(events.get(event.id) ?? event, item, cost);
         if (costed && costed !== event) events.set(event.id, costed);
+        const row = event.kind === 'cost' && ledger.items.get(event.toItemId ?? '');
+        if (row && row.splitFrom === item.id && firstRowOf(ledger, row)) splitRows.push(row.id);
       }
     }
     items.clear();
+    for (const id of splitRows) items.add(id);
     put([...events.values()].map(asStored));
     for (const event of events.values()) {
       if (isDeal(event)) deals.add(event.id);

@@ -3,7 +3,15 @@ import { compareText } from '../../utils/text';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { linkedLinesOf, unitsOf } from '../model/lines';
-import type { InventoryItem, LinkedLine, Refund, StockChange, StockEvent } from '../model/records';
+import type {
+  CardCost,
+  InventoryItem,
+  LinkedLine,
+  Refund,
+  StockChange,
+  StockEvent,
+} from '../model/records';
+import { firstRowOf } from './ancestry';
 import { costOfLines, savedCostOf } from './lineCosts';
 
 /** Events apply in the order of this text: day, time made, and id. */
@@ -25,7 +33,7 @@ export function eventsOf(ledger: Ledger, itemId: string): StockEvent[] {
   return placed.sort((a, b) => compareText(a.at, b.at)).map(({ event }) => event);
 }
 
-/** What one event does to an item. */
+/** What one event does to an item. An added cost takes the copies that it moves to another row. */
 export type StockMove =
   | { does: 'take'; event: StockEvent; units: number; line?: LinkedLine }
   | { does: 'return'; event: Refund; units: number }
@@ -43,6 +51,10 @@ export interface Count {
   sold: number;
   traded: number;
   lost: number;
+  /** Gone to a row of their own. */
+  moved: number;
+  /** Recorded as lost, though they had been sold or lost already. */
+  notLost: number;
   /** Of those traded, the units that went in a trade which they came from. They carry no cost. */
   circular: number;
   /** Of those acquired, the units bought later, and any that a recount found or missed after that. */
@@ -59,10 +71,17 @@ export function includedIn(events: readonly StockEvent[]) {
   return { units: sumBy(purchases, 'units'), cents: sumBy(purchases, each => each.paidCents ?? 0) };
 }
 
-function openingCount({ quantity }: InventoryItem, events: readonly StockEvent[]): Count {
-  const acquired = quantity - includedIn(events).units;
-  const none = { sold: 0, traded: 0, lost: 0, circular: 0, bought: 0, mostOut: 0 };
-  return { acquired, onHand: acquired, ...none };
+/** Whether an event is the added cost that made this row. */
+export const opens = (event: StockEvent, itemId: string): event is CardCost =>
+  event.kind === 'cost' && event.toItemId === itemId;
+
+/** The copies that a loss or a split took. */
+export const unitsTakenBy = (change: { units: number; takenUnits?: number }) =>
+  change.takenUnits ?? change.units;
+
+function openingCount(acquired: number): Count {
+  const none = { sold: 0, traded: 0, lost: 0, moved: 0, notLost: 0, circular: 0, bought: 0 };
+  return { acquired, onHand: acquired, mostOut: 0, ...none };
 }
 
 /** A record's lines of one item, as one. */
@@ -77,14 +96,22 @@ function asOne(lines: readonly LinkedLine[]): LinkedLine | undefined {
   };
 }
 
-/** Applies an event to the count. `sold` has, by sale, the units that have not come back. */
+/**
+ * Applies an event to the count. `sold` has, by sale, the units that have not come back. A loss or
+ * a split takes no more than `spare`.
+ */
 export function countMove(
   ledger: Ledger,
   itemId: string,
   event: StockEvent,
   { count, sold }: { count: Count; sold: Map<string, number> },
+  spare = Infinity,
 ): StockMove {
-  function take(way: 'sold' | 'traded' | 'lost', units: number, line?: LinkedLine): StockMove {
+  function take(
+    way: 'sold' | 'traded' | 'lost' | 'moved',
+    units: number,
+    line?: LinkedLine,
+  ): StockMove {
     count[way] += units;
     count.onHand -= units;
     count.mostOut = Math.max(count.mostOut, count.acquired - count.onHand);
@@ -103,7 +130,12 @@ export function countMove(
       return take(event.kind === 'sale' ? 'sold' : 'traded', units, line);
     }
     case 'lost':
-      return take('lost', event.units);
+      count.notLost += Math.max(0, event.units - spare);
+      return take('lost', Math.min(event.units, spare));
+    case 'cost':
+      return take('moved', event.toItemId === undefined ? 0 : Math.min(event.units, spare));
+    case 'paid':
+      return { does: 'add', event, units: 0 };
     case 'refund': {
       const out = sold.get(event.orderId) ?? 0;
       const units = Math.min(out, event.lines.find(ofItem)?.units ?? 0);
@@ -125,13 +157,41 @@ export function countMove(
   }
 }
 
-/** What each of an item's events does, and the count that they leave. */
-export function stockMovesOf(
-  ledger: Ledger,
-  item: InventoryItem,
-): { moves: StockMove[]; count: Count } {
-  const events = eventsOf(ledger, item.id);
-  const run = { count: openingCount(item, events), sold: new Map<string, number>() };
-  const moves = events.map(event => countMove(ledger, item.id, event, run));
-  return { moves, count: run.count };
+/** A sale happened for certain. A loss or a split may be of a copy that another phone had sold. */
+export const givesWay = ({ kind }: StockEvent) => kind === 'lost' || kind === 'cost';
+
+/** For each move, the copies that must be there after it for the sales up to the next recount. */
+function neededAfter(moves: readonly StockMove[]): number[] {
+  let needed = 0;
+  return [...moves]
+    .reverse()
+    .map(move => {
+      const after = needed;
+      if (move.event.kind === 'recount') needed = 0;
+      else if (move.does === 'take') needed += givesWay(move.event) ? 0 : move.units;
+      else if (move.does !== 'reprice') needed = Math.max(0, needed - move.units);
+      return after;
+    })
+    .reverse();
+}
+
+/** What each of an item's events does, the copies that it began with, and the count at the end. */
+export function stockMovesOf(ledger: Ledger, item: InventoryItem) {
+  const all = eventsOf(ledger, item.id);
+  const events = all.filter(event => !opens(event, item.id));
+  const split = all
+    .filter(event => opens(event, item.id))
+    .find(event => event.itemId === item.splitFrom && firstRowOf(ledger, item));
+  const typed = item.splitFrom === undefined ? item.quantity - includedIn(events).units : 0;
+  const units = split ? unitsTakenBy(split) : typed;
+  function countAll(needed?: number[]) {
+    const run = { count: openingCount(units), sold: new Map<string, number>() };
+    const moves = events.map((event, at) => {
+      const spare = needed && Math.max(0, run.count.onHand - (needed[at] ?? 0));
+      return countMove(ledger, item.id, event, run, spare);
+    });
+    return { moves, count: run.count, opening: { units, split } };
+  }
+  const asTyped = countAll();
+  return events.some(givesWay) ? countAll(neededAfter(asTyped.moves)) : asTyped;
 }

@@ -1,15 +1,17 @@
 import { inSlices, type Steps } from '../../utils/steps';
 import { isOverRefunded } from '../changes/refunds';
-import { dealOf } from '../costing/holding';
+import { dealOf, holdingOf } from '../costing/holding';
 import { stockOf, type Stock } from '../costing/stock';
+import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { findTransaction, saleOf } from '../model/lookup';
 import { isLive, type InventoryItem, type Order } from '../model/records';
-import { eventsOn } from '../model/itemEvents';
 
 /** What two devices' work comes to together, and did not before the import. */
 export interface Clashes {
   oversold: Stock[];
+  /** Cards that one device recorded as lost, and the other sold or lost too. */
+  notLost: Stock[];
   /** Sales of cards whose deal is deleted. */
   fromDeletedDeals: Order[];
   overRefunded: Order[];
@@ -26,6 +28,7 @@ export function* clashesBetween(
   span: [number, number],
 ): Steps<Clashes> {
   const oversold: Stock[] = [];
+  const notLost: Stock[] = [];
   const fromDeletedDeals = new Set<Order>();
   yield* inSlices(after.items.values(), span, items => {
     for (const item of items.filter(({ id }) => after.itemEvents.get(id))) {
@@ -33,6 +36,10 @@ export function* clashesBetween(
       const stock = stockOf(after, item);
       const known = stock.oversold > 0 && old ? stockOf(before, old).oversold : 0;
       if (stock.listed && stock.oversold > known) oversold.push(stock);
+      const overLost = holdingOf(after, item).count.notLost;
+      if (overLost > 0 && overLost > (old ? holdingOf(before, old).count.notLost : 0)) {
+        notLost.push(stock);
+      }
       const seen = new Set(salesOfDeletedDeal(before, old).map(sale => sale.id));
       for (const sale of salesOfDeletedDeal(after, item)) {
         if (!seen.has(sale.id)) fromDeletedDeals.add(sale);
@@ -47,5 +54,5 @@ export function* clashesBetween(
       const old = findTransaction(before, sale);
       return old?.kind !== 'sale' || !isOverRefunded(before, old);
     });
-  return { oversold, fromDeletedDeals: [...fromDeletedDeals], overRefunded };
+  return { oversold, notLost, fromDeletedDeals: [...fromDeletedDeals], overRefunded };
 }

@@ -3,14 +3,15 @@ import orderBy from 'lodash-es/orderBy';
 import partition from 'lodash-es/partition';
 import sumBy from 'lodash-es/sumBy';
 import { inSlices, type Steps } from '../../utils/steps';
+import { oldPurchases, wasFolded } from '../changes/oldPurchases';
 import { supersedes } from '../costing/versions';
 import { magnitudeOfValue } from '../model/describe';
 import type { Ledger } from '../model/ledger';
-import { editLedger } from '../model/ledgerEdit';
+import { editLedger, withRecords } from '../model/ledgerEdit';
 import { isDated, lists } from '../model/lists';
 import { allRecords, storedVersion } from '../model/lookup';
 import { priceOf } from '../model/prices';
-import { isLive, type InventoryItem, type StoredRecord } from '../model/records';
+import { asStored, isLive, type InventoryItem, type StoredRecord } from '../model/records';
 import { clashesBetween, type Clashes } from './clashes';
 import { InvalidExport } from './invalidExport';
 
@@ -93,7 +94,7 @@ export function newerParts(ledger: Ledger, incoming: StoredRecord, stored: Store
 
 /** Whether the seller has deleted a record that a file still has. An unpinned card is no loss. */
 export const wasDeletedSince = (incoming: StoredRecord, stored: StoredRecord) =>
-  isLive(incoming[1]) && !isLive(stored[1]) && stored[0] !== 'shopSettings';
+  isLive(incoming[1]) && !isLive(stored[1]) && stored[0] !== 'shopSettings' && !wasFolded(stored);
 
 /** Works out what importing these records would do, and changes nothing. */
 export function* planMerge(
@@ -157,7 +158,10 @@ export function* planMerge(
   const changes = [...marked.map(unmarked), ...inWritingOrder(winners)];
   const edit = editLedger(ledger);
   yield* inSlices(changes, [0.6, 0.9], edit.put);
-  const after = edit.done();
+  const merged = edit.done();
+  const arrived = winners.flatMap(([list, record]) => (list === 'stockChanges' ? record : []));
+  const mended = oldPurchases(merged, arrived).map(asStored);
+  const after = withRecords(merged, mended);
   const [deletions, edits] = partition(
     replaced.map(was => ({ was, now: storedVersion(after, was) ?? was })),
     ({ was, now }) => isLive(was[1]) && !isLive(now[1]),
@@ -170,7 +174,7 @@ export function* planMerge(
     deleting: deletions.length,
     addedDeleted,
     deletedHere: orderBy(deletedHere, ([, record]) => record.deletedAt, 'desc'),
-    changes,
+    changes: changes.concat(mended),
     overwrites: [...deletions, ...edits],
     after,
     fromTheFuture: winners.filter(([, record]) => record.updatedAt > latest),

@@ -28,7 +28,10 @@ export function itemIdsOf(event: StockEvent): string[] {
     case 'tradein':
     case 'refund':
       return itemsOn(event.lines ?? []);
+    case 'cost':
+      return event.toItemId === undefined ? [event.itemId] : [event.itemId, event.toItemId];
     case 'bought':
+    case 'paid':
     case 'lost':
     case 'recount':
     case 'price':

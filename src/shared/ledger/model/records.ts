@@ -38,6 +38,7 @@ export type Order = RecordIn<'orders'>;
 export type Deal = RecordIn<'deals'>;
 export type InventoryItem = RecordIn<'inventory'>;
 export type StockChange = RecordIn<'stockChanges'>;
+export type CardCost = Extract<StockChange, { kind: 'cost' }>;
 export type Refund = RecordIn<'refunds'>;
 export type Photo = RecordIn<'photos'>;
 export type DailyCost = RecordIn<'dailyCosts'>;
@@ -74,6 +75,8 @@ export function asStored(record: StockEvent): StoredRecord {
     case 'refund':
       return ['refunds', record];
     case 'bought':
+    case 'paid':
+    case 'cost':
     case 'lost':
     case 'recount':
     case 'price':

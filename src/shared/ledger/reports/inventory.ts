@@ -13,7 +13,7 @@ const STALE_AFTER_DAYS = 60;
 
 export interface StockView {
   filter: 'all' | 'inStock' | 'sold' | 'stale';
-  sort: 'age' | 'name' | 'profit';
+  sort: 'age' | 'name' | 'price' | 'profit';
   query: string;
 }
 
@@ -28,9 +28,13 @@ export const byAge = (a: InventoryItem, b: InventoryItem) =>
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
 
-/** Those whose profit cannot be told come last. */
-const byProfit = (a: Stock, b: Stock) =>
-  Number(a.costUnknown) - Number(b.costUnknown) || b.potentialCents - a.potentialCents;
+const orders: Record<Exclude<StockView['sort'], 'name'>, (a: Stock, b: Stock) => number> = {
+  age: (a, b) => compareText(a.heldSince, b.heldSince) || byAge(a.item, b.item),
+  price: (a, b) => b.item.sellCents - a.item.sellCents,
+  // Those whose profit cannot be told come last.
+  profit: (a, b) =>
+    Number(a.costUnknown) - Number(b.costUnknown) || b.potentialCents - a.potentialCents,
+};
 
 /** Live items by name, the older batch of a name first. A sale leaves this as it is. */
 const byName = perObject((items: Table<InventoryItem>) =>
@@ -45,7 +49,7 @@ const byName = perObject((items: Table<InventoryItem>) =>
 /** Tells whether stock has been held too long, as of a day. */
 export function staleOn(today: DayKey): (stock: Stock) => boolean {
   const oldestFresh = addDays(today, -STALE_AFTER_DAYS);
-  return stock => stock.left > 0 && stock.item.acquiredAt < oldestFresh;
+  return stock => stock.left > 0 && stock.heldSince < oldestFresh;
 }
 
 const keysByName = perObject((items: Table<InventoryItem>) =>
@@ -82,8 +86,7 @@ export function listStock(ledger: Ledger, view: StockView & { today: DayKey }): 
     stale: staleOn(view.today),
   }[view.filter];
   const rows = matchingStock(ledger, view.query).filter(passes);
-  if (view.sort === 'age') return rows.sort((a, b) => byAge(a.item, b.item));
-  return view.sort === 'profit' ? rows.sort(byProfit) : rows;
+  return view.sort === 'name' ? rows : rows.sort(orders[view.sort]);
 }
 
 /** A card whose cost is unknown adds nothing to the potential profit, and is counted apart. */

@@ -41,7 +41,7 @@ export function wordsOf(ledger: Ledger, [list, record]: StoredRecord): Words | u
     }
     case 'stockChanges':
       return {
-        kind: 'Loss',
+        kind: record.kind === 'lost' ? 'Loss' : moneyReasonLabels.stock,
         cards: [ledger.items.get(record.itemId)?.name ?? ''],
         doubt: doubtIf(record.kind === 'lost' && record.costUnknown),
       };

@@ -1,24 +1,26 @@
 import orderBy from 'lodash-es/orderBy';
+import type { DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
+import { share } from '../../utils/money';
 import type { Table } from '../../utils/table';
+import type { StockHistoryRecord } from '../changes/stockUndo';
+import { costedAtStickers, returnsOf } from '../costing/returns';
 import { eventsOf } from '../costing/stockMoves';
 import type { Ledger } from '../model/ledger';
+import { daysIn, inTimeOrder, refundsOf } from '../model/lookup';
 import {
   asStored,
   isLive,
   type InventoryItem,
-  type StoredRecord,
+  type StockChange,
   type Transaction,
 } from '../model/records';
-
-/** A stock change, or the batch that buying more of a deal's card made. */
-export type StockHistoryRecord = Extract<StoredRecord, ['stockChanges' | 'inventory', unknown]>;
 
 const batches = perObject((items: Table<InventoryItem>) =>
   items.values().filter(item => item.restockOf !== undefined && isLive(item)),
 );
 
-/** What has changed an item's quantity or buy price, newest first. */
+/** What has changed an item's quantity or cost, newest first. */
 export function stockHistory(ledger: Ledger, { id }: InventoryItem) {
   const rows: { stored: StockHistoryRecord; dayKey: string }[] = [
     ...eventsOf(ledger, id)
@@ -41,4 +43,24 @@ export function salesAndTrades(ledger: Ledger, { id }: InventoryItem): Transacti
   return eventsOf(ledger, id)
     .filter(event => 'cardNames' in event)
     .reverse();
+}
+
+/** The losses from `from` to `to`, newest first, those of deleted cards included. */
+export function lossesIn(ledger: Ledger, from: DayKey, to: DayKey): StockChange[] {
+  return daysIn(ledger, from, to)
+    .flatMap(day => inTimeOrder(day.stockChanges.values()))
+    .filter(change => change.kind === 'lost')
+    .reverse();
+}
+
+/** The last sale of a card that still stands, and what a copy went for in it. */
+export function lastSaleOf(ledger: Ledger, { id }: InventoryItem) {
+  for (const sale of eventsOf(ledger, id).reverse()) {
+    if (sale.kind !== 'sale') continue;
+    const lines = costedAtStickers(ledger, sale);
+    const { byLine } = returnsOf(lines, refundsOf(ledger, sale.id));
+    const line = lines.find(each => each.itemId === id && each.units > (byLine.get(each.id) ?? 0));
+    if (line) return { dayKey: sale.dayKey, eachCents: share(line.shareCents, 1, line.units) };
+  }
+  return undefined;
 }

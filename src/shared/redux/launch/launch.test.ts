@@ -42,7 +42,7 @@ describe.each(['{"route":{"na', '', '\0\0\0', '7'])('a value torn to %j', torn =
 test.each([
   ['a loss', { left: 0, reason: 'lost' }],
   ['a recount', { left: 5, reason: 'recount' }],
-  ['a new batch', { left: 5, reason: 'bought' }],
+
   ['a buy price', { buyCents: 900 }],
 ])('a card’s form that has stored only %s does not come back', async (_, fields) => {
   const shop = new Shop().on('2026-12-01');

@@ -96,7 +96,8 @@ export const refreshToday = () => clockRead(readClock());
 export const finishLaunch = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(loadHistory());
   dispatch(reportDamage());
-  const { mended } = getState().records;
-  if (mended) dispatch(showProblem(mendText(mended, selectMoney(getState()).show)));
+  for (const mend of getState().records.mended ?? []) {
+    dispatch(showProblem(mendText(mend, selectMoney(getState()).show)));
+  }
   await dispatch(resumeWork());
 };

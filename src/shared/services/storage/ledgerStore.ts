@@ -6,6 +6,7 @@ import throttle from 'lodash-es/throttle';
 import uniq from 'lodash-es/uniq';
 import without from 'lodash-es/without';
 import { Change } from '../../ledger/changes/change';
+import { allOldPurchases } from '../../ledger/changes/oldPurchases';
 import { mendOf, oldRestocks, OldVersions } from '../../ledger/changes/oldRestocks';
 import { recost, type Scope } from '../../ledger/costing/recost';
 import { everyScope, scopesOf } from '../../ledger/costing/scopes';
@@ -320,12 +321,16 @@ export class LedgerStore {
   private async mendRestocks() {
     const { live } = this;
     if (live.snapshot.unreadable.length > 0 || !this.oldVersions) return;
-    const purchases = oldRestocks(live.ledger, this.oldVersions);
+    const found = [
+      ['1.0.0', oldRestocks(live.ledger, this.oldVersions)],
+      ['2.0.0', allOldPurchases(live.ledger)],
+    ] as const;
     try {
-      if (purchases.length > 0) {
-        const mended = mendOf(live.ledger, purchases);
-        await this.commit(() => purchases.map(asStored));
-        live.set({ mended });
+      for (const [release, changes] of found) {
+        if (changes.length === 0) continue;
+        const mend = mendOf(live.ledger, release, changes);
+        await this.commit(() => changes.map(asStored));
+        live.set({ mended: [...(live.snapshot.mended ?? []), mend] });
       }
       this.oldVersions = undefined;
     } catch {

@@ -13,7 +13,7 @@ export interface LedgerSnapshot {
   damagedLines: number;
   damagedFiles: string[];
   /** Set in the launch that took format 1's restocks out of their deals. */
-  mended?: Mend;
+  mended?: Mend[];
 }
 
 export const unopened: LedgerSnapshot = {

@@ -12,7 +12,7 @@ import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
 import type { InventoryItem } from '../../../shared/ledger/model/records';
-import { cardDetails, priceText } from '../records/cardText';
+import { cardDetails, gradeText, priceText } from '../records/cardText';
 
 interface ChipProps {
   /** Absent in a place that is empty for now. */
@@ -28,7 +28,7 @@ const Chip = memo(function Card({ item, pinned, onPick }: ChipProps) {
   // The view stays, since Android drops every finger once the one that the first landed on has gone.
   if (!item) return <Touch label="" disabled aria-hidden style={styles.empty} />;
   const price = priceText(item.sellCents, money);
-  const detail = [price, item.condition, cardDetails(item)].filter(Boolean);
+  const detail = [price, gradeText(item), cardDetails(item)].filter(Boolean);
   const colors = pinned
     ? { backgroundColor: control, borderColor: controlLine }
     : { backgroundColor: goldTint, borderColor: goldRim };

@@ -10,7 +10,7 @@ import { space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { CardPicture } from '../photos/CardPicture';
-import { cardDetails } from '../records/cardText';
+import { cardDetails, gradeText, priceText } from '../records/cardText';
 
 /** Browsers want options inside a listbox, a role that phones do not have. */
 const LIST_ROLE = (Platform.OS === 'web' ? 'listbox' : 'list') as Role;
@@ -53,9 +53,11 @@ interface StockProps {
 
 /** A card in stock, with what a seller needs to tell one copy from another. */
 export function StockSuggestion({ stock, role = 'option', onPick }: StockProps) {
-  const { name, condition, sellCents } = stock.item;
-  const price = useMoney().show(sellCents);
-  const detail = [condition, cardDetails(stock.item), `${stock.left} left`].filter(Boolean);
+  const { name, sellCents } = stock.item;
+  const price = priceText(sellCents, useMoney());
+  const detail = [gradeText(stock.item), cardDetails(stock.item), `${stock.left} left`].filter(
+    Boolean,
+  );
   return (
     <Touch
       role={role}

@@ -36,12 +36,14 @@ export function NotesText({ notes }: { notes: string }) {
 }
 
 /** Stands in a detail whose record was deleted from somewhere else. */
-export function DeletedBlank({ noun, onLeave }: { noun: string; onLeave: () => void }) {
+export function DeletedBlank(props: { noun: string; onLeave: () => void; children?: ReactNode }) {
+  const { noun, onLeave, children } = props;
   return (
     <ScreenScroll>
       <Blank glyph={Trash} hint={`This ${noun} has been deleted`}>
         <Button label="Close" variant="outline" onPress={onLeave} />
       </Blank>
+      {children}
     </ScreenScroll>
   );
 }

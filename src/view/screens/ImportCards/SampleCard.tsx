@@ -7,7 +7,7 @@ import { useMoney } from '../../../hooks/useLedger';
 import { costsOfAdditions, type CostRule } from '../../../shared/ledger/exchange/stockList/costs';
 import type { ListMatch } from '../../../shared/ledger/exchange/stockList/match';
 import type { MoneyText } from '../../../shared/utils/moneyText';
-import { cardDetails, priceText } from '../../elements/records/cardText';
+import { cardDetails, gradeText, priceText } from '../../elements/records/cardText';
 
 const SHOWN = 3;
 
@@ -36,7 +36,7 @@ export function SampleCard({ match, costRule }: { match: ListMatch; costRule: Co
                   {batch.quantity} × {card.name}
                 </Txt>
                 <Txt type="small" shade="inkSoft">
-                  {[card.condition, cardDetails(card)].filter(Boolean).join(' · ')}
+                  {[gradeText(card), cardDetails(card)].filter(Boolean).join(' · ')}
                 </Txt>
               </View>
               <View>

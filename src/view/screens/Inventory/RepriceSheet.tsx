@@ -1,8 +1,7 @@
+import isEqual from 'lodash-es/isEqual';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
-import { Choices } from '../../../design-system/components/Choices';
-import { Field } from '../../../design-system/components/Field';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { Notice } from '../../../design-system/components/Notice';
 import { Overlay } from '../../../design-system/components/Overlay';
@@ -11,25 +10,21 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
-import { planRepricing } from '../../../shared/ledger/changes/prices';
+import { asTheyAre, planRepricing } from '../../../shared/ledger/changes/prices';
 import type { Stock } from '../../../shared/ledger/costing/stock';
+import { noRepricing, priceRuleOf } from '../../../shared/ledger/stockForms/priceForm';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { reprice } from '../../../shared/redux/stock/bulkThunks';
 import { stockTasks } from '../../../shared/redux/work/tasks';
-import { typedRate } from '../../../shared/utils/typedText';
-import { maxLengths } from '../../elements/forms/formRules';
 import { figureOf, many } from '../../elements/records/countText';
 import { WorkProgress } from '../../elements/shell/WorkProgress';
+import { PriceFields } from './PriceFields';
 
 const TITLE = 'Reprice';
 const EXAMPLES = 3;
-const directions = [
-  { value: 'raise', label: 'Raise' },
-  { value: 'lower', label: 'Lower' },
-] as const;
 
-/** Moves the sell prices of the cards shown by a percentage. */
+/** Moves and rounds the sell prices of the cards shown. */
 export function RepriceSheet(props: { rows: Stock[]; onClose: () => void }) {
   const dispatch = useAppDispatch();
   const money = useMoney();
@@ -37,15 +32,12 @@ export function RepriceSheet(props: { rows: Stock[]; onClose: () => void }) {
   const { save, saving, failure } = useSave();
   // As they were on opening, so that a second Apply does not compound the first.
   const [rows] = useState(props.rows);
-  const [direction, setDirection] = useState<'raise' | 'lower'>('raise');
-  const [text, setText] = useState('');
-  const typed = typedRate(text);
-  const rate = direction === 'lower' && typed === 100 ? undefined : typed;
-  const plan = useMemo(
-    () => rate && planRepricing(rows, direction === 'raise' ? rate : -rate),
-    [rows, rate, direction],
-  );
-  const problem = `Enter a percentage from 1 to ${direction === 'raise' ? 100 : 99}`;
+  const [values, setValues] = useState(noRepricing);
+  const plan = useMemo(() => {
+    const { rule, problems } = priceRuleOf(values, money);
+    const sound = !problems.percent && !problems.minimum && !isEqual(rule, asTheyAre);
+    return sound && planRepricing(rows, rule);
+  }, [money, rows, values]);
 
   async function apply() {
     if (!plan) return;
@@ -74,17 +66,8 @@ export function RepriceSheet(props: { rows: Stock[]; onClose: () => void }) {
         <Txt shade="inkSoft">
           Changes the sell price of the {many(rows.length, 'item')} that the filter and search show.
         </Txt>
-        <Choices label="Direction" choices={directions} value={direction} onChange={setDirection} />
-        <Field
-          label="Percent"
-          inputMode="decimal"
-          autoFocus
-          maxLength={maxLengths.count}
-          value={text}
-          error={text !== '' && !rate ? problem : undefined}
-          onChangeText={setText}
-        />
-        {!!plan && (
+        <PriceFields autoFocus values={values} onChange={setValues} />
+        {plan && (
           <View style={flow.tight}>
             <FigureLine label="Prices that change" value={figureOf(plan.changes.length)} />
             <FigureLine label="Stock is priced at" value={money.show(plan.beforeCents)} />

@@ -1,4 +1,3 @@
-import Percent from 'lucide-react-native/icons/percent';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +12,14 @@ import { faces } from '../../../design-system/tokens/type';
 import { useMoney } from '../../../hooks/useLedger';
 import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useWorking } from '../../../hooks/useWork';
+import { useAppNavigation } from '../../../navigation/routes';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { stockTotals, type StockView } from '../../../shared/ledger/reports/inventory';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { shareStock } from '../../../shared/redux/stock/bulkThunks';
 import { stockTasks } from '../../../shared/redux/work/tasks';
+import { allDays } from '../../../shared/utils/monthGrid';
 import { Refusal } from '../../../shared/utils/refusal';
 import { figureOf, many } from '../../elements/records/countText';
 import { WorkProgress } from '../../elements/shell/WorkProgress';
@@ -37,20 +38,17 @@ const filters = [
 const sorts = [
   { value: 'age', label: 'Age' },
   { value: 'name', label: 'Name' },
+  { value: 'price', label: 'Price' },
   { value: 'profit', label: 'Profit' },
 ] as const;
 
-/** What can be done to all the cards that are shown. */
+/** Share list, and the way to the losses. */
 function Actions({ rows }: { rows: Stock[] }) {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const busy = useWorking(stockTasks);
-  const [repricing, setRepricing] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const button = {
-    variant: 'outline',
-    size: 'small',
-    disabled: busy || rows.length === 0,
-  } as const;
+  const button = { variant: 'outline', size: 'small', style: flow.grow } as const;
 
   function share() {
     setFailure(undefined);
@@ -70,15 +68,31 @@ function Actions({ rows }: { rows: Stock[] }) {
       <View style={flow.wrap}>
         <Button
           {...button}
-          label="Reprice"
-          glyph={Percent}
-          style={flow.grow}
-          onPress={() => setRepricing(true)}
+          label="Share list"
+          glyph={Share}
+          disabled={busy || rows.length === 0}
+          onPress={share}
         />
-        <Button {...button} label="Share list" glyph={Share} style={flow.grow} onPress={share} />
+        <Button {...button} label="Losses" onPress={() => navigation.navigate('Losses', allDays)} />
       </View>
       {failure !== undefined && <Notice tone="danger" message={failure} />}
-      {repricing && <RepriceSheet rows={rows} onClose={() => setRepricing(false)} />}
+    </>
+  );
+}
+
+function RepriceButton({ rows }: { rows: Stock[] }) {
+  const busy = useWorking(stockTasks);
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Reprice"
+        variant="text"
+        size="small"
+        disabled={busy || rows.length === 0}
+        onPress={() => setOpen(true)}
+      />
+      {open && <RepriceSheet rows={rows} onClose={() => setOpen(false)} />}
     </>
   );
 }
@@ -90,7 +104,7 @@ interface Props {
   unfolded: boolean;
 }
 
-/** The filter, what the rows add up to, and when unfolded the sort and the actions on all of them. */
+/** The filter, what the rows add up to, Reprice, and when unfolded the sort and the other actions. */
 export function StockControls({ view, onChange, rows, unfolded }: Props) {
   const money = useMoney();
   const { height } = useLayout();
@@ -135,24 +149,28 @@ export function StockControls({ view, onChange, rows, unfolded }: Props) {
         </>
       )}
       <WorkProgress of={stockTasks} />
-      <View
-        accessible
-        role="group"
-        aria-label={[`Potential profit: ${potential}`, leftOut].filter(Boolean).join('. ')}
-      >
-        <Txt type="small" shade="inkSoft">
-          Potential profit{' '}
-          <Txt type="small" style={styles.figure}>
-            {potential}
+      <View style={flow.row}>
+        <View
+          style={flow.fill}
+          accessible
+          role="group"
+          aria-label={[`Potential profit: ${potential}`, leftOut].filter(Boolean).join('. ')}
+        >
+          <Txt type="small" shade="inkSoft">
+            Potential profit{' '}
+            <Txt type="small" style={styles.figure}>
+              {potential}
+            </Txt>
+            {leftOut ? `, which ${leftOut}` : ` on ${many(units, 'card')}`}
           </Txt>
-          {leftOut ? `, which ${leftOut}` : ` on ${many(units, 'card')}`}
-        </Txt>
+        </View>
+        <RepriceButton rows={rows} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingBottom: 6 },
+  controls: { gap: space.sm },
   figure: { fontFamily: faces.bold },
 });

@@ -120,7 +120,7 @@ export function StockList(props: { selectedId?: string; onOpen: (id: string) => 
 }
 
 const styles = StyleSheet.create({
-  bar: { ...flow.row, marginTop: space.sm, marginBottom: 6 },
+  bar: { ...flow.row, marginTop: space.sm, marginBottom: space.xs },
   list: { paddingTop: 0 },
   row: { paddingBottom: space.xs },
 });

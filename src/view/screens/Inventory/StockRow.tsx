@@ -1,10 +1,10 @@
-import { CardShape } from '../../../design-system/components/CardShapes';
+import { useMemo } from 'react';
 import { ListRow } from '../../../design-system/components/ListRow';
-import { useLayout } from '../../../design-system/layout';
 import { useDelete } from '../../../hooks/useDelete';
-import { useMoney, useToday } from '../../../hooks/useLedger';
+import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import type { Stock } from '../../../shared/ledger/costing/stock';
+import { lastSaleOf } from '../../../shared/ledger/reports/stockHistory';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';
 import { cardDetails, priceText } from '../../elements/records/cardText';
@@ -19,37 +19,43 @@ interface Props {
   onOpen: (id: string) => void;
 }
 
-function costAndProfit({ costUnknown, buyCents, left, potentialCents }: Stock, money: MoneyText) {
+function costAndProfit(
+  { item, costUnknown, buyCents, left, potentialCents }: Stock,
+  money: MoneyText,
+) {
   if (costUnknown) return left > 0 ? 'cost unknown\nprofit unknown' : 'cost unknown';
   const buy = `Buy ${money.show(buyCents)}`;
-  return left > 0 ? `${buy}\n${money.show(potentialCents)} potential` : buy;
+  return left > 0 && item.sellCents > 0 ? `${buy}\n${money.show(potentialCents)} potential` : buy;
 }
 
-/** A card, led by the price that a customer asks for. */
+/** A card, led by the price that a customer asks for or, once it is sold, by what it went for. */
 export function StockRow({ stock, selected, onOpen }: Props) {
   const money = useMoney();
   const remove = useDelete();
   const hidden = useProfitHidden();
-  const { roomy } = useLayout();
-  const { item, left } = stock;
+  const ledger = useLedger();
+  const dates = useDates();
+  const { item, left, sold } = stock;
+  const sale = useMemo(
+    () => (left === 0 && sold > 0 ? lastSaleOf(ledger, item) : undefined),
+    [item, ledger, left, sold],
+  );
+  const aside = [
+    sale && `${sold > 1 ? 'Last sold' : 'Sold'} ${dates.short(sale.dayKey)}`,
+    !hidden && costAndProfit(stock, money),
+  ];
   return (
     <ListRow
       key={item.id}
       dense
       spoken={{ last: usePhotoWords(item.id) }}
-      leading={
-        <RowThumb
-          ownerId={item.id}
-          upright
-          fallback={roomy && <CardShape family={item.setName ?? item.name} />}
-        />
-      }
+      leading={<RowThumb ownerId={item.id} upright fallback={null} />}
       title={item.name}
       caption={cardDetails(item)}
       longCaption={(item.variant?.length ?? 0) > SHORT_VARIANT}
-      amount={priceText(item.sellCents, money)}
+      amount={sale ? money.show(sale.eachCents) : priceText(item.sellCents, money)}
       amountShade={left > 0 && item.sellCents > 0 ? 'link' : 'inkSoft'}
-      aside={hidden ? undefined : costAndProfit(stock, money)}
+      aside={aside.filter(Boolean).join('\n')}
       selected={selected}
       onPress={() => onOpen(item.id)}
       onDelete={() => remove.item(item)}

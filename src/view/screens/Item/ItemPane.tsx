@@ -12,6 +12,8 @@ import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedge
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
+import { copiesToCost } from '../../../shared/ledger/changes/purchases';
+import { sourceDealOf } from '../../../shared/ledger/costing/ancestry';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import { isLive, type Transaction } from '../../../shared/ledger/model/records';
 import { salesAndTrades } from '../../../shared/ledger/reports/stockHistory';
@@ -19,7 +21,7 @@ import { daysBetween } from '../../../shared/utils/days';
 import { counted } from '../../../shared/utils/text';
 import { DealPhotos } from '../../elements/photos/DealPhotos';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
-import { cardDetails } from '../../elements/records/cardText';
+import { cardDetails, priceText } from '../../elements/records/cardText';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
 import { PinToggle } from '../../elements/records/PinToggle';
 import { stockFlags } from '../../elements/records/stockText';
@@ -57,12 +59,20 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
   const hidden = useProfitHidden();
   const item = ledger.items.get(id);
   const stock = item && stockOf(ledger, item);
-  if (!item || !stock?.listed) return <DeletedBlank noun="card" onLeave={onDeleted} />;
+  if (!item || !stock?.listed) {
+    // Its losses and what it took from the cash box still count, and can be undone.
+    return (
+      <DeletedBlank noun="card" onLeave={onDeleted}>
+        {item && <StockHistory item={item} />}
+      </DeletedBlank>
+    );
+  }
 
-  const source = item.dealId === undefined ? undefined : ledger.deals.get(item.dealId);
+  const source = sourceDealOf(ledger, item);
+  const { heldSince, addedCents } = stock;
   const cost = (cents: number) =>
     stock.costUnknown ? 'Unknown' : hidden ? HIDDEN : money.show(cents);
-  const age = stock.left > 0 ? ` (${counted(daysBetween(item.acquiredAt, today), 'day')} ago)` : '';
+  const age = stock.left > 0 ? ` (${counted(daysBetween(heldSince, today), 'day')} ago)` : '';
   return (
     <ScreenScroll>
       <Card>
@@ -72,16 +82,26 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
           <Badges flags={stockFlags(stock, today)} />
         </View>
         <FigureLine label="Buy price" value={cost(stock.buyCents)} />
-        <FigureLine label="Sell price" value={money.show(item.sellCents)} />
+        <FigureLine label="Sell price" value={priceText(item.sellCents, money)} />
         <FigureLine label="Left" value={`${stock.left} of ${stock.acquired}`} />
-        <FigureLine label="Cost of those left" value={cost(stock.leftCents)} />
+        <FigureLine
+          label="Cost of those left"
+          value={cost(stock.leftCents)}
+          note={
+            addedCents > 0 && !hidden ? `Includes ${money.show(addedCents)} of added costs` : null
+          }
+        />
         <FigureLine
           label="Acquired"
-          value={dates.short(item.acquiredAt) + (item.acquiredAt < today ? age : '')}
+          value={dates.short(heldSince) + (heldSince < today ? age : '')}
         />
         <NotesText notes={item.notes} />
         <Rule />
-        <FigureLine total label="Potential profit" value={cost(stock.potentialCents)} />
+        <FigureLine
+          total
+          label="Potential profit"
+          value={item.sellCents === 0 && stock.left > 0 ? 'Unknown' : cost(stock.potentialCents)}
+        />
       </Card>
       {stock.oversold > 0 && <Oversold stock={stock} />}
       {stock.left > 0 && (
@@ -93,6 +113,22 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
           onPress={() => open.entry({ kind: 'sale', itemId: id })}
         />
       )}
+      <View style={flow.wrap}>
+        <Button
+          label="Bought more"
+          variant="outline"
+          style={flow.grow}
+          onPress={() => navigation.navigate('BuyMore', { id })}
+        />
+        {copiesToCost(stock) > 0 && (
+          <Button
+            label="Add a cost"
+            variant="outline"
+            style={flow.grow}
+            onPress={() => navigation.navigate('AddCost', { id })}
+          />
+        )}
+      </View>
       <EditAndDelete
         onEdit={() => navigation.navigate('ItemForm', { id })}
         onDelete={async () => (await remove.item(item)) && onDeleted()}

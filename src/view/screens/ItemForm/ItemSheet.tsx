@@ -11,8 +11,10 @@ import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
-import { addedByForm, makesBatch } from '../../../shared/ledger/changes/items';
+import { addedByForm } from '../../../shared/ledger/changes/items';
+import { holdingOf } from '../../../shared/ledger/costing/holding';
 import { stockOf } from '../../../shared/ledger/costing/stock';
+import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { needEverything } from '../../../shared/redux/ledger/commit';
 import { storeItem } from '../../../shared/redux/ledger/recordThunks';
@@ -46,6 +48,19 @@ function PrintedIn({ control }: { control: Control<ItemValues> }) {
       onChangeText={onChangeText}
     />
   );
+}
+
+/** What a card's buy price stands for, once more than one amount has gone into it. */
+function priceHint(ledger: Ledger, id: string): string {
+  const item = ledger.items.get(id);
+  const { purchases = [], addedCents = 0 } = item ? holdingOf(ledger, item) : {};
+  return [
+    'Both are per card.',
+    purchases.length > 0 && 'A new buy price replaces the cost of every copy in stock.',
+    addedCents > 0 && 'Added costs come on top of the buy price.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemForm'>) {
@@ -82,10 +97,10 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
     if (!input) return;
     await draft.beforeSave();
     const change = await dispatch(storeItem(input));
-    const batched = stock && makesBatch(stock, input);
+
     dispatch(cardSaved(id));
     draft.finish({
-      message: `${input.name} ${batched ? 'added as a new batch' : 'saved'}`,
+      message: `${input.name} saved`,
       change,
     });
     if (another) {
@@ -153,17 +168,27 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
             />
           </View>
           <View style={flow.fill}>
-            <MoneyField control={control} name="sell" label="Sell price" />
+            <MoneyField
+              control={control}
+              name="sell"
+              label="Sell price"
+              placeholder={updatedAt ? 'No price' : undefined}
+            />
           </View>
         </View>
         <FieldMessage
           warning={
             atALoss ? 'The sell price is below the buy price. You can still save.' : undefined
           }
-          hint="Both are per card."
+          hint={priceHint(ledger, id)}
         />
       </View>
-      <QuantityField control={control} name="quantity" least={leastQuantity(start)} />
+      <QuantityField
+        control={control}
+        name="quantity"
+        least={leastQuantity(start)}
+        hint={updatedAt ? 'For new copies, use Bought more on the card’s page.' : undefined}
+      />
       <DateField
         label="Acquired date"
         value={acquiredAt}

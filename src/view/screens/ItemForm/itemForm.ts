@@ -4,6 +4,7 @@ import { shownBuyCents, type ItemInput } from '../../../shared/ledger/changes/it
 import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Condition } from '../../../shared/ledger/model/records';
+import { typedPrice } from '../../../shared/ledger/stockForms/purchaseForms';
 import { newId } from '../../../shared/services/ids';
 import type { DayKey } from '../../../shared/utils/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
@@ -15,7 +16,7 @@ import {
   typedCents,
   typedCount,
 } from '../../../shared/utils/typedText';
-import { moneyRule, nameRule, textRule } from '../../elements/forms/formRules';
+import { nameRule, textRule } from '../../elements/forms/formRules';
 
 export interface ItemValues {
   id: string;
@@ -62,7 +63,7 @@ export function startingValues(
     number: item?.number ?? '',
     variant: item?.variant ?? '',
     condition: like?.condition ?? 'NM',
-    sell: item ? money.typed(item.sellCents) : '',
+    sell: item ? typedPrice(money, item.sellCents) : '',
     acquiredAt: like?.acquiredAt ?? today,
     notes: item?.notes ?? '',
   };
@@ -78,7 +79,9 @@ export function itemSchema(money: MoneyText) {
     buy: textRule<ItemValues>((text, { opened }) =>
       opened.buy === '' ? optionalMoneyProblem(money, text) : moneyProblem(money, text),
     ),
-    sell: moneyRule(money),
+    sell: textRule<ItemValues>((text, { updatedAt }) =>
+      updatedAt ? optionalMoneyProblem(money, text) : moneyProblem(money, text),
+    ),
     quantity: textRule<ItemValues>((text, values) => countProblem(text, leastQuantity(values))),
   });
 }

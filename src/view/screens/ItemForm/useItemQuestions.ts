@@ -24,27 +24,36 @@ export function useItemQuestions() {
     dispatch(preview((ledger, moment) => saveItem(ledger, input, moment)));
 
   async function whyCounted(stock: Stock, input: ItemInput): Promise<CountReason | undefined> {
-    const countOnly = { ...input, buyCents: shownBuyCents(stock) };
-    const more = input.left - stock.left;
-    const fromDeal = stock.item.dealId !== undefined;
-    if (stock.dealDeleted) return 'bought';
-    const recount = costSentences(await effectsOf({ ...countOnly, reason: 'recount' }), show);
-    const reason = more > 0 ? 'bought' : 'lost';
-    const price = input.buyCents === null ? '' : ` at ${show(input.buyCents)} each`;
-    const { lossCents } = await effectsOf({ ...(more > 0 ? countOnly : input), reason });
-    const meaning =
-      more > 0
-        ? `${more} more${price}${fromDeal ? ', as a new batch outside the deal' : ''}.`
-        : `${counted(-more, 'card')} gone. ${show(lossCents)} comes off today’s profit.`;
-    const answer = await ask({
-      title: `Why ${input.left}, and not ${stock.left}?`,
-      message: [
-        `${reasonLabels[reason]}: ${meaning}`,
-        `${reasonLabels.recount}: ${['The quantity was wrong.', ...recount].join(' ')}`,
-      ].join('\n\n'),
-      answers: [{ label: reasonLabels[reason] }, { label: reasonLabels.recount }],
+    const fewer = stock.left - input.left;
+    const title = `Why ${input.left}, and not ${stock.left}?`;
+    const ways: [CountReason, string][] = [];
+    if (fewer > 0) {
+      const { lossCents } = await effectsOf({ ...input, reason: 'lost' });
+      const cost = stock.costUnknown
+        ? 'The cost is not known'
+        : `${show(lossCents)} comes off today’s profit`;
+      ways.push(['lost', `${counted(fewer, 'card')} gone. ${cost}.`]);
+    }
+    const recount = { ...input, buyCents: shownBuyCents(stock), reason: 'recount' } as const;
+    // Where a recount is refused, a loss is still on offer.
+    const effects = await effectsOf(recount).catch((error: unknown) => {
+      if (fewer < 0) throw error;
     });
-    return answer === null ? undefined : answer === reasonLabels.recount ? 'recount' : reason;
+    if (effects) {
+      ways.push([
+        'recount',
+        ['The quantity was wrong.', ...costSentences(effects, show)].join(' '),
+      ]);
+    }
+    const answer = await ask({
+      title,
+      message: [
+        ...ways.map(([reason, meaning]) => `${reasonLabels[reason]}: ${meaning}`),
+        ...(fewer < 0 ? ['If you bought them, use Bought more on the card’s page.'] : []),
+      ].join('\n\n'),
+      answers: ways.map(([reason]) => ({ label: reasonLabels[reason] })),
+    });
+    return ways.find(([reason]) => reasonLabels[reason] === answer)?.[0];
   }
 
   async function aboutPrice(stock: Stock, input: ItemInput): Promise<ItemInput | null> {

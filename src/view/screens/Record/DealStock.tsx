@@ -14,6 +14,7 @@ import { untrackedOf } from '../../../shared/ledger/costing/profit';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import type { Deal, InventoryItem } from '../../../shared/ledger/model/records';
 import { CardPicture } from '../../elements/photos/CardPicture';
+import { gradeText } from '../../elements/records/cardText';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { NAME_THE_CARDS, NameCards } from './NameCards';
 
@@ -39,7 +40,7 @@ export function DealStock({ deal }: { deal: Deal }) {
   const untracked = untrackedOf(ledger, deal);
   function detailOf(item: InventoryItem) {
     const { left, acquired } = stockOf(ledger, item);
-    return `${item.condition} · ${left} of ${acquired} left · cost ${show(item.lotCents ?? 0)}`;
+    return `${gradeText(item)} · ${left} of ${acquired} left · cost ${show(item.lotCents ?? 0)}`;
   }
   return (
     <>

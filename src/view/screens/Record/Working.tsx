@@ -32,7 +32,7 @@ import {
 } from '../../../shared/ledger/model/records';
 import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
 import { CardPicture } from '../../elements/photos/CardPicture';
-import { cardDetails } from '../../elements/records/cardText';
+import { cardDetails, gradeText } from '../../elements/records/cardText';
 import { percentText } from '../../elements/records/percentText';
 
 const doubts: Record<Certainty, string | null> = {
@@ -193,7 +193,7 @@ export function ItemsTaken({ record }: { record: Transaction }) {
           glyph={Layers}
           leading={icon => <CardPicture itemId={item.id} fallback={icon} />}
           label={item.name}
-          detail={[units > 1 && `${units} copies`, item.condition, cardDetails(item)]
+          detail={[units > 1 && `${units} copies`, gradeText(item), cardDetails(item)]
             .filter(Boolean)
             .join(' · ')}
           onPress={() => navigation.push('Item', { id: item.id })}

@@ -71,6 +71,8 @@ export const item = shape({
   costUnknown: workedOut(optional(flag), isFromDeal),
   /** The deal's card that this is a later batch of. */
   restockOf: optional(id),
+  /** The card whose row its copies left when a cost was added. That change says what they are. */
+  splitFrom: since(3, optional(id)),
   /** Deleted by the undoing of a stock list's import, so a later import may bring it back. */
   undone: optional(flag),
   ...deletion,
@@ -93,6 +95,9 @@ export const sellPrice = shape({
 
 const ofCard = { ...dated, itemId: id };
 const units = typed('Copies', count(0, MOST_UNITS));
+const fromBox = typed('From the cash box', optional(flag));
+/** The copies that were there to take, where that is fewer than `units`. */
+const takenUnits = workedOut(optional(count(0)));
 
 export const stockChange = byKind({
   bought: shape({
@@ -103,6 +108,25 @@ export const stockChange = byKind({
     paidCents: since(3, typed('Paid', optional(amount))),
     /** The card's own quantity and fixed cost include these copies, as format 1 had a restock. */
     included: since(3, optional(flag)),
+    fromBox: since(3, fromBox),
+  }),
+  /** The copies that the row began with were paid for from the cash box. */
+  paid: shape({ kind: oneOf(['paid']), ...ofCard, paidCents: typed('Paid', amount) }),
+  /** One amount, such as grading, for `units` copies. */
+  cost: shape({
+    kind: oneOf(['cost']),
+    ...ofCard,
+    units,
+    label: typed('What for', text),
+    amountCents: typed('Amount', price),
+    fromBox,
+    /** The row that the copies move to. */
+    toItemId: optional(id),
+    takenUnits,
+    /** What the copies that move cost in all, and the part of it that is added costs. */
+    costCents: workedOut(optional(amount)),
+    addedCents: workedOut(optional(amount)),
+    costUnknown: workedOut(optional(flag)),
   }),
   lost: shape({
     kind: oneOf(['lost']),
@@ -110,6 +134,7 @@ export const stockChange = byKind({
     units,
     /** The card's sell price then. */
     listedCents: optional(price),
+    takenUnits,
     costCents: workedOut(optional(amount)),
     costUnknown: workedOut(optional(flag)),
     ...debt,

@@ -21,7 +21,7 @@ import { selectLedger } from '../../../../shared/redux/ledger/selectors';
 import { typedCents, typedCount } from '../../../../shared/utils/typedText';
 import { maxLengths } from '../../../elements/forms/formRules';
 import { CardPicture } from '../../../elements/photos/CardPicture';
-import { cardDetails } from '../../../elements/records/cardText';
+import { cardDetails, gradeText } from '../../../elements/records/cardText';
 import { useProblem, useSteps } from '../sheetStore';
 import { LineEditor, LinkOffer } from './LineEditor';
 
@@ -50,7 +50,7 @@ function useDetail({ line, side, back }: Props): string {
   const hidden = useProfitHidden();
   return [
     value !== undefined && money.show(value),
-    item?.condition,
+    item && gradeText(item),
     item && cardDetails(item),
     side === 'mine' &&
       !line.itemId &&
