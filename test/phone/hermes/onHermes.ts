@@ -1,8 +1,8 @@
-/** The start of a script that `compileFlow` makes, with the bundle and the stand-in in one runtime. */
+/** The start of a script that `prepareFlow` makes, with the bundle and the stand-in in one runtime. */
 import './builtIns';
 import { loadYoga } from 'yoga-layout/load';
 import { App } from '../app';
-import { install } from '../install';
+import { install, type Scene } from '../install';
 import type { Platform } from '../native/device';
 import type { Realm } from '../native/host';
 
@@ -20,9 +20,9 @@ const engine = {
 };
 
 /** Runs a flow on an app that has yet to be launched, which it may launch once. */
-export async function onHermes(flow: (app: App) => Promise<unknown>) {
+export async function onHermes(flow: (app: App) => Promise<unknown>, scene?: Scene) {
   try {
-    const device = install(platform, { timeZone: 'UTC' });
+    const device = install(platform, { timeZone: 'UTC', ...scene });
     print(JSON.stringify({ result: await flow(new App(device, () => engine, await loadYoga())) }));
   } catch (error) {
     print(JSON.stringify({ error: (error as Error).stack ?? String(error) }));

@@ -1,8 +1,7 @@
 import { build } from 'esbuild';
 import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Platform } from '../native/device';
 
@@ -37,24 +36,28 @@ async function scriptOf(flow: string): Promise<string> {
   }).code;
 }
 
-/**
- * Compiles a file that calls `onHermes`. It gives a function that runs that flow against a bundle,
- * and returns the flow's result. `-O` compiles as a release does, and `-lazy` starts much sooner.
- */
-export async function compileFlow(flow: string, mode: '-lazy' | '-O' = '-lazy') {
+/** Gives a flow's result, from a script or from bytecode. */
+export function runOn(file: string): unknown {
+  // A script starts much sooner when it is compiled as it goes.
+  const how = file.endsWith('.hbc') ? [] : ['-lazy'];
+  const output = execFileSync(HERMES, [...how, '-w', '-Xmicrotask-queue', file]);
+  const { result, error }: { result?: unknown; error?: string } = JSON.parse(String(output));
+  if (error) throw new Error(error);
+  return result;
+}
+
+/** Compiles a script as a release does, which takes long, and gives the file of its bytecode. */
+export function optimised(file: string): string {
+  execFileSync(HERMES, ['-O', '-w', '-emit-binary', '-out', `${file}.hbc`, file]);
+  return `${file}.hbc`;
+}
+
+/** Prepares a file that calls `onHermes`. The function that it gives joins that to a bundle, in a new script. */
+export async function prepareFlow(flow: string) {
   const script = await scriptOf(flow);
-  return (bundle: string, platform: Platform): unknown => {
-    const folder = mkdtempSync(join(tmpdir(), 'card-shop-hermes-'));
-    const file = join(folder, 'script.js');
+  return (bundle: string, platform: Platform, file: string): string => {
     const app = `var platform = '${platform}'; function runBundle() {${readFileSync(bundle, 'utf8')}\n}`;
-    try {
-      writeFileSync(file, `${app}\n${script}`);
-      const output = execFileSync(HERMES, [mode, '-w', '-Xmicrotask-queue', file]);
-      const { result, error }: { result?: unknown; error?: string } = JSON.parse(String(output));
-      if (error) throw new Error(error);
-      return result;
-    } finally {
-      rmSync(folder, { recursive: true });
-    }
+    writeFileSync(file, `${app}\n${script}`);
+    return file;
   };
 }
