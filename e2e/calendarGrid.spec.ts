@@ -112,13 +112,14 @@ test('an unread day is not shown as empty', async ({ page }) => {
   await expect(screen(page).getByText('This needs the records that cannot be read')).toBeVisible();
   await expect(day(page, 'January 2, 2027')).toHaveAccessibleName('January 2, 2027');
   await expect(button(page, 'Next day with records')).toBeDisabled();
-  await expect(screen(page).getByText('No sales or deals on this day')).toHaveCount(0);
+  await expect(screen(page).getByText('No records on this day')).toHaveCount(0);
 });
 
 test('a tablet has the grid beside the day, and keeps the day when it turns', async ({ page }) => {
   await page.setViewportSize({ width: 1024, height: 700 });
   await openCalendar(page, show());
   await day(page, 'January 2, 2027').click();
+  await button(page, 'Filter').click();
   await choice(page, 'Buy-ins').click();
   await expect(month(page, 'January 2027')).toBeInViewport({ ratio: 1 });
   await expect(rows(page)).toBeInViewport({ ratio: 1 });

@@ -116,9 +116,9 @@ test('a show is named in the calendar, drawn as a band, and adds up its own days
   await button(page, /^To, Jan 8/).click();
   await day(page, 'January 9, 2027').last().click();
   await done(page);
-  await expect(button(page, /^Dallas Expo, /)).toContainText(/\$120.00Net profit \$85.00/);
+  await expect(button(page, /^Dallas Expo, /)).toContainText(/Revenue \$120.00\$85.00Net profit/);
   await back(page);
-  await expect(screen(page).getByTestId('show-band')).toHaveCount(2);
+  await expect(screen(page).getByTestId('show-band')).toHaveText(['Dallas Expo']);
   await expect(day(page, 'January 9, 2027')).toHaveAccessibleName(/2027, Dallas Expo, 1 sale/);
 
   await button(page, 'Dallas Expo').click();
@@ -140,6 +140,7 @@ test('a show is named in the calendar, drawn as a band, and adds up its own days
   await expect(figure(page, 'Revenue', '$1,119.00')).toBeVisible();
   await choice(page, 'Dallas Expo').click();
   await showCalendar(page);
+  await day(page, 'January 9, 2027').click();
   await button(page, 'Dallas Expo').click();
   await button(page, 'Delete').click();
   await confirmDelete(page);
@@ -182,8 +183,9 @@ test('Sell, History, the calendar, Analytics and the report agree with the expor
   await expect(page.getByTestId('today-profit')).toHaveText(dollars(today.cents['Gross profit']));
 
   async function expectSums({ cents, cardsSold, moved }: typeof today) {
-    const { Losses, 'Trade differences': traded, ...always } = cents;
-    const shown = Object.entries({ ...always, ...(Losses > 0 && { Losses }) });
+    const { Losses, 'Paid for buy-ins': paid, 'Trade differences': traded, ...always } = cents;
+    const used = Object.entries({ Losses, 'Paid for buy-ins': paid }).filter(([, sum]) => sum > 0);
+    const shown = [...Object.entries(always), ...used];
     await expectFigures(page, {
       ...Object.fromEntries(shown.map(([label, value]) => [label, dollars(value)])),
       ...(traded !== 0 && { 'Trade differences': (traded > 0 ? '+' : '') + dollars(traded) }),

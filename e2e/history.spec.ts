@@ -16,6 +16,7 @@ import {
   sheet,
   swipeDelete,
 } from './support/app';
+import { layoutProblems } from './support/audit';
 
 test('search ignores case, accents and apostrophes, in orders and deals', async ({ page }) => {
   await openApp(page);
@@ -176,4 +177,41 @@ test('hidden profit shows on no screen that a customer may see, nor does the cos
   await button(page, 'Back').click();
   await button(page, 'Show profit').click();
   await expect(rows(page)).toContainText('Profit $13.63');
+});
+
+test('on its side, a phone shows a day and its first sales, and says once that a cost is unknown', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  const shop = new Shop().on(dayKey(), '00:05');
+  for (const cents of [100, 200, 4500]) shop.sell(cents);
+  await openApp(page, { entries: shop.entries });
+  for (const name of ['Complete Sale', 'Trade-in']) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await expect(page.getByTestId('today-profit')).toBeInViewport({ ratio: 1 });
+  await openTab(page, 'History');
+  await expect(rows(page).first()).toHaveText(/ · Cash\$45.00cost unknown$/);
+  await expect(rows(page).nth(1)).toBeInViewport({ ratio: 1 });
+  await rows(page).first().click();
+  const [edit, remove] = await Promise.all(
+    ['Edit', 'Delete'].map(name => button(page, name).boundingBox()),
+  );
+  expect(remove.width).toBeLessThan(edit.width / 2);
+  expect(await layoutProblems(page)).toEqual([]);
+});
+
+test('on a tablet, Sell reaches down to the tab bar either way up', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp(page, { entries: generateRecords({ orders: 20, today: dayKey() }) });
+  const gapUnder = async control => {
+    const [box, tabs] = await Promise.all([
+      control.boundingBox(),
+      page.getByRole('tablist').boundingBox(),
+    ]);
+    return tabs.y - box.y - box.height;
+  };
+  expect(await gapUnder(button(page, 'Buy-in'))).toBeLessThan(24);
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect.poll(() => gapUnder(rows(page).last())).toBeLessThan(24);
 });

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { palettes } from '../src/design-system/tokens/colors';
-import { button, choice, openApp, openTab, ring, screen, field } from './support/app';
+import { button, choice, done, field, openApp, openTab, ring, screen, sheet } from './support/app';
 import { restart, watchDisk } from './support/disk';
 
 const rgbOf = (hex: string) =>
@@ -100,4 +100,28 @@ test.describe('a phone in British English', () => {
     await expect(button(page, /^Photo wall/)).toBeVisible();
     await expect(button(page, /^Currency/)).toHaveCount(0);
   });
+});
+
+test('a held $45 keeps the currency as it is, and an undone one is not redone in yen', async ({
+  page,
+}) => {
+  await openApp(page);
+  const chooseYen = async () => {
+    await openTab(page, 'More');
+    await button(page, /^Currency/).click();
+    await button(page, 'Japanese Yen (JPY)').click();
+  };
+  for (const name of ['Complete Sale', '4', '5', 'Hold']) await button(page, name).click();
+  await chooseYen();
+  await expect(sheet(page).getByRole('alert')).toContainText('on hold');
+  await button(sheet(page), 'Close').click();
+
+  await openTab(page, 'Sell');
+  await button(page, /^Held sale \$45.00/).click();
+  await done(page);
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Redo')).toBeVisible();
+  await chooseYen();
+  await expect(button(page, 'Currency, Japanese Yen (JPY)')).toBeVisible();
+  await expect(button(page, 'Redo')).toHaveCount(0);
 });

@@ -1,4 +1,5 @@
-import { chromium, expect, test, type Page } from '@playwright/test';
+import { chromium, expect, test, type Locator, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import {
   button,
   confirmDelete,
@@ -26,6 +27,7 @@ import {
   viewer,
   withCamera,
 } from './support/photos';
+import { download } from './support/sync';
 
 test.use({ launchOptions: withCamera });
 
@@ -67,17 +69,15 @@ test('stores real files upright and at most 2,048 px, and names the ones that fa
     { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') },
     await imageFile(page, 'clear.png', 600, 900),
   ]);
-  await expect(sheet(page).getByRole('alert')).toHaveText([
-    /^torn\.jpg was not added: it is damaged/,
-    /^notes\.jpg was not added/,
-  ]);
+  await expect(sheet(page).getByRole('alert')).toHaveText('2 photos were not added');
   await expect(thumbnails(sheet(page))).toHaveCount(3);
   await expect(sheet(page).getByRole('alert').last()).toBeInViewport({ ratio: 1 });
   await done(page);
-  for (const name of ['torn', 'notes']) {
-    await expect(screen(page).getByText(`${name}.jpg was not added`)).toBeVisible();
-    await button(page, 'Dismiss').first().click();
-  }
+  await expect(screen(page).getByRole('alert')).toHaveText('2 photos were not added');
+  await button(page, 'Show').click();
+  await expect(sheet(page)).toContainText(/It is damaged.*torn\.jpg, notes\.jpg/s);
+  await button(page, 'Dismiss').click();
+  await expect(screen(page).getByRole('alert')).toHaveCount(0);
 
   await rows(page).first().click();
   expect(await pictureIn(thumbnails(page).first())).toMatchObject({ width: 400, height: 300 });
@@ -244,6 +244,11 @@ test('changes in Edit wait for Done, and those on Record detail do not', async (
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect(thumbnails(page)).toHaveCount(left);
   }
+  await button(page, 'Undo').click();
+  await expect(thumbnails(page)).toHaveCount(2);
+  expect(await pictureIn(thumbnails(page).first())).toMatchObject({ top: ['red', 'blue'] });
+  await button(page, 'Redo').click();
+  await expect(thumbnails(page)).toHaveCount(1);
   await chooseFiles(page, screen(page), [await imageFile(page, 'c.png')]);
   await expect(thumbnails(page)).toHaveCount(2);
   await button(page, 'Remove photo 1').click();
@@ -255,7 +260,9 @@ test('changes in Edit wait for Done, and those on Record detail do not', async (
   await expect(rows(page).first()).toHaveAccessibleName(/2 photos$/);
 });
 
-test('an inventory card takes a photo, and its row shows it', async ({ page }) => {
+test('an inventory card takes a photo, which shows wherever it is sold, and can be shared', async ({
+  page,
+}) => {
   await openApp(page);
   await openTab(page, 'Inventory');
   await button(page, 'Add card').first().click();
@@ -265,7 +272,27 @@ test('an inventory card takes a photo, and its row shows it', async ({ page }) =
   await chooseFiles(page, sheet(page), [await imageFile(page, 'a.jpg')]);
   await done(page);
   const thumb = button(page, /^Charizard/).getByTestId('row-photo');
-  expect(await pictureIn(thumb)).toMatchObject({ top: ['red', 'blue'] });
+  const shown = async (element: Locator) =>
+    expect(await pictureIn(element)).toMatchObject({ top: ['red', 'blue'] });
+  await shown(thumb);
+
+  await openTab(page, 'Sell');
+  await button(page, 'Complete Sale').click();
+  await field(page, 'Card names').fill('char');
+  const suggestion = page.getByRole('option', { name: / left, / });
+  await shown(suggestion);
+  await suggestion.click();
+  await shown(page.getByRole('group', { name: 'Charizard', exact: true }));
+  await done(page);
+  await shown(rows(page));
+  await rows(page).click();
+  await shown(button(page, 'Open the card’s picture'));
+  await button(page, 'Open the card’s picture').click();
+  const path = await download(page, 'Share');
+  expect(path).toMatch(/photo-[\d-]{10}-\w{8}\.jpg$/);
+  expect((await readFile(path)).subarray(0, 3).toString('hex')).toBe('ffd8ff');
+  await button(page, 'Open card').click();
+  await expect(thumbnails(page)).toHaveCount(1);
 });
 
 test('a record takes 50 photos, and says how many were left out', async ({ page }) => {

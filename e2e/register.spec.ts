@@ -26,7 +26,7 @@ test('a first sale on the free plan shows on Sell and in History', async ({ page
   await expect(page.getByTestId('today-cards')).toHaveText('3');
   await openTab(page, 'History');
   await expect(screen(page).getByRole('heading', { name: 'Today' })).toBeVisible();
-  await expect(rows(page)).toHaveAccessibleName(/3 cards, .*Venmo, cost unknown, \$45\.00/);
+  await expect(rows(page)).toHaveAccessibleName(/3 cards, .*Venmo, \$45\.00, cost unknown$/);
 });
 
 test('a $45 cash sale is four taps, another method five, and Cash comes back', async ({ page }) => {

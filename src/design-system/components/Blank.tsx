@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { flow } from '../layout';
+import { flow, useLayout } from '../layout';
 import { usePalette } from '../palette';
 import { space } from '../tokens/space';
 import { Icon, type Glyph } from './Icon';
@@ -27,10 +27,13 @@ export function CardFan({ glyph, size = 140 }: { glyph: Glyph; size?: number }) 
 }
 
 /** What an empty list shows: a one-line hint, and the button that fills it. */
-export function Blank(props: { glyph: Glyph; hint: string; children?: ReactNode }) {
+export function Blank(props: { glyph?: Glyph; hint: string; children?: ReactNode }) {
+  // On a low screen the picture would push the button out of sight.
+  const glyph = useLayout().low ? undefined : props.glyph;
   return (
-    <View style={styles.blank}>
-      <CardFan glyph={props.glyph} />
+    <View style={[styles.blank, !glyph && styles.tight]}>
+      {' '}
+      {glyph && <CardFan glyph={glyph} />}
       <Txt type="title" align="center" style={styles.hint}>
         {props.hint}
       </Txt>
@@ -41,6 +44,7 @@ export function Blank(props: { glyph: Glyph; hint: string; children?: ReactNode 
 
 const styles = StyleSheet.create({
   blank: { alignItems: 'center', gap: space.lg, paddingVertical: space.xl },
+  tight: { gap: space.sm, paddingVertical: space.md },
   hint: { maxWidth: 320 },
   action: { minWidth: 180, maxWidth: '100%', gap: space.sm },
 });

@@ -27,6 +27,31 @@ export function HeroFigure({ label, value, main, testID }: FigureProps & { main?
   );
 }
 
+/** A hero's least figures, in one quiet line. */
+export function HeroAside({ figures }: { figures: readonly FigureProps[] }) {
+  if (figures.length === 0) return null;
+  return (
+    <View style={styles.aside}>
+      {figures.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={flow.shrink}
+        >
+          <Txt type="small" shade="onHeroSoft">
+            {label}{' '}
+            <Txt type="small" shade="onHero">
+              {value}
+            </Txt>
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 interface SummaryProps {
   headline: ReactNode;
   /** Text, or a link of its own. */
@@ -99,6 +124,7 @@ export function FigureLine({ label, value, total, shade, note, testID }: LinePro
 
 const styles = StyleSheet.create({
   lesser: { ...flow.wrap, columnGap: space.lg },
+  aside: { ...flow.wrap, columnGap: space.md, rowGap: 0 },
   lesserFigure: { flexGrow: 1, flexShrink: 1 },
   line: { ...flow.wrap, alignItems: 'baseline', columnGap: space.md, rowGap: 0 },
   part: { flexShrink: 1 },

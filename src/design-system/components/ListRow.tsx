@@ -19,7 +19,7 @@ interface Props {
   flags?: readonly Flag[];
   amount: string;
   amountShade?: Shade;
-  /** Small text under the amount. */
+  /** Small text under the amount, of one line or more. */
   aside?: string;
   /** Its detail is open beside the list. */
   selected?: boolean;
@@ -44,7 +44,13 @@ export function ListRow(props: Props) {
     aside,
     selected,
   } = props;
-  const shown = [title, caption, ...flags.map(flag => flag.text), amount, aside];
+  const shown = [
+    title,
+    caption,
+    ...flags.map(flag => flag.text),
+    amount,
+    ...(aside?.split('\n') ?? []),
+  ];
   const { cramped, textScale } = useLayout();
   const oneLine = props.dense && textScale <= 1.2;
   const { link } = usePalette();

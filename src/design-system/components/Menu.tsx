@@ -10,15 +10,19 @@ import { Icon, IconDisc, type Glyph } from './Icon';
 import { Touch } from './Touch';
 import { Heading, Txt } from './Txt';
 
+export function GroupTitle({ children }: { children: string }) {
+  return (
+    <Heading type="overline" shade="inkSoft" style={styles.title}>
+      {children}
+    </Heading>
+  );
+}
+
 /** Rows in one card, with rules between them, under a small title. */
 export function MenuGroup({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <View style={flow.tight}>
-      {title !== undefined && (
-        <Heading type="overline" shade="inkSoft" style={styles.title}>
-          {title}
-        </Heading>
-      )}
+      {title !== undefined && <GroupTitle>{title}</GroupTitle>}
       <Card style={styles.group}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { runInThisContext } from 'node:vm';
 import { dateText } from './dateText';
 import { dayKeyAt } from './days';
-import { addMonths, monthOf, monthsOfYear, weekOf, weeksOf } from './monthGrid';
+import { addMonths, bandsOver, monthOf, monthsOfYear, weekOf, weeksOf } from './monthGrid';
 import { firstWeekday } from './weekStart';
 
 // Jest gives tests a copy of `process.env`. Only the real one changes the time zone.
@@ -109,4 +109,19 @@ test.each([
 test('months are named as the grid shows them where the locale has another calendar', () => {
   expect(dateText('th-TH').month('2027-01-06')).toContain('2027');
   expect(dateText('en-US-u-ca-persian').month('2027-01-06')).toBe('January 2027');
+});
+
+test('a span is cut to its row and month, and takes a lane of its own where it crosses another', () => {
+  const row = [null, null, null, '2027-09-01', '2027-09-02', '2027-09-03', '2027-09-04'];
+  const spans = [
+    { from: '2027-08-28', to: '2027-08-31' },
+    { from: '2027-08-30', to: '2027-09-02' },
+    { from: '2027-09-02', to: '2027-09-02' },
+    { from: '2027-09-04', to: '2027-09-06' },
+  ];
+  expect(bandsOver(row, spans)).toEqual([
+    { span: spans[1], first: 3, last: 4, lane: 0 },
+    { span: spans[2], first: 4, last: 4, lane: 1 },
+    { span: spans[3], first: 6, last: 6, lane: 0 },
+  ]);
 });

@@ -56,3 +56,25 @@ export function weeksOf(dayKey: DayKey, firstWeekday: number): (DayKey | null)[]
   );
   return chunk(cells, 7);
 }
+
+/** A span's part of one row of the grid. Spans that overlap there have a lane each. */
+export interface Band<T extends Span> {
+  span: T;
+  /** Its first and last columns. */
+  first: number;
+  last: number;
+  lane: number;
+}
+
+/** Lays spans over a row of days, which has null for another month's. */
+export function bandsOver<T extends Span>(days: readonly (DayKey | null)[], spans: readonly T[]) {
+  const bands: Band<T>[] = [];
+  for (const span of spans) {
+    const holds = (dayKey: DayKey | null) => !!dayKey && clampDay(dayKey, span) === dayKey;
+    const [first, last] = [days.findIndex(holds), days.findLastIndex(holds)];
+    if (first < 0) continue;
+    const crossed = bands.filter(band => band.first <= last && first <= band.last);
+    bands.push({ span, first, last, lane: Math.max(-1, ...crossed.map(band => band.lane)) + 1 });
+  }
+  return bands;
+}

@@ -1,6 +1,6 @@
 import { camera } from '../../fakes/phoneCamera';
 import { sheets } from '../../fakes/phoneTransfer';
-import { jpegOf } from '../../pictures';
+import { jpegOf, PLACE, withLocation } from '../../pictures';
 import { expect, test } from '../fixture';
 import { openSync, RECORD, tab } from '../steps';
 
@@ -39,7 +39,7 @@ test('photos reach the wall and the viewer, and another phone through a backup',
   await openSync(other);
   await other.tap('Import', 'Apply', 'Back', tab('Sell'), RECORD);
   expect(other.text()).toContain('$45.00');
-  expect(other.pictures()).toEqual(SHOWN);
+  expect(other.pictures()).toEqual([SHOWN[0], ...SHOWN]);
 });
 
 test('Android remakes the screen behind the camera, and the form gets the shot', async ({
@@ -77,4 +77,22 @@ test('a camera that is allowed in Settings works on return, though iOS restarts 
   camera.access = 'granted';
   await app.comeBack();
   expect(app.text()).not.toContain('Camera access is off');
+});
+
+test('the viewer shares a shot without its location', async ({ launch }) => {
+  const app = await launch();
+  camera.shots = [{ name: 'table', bytes: withLocation(jpegOf('table')) }];
+  await app.tap(
+    'Complete Sale',
+    '4',
+    '5',
+    'Camera',
+    'Done',
+    RECORD,
+    'Open the first photo',
+    'Share',
+  );
+  expect(sheets.sent).toMatchObject([{ type: 'image/jpeg', to: 'share' }]);
+  const [{ bytes }] = sheets.sent;
+  expect([bytes.includes('table'), bytes.includes(PLACE)]).toEqual([true, false]);
 });

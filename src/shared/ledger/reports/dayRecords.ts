@@ -2,14 +2,10 @@ import sumBy from 'lodash-es/sumBy';
 import { perObject } from '../../utils/memo';
 import type { Day, Ledger } from '../model/ledger';
 import { inTimeOrder, transactionsOf } from '../model/lookup';
-import { kindLabels, kinds, type Refund, type Transaction } from '../model/records';
+import type { Refund, Transaction } from '../model/records';
 
-/** What a day's list has a row for. */
+/** What Sell and History have a row for. */
 export type Listed = Transaction | Refund;
-export type ListedKind = Listed['kind'];
-
-export const listedKinds: readonly ListedKind[] = [...kinds, 'refund'];
-export const listedLabels: Record<ListedKind, string> = { ...kindLabels, refund: 'Refund' };
 
 /** The refunds that count on a day, oldest first. */
 export const refundsOn = perObject((day: Day) =>

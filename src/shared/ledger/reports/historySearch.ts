@@ -12,7 +12,8 @@ import { itemIdsOf } from '../model/itemEvents';
 import type { Day, Ledger } from '../model/ledger';
 import { saleOf } from '../model/lookup';
 import { methodLabels, type InventoryItem, type Refund, type Transaction } from '../model/records';
-import { listedLabels, listedOn, refundsOn, type Listed } from './dayRecords';
+import { dayKindLabels } from './dayBook';
+import { listedOn, refundsOn, type Listed } from './dayRecords';
 import { refundedNames } from './recordText';
 
 const NO_KEY = searchKey();
@@ -54,7 +55,11 @@ function indexDay(ledger: Ledger, day: Day): DayIndex {
   }
 
   const refundKey = (refund: Refund) =>
-    searchKey(...refundedNames(ledger, refund), listedLabels.refund, methodLabels[refund.method]);
+    searchKey(
+      ...refundedNames(ledger, refund),
+      dayKindLabels.refund.one,
+      methodLabels[refund.method],
+    );
 
   const keys = listedOn(day).map(record =>
     record.kind === 'refund' ? refundKey(record) : transactionKey(record),

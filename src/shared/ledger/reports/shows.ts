@@ -3,6 +3,7 @@ import { perObject } from '../../utils/memo';
 import { overlaps, type Span } from '../../utils/monthGrid';
 import type { Ledger } from '../model/ledger';
 import { isLive, type Show } from '../model/records';
+import { countsOn } from './dayBook';
 import { daysOf, type Period } from './periods';
 import { dayTally, isQuiet } from './totals';
 
@@ -23,6 +24,6 @@ export function showsIn(ledger: Ledger, span: Span): Show[] {
 /** A period's days on which anything happened, each with what it adds to the period. */
 export function busyDays(ledger: Ledger, period: Period) {
   return daysOf(ledger, period)
-    .map(day => ({ dayKey: day.dayKey, sum: dayTally(day) }))
+    .map(day => ({ dayKey: day.dayKey, sum: dayTally(day), counts: countsOn(day) }))
     .filter(day => !isQuiet(day.sum));
 }

@@ -77,7 +77,7 @@ function add<T extends Record<string, number>>(sum: T, more: Partial<T>): void {
 }
 
 /** Money that only enters or leaves the box, with nobody at the table on the other side. */
-const boxReasons: readonly MoneyReason[] = ['cost', 'stock', 'takenOut', 'putIn'];
+export const boxReasons: readonly MoneyReason[] = ['cost', 'stock', 'takenOut', 'putIn'];
 
 function addMoney(sum: Tally, { reason, method, cents }: MoneyMove): void {
   const money = sum.byMethod[method];

@@ -17,7 +17,7 @@ import { createAppStore } from '../store';
 import { undo } from '../work/undo';
 import { jobQueued } from '../work/workSlice';
 import { changeCurrency, selectCurrencyOpen } from './currency';
-import { storeBoxField } from './dayThunks';
+import { storeBoxField, storeSetting } from './dayThunks';
 import { removeItem, storeTransaction } from './recordThunks';
 
 test('empty books take a currency with its own decimals, and keep it', async () => {
@@ -91,6 +91,16 @@ describe('no amount crosses a change of currency', () => {
       await app.dispatch(float(null));
       await toYen(app);
       expect(code(app)).toBe('JPY');
+    });
+
+    test('a fixed fee refuses it, and a percentage is kept', async () => {
+      const app = await openDevice();
+      const fee = { kind: 'fee', method: 'card', from: '2027-01-06', rate: 2.6 };
+      await app.dispatch(storeSetting({ ...fee, fixedCents: 15 }));
+      await expect(toYen(app)).rejects.toThrow(/no records|cannot be merged/);
+      await app.dispatch(storeSetting({ ...fee, fixedCents: 0 }));
+      await toYen(app);
+      expect(ledgerOf(await openDevice()).settings.values()).toMatchObject([{ rate: 2.6 }]);
     });
 
     test('a list can no longer be undone, and comes in afresh', async () => {

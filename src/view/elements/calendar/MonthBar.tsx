@@ -22,7 +22,8 @@ interface Props {
 /** The month's name, which unfolds a week or opens the jump to any month, and the two arrows. */
 export function MonthBar({ title, view, onView, canTurn, onTurn }: Props) {
   const jumping = view === 'year';
-  const arrow = (step: 1 | -1) => ({ disabled: !canTurn(step), onPress: () => onTurn(step) });
+  const arrow = (step: 1 | -1) =>
+    ({ look: 'bare', disabled: !canTurn(step), onPress: () => onTurn(step) }) as const;
   return (
     <View style={styles.bar}>
       <Touch
@@ -43,6 +44,6 @@ export function MonthBar({ title, view, onView, canTurn, onTurn }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...flow.row, paddingHorizontal: space.xs },
+  bar: { ...flow.row, gap: 0 },
   title: { ...flow.row, flex: 1, gap: space.xs, paddingLeft: space.sm },
 });

@@ -1,3 +1,4 @@
+import sumBy from 'lodash-es/sumBy';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Txt } from '../../../design-system/components/Txt';
@@ -22,6 +23,7 @@ import { MonthBar } from './MonthBar';
 import { MonthJump } from './MonthJump';
 import { MonthSwipe } from './MonthSwipe';
 import type { MonthCursor } from './useMonthCursor';
+import { bandsOf, namesHeight, WeekRow, type NamedSpan } from './WeekRow';
 
 /** On the narrowest phones, seven thumb-sized days need most of the page's margin too. */
 export function useGridBleed() {
@@ -33,12 +35,15 @@ interface Props {
   selected: DayKey;
   onSelect: (dayKey: DayKey) => void;
   noteOf?: (dayKey: DayKey) => DayNote;
+  /** Each is drawn as a band, earliest first. */
+  spans?: readonly NamedSpan[];
   /** Takes the keyboard's focus when it appears. */
   autoFocus?: boolean;
 }
 
 /** A month or a week of days to choose from: the calendar's, and the date picker's. */
-export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = false }: Props) {
+export function MonthGrid(props: Props) {
+  const { cursor, selected, onSelect, noteOf, spans = [], autoFocus = false } = props;
   const { day, view, within, moveTo } = cursor;
   const dates = useDates();
   const today = useToday();
@@ -98,7 +103,13 @@ export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = fals
 
   // Shorter months stretch to the height of six weeks, so that nothing moves under the thumb.
   const growth = typeScale.body.line * (Math.min(textScale, MAX_GRID_SCALE) - 1);
-  const height = (folded ? 1 : 6) * (sizes.target + Math.max(0, growth)) + WEEKDAYS_HEIGHT;
+  const rowHeight = sizes.target + Math.max(0, growth);
+  const rows = (folded ? [week] : weeksOf(day, weekStart)).map(days => ({
+    days,
+    bands: bandsOf(days, spans),
+  }));
+  const needed = sumBy(rows, row => rowHeight + namesHeight(row.bands, textScale));
+  const height = Math.max(needed, folded ? 0 : 6 * rowHeight) + WEEKDAYS_HEIGHT;
   const title = dates.month(day);
   // Some languages' short weekdays are whole words.
   const letters = textScale > 1.3 || week.some(dayKey => dates.weekday(dayKey).length > 4);
@@ -132,13 +143,14 @@ export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = fals
             ))}
           </View>
           <MonthSwipe onTurn={folded ? turnWeek : turn}>
-            {(folded ? [week] : weeksOf(day, weekStart)).map(days => (
+            {rows.map(({ days, bands }) => (
               // A week keeps its key as the month folds, and so the keyboard's focus.
-              <View key={weekOf(days.find(Boolean) ?? day, weekStart)[0]} style={styles.week}>
-                {days.map((dayKey, at) =>
-                  dayKey ? cell(dayKey) : <View key={at} style={flow.fill} />,
-                )}
-              </View>
+              <WeekRow
+                key={weekOf(days.find(Boolean) ?? day, weekStart)[0]}
+                days={days}
+                bands={bands}
+                cell={cell}
+              />
             ))}
           </MonthSwipe>
         </View>
@@ -147,11 +159,10 @@ export function MonthGrid({ cursor, selected, onSelect, noteOf, autoFocus = fals
   );
 }
 
-const WEEKDAYS_HEIGHT = 24;
+const WEEKDAYS_HEIGHT = 20;
 
 const styles = StyleSheet.create({
   grid: { gap: space.xs },
   bleed: { marginHorizontal: -space.sm, paddingHorizontal: 0 },
   weekdays: { flexDirection: 'row', alignItems: 'center', height: WEEKDAYS_HEIGHT },
-  week: { flex: 1, flexDirection: 'row' },
 });

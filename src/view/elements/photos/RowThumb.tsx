@@ -40,11 +40,13 @@ export function RowThumb({ ownerId, upright, fallback }: Props) {
       <View style={[styles.thumb, upright && cardSize]}>
         <Picture photo={first} rendition="thumbnail" />
       </View>
-      <View style={[styles.count, { backgroundColor: hero, borderColor: card }]}>
-        <Txt type="caption" shade="onHero" align="center" maxScale={1.3}>
-          {photos.length}
-        </Txt>
-      </View>
+      {photos.length > 1 && (
+        <View style={[styles.count, { backgroundColor: hero, borderColor: card }]}>
+          <Txt type="caption" shade="onHero" align="center" maxScale={1.3}>
+            {photos.length}
+          </Txt>{' '}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../design-system/components/Icon';
 import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
@@ -14,10 +15,12 @@ interface Props {
   from: DayKey;
   to: DayKey;
   onHero?: boolean;
+  /** It takes one line's height, and its target reaches over the text and padding around it. */
+  snug?: boolean;
 }
 
 /** The note that a profit includes sales of unknown cost, if it does. A tap opens those sales. */
-export function NeedsCostLink({ sum, from, to, onHero }: Props) {
+export function NeedsCostLink({ sum, from, to, onHero, snug }: Props) {
   const navigation = useAppNavigation();
   const note = unknownCostNote(sum, useMoney().show);
   if (note === null) return null;
@@ -34,7 +37,7 @@ export function NeedsCostLink({ sum, from, to, onHero }: Props) {
     <Touch
       label={note}
       onPress={() => navigation.navigate('NeedsCost', { from, to })}
-      style={flow.row}
+      style={[flow.row, snug && styles.snug]}
     >
       <Txt type="small" shade={shade} style={flow.shrink}>
         {note}
@@ -43,3 +46,5 @@ export function NeedsCostLink({ sum, from, to, onHero }: Props) {
     </Touch>
   );
 }
+
+const styles = StyleSheet.create({ snug: { marginVertical: -12, paddingVertical: 12 } });

@@ -54,8 +54,12 @@ export const TransactionRow = memo(function Row(props: Props) {
   const time = record.addedLater ? 'Added later' : dates.time(record.createdAt);
   const when = dated ? dates.short(dayKey) : time;
   const count = record.cardNames.length > 0 && counted(record.cardCount, 'card');
-  const profit = kind === 'sale' && !hideProfit && `Profit ${money.show(profitOf(record))}`;
-  const doubt = !hideProfit && certaintyLabels[certaintyOf(record)];
+  const certainty = certaintyOf(record);
+  // With no cost at all, the profit would only repeat the price.
+  const profit =
+    kind === 'sale' && certainty !== 'unknown' && `Profit ${money.show(profitOf(record))}`;
+  const doubt = certaintyLabels[certainty];
+  const asides = [kind !== 'sale' && kindLabels[kind], ...(hideProfit ? [] : [profit, doubt])];
   return (
     <ListRow
       key={id}
@@ -65,11 +69,11 @@ export const TransactionRow = memo(function Row(props: Props) {
       caption={[when, !even && methodsText(record), count].filter(Boolean).join(' · ')}
       amount={even ? 'Even' : kind === 'sale' ? money.show(flowCents) : money.signed(flowCents)}
       amountShade={flowCents > 0 ? 'successInk' : 'ink'}
-      aside={profit || kindLabels[kind]}
+      aside={compact(asides).join('\n')}
       selected={selected}
       onPress={() => (onOpen ? onOpen(record) : navigation.push('Record', { id, dayKey }))}
       onDelete={() => remove.transaction(record)}
-      flags={compact([refunded, doubt && { text: doubt, tone: 'blue' as const }])}
+      flags={refunded && [refunded]}
     />
   );
 });

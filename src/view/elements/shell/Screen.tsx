@@ -10,6 +10,8 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { StorageNotice } from './StorageNotice';
 import { Toasts } from './Toasts';
 
+const TOAST_ROOM = 48;
+
 const useInTabs = () => useContext(BottomTabBarHeightContext) !== undefined;
 
 /** On a phone on its side, the tab bar stands at the left. */
@@ -37,7 +39,7 @@ function useTuck(): number {
 /** Padding for what scrolls on a `Screen`, so that its end clears the bars and a toast. */
 export function useScrollPadding() {
   const { margin } = useLayout();
-  const paddingBottom = useClearance() - useTuck() + 48;
+  const paddingBottom = useClearance() - useTuck() + TOAST_ROOM;
   return { paddingHorizontal: margin, paddingTop: space.md, paddingBottom };
 }
 
@@ -55,14 +57,20 @@ export function Screen({ children, ...page }: Omit<PageProps, 'onBack' | 'indent
   );
 }
 
-export function ScreenScroll({ children }: { children: ReactNode }) {
+/** With `fill`, its content can grow to the height that the bars leave. */
+export function ScreenScroll({ fill, children }: { fill?: boolean; children: ReactNode }) {
+  const padding = useScrollPadding();
   return (
     <ScrollView
       tabIndex={0}
       onScroll={mainButtonMoved}
       scrollEventThrottle={100}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[flow.stack, useScrollPadding()]}
+      contentContainerStyle={[
+        flow.stack,
+        padding,
+        fill && { flexGrow: 1, paddingBottom: padding.paddingBottom - TOAST_ROOM },
+      ]}
     >
       {children}
     </ScrollView>

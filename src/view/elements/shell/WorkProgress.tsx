@@ -14,20 +14,22 @@ export function WorkProgress({ of }: { of: readonly Task[] }) {
   const waiting = useAppSelector(state => state.jobs[0]?.id !== job?.id);
   if (!job) return null;
   const { doing } = tasks[job.task];
+  const state = job.cancelled ? 'Cancelling' : waiting ? 'Waiting for other work to finish' : doing;
   return (
     <View style={flow.row}>
       <View style={[flow.fill, flow.tight]}>
-        <Txt type="label">{waiting ? 'Waiting for other work to finish' : doing}…</Txt>
+        <Txt type="label" aria-live="polite">
+          {state}…
+        </Txt>
         <ProgressBar label={doing} fraction={job.fraction} />
       </View>
-      {job.fraction < 1 && (
-        <Button
-          label="Cancel"
-          size="small"
-          variant="outline"
-          onPress={() => dispatch(jobsCancelled(of))}
-        />
-      )}
+      <Button
+        label="Cancel"
+        size="small"
+        variant="outline"
+        disabled={job.cancelled || job.fraction >= 1}
+        onPress={() => dispatch(jobsCancelled(of))}
+      />
     </View>
   );
 }

@@ -8,7 +8,6 @@ import { useDates, useMoney, useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Show } from '../../../shared/ledger/model/records';
-import { countedKinds } from '../../../shared/ledger/reports/calendarDays';
 import { periodOfShow } from '../../../shared/ledger/reports/periods';
 import { busyDays } from '../../../shared/ledger/reports/shows';
 import { clampDay } from '../../../shared/utils/monthGrid';
@@ -43,15 +42,12 @@ export function ShowDays({ ledger, show }: { ledger: Ledger; show: Show }) {
   return (
     <Card title="Net profit by day">
       <View>
-        {days.slice(0, most).map(({ dayKey, sum }) => (
+        {days.slice(0, most).map(({ dayKey, sum, counts }) => (
           <FigureLink
             key={dayKey}
             label={dates.withWeekday(dayKey)}
             value={money.show(sum.netCents)}
-            note={[
-              ...countedKinds(sum),
-              sum.revenueCents !== 0 && `revenue ${money.show(sum.revenueCents)}`,
-            ]
+            note={[...counts, sum.revenueCents !== 0 && `revenue ${money.show(sum.revenueCents)}`]
               .filter(Boolean)
               .join(' · ')}
             onPress={() => navigation.push('Calendar', { dayKey })}

@@ -7,9 +7,11 @@ import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
 import { useDates, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
-import { kindLabels, kinds, type Kind } from '../../../shared/ledger/model/records';
+import { useAppNavigation } from '../../../navigation/routes';
+import { kindLabels, kinds } from '../../../shared/ledger/model/records';
 import type { DayKey } from '../../../shared/utils/days';
 import { kindLooks } from '../../elements/records/kindLooks';
+import { costLook } from '../DailyCosts/CostRow';
 
 const LABEL = 'Add to this day';
 
@@ -23,6 +25,7 @@ interface Props {
 /** Asks which kind of record was forgotten, and opens its sheet on this day. */
 export function AddToDay({ dayKey, main, onAdding }: Props) {
   const open = useOpenNew();
+  const navigation = useAppNavigation();
   const dates = useDates();
   const today = useToday();
   const [asking, setAsking] = useState(false);
@@ -31,10 +34,10 @@ export function AddToDay({ dayKey, main, onAdding }: Props) {
   const ask = () => setAsking(true);
   const close = () => setAsking(false);
 
-  function add(kind: Kind) {
+  function add(openForm: () => void) {
     close();
     onAdding();
-    open.entry({ kind, forDay: dayKey });
+    openForm();
   }
 
   return (
@@ -47,9 +50,7 @@ export function AddToDay({ dayKey, main, onAdding }: Props) {
       {asking && (
         <Overlay label={title} onClose={close}>
           <Sheet title={title} onClose={close}>
-            {dayKey < today && (
-              <Txt shade="inkSoft">The record will count on that day, marked as added later.</Txt>
-            )}
+            {dayKey < today && <Txt shade="inkSoft">The record will count on that day.</Txt>}
             <MenuGroup>
               {kinds.map(kind => (
                 <MenuLink
@@ -57,9 +58,14 @@ export function AddToDay({ dayKey, main, onAdding }: Props) {
                   label={kindLabels[kind]}
                   glyph={kindLooks[kind].glyph}
                   tone={kindLooks[kind].tone}
-                  onPress={() => add(kind)}
+                  onPress={() => add(() => open.entry({ kind, forDay: dayKey }))}
                 />
               ))}
+              <MenuLink
+                label="Daily cost"
+                {...costLook}
+                onPress={() => add(() => navigation.navigate('CostForm', { dayKey }))}
+              />
             </MenuGroup>
           </Sheet>
         </Overlay>

@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
-import { useHistoryReady, useDates, useLedger, useToday } from '../../../hooks/useLedger';
+import { useDates, useHistoryReady, useLedger, useToday } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
-import { countedKinds } from '../../../shared/ledger/reports/calendarDays';
-import type { Listed } from '../../../shared/ledger/reports/dayRecords';
-import { showsIn } from '../../../shared/ledger/reports/shows';
+import type { StoredRecord } from '../../../shared/ledger/model/records';
 import type { DayKey } from '../../../shared/utils/days';
 import { allDays } from '../../../shared/utils/monthGrid';
 import { useMonthCursor } from '../../elements/calendar/useMonthCursor';
@@ -16,9 +14,7 @@ import type { LongListRef } from '../../elements/shell/LongList';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { AddToDay } from './AddToDay';
-import { DayBar } from './DayBar';
 import { DayHero } from './DayHero';
-import { DayLink, DayLinks } from './DayLinks';
 import { DayRecords } from './DayRecords';
 import { DayTotals } from './DayTotals';
 import { MonthCard } from './MonthCard';
@@ -31,13 +27,13 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
   const complete = useHistoryReady();
   const { tablet, cramped } = useLayout();
   const [selected, setSelected] = useState(route.params?.dayKey ?? today);
-  const [itemised, setItemised] = useState(false);
+
   const day = useDay(ledger, selected);
   const { totals, records } = day;
   const cursor = useMonthCursor(selected, allDays, totals ? 'week' : 'month');
   // A tablet has room for the month beside the day.
   const view = tablet && cursor.view === 'week' ? 'month' : cursor.view;
-  const list = useRef<LongListRef<Listed>>(null);
+  const list = useRef<LongListRef<StoredRecord>>(null);
 
   function select(dayKey: DayKey) {
     setSelected(dayKey);
@@ -57,31 +53,13 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
     </>
   );
   const lines = totals && <DayTotals dayKey={selected} totals={totals} />;
-  const caption = [
-    ...(selected === today ? ['Today'] : []),
-    // A line breaks between two counts, never inside one.
-    ...(totals ? countedKinds(totals).map(count => count.replace(' ', '\u00a0')) : []),
-  ];
   const toToday = { label: 'Today', onPress: () => select(today) };
   const empty = records.length === 0;
   const add = <AddToDay main={empty} dayKey={selected} onAdding={() => select(selected)} />;
   const story = (
-    <DayRecords day={day} listRef={list} add={add}>
+    <DayRecords day={day} listRef={list} add={add} totals={!tablet && lines}>
       {!tablet && month}
-      <DayBar ledger={ledger} dayKey={selected} caption={caption.join(' · ')} onSelect={select} />
-      {totals && <DayHero dayKey={selected} totals={totals} />}
-      <DayLinks
-        dayKey={selected}
-        shows={view === 'week' ? showsIn(ledger, { from: selected, to: selected }) : []}
-      >
-        {!tablet && lines && (
-          <DayLink
-            label={itemised ? 'Hide totals' : 'All totals'}
-            onPress={() => setItemised(!itemised)}
-          />
-        )}
-      </DayLinks>
-      {!tablet && itemised && lines}
+      <DayHero ledger={ledger} day={day} onSelect={select} />
     </DayRecords>
   );
   return (

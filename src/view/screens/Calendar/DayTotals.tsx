@@ -3,8 +3,9 @@ import { Card, Rule } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { useMoney } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
+import { moneyReasonLabels } from '../../../shared/ledger/costing/bookEntries';
 import { methodLabels } from '../../../shared/ledger/model/records';
-import { otherMethodsUsed, type Totals } from '../../../shared/ledger/reports/totals';
+import { boxReasons, otherMethodsUsed, type Totals } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
 import { ProfitCard } from '../../elements/totals/ProfitCard';
 
@@ -16,9 +17,15 @@ function MoneyMoved({ totals }: { totals: Totals }) {
     <Card title="Money in and out">
       <FigureLine label="Cash in" value={show(byMethod.cash.inCents)} />
       <FigureLine label="Cash out" value={show(byMethod.cash.outCents)} />
-      {totals.cash.cost < 0 && (
-        <FigureLine label="Costs paid from the box" value={show(0 - totals.cash.cost)} />
-      )}
+      {boxReasons
+        .filter(reason => totals.cash[reason] !== 0)
+        .map(reason => (
+          <FigureLine
+            key={reason}
+            label={moneyReasonLabels[reason]}
+            value={show(Math.abs(totals.cash[reason]))}
+          />
+        ))}
       <FigureLine
         total
         label="Net cash"

@@ -1,4 +1,3 @@
-import times from 'lodash-es/times';
 import uniq from 'lodash-es/uniq';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../design-system/components/Card';
@@ -9,39 +8,35 @@ import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady, useMoney } from '../../../hooks/useLedger';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
-import { kinds } from '../../../shared/ledger/model/records';
-import {
-  countedKinds,
-  marksIn,
-  SHADES,
-  type DayMark,
-} from '../../../shared/ledger/reports/calendarDays';
-import { listedKinds, listedLabels } from '../../../shared/ledger/reports/dayRecords';
+import { marksIn, type DayMark } from '../../../shared/ledger/reports/calendarDays';
+import { dayKindLabels, dayKinds } from '../../../shared/ledger/reports/dayBook';
 import { showsIn } from '../../../shared/ledger/reports/shows';
 import { addDays, type DayKey } from '../../../shared/utils/days';
 import { clampDay, monthOf } from '../../../shared/utils/monthGrid';
-import { shadeColor, type DayNote } from '../../elements/calendar/DayCell';
+import { heats, type DayNote } from '../../elements/calendar/DayCell';
 import { KindMark } from '../../elements/calendar/KindMark';
 import { MonthGrid, useGridBleed } from '../../elements/calendar/MonthGrid';
 import type { MonthCursor } from '../../elements/calendar/useMonthCursor';
-import { ShowLink } from './DayLinks';
 
-function Legend({ refunds }: { refunds: boolean }) {
-  const { fill } = usePalette();
+/** It explains only the marks that the month has. */
+function Legend({ marks }: { marks: DayMark[] }) {
+  const palette = usePalette();
+  const present = dayKinds.filter(kind => marks.some(mark => mark.kinds.includes(kind)));
+  if (present.length === 0) return null;
   return (
     <View style={styles.legend}>
-      {(refunds ? listedKinds : kinds).map(kind => (
+      {present.map(kind => (
         <View key={kind} style={styles.key}>
           <KindMark kind={kind} />
           <Txt type="small" shade="inkSoft">
-            {listedLabels[kind]}
+            {dayKindLabels[kind].one}
           </Txt>
         </View>
       ))}
       <View style={styles.key}>
         <View style={styles.shades}>
-          {times(SHADES, at => (
-            <View key={at} style={[styles.shade, { backgroundColor: shadeColor(fill, at + 1) }]} />
+          {heats.map(heat => (
+            <View key={heat} style={[styles.shade, { backgroundColor: palette[heat] }]} />
           ))}
         </View>
         <Txt type="small" shade="inkSoft">
@@ -59,7 +54,7 @@ interface Props {
   onSelect: (dayKey: DayKey) => void;
 }
 
-/** The month grid with each day's dots, shade and band, over its legend and its shows. */
+/** The month grid with each day's dots, shade and band, over its legend. */
 export function MonthCard({ ledger, ...grid }: Props) {
   const money = useMoney();
   const complete = useHistoryReady();
@@ -78,36 +73,33 @@ export function MonthCard({ ledger, ...grid }: Props) {
     if (!mark) return complete ? ['no records'] : [];
     const { tally } = mark;
     const sold = tally.counts.sale + tally.refunds > 0;
-    return [...countedKinds(tally), ...(sold ? [`revenue ${money.show(tally.revenueCents)}`] : [])];
+    return [...mark.counts, ...(sold ? [`revenue ${money.show(tally.revenueCents)}`] : [])];
   }
 
   function noteOf(dayKey: DayKey): DayNote {
     const mark = marks.get(dayKey);
     const its = shows.filter(show => clampDay(dayKey, show) === dayKey);
-    const first = its.every(show => show.from === dayKey);
-    const last = its.every(show => show.to === dayKey);
     const spoken = [...its.map(show => show.name), ...heldBy(mark)].join(', ');
-    return { mark, spoken, band: its.length > 0 ? { first, last } : undefined };
+    return { mark, spoken };
   }
 
   return (
     <Card style={[styles.card, folded && styles.folded, useGridBleed()]}>
-      <MonthGrid {...grid} noteOf={noteOf} />
-      {!folded && <Legend refunds={[...marks.values()].some(mark => mark.tally.refunds > 0)} />}
-      {!folded && shows.length > 0 && (
-        <View style={styles.legend}>
-          {shows.map(show => (
-            <ShowLink key={show.id} show={show} />
-          ))}
-        </View>
-      )}
+      <MonthGrid {...grid} noteOf={noteOf} spans={shows} />
+      {!folded && <Legend marks={[...marks.values()]} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, paddingVertical: space.md, paddingHorizontal: space.sm, gap: space.sm },
-  folded: { paddingVertical: space.xs },
+  card: {
+    padding: 0,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    paddingHorizontal: space.sm,
+    gap: space.sm,
+  },
+  folded: { paddingTop: 0, paddingBottom: 6 },
   legend: { ...flow.wrap, justifyContent: 'center', columnGap: space.md, rowGap: space.xs },
   key: { ...flow.row, gap: 6 },
   shades: { flexDirection: 'row', borderRadius: corners.badge, overflow: 'hidden' },

@@ -1,25 +1,32 @@
 import type { Ledger } from '../../../shared/ledger/model/ledger';
-import { listedOn, type Listed } from '../../../shared/ledger/reports/dayRecords';
-import { isQuiet, totalsIn, type Totals } from '../../../shared/ledger/reports/totals';
+import type { StoredRecord } from '../../../shared/ledger/model/records';
+import { bookOf, kindsOn, type DayKind } from '../../../shared/ledger/reports/dayBook';
+import { totalsIn, type Totals } from '../../../shared/ledger/reports/totals';
 import type { DayKey } from '../../../shared/utils/days';
 import { useDayKnown } from '../../elements/totals/useDayKnown';
-
-const NONE: Listed[] = [];
 
 export interface DayStory {
   dayKey: DayKey;
   /** False while the day's file may still be unread. */
   known: boolean;
-  /** Oldest first. */
-  records: Listed[];
+  /** Whatever moves the day's figures, oldest first. */
+  records: StoredRecord[];
+  kinds: DayKind[];
   /** Null where there is nothing to add up. */
   totals: Totals | null;
 }
 
+const NOTHING = { records: [], kinds: [], totals: null };
+
 export function useDay(ledger: Ledger, dayKey: DayKey): DayStory {
   const known = useDayKnown(dayKey);
   const day = known ? ledger.days.get(dayKey) : undefined;
-  const records = day ? listedOn(day) : NONE;
-  const totals = day ? totalsIn(ledger, dayKey, dayKey) : null;
-  return { dayKey, known, records, totals: totals && !isQuiet(totals) ? totals : null };
+  if (!day || bookOf(day).length === 0) return { dayKey, known, ...NOTHING };
+  return {
+    dayKey,
+    known,
+    records: bookOf(day),
+    kinds: kindsOn(day),
+    totals: totalsIn(ledger, dayKey, dayKey),
+  };
 }

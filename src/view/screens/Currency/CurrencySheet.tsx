@@ -41,7 +41,8 @@ export function CurrencySheet({ current, onClose }: { current: string; onClose: 
     <Overlay label={TITLE} onClose={onClose}>
       <Sheet title={TITLE} onClose={onClose} tall ownScroll>
         <Txt type="small" shade="inkSoft">
-          Your books are kept in one currency. It is fixed once they hold a record.
+          Your books are kept in one currency. It is fixed once they hold a record. Changing it
+          erases deleted records for good.
         </Txt>
         <SearchBox
           label="Search currencies"

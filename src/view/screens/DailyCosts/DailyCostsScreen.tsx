@@ -6,24 +6,21 @@ import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
 import { FigureLine } from '../../../design-system/components/Figures';
-import { IconDisc } from '../../../design-system/components/Icon';
-import { ListRow } from '../../../design-system/components/ListRow';
 import { flow } from '../../../design-system/layout';
 import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
 import { inTimeOrder } from '../../../shared/ledger/model/lookup';
-import { showOfCost } from '../../../shared/ledger/reports/periods';
 import { dayTally } from '../../../shared/ledger/reports/totals';
 import { DateField } from '../../elements/forms/DateField';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { useDayKnown } from '../../elements/totals/useDayKnown';
-import { useDeleteCost } from './useDeleteCost';
+import { CostRow } from './CostRow';
 
 export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'>) {
   const today = useToday();
   const money = useMoney();
-  const remove = useDeleteCost();
+
   const [dayKey, setDayKey] = useState(route.params.dayKey ?? today);
   const known = useDayKnown(dayKey);
   const ledger = useLedger();
@@ -50,22 +47,15 @@ export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'
           <>
             <View style={flow.tight}>
               {costs.map(cost => (
-                <ListRow
-                  key={cost.id}
-                  leading={<IconDisc glyph={Receipt} tone="gold" />}
-                  title={cost.label}
-                  caption={[showOfCost(ledger, cost)?.name, cost.fromBox && 'From the cash box']
-                    .filter(Boolean)
-                    .join(' · ')}
-                  amount={money.show(cost.amountCents)}
-                  onPress={() => navigation.navigate('CostForm', { dayKey, id: cost.id })}
-                  onDelete={() => remove(cost)}
-                />
+                <CostRow key={cost.id} cost={cost} />
               ))}
             </View>
-            <Card>
-              <FigureLine total label="Total" value={money.show(dayTally(day).costsCents)} />
-            </Card>
+            {costs.length > 1 && (
+              <Card>
+                {' '}
+                <FigureLine total label="Total" value={money.show(dayTally(day).costsCents)} />
+              </Card>
+            )}
             {add}
           </>
         )}

@@ -16,7 +16,8 @@ const dealChoices = (['buyin', 'tradein'] as const).map(value => ({
 }));
 
 /** Says which day a new record will go to, where that may not be what the seller expects. */
-export function useDayRemark({ edit, forDay, restored, heldId }: EntryRequest, noun: string) {
+export function useDayRemark(request: EntryRequest, noun: string) {
+  const { edit, stock, restored, heldId, forDay = stock ? edit?.dayKey : undefined } = request;
   const dates = useDates();
   const today = useToday();
   if (forDay && forDay !== today) return `Adding to ${dates.long(forDay)}`;

@@ -49,7 +49,7 @@ function OpenSheet({ request }: { request: EntryRequest }) {
     keys: <TillKeys till={till} keyHeight={layout.keyHeight} />,
     footer: (
       <DueFooter
-        remark={kind === 'sale' ? undefined : remark}
+        remark={kind === 'sale' || request.edit ? undefined : remark}
         saving={saving}
         failure={failure}
         onDone={done}

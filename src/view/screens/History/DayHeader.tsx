@@ -49,12 +49,12 @@ export function DayHeader({ day: { dayKey, tally }, kind, searched }: Props) {
       <Txt type="small" shade="inkSoft">
         {facts.filter(Boolean).join(' · ')}
       </Txt>
-      {showsProfit && <NeedsCostLink sum={tally} from={dayKey} to={dayKey} />}
+      {showsProfit && <NeedsCostLink snug sum={tally} from={dayKey} to={dayKey} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.xs, paddingVertical: space.sm },
+  header: { paddingHorizontal: space.xs, paddingTop: space.xs, paddingBottom: space.md },
   top: { ...flow.wrap, rowGap: 0, justifyContent: 'space-between' },
 });

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { IconButton } from '../../../design-system/components/Button';
 import { Choices } from '../../../design-system/components/Choices';
@@ -11,11 +11,9 @@ import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
-import { findTransaction } from '../../../shared/ledger/model/lookup';
 import { kindLabels, type Kind, type TransactionRef } from '../../../shared/ledger/model/records';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { useAppDispatch } from '../../../shared/redux/hooks';
 import { indexHistory } from '../../../shared/redux/ledger/history';
-import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { markInteraction } from '../../../shared/services/pace';
 import { ShowProfitButton } from '../../elements/records/ProfitCover';
 import { Panes } from '../../elements/shell/Panes';
@@ -35,14 +33,10 @@ const INDEX_DELAY_MS = 600;
 export function HistoryScreen() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { tablet, margin } = useLayout();
+  const { tablet, low, margin, textScale } = useLayout();
   const [kind, setKind] = useState<Kind>('sale');
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<TransactionRef>();
-  // An edit can turn a buy-in into a trade-in.
-  const shownKind = useAppSelector(
-    state => shown && findTransaction(selectLedger(state), shown)?.kind,
-  );
   // The letter shows at once, and the results follow.
   const searched = useTrailing(query);
   useEffect(markInteraction, [query]);
@@ -57,27 +51,37 @@ export function HistoryScreen() {
     setKind(next);
   }
 
-  const list = (
-    <>
-      <View style={{ gap: space.sm, marginHorizontal: margin, marginTop: space.md }}>
+  // Where there is width, the controls share one row over both panes.
+  const inRow = (tablet || low) && textScale < 1.5;
+  const controls = (
+    <View
+      style={[
+        styles.controls,
+        inRow && flow.row,
+        { marginHorizontal: margin, marginTop: low ? space.sm : space.md },
+      ]}
+    >
+      <View style={inRow && flow.fill}>
         <Choices label="Kind" look="segments" choices={segments} value={kind} onChange={showKind} />
+      </View>
+      <View style={inRow && flow.fill}>
         <SearchBox
           label="Search"
-          placeholder="Search names, methods, notes"
+          placeholder="Name, method or note"
           value={query}
           onChange={setQuery}
         />
       </View>
-      <View style={flow.fill}>
-        <HistoryList
-          kind={kind}
-          query={searched}
-          onClearSearch={setQuery}
-          selectedId={tablet ? shown?.id : undefined}
-          onOpen={tablet ? setShown : undefined}
-        />
-      </View>
-    </>
+    </View>
+  );
+  const list = (
+    <HistoryList
+      kind={kind}
+      query={searched}
+      onClearSearch={setQuery}
+      selectedId={tablet ? shown?.id : undefined}
+      onOpen={tablet ? setShown : undefined}
+    />
   );
   return (
     <Screen
@@ -94,14 +98,17 @@ export function HistoryScreen() {
         </>
       }
     >
+      {controls}
       <Panes
         list={list}
         detail={
           shown ? (
             <>
-              <View style={{ marginHorizontal: margin + space.xs, marginTop: space.md }}>
-                <Heading>{kindLabels[shownKind ?? kind]}</Heading>
-              </View>
+              {!low && (
+                <View style={{ marginHorizontal: margin + space.xs, marginTop: space.md }}>
+                  <Heading>{kindLabels[kind]}</Heading>
+                </View>
+              )}
               <RecordPane
                 key={shown.id}
                 id={shown.id}
@@ -122,3 +129,5 @@ export function HistoryScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ controls: { gap: space.sm } });

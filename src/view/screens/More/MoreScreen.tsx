@@ -7,20 +7,22 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Choices, type Choice } from '../../../design-system/components/Choices';
-import { MenuGroup, MenuLink } from '../../../design-system/components/Menu';
+import { GroupTitle, MenuGroup, MenuLink } from '../../../design-system/components/Menu';
 import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { space } from '../../../design-system/tokens/space';
 import { useLedger } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import { usesConsignment } from '../../../shared/ledger/reports/owed';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectCurrencyOpen } from '../../../shared/redux/ledger/currency';
 import { changeSettings, selectPremium } from '../../../shared/redux/session/settingsSlice';
 import type { AppearanceChoice } from '../../../shared/services/settings';
 import { BackupLink } from '../../elements/backup/BackupLink';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { useCatalogStatus } from '../CardDatabase/useCatalogStatus';
-import { CurrencyGroup } from '../Currency/CurrencyGroup';
+import { CurrencyLink } from '../Currency/CurrencyLink';
 import { PageLinks } from '../Paywall/PageLinks';
 import { StoreNotice } from '../Paywall/StoreNotice';
 import { useStoreVisit } from '../Paywall/useStoreVisit';
@@ -35,17 +37,16 @@ function AppearanceGroup() {
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(state => state.settings.appearance);
   return (
-    <MenuGroup title="Appearance">
-      <View style={styles.inset}>
-        <Choices
-          label="Appearance"
-          look="segments"
-          choices={appearances}
-          value={chosen}
-          onChange={appearance => dispatch(changeSettings({ appearance }))}
-        />
-      </View>
-    </MenuGroup>
+    <View style={flow.tight}>
+      <GroupTitle>Appearance</GroupTitle>
+      <Choices
+        label="Appearance"
+        look="segments"
+        choices={appearances}
+        value={chosen}
+        onChange={appearance => dispatch(changeSettings({ appearance }))}
+      />{' '}
+    </View>
   );
 }
 
@@ -58,7 +59,7 @@ function PlanGroup() {
     <MenuGroup title="Plan">
       <MenuLink
         label="Premium"
-        detail={premium ? 'No limits' : 'You are on the free plan'}
+
         glyph={Crown}
         tone="gold"
         flag={premium ? { text: 'Active', tone: 'gold' } : { text: 'Free', tone: 'blue' }}
@@ -84,6 +85,7 @@ function PlanGroup() {
 
 export function MoreScreen() {
   const consigns = usesConsignment(useLedger());
+  const currencyOpen = useAppSelector(selectCurrencyOpen);
   const catalogStatus = useCatalogStatus();
   const navigation = useAppNavigation();
   return (
@@ -110,8 +112,8 @@ export function MoreScreen() {
             glyph={Database}
             onPress={() => navigation.navigate('CardDatabase')}
           />
+          {currencyOpen && <CurrencyLink />}
         </MenuGroup>
-        <CurrencyGroup />
         <AppearanceGroup />
         <PlanGroup />
         <View>

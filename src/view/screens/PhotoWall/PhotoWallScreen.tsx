@@ -83,7 +83,11 @@ export function PhotoWallScreen() {
         <ScreenScroll>
           {complete ? (
             <Blank glyph={Images} hint="No photos yet — add one to a sale, a deal or a card">
-              <Button label="Complete Sale" onPress={() => openNew.entry({ kind: 'sale' })} />
+              <Button
+                label="Complete Sale"
+                variant="gold"
+                onPress={() => openNew.entry({ kind: 'sale' })}
+              />
             </Blank>
           ) : (
             <WaitingNotice />

@@ -66,7 +66,7 @@ function Headline({ record }: { record: Transaction }) {
           {' '}
           <HeroFigure main label={label} value={money.show(Math.abs(cents))} />
           <Txt type="label" shade="onHeroSoft">
-            {dates.withWeekday(record.dayKey)} · {when}{' '}
+            {[dates.withWeekday(record.dayKey), when].join(' · ')}{' '}
           </Txt>
         </View>
         {!cramped && <Cover record={record} />}
@@ -105,7 +105,7 @@ export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDelet
         {record.kind === 'sale' && <RefundButton order={record} />}
       </EditAndDelete>
       {record.kind === 'sale' && <SaleRefunds order={record} />}
-      <Card title="Details">
+      <Card>
         <Payments record={record} />
         <FigureLine
           label={kind === 'sale' ? 'Card count' : 'Cards in'}

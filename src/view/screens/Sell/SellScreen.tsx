@@ -1,8 +1,10 @@
 import Banknote from 'lucide-react-native/icons/banknote';
-import { View } from 'react-native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { StyleSheet, View } from 'react-native';
+import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { ShopMark } from '../../../design-system/components/CardShapes';
-import { Heading, Txt } from '../../../design-system/components/Txt';
+import { Heading } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { useDates, useToday } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -18,10 +20,16 @@ import { TodayStrip } from './TodayStrip';
 function Latest({ count }: { count: number }) {
   const day = useAppSelector(state => state.records.ledger.days.get(state.session.today));
   const records = day ? listedOn(day).slice(-count).reverse() : [];
+  const { tablet, low } = useLayout();
+  if (records.length === 0) {
+    return (
+      tablet && !low && <Blank glyph={ReceiptText} hint="Today’s sales and deals will show here" />
+    );
+  }
   return (
     <View style={flow.tight}>
+      {' '}
       <Heading type="action">Latest</Heading>
-      {records.length === 0 && <Txt shade="inkSoft">Today’s sales and deals will show here.</Txt>}
       {records.map(record => (
         <ListedRow key={record.id} record={record} hideProfit />
       ))}
@@ -30,7 +38,9 @@ function Latest({ count }: { count: number }) {
 }
 
 export function SellScreen() {
-  const { tablet, roomy } = useLayout();
+  const { tablet, low, roomy, width, height, margin } = useLayout();
+  // Held on its side, the tiles have one half to themselves and the day has the other.
+  const halves = low || (tablet && width > height);
   const navigation = useAppNavigation();
   const dayKey = useToday();
   const today = useDates().withWeekday(dayKey);
@@ -48,23 +58,29 @@ export function SellScreen() {
       title="Card Shop Point"
       subtitle={today}
       mark={roomy && <ShopMark />}
-      wide={tablet}
+      wide={tablet || low}
       actions={cashBox}
     >
-      <ScreenScroll>
-        <View style={tablet ? flow.columns : flow.stack}>
-          <View style={[flow.stack, tablet && flow.fill]}>
-            <ActionTiles />
-            {!tablet && <ParkedChips />}
+      <View style={[flow.fill, halves && styles.halves]}>
+        {halves && (
+          <View style={[flow.fill, { marginRight: -margin }]}>
+            <ScreenScroll fill>
+              <ActionTiles size={low ? 'low' : 'full'} />
+            </ScreenScroll>
+          </View>
+        )}
+        <View style={flow.fill}>
+          <ScreenScroll>
+            {!halves && <ActionTiles size={tablet ? 'wide' : 'phone'} />}
+            <ParkedChips />
             <TodayStrip />
             <BackupReminder />
-          </View>
-          <View style={tablet && [flow.stack, flow.fill]}>
-            {tablet && <ParkedChips />}
-            <Latest count={tablet ? 6 : 3} />
-          </View>
+            <Latest count={tablet && !low ? 7 : 3} />
+          </ScreenScroll>
         </View>
-      </ScreenScroll>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ halves: { flexDirection: 'row' } });

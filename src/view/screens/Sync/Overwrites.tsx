@@ -1,11 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../design-system/components/Button';
-import { FigureLine } from '../../../design-system/components/Figures';
-import { Icon } from '../../../design-system/components/Icon';
-import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
@@ -13,10 +6,8 @@ import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import type { Overwrite } from '../../../shared/ledger/exchange/merge';
 import { isLive } from '../../../shared/ledger/model/records';
+import { FoldedCount } from './FoldedCount';
 import { changesIn, nameOf, type Wording } from './overwriteText';
-
-const PAGE = 20;
-const MORE = 'See what changes';
 
 interface Props {
   overwrites: Overwrite[];
@@ -27,26 +18,14 @@ interface Props {
 /** The summary's Updated line, which opens to each record and what changes in it. */
 export function Overwrites({ overwrites, note, wording }: Props) {
   const { well } = usePalette();
-  const [shown, setShown] = useState(0);
-  const count = String(overwrites.length);
-  const line = <FigureLine label="Updated" value={count} note={note} />;
-  if (overwrites.length === 0) return line;
   return (
-    <>
-      <Touch
-        label={['Updated', count, note, MORE].filter(Boolean).join(' ')}
-        aria-expanded={shown > 0}
-        onPress={() => setShown(shown > 0 ? 0 : PAGE)}
-      >
-        {line}
-        <View style={flow.row}>
-          <Txt type="label" shade="link">
-            {MORE}
-          </Txt>
-          <Icon glyph={shown > 0 ? ChevronUp : ChevronDown} shade="link" size={18} />
-        </View>
-      </Touch>
-      {shown > 0 && (
+    <FoldedCount
+      label="Updated"
+      count={overwrites.length}
+      note={note}
+      invitation="See what changes"
+    >
+      {shown => (
         <View role="list" style={flow.tight}>
           {overwrites.slice(0, shown).map(overwrite => (
             <View
@@ -66,10 +45,7 @@ export function Overwrites({ overwrites, note, wording }: Props) {
           ))}
         </View>
       )}
-      {shown > 0 && overwrites.length > shown && (
-        <Button label="Show more" variant="text" onPress={() => setShown(shown + PAGE)} />
-      )}
-    </>
+    </FoldedCount>
   );
 }
 

@@ -1,10 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
+import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
 import { useAsk } from '../../../design-system/components/Dialog';
 import { Txt } from '../../../design-system/components/Txt';
+import { flow } from '../../../design-system/layout';
 import { useHistoryReady } from '../../../hooks/useLedger';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { transfer } from '../../../shared/services/sync/transfer';
@@ -48,7 +50,7 @@ export function SyncScreen() {
 
   // The key starts the summary, and what follows Apply, at the top of the page.
   return (
-    <Screen title="Sync" subtitle="Backups, and two devices">
+    <Screen title="Sync">
       {state.step === 'preview' ? (
         <ScreenScroll key="summary">
           <ImportSummary
@@ -62,9 +64,9 @@ export function SyncScreen() {
           {!complete && <WaitingNotice />}
           <DamageNotice />
           {state.action === 'import' && <Card>{outcome}</Card>}
-          <Card title="In case this device is lost">
+          <Card title="Backup">
             <Txt shade="inkSoft">
-              A zip of every record and its pictures, without their locations. Import restores it.
+              Every record and photo, in case this device is lost. Import restores it.
             </Txt>
             {state.step !== 'working' && <UnsavedLine />}
             {state.action === 'backup' && outcome}
@@ -75,22 +77,33 @@ export function SyncScreen() {
               onPress={backUp}
             />
           </Card>
-          <Card title="Send this device’s records">
+          <Card title="Two devices">
             <Txt shade="inkSoft">
-              One file holds every sale, deal, card and daily cost. Photo images are not in the
-              file.
+              Export from each and import on the other. You see what will change first, and nothing
+              is added twice. Photo images are not in the file.
             </Txt>
             <Txt type="label">
               {lastExportAt ? `Last export: ${instantText(lastExportAt)}` : 'No export yet'}
             </Txt>
-            {state.action === 'export' && outcome}
-            <Button
-              label="Export"
-              variant="outline"
-              glyph={Upload}
-              disabled={disabled}
-              onPress={() => startExport('share')}
-            />
+            {(state.action === 'export' || state.action === 'check') && outcome}
+            <View style={flow.wrap}>
+              <Button
+                label="Export"
+                variant="outline"
+                glyph={Upload}
+                disabled={disabled}
+                onPress={() => startExport('share')}
+                style={flow.grow}
+              />
+              <Button
+                label="Import"
+                variant="outline"
+                glyph={Download}
+                disabled={disabled}
+                onPress={startImport}
+                style={flow.grow}
+              />
+            </View>
             {transfer.hasShareSheet && !unsent && (
               <Button
                 label={SAVE}
@@ -100,24 +113,6 @@ export function SyncScreen() {
               />
             )}
           </Card>
-          <Card title="Get another device’s records">
-            <Txt shade="inkSoft">
-              Choose an export or a backup. You see what will change first, and nothing is added
-              twice.
-            </Txt>
-            {state.action === 'check' && outcome}
-            <Button
-              label="Import"
-              variant="outline"
-              glyph={Download}
-              disabled={disabled}
-              onPress={startImport}
-            />
-          </Card>
-          <Txt type="small" shade="inkSoft">
-            For both devices to match, export from each and import on the other. Where both changed
-            a record, the later change is kept.
-          </Txt>
         </ScreenScroll>
       )}
     </Screen>
