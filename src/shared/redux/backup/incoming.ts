@@ -22,7 +22,7 @@ import { transfer } from '../../services/sync/transfer';
 import type { Currency } from '../../utils/money';
 import { moneyText } from '../../utils/moneyText';
 import { momentOf } from '../ledger/commit';
-import { keepSpareCurrency, leaveCurrency } from '../ledger/currency';
+import { keepSpareCurrency, leaveCurrency } from '../currency/currency';
 import { selectLedger } from '../ledger/selectors';
 import { photoActions } from '../photos/photoSlice';
 import { noteSettings } from '../session/settingsSlice';

@@ -14,7 +14,7 @@ import type { Currency } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
 import { followZone } from '../../utils/zone';
 import { momentOf } from '../ledger/commit';
-import { keepSpareCurrency } from '../ledger/currency';
+import { keepSpareCurrency } from '../currency/currency';
 import { loadHistory, reportDamage } from '../ledger/history';
 import { selectLedger, selectMoney } from '../ledger/selectors';
 import { restoreForms } from '../session/keptForms';

@@ -16,7 +16,7 @@ import { flow } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useSave } from '../../../hooks/useSave';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { changeCurrency } from '../../../shared/redux/ledger/currency';
+import { changeCurrency } from '../../../shared/redux/currency/currency';
 import { searchFor } from '../../../shared/utils/search/search';
 import { searchKey } from '../../../shared/utils/search/searchKey';
 import { LongList } from '../../elements/shell/LongList';

@@ -16,7 +16,7 @@ import { useLedger } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import { usesConsignment } from '../../../shared/ledger/reports/owed';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { selectCurrencyOpen } from '../../../shared/redux/ledger/currency';
+import { selectCurrencyOpen } from '../../../shared/redux/currency/currency';
 import { changeSettings, selectPremium } from '../../../shared/redux/session/settingsSlice';
 import type { AppearanceChoice } from '../../../shared/services/settings';
 import { BackupLink } from '../../elements/backup/BackupLink';

@@ -17,8 +17,8 @@ import { createAppStore } from '../store';
 import { undo } from '../work/undo';
 import { jobQueued } from '../work/workSlice';
 import { changeCurrency, selectCurrencyOpen } from './currency';
-import { storeBoxField, storeSetting } from './dayThunks';
-import { removeItem, storeTransaction } from './recordThunks';
+import { storeBoxField, storeSetting } from '../ledger/dayThunks';
+import { removeItem, storeTransaction } from '../ledger/recordThunks';
 
 test('empty books take a currency with its own decimals, and keep it', async () => {
   await (await openDevice()).dispatch(changeCurrency('JPY'));

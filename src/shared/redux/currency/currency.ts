@@ -9,8 +9,8 @@ import { hideToast } from '../session/toastSlice';
 import { lastImportRead } from '../stock/stockSlice';
 import type { AppState, Thunk } from '../store';
 import { tasks } from '../work/tasks';
-import { loadHistory } from './history';
-import { selectPartial } from './selectors';
+import { loadHistory } from '../ledger/history';
+import { selectPartial } from '../ledger/selectors';
 
 /** No stored record would change its meaning with the currency. */
 export const selectCurrencyOpen = (state: AppState) =>
