@@ -142,7 +142,14 @@ test('the list that 2.0.0 shared imports back with no change', async () => {
   const app = await openStored();
   sheets.chosen = releasedFile('shared-list.csv');
   const preview = await app.dispatch(chooseList());
-  expect(preview.match).toMatchObject({ additions: [], prices: [], recounts: [], heldCopies: 256 });
+  expect(preview.match.update).toMatchObject({
+    additions: [],
+    prices: [],
+    recounts: [],
+    edits: [],
+    heldCopies: 256,
+    notApplied: [expect.stringMatching(/^Ember Wyrm: Buy price/)],
+  });
   const everything = { costRule: { by: 'nothing' }, updatePrices: true, recount: true } as const;
   await app.dispatch(applyList(preview, everything));
   expectFigures(await openDevice());

@@ -73,7 +73,7 @@ export function newItem(
 const ownFields = [
   ...(['id', 'createdAt', 'updatedAt', 'deletedAt', 'deviceId', 'pricedAt', 'pricedBy'] as const),
   ...(['dealId', 'batchId', 'lotCents', 'lotWeight', 'hasValue', 'fixedCents'] as const),
-  ...(['costUnknown', 'restockOf', 'splitFrom', 'undone', 'refundsSeen'] as const),
+  ...(['costUnknown', 'restockOf', 'splitFrom', 'listedAs', 'undone', 'refundsSeen'] as const),
 ] as const;
 
 /** Another row of the same card. */
@@ -102,9 +102,14 @@ export const addedByForm = (formId: string, dayKey: DayKey) =>
     updatedAt: null,
   }));
 
-/** A recount would drop the part of a deal's cost that these copies brought with them. */
-const cannotRecountDown = (ledger: Ledger, item: InventoryItem) =>
-  item.splitFrom !== undefined && sourceDealOf(ledger, item) !== undefined;
+/** Why a card cannot be recounted to so many, if it cannot. */
+export function recountProblem(ledger: Ledger, { item, left, dealDeleted }: Stock, units: number) {
+  if (dealDeleted) return 'The deal that these came from was deleted. Add them with Bought more';
+  // It would drop the part of a deal's cost that the copies brought with them.
+  return units < left && item.splitFrom !== undefined && sourceDealOf(ledger, item)
+    ? 'These came from another row. Record a loss, or undo the added cost to put them back there'
+    : undefined;
+}
 
 function stockChangesOf(stock: Stock, input: ItemInput, returning: boolean): StockChangeInput[] {
   const { formId, buyCents, left, reason = left === stock.left ? undefined : 'recount' } = input;
@@ -147,19 +152,9 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   // A deleted card that a refund brought back returns with the copies that are there, and no others.
   const changes = stockChangesOf(stock, input, !isLive(previous) && !stock.dealDeleted);
   const counts = changes.some(change => change.kind === 'recount');
-  if (counts && stock.dealDeleted) {
-    throw new Refusal('The deal that these came from was deleted. Add them with Bought more');
-  }
-  if (
-    counts &&
-    input.reason !== 'lost' &&
-    left < stock.left &&
-    cannotRecountDown(ledger, previous)
-  ) {
-    throw new Refusal(
-      'These came from another row. Record a loss, or undo the added cost to put them back there',
-    );
-  }
+  const problem =
+    counts && recountProblem(ledger, stock, input.reason === 'lost' ? stock.left : left);
+  if (problem) throw new Refusal(problem);
 
   const unmarks = counts && previous.status === 'sold';
   const edited = (Object.keys(details) as (keyof typeof details)[]).some(

@@ -15,7 +15,12 @@ import { applyList, chooseList, undoImport } from './importThunks';
 
 beforeEach(sheets.reset);
 
-const choices = { costRule: { by: 'nothing' }, updatePrices: true, recount: false } as const;
+const choices = {
+  intent: 'update',
+  costRule: { by: 'nothing' },
+  updatePrices: true,
+  recount: false,
+} as const;
 const rowsOf = (app: AppStore) =>
   listStock(ledgerOf(app), { filter: 'all', sort: 'name', query: '', today: '2027-01-06' });
 
@@ -108,9 +113,9 @@ test('a shared list leaves as UTF-8 CSV, in which a name is no formula', async (
   const shop = new Shop();
   shop.addItem({ name: '+2 Macé' });
   const app = await openDevice(shop.entries);
-  await app.dispatch(shareStock(rowsOf(app)));
+  await app.dispatch(shareStock(rowsOf(app), true));
   const [{ name, type, bytes }] = sheets.sent;
   expect([name.endsWith('.csv'), type]).toEqual([true, 'text/csv']);
-  expect(String(bytes)).toContain("\r\n'+2 Macé,,,,NM,1,25.00,10.00,10.00,USD,2027-01-06,,");
-  expect((await choose(app, bytes))?.match).toMatchObject({ additions: [], heldCopies: 1 });
+  expect(String(bytes)).toContain("\r\n'+2 Macé,,,,NM,1,25.00,10.00,10.00,2027-01-06,,USD,");
+  expect((await choose(app, bytes))?.match.update).toMatchObject({ additions: [], heldCopies: 1 });
 });

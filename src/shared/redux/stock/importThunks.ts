@@ -1,30 +1,26 @@
 import { allOf } from '../../ledger/changes/bulk';
-import {
-  planImport,
-  type ImportChoices,
-  type ImportReceipt,
-} from '../../ledger/exchange/stockList/importing';
-import { matchList, type ListMatch } from '../../ledger/exchange/stockList/match';
-import { readCards, type ListReading } from '../../ledger/exchange/stockList/reading/readCards';
+import type { ImportChoices, ReadList } from '../../ledger/exchange/stockList/choices';
+import { importIdOf } from '../../ledger/exchange/stockList/identity';
+import { planImport, type ImportReceipt } from '../../ledger/exchange/stockList/importing';
+import { matchList } from '../../ledger/exchange/stockList/match';
+import { readCards } from '../../ledger/exchange/stockList/reading/readCards';
 import type { StockList } from '../../ledger/exchange/stockList/reading/stockList';
-import { planUndo } from '../../ledger/exchange/stockList/undoImport';
+import { cardsOfImport, planUndo } from '../../ledger/exchange/stockList/undoImport';
 import { newId } from '../../services/ids';
 import { paced, within, type OnProgress } from '../../services/pace';
 import { lastImport } from '../../services/storage/lastImport';
 import { withRememberedColumns } from '../../services/sync/columnChoices';
 import { readStockList } from '../../services/sync/readStockList';
 import { transfer } from '../../services/sync/transfer';
+import { momentOf, needEverything } from '../ledger/commit';
 import { selectLedger, selectMoney, selectToday } from '../ledger/selectors';
 import type { AppState, Thunk } from '../store';
 import { runBulkChange, runWork } from '../work/runner';
 import { lastImportRead, type LastImport } from './stockSlice';
 
-export interface ListPreview {
+export interface ListPreview extends ReadList {
   /** Names the import, so that Apply can be tried again. */
   id: string;
-  list: StockList;
-  reading: ListReading;
-  match: ListMatch;
 }
 
 async function compare(
@@ -38,11 +34,11 @@ async function compare(
     within(onProgress, 0, 0.5),
   );
   const match = await paced(
-    matchList(selectLedger(state), reading.cards),
+    matchList(selectLedger(state), list, reading, momentOf(state)),
     within(onProgress, 0.5, 1),
   );
   onProgress(1);
-  return { id: newId(), list, reading, match };
+  return { id: importIdOf(match.listId, newId()), list, reading, match };
 }
 
 /** Says what a list holds, read with its roles, and how that differs from stock. */
@@ -64,7 +60,7 @@ export const chooseList = (): Thunk<Promise<ListPreview | null>> => async (dispa
 };
 
 const summaryOfImport = (
-  { at, added, prices, recounted, costed }: ImportReceipt,
+  { at, added, prices, recounted, costed, edits = [] }: ImportReceipt,
   finished: boolean,
 ): LastImport => ({
   at,
@@ -73,6 +69,7 @@ const summaryOfImport = (
   repriced: prices.length,
   recounted: recounted.length,
   costed: costed.length,
+  edited: edits.length,
 });
 
 /** Looks up the import that can be undone. */
@@ -83,12 +80,12 @@ export const recallImport = (): Thunk<Promise<void>> => async dispatch => {
 
 /** Stores a previewed list. On the free plan, all of its new cards must fit. */
 export const applyList =
-  ({ id, match }: ListPreview, choices: ImportChoices): Thunk<Promise<void>> =>
+  (preview: ListPreview, choices: ImportChoices): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     await dispatch(
       runBulkChange('importList', async () => {
-        const now = { id, now: Date.now(), today: selectToday(getState()) };
-        const { receipt, change } = planImport(match, choices, now);
+        const now = { id: preview.id, now: Date.now(), today: selectToday(getState()) };
+        const { receipt, change } = planImport(preview, choices, now);
         await lastImport.prepare(receipt);
         return change;
       }),
@@ -96,19 +93,31 @@ export const applyList =
     await dispatch(recallImport());
   };
 
-/** Takes the last import back, and resolves with how many of its items had been used and so stay. */
-export const undoImport = (): Thunk<Promise<number>> => async dispatch => {
-  let kept = 0;
-  await dispatch(
-    runBulkChange('undoList', async ledger => {
-      const last = await lastImport.read();
-      if (!last) return allOf();
-      const plan = planUndo(ledger, last.receipt);
-      kept = plan.kept;
-      return plan.change;
-    }),
-  );
-  await lastImport.forget();
-  dispatch(lastImportRead(null));
-  return kept;
-};
+/** How many of the last import's items have been used since, and how many only edited. */
+export const touchedSinceImport =
+  (): Thunk<Promise<{ used: number; edited: number; isBuyIn: boolean }>> =>
+  async (dispatch, getState) => {
+    await dispatch(needEverything());
+    const last = await lastImport.read();
+    const { deal, used, edited } = cardsOfImport(selectLedger(getState()), last?.receipt.id ?? '');
+    return { used: used.length, edited: edited.length, isBuyIn: !!deal };
+  };
+
+/** Takes the last import back, and resolves with how many of its items stay. */
+export const undoImport =
+  (evenEdited = false): Thunk<Promise<number>> =>
+  async dispatch => {
+    let kept = 0;
+    await dispatch(
+      runBulkChange('undoList', async ledger => {
+        const last = await lastImport.read();
+        if (!last) return allOf();
+        const plan = planUndo(ledger, last.receipt, evenEdited);
+        kept = plan.kept;
+        return plan.change;
+      }),
+    );
+    await lastImport.forget();
+    dispatch(lastImportRead(null));
+    return kept;
+  };

@@ -8,6 +8,7 @@ export interface LastImport {
   repriced: number;
   recounted: number;
   costed: number;
+  edited: number;
 }
 
 interface StockState {

@@ -8,6 +8,8 @@ const NEXT_FILE = 'next.jsonl';
 const FINISHED = 'finished';
 const folder = openFolder('imports');
 
+const details = v.record(v.string(), v.nullable(v.string()));
+
 const receiptSchema = v.object({
   id: v.string(),
   at: v.pipe(v.string(), v.isoTimestamp()),
@@ -15,6 +17,7 @@ const receiptSchema = v.object({
   prices: v.array(v.tuple([v.string(), v.number(), v.number()])),
   recounted: v.array(v.string()),
   costed: v.array(v.string()),
+  edits: v.optional(v.array(v.tuple([v.string(), details, details]))),
 });
 
 const isLine = (value: unknown): value is ImportReceipt | typeof FINISHED =>

@@ -13,6 +13,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { roleLabels, type Role } from '../../../shared/ledger/exchange/stockList/reading/layouts';
 import {
+  columnTitle,
   withoutChoices,
   withRole,
   type StockList,
@@ -24,9 +25,6 @@ const roleChoices = [
   { value: '' as const, label: UNUSED },
   ...(Object.keys(roleLabels) as Role[]).map(value => ({ value, label: roleLabels[value] })),
 ];
-
-export const columnTitle = ({ columns }: StockList, at: number) =>
-  columns[at]?.title.slice(0, 80) || `Column ${at + 1}`;
 
 const columnsOf = (list: StockList) =>
   list.columns.map(({ at, sample }) => ({

@@ -36,11 +36,10 @@ export function ImportCardsScreen() {
       ) : (
         <ScreenScroll>
           {fresh && <LastImportCard fresh />}
-          <Card title="Your whole stock from one file">
+          <Card title="Your stock, or a purchase, from one file">
             <Txt shade="inkSoft">
               Choose a CSV file from TCGplayer, ManaBox, Collectr, Dragon Shield, Moxfield, Deckbox,
-              your shop system or your own spreadsheet. You see what will change first, and no card
-              is added twice.
+              your shop system or your own spreadsheet. You see what will change first.
             </Txt>
             {failure !== undefined && <Notice tone="danger" message={failure} />}
             {reading}

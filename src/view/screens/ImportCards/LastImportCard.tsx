@@ -12,10 +12,17 @@ import { useWorking } from '../../../hooks/useWork';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
-import { recallImport, undoImport } from '../../../shared/redux/stock/importThunks';
+import {
+  recallImport,
+  touchedSinceImport,
+  undoImport,
+} from '../../../shared/redux/stock/importThunks';
 import { stockTasks } from '../../../shared/redux/work/tasks';
+import { Refusal } from '../../../shared/utils/refusal';
 import { figureOf, many } from '../../elements/records/countText';
 import { useInstantText } from '../Sync/useInstantText';
+
+const EDITED_TOO = 'Remove those too';
 
 /** What the last import did, and the way to take it back. It is `fresh` straight after Apply. */
 export function LastImportCard({ fresh }: { fresh?: boolean }) {
@@ -32,23 +39,40 @@ export function LastImportCard({ fresh }: { fresh?: boolean }) {
   if (!last || busy) return null;
 
   async function undo() {
-    const sure = await ask({
+    const { used, edited, isBuyIn } = await dispatch(touchedSinceImport());
+    if (isBuyIn && used > 0) {
+      throw new Refusal(
+        'Some of its cards have been sold or counted, so its buy-in stays whole. Edit or delete that in History',
+      );
+    }
+    const answer = await ask({
       title: 'Undo this import?',
-      message:
-        'Its cards leave inventory, and prices, counts and costs go back to what they were. A card that has since been sold or counted stays.',
-      answers: [{ label: 'Undo', variant: 'danger' }],
+      message: [
+        `Its cards leave inventory${isBuyIn ? ', with their buy-in' : ''}, and what it changed goes back to what it was.`,
+        used > 0 && `That leaves ${many(used, 'item')} sold or counted since.`,
+        edited > 0 &&
+          (isBuyIn
+            ? 'Some have been edited since.'
+            : `Undo keeps ${many(edited, 'item')} edited or repriced since.`),
+      ]
+        .filter(Boolean)
+        .join(' '),
+      answers: [
+        ...(edited > 0 && !isBuyIn ? [{ label: EDITED_TOO, variant: 'caution' } as const] : []),
+        { label: 'Undo', variant: 'danger' },
+      ],
     });
-    if (!sure) return;
-    const kept = await dispatch(undoImport());
-    const staying = kept > 0 ? `. Kept ${many(kept, 'item')} sold or counted since` : '';
-    dispatch(showToast(`Import undone${staying}`));
+    if (!answer) return;
+    const kept = await dispatch(undoImport(isBuyIn || answer === EDITED_TOO));
+    dispatch(showToast(`Import undone${kept > 0 ? `. Kept ${many(kept, 'item')}` : ''}`));
   }
 
   const counts = Object.entries({
     'Cards added': last.added,
     'Prices updated': last.repriced,
     'Counts changed': last.recounted,
-    'Costs filled in': last.costed,
+    'Costs given': last.costed,
+    'Items edited': last.edited,
   });
   return (
     <Card title={fresh ? 'Import complete' : 'Last import'}>

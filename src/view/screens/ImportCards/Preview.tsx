@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../design-system/components/Button';
@@ -8,37 +8,50 @@ import { motionReduced } from '../../../design-system/glide';
 import { flow, useLayout } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
-import { useMoney } from '../../../hooks/useLedger';
+import { useMoney, useToday } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import { useWorking } from '../../../hooks/useWork';
 import { useAppNavigation } from '../../../navigation/routes';
-import { costsGained, type CostRule } from '../../../shared/ledger/exchange/stockList/costs';
-import { awaitsAnswer } from '../../../shared/ledger/exchange/stockList/reading/readCards';
+import {
+  intentProblem,
+  listOutcomeOf,
+  priceChanges,
+  waitingFor,
+} from '../../../shared/ledger/exchange/stockList/choices';
+import { costsGained } from '../../../shared/ledger/exchange/stockList/costs';
 import type { StockList } from '../../../shared/ledger/exchange/stockList/reading/stockList';
+import {
+  choicesOf,
+  newImport,
+  type ImportValues,
+} from '../../../shared/ledger/stockForms/importForm';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
 import { applyList, type ListPreview } from '../../../shared/redux/stock/importThunks';
 import { stockTasks } from '../../../shared/redux/work/tasks';
 import { Refusal } from '../../../shared/utils/refusal';
+import { many } from '../../elements/records/countText';
 import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { ChangesCard } from './ChangesCard';
-import { ColumnsCard, columnTitle } from './ColumnsCard';
+import { ColumnsCard } from './ColumnsCard';
 import { CostCard } from './CostCard';
-import { costRuleOf, type CostValues } from './costForm';
+import { IntentCard } from './IntentCard';
 import { LinesCard } from './LinesCard';
+import { PricesCard } from './PricesCard';
 import { QuestionsCard } from './QuestionsCard';
 import { RemarksCard } from './RemarksCard';
 import { SampleCard } from './SampleCard';
 import { SummaryCard } from './SummaryCard';
 
-const NO_RULE: CostRule = { by: 'nothing' };
-
-function waitingFor({ list, reading: { questions, foreign } }: ListPreview): string {
-  if (questions[0]) return `Say what “${columnTitle(list, questions[0].column)}” holds`;
-  return foreign
-    ? 'The list’s amounts are in another currency'
-    : 'Choose how the list’s dates are written';
+/** The list may hold cards that are in stock under a name that the app made up. */
+function UnnamedNotice({ copies }: { copies: number }) {
+  return (
+    <Notice
+      tone="warning"
+      message={`Inventory has ${many(copies, 'card')} from buy-ins or trades with no name yet. If this list has the same cards, they will be in stock twice. Name them first, on their deal’s page.`}
+    />
+  );
 }
 
 interface Props {
@@ -62,18 +75,26 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
   const questionsTop = useRef(0);
   const { save, failure } = useSave();
   const [asked, setAsked] = useState(false);
-  const [changes, setChanges] = useState({ updatePrices: true, recount: false });
-  const [costs, setCosts] = useState<CostValues>({ by: 'nothing', percent: '', total: '' });
+  const today = useToday();
+  const [values, setValues] = useState(() => newImport(today));
+  const change = useCallback(
+    (some: Partial<ImportValues>) => setValues(last => ({ ...last, ...some })),
+    [],
+  );
   const { list, match } = preview;
-  const typed = useMemo(() => costRuleOf(costs, money), [costs, money]);
-  const costRule = 'problem' in typed ? NO_RULE : typed;
-  const gained = useMemo(() => costsGained(match, costRule).length, [match, costRule]);
+  const { choices, costProblem, problem } = useMemo(
+    () => choicesOf(values, match, money),
+    [match, money, values],
+  );
+  const outcome = listOutcomeOf(match, choices);
+  const prices = useMemo(() => priceChanges(outcome, choices.priceRule), [outcome, choices]);
+  const gained = useMemo(() => costsGained(outcome, choices.costRule).length, [outcome, choices]);
   const anything =
-    match.additions.length + gained > 0 ||
-    (changes.updatePrices && match.prices.length > 0) ||
-    (changes.recount && match.recounts.length > 0);
-
-  const waiting = list.roles.includes('name') && awaitsAnswer(preview.reading);
+    outcome.additions.length + outcome.edits.length + outcome.buyPrices.length + gained > 0 ||
+    (choices.updatePrices && prices.length > 0) ||
+    (choices.recount && outcome.recounts.length > 0);
+  const waiting = list.roles.includes('name') && waitingFor(preview, choices);
+  const settled = !intentProblem(match, choices);
 
   function showQuestions() {
     setAsked(true);
@@ -81,9 +102,9 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
   }
 
   async function apply() {
-    if ('problem' in typed) throw new Refusal(`Check the cost. ${typed.problem}`);
+    if (problem) throw new Refusal(problem);
     // The seller may have gone back to the register meanwhile.
-    await dispatch(applyList(preview, { ...changes, costRule })).catch((error: unknown) => {
+    await dispatch(applyList(preview, choices)).catch((error: unknown) => {
       if (!navigation.isFocused()) dispatch(showProblem(failureMessage(error)));
       throw error;
     });
@@ -98,25 +119,56 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
         <View
           onLayout={event => (questionsTop.current = event.nativeEvent.layout.height + space.md)}
         >
-          <SummaryCard preview={preview} />
+          <SummaryCard preview={preview} outcome={settled ? outcome : undefined} />
         </View>
         <QuestionsCard list={list} reading={preview.reading} onChange={onReread} />
-        <RemarksCard preview={preview} onReread={onReread} />
-        <ChangesCard match={match} gained={gained} choices={changes} onChange={setChanges} />
-        <CostCard
-          preview={preview}
-          values={costs}
-          problem={'problem' in typed ? typed.problem : undefined}
-          onChange={setCosts}
-          onReread={onReread}
-        />
-        <SampleCard match={match} costRule={costRule} />
+        <IntentCard match={match} choices={choices} onChange={change} />
+        {match.unnamedCopies > 0 && match.purchase.fresh.copies > 0 && (
+          <UnnamedNotice copies={match.unnamedCopies} />
+        )}
+        <RemarksCard preview={preview} outcome={outcome} onReread={onReread} />
+        {settled && (
+          <>
+            <ChangesCard
+              outcome={outcome}
+              prices={prices}
+              gained={gained}
+              choices={choices}
+              onChange={change}
+            />
+            <CostCard
+              preview={preview}
+              choices={choices}
+              values={values}
+              problem={costProblem}
+              onChange={change}
+              onReread={onReread}
+            />
+            {outcome.additions.length + outcome.prices.length > 0 && (
+              <PricesCard values={values.prices} onChange={typed => change({ prices: typed })} />
+            )}
+            <SampleCard match={match} choices={choices} />
+          </>
+        )}
         <ColumnsCard list={list} onChange={onReread} />
         <LinesCard title="Odd cells" noun="cell" remarks={preview.reading.oddCells} />
         <LinesCard title="Skipped rows" noun="row" remarks={preview.reading.skipped} />
       </>
     ),
-    [changes, costRule, costs, gained, list, match, onReread, preview, typed],
+    [
+      change,
+      choices,
+      costProblem,
+      gained,
+      list,
+      match,
+      onReread,
+      outcome,
+      preview,
+      prices,
+      settled,
+      values,
+    ],
   );
 
   return (
@@ -137,7 +189,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
         ]}
       >
         {failure !== undefined && <Notice tone="danger" message={failure} />}
-        {asked && waiting && <Notice tone="danger" message={waitingFor(preview)} />}
+        {asked && !!waiting && <Notice tone="danger" message={waiting} />}
         {reading}
         <WorkProgress of={stockTasks} />
         <View style={flow.row}>

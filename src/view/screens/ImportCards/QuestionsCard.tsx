@@ -14,10 +14,11 @@ import {
   type ListReading,
 } from '../../../shared/ledger/exchange/stockList/reading/readCards';
 import {
+  columnTitle,
   withRole,
   type StockList,
 } from '../../../shared/ledger/exchange/stockList/reading/stockList';
-import { columnTitle, UNUSED } from './ColumnsCard';
+import { UNUSED } from './ColumnsCard';
 
 const EXAMPLES = 3;
 /** The rest come into sight as these are answered. */

@@ -2,6 +2,7 @@ import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
 import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
+import type { ListOutcome } from '../../../shared/ledger/exchange/stockList/outcome';
 import type {
   ListReading,
   Remark,
@@ -63,9 +64,9 @@ function rowCounter({ list }: ListPreview): Assumption | false {
   };
 }
 
-function assumptions(preview: ListPreview): Assumption[] {
-  const { list, reading, match } = preview;
-  const { pricedAtCost, unpriced } = match.fresh;
+function assumptions(preview: ListPreview, outcome: ListOutcome): Assumption[] {
+  const { list, reading } = preview;
+  const { pricedAtCost, unpriced } = outcome.fresh;
   const uncounted = !list.roles.includes('quantity') && !list.roles.includes('addedQuantity');
   return [
     uncounted &&
@@ -99,10 +100,14 @@ function warnings({ skipped, oddCells, foreign }: ListReading): string[] {
 }
 
 /** Whatever about the reading needs the seller's eye, but no answer. */
-export function RemarksCard(props: { preview: ListPreview; onReread: (list: StockList) => void }) {
+export function RemarksCard(props: {
+  preview: ListPreview;
+  outcome: ListOutcome;
+  onReread: (list: StockList) => void;
+}) {
   const { preview, onReread } = props;
   const { list, reading } = preview;
-  const [faults, assumed] = [warnings(reading), assumptions(preview)];
+  const [faults, assumed] = [warnings(reading), assumptions(preview, props.outcome)];
   if (faults.length + assumed.length === 0 && !list.dateOrder) return null;
   return (
     <Card title="How it is read">

@@ -4,7 +4,13 @@ import { Card, Rule } from '../../../design-system/components/Card';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useMoney } from '../../../hooks/useLedger';
-import { costsOfAdditions, type CostRule } from '../../../shared/ledger/exchange/stockList/costs';
+import { asTheyAre, pricer } from '../../../shared/ledger/changes/prices';
+import {
+  canBeBuyIn,
+  listOutcomeOf,
+  type ImportChoices,
+} from '../../../shared/ledger/exchange/stockList/choices';
+import { costsOfAdditions } from '../../../shared/ledger/exchange/stockList/costs';
 import type { ListMatch } from '../../../shared/ledger/exchange/stockList/match';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { cardDetails, gradeText, priceText } from '../../elements/records/cardText';
@@ -20,15 +26,22 @@ function costText(cents: number | undefined, copies: number, money: MoneyText): 
 }
 
 /** The first new cards, as they will be stored. */
-export function SampleCard({ match, costRule }: { match: ListMatch; costRule: CostRule }) {
+export function SampleCard({ match, choices }: { match: ListMatch; choices: ImportChoices }) {
   const money = useMoney();
-  const costOf = useMemo(() => costsOfAdditions(match, costRule), [match, costRule]);
-  if (match.additions.length === 0) return null;
+  const outcome = listOutcomeOf(match, choices);
+  const inBuyIn = !!choices.buyIn && canBeBuyIn(match, choices);
+  const { costRule, priceRule = asTheyAre } = choices;
+  const costOf = useMemo(
+    () => costsOfAdditions(outcome, costRule, inBuyIn),
+    [outcome, costRule, inBuyIn],
+  );
+  const stickerOf = pricer(priceRule);
+  if (outcome.additions.length === 0) return null;
   return (
     <Card title="The first new cards">
-      {match.additions.slice(0, SHOWN).map(({ id, card, batch, sellCents }, index) => {
+      {outcome.additions.slice(0, SHOWN).map(({ card, batch, sellCents }, index) => {
         return (
-          <Fragment key={id}>
+          <Fragment key={index}>
             {index > 0 && <Rule />}
             <View accessible style={flow.columns}>
               <View style={flow.fill}>
@@ -41,7 +54,7 @@ export function SampleCard({ match, costRule }: { match: ListMatch; costRule: Co
               </View>
               <View>
                 <Txt type="strong" align="right">
-                  {priceText(sellCents, money)}
+                  {priceText(stickerOf(sellCents), money)}
                 </Txt>
                 <Txt type="small" shade="inkSoft" align="right">
                   {costText(costOf(index), batch.quantity, money)}

@@ -5,6 +5,7 @@ import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useMoney } from '../../../hooks/useLedger';
+import type { ListOutcome } from '../../../shared/ledger/exchange/stockList/outcome';
 import type { Total } from '../../../shared/ledger/exchange/stockList/reading/readCards';
 import type { ListPreview } from '../../../shared/redux/stock/importThunks';
 import { figureOf, many } from '../../elements/records/countText';
@@ -26,8 +27,8 @@ function TotalLine(props: { label: string; total: Total; copies: number; none: s
 }
 
 /** What the list holds, in figures that the seller can check against where it came from. */
-export function SummaryCard({ preview }: { preview: ListPreview }) {
-  const { list, reading, match } = preview;
+export function SummaryCard({ preview, outcome }: { preview: ListPreview; outcome?: ListOutcome }) {
+  const { list, reading } = preview;
   if (!list.roles.includes('name')) {
     const message = 'No column is recognised as the cards’ names. Choose it under Columns.';
     return <Notice tone="warning" message={message} />;
@@ -45,13 +46,17 @@ export function SummaryCard({ preview }: { preview: ListPreview }) {
         <TotalLine label="Total cost" total={reading.cost} copies={copies} none="Unknown" />
         <TotalLine label="Total price" total={reading.price} copies={copies} none="No price" />
       </View>
-      <Rule />
-      <View style={flow.tight}>
-        {match.heldCopies > 0 && (
-          <FigureLine label="Already here" value={figureOf(match.heldCopies)} />
-        )}
-        <FigureLine total label="New cards" value={figureOf(match.fresh.copies)} />
-      </View>
+      {outcome && (
+        <>
+          <Rule />
+          <View style={flow.tight}>
+            {outcome.heldCopies > 0 && (
+              <FigureLine label="Already here" value={figureOf(outcome.heldCopies)} />
+            )}
+            <FigureLine total label="New cards" value={figureOf(outcome.fresh.copies)} />
+          </View>
+        </>
+      )}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../../design-system/components/Button';
 import { Choices } from '../../../design-system/components/Choices';
 import { FigureLine } from '../../../design-system/components/Figures';
 import { Notice } from '../../../design-system/components/Notice';
+import { Toggle } from '../../../design-system/components/Toggle';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
@@ -47,12 +48,13 @@ function Actions({ rows }: { rows: Stock[] }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const busy = useWorking(stockTasks);
+  const [withCosts, setWithCosts] = useState(false);
   const [failure, setFailure] = useState<string>();
   const button = { variant: 'outline', size: 'small', style: flow.grow } as const;
 
   function share() {
     setFailure(undefined);
-    dispatch(shareStock(rows)).then(
+    dispatch(shareStock(rows, withCosts)).then(
       sent => sent && dispatch(showToast(`Shared a list of ${many(rows.length, 'item')}`)),
       (error: unknown) =>
         setFailure(
@@ -75,6 +77,7 @@ function Actions({ rows }: { rows: Stock[] }) {
         />
         <Button {...button} label="Losses" onPress={() => navigation.navigate('Losses', allDays)} />
       </View>
+      <Toggle label="Share costs and notes too" value={withCosts} onChange={setWithCosts} />
       {failure !== undefined && <Notice tone="danger" message={failure} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { derivedId } from '../../../utils/derivedId';
 import { perText } from '../../../utils/memo';
 import { foldText } from '../../../utils/text';
-import type { Condition, InventoryItem } from '../../model/records';
+import { isLive, type Condition, type InventoryItem } from '../../model/records';
 
 /** What tells one card from another, in a list and in stock. */
 export interface Identity {
@@ -13,7 +13,7 @@ export interface Identity {
 }
 
 /** A spreadsheet drops the zeros that lead a number. */
-const numberKey = (number: string) => foldText(number).replace(/(^|\D)0+(?=\d)/g, '$1');
+export const numberKey = (number: string) => foldText(number).replace(/(^|\D)0+(?=\d)/g, '$1');
 
 /** The same words in any order, since columns come in any order. */
 const variantKey = (variant: string) => foldText(variant).split(/[ ,]+/).sort().join(' ');
@@ -28,13 +28,28 @@ export function keyMaker(): (card: Identity) => string {
 /** The id that every phone gives to a listed card's first batch, its second, and so on. */
 export const batchItemId = (key: string, index: number) => derivedId('list', key, index);
 
-/** Tells a row that a spreadsheet user has given to another card. */
-const seal = (id: string, name: string) => derivedId(id, foldText(name)).slice(0, 4);
+/** The same for a card that was bought, which is no other purchase's. */
+export const boughtItemId = (purchase: string, key: string, index: number) =>
+  derivedId('bought', purchase, key, index);
 
-/** How a shared list names an item, so that it is the same item wherever the list is imported. */
-export const referenceTo = ({ id, name }: InventoryItem) => `${id}/${seal(id, name)}`;
+const ROWS_HASHED = 200;
+const LIST_ID_LENGTH = 18;
 
-export function referencedId(reference: string, name: string): string | undefined {
-  const id = reference.slice(0, -'/0000'.length);
-  return id !== '' && reference === `${id}/${seal(id, name)}` ? id : undefined;
+/** Names a file by what it holds, whatever its columns are taken for. A long one is sampled. */
+export function listIdOf(rows: readonly { cells: readonly string[] }[]): string {
+  const every = Math.ceil(rows.length / ROWS_HASHED);
+  const sampled = rows.filter((_, at) => at % every === 0 || at === rows.length - 1);
+  const text = sampled.map(({ cells }) => cells.join('\t').trim()).join('\n');
+  return derivedId(rows.length, text).slice(0, LIST_ID_LENGTH);
 }
+
+/** An import's id starts with its list's, so a card says which list it came from. */
+export const importIdOf = (listId: string, freshId: string) =>
+  listId + freshId.slice(LIST_ID_LENGTH);
+
+export const cameFromList = (item: InventoryItem, listId: string) =>
+  !!item.batchId?.startsWith(listId);
+
+/** An item whose import was undone might as well never have been. */
+export const stands = (item: InventoryItem | undefined): item is InventoryItem =>
+  item !== undefined && (isLive(item) || !item.undone);

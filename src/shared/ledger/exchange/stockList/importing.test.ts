@@ -1,37 +1,14 @@
 import fc from 'fast-check';
 import sumBy from 'lodash-es/sumBy';
-import { books, importList } from '../../../../../test/listImports';
-import { link, runSteps, Shop } from '../../../../../test/shop';
-import { csvText } from '../../../utils/csv';
+import { applyAsTyped, importList } from '../../../../../test/listImports';
+import { card, list, sellOne, shelf, stock, sync } from '../../../../../test/shelves';
+import { link, Shop } from '../../../../../test/shop';
+import { dollars } from '../../../../../test/till';
 import { certaintyOf } from '../../costing/profit';
-import { allRecords } from '../../model/lookup';
-import { listStock, stockTotals } from '../../reports/inventory';
+import { stockTotals } from '../../reports/inventory';
 import { rankCards } from '../../reports/ranking';
-import { planMerge } from '../merge';
-import { sharedHeader, sharedRow } from './sharing';
+import { noRepricing } from '../../stockForms/priceForm';
 import { planUndo } from './undoImport';
-
-function sync(a: Shop, b: Shop) {
-  const [fromA, fromB] = [allRecords(a.ledger), allRecords(b.ledger)];
-  a.merge(runSteps(planMerge(a.ledger, fromB, a.now)).changes);
-  b.merge(runSteps(planMerge(b.ledger, fromA, b.now)).changes);
-  expect(shelf(a)).toEqual(shelf(b));
-}
-
-const stock = (shop: Shop, query = '') =>
-  listStock(shop.ledger, { filter: 'all', sort: 'name', query, today: shop.today });
-const card = (shop: Shop, name: string) => stock(shop, name)[0].item;
-/** "Mew: 3 at 500 for 600": what is left, its price, and what it cost together. */
-const shelf = (shop: Shop) =>
-  stock(shop).map(
-    ({ item, left, leftCents, costUnknown }) =>
-      `${item.name}: ${left} at ${item.sellCents} for ${costUnknown ? '?' : leftCents}`,
-  );
-const sellOne = (shop: Shop, name: string, cents = 500) =>
-  shop.sell(cents, { links: [link(card(shop, name))] });
-const list = (...rows: string[]) => ['Name,Qty,Price,Cost', ...rows].join('\n');
-const shared = (shop: Shop, rows = stock(shop)) =>
-  csvText([sharedHeader, ...rows.map(row => sharedRow(row, 'USD'))], books);
 
 let a: Shop, b: Shop;
 beforeEach(() => {
@@ -55,10 +32,10 @@ describe('cost', () => {
   });
 
   test.each([
-    [{ by: 'percent', rate: 62.5 }, 188, 438],
-    [{ by: 'total', cents: 1001 }, 300, 701],
-  ])('by %j leaves the list’s own, and a card with no price unknown', (costRule, abra, mew) => {
-    importList(a, uncosted, { costRule });
+    [{ costBy: 'percent', percent: '62.5' }, 188, 438],
+    [{ costBy: 'total', total: '10.01' }, 300, 701],
+  ])('by %j leaves the list’s own, and a card with no price unknown', (values, abra, mew) => {
+    importList(a, uncosted, values);
     expect(shelf(a)).toEqual([
       `Abra: 3 at 100 for ${abra}`,
       `Mew: 1 at 700 for ${mew}`,
@@ -73,12 +50,17 @@ describe('cost', () => {
       fc.array(row, { minLength: 1, maxLength: 6 }),
       fc.nat(50_000),
       fc.boolean(),
+      fc.constantFrom({}, { intent: 'purchase' }, { intent: 'purchase', buyIn: true }),
     ] as const;
     fc.assert(
-      fc.property(...given, (rows, cents, priced) => {
+      fc.property(...given, (rows, cents, priced, values) => {
         const shop = new Shop();
         const lines = rows.map(([copies, price], at) => `C${at},${copies},${priced ? price : ''}`);
-        importList(shop, list(...lines), { costRule: { by: 'total', cents } });
+        importList(shop, list(...lines), {
+          costBy: 'total',
+          total: dollars.typed(cents),
+          ...values,
+        });
         const sales = stock(shop).flatMap(({ item, left }) =>
           Array.from({ length: left }, () => shop.sell(0, { links: [link(item)] })),
         );
@@ -91,10 +73,22 @@ describe('cost', () => {
   test('is filled in by a later list, for past sales too, and is never wiped or changed', () => {
     importList(a, list('Abra,2,5', 'Mew,1,9,4', 'Onix,1,9,4', 'Zubat,1,10'));
     const sale = sellOne(a, 'abra');
-    const costRule = { by: 'percent', rate: 50 } as const;
-    importList(a, list('Abra,2,5,2', 'Mew,1,9', 'Onix,1,9,8', 'Zubat,1,10'), { costRule });
+    const half = { costBy: 'percent', percent: '50' } as const;
+    importList(a, list('Abra,2,5,2', 'Mew,1,9', 'Onix,1,9,8', 'Zubat,1,10'), half);
     expect(shelf(a).map(row => row.split('for ')[1])).toEqual(['200', '400', '400', '500']);
     expect([a.profit(sale), certaintyOf(a.record(sale))]).toEqual([300, 'known']);
+  });
+
+  test('can be a total paid on a later import, for sold copies too', () => {
+    const lot = list('Abra,3,1', 'Mew,1,7');
+    importList(a, lot);
+    const sale = sellOne(a, 'abra');
+    applyAsTyped(a, lot, { costBy: 'total', total: '10.01' });
+    expect([a.record(sale).costBasisCents, ...shelf(a)]).toEqual([
+      100,
+      'Abra: 2 at 100 for 200',
+      'Mew: 1 at 700 for 701',
+    ]);
   });
 
   test('stands in for a missing price, but never over a price that is set', () => {
@@ -112,7 +106,7 @@ describe('importing again', () => {
     importList(a, first);
     a.editItem(card(a, 'abra'), { name: 'Abra (shadowless)', condition: 'LP' });
     const again = importList(a, list('MEW,2,9,3', 'abra,3,5,2', 'Méw,1,9,4'), { recount: true });
-    expect([again.stored, again.match.heldCopies]).toEqual([[], 6]);
+    expect([again.stored, again.outcome.heldCopies]).toEqual([[], 6]);
   });
 
   test('knows a card that was added by hand, and tells printings apart', () => {
@@ -152,12 +146,29 @@ describe('importing again', () => {
     expect(importList(a, list(`Abra,${listed},5,2`), { recount: true }).stored).toEqual([]);
   });
 
+  test('leaves the price of a card that has since been graded', () => {
+    importList(a, list('Mew,1,9,4'));
+    a.addCardCost(card(a, 'mew'), { amount: '25', variant: 'PSA 10', sell: '300' });
+    expect(importList(a, list('Mew,1,10,4'), { recount: true }).stored).toEqual([]);
+  });
+
+  test('with the same rounding changes no sticker, and costs go by the list’s own prices', () => {
+    const values = {
+      prices: { ...noRepricing, stepCents: 100, minimum: '2' },
+      costBy: 'percent',
+      percent: '50',
+    };
+    importList(a, list('Abra,1,0.30', 'Mew,1,9.40'), values);
+    expect(shelf(a)).toEqual(['Abra: 1 at 200 for 15', 'Mew: 1 at 900 for 470']);
+    expect(importList(a, list('Abra,1,0.45', 'Mew,1,8.60'), values).stored).toEqual([]);
+  });
+
   test('brings back no card that was sold out or deleted', () => {
     importList(a, list('Abra,1,5,2', 'Mew,1,9,4'));
     sellOne(a, 'abra');
     a.removeItem(card(a, 'mew'));
-    const { stored, match } = importList(a, list('Abra,1,5,2', 'Mew,1,9,4'), { recount: true });
-    expect([stored, match.removed]).toEqual([[], ['Mew']]);
+    const { stored, outcome } = importList(a, list('Abra,1,5,2', 'Mew,1,9,4'), { recount: true });
+    expect([stored, outcome.notApplied]).toEqual([[], [expect.stringMatching(/^Mew: deleted/)]]);
   });
 });
 
@@ -186,7 +197,7 @@ describe('two phones that import one list, work apart and sync', () => {
 
   test.each(['a', 'b'])('keep the cost that %s gave, also for the other’s sale', costed => {
     const [told, untold] = costed === 'a' ? [a, b] : [b, a];
-    importList(told, list('Abra,3,5'), { costRule: { by: 'percent', rate: 60 } });
+    importList(told, list('Abra,3,5'), { costBy: 'percent', percent: '60' });
     importList(untold, list('Abra,3,5'));
     const sale = sellOne(untold, 'abra');
     sync(a, b);
@@ -267,42 +278,35 @@ test('Undo takes back cards, prices, counts and costs, keeps what was sold, and 
   expect(shelf(a)).toEqual(after);
 });
 
-describe('a shared list', () => {
-  const fields = (shop: Shop) =>
-    stock(shop).map(({ item, left, leftCents, costUnknown }) => {
-      const { id, name, setName, number, variant, condition, sellCents, acquiredAt, notes } = item;
-      const details = [id, name, setName, number, variant, condition, sellCents, acquiredAt, notes];
-      return [...details, left, leftCents, costUnknown];
-    });
+test('Undo keeps a card that has been edited or repriced, unless told not to', () => {
+  const { receipt } = importList(a, list('Abra,3,5', 'Mew,1,9', 'Onix,1,2'));
+  a.editItem(card(a, 'abra'), { notes: 'Top case' });
+  a.editItem(card(a, 'mew'), { sellCents: 1000 });
+  a.bulk(planUndo(a.ledger, receipt).change);
+  expect(stock(a).map(row => row.item.name)).toEqual(['Abra', 'Mew']);
+  a.bulk(planUndo(a.ledger, receipt, true).change);
+  expect(stock(a)).toEqual([]);
+});
 
-  beforeEach(() => {
-    const odd = { setName: '=SUM(A1)', variant: 'English', notes: '- "mint",\nsay' };
-    a.addItem({ name: '+2 Mace', ...odd, number: '007/100', condition: 'HP', left: 4 });
-    a.addItem({ name: 'Flabébé', buyCents: null, sellCents: 0, acquiredAt: '2026-02-03' });
-    a.addItem({ name: 'Flabébé', buyCents: 0, acquiredAt: '2026-12-01' });
-    a.addItem({ name: 'Total', buyCents: 300, sellCents: 0 });
-    a.stock(a.buyIn(1001), [{ name: 'Lot', quantity: 2, sellCents: 900 }]);
-    sellOne(a, 'mace');
-  });
+test.each(['update', 'purchase'])(
+  'a total paid is spent once, when an undone %s is imported again',
+  intent => {
+    const [lot, values] = [
+      list('Abra,1,10', 'Mew,1,20', 'Onix,1,30'),
+      { intent, costBy: 'total', total: '30' },
+    ];
+    const { receipt } = applyAsTyped(a, lot, values);
+    const sale = sellOne(a, 'onix');
+    a.bulk(planUndo(a.ledger, receipt).change);
+    applyAsTyped(a, lot, values);
+    expect([a.record(sale).costBasisCents, ...stock(a).map(row => row.leftCents)]).toEqual([
+      1500, 500, 1000, 0,
+    ]);
+  },
+);
 
-  test('imports back the same on another phone, and a sync then doubles nothing', () => {
-    importList(b, shared(a));
-    expect(fields(b)).toEqual(fields(a));
-    const before = fields(a);
-    sync(a, b);
-    expect(fields(b)).toEqual(before);
-  });
-
-  test('changes nothing here, even a filtered one, until a cell is edited', () => {
-    for (const rows of [stock(a), stock(a, 'flab').slice(1)]) {
-      expect(importList(a, shared(a, rows), { recount: true }).stored).toEqual([]);
-    }
-    const text = shared(a, stock(a, 'lot'));
-    a.editItem(card(a, 'lot'), { name: 'Renamed' });
-    const copied = text.split('\r\n')[1].replace('Lot', 'New');
-    importList(a, text.replace('9.00', '12.00') + copied);
-    expect(shelf(a).slice(3, 5)).toEqual(['New: 2 at 900 for 1001', 'Renamed: 2 at 1200 for 1001']);
-  });
+test('a list that awaits an answer is refused', () => {
+  expect(() => importList(a, 'Name,Price,Kupno\nMew,9,4.50')).toThrow('Say what “Kupno” holds');
 });
 
 test('renaming a card does not split its ranking', () => {

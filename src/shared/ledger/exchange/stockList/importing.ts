@@ -1,21 +1,24 @@
-import range from 'lodash-es/range';
-import type { DayKey } from '../../../utils/days';
 import { derivedId } from '../../../utils/derivedId';
+import { Refusal } from '../../../utils/refusal';
 import { allOf, changeEach, type BulkChange } from '../../changes/bulk';
 import { repriced, type PriceChange } from '../../changes/prices';
+import { findChange } from '../../changes/stockChanges';
 import { stockOf } from '../../costing/stock';
 import type { Ledger } from '../../model/ledger';
-import { isLive, type InventoryItem, type StoredRecord } from '../../model/records';
+import type { StoredRecord } from '../../model/records';
 import { stamp, type Moment } from '../../model/stamps';
-import { costOfEach, costsGained, costsOfAdditions, type CostRule } from './costs';
-import { instantOf, justAfter, newItemStamp, replacing } from './importStamps';
-import type { ListMatch, Recount } from './match';
-
-export interface ImportChoices {
-  costRule: CostRule;
-  updatePrices: boolean;
-  recount: boolean;
-}
+import {
+  listOutcomeOf,
+  priceChanges,
+  waitingFor,
+  type ImportChoices,
+  type ReadList,
+} from './choices';
+import { costsGained } from './costs';
+import { instantOf, justNewer } from './importStamps';
+import { addNewCards, type Importing } from './newCards';
+import type { CardEdit } from './outcome';
+import { recountRecord } from './sharedEdits';
 
 /** What it takes to undo an import. Its new items carry its id as their `batchId`. */
 export interface ImportReceipt {
@@ -27,90 +30,76 @@ export interface ImportReceipt {
   /** The items that were recounted or given a cost. */
   recounted: string[];
   costed: string[];
+  /** Absent in format 2. */
+  edits?: CardEdit[];
 }
 
 export const changeId = (importId: string, itemId: string, kind: 'recount' | 'price') =>
   derivedId(importId, itemId, kind);
 
-/** The changes that an import makes, and what will undo them. */
+/** Other details for a card, in the fields that are still as they were. It undoes no edit or delete of another phone's. */
+export function edited(ledger: Ledger, [id, from, to]: CardEdit): StoredRecord[] {
+  const item = ledger.items.get(id);
+  if (!item) return [];
+  const held: Record<string, unknown> = item;
+  const empty: Record<string, unknown> = { setName: null, notes: '' };
+  const names = Object.keys(to).filter(name => (held[name] || null) === from[name]);
+  const fields = Object.fromEntries(names.map(name => [name, to[name] ?? empty[name]]));
+  if (names.includes('name')) fields.unnamed = undefined;
+  return [['inventory', justNewer(item, fields)]];
+}
+
+/** The changes that an import makes, and what will undo them. It refuses a list that awaits an answer. */
 export function planImport(
-  match: ListMatch,
+  read: ReadList,
   choices: ImportChoices,
-  { id: importId, now, today }: { id: string; now: number; today: DayKey },
+  importing: Importing,
 ): { receipt: ImportReceipt; change: BulkChange } {
-  const at = instantOf(now);
-  const stamps = [newItemStamp(now, false), newItemStamp(now, true)] as const;
-  const costOf = costsOfAdditions(match, choices.costRule);
-  const prices = choices.updatePrices ? match.prices : [];
-  const recounts = choices.recount ? match.recounts : [];
-  const costs = costsGained(match, choices.costRule);
-
-  function added(ledger: Ledger, index: number, { deviceId }: Moment): StoredRecord[] {
-    const addition = match.additions[index];
-    const stored = addition && ledger.items.get(addition.id);
-    if (!addition || (stored && isLive(stored))) return [];
-    const { id, card, batch, sellCents } = addition;
-    const cost = costOf(index);
-    const updatedAt = replacing(stored, stamps[cost === undefined ? 0 : 1]);
-    const buyCents = costOfEach(cost, batch.quantity) ?? 0;
-    const item: InventoryItem = {
-      id,
-      createdAt: at,
-      updatedAt,
-      deletedAt: null,
-      deviceId,
-      name: card.name,
-      setName: card.setName,
-      condition: card.condition,
+  const waiting = waitingFor(read, choices);
+  if (waiting) throw new Refusal(waiting);
+  const { id, now, today } = importing;
+  const outcome = listOutcomeOf(read.match, choices);
+  const prices = choices.updatePrices ? priceChanges(outcome, choices.priceRule) : [];
+  const recounts = choices.recount ? outcome.recounts : [];
+  const costs = [
+    ...costsGained(outcome, choices.costRule).map(cost => ({ ...cost, correctsPast: true })),
+    ...outcome.buyPrices.map(([itemId, , buyCents]) => ({
+      itemId,
       buyCents,
-      sellCents,
-      pricedAt: updatedAt,
-      quantity: batch.quantity,
-      acquiredAt: batch.acquiredAt ?? today,
-      status: 'in_stock',
-      soldOrderId: null,
-      notes: batch.notes,
-      batchId: importId,
-    };
-    if (card.number) item.number = card.number;
-    if (card.variant) item.variant = card.variant;
-    if (cost === undefined) item.costUnknown = true;
-    else if (cost !== buyCents * batch.quantity) item.lotCents = cost;
-    return [['inventory', item]];
-  }
+      correctsPast: undefined,
+    })),
+  ];
 
-  /** It follows what this phone knew, so a sale that another phone has yet to send still counts. */
-  function recounted({ stock, units, after }: Recount, moment: Moment): StoredRecord {
-    const itemId = stock.item.id;
-    const record = stamp(changeId(importId, itemId, 'recount'), undefined, moment);
-    const place = { dayKey: after.dayKey, createdAt: justAfter(after.createdAt) };
-    return ['stockChanges', { ...record, ...place, kind: 'recount', itemId, units }];
-  }
-
-  function costed(cost: (typeof costs)[number], moment: Moment): StoredRecord {
-    const record = stamp(changeId(importId, cost.itemId, 'price'), undefined, moment);
+  function costed(ledger: Ledger, cost: (typeof costs)[number], moment: Moment): StoredRecord[] {
+    const item = ledger.items.get(cost.itemId);
+    const changed = changeId(id, cost.itemId, 'price');
+    if (!item || findChange(ledger, item.id, changed)) return [];
+    if (stockOf(ledger, item).costUnknown !== !!cost.correctsPast) return [];
     return [
-      'stockChanges',
-      { ...record, ...cost, kind: 'price', dayKey: today, correctsPast: true },
+      [
+        'stockChanges',
+        { ...stamp(changed, undefined, moment), ...cost, kind: 'price', dayKey: today },
+      ],
     ];
   }
 
   const change = allOf(
-    changeEach(range(match.additions.length), added),
+    addNewCards(read.match, choices, importing),
+    changeEach(outcome.edits, edited),
     changeEach(prices, repriced),
-    changeEach(recounts, (_, recount, moment) => [recounted(recount, moment)]),
-    changeEach(costs, (ledger, cost, moment) => {
-      const item = ledger.items.get(cost.itemId);
-      return item && stockOf(ledger, item).costUnknown ? [costed(cost, moment)] : [];
-    }),
+    changeEach(recounts, (_, recount, moment) => [
+      recountRecord(changeId(id, recount.stock.item.id, 'recount'), recount, moment),
+    ]),
+    changeEach(costs, costed),
   );
   const receipt: ImportReceipt = {
-    id: importId,
-    at,
-    added: match.fresh.copies,
+    id,
+    at: instantOf(now),
+    added: outcome.fresh.copies,
     prices,
     recounted: recounts.map(({ stock }) => stock.item.id),
     costed: costs.map(cost => cost.itemId),
+    edits: outcome.edits,
   };
   return { receipt, change };
 }

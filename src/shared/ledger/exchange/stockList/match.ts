@@ -1,177 +1,191 @@
+import clone from 'lodash-es/clone';
+import mapValues from 'lodash-es/mapValues';
 import sumBy from 'lodash-es/sumBy';
 import { inSlices, type Steps } from '../../../utils/steps';
-import type { PriceChange } from '../../changes/prices';
-import { eventsOf } from '../../costing/stockMoves';
-import { stockOf, type Stock } from '../../costing/stock';
+import { counted } from '../../../utils/text';
+import { stockOf } from '../../costing/stock';
 import type { Ledger } from '../../model/ledger';
-import { isLive, type InventoryItem } from '../../model/records';
-import { byAge } from '../../reports/inventory';
-import { costOfEach } from './costs';
-import { batchItemId, keyMaker, referencedId } from './identity';
-import type { ListedCard } from './reading/readCards';
+import type { InventoryItem } from '../../model/records';
+import type { Moment } from '../../model/stamps';
+import { updateWith } from './asUpdate';
+import { inOwnOrder } from './batches';
+import { batchItemId, boughtItemId, cameFromList, listIdOf, stands } from './identity';
+import {
+  addBatch,
+  costOfEach,
+  noOutcome,
+  noteEarlier,
+  noteUncosted,
+  type ListOutcome,
+} from './outcome';
+import type { ListedCard, ListReading } from './reading/readCards';
 import type { Batch } from './reading/rowReader';
+import type { StockList } from './reading/stockList';
+import { factNames, sealOf } from './reference';
+import { distanceOf, noteEdits, sharedRowOf, withCountsLeft, type SharedRow } from './sharedEdits';
+import { factColumns } from './sharing';
 
-interface Addition {
-  id: string;
-  card: ListedCard;
-  batch: Batch;
-  /** The list's price, or else its cost, or else none. */
-  sellCents: number;
-}
+/** What a list is: new cards that the seller bought, or an update of the stock. */
+export type Intent = 'purchase' | 'update';
 
-export interface Recount {
-  stock: Stock;
-  units: number;
-  /** The latest thing known to have happened to the card. */
-  after: { dayKey: string; createdAt: string };
-}
-
-/** How a list differs from stock. */
+/** How a list differs from stock, whichever it turns out to be. */
 export interface ListMatch {
-  additions: Addition[];
-  prices: PriceChange[];
-  recounts: Recount[];
-  /** Cards in stock whose cost is unknown, with a copy's cost where the list has one. */
-  uncosted: { item: InventoryItem; priceCents: number; buyCents?: number }[];
-  /** The new copies: how many, their price together, and those that the list gives none. */
-  fresh: { copies: number; priceCents: number; pricedAtCost: number; unpriced: number };
-  /** The listed copies of cards that are already here. */
-  heldCopies: number;
-  /** The names of cards that an earlier import added, and that have been deleted or edited into others. */
-  removed: string[];
+  listId: string;
+  update: ListOutcome;
+  purchase: ListOutcome;
+  /** Where this same list has brought cards before: when, and what it would add to buy them all again. */
+  repeated?: { at: string; again: ListOutcome };
+  /** What it is taken for. Undefined where the seller has to say. */
+  usual: Intent | undefined;
+  /** For a list that this app shared. Only one whose cards are all here can be an update. */
+  shared?: { elsewhere: boolean; allHere: boolean; datedCounts: boolean };
+  /** Copies in stock that came in a deal with no name, and that the list may hold too. */
+  unnamedCopies: number;
 }
 
-/** An item whose import was undone might as well never have been. */
-const stands = (item: InventoryItem | undefined): item is InventoryItem =>
-  item !== undefined && (isLive(item) || !item.undone);
-
-/**
- * The new counts of a card's items, oldest first. A list may not know of the copies that have left
- * here, so only what it has beyond those is more stock.
- */
-function countsFor(group: readonly Stock[], listed: number): number[] {
-  const counts = group.map(stock => stock.left);
-  const gone = sumBy(group, stock =>
-    stock.item.status === 'sold' ? stock.acquired : stock.acquired - stock.left,
-  );
-  let spare = listed - sumBy(counts);
-  if (spare > gone) counts.push((counts.pop() ?? 0) + spare - gone);
-  return counts.map(count => {
-    const fewer = Math.min(count, Math.max(0, -spare));
-    spare += fewer;
-    return count - fewer;
+/** A shared list's rows by the card that each is, and what else is known of it. */
+function* sharedRowsIn(ledger: Ledger, { cards, emptyRows }: ListReading, deviceId: string) {
+  const batches = [...cards.flatMap(card => card.batches), ...emptyRows];
+  const rows = new Map<string, SharedRow>();
+  const device = sealOf(deviceId);
+  const about = { elsewhere: false, allHere: true, datedCounts: false };
+  let rowsShared = 0;
+  yield* inSlices(batches, [0, 0.1], slice => {
+    for (const row of slice.flatMap(batch => sharedRowOf(batch) ?? [])) {
+      const { itemId, sharing } = row.reference;
+      const [here, twin] = [stands(ledger.items.get(itemId)), rows.get(itemId)];
+      about.allHere &&= here;
+      about.elsewhere ||= sharing ? sharing.device !== device : !here;
+      about.datedCounts ||= sharing !== undefined;
+      rowsShared = Math.max(rowsShared, sharing?.rows ?? 0);
+      if (!twin || distanceOf(row) < distanceOf(twin)) rows.set(itemId, row);
+    }
   });
+  return rows.size > 0
+    ? { rows: [...rows.values()], about, missing: rowsShared - rows.size }
+    : undefined;
 }
+
+type SharedRows = NonNullable<
+  ReturnType<typeof sharedRowsIn> extends Steps<infer Found> ? Found : never
+>;
+
+function* editsIn(ledger: Ledger, { roles }: StockList, shared: SharedRows, moment: Moment) {
+  const outcome = noOutcome();
+  const names = factNames.filter(name => roles.includes(factColumns[name][1]));
+  const own = new Map<Batch, string>();
+  yield* inSlices(shared.rows, [0.1, 0.4], slice => {
+    for (const row of slice) {
+      const item = ledger.items.get(row.reference.itemId);
+      if (!stands(item)) continue;
+      own.set(row.batch, item.id);
+      noteEdits(outcome, ledger, stockOf(ledger, item), row, names);
+    }
+  });
+  outcome.recounts = withCountsLeft(ledger, outcome.recounts, moment);
+  if (shared.missing > 0) {
+    outcome.notApplied.push(
+      `${counted(shared.missing, 'row')} taken out of the list. Only a count of 0 takes a card out of stock`,
+    );
+  }
+  return { outcome, own };
+}
+
+/** An outcome that more can be added to, while this one stays as it is. */
+const copyOf = (outcome: ListOutcome) => mapValues(outcome, clone) as ListOutcome;
+
+/** Adds every row as new copies, but for those that `earlier` finds here already. */
+function* purchaseOf(
+  outcome: ListOutcome,
+  cards: readonly ListedCard[],
+  ledger: Ledger,
+  earlier?: (key: string, index: number) => InventoryItem | undefined,
+): Steps<ListOutcome> {
+  yield* inSlices(cards, [0.9, 1], slice =>
+    slice.forEach(card =>
+      inOwnOrder(card.batches).forEach((batch, index) => {
+        const item = earlier?.(card.key, index);
+        if (!item) return addBatch(outcome, card, batch, index);
+        const stock = stockOf(ledger, item);
+        outcome.heldCopies += batch.quantity;
+        noteEarlier(outcome, stock, batch);
+        noteUncosted(outcome, ledger, stock, {
+          priceCents: batch.priceCents,
+          buyCents: costOfEach(batch.costCents, batch.quantity),
+        });
+      }),
+    ),
+  );
+  return outcome;
+}
+
+/** Someone else's cards are new here, however long their owner had them. */
+const asAcquiredNow = (card: ListedCard): ListedCard => ({
+  ...card,
+  batches: card.batches.map(batch => ({ ...batch, acquiredAt: undefined })),
+});
 
 /** Compares a list with stock, and changes nothing. */
-export function* matchList(ledger: Ledger, cards: readonly ListedCard[]): Steps<ListMatch> {
-  const match: ListMatch = {
-    additions: [],
-    prices: [],
-    recounts: [],
-    uncosted: [],
-    fresh: { copies: 0, priceCents: 0, pricedAtCost: 0, unpriced: 0 },
-    heldCopies: 0,
-    removed: [],
-  };
-  const keyOf = keyMaker();
-  const groups = new Map<string, InventoryItem[]>();
-  /** Ids that a card of the list has taken. */
-  const taken = new Set<string>();
-  /** By id, the key of the card that a shared list says it is. */
-  const referenced = new Map<string, string>();
-  const ids = new Map<Batch, string>();
-  yield* inSlices(cards, [0, 0.1], slice => {
-    for (const { key, name, batches } of slice) {
-      groups.set(key, []);
-      for (const batch of batches) {
-        const id = referencedId(batch.reference, name);
-        if (id === undefined || referenced.has(id)) continue;
-        referenced.set(id, key);
-        ids.set(batch, id);
-      }
-    }
-  });
-  yield* inSlices(ledger.items.values(), [0.1, 0.4], slice => {
-    for (const item of slice) {
-      const group = isLive(item) && groups.get(referenced.get(item.id) ?? keyOf(item));
-      if (!group) continue;
-      group.push(item);
-      taken.add(item.id);
-    }
-  });
+export function* matchList(
+  ledger: Ledger,
+  list: StockList,
+  reading: ListReading,
+  moment: Moment,
+): Steps<ListMatch> {
+  const listId = listIdOf(list.rows);
+  const shared = list.roles.includes('id')
+    ? yield* sharedRowsIn(ledger, reading, moment.deviceId)
+    : undefined;
+  const { outcome: edited, own } = shared
+    ? yield* editsIn(ledger, list, shared, moment)
+    : { outcome: noOutcome(), own: new Map<Batch, string>() };
+  const others =
+    own.size === 0
+      ? reading.cards
+      : reading.cards
+          .map(card => ({ ...card, batches: card.batches.filter(batch => !own.has(batch)) }))
+          .filter(card => card.batches.length > 0);
+  const update = copyOf(edited);
+  yield* updateWith(update, others, { ledger, listId, claimed: new Set(own.values()) }, [0.4, 0.9]);
 
-  function compare(items: InventoryItem[], batches: Batch[]) {
-    const group = items.sort(byAge).map(item => stockOf(ledger, item));
-    const own = new Map(batches.map(batch => [ids.get(batch), batch]));
-    const counts = countsFor(group, sumBy(batches, 'quantity'));
-    const listPrices = new Set(batches.flatMap(batch => batch.priceCents ?? []));
-    const costed = batches.find(batch => batch.costCents !== undefined);
-    group.forEach((stock, at) => {
-      const { item } = stock;
-      const batch = own.get(item.id);
-      const [usual = item.sellCents] = listPrices.has(item.sellCents) ? [] : listPrices;
-      const priceCents = (batch?.reference ? batch.priceCents : undefined) ?? usual;
-      if (priceCents !== item.sellCents) match.prices.push([item.id, item.sellCents, priceCents]);
-      const units = counts[at] ?? stock.left;
-      if (units !== stock.left) {
-        const added = { dayKey: item.acquiredAt, createdAt: item.createdAt };
-        match.recounts.push({ stock, units, after: eventsOf(ledger, item.id).at(-1) ?? added });
-      }
-      if (stock.costUnknown && item.dealId === undefined) {
-        const source = batch ?? costed;
-        match.uncosted.push({
-          item,
-          priceCents,
-          buyCents: source && costOfEach(source.costCents, source.quantity),
-        });
-      }
-    });
-    match.heldCopies += sumBy(batches, 'quantity');
-  }
-
-  function add(id: string, card: ListedCard, batch: Batch) {
-    const { fresh } = match;
-    const sellCents = batch.priceCents ?? costOfEach(batch.costCents, batch.quantity) ?? 0;
-    match.additions.push({ id, card, batch, sellCents });
-    fresh.copies += batch.quantity;
-    fresh.priceCents += sellCents * batch.quantity;
-    if (sellCents === 0) fresh.unpriced += batch.quantity;
-    else if (batch.priceCents === undefined) fresh.pricedAtCost += batch.quantity;
-  }
-
-  function place(card: ListedCard) {
-    let items = groups.get(card.key) ?? [];
-    let known = false;
-    // An earlier import's items are found by their ids, whatever they have been renamed to.
-    for (let index = 0; ; index += 1) {
-      const batch = card.batches[index];
-      const id = batchItemId(card.key, index);
-      const item = referenced.has(id) ? undefined : ledger.items.get(id);
-      if (batch && !ids.has(batch)) {
-        ids.set(batch, referenced.has(id) ? batchItemId(card.key, -1 - index) : id);
-      }
-      if (item && isLive(item) && !taken.has(id)) items.push(item);
-      known ||= stands(item);
-      if (!item && index >= card.batches.length - 1) break;
-    }
-    if (items.length > 0) {
-      // A shared list may have been filtered to some of a card's items.
-      const shared = items.filter(item => referenced.has(item.id));
-      items = (shared.length > 0 ? shared : items).filter(item => stockOf(ledger, item).listed);
-    }
-
-    const batches: Batch[] = [];
-    for (const batch of card.batches) {
-      const id = ids.get(batch) ?? '';
+  const items = ledger.items.values();
+  const before = items.find(item => cameFromList(item, listId) && stands(item));
+  const elsewhere = shared?.about.elsewhere;
+  const [base, bought] = elsewhere
+    ? [noOutcome(), reading.cards.map(asAcquiredNow)]
+    : [edited, others];
+  const overlaps = update.heldCopies > edited.heldCopies;
+  function earlier(key: string, index: number) {
+    const brought = (id: string) => {
       const item = ledger.items.get(id);
-      if (item ? stands(item) : known || items.length > 0) batches.push(batch);
-      else add(id, card, batch);
-    }
-    if (items.length > 0) compare(items, batches);
-    else if (batches.length > 0) match.removed.push(card.name);
+      return stands(item) && cameFromList(item, listId) ? item : undefined;
+    };
+    return brought(batchItemId(key, index)) ?? brought(boughtItemId(listId, key, index));
   }
+  const purchase = yield* purchaseOf(copyOf(base), bought, ledger, before && earlier);
+  const repeated = before && {
+    at: before.createdAt,
+    again: yield* purchaseOf(copyOf(base), bought, ledger),
+  };
 
-  yield* inSlices(cards, [0.4, 1], slice => slice.forEach(place));
-  return match;
+  function usualIntent(): Intent | undefined {
+    if (elsewhere || (overlaps && (!before || purchase.fresh.copies !== update.fresh.copies)))
+      return undefined;
+    if (before) return before.listedAs ? 'purchase' : 'update';
+    // A shop's first list is its stock. A later one that has none of its cards is a purchase.
+    const stocked = items.some(
+      item => item.batchId && (!item.dealId || item.listedAs) && stands(item),
+    );
+    return stocked && !shared && update.recounts.length === 0 ? 'purchase' : 'update';
+  }
+  const unnamedCopies = sumBy(items, item => (item.unnamed ? stockOf(ledger, item).left : 0));
+  return {
+    listId,
+    update,
+    purchase,
+    repeated,
+    usual: usualIntent(),
+    shared: shared?.about,
+    unnamedCopies,
+  };
 }

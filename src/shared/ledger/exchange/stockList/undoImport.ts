@@ -1,37 +1,57 @@
+import partition from 'lodash-es/partition';
 import { allOf, changeEach } from '../../changes/bulk';
 import { repriced, reversed } from '../../changes/prices';
-import { eventsOf } from '../../costing/stockMoves';
+import { findChange } from '../../changes/stockChanges';
 import type { Ledger } from '../../model/ledger';
-import { isLive, type InventoryItem, type StoredRecord } from '../../model/records';
+import { isLive, type InventoryItem, type Stamped } from '../../model/records';
 import { tombstone } from '../../model/stamps';
-import { changeId, type ImportReceipt } from './importing';
-import { instantOf, justAfter } from './importStamps';
+import { photosOf } from '../../photos/photos';
+import { changeId, edited, type ImportReceipt } from './importing';
+import { instantOf, justNewer } from './importStamps';
+
+/** What a list writes is stamped before it was made, so a later stamp is the seller's. */
+const wasSavedSince = ({ createdAt, updatedAt }: Stamped) => updatedAt >= createdAt;
+
+/** An import's cards, by what has happened to them since. A buy-in's cards stay or go together. */
+export function cardsOfImport(ledger: Ledger, importId: string) {
+  const items = ledger.items.values().filter(item => item.batchId === importId && isLive(item));
+  const deal = ledger.deals.get(items[0]?.dealId ?? '');
+  const isUsed = (item: InventoryItem) => !!ledger.itemEvents.get(item.id);
+  const isEdited = (item: InventoryItem) =>
+    wasSavedSince(item) || item.pricedBy !== undefined || photosOf(ledger, item.id).length > 0;
+  const ofDeal = deal && (ledger.dealItems.get(deal.id) ?? []);
+  const dealUsed = ofDeal?.some(item => isUsed(item) || item.batchId !== importId);
+  const dealEdited = deal && (wasSavedSince(deal) || items.some(isEdited));
+  const [used, unused] = partition(items, item => dealUsed ?? isUsed(item));
+  const [changed, untouched] = partition(unused, item => dealEdited ?? isEdited(item));
+  return { deal, used, edited: changed, untouched };
+}
 
 /**
- * Takes an import back, but for its cards that have since been sold or counted. A tombstone is
- * only just newer than its item, so that an edit on another phone outlives it.
+ * Takes an import back, but for its cards that have since been sold or counted and, unless `evenEdited`,
+ * those that have been edited. A tombstone is only just newer than its record, so that an edit on another
+ * phone outlives it.
  */
-export function planUndo(ledger: Ledger, receipt: ImportReceipt) {
-  const items = ledger.items.values().filter(item => item.batchId === receipt.id && isLive(item));
-  const unused = (now: Ledger, item: InventoryItem) => !now.itemEvents.get(item.id);
+export function planUndo(ledger: Ledger, receipt: ImportReceipt, evenEdited = false) {
+  const cards = cardsOfImport(ledger, receipt.id);
+  const going = evenEdited ? cards.untouched.concat(cards.edited) : cards.untouched;
+  const deals = cards.deal && isLive(cards.deal) && going.length > 0 ? [cards.deal] : [];
   const changesOf = (kind: 'recount' | 'price', itemIds: string[]) =>
     changeEach(itemIds, (now, itemId, moment) => {
-      const id = changeId(receipt.id, itemId, kind);
-      const made = eventsOf(now, itemId).find(event => event.id === id);
-      return made && 'itemId' in made ? [['stockChanges', tombstone(made, moment)]] : [];
+      const made = findChange(now, itemId, changeId(receipt.id, itemId, kind));
+      return made ? [['stockChanges', tombstone(made, moment)]] : [];
     });
   const change = allOf(
     changesOf('price', receipt.costed),
     changesOf('recount', receipt.recounted),
+    changeEach(receipt.edits ?? [], (now, [id, from, to]) => edited(now, [id, to, from])),
     changeEach(receipt.prices.map(reversed), repriced),
-    changeEach(items, (now, { id }, moment): StoredRecord[] => {
-      const item = now.items.get(id);
-      if (!item || !isLive(item) || !unused(now, item)) return [];
-      const updatedAt = justAfter(item.updatedAt);
-      return [
-        ['inventory', { ...item, updatedAt, deletedAt: instantOf(moment.now), undone: true }],
-      ];
-    }),
+    changeEach(deals, (_, deal, { now }) => [
+      ['deals', justNewer(deal, { deletedAt: instantOf(now) })],
+    ]),
+    changeEach(going, (_, item, { now }) => [
+      ['inventory', justNewer(item, { deletedAt: instantOf(now), undone: true })],
+    ]),
   );
-  return { change, kept: items.filter(item => !unused(ledger, item)).length };
+  return { change, kept: cards.used.length + (evenEdited ? 0 : cards.edited.length) };
 }

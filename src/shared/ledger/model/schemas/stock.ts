@@ -73,6 +73,8 @@ export const item = shape({
   restockOf: optional(id),
   /** The card whose row its copies left when a cost was added. That change says what they are. */
   splitFrom: since(3, optional(id)),
+  /** For a card from a list of purchases: the id that a list of stock would have given it. */
+  listedAs: optional(id),
   /** Deleted by the undoing of a stock list's import, so a later import may bring it back. */
   undone: optional(flag),
   ...deletion,
@@ -140,7 +142,13 @@ export const stockChange = byKind({
     ...debt,
   }),
   /** `units` were on hand. */
-  recount: shape({ kind: oneOf(['recount']), ...ofCard, units }),
+  recount: shape({
+    kind: oneOf(['recount']),
+    ...ofCard,
+    units,
+    /** For a count that was edited in a shared list: when that list was shared. */
+    sharedAt: optional(instant),
+  }),
   price: shape({
     kind: oneOf(['price']),
     ...ofCard,

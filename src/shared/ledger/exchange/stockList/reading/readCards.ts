@@ -31,6 +31,8 @@ export interface Total {
 
 export interface ListReading {
   cards: ListedCard[];
+  /** The rows of a shared list that have no copies. */
+  emptyRows: Batch[];
   skipped: (Remark & Skip)[];
   oddCells: (Remark & OddCell)[];
   /** The rows that hold copies, those copies, and how many different cards they are of. */
@@ -59,7 +61,8 @@ const alike = (a: Batch, b: Batch) =>
   (a.costCents ?? -a.quantity) * b.quantity === (b.costCents ?? -b.quantity) * a.quantity &&
   a.acquiredAt === b.acquiredAt &&
   a.notes === b.notes &&
-  a.reference === b.reference;
+  a.reference === b.reference &&
+  a.written?.name === b.written?.name;
 
 /** How far back a row looks for its like, so that one card in every row takes no longer. */
 const NEARBY = 20;
@@ -103,6 +106,7 @@ export function* readCards(list: StockList, books: Books, today: DayKey): Steps<
   const cards = new Map<string, ListedCard>();
   const reading: ListReading = {
     cards: [],
+    emptyRows: [],
     skipped: [],
     oddCells: [],
     rows: 0,
@@ -123,6 +127,7 @@ export function* readCards(list: StockList, books: Books, today: DayKey): Steps<
     const key = keyOf(identity);
     let card = cards.get(key);
     if (!card) cards.set(key, (card = Object.assign(identity, { key, batches: [] })));
+    if (quantity === 0 && batch.reference) reading.emptyRows.push(batch);
     if (quantity === 0) return;
     if (card.batches.length === 0) reading.distinct += 1;
     reading.copies += quantity;
@@ -139,7 +144,8 @@ export function* readCards(list: StockList, books: Books, today: DayKey): Steps<
     const { entries, odd } = row;
     const { card, batch } = entries[0] ?? {};
     if (batch?.quantity) reading.rows += 1;
-    else reading.skipped.push({ reason: 'No copies', text: card?.name ?? '', line });
+    else if (!batch?.reference)
+      reading.skipped.push({ reason: 'No copies', text: card?.name ?? '', line });
     if (card && line === lastLine && endsInSums(list)) {
       odd.push({
         reason: 'The last row adds up those above it. If it is no card, delete it',

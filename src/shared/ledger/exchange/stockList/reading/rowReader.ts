@@ -20,6 +20,8 @@ export interface Batch {
   notes: string;
   /** What this app wrote to find the item again. */
   reference: string;
+  /** With a reference: the row's own spelling, and its costs as they are written. */
+  written?: Identity & { eachCents?: number; totalCents?: number };
 }
 
 export interface RowReading {
@@ -39,6 +41,8 @@ interface Part {
 interface Amounts {
   price?: number;
   cost?: number;
+  each?: number;
+  all?: number;
 }
 
 const NO_AMOUNTS: Amounts = {};
@@ -119,7 +123,8 @@ export function rowReader(
 
   function amountsOf(cells: Cells, copies: number): Amounts {
     const total = read.totalPrice(cells);
-    const price = read.price(cells) ?? (total && total / copies) ?? read.marketPrice(cells);
+    const price =
+      read.price(cells) ?? (total && total / Math.max(1, copies)) ?? read.marketPrice(cells);
     const each = read.cost(cells);
     const all = read.totalCost(cells);
     // A total that no longer agrees with the cost of one copy is left over from before an edit.
@@ -127,7 +132,7 @@ export function rowReader(
       all !== undefined && (each === undefined || Math.abs(all - each * copies) < copies);
     const cost = agreed ? Math.round(all) : each && timesCopies(each, copies);
     if ((price ?? 0) <= bounds.maxCents && (cost ?? 0) <= bounds.maxCents * copies) {
-      return { price, cost };
+      return { price, cost, each, all };
     }
     odd.push({ reason: 'An amount is more than the app can hold, so it is left out', text: '' });
     return NO_AMOUNTS;
@@ -149,10 +154,14 @@ export function rowReader(
       variants += `${read.variants[at]?.(cells)}\n`;
     }
     if (grade) variants += grade.variants.join('\n');
-    const { price, cost } = copies > 0 && withAmounts ? amountsOf(cells, copies) : NO_AMOUNTS;
+    const reference = idAt < 0 ? '' : (cells[idAt] ?? '').trim();
+    // A card of a shared list can be edited though it has no copies.
+    const counts = copies > 0 || reference !== '';
+    const { price, cost, each, all } =
+      counts && withAmounts ? amountsOf(cells, copies) : NO_AMOUNTS;
     const acquiredAt = read.acquired(cells);
     const notes = read.notes(cells) ?? '';
-    const reference = idAt < 0 ? '' : (cells[idAt] ?? '').trim();
+
     for (let at = 0; at < read.statuses.length; at += 1) read.statuses[at]?.(cells);
 
     const entries: RowReading['entries'] = [];
@@ -169,12 +178,12 @@ export function rowReader(
       before += quantity;
       // A price too small to show is none, but this app's own list may say that it is zero.
       const priceCents = exact && (Math.round(exact) || undefined);
-      entries.push({
-        card: { name, setName, number, variant, condition },
-        batch: { quantity, priceCents, costCents, acquiredAt, notes, reference },
-      });
+      const card = { name, setName, number, variant, condition };
+      const batch: Batch = { quantity, priceCents, costCents, acquiredAt, notes, reference };
+      if (reference) batch.written = { ...card, eachCents: each, totalCents: all };
+      entries.push({ card, batch });
     }
-    return { entries, blankQuantity: blank, odd: copies > 0 ? odd : odd.slice(0, ofCounts) };
+    return { entries, blankQuantity: blank, odd: counts ? odd : odd.slice(0, ofCounts) };
   }
 
   const width = header?.length ?? Infinity;

@@ -73,3 +73,6 @@ export const withoutChoices = (list: StockList): StockList => ({
   chosen: [],
   remembered: false,
 });
+
+export const columnTitle = ({ columns }: StockList, at: number) =>
+  columns[at]?.title.slice(0, 80) || `Column ${at + 1}`;
