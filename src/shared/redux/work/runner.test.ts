@@ -7,7 +7,7 @@ import { exportOf } from '../../../../test/exports';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { sheets } from '../../../../test/fakes/phoneTransfer';
 import { link, Shop } from '../../../../test/shop';
-import { planRepricing } from '../../ledger/changes/prices';
+import { asTheyAre, planRepricing } from '../../ledger/changes/prices';
 import { listStock } from '../../ledger/reports/inventory';
 import { salesNeedingCost } from '../../ledger/reports/needsCost';
 import { totalsIn } from '../../ledger/reports/totals';
@@ -46,7 +46,8 @@ function figuresOf(app: AppStore) {
 
 const START = [620_000, 620_000, 20_000, 0];
 
-const repriceAll = (app: AppStore) => app.dispatch(reprice(planRepricing(rowsOf(app), 10).changes));
+const repriceAll = (app: AppStore) =>
+  app.dispatch(reprice(planRepricing(rowsOf(app), { ...asTheyAre, rate: 10 }).changes));
 
 async function previewOfList(app: AppStore) {
   sheets.chosen = ['Name,Price', ...range(600).map(at => `New ${at},2`)].join('\n');

@@ -9,7 +9,7 @@ beforeEach(() => {
 });
 
 const mews = (...rows: string[]) =>
-  ['Name,Notes,Qty,Price,Cost', ...rows.map(row => `Mew,${row}`)].join('\n');
+  ['Name,Notes,Qty,Sell price,Buy price', ...rows.map(row => `Mew,${row}`)].join('\n');
 /** "notes, left, price, cost" of each batch, in dollars. */
 const batches = (of = shop) =>
   stock(of)

@@ -111,7 +111,7 @@ describe('importing again', () => {
 
   test('knows a card that was added by hand, and tells printings apart', () => {
     a.addItem({ name: 'Mew', setName: 'Promo', number: '008', variant: 'Japanese, Foil' });
-    const rows = 'Name,Set,Number,Foil,Language\nMew,promo,8,yes,ja\nMew,Promo,8,no,ja';
+    const rows = 'Name,Set,Card number,Foil,Language\nMew,promo,8,yes,ja\nMew,Promo,8,no,ja';
     importList(a, rows);
     expect(
       stock(a, 'mew 8 japanese')

@@ -78,7 +78,8 @@ describe('a list’s buy-in', () => {
   });
 
   test('is undone with its cards, can be imported again, and stays whole once one has sold', () => {
-    a.bulk(planUndo(a.ledger, applyAsTyped(a, lot, asBuyIn).receipt).change);
+    const first = applyAsTyped(a, lot, asBuyIn);
+    a.bulk(planUndo(a.ledger, first.receipt).change);
     expect([stock(a), a.totals().paidCents]).toEqual([[], 0]);
     const { receipt } = applyAsTyped(a.on('2027-01-07'), lot, asBuyIn);
     expect([shelf(a), a.totals('2027-01-07').paidCents, a.totals().paidCents]).toEqual([
