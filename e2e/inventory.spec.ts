@@ -1,6 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { generateRecords } from '../test/generate';
+import { shareList } from '../test/listImports';
+import { Shop } from '../test/shop';
 import { manaBoxList, stockLists } from '../test/stockLists';
 import {
   button,
@@ -103,6 +105,7 @@ test('the seller mends a spreadsheet’s reading, gives its cost, subscribes, an
   await expect(figure(page, 'Cards added', '8')).toBeVisible();
 
   await chooseList(page, list('Mew;3;50;').replaceAll('1/2/2026', ''));
+  await choice(page, /^An update of my stock\. Adds no card, and changes 1 price/).click();
   await expect(screen(page)).toContainText('Mew: $43.75 to $50.00');
   await page.getByRole('switch', { name: 'Apply 1 changed count' }).click();
   await expectSound(page);
@@ -143,7 +146,7 @@ test('Apply waits for what a column holds, and the answers are kept for that hea
   await expect(choice(page, 'Among the count')).toBeVisible();
 });
 
-test('the cards shown are repriced, with Undo, and shared as a list that reads back', async ({
+test('the cards shown are repriced, with Undo, and shared as a list whose edits come back', async ({
   page,
 }) => {
   await openApp(page);
@@ -168,9 +171,49 @@ test('the cards shown are repriced, with Undo, and shared as a list that reads b
   await button(page, 'Share list').click();
   const shared = await readFile(await (await download).path());
   expect(String(shared)).toMatch(/\n'\+2 Mace,Realms,.*\r\nFlabébé,Realms,[^\n]*\n$/);
-  await previewList(page, shared);
-  await expect(figure(page, 'Already here', '2')).toBeVisible();
-  await expect(button(page, 'Apply')).toBeDisabled();
+  expect(String(shared)).not.toContain('Buy price');
+  await previewList(page, String(shared).replace('Flabébé,Realms,,,NM,1', 'Floette,Realms,,,NM,3'));
+  await expect(screen(page)).toContainText('Flabébé: Name “Flabébé” to “Floette”');
+  await apply(page);
+  await expect(card(page, 'Floette')).toContainText('3 left');
+});
+
+test('a list with a card that is held asks what it is, and a purchase can be a buy-in', async ({
+  page,
+}) => {
+  const shop = new Shop().on(dayKey(3));
+  shop.addItem();
+  shop.stock(shop.buyIn(500), [{ name: undefined }]);
+  await openApp(page, { entries: shop.entries });
+  await previewList(page, 'Name,Price\nCharizard,100\nPidgey,1');
+  await expect(screen(page)).toContainText('1 card from buy-ins or trades with no name yet');
+  await button(page, 'Apply').click();
+  await expect(screen(page)).toContainText('Say what this list is');
+  await choice(page, /^New cards that I bought\. Adds 2 cards, 1 of them/).click();
+  await choice(page, 'Total paid').click();
+  await field(page, 'Total paid').fill('60');
+  await page.getByRole('switch', { name: 'Record it as a buy-in' }).click();
+  await page.getByRole('switch', { name: 'Round or adjust the prices' }).click();
+  await field(page, 'Minimum').fill('2');
+  await expectSound(page);
+  await apply(page);
+  await expect(button(page, /^Charizard, /)).toContainText(['Buy $10.00', 'Buy $59.41']);
+  await expect(card(page, 'Pidgey')).toContainText('$2.00Buy $0.59');
+  await openTab(page, 'Sell');
+  await expect(button(page, /^Buy-in, .*\$60\.00/)).toBeVisible();
+});
+
+test('a list from another device asks whose it is, and leads to Sync', async ({ page }) => {
+  const other = new Shop();
+  other.addItem({ left: 4 });
+  await openApp(page);
+  await previewList(page, shareList(other));
+  await choice(page, /^From my own other device/).click();
+  await button(page, 'Apply').click();
+  await expect(screen(page)).toContainText('Sync with your other device first');
+  await expectSound(page);
+  await button(page, 'Sync').click();
+  await expect(button(page, 'Export')).toBeVisible();
 });
 
 test('five rows show on a small phone, and the last card of a run comes into view past a filter', async ({

@@ -69,6 +69,8 @@ function follow(item, records, deleted) {
   let onHand = split?.takenUnits ?? split?.units ?? typed;
   // The copies of a split row cost whatever they did in the row that they came from.
   const prices = new Set(item.splitFrom ? [0, Number.MAX_SAFE_INTEGER] : [price]);
+  const isNews = ({ id, createdAt }) =>
+    deleted && !(deleted.arrivalsSeen?.includes(id) ?? createdAt <= deleted.deletedAt);
   const out = new Map();
   let [gone, mostGone] = [0, 0];
   const sums = { outCents: 0, outAtPrice: 0, averaged: !!item.splitFrom, backSinceDeleted: 0 };
@@ -88,6 +90,7 @@ function follow(item, records, deleted) {
       onHand += units;
       if (at > correction) prices.add((price = event.paidCents / units));
       sums.averaged = true;
+      if (isNews(event)) sums.backSinceDeleted += units;
     } else if (event.kind === 'refund') {
       const sale = out.get(event.orderId) ?? { units: 0, price: 0 };
       const back = Math.min(units, sale.units);
@@ -97,9 +100,7 @@ function follow(item, records, deleted) {
       sums.outCents -= costCents;
       sums.outAtPrice -= back * sale.price;
       sums.averaged ||= back > 0;
-      const seen =
-        deleted?.refundsSeen?.includes(event.id) ?? event.createdAt <= deleted?.deletedAt;
-      if (deleted && !seen) sums.backSinceDeleted += back;
+      if (isNews(event)) sums.backSinceDeleted += back;
     } else {
       out.set(event.id, { units, price });
       onHand -= units;

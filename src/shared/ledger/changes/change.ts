@@ -1,6 +1,7 @@
 import uniq from 'lodash-es/uniq';
 import { Refusal } from '../../utils/refusal';
 import { withSplitRows } from '../costing/ancestry';
+import { isArrival } from '../costing/holding';
 import { stockOf } from '../costing/stock';
 import { changesAnything } from '../costing/versions';
 import { eventsOn } from '../model/itemEvents';
@@ -33,16 +34,16 @@ export class Change {
   }
 }
 
-/** The refunds of the cards that go with a record, where any of those has been sold. */
-function refundsSeenBy(ledger: Ledger, [list, record]: StoredRecord) {
+/** The refunds and purchases of the cards that go with a record, where anything has happened to those. */
+function arrivalsSeenBy(ledger: Ledger, [list, record]: StoredRecord) {
   const items =
     list === 'inventory' ? [record] : list === 'deals' ? ledger.dealItems.get(record.id) : [];
   const events = withSplitRows(ledger, items ?? []).flatMap(item =>
     eventsOn(ledger.itemEvents.get(item.id)),
   );
-  if (!events.some(event => event.kind === 'sale')) return {};
+  if (events.length === 0) return {};
   return {
-    refundsSeen: uniq(events.flatMap(event => (event.kind === 'refund' ? event.id : []))).sort(),
+    arrivalsSeen: uniq(events.filter(isArrival).map(event => event.id)).sort(),
   };
 }
 
@@ -54,7 +55,7 @@ export function deleteRecord(ledger: Ledger, stored: StoredRecord, moment: Momen
   // A deleted card whose copy has come back can be deleted again.
   if (!isLive(record) && !(list === 'inventory' && stockOf(ledger, record).left > 0)) return [];
   return [
-    [list, { ...tombstone(record, moment), ...refundsSeenBy(ledger, current) }] as StoredRecord,
+    [list, { ...tombstone(record, moment), ...arrivalsSeenBy(ledger, current) }] as StoredRecord,
   ];
 }
 

@@ -73,7 +73,7 @@ export function newItem(
 const ownFields = [
   ...(['id', 'createdAt', 'updatedAt', 'deletedAt', 'deviceId', 'pricedAt', 'pricedBy'] as const),
   ...(['dealId', 'batchId', 'lotCents', 'lotWeight', 'hasValue', 'fixedCents'] as const),
-  ...(['costUnknown', 'restockOf', 'splitFrom', 'listedAs', 'undone', 'refundsSeen'] as const),
+  ...(['costUnknown', 'restockOf', 'splitFrom', 'listedAs', 'undone', 'arrivalsSeen'] as const),
 ] as const;
 
 /** Another row of the same card. */

@@ -107,6 +107,15 @@ describe('Bought more', () => {
     },
   );
 
+  test('outlasts the other phone’s clearing of the sold-out row', async () => {
+    const item = a.addItem();
+    sell(a, item);
+    await send(a, b);
+    at(a, '14:00').buyMore(item, { quantity: '2', buy: '12' });
+    at(b, '15:00').removeItem(item);
+    await afterSwap(shop => expect(rows(shop)).toMatchObject([{ left: 2, leftCents: 2400 }]));
+  });
+
   test('on two phones adds both purchases, and none makes up for an oversold copy', async () => {
     const item = a.addItem();
     await send(a, b);

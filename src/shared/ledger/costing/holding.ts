@@ -6,7 +6,6 @@ import {
   type CardCost,
   type Deal,
   type InventoryItem,
-  type Refund,
   type StockEvent,
 } from '../model/records';
 import { addedOn, addTo, spreadAddedCosts } from './addedCosts';
@@ -21,7 +20,7 @@ export interface Holding {
   mistaken: boolean;
   /** The item or its deal, once one of them is deleted. */
   deleted: InventoryItem | Deal | undefined;
-  /** The units that refunds have brought back since then, and that have not left again. */
+  /** The units that refunds and purchases have brought since then, and that have not left again. */
   cameBack: number;
   count: Count;
   pool: Pool;
@@ -56,9 +55,13 @@ function deletedOf(ledger: Ledger, item: InventoryItem) {
   return isLive(item) ? (deal && !isLive(deal) ? deal : undefined) : item;
 }
 
-/** Whether a refund is later than a deletion, or was made on a phone that had yet to send it. */
-const isNewsTo = ({ deletedAt, refundsSeen }: InventoryItem | Deal, refund: Refund) =>
-  refundsSeen ? !refundsSeen.includes(refund.id) : refund.createdAt > (deletedAt ?? '');
+/** Whether an event brings copies to a card's row. */
+export const isArrival = (event: StockEvent) =>
+  event.kind === 'refund' || (event.kind === 'bought' && !event.included);
+
+/** Whether an event is later than a deletion, or was made on a phone that had yet to send it. */
+const isNewsTo = ({ deletedAt, arrivalsSeen }: InventoryItem | Deal, event: StockEvent) =>
+  arrivalsSeen ? !arrivalsSeen.includes(event.id) : event.createdAt > (deletedAt ?? '');
 
 const remembered = new WeakMap<ItemEvents | InventoryItem, Holding>();
 
@@ -107,7 +110,7 @@ export function replay(ledger: Ledger, item: InventoryItem) {
   };
   let inLot = true;
   for (const move of moves) {
-    if (deleted && move.does === 'return' && isNewsTo(deleted, move.event)) {
+    if (deleted && 'units' in move && isArrival(move.event) && isNewsTo(deleted, move.event)) {
       holding.cameBack += move.units;
     }
     if (move.does === 'take') holding.cameBack = Math.max(0, holding.cameBack - move.units);

@@ -45,8 +45,9 @@ function resultOf(match: ListMatch, intent: Intent, choices: ImportChoices): str
       ? 'Its cards are here, so only its edits are applied.'
       : 'Adds no card. Sync brings them, with their sales and costs.';
   }
-  if (outcome.heldCopies === 0)
+  if (outcome.heldCopies === 0) {
     return `${adds(outcome)}. Another phone’s list of the same stock will not double them.`;
+  }
   const prices = priceChanges(outcome, choices.priceRule).length;
   const changes = prices > 0 ? `, and changes ${many(prices, 'price')}` : '';
   return `${adds(outcome)}${changes}. ${figureOf(outcome.heldCopies)} already here.`;

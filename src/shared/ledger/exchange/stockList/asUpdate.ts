@@ -36,8 +36,9 @@ function priceFor({ rows, stocks }: Pairing): number | undefined | 'unclear' {
   if (prices.length === 0) return undefined;
   const held = stocks.filter(stock => stock.left > 0);
   const pricedAlike = uniq(held.map(stock => stock.item.sellCents).filter(Boolean)).length < 2;
-  if (prices.length === 1 && (pricedAlike || sumBy(rows, 'quantity') >= sumBy(held, 'left')))
+  if (prices.length === 1 && (pricedAlike || sumBy(rows, 'quantity') >= sumBy(held, 'left'))) {
     return prices[0];
+  }
   return held.every(stock => prices.includes(stock.item.sellCents)) ? undefined : 'unclear';
 }
 
@@ -143,12 +144,14 @@ export function* updateWith(
       outcome.heldCopies += row.quantity;
       if (cameFromList(only.item, listId)) noteEarlier(outcome, only, row);
       compare(only, row, row.priceCents);
-      if (row.quantity !== only.left)
+      if (row.quantity !== only.left) {
         noteCount(outcome, ledger, only, countsFor([only], row.quantity)[0] ?? 0);
+      }
       return;
     }
-    if (items.length === 0)
+    if (items.length === 0) {
       return inOwnOrder(card.batches).forEach((batch, at) => addBatch(outcome, card, batch, at));
+    }
 
     const { found, used } = addedBefore(card);
     const stocks = union(own, [...found])

@@ -63,8 +63,9 @@ export function pairUp({ rows, stocks }: Pairing, depth = 0): Paired {
         : [{ rows, stocks }];
     return { pairings, rows: [], stocks: [] };
   }
-  if (depth === marks.length - 1 && rows.length === stocks.length)
+  if (depth === marks.length - 1 && rows.length === stocks.length) {
     return pairUp({ rows, stocks }, depth + 1);
+  }
 
   const groups = new Map<Mark, Pairing>();
   function groupOf(value: Mark) {

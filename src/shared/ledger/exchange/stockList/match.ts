@@ -169,8 +169,9 @@ export function* matchList(
   };
 
   function usualIntent(): Intent | undefined {
-    if (elsewhere || (overlaps && (!before || purchase.fresh.copies !== update.fresh.copies)))
+    if (elsewhere || (overlaps && (!before || purchase.fresh.copies !== update.fresh.copies))) {
       return undefined;
+    }
     if (before) return before.listedAs ? 'purchase' : 'update';
     // A shop's first list is its stock. A later one that has none of its cards is a purchase.
     const stocked = items.some(

@@ -95,8 +95,9 @@ export function addNewCards(
     if (!buyIn || costRule.by !== 'total') return undefined;
     const { method, dayKey } = buyIn;
     const paidCents = paidForAll(outcome, costRule.cents);
-    if (paidCents > bounds.maxCents)
+    if (paidCents > bounds.maxCents) {
       throw new Refusal('The list cost more than one buy-in can hold');
+    }
     const id = buyInFor(ledger, purchase, dayKey);
     const updatedAt = replacing(ledger.deals.get(id), stamps.buyIn);
     return {

@@ -31,8 +31,9 @@ const COMPARED = { name: 190, notes: 1900 };
 
 export function sealOf(text: string): string {
   let hash = 7;
-  for (let at = 0; at < text.length; at += 1)
+  for (let at = 0; at < text.length; at += 1) {
     hash = (hash * 65_599 + text.charCodeAt(at) + 1) % (SEALS - 7);
+  }
   return hash.toString(36).padStart(SEAL_LENGTH, '0');
 }
 

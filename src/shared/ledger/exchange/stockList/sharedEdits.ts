@@ -130,8 +130,9 @@ export function noteEdits(
   if (worked || isEdit('buyCents') !== false) changed = without(changed, 'totalCents');
   outcome.heldCopies += batch.quantity;
   if (!stock.listed) {
-    if (names.some(isEdit))
+    if (names.some(isEdit)) {
       outcome.notApplied.push(`${item.name}: deleted here, so its edits are left`);
+    }
     return;
   }
 

@@ -48,10 +48,10 @@ export const dated = { ...stamps, dayKey: day };
 
 export const percent = withAbout(numberFrom(0, 100), { unit: 'percent' });
 
-/** For a card or a deal. A copy that any other refund brings back is in stock, deleted or not. */
+/** For a card or a deal. A copy that any other refund or purchase brings is in stock, deleted or not. */
 export const deletion = {
-  /** The refunds of its cards that were known when it was deleted. */
-  refundsSeen: optional(listOf(id)),
+  /** The refunds and purchases of its cards that were known when it was deleted. */
+  arrivalsSeen: optional(listOf(id)),
 };
 
 /** The terms on which a card is sold for someone else. A card that is the seller's own has neither. */

@@ -144,8 +144,9 @@ export function* readCards(list: StockList, books: Books, today: DayKey): Steps<
     const { entries, odd } = row;
     const { card, batch } = entries[0] ?? {};
     if (batch?.quantity) reading.rows += 1;
-    else if (!batch?.reference)
+    else if (!batch?.reference) {
       reading.skipped.push({ reason: 'No copies', text: card?.name ?? '', line });
+    }
     if (card && line === lastLine && endsInSums(list)) {
       odd.push({
         reason: 'The last row adds up those above it. If it is no card, delete it',
