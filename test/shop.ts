@@ -245,8 +245,8 @@ export class Shop {
 
   /** Undo, beside an entry of a card's history: the newest, unless another is named. */
   undoInHistory(ref: { id: string }, at = 0) {
-    const { stored } = stockHistory(this.ledger, this.item(ref))[at];
-    return this.apply(undoStockChange(this.ledger, stored, this.moment));
+    const row = stockHistory(this.ledger, this.item(ref))[at];
+    return this.apply(row ? undoStockChange(this.ledger, row.stored, this.moment) : []);
   }
 
   /** Deletes an item as entered by mistake, unless its units were lost. */
