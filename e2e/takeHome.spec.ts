@@ -74,9 +74,22 @@ test('cases 70 to 73: a weekend takes home $235.16, on screen and in the report'
   const shop = new Shop().on('2027-01-02');
   const costs = { Charizard: 18_000, Pikachu: 2000, Umbreon: 9000, Rayquaza: 25_000 };
   for (const [name, buyCents] of Object.entries(costs)) shop.addItem({ name, buyCents });
-  consign(shop);
   nameShow(shop, { name: 'Winter Expo', from: SATURDAY, to: '2027-01-10' });
   await openApp(page, { entries: shop.entries });
+  await openTab(page, 'Inventory');
+  await button(page, 'Add card').click();
+  await button(page, 'It is someone else’s').click();
+  for (const [name, text] of Object.entries({
+    Name: 'Lugia',
+    'Sell price': '200',
+    Owner: 'Friend',
+  })) {
+    await field(page, name).fill(text);
+  }
+  await button(page, 'Done').click();
+  await expect(sheet(page).getByRole('alert')).toHaveText('Enter the part that the owner gets');
+  await field(page, 'Owner’s percentage').fill('80');
+  await done(page);
   await openTab(page, 'Analytics');
   await choice(page, 'Winter Expo').click();
   await button(page, 'Add cost').click();
@@ -152,8 +165,9 @@ test('cases 67 to 69: tax is added with no extra tap, and a refund returns it bu
   await setRates(page, { 'Sales tax': '8', ...CARD_FEE }, () =>
     choice(page, 'Added at the register').click(),
   );
-  for (const name of ['Complete Sale', '1', '0', '0', /^Charizard, /, 'More ways to pay'])
+  for (const name of ['Complete Sale', '1', '0', '0', /^Charizard, /, 'More ways to pay']) {
     await button(page, name).click();
+  }
   await choice(page, 'Card').click();
   await expect(page.getByTestId('amount-due')).toHaveText('$108.00');
   await done(page);
@@ -170,8 +184,9 @@ test('cases 67 to 69: tax is added with no extra tap, and a refund returns it bu
   await choice(page, 'No tax').click();
   await button(page, 'More ways to pay').click();
   await choice(page, 'Split').click();
-  for (const name of ['Card', 'Venmo'])
+  for (const name of ['Card', 'Venmo']) {
     await page.getByRole('checkbox', { name, exact: true }).click();
+  }
   await field(page, 'Cash').fill('115');
   await button(page, 'Use this split').click();
   await done(page);
@@ -179,6 +194,39 @@ test('cases 67 to 69: tax is added with no extra tap, and a refund returns it bu
   await choice(page, '7 days').click();
   await expectFigures(page, { 'Payment fees': '$6.10', 'Net profit': '$223.90' });
   await expect(screen(page)).not.toContainText('Sales tax');
+});
+
+test('cases 76 and 77: a friend is owed for a card linked later, and for a lost one at its price then', async ({
+  page,
+}) => {
+  const shop = new Shop().on('2027-01-02');
+  consign(shop, { left: 3 });
+  shop.addItem({ name: 'Pichu', sellCents: 1000 });
+  await openApp(page, { entries: shop.entries });
+  await setRates(page, { 'Sales tax': '8' });
+  await ring(page, 'Complete Sale', { amount: '226.80', count: '2' });
+  await rows(page).click();
+  await button(page, 'Edit').click();
+  for (const name of ['Lugia', 'Pichu']) await linkCard(page, name);
+  await done(page);
+  await expectFigures(page, { 'Cost of 1 × Lugia': '-$160.00' });
+  await button(page, /^Lugia, /).click();
+
+  async function editCard(name: string, text: string, answer?: string) {
+    await button(page, 'Edit').click();
+    await field(page, name).fill(text);
+    await button(page, 'Done').click();
+    if (answer) await button(page, answer).click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  await editCard('Quantity', '1', 'Lost or damaged');
+  await editCard('Sell price', '220');
+  await editCard('Owner’s percentage', '50', 'Leave past sales');
+  await expectFigures(page, { 'Potential profit': '$110.00' });
+  await page.reload();
+  await openTab(page, 'More');
+  await button(page, 'Owed').click();
+  await expect(button(page, /^Friend, /)).toContainText('$320.00');
 });
 
 test('a show says how much tax moves with its days, and shows compare by net profit', async ({

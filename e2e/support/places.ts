@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { StoredRecord } from '../../src/shared/ledger/model/records';
+import { consign } from '../../test/charges';
 import { link, Shop } from '../../test/shop';
 import { button, dayKey, field, rows, swipeDelete } from './app';
 import { photoRows, storedFiles } from './photos';
@@ -13,6 +14,7 @@ function smallShop(): Seed {
   const box = shop.addItem({ name: 'Dollar box', buyCents: 20, sellCents: 100, left: 500 });
   shop.buyIn(3000, { cardNames: ['Binder'] });
   shop.addCost(1500);
+  consign(shop, { name: 'Zapdos' });
   shop.sell(4500);
   shop.sell(4500);
   const sale = shop.sell(4500, { links: [link(gengar)] });
@@ -93,11 +95,17 @@ export const places: Record<string, [from?: string, ...steps: Step[]]> = {
   'untracked stock': ['Analytics', /^Spent on untracked/],
   'daily costs': ['Analytics', 'Daily costs'],
   'the cost form': ['daily costs', /Table/],
+  'the records behind a figure': ['Analytics', /^Revenue, /],
   'the cash box': ['Sell', 'Cash box'],
+  'Take out': ['the cash box', 'Take out'],
   Shows: ['Calendar', 'Shows'],
   'the show form': ['Shows', 'Name a show'],
   'a show': ['the show form', type('Name', 'Expo'), 'Done'],
   More: ['Sell', 'More'],
+  'Tax and fees': ['More', 'Tax and fees', type('Sales tax', '8')],
+  Owed: ['More', 'Owed'],
+  'an owner': ['Owed', /^Friend, /],
+  'a payout': ['an owner', 'Record a payout'],
   'the photo wall': ['More', /^Photo wall/],
   Sync: ['More', /^Sync/],
   'the card database': ['More', /^Card database/],

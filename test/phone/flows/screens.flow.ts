@@ -60,7 +60,9 @@ test('a small phone stops at every screen, where each control is in reach', asyn
   await stopAfter('Close', 'Discard', 'Buy-in', '9');
   await stopAfter('Done', 'Cash box');
 
-  await stopAfter('Back', tab('History'));
+  await stopAfter('Take out');
+
+  await stopAfter('Close', 'Back', tab('History'));
   await stopAfter(/^Includes .* cost unknown$/);
   await stopAfter('Back', RECORD);
   await stopAfter('Refund');
@@ -72,11 +74,26 @@ test('a small phone stops at every screen, where each control is in reach', asyn
 
   await stopAfter('Back', 'Back', 'Back', tab('Analytics'));
   await stopAfter(/^Spent on untracked stock/);
+  await stopAfter('Back', /^Revenue, /);
   await stopAfter('Back', 'Daily costs');
   await stopAfter('Add cost');
 
-  await stopAfter('Close', 'Back', tab('More'));
-  await stopAfter(/^Photo wall/);
+  await stopAfter(
+    'Close',
+    'Back',
+    tab('Inventory'),
+    /^Charizard, /,
+    'Edit',
+    'It is someone else’s',
+  );
+  await app.fill('Owner', 'Friend');
+  await app.fill('Owner’s percentage', '80');
+  await stopAfter('Done', 'Back', tab('More'));
+  await stopAfter('Tax and fees');
+  await stopAfter('Close', 'Owed');
+  await stopAfter(/^Friend, /);
+  await stopAfter('Record a payout');
+  await stopAfter('Close', 'Back', 'Back', /^Photo wall/);
   await stopAfter(/^Photo/);
   await stopAfter('Close', 'Back', /^Sync/);
   await stopAfter('Back', /^Card database/);

@@ -23,6 +23,7 @@ import { DealPhotos } from '../../elements/photos/DealPhotos';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
 import { cardDetails, priceText } from '../../elements/records/cardText';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
+import { percentText } from '../../elements/records/percentText';
 import { PinToggle } from '../../elements/records/PinToggle';
 import { stockFlags } from '../../elements/records/stockText';
 import { TransactionRow } from '../../elements/records/TransactionRow';
@@ -81,7 +82,15 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
           {cardDetails(item) !== '' && <Txt shade="inkSoft">{cardDetails(item)}</Txt>}
           <Badges flags={stockFlags(stock, today)} />
         </View>
-        <FigureLine label="Buy price" value={cost(stock.buyCents)} />
+        {item.owner === undefined ? (
+          <FigureLine label="Buy price" value={cost(stock.buyCents)} />
+        ) : (
+          <FigureLine
+            label="Owner"
+            value={item.owner}
+            note={hidden ? null : `Gets ${percentText(item.ownerRate ?? 0)} of what it sells for`}
+          />
+        )}
         <FigureLine label="Sell price" value={priceText(item.sellCents, money)} />
         <FigureLine label="Left" value={`${stock.left} of ${stock.acquired}`} />
         <FigureLine

@@ -12,9 +12,11 @@ import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
 import { addedByForm } from '../../../shared/ledger/changes/items';
+import { sourceDealOf } from '../../../shared/ledger/costing/ancestry';
 import { holdingOf } from '../../../shared/ledger/costing/holding';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
+import { termsOf } from '../../../shared/ledger/stockForms/termsForm';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { needEverything } from '../../../shared/redux/ledger/commit';
 import { storeItem } from '../../../shared/redux/ledger/recordThunks';
@@ -33,6 +35,7 @@ import {
   useBoundText,
 } from '../../elements/forms/FormFields';
 import { resolverOf } from '../../elements/forms/formRules';
+import { OwnerFields } from '../../elements/forms/OwnerFields';
 import { SaveFooter } from '../../elements/forms/SaveFooter';
 import { SetField } from '../../elements/forms/SetField';
 import { PhotoField } from '../../elements/photos/PhotoField';
@@ -83,8 +86,13 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
   const noun = updatedAt ? 'edit' : 'card';
   const target = () => ({ id, updatedAt, besides: addedByForm(formId, dayKeyAt(Date.now())) });
   const draft = useDraft<ItemValues>({ form, noun, photoOwner, target });
-  const [buy, sell, acquiredAt] = useWatch({ control, name: ['buy', 'sell', 'acquiredAt'] });
-  const atALoss = (typedCents(money, sell) ?? Infinity) < (typedCents(money, buy) ?? 0);
+  const [buy, sell, acquiredAt, terms] = useWatch({
+    control,
+    name: ['buy', 'sell', 'acquiredAt', 'terms'],
+  });
+  const stored = ledger.items.get(id);
+  const own = termsOf(terms).owner === undefined;
+  const atALoss = own && (typedCents(money, sell) ?? Infinity) < (typedCents(money, buy) ?? 0);
   const previous = ledger.items.get(params.after ?? '');
 
   async function record(values: ItemValues, another: boolean) {
@@ -159,14 +167,16 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
       </Labelled>
       <View style={flow.tight}>
         <View style={flow.columns}>
-          <View style={flow.fill}>
-            <MoneyField
-              control={control}
-              name="buy"
-              label="Buy price"
-              placeholder={start.opened.buy === '' ? 'Unknown' : undefined}
-            />
-          </View>
+          {own && (
+            <View style={flow.fill}>
+              <MoneyField
+                control={control}
+                name="buy"
+                label="Buy price"
+                placeholder={start.opened.buy === '' ? 'Unknown' : undefined}
+              />
+            </View>
+          )}
           <View style={flow.fill}>
             <MoneyField
               control={control}
@@ -180,7 +190,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
           warning={
             atALoss ? 'The sell price is below the buy price. You can still save.' : undefined
           }
-          hint={priceHint(ledger, id)}
+          hint={own ? priceHint(ledger, id) : 'Per card.'}
         />
       </View>
       <QuantityField
@@ -197,6 +207,16 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
       />
       <PhotoField {...photoOwner} beforeLeaving={draft.keep} />
       <NotesField control={control} name="notes" />
+      {!(stored && sourceDealOf(ledger, stored)) && (
+        <OwnerFields
+          offer="It is someone else’s"
+          values={terms}
+          error={form.formState.errors.terms?.ownerRate?.message}
+          onChange={next =>
+            form.setValue('terms', next, { shouldValidate: form.formState.isSubmitted })
+          }
+        />
+      )}
     </Sheet>
   );
 }

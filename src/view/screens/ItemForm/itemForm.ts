@@ -5,6 +5,12 @@ import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Condition } from '../../../shared/ledger/model/records';
 import { typedPrice } from '../../../shared/ledger/stockForms/purchaseForms';
+import {
+  ownerRateProblem,
+  termsOf,
+  typedTerms,
+  type TermsValues,
+} from '../../../shared/ledger/stockForms/termsForm';
 import { newId } from '../../../shared/services/ids';
 import type { DayKey } from '../../../shared/utils/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
@@ -35,6 +41,7 @@ export interface ItemValues {
   quantity: string;
   acquiredAt: DayKey;
   notes: string;
+  terms: TermsValues;
 }
 
 export function startingValues(
@@ -42,9 +49,11 @@ export function startingValues(
   params: StackRoutes['ItemForm'],
   { money, today }: { money: MoneyText; today: DayKey },
 ): ItemValues {
-  if (params.restored) return params.restored as ItemValues;
+  if (params.restored) {
+    return { terms: typedTerms(undefined, money), ...params.restored } as ItemValues;
+  }
   const item = params.id === undefined ? undefined : ledger.items.get(params.id);
-  // The next card out of a box is likely to be of the same set, state and day.
+  // The next card out of a box is likely to be of the same set, state, day and owner.
   const like = item ?? ledger.items.get(params.after ?? '');
   const stock = item && stockOf(ledger, item);
   const buyCents = stock ? shownBuyCents(stock) : null;
@@ -66,6 +75,7 @@ export function startingValues(
     sell: item ? typedPrice(money, item.sellCents) : '',
     acquiredAt: like?.acquiredAt ?? today,
     notes: item?.notes ?? '',
+    terms: typedTerms(like, money),
   };
 }
 
@@ -75,9 +85,14 @@ export const leastQuantity = ({ updatedAt }: Pick<ItemValues, 'updatedAt'>) => (
 export function itemSchema(money: MoneyText) {
   return yup.object({
     name: nameRule('Enter the card’s name'),
+    terms: yup.object({ ownerRate: textRule<TermsValues>((_, terms) => ownerRateProblem(terms)) }),
     // A cost may be left unknown, but one that is known cannot become so.
-    buy: textRule<ItemValues>((text, { opened }) =>
-      opened.buy === '' ? optionalMoneyProblem(money, text) : moneyProblem(money, text),
+    buy: textRule<ItemValues>((text, { opened, terms }) =>
+      termsOf(terms).owner !== undefined
+        ? undefined
+        : opened.buy === ''
+          ? optionalMoneyProblem(money, text)
+          : moneyProblem(money, text),
     ),
     sell: textRule<ItemValues>((text, { updatedAt }) =>
       updatedAt ? optionalMoneyProblem(money, text) : moneyProblem(money, text),
@@ -88,7 +103,11 @@ export function itemSchema(money: MoneyText) {
 
 export function inputOf(values: ItemValues, money: MoneyText, stock?: Stock): ItemInput {
   const { id, formId, opened, buy, quantity } = values;
+  const terms = termsOf(values.terms);
+  const buyCents =
+    stock && buy === opened.buy ? shownBuyCents(stock) : (typedCents(money, buy) ?? null);
   return {
+    ...terms,
     id,
     formId,
     name: tidyText(values.name),
@@ -96,7 +115,7 @@ export function inputOf(values: ItemValues, money: MoneyText, stock?: Stock): It
     number: tidyText(values.number).replace(/^# ?/, '') || undefined,
     variant: tidyText(values.variant) || undefined,
     condition: values.condition,
-    buyCents: stock && buy === opened.buy ? shownBuyCents(stock) : (typedCents(money, buy) ?? null),
+    buyCents: terms.owner === undefined ? buyCents : 0,
     sellCents: typedCents(money, values.sell) ?? 0,
     left: stock && quantity === opened.quantity ? stock.left : (typedCount(quantity) ?? 0),
     acquiredAt: values.acquiredAt,

@@ -7,6 +7,7 @@ import {
   type CountReason,
   type ItemInput,
 } from '../../../shared/ledger/changes/items';
+import { sameTerms } from '../../../shared/ledger/changes/terms';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { preview } from '../../../shared/redux/ledger/recordThunks';
@@ -58,7 +59,17 @@ export function useItemQuestions() {
 
   async function aboutPrice(stock: Stock, input: ItemInput): Promise<ItemInput | null> {
     const corrected = { ...input, correctPast: true };
+    const retermed = !sameTerms(stock.item, input);
     const sentences = costSentences(await effectsOf(corrected), show);
+    // A new owner at the same percentage moves no cost, and still moves a debt.
+    const moved = retermed && stock.sold + stock.traded + stock.lost > 0;
+    if (moved) {
+      sentences.push(
+        input.owner === undefined
+          ? 'Nothing will be owed for the copies that have left.'
+          : `The copies that have left will count as ${input.owner}’s.`,
+      );
+    }
     if (sentences.length === 0) return input;
     const message = sentences.join(' ');
     if (stock.item.dealId !== undefined || stock.costUnknown) {
@@ -67,11 +78,11 @@ export function useItemQuestions() {
         message,
         answers: [{ label: 'Correct' }],
       });
-      return sure ? input : null;
+      return sure ? (retermed ? corrected : input) : null;
     }
     const answer = await ask({
       title: 'Correct past sales too?',
-      message: `${message} Cards still in stock cost ${show(input.buyCents ?? 0)} either way.`,
+      message: `${message} Cards still in stock ${retermed ? 'take the new terms' : `cost ${show(input.buyCents ?? 0)}`} either way.`,
       answers: [{ label: 'Leave past sales', variant: 'outline' }, { label: CORRECT_PAST }],
     });
     return answer === null ? null : answer === CORRECT_PAST ? corrected : input;
@@ -82,6 +93,6 @@ export function useItemQuestions() {
     const input = recounted ? { ...typed, reason: await whyCounted(stock, typed) } : typed;
     if (recounted && !input.reason) return null;
     const repriced = input.buyCents !== null && input.buyCents !== shownBuyCents(stock);
-    return repriced ? aboutPrice(stock, input) : input;
+    return repriced || !sameTerms(stock.item, input) ? aboutPrice(stock, input) : input;
   };
 }
