@@ -93,7 +93,9 @@ export class Till {
 
   /** The footer's first line. */
   get reading() {
-    return quietLines(asIfDone(this.entry, dollars), dollars, rate => `${rate}%`).split('\n')[0];
+    return quietLines(asIfDone(this.entry, dollars), this.context, rate => `${rate}%`).split(
+      '\n',
+    )[0];
   }
 
   /** The two answers, while the sheet asks. */

@@ -12,12 +12,17 @@ export function useKeyboardLowered(): void {
   useLayoutEffect(() => typedIn?.blur(), [typedIn]);
 }
 
+/** Less than this is only the bar that goes with a hardware keyboard, or with a field that has no keys. */
+const LEAST_KEYS_HEIGHT = 120;
+
+const hasKeys = (metrics?: { height: number }) => (metrics?.height ?? 0) >= LEAST_KEYS_HEIGHT;
+
 /** Whether the system's keyboard is up. A browser never says that it is. */
 export function useKeyboardShown(): boolean {
-  const [shown, setShown] = useState(() => Keyboard.isVisible());
+  const [shown, setShown] = useState(() => Keyboard.isVisible() && hasKeys(Keyboard.metrics()));
   useEffect(() => {
     const watches = [
-      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidShow', event => setShown(hasKeys(event.endCoordinates))),
       Keyboard.addListener('keyboardDidHide', () => setShown(false)),
     ];
     return () => watches.forEach(watch => watch.remove());

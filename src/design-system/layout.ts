@@ -1,11 +1,15 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ownTextScale } from './textScale';
 import { sizes, space } from './tokens/space';
 
+/** The most that the reader's size enlarges text inside it, for controls that must all stay in sight. */
+export const TextCap = createContext(Infinity);
+
 export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const tablet = width >= sizes.tablet;
-  const textScale = fontScale * ownTextScale;
+  const textScale = Math.min(fontScale * ownTextScale, useContext(TextCap));
   return {
     width,
     height,

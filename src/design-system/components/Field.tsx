@@ -11,7 +11,7 @@ import { LayerContext } from '../touch/Layer';
 import { mayAct } from '../touch/layers';
 import { useControl } from '../touch/useControl';
 import { KeyboardReady } from './Overlay';
-import { fontOf, Txt } from './Txt';
+import { fontOf, Txt, useMaxScale } from './Txt';
 
 interface LabelledProps {
   label: string;
@@ -72,7 +72,7 @@ export function Input(props: InputProps) {
   // A search box is known by its magnifier, and needs no strong edge.
   const idle = pill ? palette.controlLine : palette.outline;
   const rim = invalid ? palette.dangerInk : focused || active ? palette.link : idle;
-  const maxScale = type === 'input' ? undefined : 1.3;
+  const maxScale = useMaxScale(type === 'input' ? undefined : 1.3);
   const control = useControl(label);
   const sight = useKeptInSight(control.ref);
   const layer = useContext(LayerContext);

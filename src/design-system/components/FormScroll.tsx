@@ -3,11 +3,9 @@ import {
   createContext,
   useContext,
   useEffect,
-  useImperativeHandle,
   useRef,
   useState,
   type ReactNode,
-  type Ref,
   type RefObject,
 } from 'react';
 import {
@@ -15,6 +13,7 @@ import {
   ScrollView,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -43,16 +42,25 @@ const spanOf = (view: Measured | null) =>
     view?.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
   );
 
-/** Scrolls as little as shows a view and `headroom` above it. Its bottom counts most. */
-async function reveal({ scroll, ...views }: Scroller, view: Measured | null, headroom: number) {
+interface Room {
+  above?: number;
+  below?: number;
+  /** Where all of it does not fit, its top is shown and not its bottom. */
+  topFirst?: boolean;
+}
+
+/** Scrolls as little as shows a view and some room around it. */
+async function reveal({ scroll, ...views }: Scroller, view: Measured | null, room: Room) {
   const [span, frame, content] = await Promise.all([
     spanOf(view),
     spanOf(views.frame.current),
     spanOf(views.content.current),
   ]);
-  const below = span.bottom + space.md - frame.bottom;
-  const above = Math.min(0, span.top - headroom - frame.top);
-  const by = Math.max(below, above);
+  const toBottom = span.bottom + space.md + (room.below ?? 0) - frame.bottom;
+  const toTop = span.top - (room.above ?? 0) - frame.top;
+  const by = room.topFirst
+    ? Math.min(toTop, Math.max(0, toBottom))
+    : Math.max(toBottom, Math.min(0, toTop));
   if (by !== 0) scroll.current?.scrollTo({ y: frame.top - content.top + by, animated: false });
 }
 
@@ -61,13 +69,13 @@ async function scrollToFirst(spots: Iterable<Spot>) {
     Array.from(spots, async spot => ({ spot, ...(await spanOf(spot.view.current)) })),
   );
   const first = minBy(places, place => place.top);
-  if (first) await reveal(first.spot, first.spot.view.current, FIELD_ABOVE);
+  if (first) await reveal(first.spot, first.spot.view.current, { above: FIELD_ABOVE });
 }
 
 /** A browser does this by itself. iOS does it for no field of several lines. */
 function revealTypedIn(scroller: Scroller | null) {
   const field = scroller?.typedIn.current?.current;
-  if (field && Platform.OS !== 'web') reveal(scroller, field, LABEL_ABOVE);
+  if (field && Platform.OS !== 'web') reveal(scroller, field, { above: LABEL_ABOVE });
 }
 
 function errorList() {
@@ -111,23 +119,40 @@ export function useKeptInSight(view: RefObject<View | null>) {
   };
 }
 
-/** Around the empty row at the end of a list, which stays in sight as its `place` there changes. */
-export function KeptInSight({
-  place,
-  children,
-}: {
-  place: number | undefined;
+interface SightProps {
+  /** It is brought into sight as this changes, unless it is undefined. */
+  place?: number;
+  /** The height of what follows it and is shown with it, if there is room. */
+  below?: number;
+  /** It is brought into sight as it grows, as it does when suggestions appear. */
+  whenGrowing?: boolean;
   children: ReactNode;
-}) {
+}
+
+/** Around a part of a form that is being worked on. */
+export function KeptInSight({ place, below, whenGrowing, children }: SightProps) {
   const scroller = useContext(ScrollerContext);
   const view = useRef<View>(null);
+  const height = useRef(Infinity);
   useEffect(() => {
-    if (place === undefined || place === 1 || !scroller) return;
-    const frame = requestAnimationFrame(() => reveal(scroller, view.current, 0));
+    if (place === undefined || !scroller) return;
+    const show = () => reveal(scroller, view.current, { below, topFirst: true });
+    const frame = requestAnimationFrame(show);
     return () => cancelAnimationFrame(frame);
-  }, [place, scroller]);
+  }, [below, place, scroller]);
+
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const grew = layout.height > height.current + 1;
+    height.current = layout.height;
+    if (grew && whenGrowing && scroller) reveal(scroller, view.current, { topFirst: true });
+  }
+
   return (
-    <View ref={view} collapsable={false}>
+    <View
+      ref={view}
+      collapsable={false}
+      onLayout={whenGrowing === undefined ? undefined : onLayout}
+    >
       {children}
     </View>
   );
@@ -161,7 +186,6 @@ export function ErrorSpot({ children }: { children: ReactNode }) {
 }
 
 interface Props {
-  ref?: Ref<ScrollView | null>;
   /** Lets a keyboard scroll a page that has no field. */
   tabIndex?: 0;
   contentStyle?: StyleProp<ViewStyle>;
@@ -169,16 +193,13 @@ interface Props {
 }
 
 /** The scrolling part of a form. */
-export function FormScroll({ ref, tabIndex, contentStyle, children }: Props) {
+export function FormScroll({ tabIndex, contentStyle, children }: Props) {
   const [scroller] = useState<Scroller>(() => ({
     scroll: { current: null },
     frame: { current: null },
     content: { current: null },
     typedIn: { current: null },
   }));
-  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.scroll.current, [
-    scroller,
-  ]);
   return (
     <View
       ref={scroller.frame}

@@ -3,7 +3,7 @@ import { Modal, Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useKeyboardLowered } from '../keyboard';
-import { flow } from '../layout';
+import { flow, TextCap } from '../layout';
 import { Layer } from '../touch/Layer';
 import { Rollover } from '../touch/rollover';
 import { TapGuard } from '../touch/TapGuard';
@@ -72,7 +72,9 @@ export function Overlay({ label, onClose, children }: Props) {
       <GestureHandlerRootView>
         <TapGuard>
           <Layer key={label} overlay>
-            <Rollover value={false}>{children}</Rollover>
+            <Rollover value={false}>
+              <TextCap value={Infinity}>{children}</TextCap>
+            </Rollover>
           </Layer>
         </TapGuard>
       </GestureHandlerRootView>

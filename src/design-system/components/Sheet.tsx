@@ -1,13 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-  type ScrollView,
-} from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { glide, motionReduced } from '../glide';
 import { inBrowser } from '../inBrowser';
@@ -35,7 +28,6 @@ interface Props {
   wide?: boolean;
   /** The content is a list that scrolls by itself. */
   ownScroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -45,7 +37,7 @@ const LEAST_HEIGHT_TO_SPARE = 400;
 
 /** A form over the screen: from the bottom on a phone, centred on a tablet. */
 export function Sheet(props: Props) {
-  const { title, header, onClose, footer, tall, wide, ownScroll, scrollRef, children } = props;
+  const { title, header, onClose, footer, tall, wide, ownScroll, children } = props;
   const { scrim, line } = usePalette();
   const { tablet, width, height } = useLayout();
   const floats = tablet && height >= LEAST_HEIGHT_TO_FLOAT;
@@ -90,9 +82,7 @@ export function Sheet(props: Props) {
             {ownScroll ? (
               <View style={[flow.fill, flow.stack, sides, !footer && bottom]}>{children}</View>
             ) : (
-              <FormScroll ref={scrollRef} contentStyle={[sides, !footer && bottom]}>
-                {children}
-              </FormScroll>
+              <FormScroll contentStyle={[sides, !footer && bottom]}>{children}</FormScroll>
             )}
             {!!footer && (
               <View style={[styles.footer, sides, bottom, { borderColor: line }]}>{footer}</View>

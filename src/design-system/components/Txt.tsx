@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { inBrowser } from '../inBrowser';
+import { TextCap } from '../layout';
 import { usePalette } from '../palette';
 import { ownTextScale } from '../textScale';
 import type { Shade } from '../tokens/colors';
@@ -16,6 +18,12 @@ export function fontOf(name: TypeName, maxScale = Infinity): TextStyle {
   };
 }
 
+/** The lower of a text's own cap and the one that it is inside. Undefined where there is neither. */
+export function useMaxScale(own = Infinity): number | undefined {
+  const most = Math.min(own, useContext(TextCap));
+  return most === Infinity ? undefined : most;
+}
+
 interface Props extends TextProps {
   type?: TypeName;
   shade?: Shade;
@@ -26,10 +34,11 @@ interface Props extends TextProps {
 
 export function Txt({ type = 'body', shade = 'ink', align, maxScale, style, ...rest }: Props) {
   const color = usePalette()[shade];
+  const most = useMaxScale(maxScale);
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
-      style={[fontOf(type, maxScale), { color, textAlign: align }, style]}
+      maxFontSizeMultiplier={most}
+      style={[fontOf(type, most), { color, textAlign: align }, style]}
       {...rest}
     />
   );

@@ -62,6 +62,11 @@ const readersFor = perObject((money: MoneyText) => {
         units: unitsOf(read),
         worthCents: sumBy(read, line => lineWorthOf(line) ?? 0),
         valued: read.some(line => line.valueCents !== undefined || line.fixedCents !== undefined),
+        stocked: read.some(line => line.itemId !== undefined),
+        /** The copies that are not in inventory yet, and have neither a value nor a fixed cost. */
+        unvalued: unitsOf(
+          read.filter(line => (line.itemId ?? line.valueCents ?? line.fixedCents) === undefined),
+        ),
       };
     }),
   };

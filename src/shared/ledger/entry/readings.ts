@@ -3,6 +3,7 @@ import sumBy from 'lodash-es/sumBy';
 import { changeFrom } from '../../utils/change';
 import { perObject } from '../../utils/memo';
 import type { MoneyText } from '../../utils/moneyText';
+import { counted } from '../../utils/text';
 import { typedCents } from '../../utils/typedText';
 import { shortageIn } from '../changes/links';
 import { unitsOf, type Line } from '../model/lines';
@@ -10,7 +11,8 @@ import { methodLabels } from '../model/records';
 import { offerOf } from '../reports/offer';
 import { linesText, partsText } from '../reports/recordText';
 import { flowOf, followedRate, keyedAsLine, keyedAsTotal, payerOf, sidesOf } from './amounts';
-import { readMine } from './formLines';
+import { readMine, readTheirs } from './formLines';
+import { isStocking } from './saving';
 import { paymentsIn } from './split';
 import type { Entry, EntryContext } from './state';
 import { addedCentsOf, dueOf } from './tax';
@@ -96,6 +98,9 @@ function dealReading(entry: Entry, money: MoneyText, percent: (rate: number) => 
   const rate = offerIn(entry, money)?.rate;
   const who =
     flow === 0 ? 'Even' : `${flow > 0 ? 'They pay me' : 'I pay them'} ${show(Math.abs(flow))}`;
+  // The cards that are in inventory have no value here, so no rate can be told.
+  const { stocked, units } = readTheirs(entry, money);
+  if (stocked) return `${who} for ${counted(units, 'card')}`;
   if (mineCents === 0) {
     return `${who}${rate === undefined ? ' for' : `: ${percent(rate)} of`} ${theirs}`;
   }
@@ -122,12 +127,22 @@ function changeText(cashCents: number, money: MoneyText, most: number): string {
   return options.length > 0 ? `Change: ${options.join('\u00a0· ')}` : '';
 }
 
+/** What Done does to inventory, where the sheet does not show that plainly. */
+function stockingText(entry: Entry, context: EntryContext): string {
+  if (!isStocking(entry, context)) return '';
+  const { stocked, valued, unvalued, units } = readTheirs(entry, context.money);
+  if (stocked) return '';
+  if (valued && unvalued > 0) return `${unvalued} with no value, so all cost alike`;
+  return entry.unfolded ? '' : `Adds ${counted(units, 'card')} to inventory`;
+}
+
 /** The footer's quiet lines. The change gives up its larger notes to make room for the others. */
 export function quietLines(
   entry: Entry,
-  money: MoneyText,
+  context: EntryContext,
   percent: (rate: number) => string,
 ): string {
+  const { money } = context;
   const flow = dueOf(entry, money) ?? 0;
   const split = flow !== 0 && entry.parts.length > 0;
   const payments = split
@@ -137,9 +152,11 @@ export function quietLines(
   const lines = [
     entry.kind === 'sale' ? saleReading(entry, money) : dealReading(entry, money, percent),
     split ? partsText(payments, cents => briefly(cents, money)) : '',
+    stockingText(entry, context),
   ].filter(Boolean);
-  // A deal's sentence needs all the room.
-  const giving = flow > 0 && (entry.kind === 'sale' || lines.length === 0);
+  // A deal's sentence needs all the room, and a stored record has been paid for.
+  const giving =
+    flow > 0 && entry.updatedAt === null && (entry.kind === 'sale' || lines.length === 0);
   const cash = giving ? sumBy(payments, part => (part.method === 'cash' ? part.cents : 0)) : 0;
   const last =
     waiting === undefined

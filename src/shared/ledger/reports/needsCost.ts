@@ -58,11 +58,11 @@ export function copiesToLink(ledger: Ledger, line: CostedLine, { item, left }: S
 /** The cards in stock that a line probably was: by its name, by its price, then the pinned. */
 export function likelyStock(ledger: Ledger, line: CostedLine): Stock[] {
   const prices = uniq([line.valueCents ?? line.rungCents, Math.round(priceOfEach(line))]);
-  const items = [
-    ...prices.flatMap(cents => itemsAtPrice(ledger, cents, MOST_AT_A_PRICE)),
-    ...pinnedIdsOf(ledger).flatMap(id => ledger.items.get(id) ?? []),
-    ...itemsNearPrice(ledger, prices.at(-1) ?? 0, MATCHES_PER_NAME),
-  ];
+  const exact = prices.flatMap(cents => itemsAtPrice(ledger, cents, MOST_AT_A_PRICE));
+  const near = itemsNearPrice(ledger, prices.at(-1) ?? 0, MATCHES_PER_NAME);
+  const pinned = pinnedIdsOf(ledger).flatMap(id => ledger.items.get(id) ?? []);
+  // Pins are sold by the handful, so they are less likely than a near price to be a single card.
+  const items = line.units > 1 ? [...exact, ...pinned, ...near] : [...exact, ...near, ...pinned];
   const found = [
     ...(line.name ? suggestStock(ledger, line.name, MATCHES_PER_NAME) : []),
     ...items.map(item => stockOf(ledger, item)),

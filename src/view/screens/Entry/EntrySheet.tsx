@@ -1,15 +1,13 @@
-import { useDeferredValue, useRef } from 'react';
-import { ScrollView } from 'react-native';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectHistoryReady } from '../../../shared/redux/ledger/selectors';
 import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
-import { PlainSheet, UnfoldedSheet, type SheetParts } from './arrangements';
+import { DealSheet, SaleSheet } from './arrangements';
 import { Details } from './Details';
 import { EntryHeader, useDayRemark } from './EntryHeader';
 import { BackButton } from './inFront';
-import { SheetContext, useEntry, useNewSheet } from './sheetStore';
+import { SheetContext, useNewSheet } from './sheetStore';
 import { DueFooter } from './till/DueFooter';
 import { PaymentRow } from './till/PaymentRow';
 import { TillFields, TillKeys } from './till/Register';
@@ -21,49 +19,40 @@ function OpenSheet({ request }: { request: EntryRequest }) {
   const actions = useEntryActions(request);
   const { kind, saving, failure, done, close } = actions;
   const till = useTill();
-  const unfolded = useEntry(entry => entry.unfolded);
-  const layout = useTillLayout(kind, unfolded);
+  const layout = useTillLayout(kind);
   const remark = useDayRemark(request, actions.noun);
-  const scroll = useRef<ScrollView>(null);
-  // The fast path is drawn first, and the rest straight after.
-  const detailed = useDeferredValue(true, false);
   const title = `${request.edit ? 'Edit' : 'New'} ${actions.noun}`;
-
-  const parts: SheetParts = {
-    frame: {
-      title,
-      header: (
-        <EntryHeader
-          title={title}
-          kind={kind}
-          remark={remark}
-          editing={!!request.edit}
-          onHold={actions.hold}
-        />
-      ),
-      onClose: close,
-    },
-    scroll,
-    fields: <TillFields till={till} onDone={done} />,
-    payment: <PaymentRow onChosen={till.focus} />,
-    keys: <TillKeys till={till} keyHeight={layout.keyHeight} />,
-    footer: (
-      <DueFooter
-        remark={kind === 'sale' || request.edit ? undefined : remark}
-        saving={saving}
-        failure={failure}
-        onDone={done}
-      />
-    ),
-    details: detailed && (
-      <Details {...actions.photoOwner} scroll={scroll} keepDraft={actions.keepDraft} />
-    ),
-  };
-  const Arranged = unfolded ? UnfoldedSheet : PlainSheet;
+  const Arranged = kind === 'sale' ? SaleSheet : DealSheet;
   return (
     <>
       <BackButton onPress={close} />
-      <Arranged {...parts} arrangement={layout.arrangement} roomy={layout.roomy} />
+      <Arranged
+        title={title}
+        header={
+          <EntryHeader
+            title={title}
+            kind={kind}
+            remark={remark}
+            editing={!!request.edit}
+            onHold={actions.hold}
+          />
+        }
+        onClose={close}
+        fields={<TillFields till={till} onDone={done} />}
+        payment={<PaymentRow onChosen={till.focus} />}
+        keys={<TillKeys till={till} keyHeight={layout.keyHeight} />}
+        footer={
+          <DueFooter
+            remark={kind === 'sale' || request.edit ? undefined : remark}
+            saving={saving}
+            failure={failure}
+            onDone={done}
+          />
+        }
+        details={<Details {...actions.photoOwner} keepDraft={actions.keepDraft} />}
+        arrangement={layout.arrangement}
+        roomy={layout.roomy}
+      />
     </>
   );
 }

@@ -1,59 +1,88 @@
-import type { ReactNode, RefObject } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Rule } from '../../../design-system/components/Card';
 import { FormScroll } from '../../../design-system/components/FormScroll';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { useKeyboardShown } from '../../../design-system/keyboard';
-import { flow } from '../../../design-system/layout';
+import { flow, TextCap } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { litSide } from '../../../shared/ledger/entry/amounts';
-import { OfferRow, SideChoice, SideTitle } from './lines/DealControls';
+import { readTheirs } from '../../../shared/ledger/entry/formLines';
+import { NamedCards } from './Details';
+import { OfferRow, SideChoice, SideTitle, StockingToggle } from './lines/DealControls';
 import { GivenLines } from './lines/Lines';
 import { TheirLines } from './lines/TheirLines';
 import { useEntry } from './sheetStore';
 import { PriceChips } from './till/PriceChips';
 import { TillErrors, UnderFields } from './till/Register';
-import type { Arrangement } from './till/useTillLayout';
+import { TILL_TEXT_CAP, type Arrangement } from './till/useTillLayout';
 
 // Where the parts of the entry sheet go, on each shape of screen.
 
 /** Room for a field's focus ring, which a pane would cut off. */
 const FOCUS_RING = 2;
 
-export interface SheetParts {
-  frame: { title: string; header: ReactNode; onClose: () => void };
-  scroll: RefObject<ScrollView | null>;
+interface Props {
+  title: string;
+  header: ReactNode;
+  onClose: () => void;
   fields: ReactNode;
   payment: ReactNode;
   keys: ReactNode;
   footer: ReactNode;
   details: ReactNode;
+  arrangement: Arrangement;
+  roomy: boolean;
 }
 
-type Props = SheetParts & { arrangement: Arrangement; roomy: boolean };
+/** Rows of the till, close together. */
+function Till({ children }: { children: ReactNode }) {
+  return (
+    <TextCap value={TILL_TEXT_CAP}>
+      <View style={flow.tight}>{children}</View>
+    </TextCap>
+  );
+}
+
+/** The fast path is drawn first, and this straight after. */
+function Later({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) && children;
+}
+
+const frameOf = ({ title, header, onClose }: Props) => ({
+  title,
+  header: <Till>{header}</Till>,
+  onClose,
+  tall: true,
+});
+
+function Pane({ children }: { children: ReactNode }) {
+  return (
+    <View style={flow.fill}>
+      <FormScroll contentStyle={styles.scroll}>{children}</FormScroll>
+    </View>
+  );
+}
 
 /** A phone on its side: the keypad has a pane to itself, with one row above it. */
 function LowSheet({
-  frame,
-  scroll,
-  keys,
-  footer,
   above,
   children,
+  ...props
 }: Props & { above: ReactNode; children: ReactNode }) {
   return (
-    <Sheet {...frame} tall wide ownScroll>
+    <Sheet {...frameOf(props)} wide ownScroll>
       <View style={styles.panes}>
         <View style={[flow.fill, flow.tight]}>
-          <FormScroll ref={scroll} contentStyle={styles.scroll}>
-            {children}
-          </FormScroll>
-          {footer}
+          <FormScroll contentStyle={styles.scroll}>{children}</FormScroll>
+          <Till>{props.footer}</Till>
         </View>
-        <View style={[flow.fill, styles.tillPane]}>
-          <FormScroll contentStyle={[styles.scroll, styles.tillScroll]}>
-            {above}
-            {keys}
+        <View style={styles.tillPane}>
+          <FormScroll contentStyle={styles.tillScroll}>
+            <Till>
+              {above}
+              {props.keys}
+            </Till>
           </FormScroll>
         </View>
       </View>
@@ -61,48 +90,46 @@ function LowSheet({
   );
 }
 
-/** A sale, or a deal that is one amount: the till, with the rest below or beside it. */
-export function PlainSheet(props: Props) {
-  const { frame, scroll, payment, keys, footer, details, arrangement } = props;
-  const fields = (
-    <View style={flow.tight}>
+/** The till, with the cards and the rest below or beside it. */
+export function SaleSheet(props: Props) {
+  const { payment, keys, arrangement } = props;
+  const footer = <Till>{props.footer}</Till>;
+  const till = (
+    <Till>
       {props.fields}
       <UnderFields roomy={props.roomy} />
       {arrangement !== 'low' && payment}
-    </View>
+      {arrangement !== 'low' && keys}
+    </Till>
+  );
+  const rest = (
+    <Later>
+      <NamedCards side="mine" />
+      {props.details}
+    </Later>
   );
   if (arrangement === 'low') {
     return (
       <LowSheet {...props} above={payment}>
-        {fields}
-        {details}
+        {till}
+        {rest}
       </LowSheet>
     );
   }
   if (arrangement === 'column') {
     return (
-      <Sheet {...frame} tall scrollRef={scroll} footer={footer}>
-        <View style={styles.till}>
-          {fields}
-          {keys}
-        </View>
-        {details}
+      <Sheet {...frameOf(props)} footer={footer}>
+        {till}
+        {rest}
       </Sheet>
     );
   }
   return (
-    <Sheet {...frame} tall wide ownScroll>
+    <Sheet {...frameOf(props)} wide ownScroll>
       <View style={styles.panes}>
-        <View style={flow.fill}>
-          <FormScroll ref={scroll} contentStyle={styles.scroll}>
-            {details}
-          </FormScroll>
-        </View>
-        <View style={[flow.fill, styles.tillPane]}>
-          <FormScroll contentStyle={[styles.scroll, styles.tillScroll]}>
-            {fields}
-            {keys}
-          </FormScroll>
+        <Pane>{rest}</Pane>
+        <View style={styles.tillPane}>
+          <FormScroll contentStyle={styles.tillScroll}>{till}</FormScroll>
           {footer}
         </View>
       </View>
@@ -110,108 +137,139 @@ export function PlainSheet(props: Props) {
   );
 }
 
-/** A deal with its lines in sight. They scroll, and the keypad stays under the thumb. */
-export function UnfoldedSheet(props: Props) {
-  const { frame, scroll, payment, keys, footer, details, arrangement } = props;
-  const typing = useKeyboardShown();
-  const trade = useEntry(entry => entry.kind === 'tradein');
+function useDeal({ fields }: Props) {
+  const unfolded = useEntry(entry => entry.unfolded);
   const lit = useEntry(litSide);
-  const fields = (
-    <View style={flow.tight}>
-      {props.fields}
-      <TillErrors />
-    </View>
-  );
-  const rows = (
-    <>
-      {lit === 'mine' && <PriceChips />}
-      <OfferRow />
-    </>
-  );
-  if (arrangement === 'panes') {
-    return (
-      <Sheet {...frame} tall wide ownScroll>
-        <View style={styles.panes}>
-          <View style={flow.fill}>
-            <FormScroll contentStyle={styles.scroll}>
-              <SideTitle side="theirs" />
-              <TheirLines />
-            </FormScroll>
-          </View>
-          <View style={flow.fill}>
-            <FormScroll ref={scroll} contentStyle={styles.scroll}>
-              {trade && <SideTitle side="mine" />}
-              {trade && <GivenLines />}
-              {details}
-            </FormScroll>
-          </View>
-        </View>
-        <Rule />
-        <View style={[styles.panes, styles.dock]}>
-          <View style={[flow.fill, styles.scroll, styles.till]}>
-            {fields}
-            {payment}
-            {rows}
-          </View>
-          <View style={[flow.fill, styles.scroll, styles.till]}>
-            {!typing && keys}
-            {footer}
-          </View>
-        </View>
-      </Sheet>
-    );
-  }
-  // Where there is room for one row above the keys, it is the lit side's.
-  const oneRow = lit === 'mine' && !props.roomy && arrangement === 'column';
-  const content = (
-    <>
-      {lit === 'theirs' ? <TheirLines /> : <GivenLines />}
-      {oneRow && <OfferRow />}
-      {fields}
-      {payment}
-      {details}
-    </>
-  );
-  if (arrangement === 'low') {
-    return (
-      <LowSheet {...props} above={<OfferRow />}>
-        <SideChoice />
-        {lit === 'mine' && <PriceChips />}
-        {content}
-      </LowSheet>
-    );
-  }
-  const dock = (
-    <>
-      {!typing && (
-        <View style={flow.tight}>
-          {oneRow ? <PriceChips /> : rows}
-          {keys}
-        </View>
-      )}
-      {footer}
-    </>
-  );
+  // Once some of its cards are in inventory, the deal has been struck.
+  const struck = useEntry((entry, money) => readTheirs(entry, money).stocked);
+  return {
+    unfolded,
+    trade: useEntry(entry => entry.kind === 'tradein'),
+    typing: useKeyboardShown(),
+    giving: unfolded && lit === 'mine',
+    offer: unfolded && !struck && <OfferRow />,
+    fields: (
+      <Till>
+        {fields}
+        {unfolded ? <TillErrors /> : <UnderFields />}
+      </Till>
+    ),
+  };
+}
+
+/** On a tablet the two sides are side by side, above the till. */
+function WideDeal(props: Props) {
+  const { unfolded, trade, typing, giving, offer, fields } = useDeal(props);
   return (
-    <Sheet {...frame} tall ownScroll footer={dock}>
-      <View style={[flow.fill, styles.bleed]}>
-        <View style={styles.scroll}>
-          <SideChoice />
+    <Sheet {...frameOf(props)} wide ownScroll>
+      <View style={styles.panes}>
+        <Pane>
+          {unfolded && <SideTitle side="theirs" />}
+          {unfolded ? <TheirLines /> : <NamedCards side="theirs" />}
+          <StockingToggle />
+        </Pane>
+        <Pane>
+          {trade && unfolded && <SideTitle side="mine" />}
+          {trade && (unfolded ? <GivenLines /> : <NamedCards side="mine" />)}
+          <Later>{props.details}</Later>
+        </Pane>
+      </View>
+      <Rule />
+      <View style={[styles.panes, styles.dock]}>
+        <View style={[flow.fill, styles.scroll]}>
+          <View style={typing && styles.gone}>
+            <Till>
+              {fields}
+              {props.payment}
+              {offer}
+              {giving && <PriceChips />}
+            </Till>
+          </View>
         </View>
-        <FormScroll ref={scroll} contentStyle={styles.scroll}>
-          {content}
-        </FormScroll>
+        <View style={[flow.fill, styles.scroll]}>
+          <Till>
+            {!typing && props.keys}
+            {props.footer}
+          </Till>
+        </View>
       </View>
     </Sheet>
   );
 }
 
+/** On a phone one side is in sight at a time. It scrolls, and the keypad stays under the thumb. */
+function NarrowDeal(props: Props) {
+  const { payment, keys, arrangement } = props;
+  const { unfolded, trade, typing, giving, offer, fields } = useDeal(props);
+  // The row above the keys is the one that goes with what they type. The others scroll.
+  const twoRows = giving && props.roomy && arrangement === 'column';
+  const above = giving ? <PriceChips /> : offer || payment;
+  const content = (
+    <>
+      {unfolded && (giving ? <GivenLines /> : <TheirLines />)}
+      {giving && !twoRows && offer && <Till>{offer}</Till>}
+      {fields}
+      {above !== payment && <Till>{payment}</Till>}
+      <Later>
+        <StockingToggle />
+        {!unfolded && <NamedCards side="theirs" />}
+        {!unfolded && trade && <NamedCards side="mine" />}
+        {props.details}
+      </Later>
+    </>
+  );
+  if (arrangement === 'low') {
+    const header = (
+      <View style={flow.row}>
+        {unfolded && (
+          <View style={flow.fill}>
+            <SideChoice />
+          </View>
+        )}
+        <View style={flow.fill}>{props.header}</View>
+      </View>
+    );
+    return (
+      <LowSheet {...props} header={header} above={above}>
+        {content}
+      </LowSheet>
+    );
+  }
+  const dock = (
+    <Till>
+      {!typing && twoRows && offer}
+      {!typing && above}
+      {!typing && keys}
+      {props.footer}
+    </Till>
+  );
+  return (
+    <Sheet {...frameOf(props)} ownScroll footer={dock}>
+      <View style={[flow.fill, styles.bleed]}>
+        {unfolded && (
+          <View style={styles.scroll}>
+            <Till>
+              <SideChoice />
+            </Till>
+          </View>
+        )}
+        <FormScroll contentStyle={styles.scroll}>{content}</FormScroll>
+      </View>
+    </Sheet>
+  );
+}
+
+/** A buy-in or a trade. Its keypad is in one place, whether or not its lines are unfolded. */
+export function DealSheet(props: Props) {
+  return props.arrangement === 'panes' ? <WideDeal {...props} /> : <NarrowDeal {...props} />;
+}
+
 const styles = StyleSheet.create({
-  till: { gap: space.sm },
   bleed: { marginHorizontal: -FOCUS_RING },
   panes: { flex: 1, flexDirection: 'row', gap: space.lg, marginHorizontal: -FOCUS_RING },
-  dock: { flex: 0, flexBasis: 'auto', alignItems: 'flex-end' },
+  dock: { flex: 0, flexBasis: 'auto' },
+  gone: { display: 'none' },
   scroll: { paddingHorizontal: FOCUS_RING },
-  tillPane: { gap: space.sm, maxWidth: 460 },
-  tillScroll: { gap: 6, paddingBottom: 0, paddingTop: 0 },
+  tillPane: { ...flow.fill, gap: space.sm, maxWidth: 460 },
+  tillScroll: { paddingHorizontal: FOCUS_RING, paddingBottom: 0, paddingTop: 0 },
 });

@@ -1,9 +1,9 @@
 import mapValues from 'lodash-es/mapValues';
 import pickBy from 'lodash-es/pickBy';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { useAsk } from '../../../design-system/components/Dialog';
-import { FormScroll } from '../../../design-system/components/FormScroll';
+import { FormScroll, KeptInSight } from '../../../design-system/components/FormScroll';
 import { Overlay } from '../../../design-system/components/Overlay';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { Txt } from '../../../design-system/components/Txt';
@@ -59,6 +59,7 @@ export function NameCards({ deal, items, onClose }: Props) {
   const ask = useAsk();
   const { save, saving, failure } = useSave();
   const [typed, setTyped] = useState<Record<string, string>>({});
+  const [inputs] = useState<(TextInput | null)[]>([]);
   const names = pickBy(mapValues(typed, name => name.trim()));
   const count = Object.keys(names).length;
 
@@ -82,16 +83,23 @@ export function NameCards({ deal, items, onClose }: Props) {
       <Sheet title={NAME_THE_CARDS} tall ownScroll onClose={close} footer={footer}>
         <Photos deal={deal} />
         <FormScroll>
-          {items.slice(0, MOST_SHOWN).map(item => {
+          {items.slice(0, MOST_SHOWN).map((item, at) => {
             const setName = (name: string) => setTyped({ ...typed, [item.id]: name });
             return (
-              <CardNameField
-                key={item.id}
-                label={`${item.name}, ${priceText(item.sellCents, money)}`}
-                value={typed[item.id] ?? ''}
-                onChangeText={setName}
-                onPickName={setName}
-              />
+              <KeptInSight key={item.id} whenGrowing>
+                <CardNameField
+                  label={`${item.name}, ${priceText(item.sellCents, money)}`}
+                  value={typed[item.id] ?? ''}
+                  onChangeText={setName}
+                  onPickName={setName}
+                  ref={input => {
+                    inputs[at] = input;
+                  }}
+                  enterKeyHint="next"
+                  blurOnSubmit={false}
+                  onSubmitEditing={() => inputs[at + 1]?.focus()}
+                />
+              </KeptInSight>
             );
           })}
           {items.length > MOST_SHOWN && (

@@ -10,6 +10,7 @@ import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
 import { cashFlowOf } from '../../../shared/ledger/costing/profit';
+import { linesOf } from '../../../shared/ledger/model/lines';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import {
   isLive,
@@ -19,7 +20,7 @@ import {
   type TransactionRef,
 } from '../../../shared/ledger/model/records';
 import { coverOf } from '../../../shared/ledger/photos/photos';
-import { directionLabels, directionOf } from '../../../shared/ledger/reports/recordText';
+import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
 import { dayKeyAt } from '../../../shared/utils/days';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
 import { Picture, useMissing } from '../../elements/photos/Picture';
@@ -63,10 +64,9 @@ function Headline({ record }: { record: Transaction }) {
     <Hero>
       <View style={flow.row}>
         <View style={[flow.fill, flow.tight]}>
-          {' '}
           <HeroFigure main label={label} value={money.show(Math.abs(cents))} />
           <Txt type="label" shade="onHeroSoft">
-            {[dates.withWeekday(record.dayKey), when].join(' · ')}{' '}
+            {[dates.withWeekday(record.dayKey), when].join(' · ')}
           </Txt>
         </View>
         {!cramped && <Cover record={record} />}
@@ -91,9 +91,12 @@ export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDelet
   const edit = useEditEntry();
   const hidden = useProfitHidden();
   const remove = useDelete();
-  const record = findTransaction(useLedger(), { id, dayKey });
+  const ledger = useLedger();
+  const record = findTransaction(ledger, { id, dayKey });
   if (!record || !isLive(record)) return <DeletedBlank noun="record" onLeave={onDeleted} />;
-  const { kind, cardNames } = record;
+  const { kind } = record;
+  const mine = linesText(linesOf(ledger, record));
+  const cardNames = kind === 'sale' && record.cardNames.length > 0 ? mine : record.cardNames;
 
   return (
     <ScreenScroll>
@@ -112,6 +115,9 @@ export function RecordPane({ id, dayKey, onDeleted }: TransactionRef & { onDelet
           value={String(record.cardCount)}
         />
         {cardNames.length > 0 && <FigureLine label="Card names" value={cardNames.join('\n')} />}
+        {kind === 'tradein' && mine.length > 0 && (
+          <FigureLine label="Cards given" value={mine.join('\n')} />
+        )}
         <NotesText notes={record.notes} />
       </Card>
       {record.kind === 'sale' && !hidden && <SaleWorking order={record} />}

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../../design-system/components/Button';
+import { KeptInSight } from '../../../../design-system/components/FormScroll';
 import { keepsFocus } from '../../../../design-system/keys';
 import type { Stock } from '../../../../shared/ledger/costing/stock';
 import { cardsToLink, isGivenInDoubt } from '../../../../shared/ledger/entry/chips';
@@ -15,13 +16,8 @@ import { useEntry, useEntryContext, useSheet } from '../sheetStore';
 
 const BROWSE = 'Browse stock';
 
-interface Props {
-  side: Side;
-  onFocus?: () => void;
-}
-
 /** Adds a line by its name. On my side, typing offers stock first, and a button browses it. */
-export function CardNames({ side, onFocus }: Props) {
+export function CardNames({ side }: { side: Side }) {
   const { steps, getValues } = useSheet();
   const context = useEntryContext();
   const text = useEntry(entry => entry.nameText[side]);
@@ -45,14 +41,13 @@ export function CardNames({ side, onFocus }: Props) {
   }
 
   return (
-    <>
+    <KeptInSight whenGrowing>
       <CardNameField
         label={given ? 'Cards given' : 'Card names'}
         placeholder={fromStock ? 'Type a name, or browse stock' : 'The cards coming in'}
         value={text}
         error={inDoubt ? 'Tap the card to link it, or + for one that is not in stock' : undefined}
         onChangeText={typed => steps.nameTyped(side, typed)}
-        onFocus={onFocus}
         onSubmitEditing={() => add(getValues().nameText[side])}
         blurOnSubmit={false}
         enterKeyHint="next"
@@ -92,6 +87,6 @@ export function CardNames({ side, onFocus }: Props) {
           onClose={() => setBrowsing(false)}
         />
       )}
-    </>
+    </KeptInSight>
   );
 }

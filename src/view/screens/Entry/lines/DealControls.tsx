@@ -121,7 +121,9 @@ export function StockingToggle() {
     const addToInventory = { ...store.getState().settings.addToInventory, [kind]: on };
     if (updatedAt === null) store.dispatch(changeSettings({ addToInventory }));
   }
-  return <Toggle label="Add cards to inventory" value={useStocking()} onChange={set} />;
+  const stocking = useStocking();
+  const allStocked = useEntry(entry => entry.theirs.every(line => line.itemId));
+  return !allStocked && <Toggle label="Add cards to inventory" value={stocking} onChange={set} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../design-system/components/Button';
 import { FieldMessage } from '../../../../design-system/components/Field';
+import { KeptInSight } from '../../../../design-system/components/FormScroll';
 import { Icon } from '../../../../design-system/components/Icon';
 import { Stepper } from '../../../../design-system/components/Stepper';
 import { Touch } from '../../../../design-system/components/Touch';
@@ -88,54 +89,56 @@ export const LineRow = memo(function Row(props: Props) {
   );
   const room = [styles.about, { flexBasis: NAME_WIDTH * textScale }];
   return (
-    <View
-      role="group"
-      aria-label={name}
-      style={[styles.row, { backgroundColor: line.itemId ? blueTint : well }]}
-    >
-      <View style={flow.wrap}>
-        {onOpen ? (
-          <Touch
-            label={`Change ${name}, ${detail}`}
-            identity={line.id}
-            aria-expanded={open}
-            onPress={() => onOpen(open ? undefined : line.id)}
-            style={[flow.row, room]}
-          >
-            <View style={flow.fill}>{about}</View>
-            <Icon glyph={open ? ChevronUp : ChevronDown} shade="inkSoft" size={16} />
-          </Touch>
-        ) : (
-          <View style={room}>{about}</View>
-        )}
-        <View style={styles.controls}>
-          {(line.units > 0 || line.itemId !== undefined || line.value !== '') && (
-            <View style={styles.units}>
-              <Stepper
-                label={`Units of ${name}`}
-                value={line.units > 0 ? String(line.units) : ''}
-                maxLength={maxLengths.count}
-                onChangeText={text => setUnits(typedCount(text) ?? 0)}
-                stepLabels={[`One ${name} fewer`, `One ${name} more`]}
-                onStep={by => setUnits(Math.max(1, line.units + by))}
-              />
-            </View>
+    <KeptInSight whenGrowing={!!open}>
+      <View
+        role="group"
+        aria-label={name}
+        style={[styles.row, { backgroundColor: line.itemId ? blueTint : well }]}
+      >
+        <View style={flow.wrap}>
+          {onOpen ? (
+            <Touch
+              label={`Change ${name}, ${detail}`}
+              identity={line.id}
+              aria-expanded={open}
+              onPress={() => onOpen(open ? undefined : line.id)}
+              style={[flow.row, room]}
+            >
+              <View style={flow.fill}>{about}</View>
+              <Icon glyph={open ? ChevronUp : ChevronDown} shade="inkSoft" size={16} />
+            </Touch>
+          ) : (
+            <View style={room}>{about}</View>
           )}
-          <IconButton
-            label={`Remove ${name}`}
-            glyph={X}
-            look="bare"
-            onPress={() => steps.removeLine(side, line.id)}
-          />
+          <View style={styles.controls}>
+            {(line.units > 0 || line.itemId !== undefined || line.value !== '') && (
+              <View style={styles.units}>
+                <Stepper
+                  label={`Units of ${name}`}
+                  value={line.units > 0 ? String(line.units) : ''}
+                  maxLength={maxLengths.count}
+                  onChangeText={text => setUnits(typedCount(text) ?? 0)}
+                  stepLabels={[`One ${name} fewer`, `One ${name} more`]}
+                  onStep={by => setUnits(Math.max(1, line.units + by))}
+                />
+              </View>
+            )}
+            <IconButton
+              label={`Remove ${name}`}
+              glyph={X}
+              look="bare"
+              onPress={() => steps.removeLine(side, line.id)}
+            />
+          </View>
         </View>
+        {open ? (
+          <LineEditor line={line} name={name} />
+        ) : (
+          side === 'mine' && !line.itemId && <LinkOffer line={line} />
+        )}
+        <FieldMessage error={error} />
       </View>
-      {open ? (
-        <LineEditor line={line} name={name} />
-      ) : (
-        side === 'mine' && !line.itemId && <LinkOffer line={line} />
-      )}
-      <FieldMessage error={error} />
-    </View>
+    </KeptInSight>
   );
 });
 

@@ -65,7 +65,7 @@ export function GivenLines() {
   return (
     <>
       <Lines side="mine" />
-      <KeptInSight place={count + 1}>
+      <KeptInSight place={lit ? count : undefined}>
         <Input
           label="Value of my next card"
           placeholder="Value, then its chip or Add"

@@ -8,6 +8,9 @@ import { Sheet } from '../../../../design-system/components/Sheet';
 import { Stepper } from '../../../../design-system/components/Stepper';
 import { flow } from '../../../../design-system/layout';
 import { useMoney } from '../../../../hooks/useLedger';
+import { useProfitHidden } from '../../../../hooks/useProfitHidden';
+import { settled } from '../../../../shared/ledger/entry/amounts';
+import { costsOfTheirs } from '../../../../shared/ledger/entry/outcome';
 import type { FormLine } from '../../../../shared/ledger/entry/state';
 import {
   countProblem,
@@ -18,7 +21,7 @@ import {
 import { AmountField, conditionChoices } from '../../../elements/forms/FormFields';
 import { maxLengths } from '../../../elements/forms/formRules';
 import { SetField } from '../../../elements/forms/SetField';
-import { useSteps } from '../sheetStore';
+import { useEntry, useEntryContext, useSteps } from '../sheetStore';
 
 /** The rest of a row. Each change goes straight into the list, so closing loses nothing. */
 export function RowDetails({ line, onClose }: { line: FormLine; onClose: () => void }) {
@@ -26,6 +29,10 @@ export function RowDetails({ line, onClose }: { line: FormLine; onClose: () => v
   const money = useMoney();
   const [quantity, setQuantity] = useState(String(line.units));
   const edit = (changes: Partial<FormLine>) => steps.editLine('theirs', line.id, changes);
+  const [entry, context] = [useEntry(settled), useEntryContext()];
+  // The note would tell what the seller paid for a trade's cards.
+  const spread =
+    useProfitHidden() && entry.kind === 'tradein' ? null : costsOfTheirs(entry, context);
   const title = line.name.trim() || 'This card';
 
   function typeQuantity(text: string) {
@@ -76,6 +83,7 @@ export function RowDetails({ line, onClose }: { line: FormLine; onClose: () => v
           value={line.cost}
           onChangeText={cost => edit({ cost })}
           error={optionalMoneyProblem(money, line.cost)}
+          warning={line.cost === '' ? undefined : spread?.note}
           hint={`${line.units > 1 ? `For all ${line.units} copies together. ` : ''}The other rows share the rest`}
         />
       </Sheet>

@@ -1,10 +1,11 @@
 import partition from 'lodash-es/partition';
 import { startTransition, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { Button } from '../../../../design-system/components/Button';
 import { FieldMessage } from '../../../../design-system/components/Field';
 import { Txt } from '../../../../design-system/components/Txt';
 import { flow } from '../../../../design-system/layout';
+import { sizes } from '../../../../design-system/tokens/space';
 import { useMoney } from '../../../../hooks/useLedger';
 import { useProfitHidden } from '../../../../hooks/useProfitHidden';
 import { awaitingValue, flowOf, litSide, settled } from '../../../../shared/ledger/entry/amounts';
@@ -48,22 +49,26 @@ function RestRow({ line, costCents }: { line: FormLine; costCents?: number }) {
     litSide(entry) === 'theirs' && entry.keysTo === 'amount' ? entry.keyed : null,
   );
   const cents = typedCents(money, keyed ?? '');
+  const takeKeyed = cents !== undefined && line.value === '' && (
+    <Button
+      label={`${briefly(cents, money)} for the rest`}
+      variant="outline"
+      size="small"
+      style={styles.forTheRest}
+      onPress={steps.valueTheRest}
+    />
+  );
   return (
     <>
-      <Txt type="label" shade="inkSoft">{`The rest, together: ${counted(line.units, 'card')}`}</Txt>
       <TheirRow
         line={line}
         labels={{ name: 'Name of the rest', value: 'The rest, together' }}
+        instead={takeKeyed}
         costCents={costCents}
       />
-      {cents !== undefined && (
-        <Button
-          label={`${briefly(cents, money)} for the rest, together`}
-          variant="text"
-          size="small"
-          onPress={steps.valueTheRest}
-        />
-      )}
+      <FieldMessage
+        hint={`${counted(line.units, 'card')} with no row, worth one amount together`}
+      />
     </>
   );
 }
@@ -86,7 +91,7 @@ export function TheirLines() {
     <View style={flow.tight}>
       {stocked.length > 0 && (
         <Txt type="small" shade="inkSoft">
-          {`${counted(unitsOf(stocked), 'card')} from this deal ${unitsOf(stocked) === 1 ? 'is' : 'are'} in inventory. Its cost is spread again over them and these.`}
+          {`These share the deal’s cost with its ${counted(unitsOf(stocked), 'card')} in inventory.`}
         </Txt>
       )}
       {earlier}
@@ -97,6 +102,7 @@ export function TheirLines() {
           line={line}
           place={from + at + 1}
           isNext={line?.id === awaitingId}
+          aboveRest={!line && !!rest}
           namedBelow={!!shown[at + 1]?.name}
           costCents={line && costs?.byLine.get(line.id)}
           inputs={inputs}
@@ -109,3 +115,5 @@ export function TheirLines() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ forTheRest: { minWidth: 172, minHeight: sizes.field } });

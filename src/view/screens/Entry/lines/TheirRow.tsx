@@ -1,10 +1,11 @@
-import { memo, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FieldMessage, Input } from '../../../../design-system/components/Field';
 import { KeptInSight } from '../../../../design-system/components/FormScroll';
 import { Touch } from '../../../../design-system/components/Touch';
 import { Txt } from '../../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../../design-system/layout';
+import { sizes } from '../../../../design-system/tokens/space';
 import { useFocusWithin } from '../../../../design-system/touch/useFocusWithin';
 import { useCatalogNames } from '../../../../hooks/useCatalog';
 import { useMoney } from '../../../../hooks/useLedger';
@@ -25,12 +26,51 @@ interface Props {
   isNext?: boolean;
   /** The next row has its name, so Enter goes on to its value. */
   namedBelow?: boolean;
+  /** The rest of the cards follow it, and stay in sight with it. */
+  aboveRest?: boolean;
+  /** Takes the place of its value and its details. */
+  instead?: ReactNode;
   costCents: number | undefined;
   /** The rows' fields by label, for Enter to go on to the next. */
   inputs?: Map<string, TextInput | null>;
 }
 
 const labelsAt = (place: number) => ({ name: `Card name ${place}`, value: `Value ${place}` });
+
+/** An error names its field, where that is behind the row's details. */
+const partNames = { value: '', cost: 'Fixed cost: ', units: 'Quantity: ' };
+
+function DetailsButton({
+  line,
+  place,
+  costCents,
+}: Pick<Props, 'place' | 'costCents'> & { line: FormLine }) {
+  const money = useMoney();
+  const [open, setOpen] = useState(false);
+  const summary = `${line.condition ?? 'NM'} ×${line.units}`;
+  const cost = costCents !== undefined && `cost ${money.show(costCents)}`;
+  const name = `Details of ${line.rest ? 'the rest' : `card ${place}`}`;
+  return (
+    <>
+      <Touch
+        label={[name, summary, cost].filter(Boolean).join(', ')}
+        identity={name}
+        onPress={() => setOpen(true)}
+        style={styles.details}
+      >
+        <Txt type="label" shade="link" align="right" maxScale={1.2} numberOfLines={1}>
+          {`${summary} ›`}
+        </Txt>
+        {cost && (
+          <Txt type="small" shade="inkSoft" align="right" maxScale={1.2} numberOfLines={1}>
+            {cost}
+          </Txt>
+        )}
+      </Touch>
+      {open && <RowDetails line={line} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
 
 /** One of the cards that come in: its name, its value, and a way to the rest. */
 export const TheirRow = memo(function Row({
@@ -39,14 +79,14 @@ export const TheirRow = memo(function Row({
   labels = labelsAt(place),
   isNext = false,
   namedBelow,
+  aboveRest,
+  instead,
   costCents,
   inputs,
 }: Props) {
   const steps = useSteps();
-  const money = useMoney();
   const { cramped } = useLayout();
   const [naming, setNaming] = useState(false);
-  const [detailed, setDetailed] = useState(false);
   const [focused, watchFocus] = useFocusWithin();
   const lit = useEntry(entry => isNext && litSide(entry) === 'theirs' && entry.keysTo === 'amount');
   const keyed = useEntry(entry => (lit ? entry.keyed : null));
@@ -64,17 +104,19 @@ export const TheirRow = memo(function Row({
     blurOnSubmit: false,
     enterKeyHint: 'next' as const,
   });
-  const summary = line && `${line.condition ?? 'NM'} ×${line.units}`;
-  const cost = costCents === undefined ? '' : money.show(costCents);
 
   return (
-    <KeptInSight place={isNext ? place : undefined}>
+    <KeptInSight
+      place={lit ? place : undefined}
+      below={aboveRest ? sizes.field : 0}
+      whenGrowing={names.length > 0}
+    >
       <View {...watchFocus} style={flow.tight}>
         <View style={[styles.row, cramped && styles.wrapped]}>
           <View style={cramped ? styles.wholeLine : flow.fill}>
             <Input
               {...typable(labels.name, labels.value)}
-              placeholder={line?.rest ? 'Name, if any' : `Card ${place}`}
+              placeholder={line?.rest ? 'The rest, together' : `Card ${place}`}
               autoCapitalize="words"
               autoCorrect={false}
               maxLength={maxLengths.name}
@@ -85,55 +127,32 @@ export const TheirRow = memo(function Row({
               }}
             />
           </View>
-          <View style={cramped ? flow.fill : styles.value}>
-            <Input
-              {...typable(labels.value, labelsAt(place + 1)[namedBelow ? 'value' : 'name'])}
-              inputMode={line ? 'decimal' : 'none'}
-              placeholder="Value"
-              selectTextOnFocus={!!line?.value}
-              maxLength={maxLengths.amount}
-              value={keyed ?? line?.value ?? ''}
-              active={lit}
-              invalid={problem?.part === 'value'}
-              onFocus={() => {
-                setNaming(false);
-                if (isNext && !lit) steps.light('theirs');
-              }}
-              onChangeText={value => edit({ value })}
-            />
-          </View>
-          {line ? (
-            <Touch
-              label={[
-                `Details of ${line.rest ? 'the rest' : `card ${place}`}`,
-                summary,
-                cost && `cost ${cost}`,
-              ]
-                .filter(Boolean)
-                .join(', ')}
-              identity={`details ${place}`}
-              onPress={() => setDetailed(true)}
-              style={styles.details}
-            >
-              <Txt
-                type="label"
-                shade="link"
-                align="right"
-                maxScale={1.2}
-                numberOfLines={1}
-              >{`${summary} ›`}</Txt>
-              {cost !== '' && (
-                <Txt
-                  type="small"
-                  shade="inkSoft"
-                  align="right"
-                  maxScale={1.2}
-                  numberOfLines={1}
-                >{`cost ${cost}`}</Txt>
+          {instead || (
+            <>
+              {' '}
+              <View style={cramped ? flow.fill : styles.value}>
+                <Input
+                  {...typable(labels.value, labelsAt(place + 1)[namedBelow ? 'value' : 'name'])}
+                  inputMode={line ? 'decimal' : 'none'}
+                  placeholder="Value"
+                  selectTextOnFocus={!!line?.value}
+                  maxLength={maxLengths.amount}
+                  value={keyed ?? line?.value ?? ''}
+                  active={lit}
+                  invalid={problem?.part === 'value'}
+                  onFocus={() => {
+                    setNaming(false);
+                    if (isNext && !lit) steps.light('theirs');
+                  }}
+                  onChangeText={value => edit({ value })}
+                />
+              </View>
+              {line ? (
+                <DetailsButton line={line} place={place} costCents={costCents} />
+              ) : (
+                <View style={styles.details} />
               )}
-            </Touch>
-          ) : (
-            <View style={styles.details} />
+            </>
           )}
         </View>
         {names.length > 0 && (
@@ -145,18 +164,8 @@ export const TheirRow = memo(function Row({
             }}
           />
         )}
-        <FieldMessage
-          error={
-            problem &&
-            (problem.part === 'value'
-              ? ''
-              : problem.part === 'cost'
-                ? 'Fixed cost: '
-                : 'Quantity: ') + problem.message
-          }
-        />
+        <FieldMessage error={problem && partNames[problem.part] + problem.message} />
       </View>
-      {detailed && line && <RowDetails line={line} onClose={() => setDetailed(false)} />}
     </KeptInSight>
   );
 });

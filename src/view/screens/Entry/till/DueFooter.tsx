@@ -67,7 +67,7 @@ const Remarks = memo(function Lines({ entry: typed, remark }: { entry: Entry; re
         {!trouble && remark && (
           <Txt type="caption" shade="goldInk" maxScale={1.2}>{`${remark}\n`}</Txt>
         )}
-        {trouble ?? quietLines(entry, money, percentText)}
+        {trouble ?? quietLines(entry, context, percentText)}
       </Txt>
       {outcome && <OutcomeFigure {...outcome} />}
     </>
@@ -109,9 +109,15 @@ interface Props {
 /** What is to be paid and how, as the largest figure on the sheet, beside Done. */
 export function DueFooter({ remark, ...save }: Props) {
   const asking = useEntry(entry => entry.asking !== null);
+  // Three lines, whatever is said, so that a keypad above it stays where it is.
+  const height = sizes.field * Math.max(1, useLayout().textScale);
   return (
     <>
-      <View {...keepsFocus} aria-live={asking ? 'assertive' : undefined} style={styles.remarks}>
+      <View
+        {...keepsFocus}
+        aria-live={asking ? 'assertive' : undefined}
+        style={[styles.remarks, { height }]}
+      >
         {asking ? <Question onDone={save.onDone} /> : <LateRemarks remark={remark} />}
       </View>
       <SaveFooter {...save}>
@@ -122,6 +128,6 @@ export function DueFooter({ remark, ...save }: Props) {
 }
 
 const styles = StyleSheet.create({
-  remarks: { ...flow.row, minHeight: sizes.field, marginTop: -6, marginBottom: -space.xs },
+  remarks: { ...flow.row, marginTop: -6, marginBottom: -space.xs },
   answer: { flex: 1, paddingHorizontal: space.xs, paddingVertical: 0 },
 });

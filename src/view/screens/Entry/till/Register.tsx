@@ -124,7 +124,7 @@ export function TillErrors() {
 }
 
 /** The row under the two fields. Their errors take it over, so that the keypad stays where it is. */
-export function UnderFields({ roomy }: { roomy: boolean }) {
+export function UnderFields({ roomy }: { roomy?: boolean }) {
   const steps = useSteps();
   const error = useTillError();
   const selling = useEntry(entry => entry.kind === 'sale');
@@ -151,9 +151,10 @@ export function UnderFields({ roomy }: { roomy: boolean }) {
 
 function FocusInFront({ till }: Pick<Props, 'till'>) {
   const inFront = useContext(InFront);
+  const unfolded = useEntry(entry => entry.unfolded);
   useEffect(() => {
     if (inFront) till.focus();
-  }, [inFront, till]);
+  }, [inFront, till, unfolded]);
   return null;
 }
 
