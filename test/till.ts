@@ -83,7 +83,7 @@ export class Till {
   /** Hold, a restart, and taking it up again. */
   held() {
     this.entry = JSON.parse(JSON.stringify(this.entry));
-    return this;
+    return this.step('resume');
   }
 
   /** The amount beside Done. */

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { keys } from '../../test/keys';
 import { diskIdle } from './disk';
 import { seedStorage, type Seed } from './seed';
 
@@ -14,6 +15,17 @@ export const field = (within: Page | Locator, name: string) =>
   within.getByRole('textbox', { name, exact: true });
 export const choice = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('radio', { name, exact: true });
+
+const ROLES = ['button', 'tab', 'radio', 'option', 'switch', 'checkbox', 'link'];
+/** Whatever can be tapped, as a CSS selector. */
+export const CONTROLS = `input:not([type=file]), textarea, ${ROLES.map(role => `[role=${role}]`)}`;
+
+/** The control of this name that is in front, whatever its role. */
+export const control = (page: Page, name: string | RegExp) =>
+  page
+    .locator(`:is(${CONTROLS}):not([inert] *, [aria-hidden=true] *)`)
+    .and(page.getByLabel(name, { exact: true }))
+    .last();
 
 /** The screen in front. Covered screens stay in the page, so text is looked for in here. */
 export const screen = (page: Page) => page.getByRole('main');
@@ -46,9 +58,8 @@ export async function openApp(page: Page, seed: Seed = {}) {
 }
 
 /** Taps the keypad's keys, where `+` is Add. */
-export async function keyIn(page: Page, keys: string) {
-  const names: Record<string, string> = { '+': 'Add', '.': 'Decimal point' };
-  for (const key of keys) await button(page, names[key] ?? key).click();
+export async function keyIn(page: Page, typed: string) {
+  for (const name of keys(typed)) await button(page, name).click();
 }
 
 export async function done(page: Page) {

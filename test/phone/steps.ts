@@ -1,4 +1,5 @@
 /** What sellers do, by the names of the controls. A changed screen changes one step here. */
+import { keys } from '../keys';
 import type { App } from './app';
 import type { Name } from './controls';
 
@@ -12,8 +13,7 @@ export const option = (name: RegExp): Name => ({ role: 'option', name });
 export const RECORD = /^(Sale|Buy-in|Trade-in), /;
 
 /** Types an amount or a count on the app's own keypad. */
-export const keyIn = (app: App, digits: string) =>
-  app.tap(...[...digits].map(key => (key === '.' ? 'Decimal point' : key)));
+export const keyIn = (app: App, typed: string) => app.tap(...keys(typed));
 
 /** Records a sale from Sell. */
 export async function ringSale(app: App, price: string, method?: string) {

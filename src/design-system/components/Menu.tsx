@@ -57,8 +57,7 @@ export function MenuLink(props: Props) {
       onPress={() => onPress()}
       style={styles.link}
     >
-      {' '}
-      {leading ? leading(icon) : icon}{' '}
+      {leading ? leading(icon) : icon}
       <View style={flow.fill}>
         <Txt type="strong">{label}</Txt>
         {!!detail && (

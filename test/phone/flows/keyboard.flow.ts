@@ -1,9 +1,10 @@
+import { keys } from '../../keys';
 import { outOfReach } from '../controls';
 import { expect, test } from '../fixture';
 import { screens } from '../native/device';
 import { boxOf } from '../native/geometry';
 import type { View } from '../native/view';
-import { addCard, RECORD, tab } from '../steps';
+import { addCard, option, RECORD, tab } from '../steps';
 
 test('on a small phone a sale needs no scrolling, and the keyboard hides nothing', async ({
   launch,
@@ -68,4 +69,47 @@ test('what is out of sight takes none of a hardware keyboard’s keys', async ({
   await app.type('12\n');
   await app.tap(tab('History'));
   expect([app.valueOf('Search'), app.names(RECORD).length]).toEqual(['', 2]);
+});
+
+test('cards are priced with no keyboard, on keys that stay where they are', async ({ launch }) => {
+  const app = await launch({ screen: screens.small });
+  await app.tap('Buy-in');
+  const place = app.pointOn('5');
+  for (const name of [...keys('100+60+40'), '70%']) {
+    expect(app.obstacleTo(name)).toBeUndefined();
+    await app.tap(name);
+    expect([app.keyboardShown, app.pointOn('5')]).toEqual([false, place]);
+  }
+  expect([app.textOf('amount-due'), app.obstacleTo('Value 4')]).toEqual(['$140.00', undefined]);
+
+  // A name takes the keypad's room for as long as its keyboard is up.
+  await app.fill('Card name 3', 'Celebi');
+  expect([app.names('5'), app.obstacleTo('Card name 3'), app.obstacleTo('Done')]).toEqual([
+    [],
+    undefined,
+    undefined,
+  ]);
+  await app.type('\n\nMew\n');
+  expect(app.focus).toBe('Value 4');
+  await app.type('10');
+  await app.tap('Done');
+  expect(app.names(RECORD)).toEqual([expect.stringMatching(/Celebi · Mew.*\$147\.00/)]);
+});
+
+test('a suggested card is in reach above the keyboard', async ({ launch }) => {
+  const app = await launch({ screen: screens.small });
+  await addCard(app, 'Charizard', '10', '25');
+  await app.tap(tab('Sell'));
+  for (const [sheet, name] of [
+    ['Complete Sale', 'Card names'],
+    ['Trade-in', 'Cards given'],
+  ]) {
+    await app.tap(sheet);
+    await app.fill(name, 'char');
+    expect([app.obstacleTo(name), app.obstacleTo(option(/^Charizard/))]).toEqual([
+      undefined,
+      undefined,
+    ]);
+    await app.tap('Close', 'Discard');
+  }
 });

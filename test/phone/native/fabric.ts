@@ -191,7 +191,13 @@ export class Fabric {
         props: restyled(node, changes),
         children: [],
       }),
-      appendChild: (parent: ShadowNode, child: ShadowNode) => parent.children.push(child),
+      appendChild: (parent: ShadowNode, child: ShadowNode) => {
+        // A debug build throws on this. A release build draws nothing, and says nothing.
+        if (child.view.name === 'RCTRawText' && !parent.view.name.includes('Text')) {
+          this.host.fault(`"${child.props.text}" is in ${parent.view.name}, and not in a Text`);
+        }
+        parent.children.push(child);
+      },
       createChildSet: () => [],
       appendChildToSet: (set: ShadowNode[], child: ShadowNode) => set.push(child),
       completeRoot: (_root: number, children: ShadowNode[]) => this.commit(children),

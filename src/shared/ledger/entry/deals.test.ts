@@ -9,7 +9,7 @@ import { historyPage } from '../reports/history';
 import { countItems } from '../reports/inventory';
 import { settled } from './amounts';
 import { costsOfTheirs } from './outcome';
-import { linkTrouble } from './readings';
+import { linkTrouble, quietLines } from './readings';
 import { problemsOf } from './saving';
 
 // Cases 54 to 56 and 75, on the deal's one sheet.
@@ -62,6 +62,37 @@ test('75: three values and a rate, with no keyboard', () => {
   const [second] = new Till(shop).keys(60).chips;
   shop.editItem(second, { name: 'Mew' });
   expect(shop.record(deal)).toMatchObject({ cardNames: ['Mew'], updatedAt: deal.updatedAt });
+});
+
+test('the keypad gives the named cards their values before it adds one', () => {
+  const named = ['Lugia', 'Ho-Oh'].reduce(
+    (till, name) => till.step('addName', 'theirs', name),
+    pricing('buyin'),
+  );
+  expect(cardsOf(named.keys('100+60+40').step('offer', 70).done())).toEqual([
+    ['Lugia', 1, 10_000, 7000],
+    ['Ho-Oh', 1, 6000, 4200],
+    ['Card 3, buy-in Jan 6', 1, 4000, 2800],
+  ]);
+});
+
+test('a deal that is one amount says so when it will stock its cards by habit', () => {
+  const till = new Till(shop, 'buyin').keys(140).count(3);
+  expect(till.reading).toBe('');
+  const context = { ...till.context, addsToInventory: { buyin: true, tradein: false } };
+  expect(quietLines(till.entry, context, String)).toBe('Adds 3 cards to inventory');
+});
+
+test('an amount after Even is paid by whoever paid before', () => {
+  const till = new Till(shop, 'tradein').step('whoPaid', 'paid').step('whoPaid', 'even');
+  expect([till.due, till.keys(5).due]).toEqual([0, -500]);
+});
+
+test('text left in Cards given is an unlisted card only if it finds none in stock', () => {
+  shop.addItem({ name: 'Gengar' });
+  const giving = text => new Till(shop, 'tradein').keys(30).step('nameTyped', 'mine', text).done();
+  expect(giving('geng')).toBeUndefined();
+  expect(giving('Onix').unlisted).toMatchObject([{ name: 'Onix', units: 1 }]);
 });
 
 test('a buy-in with values and no rate waits for one', () => {

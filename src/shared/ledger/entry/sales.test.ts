@@ -153,6 +153,22 @@ test('an amount that is added raises a typed total, and leaves it when its line 
   expect(till.step('removeLine', 'mine', till.entry.mine[1].id).due).toBe(3500);
 });
 
+test('a method between two digits does not end the total, and Hold or a restart does', () => {
+  expect(sheet().keys(4).step('payBy', 'venmo').keys(5).due).toBe(4500);
+  expect(sheet().keys(45).held().keys(50).due).toBe(5000);
+  expect(sheet().keys(40).chip(mew).keys(3).held().keys('5+').due).toBe(7500);
+});
+
+test('a hardware keyboard types over a total whose first digit stays the same', () => {
+  expect(sheet(shop.sell(500)).step('amountTyped', '50').due).toBe(5000);
+});
+
+test('a last copy that an edit takes off has its chip again', () => {
+  const lugia = shop.addItem({ name: 'Lugia', sellCents: 9000 });
+  const sale = sheet().keys(90).chip(lugia).done();
+  expect(sheet(sale).step('removeLine', 'mine', lugia.id).chips).toEqual([lugia]);
+});
+
 test('a name that was typed to find a card is not saved as another', () => {
   const sale = sheet().keys(40).step('nameTyped', 'mine', 'me').chip(mew).done();
   expect(sale).toMatchObject({ cardCount: 1, cardNames: ['Mew'] });

@@ -54,6 +54,15 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   },
 );
 
+test('a trade’s row has its money and the cards that were given', async () => {
+  const shop = new Shop();
+  shop.trade(29_000, { links: [link(shop.addItem({ name: 'Lugia', left: 2 }), 2)] });
+  const { rows } = openReport(await reportOf(await openDevice(shop.entries), shop.today));
+  expect(rows).toMatchObject([
+    { Cash: '290.00', 'Cards given': '2', 'Names of cards given': '2 × Lugia' },
+  ]);
+});
+
 test('a report keeps accents, runs no text as a formula, and has its amounts as numbers', async () => {
   const shop = new Shop().on('2027-01-02', '09:05');
   const card = shop.addItem({ name: 'Flabébé, "Red"', buyCents: 4000 });

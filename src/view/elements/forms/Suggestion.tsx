@@ -67,7 +67,6 @@ export function StockSuggestion({ stock, role = 'option', onPick }: StockProps) 
     >
       <CardPicture itemId={stock.item.id} />
       <View style={flow.fill}>
-        {' '}
         <Txt type="title">{name}</Txt>
         <Txt type="small" shade="inkSoft">
           {detail.join(' · ')}

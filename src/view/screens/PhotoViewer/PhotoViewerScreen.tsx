@@ -116,10 +116,10 @@ function Viewer({ photos, photo, owner, onShow, onOpenOwner }: Props) {
           <Heading maxScale={1.5}>{positionOf(index)}</Heading>
           <Txt type="small" numberOfLines={2} maxScale={1.5}>
             {[dates.withWeekday(photo.dayKey), about?.title].filter(Boolean).join(' · ')}
-          </Txt>{' '}
+          </Txt>
           {failure !== undefined && <Notice tone="danger" message={failure} />}
-        </View>{' '}
-        <IconButton label="Share" glyph={Share} disabled={photo.copying} onPress={share} />{' '}
+        </View>
+        <IconButton label="Share" glyph={Share} disabled={photo.copying} onPress={share} />
         <IconButton
           label={zoomed ? 'Zoom out' : 'Zoom in'}
           glyph={zoomed ? ZoomOut : ZoomIn}

@@ -129,7 +129,6 @@ export const TheirRow = memo(function Row({
           </View>
           {instead || (
             <>
-              {' '}
               <View style={cramped ? flow.fill : styles.value}>
                 <Input
                   {...typable(labels.value, labelsAt(place + 1)[namedBelow ? 'value' : 'name'])}
