@@ -26,8 +26,9 @@ for (const story of [...saleStories, ...dealStories]) {
         await page.getByRole('textbox', { name, exact: true }).last().fill(text);
       },
       async sees(...texts) {
-        for (const text of texts)
+        for (const text of texts) {
           await expect.poll(() => page.evaluate(wordsInFront)).toMatch(text);
+        }
       },
       seesToday: (...figures) =>
         expect(page.getByTestId(/^today-(revenue|cards|profit)$/)).toHaveText(figures),

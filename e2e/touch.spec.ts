@@ -35,6 +35,7 @@ test('a Done that asks is not answered by its second tap', async ({ page }) => {
 test('a key under a tile waits its 400 ms, while any other touch is instant and 55 types', async ({
   page,
 }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
   await button(page, 'Complete Sale').click();
   const [five, nine] = [await pointOn(button(page, '5')), await pointOn(button(page, '9'))];
   await button(page, 'Close').click();

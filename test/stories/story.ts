@@ -5,7 +5,7 @@ import { Shop } from '../shop';
 type Words = string | RegExp;
 
 /** What a seller can do and see, by the names that a screen reader says. */
-export interface Seller {
+interface Seller {
   /** Taps each control in turn. */
   tap(...names: Words[]): Promise<void>;
   /** Taps a text box, and replaces what it holds. */
