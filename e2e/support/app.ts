@@ -18,7 +18,7 @@ export const choice = (within: Page | Locator, name: string | RegExp) =>
 
 const ROLES = ['button', 'tab', 'radio', 'option', 'switch', 'checkbox', 'link'];
 /** Whatever can be tapped, as a CSS selector. */
-export const CONTROLS = `input:not([type=file]), textarea, ${ROLES.map(role => `[role=${role}]`)}`;
+const CONTROLS = `input:not([type=file]), textarea, ${ROLES.map(role => `[role=${role}]`)}`;
 
 /** The control of this name that is in front, whatever its role. */
 export const control = (page: Page, name: string | RegExp) =>

@@ -32,7 +32,6 @@ export function Blank(props: { glyph?: Glyph; hint: string; children?: ReactNode
   const glyph = useLayout().low ? undefined : props.glyph;
   return (
     <View style={[styles.blank, !glyph && styles.tight]}>
-      {' '}
       {glyph && <CardFan glyph={glyph} />}
       <Txt type="title" align="center" style={styles.hint}>
         {props.hint}

@@ -44,7 +44,7 @@ export function RowThumb({ ownerId, upright, fallback }: Props) {
         <View style={[styles.count, { backgroundColor: hero, borderColor: card }]}>
           <Txt type="caption" shade="onHero" align="center" maxScale={1.3}>
             {photos.length}
-          </Txt>{' '}
+          </Txt>
         </View>
       )}
     </View>

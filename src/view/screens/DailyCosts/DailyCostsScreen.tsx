@@ -52,7 +52,6 @@ export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'
             </View>
             {costs.length > 1 && (
               <Card>
-                {' '}
                 <FigureLine total label="Total" value={money.show(dayTally(day).costsCents)} />
               </Card>
             )}

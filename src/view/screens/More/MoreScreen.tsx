@@ -45,7 +45,7 @@ function AppearanceGroup() {
         choices={appearances}
         value={chosen}
         onChange={appearance => dispatch(changeSettings({ appearance }))}
-      />{' '}
+      />
     </View>
   );
 }

@@ -54,7 +54,7 @@ export function ActionTiles({ size }: { size: 'phone' | 'low' | 'full' | 'wide' 
               glyph={kindLooks[kind].glyph}
               tone={kindLooks[kind].tone}
               size={large ? 64 : 44}
-            />{' '}
+            />
             <Txt type={large ? 'heading' : 'amount'} align="center" maxScale={1.5}>
               {kindLooks[kind].action}
             </Txt>

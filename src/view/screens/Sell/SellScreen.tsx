@@ -28,7 +28,6 @@ function Latest({ count }: { count: number }) {
   }
   return (
     <View style={flow.tight}>
-      {' '}
       <Heading type="action">Latest</Heading>
       {records.map(record => (
         <ListedRow key={record.id} record={record} hideProfit />
