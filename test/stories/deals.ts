@@ -33,7 +33,7 @@ export const dealStories: Story[] = [
       await fill('Cost', '20');
       await sees('They pay me $10: my $50 for their $50 at 80%');
       await tap('Done');
-      await sees('Trades\n+$10.00');
+      await sees('Trades: +$10.00');
       await tap(/^Trade-in, /);
       await sees(costing('Card 1', '10.00'), 'Cards given: 1 unlisted');
     },
