@@ -4,7 +4,7 @@ import { CardFan } from '../../../design-system/components/Blank';
 import type { Glyph } from '../../../design-system/components/Icon';
 import { Ground } from '../../../design-system/components/Page';
 import { Heading, Txt } from '../../../design-system/components/Txt';
-import { flow } from '../../../design-system/layout';
+import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 
 interface Props {
@@ -16,10 +16,11 @@ interface Props {
 
 /** A whole screen that says one thing. */
 export function FullMessage({ glyph, title, message, children }: Props) {
+  const { low } = useLayout();
   return (
     <Ground>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
-        <CardFan glyph={glyph} size={160} />
+        {!low && <CardFan glyph={glyph} size={160} />}
         <Heading level={1} type="figure" align="center" maxScale={1.4}>
           {title}
         </Heading>

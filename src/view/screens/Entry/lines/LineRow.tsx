@@ -75,17 +75,14 @@ export const LineRow = memo(function Row(props: Props) {
   );
   const setUnits = (units: number) => steps.editLine(side, line.id, { units });
   const about = (
-    <View style={flow.row}>
-      {line.itemId !== undefined && <CardPicture itemId={line.itemId} />}
-      <View style={flow.fill}>
-        <Txt type="strong">{name}</Txt>
-        {detail !== '' && (
-          <Txt type="small" shade="inkSoft">
-            {detail}
-          </Txt>
-        )}
-      </View>
-    </View>
+    <>
+      <Txt type="strong">{name}</Txt>
+      {detail !== '' && (
+        <Txt type="small" shade="inkSoft">
+          {detail}
+        </Txt>
+      )}{' '}
+    </>
   );
   const room = [styles.about, { flexBasis: NAME_WIDTH * textScale }];
   return (
@@ -96,6 +93,7 @@ export const LineRow = memo(function Row(props: Props) {
         style={[styles.row, { backgroundColor: line.itemId ? blueTint : well }]}
       >
         <View style={flow.wrap}>
+          {line.itemId !== undefined && <CardPicture itemId={line.itemId} />}
           {onOpen ? (
             <Touch
               label={`Change ${name}, ${detail}`}
