@@ -21,6 +21,7 @@ import {
   ring,
   screen,
 } from './support/app';
+import { axeProblems, layoutProblems, settle } from './support/audit';
 import { day, showCalendar } from './support/calendar';
 import { download, exportFrom } from './support/sync';
 
@@ -120,6 +121,8 @@ test('a show is named in the calendar, drawn as a band, and adds up its own days
   await back(page);
   await expect(screen(page).getByTestId('show-band')).toHaveText(['Dallas Expo']);
   await expect(day(page, 'January 9, 2027')).toHaveAccessibleName(/2027, Dallas Expo, 1 sale/);
+  await settle(page);
+  expect([...(await axeProblems(page)), ...(await layoutProblems(page))]).toEqual([]);
 
   await button(page, 'Dallas Expo').click();
   await expectFigures(page, {

@@ -105,7 +105,7 @@ export function DayHero({ ledger, day: { dayKey, totals }, onSelect }: Props) {
     <View style={[styles.hero, { backgroundColor: hero, borderColor: heroLine }]}>
       <View style={styles.top}>
         <IconButton label="Previous day with records" glyph={StepBack} {...step(-1)} />
-        <View aria-live="polite" style={flow.fill}>
+        <View aria-live="polite" style={styles.date}>
           <Heading type="action" shade="onHero" align="center" maxScale={1.5}>
             {dates.withWeekday(dayKey)}
           </Heading>
@@ -126,9 +126,10 @@ export function DayHero({ ledger, day: { dayKey, totals }, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   hero: { borderRadius: corners.card, borderWidth: sizes.border },
-  top: { ...flow.row, gap: 0, minHeight: 52, marginVertical: 2 },
-  // A link is thumb-sized, and reaches over the text above and below it.
-  shows: { flexDirection: 'row', justifyContent: 'center', gap: space.md, marginVertical: -13 },
+  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  date: { ...flow.fill, paddingTop: 11 },
+  // A link is thumb-sized, so it brings its own space.
+  shows: { flexDirection: 'row', justifyContent: 'center', gap: space.md, marginTop: -10 },
   show: { ...flow.row, flexShrink: 1, gap: space.xs },
   body: { gap: space.xs, paddingHorizontal: 14, paddingBottom: space.md },
   figures: {
