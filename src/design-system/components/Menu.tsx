@@ -41,8 +41,8 @@ interface Props {
   glyph: Glyph;
   tone?: Tone;
   flag?: Flag;
-  /** Draws something in the place of the icon, which it is given to fall back on. */
-  leading?: (icon: ReactNode) => ReactNode;
+  /** Shown in the place of the icon. */
+  leading?: ReactNode;
   /** Shown before the chevron. It holds no text. */
   trailing?: ReactNode;
   onPress: () => void;
@@ -50,14 +50,14 @@ interface Props {
 
 export function MenuLink(props: Props) {
   const { label, detail, glyph, tone = 'blue', flag, leading, trailing, onPress } = props;
-  const icon = <IconDisc glyph={glyph} tone={tone} size={32} />;
+
   return (
     <Touch
       label={[label, detail, flag?.text].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.link}
     >
-      {leading ? leading(icon) : icon}
+      {leading ?? <IconDisc glyph={glyph} tone={tone} size={32} />}
       <View style={flow.fill}>
         <Txt type="strong">{label}</Txt>
         {!!detail && (

@@ -1,5 +1,7 @@
+import Layers from 'lucide-react-native/icons/layers';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { IconDisc } from '../../../design-system/components/Icon';
 import { corners } from '../../../design-system/tokens/corners';
 import type { Photo } from '../../../shared/ledger/model/records';
 import { pictureOfCard } from '../../../shared/ledger/photos/photos';
@@ -31,6 +33,13 @@ export const CardPicture = memo(function Own(props: { itemId?: string; fallback?
   const photo = useAppSelector(state => pictureOfCard(selectLedger(state), itemId));
   return <Illustration photo={photo} frame={styles.card} fallback={fallback} />;
 });
+
+/** For a menu row: a card's picture, or else inventory's icon. */
+export function CardOrIcon({ itemId }: { itemId: string }) {
+  return (
+    <CardPicture itemId={itemId} fallback={<IconDisc glyph={Layers} tone="blue" size={32} />} />
+  );
+}
 
 const styles = StyleSheet.create({
   clipped: { overflow: 'hidden' },

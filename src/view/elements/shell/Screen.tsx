@@ -69,7 +69,8 @@ export function ScreenScroll({ fill, children }: { fill?: boolean; children: Rea
       contentContainerStyle={[
         flow.stack,
         padding,
-        fill && { flexGrow: 1, paddingBottom: padding.paddingBottom - TOAST_ROOM },
+        fill && flow.grow,
+        fill && { paddingBottom: padding.paddingBottom - TOAST_ROOM },
       ]}
     >
       {children}

@@ -13,7 +13,7 @@ import { itemsOfDeal } from '../../../shared/ledger/changes/dealCards';
 import { untrackedOf } from '../../../shared/ledger/costing/profit';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import type { Deal, InventoryItem } from '../../../shared/ledger/model/records';
-import { CardPicture } from '../../elements/photos/CardPicture';
+import { CardOrIcon } from '../../elements/photos/CardPicture';
 import { gradeText } from '../../elements/records/cardText';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
 import { NAME_THE_CARDS, NameCards } from './NameCards';
@@ -56,7 +56,7 @@ export function DealStock({ deal }: { deal: Deal }) {
               <MenuLink
                 key={item.id}
                 glyph={Layers}
-                leading={icon => <CardPicture itemId={item.id} fallback={icon} />}
+                leading={<CardOrIcon itemId={item.id} />}
                 label={item.name}
                 detail={detailOf(item)}
                 onPress={() => navigation.push('Item', { id: item.id })}

@@ -31,7 +31,7 @@ import {
   type Transaction,
 } from '../../../shared/ledger/model/records';
 import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
-import { CardPicture } from '../../elements/photos/CardPicture';
+import { CardOrIcon } from '../../elements/photos/CardPicture';
 import { cardDetails, gradeText } from '../../elements/records/cardText';
 import { percentText } from '../../elements/records/percentText';
 
@@ -191,7 +191,7 @@ export function ItemsTaken({ record }: { record: Transaction }) {
         <MenuLink
           key={item.id}
           glyph={Layers}
-          leading={icon => <CardPicture itemId={item.id} fallback={icon} />}
+          leading={<CardOrIcon itemId={item.id} />}
           label={item.name}
           detail={[units > 1 && `${units} copies`, gradeText(item), cardDetails(item)]
             .filter(Boolean)
