@@ -96,6 +96,11 @@ module.exports = {
               'CallExpression[callee.property.name=/^scrollTo/]:not(:has(Property[key.name="animated"]))',
             message: 'A scroll slides by default. Set animated to false, or to !motionReduced().',
           },
+          {
+            selector:
+              ':matches(JSXFragment, JSXElement[openingElement.name.name!="Txt"]) > JSXExpressionContainer > Literal[value=" "]',
+            message: 'A phone fails on a space that is not inside a Txt.',
+          },
         ],
         'no-restricted-properties': [
           'error',

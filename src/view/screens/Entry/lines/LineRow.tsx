@@ -81,7 +81,7 @@ export const LineRow = memo(function Row(props: Props) {
         <Txt type="small" shade="inkSoft">
           {detail}
         </Txt>
-      )}{' '}
+      )}
     </>
   );
   const room = [styles.about, { flexBasis: NAME_WIDTH * textScale }];
