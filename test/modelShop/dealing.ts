@@ -40,7 +40,9 @@ export const dealing = {
     const phone = world.phone();
     const inBooks = ({ id }: CardKind) =>
       !id || (phone.item({ id }) && phone.stockOf({ id }).left > 0);
-    const mine = world.pick(world.kinds.filter(kind => kind.onTable > 0 && inBooks(kind)));
+    const mine = world.pick(
+      world.kinds.filter(kind => kind.onTable > 0 && !kind.eachPaid && inBooks(kind)),
+    );
     if (!mine) return;
     const theirs = world.newKind();
     const till = new Till(phone, 'tradein').step('unfold', true);

@@ -7,7 +7,9 @@ import { balances } from '../charges';
 import { Shop } from '../shop';
 import { charging, feeOf, openForBusiness, taxOf, tellRates } from './charging';
 import { dealing } from './dealing';
+import { listing } from './listing';
 import { selling, tell } from './selling';
+import { expectSharedCostsWhole, sharedCostGone, sharedCostIn, stocking } from './stocking';
 import { dueToFriend, out, trueProfit, World } from './world';
 
 // Law 5: the books match the table.
@@ -16,8 +18,18 @@ jest.mock('../../src/shared/services/pace', () => require('../noPace'));
 
 const RUNS = Number(process.env.LAW_RUNS ?? 40);
 
-const actions = { ...selling, ...dealing, ...charging };
-const everyday = ['stockUp', 'sell', 'sell', 'sell', 'refund', 'tidyUp'];
+const actions = { ...selling, ...dealing, ...charging, ...stocking, ...listing };
+const everyday = [
+  'stockUp',
+  'sell',
+  'sell',
+  'sell',
+  'sell',
+  'refund',
+  'tidyUp',
+  'restock',
+  'grade',
+];
 
 /** Once the phones have swapped, stock and cash are right, and each profit is true or is marked. */
 function expectBooksToMatch(world: World, phone: Shop) {
@@ -28,25 +40,25 @@ function expectBooksToMatch(world: World, phone: Shop) {
     expect([kind.name, left, leftCents]).toEqual([
       kind.name,
       kind.onTable + notYetLinked,
-      left * kind.paid,
+      kind.eachPaid ? leftCents : left * kind.paid,
     ]);
   }
+  expectSharedCostsWhole(world, phone);
   expect(phone.totals()).toMatchObject({
     netCashCents: world.cashInBox,
     cardsSold: sumBy(sold, out),
+    lossCents: world.lost,
   });
   const waiting = salesNeedingCost(phone.ledger, '', '9999').sales.map(sale => sale.id);
   for (const sale of world.sales) {
-    const { grossCents, owedCents } = tally([
-      phone.record(sale.ref),
-      ...refundsOf(phone.ledger, sale.ref.id),
-    ]);
+    const records = [phone.record(sale.ref), ...refundsOf(phone.ledger, sale.ref.id)];
+    const { grossCents, owedCents } = tally(records);
     const untold = sale.cards.some(each => !each.told && out(each) > 0);
     if (!untold) {
-      expect([grossCents + owedCents, waiting.includes(sale.ref.id)]).toEqual([
-        trueProfit(sale),
-        false,
-      ]);
+      expect([
+        grossCents + owedCents + sharedCostIn(world, records),
+        waiting.includes(sale.ref.id),
+      ]).toEqual([trueProfit(sale), false]);
       if (world.tax.told) {
         expect(Math.abs(owedCents - dueToFriend(world, sale))).toBeLessThan(2 * sale.cards.length);
       }
@@ -78,10 +90,11 @@ test.each([1, 2, 3])('the books match the table on %i phones', async phones => {
     for (const each of world.phones) {
       expectBooksToMatch(world, each);
       const owedOnSales = (balances(each).Friend ?? 0) - world.owedBesidesSales;
+      const otherCosts = owedOnSales + sharedCostGone(world, each);
       const takeHome = sale => trueProfit(sale) - taxOf(world, sale) - feeOf(sale);
       expect(each.totals()).toMatchObject({
-        grossCents: sumBy(world.sales, trueProfit) - owedOnSales,
-        netCents: sumBy(world.sales, takeHome) - owedOnSales,
+        grossCents: sumBy(world.sales, trueProfit) - otherCosts,
+        netCents: sumBy(world.sales, takeHome) - otherCosts - world.lost,
         unknownRevenueCents: 0,
       });
     }

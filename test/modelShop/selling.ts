@@ -1,6 +1,6 @@
 import range from 'lodash-es/range';
 import sumBy from 'lodash-es/sumBy';
-import uniq from 'lodash-es/uniq';
+import uniqBy from 'lodash-es/uniqBy';
 import { linesOf, type Line } from '../../src/shared/ledger/model/lines';
 import type { Order } from '../../src/shared/ledger/model/records';
 import { listStock } from '../../src/shared/ledger/reports/inventory';
@@ -63,10 +63,12 @@ function ring(world: World, phone: Shop, kinds: CardKind[]) {
 }
 
 const someKinds = (world: World) =>
-  uniq(
+  uniqBy(
     range(1 + world.upTo(2)).flatMap(
       () => world.pick(world.kinds.filter(kind => kind.onTable > 0)) ?? [],
     ),
+    // A chip would be taken for the card that has just been named.
+    kind => kind.rowName ?? kind.name,
   );
 
 /** Tells the books what a card was: links it if it has a row, and otherwise types its cost. */

@@ -10,6 +10,8 @@ import { Shop } from '../shop';
 /** One kind of card. Its copies are alike, and cost the same. */
 export interface CardKind {
   name: string;
+  /** What its row is called, where that is another kind's name too. */
+  rowName?: string;
   sticker: number;
   paid: number;
   /** Its row in inventory. A card that was never entered has none. */
@@ -17,6 +19,8 @@ export interface CardKind {
   onTable: number;
   /** It is a friend's, who gets `FRIENDS_PART` of what it makes. */
   consigned?: boolean;
+  /** What each copy ever cost, where they differ. `paid` is then 0, and the books may share these out as they like. */
+  eachPaid?: number[];
 }
 
 /** Copies of one kind that a customer took. */
@@ -52,6 +56,8 @@ export class World {
   tax = { rate: 0, added: false, told: true };
   /** To the friend: for cards that were traded away, less what has been paid. */
   owedBesidesSales = 0;
+  /** What the cards that were lost had cost, but for those with `eachPaid`. */
+  lost = 0;
   phones: Shop[];
   random: () => number;
   private now = new Date(2027, 0, 6, 9).getTime();

@@ -11,9 +11,11 @@ interface Bearing {
   cents: number;
 }
 
-/** The added costs that so many of the copies take with them. */
-export function addedOn({ units, cents }: Bearing, taken: number): number {
-  return cents === 0 || units <= 0 ? 0 : part(cents, Math.min(taken, units), units);
+/** The added costs that so many of the copies take with them. With their other `cost`, the sum is rounded once. */
+export function addedOn({ units, cents }: Bearing, taken: number, cost?: Cost): number {
+  if (cents === 0 || units <= 0 || taken === 0) return 0;
+  if (taken >= units) return cents;
+  return clamp(Math.round((cents * taken) / units + (cost?.roundedOff ?? 0)), 0, cents);
 }
 
 export function addTo(cost: Cost | undefined, cents: number): void {
@@ -62,7 +64,7 @@ export function spreadAddedCosts(
     const { event } = move;
     if (move.does === 'take') {
       const out = { units: move.units, cents: 0 };
-      charge(event.id, out, addedOn(held, move.units));
+      charge(event.id, out, addedOn(held, move.units, costs.get(event.id)));
       held.units -= out.units;
       held.cents -= out.cents;
       if (event.kind === 'cost') {
@@ -72,7 +74,7 @@ export function spreadAddedCosts(
       } else gone.set(event.id, out);
     } else if (move.does === 'return') {
       const out = gone.get(move.event.orderId) ?? { units: 0, cents: 0 };
-      const back = { units: move.units, cents: addedOn(out, move.units) };
+      const back = { units: move.units, cents: addedOn(out, move.units, costs.get(event.id)) };
       out.units -= back.units;
       out.cents -= back.cents;
       held.units += back.units;

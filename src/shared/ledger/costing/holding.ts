@@ -144,7 +144,7 @@ export function afterLatest(
   // An earlier loss or split may have to give way to it.
   if (count.onHand < 0 && count.lost + count.moved > 0) return undefined;
   const cost = costTake(pool, item, move);
-  const added = addedOn({ units: before.count.onHand, cents: before.addedCents }, move.units);
+  const added = addedOn({ units: before.count.onHand, cents: before.addedCents }, move.units, cost);
   addTo(cost, added);
   const addedCents = before.addedCents - added;
   return { holding: { ...before, count, pool, addedCents, lastPlace }, cost };

@@ -21,6 +21,8 @@ export interface Cost {
   unknown: boolean;
   /** The part of `cents` that is grading and the like. */
   addedCents?: number;
+  /** The part of a cent by which it is below its exact share, which the added costs make up for. */
+  roundedOff?: number;
   /** For a loss or a split: the copies that it took. */
   units?: number;
 }
@@ -30,6 +32,11 @@ type Take = Extract<StockMove, { does: 'take' }>;
 /** What so many of the units cost, where `of` them cost `cents`. */
 export const part = (cents: number, units: number, of: number) =>
   units === of ? cents : units === 0 ? 0 : share(cents, units, of);
+
+function roundedOff({ cents, units: of }: { cents: number; units: number }, units: number): number {
+  const exact = units < of ? (cents * units) / of : 0;
+  return exact - Math.round(exact);
+}
 
 /** Units take their share of what is left, so the last takes the remainder. */
 function takeOut(pool: Pool, units: number): number {
@@ -56,13 +63,16 @@ function keptCost(item: InventoryItem, { line }: Take): number | undefined {
 export function costTake(pool: Pool, item: InventoryItem, take: Take, corrected = false): Cost {
   const { event, line, units } = take;
   if (line?.circular) return { cents: 0, unknown: true };
+  const off = roundedOff(pool, units);
   const cents = takeOut(pool, units);
   // An imported order with no lines keeps its cost basis.
   if (line && event.kind === 'sale' && !event.lines) {
     return { cents: line.costCents, unknown: false };
   }
   const kept = corrected ? undefined : keptCost(item, take);
-  return kept === undefined ? { cents, unknown: pool.unknown } : { cents: kept, unknown: false };
+  return kept === undefined
+    ? { cents, unknown: pool.unknown, roundedOff: off }
+    : { cents: kept, unknown: false };
 }
 
 /** What a sale, trade or loss took that has not come back. */
@@ -134,8 +144,9 @@ export function costMoves(pool: Pool, item: InventoryItem, moves: readonly Stock
       if (short > 0) oversold.push(out);
     } else if (move.does === 'return') {
       const from = outs.get(move.event.orderId);
+      const off = from && roundedOff(from, move.units);
       const cents = from ? giveBack(pool, from, move.units, oversold) : 0;
-      costs.set(move.event.id, { cents, unknown: from?.cost.unknown ?? false });
+      costs.set(move.event.id, { cents, unknown: from?.cost.unknown ?? false, roundedOff: off });
     } else if (move.event.kind === 'bought' && move.event.paidCents !== undefined) {
       const { units } = move.event;
       const paidCents = at < correctedUpTo ? units * pool.price : move.event.paidCents;

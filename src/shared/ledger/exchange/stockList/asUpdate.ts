@@ -68,7 +68,9 @@ export function* updateWith(
   yield* inSlices(items, [from, halfway], slice =>
     slice.forEach(item => {
       if (claimed.has(item.id)) return;
-      if (isLive(item)) join(byKey, keyOf(item), item);
+      // A deleted card is in stock again once a refund has brought a copy back.
+      if (isLive(item) || (!item.undone && stockOf(ledger, item).listed))
+        join(byKey, keyOf(item), item);
       if (item.listedAs !== undefined && stands(item)) join(byListedAs, item.listedAs, item);
     }),
   );
@@ -94,7 +96,7 @@ export function* updateWith(
     { item, listed }: Stock,
     own: ReadonlySet<InventoryItem>,
   ): boolean {
-    if (!listed || !isLive(item) || own.has(item)) return listed && isLive(item);
+    if (!listed || own.has(item)) return listed;
     const { variant, condition } = item;
     return keyOf({ ...card, variant, condition }) === card.key && !listedKeys().has(keyOf(item));
   }
