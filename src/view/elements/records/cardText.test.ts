@@ -8,6 +8,16 @@ test.each([
   ['Ace 12/100', 'LP', 'Ace 12/100 · #4'],
   [undefined, 'LP', '#4'],
 ])('a card whose variant is %s leads with %s', (variant, grade, details) => {
-  const card = { variant, condition: 'LP', number: '4', setName: null } as const;
+  const card = {
+    name: 'Portgas D. Ace 2',
+    variant,
+    condition: 'LP',
+    number: '4',
+    setName: null,
+  } as const;
   expect([gradeText(card), cardDetails(card)]).toEqual([grade, details]);
+});
+
+test('a grade may be in the name', () => {
+  expect(gradeText({ name: 'Gengar Fossil PSA 8', condition: 'NM' })).toBe('PSA 8');
 });

@@ -5,9 +5,12 @@ import { tidyText } from '../../../shared/utils/text';
 
 const GRADE = new RegExp(`\\b(?:${graders.join('|')}) ?(?:10|[1-9](?:[.,]5)?)(?![\\d/])`, 'i');
 
+/** Ace and Tag are also words in cards' names. */
+const gradeInName = (name: string) => GRADE.exec(name.replace(/\b(?:ace|tag)\b/gi, ''))?.[0];
+
 /** A graded card's grade, such as "PSA 9", and any other card's condition. */
-export const gradeText = ({ variant = '', condition }: Pick<Identity, 'variant' | 'condition'>) =>
-  GRADE.exec(variant)?.[0] ?? condition;
+export const gradeText = ({ name, variant = '', condition }: Omit<Identity, 'setName'>) =>
+  GRADE.exec(variant)?.[0] ?? gradeInName(name) ?? condition;
 
 /** What else tells a card from others of its name: "Holofoil · #4 · Base Set". The set, being longest, is last. */
 export function cardDetails({

@@ -79,7 +79,7 @@ test('any order of a list’s rows gives the same batches, on this phone and ano
   const row = fc.tuple(
     fc.constantFrom('', 'a', 'b'),
     fc.integer({ min: 1, max: 3 }),
-    fc.integer({ min: 11, max: 14 }),
+    fc.constantFrom('', '11', '12', '13'),
     fc.constantFrom('', '1', '2'),
   );
   const lists = fc

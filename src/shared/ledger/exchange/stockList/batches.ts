@@ -4,7 +4,7 @@ import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 import { foldText } from '../../../utils/text';
 import type { Stock } from '../../costing/stock';
-import { costOfEach } from './outcome';
+import { costOfEach, startingPrice } from './outcome';
 import type { Batch } from './reading/rowReader';
 
 // Which of a card's rows in a list is which of its batches in stock.
@@ -22,18 +22,15 @@ export interface Paired extends Pairing {
 
 type Mark = string | number | undefined;
 
-const costMark = (cents: number | undefined, copies: number) =>
-  costOfEach(cents, Math.max(1, copies));
-
 /** What tells batches apart, the surest first. A row may lack any of them. */
 const marks: [ofRow: (row: Batch) => Mark, ofStock: (stock: Stock) => Mark][] = [
   [row => foldText(row.notes), ({ item }) => foldText(item.notes)],
   [row => row.acquiredAt, ({ item }) => item.acquiredAt],
   [
-    row => costMark(row.costCents, row.quantity),
+    row => costOfEach(row.costCents, row.quantity),
     ({ item }) => (item.costUnknown ? undefined : item.buyCents),
   ],
-  [row => row.priceCents, ({ item }) => item.sellCents],
+  [startingPrice, ({ item }) => item.sellCents],
 ];
 
 /** A card's rows in an order that does not depend on the file's, so that every phone numbers them alike. */
@@ -47,7 +44,7 @@ function byRank({ rows, stocks }: Pairing): Pairing[] {
     stock => stock.item.sellCents,
     stock => stock.item.quantity,
   );
-  return sortBy(rows, 'priceCents', 'quantity').map((row, at) => ({
+  return sortBy(rows, startingPrice, 'quantity').map((row, at) => ({
     rows: [row],
     stocks: ranked.slice(at, at + 1),
   }));

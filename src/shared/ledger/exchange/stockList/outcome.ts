@@ -15,7 +15,6 @@ export interface Addition {
   batch: Batch;
   /** Its place among its card's batches, from which its id follows. */
   index: number;
-  /** The list's price, or else its cost, or else none. */
   sellCents: number;
 }
 
@@ -78,13 +77,17 @@ export function costOfEach(cents: number | undefined, copies: number): number | 
   return cents % copies === 0 ? cents / copies : share(cents, 1, copies);
 }
 
+/** The list's price, or else its cost, or else none. */
+export const startingPrice = ({ priceCents, costCents, quantity }: Batch) =>
+  priceCents ?? costOfEach(costCents, quantity) ?? 0;
+
 export function addBatch(
   { additions, fresh }: ListOutcome,
   card: ListedCard,
   batch: Batch,
   index: number,
 ) {
-  const sellCents = batch.priceCents ?? costOfEach(batch.costCents, batch.quantity) ?? 0;
+  const sellCents = startingPrice(batch);
   additions.push({ card, batch, index, sellCents });
   fresh.copies += batch.quantity;
   if (sellCents === 0) fresh.unpriced += batch.quantity;
