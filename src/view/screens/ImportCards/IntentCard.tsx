@@ -1,5 +1,4 @@
-import mapValues from 'lodash-es/mapValues';
-import { useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Card } from '../../../design-system/components/Card';
@@ -24,10 +23,12 @@ import type { ImportValues } from '../../../shared/ledger/stockForms/importForm'
 import { figureOf, many } from '../../elements/records/countText';
 import { useInstantText } from '../Sync/useInstantText';
 
-const labels: Record<Intent, [usual: string, fromElsewhere: string]> = {
-  purchase: ['New cards that I bought', 'Someone else’s'],
-  update: ['An update of my stock', 'From my own other device'],
-};
+function labelsFor({ shared, owner }: ListMatch): Record<Intent, string> {
+  if (shared?.elsewhere) return { purchase: 'Someone else’s', update: 'From my own other device' };
+  return owner
+    ? { purchase: `New cards from ${owner}`, update: `An update of ${owner}’s cards` }
+    : { purchase: 'New cards that I bought', update: 'An update of my stock' };
+}
 
 const adds = ({ fresh }: ListOutcome) =>
   fresh.copies > 0 ? `Adds ${many(fresh.copies, 'card')}` : 'Adds no card';
@@ -82,10 +83,12 @@ interface Props {
   match: ListMatch;
   choices: ImportChoices;
   onChange: (values: Partial<ImportValues>) => void;
+  /** The fields that say whose its cards are. */
+  children: ReactNode;
 }
 
 /** What the list is, with what each answer would do. */
-export function IntentCard({ match, choices, onChange }: Props) {
+export function IntentCard({ match, choices, onChange, children }: Props) {
   const navigation = useAppNavigation();
   const instantText = useInstantText();
   const { shared, repeated } = match;
@@ -96,10 +99,6 @@ export function IntentCard({ match, choices, onChange }: Props) {
     : shared
       ? 'What are the added rows?'
       : 'What is this list?';
-  const results = useMemo(
-    () => mapValues(labels, (_, each) => resultOf(match, each as Intent, choices)),
-    [match, choices],
-  );
   if (!elsewhere && !repeated && match.purchase.fresh.copies === 0) return null;
   return (
     <Card title={title}>
@@ -108,8 +107,8 @@ export function IntentCard({ match, choices, onChange }: Props) {
         {(['purchase', 'update'] as const).map(each => (
           <Answer
             key={each}
-            label={labels[each][elsewhere ? 1 : 0]}
-            result={results[each]}
+            label={labelsFor(match)[each]}
+            result={resultOf(match, each, choices)}
             chosen={intent === each}
             onPress={() => onChange({ intent: each })}
           />
@@ -130,12 +129,13 @@ export function IntentCard({ match, choices, onChange }: Props) {
         <>
           <Txt shade="inkSoft">This same list was imported on {instantText(repeated.at)}.</Txt>
           <Toggle
-            label="I bought it all again"
+            label={match.owner ? 'It has all come in again' : 'I bought it all again'}
             value={!!choices.again}
             onChange={again => onChange({ again })}
           />
         </>
       )}
+      {!(elsewhere && intent === 'update') && children}
     </Card>
   );
 }

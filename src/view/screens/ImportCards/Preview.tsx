@@ -31,6 +31,7 @@ import { showProblem, showToast } from '../../../shared/redux/session/toastSlice
 import { applyList, type ListPreview } from '../../../shared/redux/stock/importThunks';
 import { stockTasks } from '../../../shared/redux/work/tasks';
 import { Refusal } from '../../../shared/utils/refusal';
+import { OwnerFields } from '../../elements/forms/OwnerFields';
 import { many } from '../../elements/records/countText';
 import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { ChangesCard } from './ChangesCard';
@@ -82,7 +83,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
     [],
   );
   const { list, match } = preview;
-  const { choices, costProblem, problem } = useMemo(
+  const { choices, costProblem, ownerProblem, problem } = useMemo(
     () => choicesOf(values, match, money),
     [match, money, values],
   );
@@ -122,7 +123,23 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
           <SummaryCard preview={preview} outcome={settled ? outcome : undefined} />
         </View>
         <QuestionsCard list={list} reading={preview.reading} onChange={onReread} />
-        <IntentCard match={match} choices={choices} onChange={change} />
+        <IntentCard match={match} choices={choices} onChange={change}>
+          <OwnerFields
+            offer="I sell them for someone else"
+            values={{ owner: list.owner ?? '', ownerRate: values.ownerRate }}
+            error={values.ownerRate === '' ? undefined : ownerProblem}
+            onChange={({ owner, ownerRate }) => {
+              change({ ownerRate });
+              if (owner !== (list.owner ?? '')) onReread({ ...list, owner });
+            }}
+          />
+          {match.likelyOwner !== undefined && (
+            <Notice
+              tone="warning"
+              message={`You hold some of these cards for ${match.likelyOwner}. If this is their list, give its owner, or they are added again as yours.`}
+            />
+          )}
+        </IntentCard>
         {match.unnamedCopies > 0 && match.purchase.fresh.copies > 0 && (
           <UnnamedNotice copies={match.unnamedCopies} />
         )}
@@ -136,14 +153,16 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
               choices={choices}
               onChange={change}
             />
-            <CostCard
-              preview={preview}
-              choices={choices}
-              values={values}
-              problem={costProblem}
-              onChange={change}
-              onReread={onReread}
-            />
+            {!match.owner && (
+              <CostCard
+                preview={preview}
+                choices={choices}
+                values={values}
+                problem={costProblem}
+                onChange={change}
+                onReread={onReread}
+              />
+            )}
             {outcome.additions.length + outcome.prices.length > 0 && (
               <PricesCard values={values.prices} onChange={typed => change({ prices: typed })} />
             )}
@@ -164,6 +183,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
       match,
       onReread,
       outcome,
+      ownerProblem,
       preview,
       prices,
       settled,

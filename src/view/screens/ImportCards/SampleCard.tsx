@@ -57,7 +57,7 @@ export function SampleCard({ match, choices }: { match: ListMatch; choices: Impo
                   {priceText(stickerOf(sellCents), money)}
                 </Txt>
                 <Txt type="small" shade="inkSoft" align="right">
-                  {costText(costOf(index), batch.quantity, money)}
+                  {card.owner ? 'Consigned' : costText(costOf(index), batch.quantity, money)}
                 </Txt>
               </View>
             </View>

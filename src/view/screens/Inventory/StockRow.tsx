@@ -24,7 +24,7 @@ function costAndProfit(
   money: MoneyText,
 ) {
   if (costUnknown) return left > 0 ? 'cost unknown\nprofit unknown' : 'cost unknown';
-  const buy = `Buy ${money.show(buyCents)}`;
+  const buy = item.owner === undefined ? `Buy ${money.show(buyCents)}` : 'Consigned';
   return left > 0 && item.sellCents > 0 ? `${buy}\n${money.show(potentialCents)} potential` : buy;
 }
 

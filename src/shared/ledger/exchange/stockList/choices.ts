@@ -14,6 +14,8 @@ export interface ImportChoices {
   /** The same list has been imported before, and all of it has been bought once more. */
   again?: boolean;
   costRule: CostRule;
+  /** The percentage that goes to the list's owner, if it has one. */
+  ownerRate?: number;
   /** Records a purchase's total paid as a buy-in. */
   buyIn?: { method: Method; dayKey: DayKey };
   priceRule?: PriceRule;

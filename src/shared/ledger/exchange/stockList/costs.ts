@@ -67,7 +67,8 @@ export function costsOfAdditions(outcome: ListOutcome, rule: CostRule, inBuyIn =
   return (index: number): number | undefined => {
     const addition = additions[index];
     if (!addition) return undefined;
-    const { batch, sellCents } = addition;
+    const { card, batch, sellCents } = addition;
+    if (card.owner !== undefined) return 0;
     const span = sharing.length > 0 && spans.get(addition);
     if (!span) return batch.costCents ?? percentOfPrice(sellCents * batch.quantity, rule);
     if (cents === undefined || span[0] === span[1]) return undefined;

@@ -10,6 +10,8 @@ export interface Identity {
   number?: string;
   variant?: string;
   condition: Condition;
+  /** A consigned card is never the seller's own, or another owner's. */
+  owner?: string;
 }
 
 /** A spreadsheet drops the zeros that lead a number. */
@@ -18,11 +20,18 @@ export const numberKey = (number: string) => foldText(number).replace(/(^|\D)0+(
 /** The same words in any order, since columns come in any order. */
 const variantKey = (variant: string) => foldText(variant).split(/[ ,]+/).sort().join(' ');
 
+/** The key of a card that is held for this owner, from that of the seller's own. */
+export const ownersKey = (key: string, owner: string | undefined) =>
+  owner === undefined ? key : `${key}\n${foldText(owner)}`;
+
 /** Gives equal keys to the same card, however it is spelled. Lists repeat themselves, so it remembers. */
 export function keyMaker(): (card: Identity) => string {
   const [set, number, variant] = [perText(foldText), perText(numberKey), perText(variantKey)];
   return card =>
-    `${foldText(card.name)}\n${set(card.setName ?? '')}\n${number(card.number ?? '')}\n${variant(card.variant ?? '')}\n${card.condition}`;
+    ownersKey(
+      `${foldText(card.name)}\n${set(card.setName ?? '')}\n${number(card.number ?? '')}\n${variant(card.variant ?? '')}\n${card.condition}`,
+      card.owner,
+    );
 }
 
 /** The id that every phone gives to a listed card's first batch, its second, and so on. */
@@ -35,12 +44,15 @@ export const boughtItemId = (purchase: string, key: string, index: number) =>
 const ROWS_HASHED = 200;
 const LIST_ID_LENGTH = 18;
 
-/** Names a file by what it holds, whatever its columns are taken for. A long one is sampled. */
-export function listIdOf(rows: readonly { cells: readonly string[] }[]): string {
+/** Names a file by what it holds and whose it is, whatever its columns are taken for. A long one is sampled. */
+export function listIdOf(
+  rows: readonly { cells: readonly string[] }[],
+  owner: string | undefined,
+): string {
   const every = Math.ceil(rows.length / ROWS_HASHED);
   const sampled = rows.filter((_, at) => at % every === 0 || at === rows.length - 1);
   const text = sampled.map(({ cells }) => cells.join('\t').trim()).join('\n');
-  return derivedId(rows.length, text).slice(0, LIST_ID_LENGTH);
+  return derivedId(rows.length, ownersKey(text, owner)).slice(0, LIST_ID_LENGTH);
 }
 
 /** An import's id starts with its list's, so a card says which list it came from. */

@@ -2,14 +2,22 @@ import clone from 'lodash-es/clone';
 import mapValues from 'lodash-es/mapValues';
 import sumBy from 'lodash-es/sumBy';
 import { inSlices, type Steps } from '../../../utils/steps';
-import { counted } from '../../../utils/text';
+import { counted, tidyText } from '../../../utils/text';
 import { stockOf } from '../../costing/stock';
 import type { Ledger } from '../../model/ledger';
-import type { InventoryItem } from '../../model/records';
+import { isLive, type InventoryItem } from '../../model/records';
 import type { Moment } from '../../model/stamps';
 import { updateWith } from './asUpdate';
 import { inOwnOrder } from './batches';
-import { batchItemId, boughtItemId, cameFromList, listIdOf, stands } from './identity';
+import {
+  batchItemId,
+  boughtItemId,
+  cameFromList,
+  keyMaker,
+  listIdOf,
+  ownersKey,
+  stands,
+} from './identity';
 import {
   addBatch,
   costOfEach,
@@ -31,6 +39,10 @@ export type Intent = 'purchase' | 'update';
 /** How a list differs from stock, whichever it turns out to be. */
 export interface ListMatch {
   listId: string;
+  /** Whose cards they are, unless they are the seller's. */
+  owner?: string;
+  /** For a list that is given as the seller's: someone for whom one of its cards is held. */
+  likelyOwner?: string;
   update: ListOutcome;
   purchase: ListOutcome;
   /** Where this same list has brought cards before: when, and what it would add to buy them all again. */
@@ -125,6 +137,15 @@ const asAcquiredNow = (card: ListedCard): ListedCard => ({
   batches: card.batches.map(batch => ({ ...batch, acquiredAt: undefined })),
 });
 
+/** Someone whose cards in stock are in the list too, and would be added again as the seller's. */
+function ownerOfSome(items: readonly InventoryItem[], { additions }: ListOutcome) {
+  const consigned = items.filter(item => item.owner !== undefined && isLive(item));
+  if (consigned.length === 0) return undefined;
+  const keyOf = keyMaker();
+  const added = new Set(additions.map(({ card }) => card.key));
+  return consigned.find(item => added.has(keyOf({ ...item, owner: undefined })))?.owner;
+}
+
 /** Compares a list with stock, and changes nothing. */
 export function* matchList(
   ledger: Ledger,
@@ -132,7 +153,11 @@ export function* matchList(
   reading: ListReading,
   moment: Moment,
 ): Steps<ListMatch> {
-  const listId = listIdOf(list.rows);
+  const owner = tidyText(list.owner ?? '') || undefined;
+  const cards = owner
+    ? reading.cards.map(card => ({ ...card, owner, key: ownersKey(card.key, owner) }))
+    : reading.cards;
+  const listId = listIdOf(list.rows, owner);
   const shared = list.roles.includes('id')
     ? yield* sharedRowsIn(ledger, reading, moment.deviceId)
     : undefined;
@@ -141,8 +166,8 @@ export function* matchList(
     : { outcome: noOutcome(), own: new Map<Batch, string>() };
   const others =
     own.size === 0
-      ? reading.cards
-      : reading.cards
+      ? cards
+      : cards
           .map(card => ({ ...card, batches: card.batches.filter(batch => !own.has(batch)) }))
           .filter(card => card.batches.length > 0);
   const update = copyOf(edited);
@@ -151,9 +176,7 @@ export function* matchList(
   const items = ledger.items.values();
   const before = items.find(item => cameFromList(item, listId) && stands(item));
   const elsewhere = shared?.about.elsewhere;
-  const [base, bought] = elsewhere
-    ? [noOutcome(), reading.cards.map(asAcquiredNow)]
-    : [edited, others];
+  const [base, bought] = elsewhere ? [noOutcome(), cards.map(asAcquiredNow)] : [edited, others];
   const overlaps = update.heldCopies > edited.heldCopies;
   function earlier(key: string, index: number) {
     const brought = (id: string) => {
@@ -168,10 +191,11 @@ export function* matchList(
     again: yield* purchaseOf(copyOf(base), bought, ledger),
   };
 
+  const likelyOwner = owner ? undefined : ownerOfSome(items, update);
+
   function usualIntent(): Intent | undefined {
-    if (elsewhere || (overlaps && (!before || purchase.fresh.copies !== update.fresh.copies))) {
-      return undefined;
-    }
+    if (elsewhere || likelyOwner) return undefined;
+    if (overlaps && (!before || purchase.fresh.copies !== update.fresh.copies)) return undefined;
     if (before) return before.listedAs ? 'purchase' : 'update';
     // A shop's first list is its stock. A later one that has none of its cards is a purchase.
     const stocked = items.some(
@@ -182,6 +206,8 @@ export function* matchList(
   const unnamedCopies = sumBy(items, item => (item.unnamed ? stockOf(ledger, item).left : 0));
   return {
     listId,
+    owner,
+    likelyOwner,
     update,
     purchase,
     repeated,

@@ -37,7 +37,7 @@ export function addNewCards(
   { id: importId, now, today }: Importing,
 ): BulkChange {
   const outcome = listOutcomeOf(match, choices);
-  const { costRule, priceRule = asTheyAre } = choices;
+  const { costRule, ownerRate, priceRule = asTheyAre } = choices;
   const buyIn = canBeBuyIn(match, choices) ? choices.buyIn : undefined;
   const bought = intentOf(match, choices) === 'purchase';
   const purchase = outcome === match.repeated?.again ? importId : match.listId;
@@ -80,6 +80,7 @@ export function addNewCards(
     };
     if (card.number) item.number = card.number;
     if (card.variant) item.variant = card.variant;
+    if (card.owner) Object.assign(item, { owner: card.owner, ownerRate });
     if (bought) item.listedAs = batchItemId(card.key, 0);
     if (cost === undefined) item.costUnknown = true;
     else if (dealId || cost !== buyCents * batch.quantity) item.lotCents = cost;

@@ -102,6 +102,7 @@ function problemWith(ledger: Ledger, stock: Stock, name: FactName, { batch, fact
   if (name === 'acquiredAt') {
     return stock.heldSince === item.acquiredAt ? undefined : 'It is the day of a later purchase';
   }
+  if (item.owner !== undefined) return 'It is consigned, so it costs you nothing';
   if (sourceDealOf(ledger, item)) return 'It came in a deal, so edit it on the card';
   return stock.addedCents > 0 ? 'It includes an added cost, so edit it on the card' : undefined;
 }

@@ -23,6 +23,8 @@ export interface StockList extends ListTable {
   zeroCost?: 'free' | 'unknown';
   /** The seller accepts that amounts in another currency are left out. */
   withoutForeign?: boolean;
+  /** Whose cards they are, as typed, if the seller holds them for someone else. */
+  owner?: string;
 }
 
 const isWorded = (cell: string) => /\p{L}{2}/u.test(cell) && !looksLikeAmount(cell);
