@@ -53,6 +53,7 @@ describe('the list', () => {
     expect(stockTotals(rows())).toEqual({
       units: 4,
       uncostedUnits: 0,
+      leftOutUnits: 0,
       costCents: 4000,
       potentialCents: 10400,
     });
@@ -190,5 +191,16 @@ describe('free limits', () => {
     shop.removeItem(first);
     const entries = saveItem(shop.ledger, { ...first, left: 1 }, shop.moment);
     expect(limitBrokenBy(shop.ledger, entries)).toEqual({ what: 'item', wanted: 1 });
+  });
+});
+
+test('a card with no price is left out of the potential profit, not counted as a loss', () => {
+  shop.addItem({ name: 'Bulk', buyCents: 500, sellCents: 0, left: 3 });
+  shop.addItem({ name: 'Mew', buyCents: 2000, sellCents: 4000 });
+  const view = { filter: 'all', sort: 'name', query: '', today: shop.today } as const;
+  expect(stockTotals(listStock(shop.ledger, view))).toMatchObject({
+    costCents: 3500,
+    potentialCents: 2000,
+    leftOutUnits: 3,
   });
 });

@@ -28,12 +28,15 @@ export const byAge = (a: InventoryItem, b: InventoryItem) =>
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
 
+/** With no cost or no price, what a card would make is not known. */
+const lacksPotential = ({ costUnknown, item }: Stock) => costUnknown || item.sellCents === 0;
+
 const orders: Record<Exclude<StockView['sort'], 'name'>, (a: Stock, b: Stock) => number> = {
   age: (a, b) => compareText(a.heldSince, b.heldSince) || byAge(a.item, b.item),
   price: (a, b) => b.item.sellCents - a.item.sellCents,
   // Those whose profit cannot be told come last.
   profit: (a, b) =>
-    Number(a.costUnknown) - Number(b.costUnknown) || b.potentialCents - a.potentialCents,
+    Number(lacksPotential(a)) - Number(lacksPotential(b)) || b.potentialCents - a.potentialCents,
 };
 
 /** Live items by name, the older batch of a name first. A sale leaves this as it is. */
@@ -89,13 +92,14 @@ export function listStock(ledger: Ledger, view: StockView & { today: DayKey }): 
   return view.sort === 'name' ? rows : rows.sort(orders[view.sort]);
 }
 
-/** A card whose cost is unknown adds nothing to the potential profit, and is counted apart. */
+/** A card with no cost or no price adds nothing to the potential profit, and is counted apart. */
 export function stockTotals(rows: readonly Stock[]) {
   return {
     units: sumBy(rows, stock => stock.left),
     costCents: sumBy(rows, stock => stock.leftCents),
-    potentialCents: sumBy(rows, stock => (stock.costUnknown ? 0 : stock.potentialCents)),
+    potentialCents: sumBy(rows, stock => (lacksPotential(stock) ? 0 : stock.potentialCents)),
     uncostedUnits: sumBy(rows, stock => (stock.costUnknown ? stock.left : 0)),
+    leftOutUnits: sumBy(rows, stock => (lacksPotential(stock) ? stock.left : 0)),
   };
 }
 

@@ -111,16 +111,20 @@ interface Props {
 export function StockControls({ view, onChange, rows, unfolded }: Props) {
   const money = useMoney();
   const { height } = useLayout();
-  const { units, costCents, potentialCents, uncostedUnits } = useMemo(
+  const { units, costCents, potentialCents, uncostedUnits, leftOutUnits } = useMemo(
     () => stockTotals(rows),
     [rows],
   );
-  const allUnknown = units > 0 && uncostedUnits === units;
   const hidden = useProfitHidden();
-  const shown = (cents: number) => (hidden ? HIDDEN : allUnknown ? 'unknown' : money.show(cents));
-  const potential = shown(potentialCents);
+  const shown = (cents: number, without: number) =>
+    hidden ? HIDDEN : units > 0 && without === units ? 'unknown' : money.show(cents);
+  const potential = shown(potentialCents, leftOutUnits);
+  const lacking =
+    uncostedUnits === 0 ? 'price' : uncostedUnits < leftOutUnits ? 'cost or price' : 'cost';
   const leftOut =
-    uncostedUnits > 0 && !allUnknown ? `leaves out ${figureOf(uncostedUnits)} with no cost` : '';
+    leftOutUnits > 0 && leftOutUnits < units
+      ? `leaves out ${figureOf(leftOutUnits)} with no ${lacking}`
+      : '';
   return (
     <View style={styles.controls}>
       {(unfolded || height >= ROOM_FOR_FILTERS || view.filter !== 'all') && (
@@ -148,7 +152,10 @@ export function StockControls({ view, onChange, rows, unfolded }: Props) {
             </View>
           </View>
           <Actions rows={rows} />
-          <FigureLine label={`Cost of ${many(units, 'card')} in stock`} value={shown(costCents)} />
+          <FigureLine
+            label={`Cost of ${many(units, 'card')} in stock`}
+            value={shown(costCents, uncostedUnits)}
+          />
         </>
       )}
       <WorkProgress of={stockTasks} />

@@ -24,6 +24,7 @@ describe('cost', () => {
     expect(stockTotals(stock(a))).toEqual({
       units: 7,
       uncostedUnits: 5,
+      leftOutUnits: 5,
       costCents: 400,
       potentialCents: 600,
     });
