@@ -30,8 +30,6 @@ import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
 import { applyList, type ListPreview } from '../../../shared/redux/stock/importThunks';
 import { stockTasks } from '../../../shared/redux/work/tasks';
-import { Refusal } from '../../../shared/utils/refusal';
-import { OwnerFields } from '../../elements/forms/OwnerFields';
 import { many } from '../../elements/records/countText';
 import { WorkProgress } from '../../elements/shell/WorkProgress';
 import { ChangesCard } from './ChangesCard';
@@ -39,6 +37,7 @@ import { ColumnsCard } from './ColumnsCard';
 import { CostCard } from './CostCard';
 import { IntentCard } from './IntentCard';
 import { LinesCard } from './LinesCard';
+import { ListOwner } from './ListOwner';
 import { PricesCard } from './PricesCard';
 import { QuestionsCard } from './QuestionsCard';
 import { RemarksCard } from './RemarksCard';
@@ -95,15 +94,15 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
     (choices.updatePrices && prices.length > 0) ||
     (choices.recount && outcome.recounts.length > 0);
   const waiting = list.roles.includes('name') && waitingFor(preview, choices);
+  const obstacle = waiting || problem;
   const settled = !intentProblem(match, choices);
 
-  function showQuestions() {
+  function showObstacle() {
     setAsked(true);
-    scroll.current?.scrollTo({ y: questionsTop.current, animated: !motionReduced() });
+    if (waiting) scroll.current?.scrollTo({ y: questionsTop.current, animated: !motionReduced() });
   }
 
   async function apply() {
-    if (problem) throw new Refusal(problem);
     // The seller may have gone back to the register meanwhile.
     await dispatch(applyList(preview, choices)).catch((error: unknown) => {
       if (!navigation.isFocused()) dispatch(showProblem(failureMessage(error)));
@@ -124,23 +123,16 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
         </View>
         <QuestionsCard list={list} reading={preview.reading} onChange={onReread} />
         <IntentCard match={match} choices={choices} onChange={change}>
-          <OwnerFields
-            offer="I sell them for someone else"
-            values={{ owner: list.owner ?? '', ownerRate: values.ownerRate }}
-            error={values.ownerRate === '' ? undefined : ownerProblem}
-            onChange={({ owner, ownerRate }) => {
-              change({ ownerRate });
-              if (owner !== (list.owner ?? '')) onReread({ ...list, owner });
-            }}
+          <ListOwner
+            preview={preview}
+            outcome={outcome}
+            ownerRate={values.ownerRate}
+            problem={ownerProblem}
+            onChange={change}
+            onReread={onReread}
           />
-          {match.likelyOwner !== undefined && (
-            <Notice
-              tone="warning"
-              message={`You hold some of these cards for ${match.likelyOwner}. If this is their list, give its owner, or they are added again as yours.`}
-            />
-          )}
         </IntentCard>
-        {match.unnamedCopies > 0 && match.purchase.fresh.copies > 0 && (
+        {!match.owner && match.unnamedCopies > 0 && match.purchase.fresh.copies > 0 && (
           <UnnamedNotice copies={match.unnamedCopies} />
         )}
         <RemarksCard preview={preview} outcome={outcome} onReread={onReread} />
@@ -209,7 +201,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
         ]}
       >
         {failure !== undefined && <Notice tone="danger" message={failure} />}
-        {asked && !!waiting && <Notice tone="danger" message={waiting} />}
+        {asked && !!obstacle && <Notice tone="danger" message={obstacle} />}
         {reading}
         <WorkProgress of={stockTasks} />
         <View style={flow.row}>
@@ -219,7 +211,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
             variant="gold"
             disabled={!(anything || waiting) || !!reading}
             busy={busy}
-            onPress={waiting ? showQuestions : () => save(apply)}
+            onPress={obstacle ? showObstacle : () => save(apply)}
             style={flow.fill}
           />
         </View>

@@ -69,8 +69,9 @@ export function* updateWith(
     slice.forEach(item => {
       if (claimed.has(item.id)) return;
       // A deleted card is in stock again once a refund has brought a copy back.
-      if (isLive(item) || (!item.undone && stockOf(ledger, item).listed))
+      if (isLive(item) || (!item.undone && stockOf(ledger, item).listed)) {
         join(byKey, keyOf(item), item);
+      }
       if (item.listedAs !== undefined && stands(item)) join(byListedAs, item.listedAs, item);
     }),
   );

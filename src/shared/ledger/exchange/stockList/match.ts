@@ -137,13 +137,13 @@ const asAcquiredNow = (card: ListedCard): ListedCard => ({
   batches: card.batches.map(batch => ({ ...batch, acquiredAt: undefined })),
 });
 
-/** Someone whose cards in stock are in the list too, and would be added again as the seller's. */
-function ownerOfSome(items: readonly InventoryItem[], { additions }: ListOutcome) {
+/** Someone for whom one of these cards is held. */
+function ownerOfSome(items: readonly InventoryItem[], cards: readonly ListedCard[]) {
   const consigned = items.filter(item => item.owner !== undefined && isLive(item));
   if (consigned.length === 0) return undefined;
   const keyOf = keyMaker();
-  const added = new Set(additions.map(({ card }) => card.key));
-  return consigned.find(item => added.has(keyOf({ ...item, owner: undefined })))?.owner;
+  const listed = new Set(cards.map(card => card.key));
+  return consigned.find(item => listed.has(keyOf({ ...item, owner: undefined })))?.owner;
 }
 
 /** Compares a list with stock, and changes nothing. */
@@ -191,7 +191,7 @@ export function* matchList(
     again: yield* purchaseOf(copyOf(base), bought, ledger),
   };
 
-  const likelyOwner = owner ? undefined : ownerOfSome(items, update);
+  const likelyOwner = owner || before ? undefined : ownerOfSome(items, bought);
 
   function usualIntent(): Intent | undefined {
     if (elsewhere || likelyOwner) return undefined;
