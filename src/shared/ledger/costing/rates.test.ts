@@ -236,3 +236,14 @@ test('two phones’ floats both stand until the seller adds them, and then neith
     ]).toEqual([[], 65_000]);
   }
 });
+
+test('where tax is added, each answer to Done’s question says what will be charged', () => {
+  setTax(shop, 8, true);
+  const till = new Till(shop).keys('40 + 15');
+  till.done();
+  expect(till.question).toEqual([
+    'Another card, $59.40 with tax',
+    'Total $16.20 with tax, $25 off',
+  ]);
+  expect(till.step('answer', 'card').done().totalCents).toBe(5940);
+});

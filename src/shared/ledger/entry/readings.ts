@@ -63,9 +63,10 @@ function saleReading(entry: Entry, money: MoneyText): string {
     .join(', ');
 }
 
-/** The two things that the amount being typed may mean. */
+/** The two things that the amount being typed may mean. An answer can save, so each says what is due. */
 export function answersFor(entry: Entry, money: MoneyText) {
-  const dueAfter = (after: Entry) => briefly(flowOf(after, money) ?? 0, money);
+  const dueAfter = (after: Entry) =>
+    briefly(dueOf(after, money) ?? 0, money) + (addedCentsOf(after, money) > 0 ? ' with tax' : '');
   const asTotal = keyedAsTotal(entry);
   return {
     card: `Another card, ${dueAfter(keyedAsLine(entry, money))}`,
