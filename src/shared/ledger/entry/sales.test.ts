@@ -11,10 +11,11 @@ import { isStoredRecord } from '../model/lists';
 import { upgraded } from '../model/upgrade';
 import { listStock } from '../reports/inventory';
 import { salesNeedingCost } from '../reports/needsCost';
-import { refundedNames } from '../reports/recordText';
+import { linesText, refundedNames } from '../reports/recordText';
 import { unknownCostNote } from '../reports/totals';
 import { countOf } from './formLines';
 import { inputOf, problemsOf } from './saving';
+import { newSplit, splitProblem, toggled, usedParts, withAmount } from './split';
 
 // Cases 44 to 53, and the keypad's rules. Mew costs $20, has a $40 sticker, and five are held.
 
@@ -384,4 +385,19 @@ test('whatever the steps, what is saved is what the sheet showed', () => {
   });
   fc.assert(holds, { seed: 22, numRuns: 400, endOnFailure: true });
   expect(saved).toBeGreaterThan(400);
+});
+
+test('a method of a split that is left empty paid nothing, once another part is typed', () => {
+  const parts = toggled(newSplit('cash'), 'card');
+  expect(splitProblem(usedParts(parts), 4500, dollars)).toMatch(/The Cash part/);
+  const typed = usedParts(withAmount(parts, 'cash', '20'));
+  expect(sheet().keys(45).step('split', typed).done().payments).toEqual([
+    { method: 'cash', cents: 2000 },
+    { method: 'card', cents: 2500 },
+  ]);
+});
+
+test('a record counts its unnamed cards together', () => {
+  const sale = sheet().keys('15 + 20 + 40').chip(mew).done();
+  expect(linesText(linesOf(shop.ledger, sale))).toEqual(['Mew', '2 unlisted']);
 });

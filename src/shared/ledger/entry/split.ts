@@ -37,6 +37,10 @@ export function toggled(parts: Part[], method: Method): Part[] {
   return [...parts.map(part => ({ ...part, amount: part.amount ?? '' })), { method, amount: null }];
 }
 
+/** Once one part is typed, a method that is left empty paid nothing. */
+export const usedParts = (parts: Part[]) =>
+  parts.some(part => part.amount) ? parts.filter(part => part.amount !== '') : parts;
+
 /** What each method pays of a total. A part that is empty or wrong counts as nothing. */
 export function paymentsIn(
   parts: readonly Part[],

@@ -4,7 +4,7 @@ import { counted } from '../../utils/text';
 import { cashFlowOf } from '../costing/profit';
 import { returnsOf } from '../costing/returns';
 import type { Ledger } from '../model/ledger';
-import { linesOf, type Line } from '../model/lines';
+import { linesOf, unitsOf, type Line } from '../model/lines';
 import { refundsOf, saleOf } from '../model/lookup';
 import {
   methodLabels,
@@ -47,11 +47,13 @@ export function summaryOf(record: Transaction, money: MoneyText): string {
   return flow === 0 ? 'Even trade' : `${directionLabels[directionOf(flow)]} ${paid}`;
 }
 
-/** "Mew", "3 × Pack", "2 unlisted": one for each line that has copies. */
+/** "Mew", "3 × Pack", "2 unlisted": one for each named line that has copies, and one for the others. */
 export function linesText(lines: readonly Pick<Line, 'name' | 'units'>[]): string[] {
-  return lines.flatMap(({ name, units }) =>
-    units === 0 ? [] : !name ? `${units} unlisted` : units === 1 ? name : `${units} × ${name}`,
+  const unnamed = unitsOf(lines.filter(line => !line.name));
+  const named = lines.flatMap(({ name, units }) =>
+    !name || units === 0 ? [] : units === 1 ? name : `${units} × ${name}`,
   );
+  return unnamed > 0 ? [...named, `${unnamed} unlisted`] : named;
 }
 
 /** The lines that a refund brought back, with the copies of each. */

@@ -13,6 +13,7 @@ import {
   paymentsIn,
   splitProblem,
   toggled,
+  usedParts,
   withAmount,
 } from '../../../../shared/ledger/entry/split';
 import { dueOf } from '../../../../shared/ledger/entry/tax';
@@ -49,13 +50,14 @@ function SplitSheet({ onClose }: Props) {
   const [tried, setTried] = useState(false);
   const total = Math.abs(dueOf(entry, money) ?? 0);
   const payments = paymentsIn(parts, total, money);
+  const used = usedParts(parts);
   // With no total yet, only the parts themselves can be wrong. Done checks the rest.
-  const problem = splitProblem(parts, total || bounds.maxCents * methods.length, money);
-  const typed = parts.every(part => part.amount !== '');
+  const problem = splitProblem(used, total || bounds.maxCents * methods.length, money);
+  const typed = used.every(part => part.amount !== '');
 
   function accept() {
-    if (problem && parts.length > 1) return setTried(true);
-    sheet.steps.split(parts);
+    if (problem && used.length > 1) return setTried(true);
+    sheet.steps.split(used);
     onClose();
   }
 
