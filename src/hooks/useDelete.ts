@@ -1,7 +1,7 @@
 import sumBy from 'lodash-es/sumBy';
 import { useAsk } from '../design-system/components/Dialog';
 import { deleteRecord, type Change } from '../shared/ledger/changes/change';
-import { costSentences, stockSentences } from '../shared/ledger/changes/consequences';
+import { costSentences, lossSentence, stockSentences } from '../shared/ledger/changes/consequences';
 import { itemsOfDeal } from '../shared/ledger/changes/dealCards';
 import { deleteItem } from '../shared/ledger/changes/items';
 import { daysUnder } from '../shared/ledger/costing/scopes';
@@ -106,16 +106,18 @@ export function useDelete() {
       const { id, name } = existing;
       const { show } = money();
       const effects = await dispatch(preview((now, moment) => deleteItem(now, { id }, moment)));
-      const { left, leftCents, costUnknown } = stockOf(
-        ledger(),
-        ledger().items.get(id) ?? existing,
+      const lossId = newId();
+      const asLost = await dispatch(
+        preview((now, moment) => deleteItem(now, { id, lossId }, moment)),
       );
+      const stock = stockOf(ledger(), ledger().items.get(id) ?? existing);
+      const { left } = stock;
       const rejoins = effects.returning > 0 ? ['They go back to the row that they came from.'] : [];
       const ifMistaken =
         [...rejoins, ...costSentences(effects, show)].join(' ') || 'No profit changes.';
-      const ifLost = costUnknown
-        ? 'Their cost is not known.'
-        : `${show(leftCents)} comes off today’s profit.`;
+      const ifLost = lossSentence(asLost, stock, show);
+      const { owner } = stock.item;
+      const orReturned = owner === undefined ? '' : ` Choose this too if ${owner} took them back.`;
       const answer = await ask(
         left === 0
           ? {
@@ -124,13 +126,13 @@ export function useDelete() {
             }
           : {
               ...question('Card', [
-                `${name} has ${left} left.\n\n${LOST.label}: ${ifLost}\n\n${MISTAKE.label}: ${ifMistaken}`,
+                `${name} has ${left} left.\n\n${LOST.label}: ${ifLost}\n\n${MISTAKE.label}: ${ifMistaken}${orReturned}`,
               ]),
               answers: [LOST, MISTAKE],
             },
       );
       if (!answer) return null;
-      return dispatch(removeItem({ id, lossId: answer === LOST.label ? newId() : undefined }));
+      return dispatch(removeItem({ id, lossId: answer === LOST.label ? lossId : undefined }));
     });
 
   return { record, transaction, item };

@@ -149,3 +149,10 @@ export function stockSentences({ returning, leaving, oversold, voidedRefunds }: 
     voidedRefunds > 0 && `Its ${voidedRefunds === 1 ? 'refund' : 'refunds'} will no longer count.`,
   ]);
 }
+
+/** What writing off copies of a card does to profit. A consigned card costs what its owner is then due. */
+export function lossSentence({ lossCents }: Effects, stock: Stock, show: Show): string {
+  if (stock.costUnknown) return 'Their cost is not known.';
+  const owed = stock.item.owner === undefined ? '' : `, and ${stock.item.owner} is owed their part`;
+  return `${show(lossCents)} comes off today’s profit${owed}.`;
+}

@@ -3,7 +3,9 @@ import { send } from '../../../../test/exports';
 import { link, Shop } from '../../../../test/shop';
 import { dollars, refundAtTill, Till } from '../../../../test/till';
 import { csvLines } from '../../utils/csv';
+import { effectsOf, lossSentence } from '../changes/consequences';
 import { itemsOfDeal } from '../changes/dealCards';
+import { deleteItem } from '../changes/items';
 import { ownersOf, statementRows } from '../reports/owed';
 
 jest.mock('../../services/pace', () => require('../../../../test/noPace'));
@@ -105,5 +107,41 @@ test('a statement has the owner’s cards and payouts, and nothing of the seller
       '2027-01-10,Came back,Lugia,-1,,,-160.00,-100.00',
       '',
     ],
+  );
+});
+
+test('a card of the seller’s that is paid back in two parts takes nothing from the owner', () => {
+  const [theirs, mine] = [consign(shop), shop.addItem({ sellCents: 15_000 })];
+  const sale = new Till(shop).step('pick', theirs).step('pick', mine).done();
+  refundAtTill(shop, sale, line => Number(line.itemId === mine.id), '100');
+  refundAtTill(shop, sale, () => 0, '50');
+  expect(balances(shop)).toEqual({ Friend: 16_000 });
+  refundAtTill(shop, sale, () => 0, '20');
+  expect(balances(shop)).toEqual({ Friend: 14_400 });
+});
+
+test.each([
+  ['15 + 190 +', 15_200],
+  ['190 + 15 +', 15_200],
+  ['15 + 450 +', 36_000],
+])('in Edit of %s, a $200 card is the line that is nearest in price', (keys, owed) => {
+  const card = consign(shop);
+  const sale = new Till(shop).keys(keys).done();
+  new Till(shop, sale).step('pick', card).done();
+  expect(balances(shop)).toEqual({ Friend: owed });
+});
+
+test('in Edit, a $200 card is one that was only counted sooner than a $15 line', () => {
+  const card = consign(shop);
+  const sale = new Till(shop).keys('15 +').count(2).total(215).done();
+  new Till(shop, sale).step('pick', card).done();
+  expect(balances(shop)).toEqual({ Friend: 16_000 });
+});
+
+test('deleting a consigned card as lost says what that will cost', () => {
+  const card = consign(shop, { left: 2 });
+  const change = deleteItem(shop.ledger, { id: card.id, lossId: shop.newId() }, shop.moment);
+  expect(lossSentence(effectsOf(shop.ledger, change), shop.stockOf(card), dollars.show)).toBe(
+    '$320.00 comes off today’s profit, and Friend is owed their part.',
   );
 });

@@ -33,7 +33,8 @@ const noDebt = { owner: undefined, ownerRate: undefined, owedCents: undefined };
 
 /**
  * For each of a sale's refunds, what it cancels of each line's debt. Copies that come back take their
- * part of their line's share, and any money beyond that lowers all the shares in proportion.
+ * part of their line's share, and any money beyond that lowers all the shares in proportion. The money
+ * is counted over all the refunds so far, since one card may be paid back in parts.
  */
 export function cancelledDebts(
   lines: readonly CostedLine[],
@@ -41,6 +42,7 @@ export function cancelledDebts(
   byRefund: Returns<CostedLine>['byRefund'],
 ): number[][] {
   let kept = lines.map(({ units, shareCents }) => ({ units, cents: shareCents }));
+  let unrefundedCents = sumBy(kept, 'cents');
   const owedOn = (now: typeof kept) =>
     lines.map(({ owedCents, shareCents }, at) =>
       shareCents === 0 ? 0 : share(owedCents, now[at]?.cents ?? 0, shareCents),
@@ -52,7 +54,8 @@ export function cancelledDebts(
       return { units: units - back, cents: back === 0 ? cents : cents - share(cents, back, units) };
     });
     const leftCents = sumBy(left, 'cents');
-    const beyond = clamp(refund.amountCents - (sumBy(kept, 'cents') - leftCents), 0, leftCents);
+    unrefundedCents -= refund.amountCents;
+    const beyond = clamp(leftCents - unrefundedCents, 0, leftCents);
     const cuts = allocate(
       beyond,
       left.map(each => each.cents),

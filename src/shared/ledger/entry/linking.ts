@@ -1,7 +1,9 @@
 import clamp from 'lodash-es/clamp';
+import minBy from 'lodash-es/minBy';
 import type { MoneyText } from '../../utils/moneyText';
 import { searchFor } from '../../utils/search/search';
 import { sameName, tidyText } from '../../utils/text';
+import { typedCents } from '../../utils/typedText';
 import { shortageIn, spareUnits } from '../changes/links';
 import { splitPrefixOf } from '../model/lines';
 import type { InventoryItem } from '../model/records';
@@ -93,11 +95,24 @@ function withCopies(
     : withNewLine(filled, 'mine', line, item.id);
 }
 
+/** A line with no value is a likelier match than one at under half or over twice a card's price. */
+const UNVALUED_RATIO = 2;
+
+/** The line whose value is nearest to a card's price. Of equals, the first. */
+function nearestLine(lines: FormLine[], cents: number | undefined, money: MoneyText) {
+  if (!cents) return lines[0];
+  return minBy(lines, line => {
+    const own = typedCents(money, line.value);
+    return own === undefined ? UNVALUED_RATIO : Math.max(own / cents, cents / own);
+  });
+}
+
 /** The unlisted line that a card most plainly is. On a stored record, any comes before a new line. */
 function lineFor(
   entry: Entry,
   item: InventoryItem,
-  value: string | undefined,
+  value: string,
+  money: MoneyText,
 ): FormLine | undefined {
   const unlisted = entry.mine.filter(line => !line.itemId && (line.units > 0 || line.name !== ''));
   const named = unlisted.find(line => line.name !== '' && sameName(line.name, item.name));
@@ -108,8 +123,11 @@ function lineFor(
   return (
     named ??
     unlisted.find(line => line.name !== '' && searchFor(line.name).matches(key)) ??
-    unlisted.find(line => line.value !== '' && line.value === value) ??
-    unlisted.find(line => line.units > 0)
+    nearestLine(
+      unlisted.filter(line => line.units > 0),
+      typedCents(money, value),
+      money,
+    )
   );
 }
 
@@ -138,7 +156,7 @@ export function withCard(
   const units = clamp(spareCopies(entry, context, item.id), 1, Math.max(1, fillsAll));
   const priced =
     amount === undefined ? {} : { value: amount, onTop: entry.total !== null || undefined };
-  const line = lineFor(entry, item, amount ?? stickerText(item, money));
+  const line = lineFor(entry, item, amount ?? stickerText(item, money), money);
   const valued = line && entry.updatedAt === null ? { ...line, ...priced } : line;
   const after = valued
     ? withLineLinked(withLine(entry, 'mine', valued.id, valued), valued, item, units, context)
