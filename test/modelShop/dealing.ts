@@ -50,8 +50,10 @@ export const dealing = {
     till.step('light', 'mine').keys(dollars.typed(mine.sticker));
     if (mine.id) till.chip({ id: mine.id });
     else till.step('add').step('otherCostTyped', dollars.typed(mine.paid));
+    const haggled = theirs.sticker > mine.sticker && !world.upTo(2) ? 100 : 0;
+    const cash = theirs.sticker - mine.sticker + haggled;
+    if (haggled) till.total(dollars.typed(cash));
     till.done();
-    const cash = theirs.sticker - mine.sticker;
     const owed = mine.consigned ? mine.sticker * FRIENDS_PART : 0;
     world.owedBesidesSales += owed;
     theirs.paid = mine.paid + owed + cash;

@@ -100,8 +100,17 @@ export function flowOf(entry: Entry, money: MoneyText): number | undefined {
   return typed !== undefined && paid ? 0 - typed : typed;
 }
 
+/** Where a trade's lines now come to another difference, its payer also pays an amount typed over it. */
+export function withPayerOfLines(before: Entry, after: Entry, money: MoneyText): Entry {
+  if (after.kind !== 'tradein' || followedRate(after) === null) return after;
+  const flow = flowOf(after, money);
+  if (!flow || (before.kind === after.kind && flow === flowOf(before, money))) return after;
+  return { ...after, direction: flow > 0 ? 'received' : 'paid' };
+}
+
 /** Who pays a trade's difference, as the sheet shows it. */
-export function payerOf(entry: Entry, money: MoneyText): Direction {
+export function payerOf(typed: Entry, money: MoneyText): Direction {
+  const entry = settled(typed, money);
   if (isEven(entry)) return 'even';
   const flow = followedRate(entry) === null ? undefined : flowOf(entry, money);
   return flow === undefined ? (entry.direction ?? 'received') : directionOf(flow);

@@ -7,7 +7,7 @@ import { stockedCards } from '../costing/dealCosts';
 import { certaintyOf } from '../costing/profit';
 import { historyPage } from '../reports/history';
 import { countItems } from '../reports/inventory';
-import { settled } from './amounts';
+import { payerOf, settled } from './amounts';
 import { costsOfTheirs } from './outcome';
 import { linkTrouble, quietLines } from './readings';
 import { problemsOf } from './saving';
@@ -183,6 +183,35 @@ test('the amount follows after They paid me, and not after Even or a typed amoun
   expect(trade().step('whoPaid', 'received').keys('5+').due).toBe(1500);
   expect(trade().step('whoPaid', 'even').keys('5+').due).toBe(0);
   expect(trade().total(25).step('light', 'theirs').keys('5+').due).toBe(2500);
+});
+
+test('a difference that is rounded by hand is still paid by whoever the lines said', () => {
+  const mew = shop.addItem({ name: 'Mew', sellCents: 4000 });
+  const trade = (theirs, till = pricing('tradein')) =>
+    till.keys(`${theirs}+`).step('light', 'mine').keys(40).chip(mew).step('offer', 70);
+  const tills = [
+    trade(100),
+    trade(100).held(),
+    trade(100, pricing('tradein').step('whoPaid', 'received')),
+    trade(20, pricing('tradein').step('whoPaid', 'paid')),
+    trade(100).step('whoPaid', 'received'),
+    pricing('tradein').keys(30),
+    pricing('buyin').keys(40).step('offer', 70).step('switchTo', 'tradein'),
+  ].map(till => till.total(25));
+  const [paid, received] = [
+    ['paid', -2500],
+    ['received', 2500],
+  ];
+  expect(tills.map(till => [payerOf(till.entry, dollars), till.due])).toEqual([
+    paid,
+    paid,
+    paid,
+    received,
+    received,
+    paid,
+    paid,
+  ]);
+  expect(tills[0].done().tradeDiffCents).toBe(-2500);
 });
 
 test('switching the kind and back leaves the same deal', () => {

@@ -22,6 +22,7 @@ import {
   keysTotal,
   litSide,
   settled,
+  withPayerOfLines,
 } from './amounts';
 import { isGivenInDoubt } from './chips';
 import {
@@ -362,7 +363,8 @@ export function reduceEntry<Name extends StepName>(
   const step = steps[name] as (entry: Entry, context: EntryContext, ...rest: unknown[]) => Entry;
   // Done charges what the sheet last showed.
   const current = name === 'done' ? entry : withDaysTax(entry, context);
-  const next = step(updated(current, { refusal: null }), context, ...rest);
+  const stepped = step(updated(current, { refusal: null }), context, ...rest);
+  const next = name === 'whoPaid' ? stepped : withPayerOfLines(entry, stepped, context.money);
   if (next.mine === entry.mine && next.theirs === entry.theirs) return next;
   // Lines that change in any other way take over from what was typed in these two fields.
   const typesCount = name === 'countTyped' || (name === 'key' && entry.keysTo === 'count');
