@@ -62,8 +62,12 @@ const settledWith = perObject((money: MoneyText) =>
 export const settled = (entry: Entry, money: MoneyText) =>
   entry.keyed === null ? entry : settledWith(money)(entry);
 
+/** A deal's lines are in sight, and the keypad types in the field of its amount. */
+export const keysOwnField = (entry: Entry) => entry.unfolded && entry.keysTo === 'total';
+
 /** The amount that Add or a chip would make a line of. A total that is all there is so far counts too. */
 export function amountInHand(entry: Entry, money: MoneyText): string | null {
+  if (keysOwnField(entry)) return null;
   if (entry.keyed !== null) return entry.keyed || null;
   return entry.kind === 'sale' && entry.updatedAt === null && !readMine(entry, money).valued
     ? entry.total

@@ -214,6 +214,17 @@ test('a difference that is rounded by hand is still paid by whoever the lines sa
   expect(tills[0].done().tradeDiffCents).toBe(-2500);
 });
 
+test('an amount typed in its own field is no card, whether Add or a chip comes next', () => {
+  const buying = pricing('buyin').keys('100+60+').step('offer', 70).total('110+');
+  expect([buying.due, buying.entry.theirs.length]).toEqual([-11_000, 2]);
+  expect(buying.keys('40+').done()).toMatchObject({ paidCents: 11_000, cardCount: 3 });
+
+  const pack = shop.addItem({ name: 'Pack', sellCents: 500 });
+  const trading = pricing('tradein').keys('12+').step('light', 'mine').total(5);
+  expect(trading.chips).toEqual([]);
+  expect(trading.step('chip', pack).due).toBe(-500);
+});
+
 test('switching the kind and back leaves the same deal', () => {
   const there = (till, kinds) => kinds.reduce((now, kind) => now.step('switchTo', kind), till).due;
   expect(there(new Till(shop, 'tradein').keys(30), ['buyin', 'tradein'])).toBe(3000);

@@ -19,6 +19,7 @@ import {
   awaitingValue,
   keyedAsLine,
   keyedAsTotal,
+  keysOwnField,
   keysTotal,
   litSide,
   settled,
@@ -149,6 +150,7 @@ const steps = {
   /** The keypad's Add. In a deal that is one amount so far, it starts pricing the cards. */
   add(entry: Entry, { money }: EntryContext): Entry {
     if (entry.keysTo === 'count') return { ...entry, keysTo: 'amount' };
+    if (keysOwnField(entry)) return movedOn(entry, money);
     const next: Entry = { ...withAmountInHand(entry, money), keysTo: 'amount' };
     const problem = next.keyed
       ? moneyProblem(money, next.keyed)
