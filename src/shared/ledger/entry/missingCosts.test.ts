@@ -1,10 +1,16 @@
 import fc from 'fast-check';
 import sumBy from 'lodash-es/sumBy';
 import { link, Shop } from '../../../../test/shop';
-import { pin, tidy } from '../../../../test/till';
+import { pin, tidy, Till } from '../../../../test/till';
 import { costAtRate } from '../changes/estimates';
 import { findTransaction } from '../model/lookup';
-import { copiesToLink, likelyStock, salesNeedingCost, uncostedLines } from '../reports/needsCost';
+import {
+  copiesToLink,
+  likelyStock,
+  salesNeedingCost,
+  uncostedLines,
+  uncostedTradeOf,
+} from '../reports/needsCost';
 
 let shop: Shop;
 beforeEach(() => {
@@ -114,4 +120,14 @@ test('the cost that is shown beforehand is the cost that profit loses', () => {
     }),
     { seed: 12, numRuns: 40 },
   );
+});
+
+test('a card from a trade of unknown cost waits for that trade, and for no buy price', () => {
+  const trade = new Till(shop, 'tradein').keys('100+').step('light', 'mine').keys('100+').done();
+  const [card] = shop.ledger.dealItems.get(trade.id);
+  const sale = new Till(shop).step('pick', card).done();
+  expect(uncostedTradeOf(shop.ledger, firstLine(sale).itemId).id).toBe(trade.id);
+  expect(uncostedTradeOf(shop.ledger, shop.addItem().id)).toBeUndefined();
+  new Till(shop, trade).step('otherCostTyped', '40').done();
+  expect([waiting(), now(sale).costBasisCents]).toEqual([[], 4000]);
 });

@@ -4,13 +4,14 @@ import uniq from 'lodash-es/uniq';
 import uniqBy from 'lodash-es/uniqBy';
 import type { DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
+import { sourceDealOf } from '../costing/ancestry';
 import type { CostedLine } from '../costing/lineCosts';
-import { needsCost } from '../costing/profit';
+import { certaintyOf, needsCost } from '../costing/profit';
 import { costedAtStickers, returnsOf } from '../costing/returns';
 import { stockOf, type Stock } from '../costing/stock';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, refundsOf, transactionsOf } from '../model/lookup';
-import type { Order } from '../model/records';
+import { isLive, type Deal, type Order } from '../model/records';
 import { suggestStock } from './inventory';
 import { pinnedIdsOf } from './shopSettings';
 import { itemsAtPrice, itemsNearPrice } from './stickers';
@@ -42,6 +43,12 @@ export function uncostedLines(ledger: Ledger, sale: Order): UncostedLine[] {
   return lines
     .map(line => ({ ...line, back: byLine.get(line.id) ?? 0 }))
     .filter(line => line.source === 'unknown' && line.back < line.units);
+}
+
+/** The trade of unknown cost that a card came in. Its cost is given there, and not as a buy price. */
+export function uncostedTradeOf(ledger: Ledger, itemId = ''): Deal | undefined {
+  const deal = sourceDealOf(ledger, ledger.items.get(itemId));
+  return deal && isLive(deal) && certaintyOf(deal) !== 'known' ? deal : undefined;
 }
 
 /** What one copy of a line went for. */

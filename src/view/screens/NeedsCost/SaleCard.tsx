@@ -15,7 +15,7 @@ import { canBeEstimated } from '../../../shared/ledger/changes/estimates';
 import { unitsOf } from '../../../shared/ledger/model/lines';
 import type { Order } from '../../../shared/ledger/model/records';
 import { photosOf } from '../../../shared/ledger/photos/photos';
-import { uncostedLines } from '../../../shared/ledger/reports/needsCost';
+import { uncostedLines, uncostedTradeOf } from '../../../shared/ledger/reports/needsCost';
 import { titleOf } from '../../../shared/ledger/reports/recordText';
 import { counted } from '../../../shared/utils/text';
 import { PhotoTile } from '../../elements/photos/PhotoTile';
@@ -97,15 +97,22 @@ export const SaleCard = memo(function Sale({ sale, dated, ticked, onTick }: Prop
           alone={lines.length === 1 && toGo === sale.cardCount}
         />
       ))}
-      {uniqBy(linked, 'itemId').map(({ itemId, name: card }) => (
-        <Button
-          key={itemId}
-          label={`Give ${card} a buy price`}
-          variant="outline"
-          size="small"
-          onPress={() => navigation.navigate('ItemForm', { id: itemId })}
-        />
-      ))}
+      {uniqBy(linked, 'itemId').map(({ itemId, name: card }) => {
+        const trade = uncostedTradeOf(ledger, itemId);
+        return (
+          <Button
+            key={itemId}
+            label={trade ? `Give the trade for ${card} a cost` : `Give ${card} a buy price`}
+            variant="outline"
+            size="small"
+            onPress={() =>
+              trade
+                ? navigation.push('Record', { id: trade.id, dayKey: trade.dayKey })
+                : navigation.navigate('ItemForm', { id: itemId })
+            }
+          />
+        );
+      })}
     </Card>
   );
 });
