@@ -5,7 +5,7 @@ import { applyAsTyped, shareList, withCells } from '../listImports';
 import { dollars } from '../till';
 import { selling } from './selling';
 import { awaitsLink, listedOn } from './stocking';
-import { World } from './world';
+import { FRIENDS_PART, World } from './world';
 
 // Lists that come in, and lists that go out and come back.
 
@@ -45,6 +45,22 @@ export const listing = {
     if (values.buyIn) world.cashInBox -= total;
   },
 
+  /** A friend's cards come with a list, which may have a card that the seller has too. */
+  takeFriendsList(world: World) {
+    const phone = world.phone();
+    const held = world.pick(listedOn(world, phone));
+    const kind = world.newKind({ onTable: 1 + world.upTo(2), paid: 0, consigned: true });
+    kind.rowName = held && (held.rowName ?? held.name);
+    const row = [kind.rowName ?? kind.name, kind.onTable, typed(kind.sticker), '1'].join();
+    const values = {
+      intent: 'purchase',
+      owner: 'Friend',
+      ownerRate: `${100 * FRIENDS_PART}`,
+    } as const;
+    const { stored } = applyAsTyped(phone, `Name,Quantity,Price,Cost\n${row}`, values);
+    kind.id = stored[0][1].id;
+  },
+
   /** The seller's other app has the same stock, and may not have heard of what has left. */
   updateFromList(world: World) {
     const phone = world.phone();
@@ -60,7 +76,8 @@ export const listing = {
     });
     if (rows.length === 0) return;
     const text = ['Name,Variant,Condition,Quantity,Price', ...rows.reverse()].join('\n');
-    applyAsTyped(phone, text, { intent: 'update', recount: true });
+    const { outcome } = applyAsTyped(phone, text, { intent: 'update', recount: true });
+    expect(outcome.additions).toEqual([]);
   },
 
   /** Stocktaking in a spreadsheet finds one more copy, and sales go on before the list comes back. */

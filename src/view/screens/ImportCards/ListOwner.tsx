@@ -32,7 +32,7 @@ export function ListOwner({ preview, outcome, ownerRate, problem, onChange, onRe
       {match.likelyOwner !== undefined && (
         <Notice
           tone="warning"
-          message={`You hold some of these cards for ${match.likelyOwner}. If this is their list, give its owner, or it is taken as yours.`}
+          message={`You hold some of these cards for ${match.likelyOwner}. If this is their list, give its owner.`}
         />
       )}
       {match.owner !== undefined && outcome.heldCopies > 0 && (

@@ -30,6 +30,10 @@ import type { Batch } from './reading/rowReader';
 
 // A list as an update of the stock: its cards are those that are here, and any others are added.
 
+/** A deleted card is in stock again once a refund has brought a copy back. */
+export const isHere = (ledger: Ledger, item: InventoryItem) =>
+  isLive(item) || (!item.undone && stockOf(ledger, item).listed);
+
 /** The one price of these rows, unless they are of batches that are priced apart and it is not clear which. */
 function priceFor({ rows, stocks }: Pairing): number | undefined | 'unclear' {
   const prices = uniq(rows.flatMap(row => row.priceCents ?? []));
@@ -47,6 +51,8 @@ interface Given {
   listId: string;
   /** Items that a shared list's rows have named, and that no other row can be. */
   claimed: ReadonlySet<string>;
+  /** By a card's key, someone for whom the seller holds copies of it. */
+  heldFor: ReadonlyMap<string, string | undefined>;
 }
 
 /** Adds to an outcome what these cards do to the stock. */
@@ -56,7 +62,7 @@ export function* updateWith(
   given: Given,
   [from, to]: [number, number],
 ): Steps<void> {
-  const { ledger, listId, claimed } = given;
+  const { ledger, listId, claimed, heldFor } = given;
   const keyOf = keyMaker();
   const items = cards.length > 0 ? ledger.items.values() : [];
   const byKey = new Map<string, InventoryItem[]>();
@@ -68,10 +74,7 @@ export function* updateWith(
   yield* inSlices(items, [from, halfway], slice =>
     slice.forEach(item => {
       if (claimed.has(item.id)) return;
-      // A deleted card is in stock again once a refund has brought a copy back.
-      if (isLive(item) || (!item.undone && stockOf(ledger, item).listed)) {
-        join(byKey, keyOf(item), item);
-      }
+      if (isHere(ledger, item)) join(byKey, keyOf(item), item);
       if (item.listedAs !== undefined && stands(item)) join(byListedAs, item.listedAs, item);
     }),
   );
@@ -110,6 +113,14 @@ export function* updateWith(
     });
   }
 
+  /** A shop's other app counts a friend's copies among its own. Where it may have, this says so. */
+  function mayCountConsigned({ key, name }: ListedCard): boolean {
+    const owner = heldFor.get(key);
+    if (owner)
+      {outcome.notApplied.push(`${name}: it may count the copies that you hold for ${owner}`);}
+    return !!owner;
+  }
+
   function compareBatches(card: ListedCard, paired: Paired, current: ReadonlySet<Stock>) {
     const moves = new Map<number, number>();
     for (const pairing of paired.pairings) {
@@ -133,9 +144,11 @@ export function* updateWith(
     for (const stock of paired.stocks) {
       if (current.has(stock)) compare(stock, undefined, moves.get(stock.item.sellCents));
     }
-    for (const [stock, units] of countsOf(paired)) {
-      if (current.has(stock)) noteCount(outcome, ledger, stock, units);
-    }
+    const counts = countsOf(paired).filter(
+      ([stock, units]) => current.has(stock) && units !== stock.left,
+    );
+    if (counts.length > 0 && mayCountConsigned(card)) return;
+    for (const [stock, units] of counts) noteCount(outcome, ledger, stock, units);
   }
 
   function place(card: ListedCard) {
@@ -143,7 +156,7 @@ export function* updateWith(
     const [row] = card.batches;
     const only = own.length === 1 && card.batches.length === 1 && own[0] && stockOf(ledger, own[0]);
     // Most cards are one row, of one batch or of none.
-    if (row && only && only.listed) {
+    if (row && only && only.listed && !heldFor.has(card.key)) {
       outcome.heldCopies += row.quantity;
       if (cameFromList(only.item, listId)) noteEarlier(outcome, only, row);
       compare(only, row, row.priceCents);
@@ -164,6 +177,7 @@ export function* updateWith(
     const paired = pairUp({ rows: inOwnOrder(card.batches), stocks });
     // A row that is no batch here is a new one, unless its copies may be counted in the others.
     let spare = sumBy(card.batches, 'quantity') - copiesEver(stocks);
+    if (spare > 0 && mayCountConsigned(card)) return;
     let index = 0;
     const loose = paired.rows.filter(batch => {
       if (batch.quantity > spare) return true;

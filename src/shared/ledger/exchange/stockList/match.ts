@@ -5,9 +5,9 @@ import { inSlices, type Steps } from '../../../utils/steps';
 import { counted, tidyText } from '../../../utils/text';
 import { stockOf } from '../../costing/stock';
 import type { Ledger } from '../../model/ledger';
-import { isLive, type InventoryItem } from '../../model/records';
+import type { InventoryItem } from '../../model/records';
 import type { Moment } from '../../model/stamps';
-import { updateWith } from './asUpdate';
+import { isHere, updateWith } from './asUpdate';
 import { inOwnOrder } from './batches';
 import {
   batchItemId,
@@ -137,13 +137,11 @@ const asAcquiredNow = (card: ListedCard): ListedCard => ({
   batches: card.batches.map(batch => ({ ...batch, acquiredAt: undefined })),
 });
 
-/** Someone for whom one of these cards is held. */
-function ownerOfSome(items: readonly InventoryItem[], cards: readonly ListedCard[]) {
-  const consigned = items.filter(item => item.owner !== undefined && isLive(item));
-  if (consigned.length === 0) return undefined;
+/** The owners of consigned cards, by the key that each card has in a list of the seller's own. */
+function ownersByKey(ledger: Ledger, items: readonly InventoryItem[]) {
   const keyOf = keyMaker();
-  const listed = new Set(cards.map(card => card.key));
-  return consigned.find(item => listed.has(keyOf({ ...item, owner: undefined })))?.owner;
+  const consigned = items.filter(item => item.owner !== undefined && isHere(ledger, item));
+  return new Map(consigned.map(item => [keyOf({ ...item, owner: undefined }), item.owner]));
 }
 
 /** Compares a list with stock, and changes nothing. */
@@ -170,10 +168,12 @@ export function* matchList(
       : cards
           .map(card => ({ ...card, batches: card.batches.filter(batch => !own.has(batch)) }))
           .filter(card => card.batches.length > 0);
-  const update = copyOf(edited);
-  yield* updateWith(update, others, { ledger, listId, claimed: new Set(own.values()) }, [0.4, 0.9]);
-
   const items = ledger.items.values();
+  const heldFor = ownersByKey(ledger, items);
+  const claimed = new Set(own.values());
+  const update = copyOf(edited);
+  yield* updateWith(update, others, { ledger, listId, claimed, heldFor }, [0.4, 0.9]);
+
   const before = items.find(item => cameFromList(item, listId) && stands(item));
   const elsewhere = shared?.about.elsewhere;
   const [base, bought] = elsewhere ? [noOutcome(), cards.map(asAcquiredNow)] : [edited, others];
@@ -191,7 +191,8 @@ export function* matchList(
     again: yield* purchaseOf(copyOf(base), bought, ledger),
   };
 
-  const likelyOwner = owner || before ? undefined : ownerOfSome(items, bought);
+  const consigned = before ? undefined : bought.find(card => heldFor.has(card.key));
+  const likelyOwner = consigned && heldFor.get(consigned.key);
 
   function usualIntent(): Intent | undefined {
     if (elsewhere || likelyOwner) return undefined;
