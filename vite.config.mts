@@ -21,7 +21,7 @@ const classicScript: Plugin = {
 export default defineConfig(({ mode }) => ({
   root: 'web',
   plugins: [
-    react(),
+    react({ compiler: true }),
     classicScript,
     VitePWA({
       registerType: 'autoUpdate',
@@ -39,7 +39,9 @@ export default defineConfig(({ mode }) => ({
       },
       workbox: {
         globPatterns: ['**/*.{js,css,html,ttf,svg}'],
-        navigateFallbackAllowlist: [/^\/(\?|$)/],
+        // The app is one script, and would not start offline if that were left out.
+ maximumFileSizeToCacheInBytes: 4 * 2 ** 20,
+ navigateFallbackAllowlist: [/^\/(\?|$)/],
       },
     }),
   ],

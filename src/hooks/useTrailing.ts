@@ -1,11 +1,19 @@
 import { useEffect, useState } from 'react';
 
 /**
- * The value, one render late, so that a tap or a key is answered before the rows that it changes.
- * Unlike `useDeferredValue`, that later render is never abandoned halfway, which breaks a list.
+ * The value, one frame late, so that a tap or a key is answered before what it changes is drawn.
+ * Unlike `useDeferredValue`, that later render is never abandoned halfway, which breaks a list,
+ * nor set back by each slice of history that comes in.
  */
-export function useTrailing<Value>(value: Value): Value {
-  const [trailing, setTrailing] = useState(value);
-  useEffect(() => setTrailing(value), [value]);
+export function useTrailing<Value>(value: Value, first = value): Value {
+  const [trailing, setTrailing] = useState(first);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setTrailing(value))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [value]);
   return trailing;
 }

@@ -68,6 +68,7 @@ const underEntry = ({ state, children }: { state: { index: number }; children: R
   <EntryLayer depth={state.index}>{children}</EntryLayer>
 );
 
+/** Metro loads a module at its first use, so `getComponent` keeps a screen's code out of launch. */
 export function AppStack() {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
@@ -90,36 +91,35 @@ export function AppStack() {
     >
       <Stack.Navigator screenOptions={options} screenLayout={stackFrame} layout={underEntry}>
         <Stack.Screen name="Tabs" component={AppTabs} />
-        <Stack.Screen name="Record" component={RecordScreen} />
-        <Stack.Screen name="Item" component={ItemScreen} />
-        <Stack.Screen name="Losses" component={LossesScreen} />
-        <Stack.Screen name="Calendar" component={CalendarScreen} />
-        <Stack.Screen name="DailyCosts" component={DailyCostsScreen} />
-        <Stack.Screen name="NeedsCost" component={NeedsCostScreen} />
-        <Stack.Screen name="Untracked" component={UntrackedScreen} />
-        <Stack.Screen name="ImportCards" component={ImportCardsScreen} />
-        <Stack.Screen name="CashBox" component={CashBoxScreen} />
-        <Stack.Screen name="Shows" component={ShowsScreen} />
-        <Stack.Screen name="Show" component={ShowScreen} />
-        <Stack.Screen name="Behind" component={BehindScreen} />
-        <Stack.Screen name="Owed" component={OwedScreen} />
-        <Stack.Screen name="Owner" component={OwnerScreen} />
-        <Stack.Screen name="PhotoWall" component={PhotoWallScreen} />
-        <Stack.Screen name="Sync" component={SyncScreen} />
-        <Stack.Screen name="CardDatabase" component={CardDatabaseScreen} />
+        <Stack.Screen name="Record" getComponent={() => RecordScreen} />
+        <Stack.Screen name="Item" getComponent={() => ItemScreen} />
+        <Stack.Screen name="Losses" getComponent={() => LossesScreen} />
+        <Stack.Screen name="Calendar" getComponent={() => CalendarScreen} />
+        <Stack.Screen name="DailyCosts" getComponent={() => DailyCostsScreen} />
+        <Stack.Screen name="NeedsCost" getComponent={() => NeedsCostScreen} />
+        <Stack.Screen name="Untracked" getComponent={() => UntrackedScreen} />
+        <Stack.Screen name="ImportCards" getComponent={() => ImportCardsScreen} />
+        <Stack.Screen name="CashBox" getComponent={() => CashBoxScreen} />
+        <Stack.Screen name="Shows" getComponent={() => ShowsScreen} />
+        <Stack.Screen name="Show" getComponent={() => ShowScreen} />
+        <Stack.Screen name="Behind" getComponent={() => BehindScreen} />
+        <Stack.Screen name="Owed" getComponent={() => OwedScreen} />
+        <Stack.Screen name="Owner" getComponent={() => OwnerScreen} />
+        <Stack.Screen name="PhotoWall" getComponent={() => PhotoWallScreen} />
+        <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+        <Stack.Screen name="CardDatabase" getComponent={() => CardDatabaseScreen} />
         <Stack.Group screenOptions={sheets}>
-          <Stack.Screen name="ItemForm" component={ItemSheet} />
-          <Stack.Screen name="BuyMore" component={BuyMoreSheet} />
-          <Stack.Screen name="AddCost" component={AddCostSheet} />
-
-          <Stack.Screen name="CostForm" component={CostSheet} />
-          <Stack.Screen name="CashMoveForm" component={CashMoveSheet} />
-          <Stack.Screen name="PayoutForm" component={PayoutSheet} />
-          <Stack.Screen name="Rates" component={RatesSheet} />
-          <Stack.Screen name="ShowForm" component={ShowSheet} />
-          <Stack.Screen name="Refund" component={RefundSheet} />
-          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-          <Stack.Screen name="Paywall" component={PaywallSheet} />
+          <Stack.Screen name="ItemForm" getComponent={() => ItemSheet} />
+          <Stack.Screen name="BuyMore" getComponent={() => BuyMoreSheet} />
+          <Stack.Screen name="AddCost" getComponent={() => AddCostSheet} />
+          <Stack.Screen name="CostForm" getComponent={() => CostSheet} />
+          <Stack.Screen name="CashMoveForm" getComponent={() => CashMoveSheet} />
+          <Stack.Screen name="PayoutForm" getComponent={() => PayoutSheet} />
+          <Stack.Screen name="Rates" getComponent={() => RatesSheet} />
+          <Stack.Screen name="ShowForm" getComponent={() => ShowSheet} />
+          <Stack.Screen name="Refund" getComponent={() => RefundSheet} />
+          <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
+          <Stack.Screen name="Paywall" getComponent={() => PaywallSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -20,10 +20,10 @@ export function AppTabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Sell" component={SellScreen} />
-      <Tabs.Screen name="History" component={HistoryScreen} />
-      <Tabs.Screen name="Inventory" component={InventoryScreen} />
-      <Tabs.Screen name="Analytics" component={AnalyticsScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
+      <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tabs.Screen name="Inventory" getComponent={() => InventoryScreen} />
+      <Tabs.Screen name="Analytics" getComponent={() => AnalyticsScreen} />
+      <Tabs.Screen name="More" getComponent={() => MoreScreen} />
     </Tabs.Navigator>
   );
 }

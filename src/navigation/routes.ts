@@ -22,7 +22,6 @@ export type StackRoutes = {
   BuyMore: Restorable & { id: string };
   AddCost: Restorable & { id: string };
   Losses: { from: DayKey; to: DayKey };
-
   Calendar: { dayKey?: DayKey } | undefined;
   DailyCosts: { dayKey?: DayKey };
   CostForm: Restorable & { dayKey: DayKey; id?: string; fromBox?: boolean; showId?: string };

@@ -8,9 +8,12 @@ import { space } from '../tokens/space';
 import { Badges, type Flag } from './Badge';
 import { useSurface } from './Card';
 import { SwipeRow } from './SwipeRow';
+import { Touch } from './Touch';
 import { Txt } from './Txt';
 
 interface Props {
+  /** The record that it shows, where it can be deleted. */
+  id?: string;
   /** What `leading` shows, in words for a screen reader: before the row's text, and after it. */
   spoken?: { first?: string; last?: string };
   leading: ReactNode;
@@ -31,9 +34,11 @@ interface Props {
   onDelete?: () => void;
 }
 
-/** A ledger row. In a recycling list, key it by its record, or an open swipe would be reused. */
+/** A ledger row. */
 export function ListRow(props: Props) {
   const {
+    id,
+    onDelete,
     spoken,
     leading,
     title,
@@ -55,18 +60,18 @@ export function ListRow(props: Props) {
   const oneLine = props.dense && textScale <= 1.2;
   const { link } = usePalette();
   const side = cramped ? 'left' : 'right';
-  return (
-    <SwipeRow
-      label={[spoken?.first, ...shown, spoken?.last].filter(Boolean).join(', ')}
-      onPress={props.onPress}
-      onDelete={props.onDelete}
-      style={[
-        styles.row,
-        props.dense && styles.dense,
-        useSurface(),
-        selected && { borderColor: link },
-      ]}
-    >
+  const row = {
+    label: [spoken?.first, ...shown, spoken?.last].filter(Boolean).join(', '),
+    style: [
+      styles.row,
+      props.dense && styles.dense,
+      useSurface(),
+      selected && { borderColor: link },
+    ],
+    onPress: props.onPress,
+  };
+  const face = (
+    <>
       <View style={[flow.fill, !cramped && flow.row]}>
         <View style={[styles.text, !cramped && flow.fill]}>
           <Txt type={props.dense ? 'strong' : 'title'} numberOfLines={oneLine ? 1 : 2}>
@@ -92,7 +97,14 @@ export function ListRow(props: Props) {
       </View>
       {/* Last in reading order, so that a photo's count is not heard as part of the title. */}
       {leading}
+    </>
+  );
+  return onDelete ? (
+    <SwipeRow {...row} id={id} onDelete={onDelete}>
+      {face}
     </SwipeRow>
+  ) : (
+    <Touch {...row}>{face}</Touch>
   );
 }
 

@@ -68,7 +68,7 @@ export const RefundRow = memo(function Row({ refund, selected, onOpen, dated }: 
   const when = dated ? dates.short(refund.dayKey) : dates.time(refund.createdAt);
   return (
     <ListRow
-      key={refund.id}
+      id={refund.id}
       spoken={{ first: 'Refund' }}
       leading={<IconDisc {...refundLook} />}
       title={title ?? `A sale of ${dates.short(refund.orderDayKey)}`}

@@ -62,7 +62,7 @@ export const TransactionRow = memo(function Row(props: Props) {
   const asides = [kind !== 'sale' && kindLabels[kind], ...(hideProfit ? [] : [profit, doubt])];
   return (
     <ListRow
-      key={id}
+      id={id}
       spoken={{ first: kindLabels[kind], last: photos }}
       leading={<RecordThumb record={record} fallback={<IconDisc glyph={glyph} tone={tone} />} />}
       title={titleOf(record)}

@@ -20,6 +20,12 @@ function Cell({ index, onLayout, ...view }: ViewProps & { index: number; ref?: R
 
 const unanchored = { disabled: true };
 
+/** Rows are otherwise drawn two at a time until the screen is full, with a layout for each two. */
+const firstRows = { initialDrawBatchSize: 12 };
+
+/** The phones' default, which is twice as far in a browser. */
+const DRAW_DISTANCE = 250;
+
 /**
  * FlashList, kept from reading past its last row, where it throws. It changes its own layouts while
  * it renders, so `data` must never come from a render that React may abandon: see `useTrailing`.
@@ -29,6 +35,8 @@ export function LongList<Row>(props: FlashListProps<Row> & { ref?: Ref<LongListR
     <FlashList
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={unanchored}
+      overrideProps={firstRows}
+      drawDistance={DRAW_DISTANCE}
       {...props}
       CellRendererComponent={Cell}
       // A spare row can keep an index that a filter has taken away.

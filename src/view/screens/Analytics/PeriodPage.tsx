@@ -8,6 +8,7 @@ import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useDates, useHistoryReady, useLedger, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
+import { useTrailing } from '../../../hooks/useTrailing';
 import { daysOf, type Period } from '../../../shared/ledger/reports/periods';
 import { rankCards, type CardEarnings } from '../../../shared/ledger/reports/ranking';
 import { totalsOf } from '../../../shared/ledger/reports/totals';
@@ -53,46 +54,42 @@ export function PeriodPage({ period: { from, to, showId }, picker, onShowDeleted
   const today = useToday();
   const { tablet } = useLayout();
   const period = useMemo(() => ({ from, to, showId }), [from, to, showId]);
-  const report = useMemo(
-    () =>
-      complete
-        ? { totals: totalsOf(ledger, daysOf(ledger, period)), cards: rankCards(ledger, from, to) }
-        : null,
-    [complete, ledger, period, from, to],
-  );
+  const totals = complete ? totalsOf(ledger, daysOf(ledger, period)) : null;
+  // What a phone has to scroll to is drawn a frame after the figures.
+  const ranked = useTrailing<Period | null>(period, null);
+  const cards = complete && ranked ? rankCards(ledger, ranked.from, ranked.to) : undefined;
   const show = ledger.shows.get(showId ?? '');
   const column = [flow.stack, tablet && flow.fill];
 
   const header = (
     <View style={styles.header}>
       {picker}
-      {report ? (
+      {totals ? (
         <>
           <View style={tablet ? flow.columns : flow.stack}>
             <View style={column}>
-              <NetHero totals={report.totals} period={period} />
+              <NetHero totals={totals} period={period} />
               <Card>
-                <ProfitSteps totals={report.totals} span={period} />
+                <ProfitSteps totals={totals} span={period} />
                 {show ? <AddShowCost show={show} /> : <DailyCostsButton span={period} />}
               </Card>
             </View>
-            <View style={column}>
-              {from <= today && <PaymentCard totals={report.totals} />}
-              <BesidesProfit totals={report.totals} span={period} />
-              {show && <ShowDays ledger={ledger} show={show} />}
-              <ShareFile
-                noun="report"
-                subject={dates.span(period)}
-                share={destination => shareReport(period, destination)}
-              />
-              {show && <ShowActions show={show} onDeleted={onShowDeleted} />}
-            </View>
+            {(tablet || ranked) && (
+              <View style={column}>
+                {from <= today && <PaymentCard totals={totals} />}
+                <BesidesProfit totals={totals} span={period} />
+                {show && <ShowDays ledger={ledger} show={show} />}
+                <ShareFile
+                  noun="report"
+                  subject={dates.span(period)}
+                  share={destination => shareReport(period, destination)}
+                />
+                {show && <ShowActions show={show} onDeleted={onShowDeleted} />}
+              </View>
+            )}
           </View>
-          {report.cards.length > 0 ? (
-            <Heading>Most profitable cards</Heading>
-          ) : (
-            !show && <NoSales />
-          )}
+          {cards && cards.length > 0 && <Heading>Most profitable cards</Heading>}
+          {cards?.length === 0 && !show && <NoSales />}
         </>
       ) : (
         <WaitingNotice />
@@ -101,7 +98,7 @@ export function PeriodPage({ period: { from, to, showId }, picker, onShowDeleted
   );
   return (
     <LongList
-      data={report?.cards}
+      data={cards}
       keyExtractor={keyOf}
       renderItem={renderCard}
       ListHeaderComponent={header}

@@ -54,7 +54,7 @@ function MovementRow({ stored, glyph, tone, caption }: Props) {
   const amount = hidden && !paid ? HIDDEN : money.signed(cents);
   return (
     <ListRow
-      key={stored[1].id}
+      id={stored[1].id}
       leading={<IconDisc glyph={glyph} tone={tone} />}
       title={title}
       caption={caption}

@@ -11,10 +11,12 @@ import { useScrollPadding } from '../../elements/shell/Screen';
 import { BookRow } from './BookRow';
 import { DayActions } from './DayActions';
 import type { DayStory } from './useDay';
-import { useKindFilter } from './useKindFilter';
+import { useKindFilter, type KindFilter } from './useKindFilter';
 
 /** Rows that a fling skipped have guessed heights. Measuring them must not move those in sight. */
 const anchored = { disabled: false };
+
+const NO_ROWS: { rows: StoredRecord[]; filter: KindFilter } = { rows: [], filter: 'all' };
 
 const renderRecord = ({ item }: { item: StoredRecord }) => (
   <View style={styles.row}>
@@ -39,7 +41,10 @@ export function DayRecords({ day, listRef, add, totals, children }: Props) {
   const { filter, choose, shown } = useKindFilter(day);
 
   // The grid and the totals answer a tap at once, and the rows follow.
-  const list = useTrailing(useMemo(() => ({ rows: shown, filter }), [shown, filter]));
+  const list = useTrailing(
+    useMemo(() => ({ rows: shown, filter }), [shown, filter]),
+    NO_ROWS,
+  );
 
   const header = (
     <View>

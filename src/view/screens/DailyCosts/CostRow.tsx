@@ -16,7 +16,7 @@ export function CostRow({ cost, labelled }: { cost: DailyCost; labelled?: boolea
   const { id, dayKey, label, amountCents, fromBox } = cost;
   return (
     <ListRow
-      key={id}
+      id={id}
       leading={<IconDisc {...costLook} />}
       title={label}
       caption={fromBox ? 'From the cash box' : undefined}

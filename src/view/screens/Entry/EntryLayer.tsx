@@ -5,6 +5,7 @@ import { inBrowser } from '../../../design-system/inBrowser';
 import { flow } from '../../../design-system/layout';
 import { Layer } from '../../../design-system/touch/Layer';
 import { Rollover } from '../../../design-system/touch/rollover';
+import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { CrashGuard } from '../../elements/shell/CrashGuard';
@@ -20,37 +21,22 @@ const outOfReach = (out: boolean) => ({
   collapsable: false,
 });
 
-/** Not a deferred value, which each slice of history that comes in would set back. */
-function useAfterFirstFrame() {
-  const [drawn, setDrawn] = useState(false);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setDrawn(true))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
-  return drawn;
-}
-
 function useSheet() {
   const dispatch = useAppDispatch();
   const entry = useAppSelector(state => state.session.entry);
   const request = !entry.request || isEqual(entry.request, NEW_SALE) ? NEW_SALE : entry.request;
   const key = request === NEW_SALE ? `sale ${entry.turn}` : `other ${entry.turn}`;
-  const sheet = useMemo(
-    () => (
-      <CrashGuard key={key} onLeave={() => dispatch(closeEntry())}>
-        <EntrySheet request={request} />
-      </CrashGuard>
-    ),
-    [dispatch, key, request],
-  );
+  const asked = useMemo(() => ({ key, request }), [key, request]);
+  const launched = useTrailing(true, false);
   // After a Done, the next blank sale is built once Sell has been drawn.
-  const waiting = useDeferredValue(sheet);
-  const launched = useAfterFirstFrame();
-  return { open: entry.request !== null, sheet: entry.request ? sheet : launched && waiting };
+  const waiting = useDeferredValue(asked);
+  const shown = entry.request ? asked : launched && waiting;
+  const sheet = shown && (
+    <CrashGuard key={shown.key} onLeave={() => dispatch(closeEntry())}>
+      <EntrySheet request={shown.request} />
+    </CrashGuard>
+  );
+  return { open: entry.request !== null, sheet };
 }
 
 /**

@@ -46,7 +46,7 @@ export function StockRow({ stock, selected, onOpen }: Props) {
   ];
   return (
     <ListRow
-      key={item.id}
+      id={item.id}
       dense
       spoken={{ last: usePhotoWords(item.id) }}
       leading={<RowThumb ownerId={item.id} upright fallback={null} />}

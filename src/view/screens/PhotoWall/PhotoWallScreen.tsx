@@ -1,8 +1,9 @@
 import chunk from 'lodash-es/chunk';
 import sumBy from 'lodash-es/sumBy';
 import Images from 'lucide-react-native/icons/images';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { flow, useLayout } from '../../../design-system/layout';
@@ -22,12 +23,13 @@ const FEWEST_COLUMNS = 3;
 
 type Days = ReturnType<typeof photosByDay>;
 
-function Grid({ days, width }: { days: Days; width: number }) {
+function Grid({ days }: { days: Days }) {
   const ledger = useLedger();
   const complete = useHistoryReady();
-  const { margin } = useLayout();
+  const { width, margin } = useLayout();
+  const { left, right } = useSafeAreaInsets();
   const { paddingBottom } = useScrollPadding();
-  const inner = width - 2 * margin;
+  const inner = width - left - right - 2 * margin;
   const columns = Math.max(FEWEST_COLUMNS, Math.round(inner / TILE_SIDE));
   const side = (inner - (columns - 1) * TILE_GAP) / columns;
   const { rows, headings } = useMemo(() => {
@@ -46,7 +48,7 @@ function Grid({ days, width }: { days: Days; width: number }) {
       getItemType={row => ('tiles' in row ? 'tiles' : 'heading')}
       stickyHeaderIndices={headings}
       stickyHeaderConfig={{ hideRelatedCell: true }}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item: row }) => (
         <View style={{ paddingHorizontal: margin }}>
@@ -67,7 +69,7 @@ export function PhotoWallScreen() {
   const days = photosByDay(useLedger());
   const complete = useHistoryReady();
   const openNew = useOpenNew();
-  const [width, setWidth] = useState(0);
+
   const total = sumBy(days, day => day.photos.length);
   return (
     <Screen
@@ -76,8 +78,8 @@ export function PhotoWallScreen() {
       subtitle={complete && total > 0 ? counted(total, 'photo') : undefined}
     >
       {total > 0 ? (
-        <View style={styles.wall} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-          {width > 0 && <Grid days={days} width={width} />}
+        <View style={styles.wall}>
+          <Grid days={days} />
         </View>
       ) : (
         <ScreenScroll>

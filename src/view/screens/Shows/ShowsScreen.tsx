@@ -48,6 +48,7 @@ function ShowRow({ show, totals }: Row) {
     <View style={styles.row}>
       <ListRow
         key={show.id}
+        id={show.id}
         leading={<IconDisc glyph={FlagGlyph} tone="gold" />}
         title={show.name}
         caption={[dates.span(show), coming ? 'Still to come' : revenue].filter(Boolean).join('\n')}
