@@ -23,7 +23,8 @@ export type StackRoutes = {
   AddCost: Restorable & { id: string };
   Losses: { from: DayKey; to: DayKey };
   Calendar: { dayKey?: DayKey } | undefined;
-  DailyCosts: { dayKey?: DayKey };
+  /** `fromBox` when it is opened from the cash box, whose costs were paid from there. */
+  DailyCosts: { dayKey?: DayKey; fromBox?: boolean };
   CostForm: Restorable & { dayKey: DayKey; id?: string; fromBox?: boolean; showId?: string };
   CashMoveForm: Restorable & { dayKey: DayKey; id?: string; kind: CashMove['kind'] };
   Rates: Restorable | undefined;

@@ -64,9 +64,7 @@ function LooseEnds({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
         label="Daily costs"
         detail={costsCents > 0 ? costs : 'Add what you paid from the box'}
         onPress={() =>
-          costsCents > 0
-            ? navigation.navigate('DailyCosts', { dayKey })
-            : navigation.navigate('CostForm', { dayKey, fromBox: true })
+          navigation.navigate(costsCents > 0 ? 'DailyCosts' : 'CostForm', { dayKey, fromBox: true })
         }
       />
       {uncosted > 0 && (

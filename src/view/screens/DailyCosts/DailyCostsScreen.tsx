@@ -30,7 +30,7 @@ export function DailyCostsScreen({ navigation, route }: ScreenProps<'DailyCosts'
     <Button
       label="Add cost"
       glyph={Plus}
-      onPress={() => navigation.navigate('CostForm', { dayKey })}
+      onPress={() => navigation.navigate('CostForm', { dayKey, fromBox: route.params.fromBox })}
     />
   );
   return (
