@@ -54,6 +54,10 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 1500,
     modulePreload: false,
     cssCodeSplit: false,
-    rolldownOptions: { output: { format: 'iife', strict: true } },
+    rolldownOptions: {
+      output: { format: 'iife', strict: true },
+      // Vite's wrapper around `import()` names it, and a classic script has none.
+      transform: { define: { 'import.meta': '{}' } },
+    },
   },
 }));
