@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { suggestNames } from '../shared/ledger/reports/usedNames';
 import { loadCatalog } from '../shared/redux/catalog/catalogThunks';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
@@ -17,14 +17,11 @@ export function useCatalog(wanted: boolean) {
 export function useCatalogNames(typed: string): string[] {
   const catalog = useCatalog(typed !== '');
   const ledger = useAppSelector(state => (typed === '' ? null : selectLedger(state)));
-  return useMemo(
-    () => (ledger ? suggestNames(ledger, catalog, typed) : []),
-    [catalog, ledger, typed],
-  );
+  return ledger ? suggestNames(ledger, catalog, typed) : [];
 }
 
 /** Up to 8 of the named card's sets that hold the typed text. */
 export function useCatalogSets(name: string, typed: string): string[] {
   const catalog = useCatalog(name !== '');
-  return useMemo(() => catalog?.sets(name, typed) ?? [], [catalog, name, typed]);
+  return catalog?.sets(name, typed) ?? [];
 }

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useMotionReduced } from '../design-system/glide';
 import { flow } from '../design-system/layout';
 import { usePalette, useScheme } from '../design-system/palette';
@@ -73,10 +73,7 @@ export function AppStack() {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
   const options = useMotionReduced() ? stillPages : pages;
-  const theme = useMemo(
-    () => ({ ...base, colors: { ...base.colors, background: page } }),
-    [base, page],
-  );
+  const theme = { ...base, colors: { ...base.colors, background: page } };
   const draft = useAppSelector(state => state.session.draft);
   const reopened = draft &&
     draft.route.name !== ENTRY_FORM && {

@@ -1,11 +1,11 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { useLayout } from '../layout';
 import { useScheme } from '../palette';
 import { glows } from '../tokens/colors';
 
-export const Backdrop = memo(function Glows() {
+export function Backdrop() {
   const { width, height } = useLayout();
   const id = useId().replace(/\W/g, '');
   const pair = glows[useScheme()];
@@ -23,4 +23,4 @@ export const Backdrop = memo(function Glows() {
       <Circle cx={width * 0.95} cy={height * 0.55} r={width * 0.6} fill={`url(#${id}1)`} />
     </Svg>
   );
-});
+}

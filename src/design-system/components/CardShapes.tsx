@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { usePalette } from '../palette';
 
@@ -6,7 +5,7 @@ import { usePalette } from '../palette';
 export const cardSize = { width: 34, height: 48, borderRadius: 5 };
 
 /** The app's icon: three cards, fanned. */
-export const ShopMark = memo(function Mark() {
+export function ShopMark() {
   const { fill, gold, onGold, raised } = usePalette();
   const back = { x: 14, y: 9, width: 16, height: 24, rx: 2.5, fill };
   return (
@@ -27,4 +26,4 @@ export const ShopMark = memo(function Mark() {
       <Path d="M22 10q.8 4.7 5 5.5q-4.2.8-5 5.5q-.8-4.7-5-5.5q4.2-.8 5-5.5z" fill={gold} />
     </Svg>
   );
-});
+}

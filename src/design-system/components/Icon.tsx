@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
@@ -7,10 +6,10 @@ import type { Shade, Tone } from '../tokens/colors';
 
 export type Glyph = LucideIcon;
 
-export const Icon = memo(function Outline(props: { glyph: Glyph; shade?: Shade; size?: number }) {
+export function Icon(props: { glyph: Glyph; shade?: Shade; size?: number }) {
   const { glyph: Drawing, shade = 'ink', size = 20 } = props;
   return <Drawing aria-hidden color={usePalette()[shade]} size={size} />;
-});
+}
 
 export function IconDisc({ glyph, tone, size = 40 }: { glyph: Glyph; tone: Tone; size?: number }) {
   const backgroundColor = usePalette()[`${tone}Tint`];

@@ -1,6 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { flow } from '../layout';
 import { usePalette } from '../palette';
@@ -18,7 +17,7 @@ interface Props {
 }
 
 /** Put it in a `Rollover`, so that thumbs may overlap on it. */
-export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Props) {
+export function Keypad({ decimalMark, keyHeight, onKey }: Props) {
   const { control, blueTint } = usePalette();
   const rows = [[...'123'], [...'456'], [...'789'], [decimalMark ?? '00', '0', 'backspace']];
   return (
@@ -66,7 +65,7 @@ export const Keypad = memo(function Keys({ decimalMark, keyHeight, onKey }: Prop
       </Touch>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { ...flow.tight, flexDirection: 'row' },

@@ -1,5 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
 import { Rule } from '../../../design-system/components/Card';
@@ -25,7 +25,7 @@ interface Props {
 export function StockSheet({ title, typed = '', find, onPick, onClose }: Props) {
   const complete = useHistoryReady();
   const [query, setQuery] = useState(typed);
-  const matches = useMemo(() => find(query), [find, query]);
+  const matches = find(query);
   const hint =
     query === '' ? 'No cards in stock — add them in Inventory' : 'No card in stock matches';
   return (

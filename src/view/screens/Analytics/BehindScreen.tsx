@@ -60,10 +60,7 @@ export function BehindScreen({ route, navigation }: ScreenProps<'Behind'>) {
     () => totalsOf(ledger, daysOf(ledger, period))[figure],
     [ledger, period, figure],
   );
-  const { rows, more } = useMemo(
-    () => recordsBehind(ledger, period, figure, enough),
-    [ledger, period, figure, enough],
-  );
+  const { rows, more } = recordsBehind(ledger, period, figure, enough);
   const label = figureLabels[figure];
   return (
     <Screen

@@ -54,10 +54,16 @@ export function PeriodPage({ period: { from, to, showId }, picker, onShowDeleted
   const today = useToday();
   const { tablet } = useLayout();
   const period = useMemo(() => ({ from, to, showId }), [from, to, showId]);
-  const totals = complete ? totalsOf(ledger, daysOf(ledger, period)) : null;
+  const totals = useMemo(
+    () => (complete ? totalsOf(ledger, daysOf(ledger, period)) : null),
+    [complete, ledger, period],
+  );
   // What a phone has to scroll to is drawn a frame after the figures.
   const ranked = useTrailing<Period | null>(period, null);
-  const cards = complete && ranked ? rankCards(ledger, ranked.from, ranked.to) : undefined;
+  const cards = useMemo(
+    () => (complete && ranked ? rankCards(ledger, ranked.from, ranked.to) : undefined),
+    [complete, ledger, ranked],
+  );
   const show = ledger.shows.get(showId ?? '');
   const column = [flow.stack, tablet && flow.fill];
 

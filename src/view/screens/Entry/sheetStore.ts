@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useState, useSyncExternalStore } from 'react';
+import { createContext, useContext, useState, useSyncExternalStore } from 'react';
 import { useMoney } from '../../../hooks/useLedger';
 import { asIfDone, problemsOf, type Problems } from '../../../shared/ledger/entry/saving';
 import {
@@ -101,7 +101,7 @@ export function useEntry<T>(select: (entry: Entry, money: MoneyText) => T): T {
 export function useEntryContext(): EntryContext {
   const { fixedDay } = useSheet();
   const context = useAppSelector(selectEntryContext);
-  return useMemo(() => onDay(context, fixedDay), [context, fixedDay]);
+  return onDay(context, fixedDay);
 }
 
 const problemsIn = perObject((money: MoneyText) =>

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
@@ -30,7 +30,7 @@ interface Props {
 }
 
 /** Days and their records, newest first. It reaches back only as far as the seller scrolls. */
-export const HistoryList = memo(function List(props: Props) {
+export function HistoryList(props: Props) {
   const { kind, query, onClearSearch, selectedId, onOpen } = props;
   const ledger = useLedger();
   const complete = useHistoryReady();
@@ -79,6 +79,6 @@ export const HistoryList = memo(function List(props: Props) {
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { paddingBottom: space.sm } });

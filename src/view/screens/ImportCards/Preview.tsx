@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../design-system/components/Button';
@@ -77,10 +77,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
   const [asked, setAsked] = useState(false);
   const today = useToday();
   const [values, setValues] = useState(() => newImport(today));
-  const change = useCallback(
-    (some: Partial<ImportValues>) => setValues(last => ({ ...last, ...some })),
-    [],
-  );
+  const change = (some: Partial<ImportValues>) => setValues(last => ({ ...last, ...some }));
   const { list, match } = preview;
   const { choices, costProblem, ownerProblem, problem } = useMemo(
     () => choicesOf(values, match, money),
@@ -88,7 +85,7 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
   );
   const outcome = listOutcomeOf(match, choices);
   const prices = useMemo(() => priceChanges(outcome, choices.priceRule), [outcome, choices]);
-  const gained = useMemo(() => costsGained(outcome, choices.costRule).length, [outcome, choices]);
+  const gained = costsGained(outcome, choices.costRule).length;
   const anything =
     outcome.additions.length + outcome.edits.length + outcome.buyPrices.length + gained > 0 ||
     (choices.updatePrices && prices.length > 0) ||
@@ -113,74 +110,55 @@ export function Preview({ preview, reading, onReread, onApplied, onCancel }: Pro
   }
 
   // Apply's progress redraws the footer alone.
-  const cards = useMemo(
-    () => (
-      <>
-        <View
-          onLayout={event => (questionsTop.current = event.nativeEvent.layout.height + space.md)}
-        >
-          <SummaryCard preview={preview} outcome={settled ? outcome : undefined} />
-        </View>
-        <QuestionsCard list={list} reading={preview.reading} onChange={onReread} />
-        <IntentCard match={match} choices={choices} onChange={change}>
-          <ListOwner
-            preview={preview}
+  const cards = (
+    <>
+      <View onLayout={event => (questionsTop.current = event.nativeEvent.layout.height + space.md)}>
+        <SummaryCard preview={preview} outcome={settled ? outcome : undefined} />
+      </View>
+      <QuestionsCard list={list} reading={preview.reading} onChange={onReread} />
+      <IntentCard match={match} choices={choices} onChange={change}>
+        <ListOwner
+          preview={preview}
+          outcome={outcome}
+          ownerRate={values.ownerRate}
+          problem={ownerProblem}
+          onChange={change}
+          onReread={onReread}
+        />
+      </IntentCard>
+      {!match.owner && match.unnamedCopies > 0 && match.purchase.fresh.copies > 0 && (
+        <UnnamedNotice copies={match.unnamedCopies} />
+      )}
+      <RemarksCard preview={preview} outcome={outcome} onReread={onReread} />
+      {settled && (
+        <>
+          <ChangesCard
             outcome={outcome}
-            ownerRate={values.ownerRate}
-            problem={ownerProblem}
+            prices={prices}
+            gained={gained}
+            choices={choices}
             onChange={change}
-            onReread={onReread}
           />
-        </IntentCard>
-        {!match.owner && match.unnamedCopies > 0 && match.purchase.fresh.copies > 0 && (
-          <UnnamedNotice copies={match.unnamedCopies} />
-        )}
-        <RemarksCard preview={preview} outcome={outcome} onReread={onReread} />
-        {settled && (
-          <>
-            <ChangesCard
-              outcome={outcome}
-              prices={prices}
-              gained={gained}
+          {!match.owner && (
+            <CostCard
+              preview={preview}
               choices={choices}
+              values={values}
+              problem={costProblem}
               onChange={change}
+              onReread={onReread}
             />
-            {!match.owner && (
-              <CostCard
-                preview={preview}
-                choices={choices}
-                values={values}
-                problem={costProblem}
-                onChange={change}
-                onReread={onReread}
-              />
-            )}
-            {outcome.additions.length + outcome.prices.length > 0 && (
-              <PricesCard values={values.prices} onChange={typed => change({ prices: typed })} />
-            )}
-            <SampleCard match={match} choices={choices} />
-          </>
-        )}
-        <ColumnsCard list={list} onChange={onReread} />
-        <LinesCard title="Odd cells" noun="cell" remarks={preview.reading.oddCells} />
-        <LinesCard title="Skipped rows" noun="row" remarks={preview.reading.skipped} />
-      </>
-    ),
-    [
-      change,
-      choices,
-      costProblem,
-      gained,
-      list,
-      match,
-      onReread,
-      outcome,
-      ownerProblem,
-      preview,
-      prices,
-      settled,
-      values,
-    ],
+          )}
+          {outcome.additions.length + outcome.prices.length > 0 && (
+            <PricesCard values={values.prices} onChange={typed => change({ prices: typed })} />
+          )}
+          <SampleCard match={match} choices={choices} />
+        </>
+      )}
+      <ColumnsCard list={list} onChange={onReread} />
+      <LinesCard title="Odd cells" noun="cell" remarks={preview.reading.oddCells} />
+      <LinesCard title="Skipped rows" noun="row" remarks={preview.reading.skipped} />
+    </>
   );
 
   return (

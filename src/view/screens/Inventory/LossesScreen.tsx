@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
@@ -20,7 +19,7 @@ export function LossesScreen({ route, navigation }: ScreenProps<'Losses'>) {
   const ledger = useLedger();
   const complete = useHistoryReady();
   const dates = useDates();
-  const losses = useMemo(() => lossesIn(ledger, from, to), [ledger, from, to]);
+  const losses = lossesIn(ledger, from, to);
   const span = from === to ? dates.long(from) : `${dates.short(from)} to ${dates.short(to)}`;
   const nothing = (
     <Blank glyph={Check} hint="No card was lost or damaged">

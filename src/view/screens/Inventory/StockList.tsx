@@ -2,7 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button, IconButton } from '../../../design-system/components/Button';
@@ -52,7 +52,7 @@ export function StockList(props: { selectedId?: string; onOpen: (id: string) => 
   const [view, setView] = useState<StockView>({ ...unfiltered, sort: 'name' });
   const [unfolded, setUnfolded] = useState(false);
   const shown = useTrailing(view);
-  const sorted = useMemo(() => listStock(ledger, { ...shown, today }), [ledger, shown, today]);
+  const sorted = listStock(ledger, { ...shown, today });
   const filtered = view.filter !== 'all' || view.query !== '';
   const { rows, markedId, unmark } = useJustSaved(sorted, {
     list,

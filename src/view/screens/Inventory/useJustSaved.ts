@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import partition from 'lodash-es/partition';
-import { useEffect, useMemo, useState, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { motionReduced } from '../../../design-system/glide';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
@@ -43,10 +43,8 @@ export function useJustSaved(sorted: Stock[], { list, current, unfilter }: Optio
     }
   }, [current, dispatch, focused, list, savedId, sorted, unfilter]);
 
-  const rows = useMemo(
-    () =>
-      marked?.leading ? partition(sorted, ({ item }) => item.id === marked.id).flat() : sorted,
-    [marked, sorted],
-  );
+  const rows = marked?.leading
+    ? partition(sorted, ({ item }) => item.id === marked.id).flat()
+    : sorted;
   return { rows, markedId: marked?.id, unmark: () => setMarked(undefined) };
 }

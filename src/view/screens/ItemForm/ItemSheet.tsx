@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useForm, useFormState, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { FieldMessage, Labelled } from '../../../design-system/components/Field';
@@ -86,6 +86,7 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
   const noun = updatedAt ? 'edit' : 'card';
   const target = () => ({ id, updatedAt, besides: addedByForm(formId, dayKeyAt(Date.now())) });
   const draft = useDraft<ItemValues>({ form, noun, photoOwner, target });
+  const { errors, isSubmitted } = useFormState({ control });
   const [buy, sell, acquiredAt, terms] = useWatch({
     control,
     name: ['buy', 'sell', 'acquiredAt', 'terms'],
@@ -211,10 +212,8 @@ export function ItemSheet({ route: { params }, navigation }: ScreenProps<'ItemFo
         <OwnerFields
           offer="It is someone else’s"
           values={terms}
-          error={form.formState.errors.terms?.ownerRate?.message}
-          onChange={next =>
-            form.setValue('terms', next, { shouldValidate: form.formState.isSubmitted })
-          }
+          error={errors.terms?.ownerRate?.message}
+          onChange={next => form.setValue('terms', next, { shouldValidate: isSubmitted })}
         />
       )}
     </Sheet>

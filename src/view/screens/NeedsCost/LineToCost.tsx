@@ -1,7 +1,7 @@
 import intersectionBy from 'lodash-es/intersectionBy';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../design-system/components/Button';
 import { Notice } from '../../../design-system/components/Notice';
@@ -83,13 +83,10 @@ export function LineToCost({ sale, line, alone }: Props) {
   const [open, setOpen] = useState<'likely' | 'all' | 'cost'>();
   const close = () => setOpen(undefined);
   const likely = useMemo(() => likelyStock(ledger, line), [ledger, line]);
-  const find = useCallback(
-    (typed: string) => {
-      const matches = suggestStock(ledger, typed);
-      return open === 'all' ? matches : intersectionBy(likely, matches, stock => stock.item.id);
-    },
-    [open, ledger, likely],
-  );
+  const find = (typed: string) => {
+    const matches = suggestStock(ledger, typed);
+    return open === 'all' ? matches : intersectionBy(likely, matches, stock => stock.item.id);
+  };
   const cards = linesText([line]).join();
 
   function link(item: InventoryItem) {

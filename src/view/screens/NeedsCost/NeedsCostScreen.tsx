@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
@@ -39,15 +39,12 @@ export function NeedsCostScreen({ route, navigation }: ScreenProps<'NeedsCost'>)
     chosen.length < sales.length ? `${chosen.length} of ${sales.length}` : `all ${sales.length}`;
   const which = ticked.length > 0 ? `${chosen.length} ticked` : share;
 
-  const tick = useCallback(
-    (id: string) =>
-      setTickedIds(ids => {
-        const next = new Set(ids);
-        if (!next.delete(id)) next.add(id);
-        return next;
-      }),
-    [],
-  );
+  const tick = (id: string) =>
+    setTickedIds(ids => {
+      const next = new Set(ids);
+      if (!next.delete(id)) next.add(id);
+      return next;
+    });
 
   const nothing = (
     <Blank glyph={Check} hint="Every sale has its cost">

@@ -1,5 +1,4 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../../design-system/components/Blank';
 import { Button } from '../../../design-system/components/Button';
@@ -21,7 +20,7 @@ export function OwedScreen({ navigation }: ScreenProps<'Owed'>) {
   const ledger = useLedger();
   const complete = useHistoryReady();
   const { show } = useMoney();
-  const owners = useMemo(() => (complete ? ownersOf(ledger) : []), [complete, ledger]);
+  const owners = complete ? ownersOf(ledger) : [];
   const nobody = (
     <Blank glyph={HandCoins} hint="Give a card an owner in Inventory, and its sales will show here">
       <Button label="Go back" variant="outline" onPress={navigation.goBack} />

@@ -58,7 +58,7 @@ export function OwnerScreen({ navigation, route }: ScreenProps<'Owner'>) {
     () => ownersOf(ledger).find(each => each.key === route.params.owner),
     [ledger, route.params.owner],
   );
-  const entries = useMemo(() => [...(owner?.entries ?? [])].reverse(), [owner]);
+  const entries = [...(owner?.entries ?? [])].reverse();
   if (!owner) {
     return (
       <Screen title="Owed">

@@ -1,6 +1,6 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../../design-system/components/Button';
 import { KeptInSight } from '../../../../design-system/components/FormScroll';
@@ -25,14 +25,8 @@ export function CardNames({ side }: { side: Side }) {
   const inDoubt = useEntry(entry => given && entry.checked && isGivenInDoubt(entry, context));
   const [browsing, setBrowsing] = useState(false);
   const fromStock = side === 'mine';
-  const find = useCallback(
-    (typed: string) => cardsToLink(getValues(), context, typed),
-    [context, getValues],
-  );
-  const matches = useMemo(
-    () => (fromStock && isEnoughTyped(text) ? find(text) : []),
-    [find, fromStock, text],
-  );
+  const find = (typed: string) => cardsToLink(getValues(), context, typed);
+  const matches = fromStock && isEnoughTyped(text) ? find(text) : [];
   const add = (name: string) => steps.addName(side, name);
 
   function onPick({ item }: Stock) {

@@ -1,5 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../design-system/components/Button';
 import { Txt } from '../../../../design-system/components/Txt';
@@ -18,14 +18,8 @@ import { useEntryContext, useSheet, useSteps } from '../sheetStore';
 function useStockFor(line: FormLine) {
   const { steps, getValues } = useSheet();
   const context = useEntryContext();
-  const find = useCallback(
-    (typed: string) => cardsToLink(getValues(), context, typed),
-    [context, getValues],
-  );
-  const matches = useMemo(
-    () => (!line.itemId && isEnoughTyped(line.name) ? find(line.name) : []),
-    [find, line.itemId, line.name],
-  );
+  const find = (typed: string) => cardsToLink(getValues(), context, typed);
+  const matches = !line.itemId && isEnoughTyped(line.name) ? find(line.name) : [];
   return { find, matches, onPick: ({ item }: Stock) => steps.link(line.id, item) };
 }
 

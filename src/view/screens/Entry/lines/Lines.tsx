@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Input } from '../../../../design-system/components/Field';
 import { KeptInSight } from '../../../../design-system/components/FormScroll';
@@ -20,7 +20,7 @@ function useCopiesBack() {
   const id = useEntry(entry => entry.id);
   const lines = useEntry((entry, money) => readMine(entry, money).lines);
   const refunds = useAppSelector(state => selectLedger(state).orderRefunds.get(id));
-  return useMemo(() => returnsOf(lines, refunds ?? []).byLine, [lines, refunds]);
+  return returnsOf(lines, refunds ?? []).byLine;
 }
 
 /** One side's lines. Cards that are only counted are not listed while they are all there is. */

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../design-system/components/Button';
 import { Txt } from '../../../../design-system/components/Txt';
@@ -47,7 +47,7 @@ function AmountDue() {
 }
 
 /** The sheet's reading, the change, and what the seller makes. */
-const Remarks = memo(function Lines({ entry: typed, remark }: { entry: Entry; remark?: string }) {
+function Remarks({ entry: typed, remark }: { entry: Entry; remark?: string }) {
   const context = useEntryContext();
   const { money } = context;
   const entry = asIfDone(typed, money);
@@ -72,7 +72,7 @@ const Remarks = memo(function Lines({ entry: typed, remark }: { entry: Entry; re
       {outcome && <OutcomeFigure {...outcome} />}
     </>
   );
-});
+}
 
 /** They follow a key by a frame, so that its digit and its chips do not wait for the costing. */
 function LateRemarks({ remark }: { remark?: string }) {

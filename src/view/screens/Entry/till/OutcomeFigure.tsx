@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { Txt } from '../../../../design-system/components/Txt';
 import { useMoney } from '../../../../hooks/useLedger';
-import { ProfitCover } from '../../../elements/records/ProfitCover';
 import type { Outcome } from '../../../../shared/ledger/entry/outcome';
+import { ProfitCover } from '../../../elements/records/ProfitCover';
 
 /** What the record comes to for the seller, small and apart from what the customer pays. */
-export const OutcomeFigure = memo(function Figure({ caption, cents, note }: Outcome) {
+export function OutcomeFigure({ caption, cents, note }: Outcome) {
   const value = useMoney().show(cents);
   return (
     <ProfitCover caption={caption} note={note} profit={value} shade="inkSoft">
@@ -26,4 +25,4 @@ export const OutcomeFigure = memo(function Figure({ caption, cents, note }: Outc
       )}
     </ProfitCover>
   );
-});
+}

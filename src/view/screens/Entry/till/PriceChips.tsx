@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { stockOf } from '../../../../shared/ledger/costing/stock';
 import {
   cardsForAmount,
@@ -17,17 +17,14 @@ import { useEntry, useEntryContext, useSheet, useSteps } from '../sheetStore';
 function AllNear({ cents, onClose }: { cents: number; onClose: () => void }) {
   const { steps, getValues } = useSheet();
   const context = useEntryContext();
-  const find = useCallback(
-    (typed: string) => {
-      const { ledger } = context;
-      const { matches } = searchFor(typed);
-      const { items } = cardsForAmount(getValues(), context, cents, Infinity);
-      return items.flatMap(item =>
-        ledger && matches(searchKeyOf(item)) ? stockOf(ledger, item) : [],
-      );
-    },
-    [cents, context, getValues],
-  );
+  const find = (typed: string) => {
+    const { ledger } = context;
+    const { matches } = searchFor(typed);
+    const { items } = cardsForAmount(getValues(), context, cents, Infinity);
+    return items.flatMap(item =>
+      ledger && matches(searchKeyOf(item)) ? stockOf(ledger, item) : [],
+    );
+  };
   return (
     <StockSheet
       title={`In stock near ${context.money.show(cents)}`}

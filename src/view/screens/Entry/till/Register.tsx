@@ -1,5 +1,5 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { memo, useContext, useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../design-system/components/Button';
 import { Choices } from '../../../../design-system/components/Choices';
@@ -180,13 +180,7 @@ export function TillFields(props: Props) {
   );
 }
 
-export const TillKeys = memo(function Keys({
-  till,
-  keyHeight,
-}: {
-  till: TillControls;
-  keyHeight: number;
-}) {
+export function TillKeys({ till, keyHeight }: { till: TillControls; keyHeight: number }) {
   const { digits, decimalMark } = useMoney();
   return (
     <View {...keepsFocus}>
@@ -197,7 +191,7 @@ export const TillKeys = memo(function Keys({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   fields: { ...flow.columns, gap: 10 },

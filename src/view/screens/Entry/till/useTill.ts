@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 import { useSheet, type SheetStore } from '../sheetStore';
 
@@ -44,5 +43,5 @@ export type TillControls = ReturnType<typeof createTill>;
 /** How the keypad and a hardware keyboard type into the amount and the count. It never redraws. */
 export function useTill(): TillControls {
   const sheet = useSheet();
-  return useMemo(() => createTill(sheet), [sheet]);
+  return createTill(sheet);
 }
