@@ -25,7 +25,7 @@ const HANDED_ON: [RegExp, string[]][] = [
   [
     /ScrollView$/,
     names(`drawDistance getItemType keyExtractor maxItemsInRecyclePool onEndReached
-      onEndReachedThreshold`),
+      onEndReachedThreshold initialDrawBatchSize`),
   ],
   [/^RCTView$/, ['index']],
   [/ImageView$/, ['resizeMethod']],

@@ -1,5 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconDisc } from '../../../design-system/components/Icon';
 import { corners } from '../../../design-system/tokens/corners';
@@ -28,11 +28,11 @@ export function Illustration({ photo, frame, fallback = null }: Props) {
 }
 
 /** A card's own picture, if it has one. It is redrawn only when that photo changes. */
-export function CardPicture(props: { itemId?: string; fallback?: ReactNode }) {
+export const CardPicture = memo(function Own(props: { itemId?: string; fallback?: ReactNode }) {
   const { itemId = '', fallback } = props;
   const photo = useAppSelector(state => pictureOfCard(selectLedger(state), itemId));
   return <Illustration photo={photo} frame={styles.card} fallback={fallback} />;
-}
+});
 
 /** For a menu row: a card's picture, or else inventory's icon. */
 export function CardOrIcon({ itemId }: { itemId: string }) {
