@@ -1,4 +1,5 @@
 import react from '@vitejs/plugin-react';
+import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
@@ -46,7 +47,10 @@ export default defineConfig(({ mode }) => ({
     }),
   ],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: {
+    alias: { 'react-native': fileURLToPath(new URL('web/reactNative.js', import.meta.url)) },
+    extensions,
+  },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   build: {
     outDir: '../dist/web',
