@@ -21,6 +21,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     // A test that is about what slides or springs turns motion on again.
     reducedMotion: 'reduce',
+    // Installing it costs a launch's work over again. A test of being offline allows it.
+    serviceWorkers: 'block',
   },
   webServer: {
     command: 'node bin/card-shop-point.mjs',

@@ -16,17 +16,6 @@ export const field = (within: Page | Locator, name: string) =>
 export const choice = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('radio', { name, exact: true });
 
-const ROLES = ['button', 'tab', 'radio', 'option', 'switch', 'checkbox', 'link'];
-/** Whatever can be tapped, as a CSS selector. */
-const CONTROLS = `input:not([type=file]), textarea, ${ROLES.map(role => `[role=${role}]`)}`;
-
-/** The control of this name that is in front, whatever its role. */
-export const control = (page: Page, name: string | RegExp) =>
-  page
-    .locator(`:is(${CONTROLS}):not([inert] *, [aria-hidden=true] *)`)
-    .and(page.getByLabel(name, { exact: true }))
-    .last();
-
 /** The screen in front. Covered screens stay in the page, so text is looked for in here. */
 export const screen = (page: Page) => page.getByRole('main');
 /** The sheet or question in front. */

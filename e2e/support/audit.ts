@@ -23,7 +23,8 @@ export async function settle(page: Page) {
 export async function axeProblems(page: Page): Promise<string[]> {
   if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axe.source);
   return page.evaluate(async () => {
-    const { violations } = await window.axe.run({ elementRef: true, resultTypes: ['violations'] });
+    const options = { elementRef: true, selectors: false, resultTypes: ['violations'] };
+    const { violations } = await window.axe.run(options);
     const cutOff = (element: Element) =>
       new Promise(resolve => {
         new IntersectionObserver(([seen]) => resolve(seen.intersectionRatio < 1)).observe(element);

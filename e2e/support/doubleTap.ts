@@ -35,7 +35,7 @@ export async function allowFreezing(page: Page) {
   });
 }
 
-export const guardsGone = (page: Page) =>
+const guardsGone = (page: Page) =>
   page.waitForFunction(() => !document.querySelector('[data-testid=tap-guard]'));
 
 /** Runs these touches as if no time passed between them. */

@@ -16,6 +16,8 @@ export interface Planned {
   linked: boolean;
   /** From just before the tap that saves until after the save is filed. */
   killAfterMs?: number;
+  /** How long the seller waits before that tap. A draft is written at such a pause. */
+  pauseMs: number;
   confirmed: boolean;
 }
 
@@ -109,18 +111,24 @@ export const kinds = {
   },
 } satisfies Record<string, Kind>;
 
-/** Each kind in turn, so that a short run has them all. Each third record meets a kill. */
+/**
+ * Each kind in turn, so that a short run has them all. Each third record meets a kill after a pause,
+ * and from the second round on the other sales meet one in a rush, with none.
+ */
 export function plan(length: number, random: () => number): Planned[] {
   const names = Object.keys(kinds) as Planned['kind'][];
   return Array.from({ length }, (_, index) => {
     const kind = names[index % names.length];
+    const pauses = index % 3 === 1;
+    const rushes = !pauses && index >= names.length && ['sale', 'split'].includes(kind);
     return {
       kind,
       cents: 101 * (index + 1),
       name: `Record ${1000 + index}`,
       method: ['Cash', 'Venmo', 'Zelle', 'PayPal'][Math.floor(random() * 4)],
       linked: ['sale', 'split', 'trade'].includes(kind) && random() < 0.5,
-      killAfterMs: index % 3 === 1 ? random() * 300 : undefined,
+      killAfterMs: pauses || rushes ? random() * 300 : undefined,
+      pauseMs: pauses ? 400 : 0,
       confirmed: false,
     };
   });

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { StoredRecord, Photo } from '../../src/shared/ledger/model/records';
-import { button } from './app';
+import { button, fillEntry, sheet } from './app';
 import { launchOptions } from './browser';
 
 type Point = { x: number; y: number };
@@ -135,4 +135,13 @@ export function storeValue(page: Page, key: string, text: string) {
       }),
     { key, text },
   );
+}
+
+/** Opens a sale of $45, and chooses a picture for each of these file names. */
+export async function startSale(page: Page, names: string[] = []) {
+  await button(page, 'Complete Sale').click();
+  await fillEntry(page, { amount: '45' });
+  if (names.length === 0) return;
+  const files = await Promise.all(names.map(name => imageFile(page, name)));
+  await chooseFiles(page, sheet(page), files);
 }

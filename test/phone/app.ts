@@ -1,5 +1,6 @@
 import type { Yoga } from 'yoga-layout/load';
 import {
+  controlAt,
   isControl,
   isNamed,
   nameOf,
@@ -18,6 +19,8 @@ import { isText, textOf, within, type Point, type View } from './native/view';
 
 /** How long a tap's finger stays down. */
 const TAP_MS = 60;
+/** The pauses after a tap at which a second one would make a double tap of it. */
+const DOUBLE_TAP_GAPS_MS = [50, 100, 200];
 const SWIPE_STEPS = 8;
 
 const quoted = (name: Name) =>
@@ -32,6 +35,8 @@ export class App {
   process!: AppProcess;
   /** Faults to let pass, for the bundle of an earlier release that has them. */
   knownFaults?: RegExp;
+  /** Each tap also fails if a second one would break the rule for double taps. */
+  checksDoubleTaps = false;
   private readonly faults = new Set<string>();
 
   constructor(
@@ -166,10 +171,26 @@ export class App {
         throw new Error(`${quoted(name)} is disabled`);
       }
       await this.scrollTo(name);
-      const lift = await this.land(this.pointOn(name));
+      const [control, point] = [this.control(name), this.pointOn(name)];
+      const label = nameOf(control);
+      const lift = await this.land(point);
       await this.wait(TAP_MS);
       await lift();
+      if (this.checksDoubleTaps) await this.checkDoubleTap(control, label, point);
       await this.settle();
+    }
+  }
+
+  /** A second touch may reach the same control under the same name, or none. */
+  private async checkDoubleTap(control: View, label: string, point: Point) {
+    // What follows a comma may count the taps.
+    const sortOf = (name: string) => name.split(',')[0];
+    for (const gap of DOUBLE_TAP_GAPS_MS) {
+      await this.wait(gap);
+      const hit = controlAt(point, this.process);
+      if (hit && (hit !== control || sortOf(nameOf(hit)) !== sortOf(label))) {
+        throw new Error(`A double tap on "${label}" would reach "${nameOf(hit)}"`);
+      }
     }
   }
 

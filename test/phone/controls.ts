@@ -9,11 +9,12 @@ import {
   isWindow,
   textOf,
   within,
+  type Point,
   type View,
 } from './native/view';
 
-/** A control's accessible name, with its role where the name alone would not tell it apart. */
-export type Name = string | RegExp | { role: string; name: string | RegExp };
+/** A control's accessible name, with its role where that tells it apart, or the control itself. */
+export type Name = string | RegExp | { role: string; name: string | RegExp } | View;
 
 const isHidden = (view: View) =>
   isGone(view) ||
@@ -35,7 +36,14 @@ export const isControl = (view: View) => CONTROL.test(String(roleOf(view)));
 export function isNamed(view: View, wanted: Name): boolean {
   if (typeof wanted === 'string') return nameOf(view) === wanted;
   if (wanted instanceof RegExp) return wanted.test(nameOf(view));
+  if ('tag' in wanted) return view === wanted;
   return roleOf(view) === wanted.role && isNamed(view, wanted.name);
+}
+
+/** The control that a finger would reach at a point, if any. A guard is none. */
+export function controlAt(point: Point, { windows }: AppProcess): View | undefined {
+  const touched = windows.viewAt(point);
+  return touched && ancestry(touched).find(isControl);
 }
 
 /** Why a touch on the middle of a control would miss it, if it would. */

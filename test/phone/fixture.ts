@@ -1,7 +1,10 @@
 import { test as base } from '@playwright/test';
+import mapKeys from 'lodash-es/mapKeys';
 import memoize from 'lodash-es/memoize';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import type { StoredRecord } from '../../src/shared/ledger/model/records';
+import { ledgerFiles } from '../ledgerFiles';
 import { App } from './app';
 import { install, type Scene } from './install';
 import type { Platform } from './native/device';
@@ -23,16 +26,19 @@ const yoga = import('yoga-layout/load').then(({ loadYoga }) => loadYoga());
 export interface Fixtures {
   platform: Platform;
   /** Installs the app on a fresh phone, and opens it. There is one phone at a time. */
-  launch: (scene?: Scene) => Promise<App>;
+  launch: (scene?: Scene & { entries?: StoredRecord[] }) => Promise<App>;
 }
 
 export const test = base.extend<Fixtures>({
   platform: ['ios', { option: true }],
   async launch({ platform }, provide) {
     let app: App | undefined;
-    await provide(async scene => {
+    await provide(async ({ entries, ...scene } = {}) => {
       app?.kill();
-      app = new App(install(platform, scene), enginesOf(platform), await yoga);
+      const ledger = mapKeys(entries && ledgerFiles(entries), (_, name) => `ledger/${name}`);
+      const device = install(platform, { ...scene, files: { ...ledger, ...scene.files } });
+      app = new App(device, enginesOf(platform), await yoga);
+      app.checksDoubleTaps = true;
       await app.launch();
       return app;
     });

@@ -7,7 +7,7 @@ export interface Scene extends Partial<Device> {
   /** Stored settings. Setup is done unless they say otherwise. */
   settings?: object;
   /** Files in the app's Documents folder, by their paths in it. */
-  files?: Record<string, string>;
+  files?: Record<string, string | Buffer>;
 }
 
 /** Resets the fakes to a phone that has the app, with Premium unless `subscribed` is false. */

@@ -3,7 +3,6 @@ import type { Fixtures } from './fixture';
 
 // Playwright only runs these tests. No browser is started.
 export default defineConfig<Fixtures>({
-  testDir: 'flows',
   testMatch: '*.flow.ts',
   outputDir: '../../build/phone-results',
   fullyParallel: true,
@@ -11,7 +10,9 @@ export default defineConfig<Fixtures>({
   timeout: 180_000,
   reporter: 'list',
   projects: [
-    { name: 'ios', use: { platform: 'ios' } },
-    { name: 'android', use: { platform: 'android' } },
+    { name: 'ios', testDir: 'flows', use: { platform: 'ios' } },
+    { name: 'android', testDir: 'flows', use: { platform: 'android' } },
+    // These are about the books, and what they run is the same on both platforms.
+    { name: 'shop', testDir: 'shop', use: { platform: 'ios' } },
   ],
 });

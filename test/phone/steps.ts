@@ -24,8 +24,8 @@ export async function ringSale(app: App, price: string, method?: string) {
 }
 
 /** Links one copy of a card in stock to the entry sheet that is open. */
-export async function linkCard(app: App, name: string) {
-  await app.fill('Card names', name);
+export async function linkCard(app: App, name: string, field = 'Card names') {
+  await app.fill(field, name);
   await app.tap(option(/ left, /));
 }
 

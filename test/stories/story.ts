@@ -1,4 +1,4 @@
-/** A story is told once, and played both in the browser and on each phone's bundle. */
+/** A case of the books as a seller meets it, which `phone/shop/stories.flow.ts` plays. */
 import type { StoredRecord } from '../../src/shared/ledger/model/records';
 import { Shop } from '../shop';
 
