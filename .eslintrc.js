@@ -1,5 +1,10 @@
 const notInHermes = 'Hermes, the phones’ engine, lacks this.';
 
+/** React Native's settings allow these, though its types do not. */
+const notOnPhones = Object.fromEntries(
+  ['__dirname', 'document', 'navigator', 'process', 'window'].map(name => [name, 'off']),
+);
+
 const barrels = ['lodash-es', 'date-fns', 'lucide-react-native'].map(name => ({
   name,
   message: 'Metro bundles the whole barrel. Import the single module.',
@@ -10,6 +15,20 @@ const flashList = {
   name: '@shopify/flash-list',
   message: 'FlashList throws past its last row. Use LongList.',
 };
+
+/** What takes a touch, or covers the screen, without telling the rule for double taps. */
+const unguarded = [
+  'BorderlessButton',
+  'Modal',
+  'Pressable',
+  'RectButton',
+  'Switch',
+  'TextInput',
+  'TouchableHighlight',
+  'TouchableNativeFeedback',
+  'TouchableOpacity',
+  'TouchableWithoutFeedback',
+].map(element => ({ element, message: 'Use Touch, Input or Overlay, which guard double taps.' }));
 
 /** Imports run one way: view → redux → services → ledger → utils, and view → design-system. */
 const layer = (folder, forbidden) => ({
@@ -71,7 +90,10 @@ module.exports = {
     {
       files: ['src/**'],
       excludedFiles: ['*.test.*', '*.web.*'],
+      // TypeScript is given the browser's globals and Node's, for the files that run there.
+      globals: { ...notOnPhones, atob: 'readonly', btoa: 'readonly' },
       rules: {
+        'no-undef': 'error',
         'no-restricted-globals': [
           'error',
           ...['TextDecoder', 'structuredClone', 'crypto', 'Buffer'].map(name => ({
@@ -102,6 +124,7 @@ module.exports = {
             message: 'A phone fails on a space that is not inside a Txt.',
           },
         ],
+        'react/forbid-elements': ['error', { forbid: unguarded }],
         'no-restricted-properties': [
           'error',
           ...['toSorted', 'toSpliced', 'toReversed', 'formatToParts'].map(property => ({
@@ -119,6 +142,10 @@ module.exports = {
           { property: 'localeCompare', message: 'Slow on Hermes. Compare folded keys.' },
         ],
       },
+    },
+    {
+      files: ['src/design-system/components/{Field,Overlay,Sheet,Touch}.tsx'],
+      rules: { 'react/forbid-elements': 'off' },
     },
     layer('shared/utils', [...impure, '**/ledger/**']),
     layer('shared/ledger', [...impure, 'uuid']),

@@ -16,6 +16,26 @@ const untranspiled = [
   'uuid',
 ];
 
+/** In Jest's sandbox each use of a global is a slow call into Node, unless it is listed. */
+const hotGlobals = 'Array Error JSON Map Math Number Object Promise Set String Symbol'.split(' ');
+
+/** The rules run much faster with their classes and `await` as written. They draw nothing. */
+const asWritten = {
+  configFile: false,
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      {
+        unstable_transformProfile: 'hermes-stable',
+        customTransformOptions: {
+          unstable_preserveAsync: true,
+          unstable_preserveClassPrivate: true,
+        },
+      },
+    ],
+  ],
+};
+
 /** The app as one phone sees it: its `Platform`, and its own files of React Native. */
 const on = platform => ({
   displayName: platform,
@@ -23,8 +43,16 @@ const on = platform => ({
   haste: { ...preset.haste, defaultPlatform: platform },
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  transform: { ...preset.transform, '^.+\\.mjs$': 'babel-jest' },
+  transform: {
+    '/(src/shared/(ledger|services|utils)/.+|test/(fakes/|modelShop/)?[^/]+)\\.ts$': [
+      'babel-jest',
+      asWritten,
+    ],
+    ...preset.transform,
+    '^.+\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+  sandboxInjectedGlobals: hotGlobals,
 });
 
 module.exports = {

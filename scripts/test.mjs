@@ -3,26 +3,46 @@ import { installPackages } from './install.mjs';
 import { run } from './run.mjs';
 import { runStages } from './stages.mjs';
 
-installPackages();
-run('npx tsx scripts/install-chromium.mjs');
-
-// The browser tests are the longest stage, and wait much, so they get a worker for each core.
 const cores = Math.min(availableParallelism(), 8);
 const half = Math.ceil(cores / 2);
 
-const stages = [
+/** Unit tests that try every byte of a kill, or thousands of random cases. */
+const LONG = [
+  'storage/(kills|compaction)',
+  'backup/(backup|incoming)',
+  'costing/(laws|scale)',
+  'work/runner',
+  'redux/photos/photos',
+  'modelShop',
+  'catalog/command',
+].map(name => `${name}.test`);
+
+const types = { name: 'types', command: 'npm run -s types', yields: true };
+const lint = { name: 'lint', command: 'npm run -s lint', yields: true };
+
+const quick = [
+  types,
+  lint,
+  {
+    name: 'short unit tests',
+    command: `npm run -s test:unit -- --maxWorkers ${half} --testPathIgnorePatterns "${LONG.join('|')}|tsx$"`,
+  },
+];
+
+// The phone tests start late, behind their bundles, and then take the cores that the others leave.
+const all = [
   { name: 'build', command: 'npm run -s build' },
   {
     name: 'browser tests',
-    command: `npm run -s test:browser -- --workers ${cores}`,
+    command: `npm run -s test:browser -- --workers ${Math.max(cores - 1, 1)}`,
     needs: 'build',
     live: true,
   },
-  { name: 'unit tests', command: `npm run -s test:unit -- --maxWorkers ${half}` },
+  { name: 'unit tests', command: `npm run -s test:unit -- --maxWorkers ${Math.ceil(half / 2)}` },
   { name: 'phone bundles', command: 'npm run -s build:phone' },
   {
     name: 'phone tests',
-    command: `npm run -s test:phone -- --workers ${half}`,
+    command: `npm run -s test:phone -- --workers ${Math.max(cores - 1, 1)}`,
     needs: 'phone bundles',
   },
   {
@@ -31,10 +51,13 @@ const stages = [
     needs: 'phone bundles',
     yields: true,
   },
-  { name: 'types', command: 'npm run -s types', yields: true },
-  { name: 'lint', command: 'npm run -s lint', yields: true },
+  types,
+  lint,
   { name: 'unused code', command: 'npm run -s unused', yields: true },
 ];
 
+const stages = process.argv.includes('--quick') ? quick : all;
+installPackages();
+if (stages === all) run('npx tsx scripts/install-chromium.mjs');
 console.log(`\nRunning ${stages.map(stage => stage.name).join(', ')}, side by side.`);
 if (!(await runStages(stages, half))) process.exitCode = 1;

@@ -24,3 +24,10 @@ beforeEach(async () => {
   const { createAsyncStorage } = require('@react-native-async-storage/async-storage');
   await createAsyncStorage('card-shop-point').clear();
 });
+
+// React reports an update outside `act`, and its other complaints, only in the log.
+const complaints = jest.spyOn(console, 'error');
+afterEach(() => {
+  const logged = complaints.mock.calls.splice(0).map(([message]) => String(message));
+  if (logged.length > 0) throw new Error(`Logged as an error: ${logged.join('\n')}`);
+});
