@@ -21,7 +21,7 @@ import {
 import { revised, stamp, tombstone, type Moment } from '../model/stamps';
 import { deleteRecord } from './change';
 import { changeStock, type StockChangeInput } from './stockChanges';
-import { sameTerms, withTerms } from './terms';
+import { renameOwner, sameTerms, withTerms } from './terms';
 
 /** What the item itself holds. Its quantity and buy price change through stock changes. */
 interface Details extends Terms {
@@ -50,6 +50,8 @@ export interface ItemInput extends Details {
   reason?: CountReason;
   /** Give the units that have already left the new buy price as well. */
   correctPast?: boolean;
+  /** The name that the owner had until now. Their other cards and payouts take the new one. */
+  formerName?: string;
 }
 
 /** An item added by hand. */
@@ -174,6 +176,10 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
   if (sellCents !== previous.sellCents) records.push(newPrice(previous, sellCents, moment));
   for (const change of changes) {
     records.push(...changeStock(withRecords(ledger, records), item, change, moment));
+  }
+  if (input.formerName !== undefined && owner !== undefined) {
+    const names = { from: input.formerName, to: owner };
+    records.push(...renameOwner(withRecords(ledger, records), names, moment));
   }
   return records;
 }

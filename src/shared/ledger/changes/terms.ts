@@ -1,11 +1,13 @@
 import { dayKeyAt } from '../../utils/days';
 import { Refusal } from '../../utils/refusal';
+import { foldText } from '../../utils/text';
 import { firstRowOf } from '../costing/ancestry';
 import type { Terms } from '../costing/lineCosts';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
-import type { InventoryItem } from '../model/records';
-import { momentAfter, type Moment } from '../model/stamps';
+import { payoutsIn } from '../model/lookup';
+import type { InventoryItem, StoredRecord } from '../model/records';
+import { momentAfter, revised, type Moment } from '../model/stamps';
 
 export const sameTerms = (a: Terms, b: Terms) => a.owner === b.owner && a.ownerRate === b.ownerRate;
 
@@ -32,4 +34,43 @@ export function withTerms(
     earlierTerms: keepsPast ? [...(item.earlierTerms ?? []), ended] : undefined,
     consignedAtCents: item.consignedAtCents ?? item.sellCents,
   };
+}
+
+const isOwnedBy = (name: string, { owner }: Terms) =>
+  owner !== undefined && foldText(owner) === foldText(name);
+
+/** Someone with payouts, whose past copies of a card a correction would give to this owner. */
+export function paidFormerOwner(ledger: Ledger, item: InventoryItem, owner: string) {
+  const payouts = payoutsIn(ledger);
+  return eventsOn(ledger.itemEvents.get(item.id))
+    .flatMap((event): (Terms & { itemId: string })[] =>
+      'lines' in event ? (event.lines ?? []) : event.kind === 'lost' ? [event] : [],
+    )
+    .flatMap(taken => (taken.itemId === item.id && !isOwnedBy(owner, taken) && taken.owner) || [])
+    .findLast(name => payouts.some(payout => isOwnedBy(name, payout)));
+}
+
+/** An owner's cards and payouts under a new name. A deleted card stays so, and its sales follow. */
+export function renameOwner(
+  ledger: Ledger,
+  { from, to }: { from: string; to: string },
+  moment: Moment,
+): StoredRecord[] {
+  const isTheirs = (terms: Terms) => isOwnedBy(from, terms);
+  const renamed = <T extends Terms>(terms: T) =>
+    isTheirs(terms) ? { ...terms, owner: to } : terms;
+  const items = ledger.items
+    .values()
+    .filter(item => isTheirs(item) || item.earlierTerms?.some(isTheirs))
+    .map((item): StoredRecord => {
+      const earlierTerms = item.earlierTerms?.map(renamed);
+      return [
+        'inventory',
+        { ...revised(renamed(item), { earlierTerms }, moment), deletedAt: item.deletedAt },
+      ];
+    });
+  const payouts = payoutsIn(ledger)
+    .filter(isTheirs)
+    .map((payout): StoredRecord => ['payouts', revised(payout, { owner: to }, moment)]);
+  return [...items, ...payouts];
 }

@@ -6,6 +6,7 @@ import { csvLines } from '../../utils/csv';
 import { effectsOf, lossSentence } from '../changes/consequences';
 import { itemsOfDeal } from '../changes/dealCards';
 import { deleteItem } from '../changes/items';
+import { paidFormerOwner } from '../changes/terms';
 import { ownersOf, statementRows } from '../reports/owed';
 
 jest.mock('../../services/pace', () => require('../../../../test/noPace'));
@@ -144,4 +145,48 @@ test('deleting a consigned card as lost says what that will cost', () => {
   expect(lossSentence(effectsOf(shop.ledger, change), shop.stockOf(card), dollars.show)).toBe(
     '$320.00 comes off today’s profit, and Friend is owed their part.',
   );
+});
+
+describe('a correction that gives past sales to another name', () => {
+  const sold = (fields = {}) => {
+    const card = consign(shop, fields);
+    new Till(shop).keys(200).chip(card).done();
+    return card;
+  };
+  const asked = (card, owner) => paidFormerOwner(shop.ledger, shop.item(card), owner);
+
+  test('is in doubt only where they leave someone who has been paid', () => {
+    const [card, unsold, anns] = [sold(), consign(shop), sold({ owner: 'Ann' })];
+    expect(asked(card, 'Samuel')).toBeUndefined();
+    pay(16_000);
+    expect([asked(card, 'FRIEND'), asked(unsold, 'Samuel'), asked(anns, 'Samuel')]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
+    expect(asked(card, 'Samuel')).toBe('Friend');
+    shop.editItem(card, { owner: 'Samuel' });
+    expect(asked(card, 'Samuel')).toBe('Friend');
+  });
+
+  test('leaves the payouts with someone else', () => {
+    const card = sold();
+    pay(16_000);
+    shop.editItem(card, { owner: 'Samuel', correctPast: true });
+    expect(balances(shop)).toEqual({ Samuel: 16_000, friend: -16_000 });
+  });
+
+  test('takes the same person’s payouts and other cards along, until it is undone', () => {
+    const [card, deleted, passedOn] = [sold(), sold({ left: 2 }), sold({ left: 2 })];
+    const held = consign(shop, { ownerRate: 50 });
+    shop.removeItem(deleted);
+    shop.editItem(passedOn, { owner: 'Ann' });
+    pay(16_000);
+    shop.editItem(card, { owner: 'Samuel', correctPast: true, formerName: 'Friend' });
+    expect(balances(shop)).toEqual({ Samuel: 32_000, Ann: 0 });
+    expect(shop.item(held)).toMatchObject({ owner: 'Samuel', ownerRate: 50 });
+    expect(shop.stockOf(deleted)).toMatchObject({ left: 0, listed: false });
+    shop.undo();
+    expect(balances(shop)).toEqual({ Friend: 32_000, Ann: 0 });
+  });
 });

@@ -59,6 +59,12 @@ export function saleOf(ledger: Ledger, refund: Refund): Order | undefined {
   return record?.kind === 'sale' ? record : undefined;
 }
 
+/** The live payouts of every day. */
+export const payoutsIn = (ledger: Ledger) =>
+  ledger.days
+    .values()
+    .flatMap(day => (day.payouts.size > 0 ? [...day.payouts.values()].filter(isLive) : []));
+
 /** A sale's live refunds, oldest first. */
 export function refundsOf(ledger: Ledger, orderId: string): Refund[] {
   return inTimeOrder(ledger.orderRefunds.get(orderId) ?? []);

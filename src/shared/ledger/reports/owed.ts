@@ -12,7 +12,7 @@ import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { unitsOf } from '../model/lines';
 import type { DatedRecord } from '../model/lists';
-import { inTimeOrder, refundsOf } from '../model/lookup';
+import { inTimeOrder, payoutsIn, refundsOf } from '../model/lookup';
 import {
   asStored,
   isDeal,
@@ -53,11 +53,6 @@ export interface Owner {
 const everConsigned = perObject((items: Ledger['items']) =>
   items.values().filter(item => item.owner !== undefined || item.earlierTerms),
 );
-
-const payoutsIn = (ledger: Ledger) =>
-  ledger.days
-    .values()
-    .flatMap(day => (day.payouts.size > 0 ? [...day.payouts.values()].filter(isLive) : []));
 
 export const usesConsignment = (ledger: Ledger) =>
   everConsigned(ledger.items).some(item => isLive(item) || ledger.itemEvents.get(item.id)) ||

@@ -7,18 +7,21 @@ import {
   type CountReason,
   type ItemInput,
 } from '../../../shared/ledger/changes/items';
-import { sameTerms } from '../../../shared/ledger/changes/terms';
+import { paidFormerOwner, sameTerms } from '../../../shared/ledger/changes/terms';
 import type { Stock } from '../../../shared/ledger/costing/stock';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { preview } from '../../../shared/redux/ledger/recordThunks';
+import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { counted } from '../../../shared/utils/text';
 import { reasonLabels } from '../../elements/records/stockText';
 
 const CORRECT_PAST = 'Correct past sales';
+const SAME_PERSON = 'Same person';
 
 /** What saving an edited card must ask. Resolves with the answers filled in, or null to go back. */
 export function useItemQuestions() {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const ask = useAsk();
   const { show } = useMoney();
   const effectsOf = (input: ItemInput) =>
@@ -88,11 +91,26 @@ export function useItemQuestions() {
     return answer === null ? null : answer === CORRECT_PAST ? corrected : input;
   }
 
+  async function aboutOwner({ item }: Stock, input: ItemInput): Promise<ItemInput | null> {
+    const { owner, correctPast } = input;
+    if (!correctPast || owner === undefined || sameTerms(item, input)) return input;
+    const formerName = paidFormerOwner(selectLedger(store.getState()), item, owner);
+    if (formerName === undefined) return input;
+    const answer = await ask({
+      title: `Is ${owner} the same person as ${formerName}?`,
+      message: `You have paid ${formerName}. If this is only a new name, those payouts and all of ${formerName}’s cards move to ${owner}. If not, they stay with ${formerName}.`,
+      answers: [{ label: 'Someone else', variant: 'outline' }, { label: SAME_PERSON }],
+    });
+    return answer === null ? null : answer === SAME_PERSON ? { ...input, formerName } : input;
+  }
+
   return async (stock: Stock, typed: ItemInput): Promise<ItemInput | null> => {
     const recounted = typed.left !== stock.left;
     const input = recounted ? { ...typed, reason: await whyCounted(stock, typed) } : typed;
     if (recounted && !input.reason) return null;
     const repriced = input.buyCents !== null && input.buyCents !== shownBuyCents(stock);
-    return repriced || !sameTerms(stock.item, input) ? aboutPrice(stock, input) : input;
+    if (!repriced && sameTerms(stock.item, input)) return input;
+    const priced = await aboutPrice(stock, input);
+    return priced && aboutOwner(stock, priced);
   };
 }
