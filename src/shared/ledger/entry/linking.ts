@@ -9,7 +9,15 @@ import { splitPrefixOf } from '../model/lines';
 import type { InventoryItem } from '../model/records';
 import { searchKeyOf } from '../reports/inventory';
 import { pinnedIdsOf } from '../reports/shopSettings';
-import { blanksOf, readMine, takeCopies, withLine, withNewLine, withRest } from './formLines';
+import {
+  blanksOf,
+  readMine,
+  takeCopies,
+  withLine,
+  withNewLine,
+  withoutLine,
+  withRest,
+} from './formLines';
 import type { Entry, EntryContext, FormLine } from './state';
 
 // Linking my lines to stock.
@@ -83,7 +91,13 @@ function withCopies(
   money: MoneyText,
 ): Entry {
   const blanks = entry.updatedAt === null ? blanksOf(entry, 'mine') : undefined;
-  const filled = blanks ? withRest(entry, 'mine', Math.max(0, blanks.units - units)) : entry;
+  const left = (blanks?.units ?? 0) - units;
+  // The stocked card's cost replaces what was typed for the last of them.
+  const filled = !blanks?.units
+    ? entry
+    : left > 0
+      ? withRest(entry, 'mine', left)
+      : withoutLine(entry, 'mine', blanks.id);
   const line = { ...linkTo(item), value: stickerText(item, money), units, ...fields };
   const same = filled.mine.find(
     other =>

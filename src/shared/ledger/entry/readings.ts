@@ -46,6 +46,10 @@ function differenceText(entry: Entry, money: MoneyText): string {
   return `${briefly(Math.abs(offCents), money)} ${offCents > 0 ? 'off' : 'over'}`;
 }
 
+/** A cost that is on no card still counts. Customers see the footer, so it has no amount. */
+const spareCostText = (lines: readonly Line[]) =>
+  lines.some(line => line.units === 0 && line.typedCents) ? 'with an Other cost' : '';
+
 /** "plus $8 tax", or "no tax" where that was chosen. */
 function taxText(entry: Entry, money: MoneyText): string {
   const cents = addedCentsOf(entry, money);
@@ -58,6 +62,7 @@ function saleReading(entry: Entry, money: MoneyText): string {
     cardsText(readMine(entry, money).lines),
     differenceText(entry, money),
     taxText(entry, money),
+    spareCostText(readMine(entry, money).lines),
   ]
     .filter(Boolean)
     .join(', ');

@@ -193,13 +193,28 @@ test('unlinking gives back the typed name, and linking replaces a typed cost', (
 
 test('an Other cost covers the unlisted cards, whether it is typed before them or after', () => {
   for (const till of [
-    sheet().step('otherCostTyped', '8').keys(40).chip(mew).keys('15+'),
+    sheet().count(2).step('otherCostTyped', '8').step('pick', mew),
     sheet().keys(40).chip(mew).step('otherCostTyped', '8').count(3),
     sheet().keys(40).chip(mew).keys('15+5+').step('otherCostTyped', '8'),
   ]) {
     const sale = till.done();
     expect([sale.costBasisCents, certaintyOf(sale)]).toEqual([2800, 'known']);
   }
+});
+
+test('a stocked card replaces the Other cost of the card whose place it takes', () => {
+  pin(shop, pack);
+  const sales = [
+    sheet().keys(40).step('otherCostTyped', '15').chip(mew),
+    sheet().step('otherCostTyped', '15').step('pick', mew),
+    sheet().count(3).step('otherCostTyped', '15').chip(pack),
+  ].map(till => till.done());
+  expect(sales.map(sale => sale.costBasisCents)).toEqual([2000, 2000, 900]);
+});
+
+test('an Other cost that is typed on top of a stocked card counts, and the footer says so', () => {
+  const till = sheet().keys(40).chip(mew).step('otherCostTyped', '15');
+  expect([till.reading, till.done().costBasisCents]).toEqual(['Mew, with an Other cost', 3500]);
 });
 
 test('48: one card of a discounted bundle comes back', () => {
