@@ -79,6 +79,10 @@ export const sidesOf = (entry: Entry, money: MoneyText): Sides => ({
   mineCents: entry.kind === 'tradein' ? readMine(entry, money).worthCents : 0,
 });
 
+/** What a side's heading says. Like the footer, it counts the value that is being typed. */
+export const shownWorth = (entry: Entry, side: Side, money: MoneyText) =>
+  sidesOf(settled(entry, money), money)[`${side}Cents`];
+
 export const isEven = (entry: Entry) => entry.kind === 'tradein' && entry.even;
 
 /** The rate that a deal's amount follows. Until one is chosen, a trade is card for card at full value. */

@@ -7,7 +7,7 @@ import { stockedCards } from '../costing/dealCosts';
 import { certaintyOf } from '../costing/profit';
 import { historyPage } from '../reports/history';
 import { countItems } from '../reports/inventory';
-import { payerOf, settled } from './amounts';
+import { payerOf, settled, shownWorth } from './amounts';
 import { costsOfTheirs } from './outcome';
 import { linkTrouble, quietLines } from './readings';
 import { problemsOf } from './saving';
@@ -289,4 +289,14 @@ test('Done again after a failed write stocks nothing twice, and Undo takes back 
   expect([cardsOf(deal).length, shop.last.steps]).toEqual([2, []]);
   shop.undo(first);
   expect([countItems(shop.ledger), shop.totals().paidCents]).toEqual([0, 0]);
+});
+
+test('a side’s heading counts the value that is being typed, as the footer does', () => {
+  const till = pricing('tradein').keys('100+60');
+  const headings = () =>
+    (['theirs', 'mine'] as const).map(side => shownWorth(till.entry, side, dollars));
+  expect(headings()).toEqual([16_000, 0]);
+  till.step('light', 'mine').keys(200);
+  expect(headings()).toEqual([16_000, 20_000]);
+  expect(till.reading).toBe('They pay me $40: my $200 for their $160 at 100%');
 });

@@ -7,7 +7,7 @@ import { Txt } from '../../../../design-system/components/Txt';
 import { keepsFocus } from '../../../../design-system/keys';
 import { flow } from '../../../../design-system/layout';
 import { useMoney } from '../../../../hooks/useLedger';
-import { followedRate, litSide, sidesOf } from '../../../../shared/ledger/entry/amounts';
+import { followedRate, litSide, shownWorth } from '../../../../shared/ledger/entry/amounts';
 import { briefly } from '../../../../shared/ledger/entry/readings';
 import { isStocking } from '../../../../shared/ledger/entry/saving';
 import type { Side } from '../../../../shared/ledger/entry/state';
@@ -19,7 +19,7 @@ import { OwnRateButton, RateChips } from './RateChips';
 const sideNames: Record<Side, string> = { theirs: 'Their cards', mine: 'My cards' };
 
 function useSideLabel(side: Side): string {
-  const cents = useEntry((entry, money) => sidesOf(entry, money)[`${side}Cents`]);
+  const cents = useEntry((entry, money) => shownWorth(entry, side, money));
   const money = useMoney();
   return cents > 0 ? `${sideNames[side]} ${briefly(cents, money)}` : sideNames[side];
 }
