@@ -12,7 +12,7 @@ import { upgraded } from '../model/upgrade';
 import { listStock } from '../reports/inventory';
 import { salesNeedingCost } from '../reports/needsCost';
 import { linesText, refundedNames } from '../reports/recordText';
-import { unknownCostNote } from '../reports/totals';
+import { dayTally, unknownCostNote } from '../reports/totals';
 import { countOf } from './formLines';
 import { inputOf, problemsOf } from './saving';
 import { newSplit, splitProblem, toggled, usedParts, withAmount } from './split';
@@ -330,6 +330,23 @@ test('53: yesterday’s refund does not cancel today’s need of a cost', () => 
     'Includes $50.00 of sales with cost unknown',
   ]);
   expect(waiting()).toEqual([today]);
+});
+
+test('the note counts a sale of unknown cost less what the same days refunded of it', () => {
+  const note = (from, to = from) => unknownCostNote(shop.totals(from, to), dollars.show);
+  const sale = sheet().keys(60).done();
+  refundAtTill(shop, sale, () => 0, '20');
+  refundAtTill(shop, sheet().keys(40).chip(mew).done());
+  refundAtTill(shop.on('2027-01-07'), sale, () => 0, '15');
+  expect([note('2027-01-06'), note('2027-01-06', '2027-01-07')]).toEqual([
+    'Includes $40.00 of sales with cost unknown',
+    'Includes $25.00 of sales with cost unknown',
+  ]);
+  expect(dayTally(shop.ledger.days.get('2027-01-06')).unknownRefundCents).toBe(2000);
+  expect(salesNeedingCost(shop.ledger, '2027-01-06', '2027-01-06').revenueCents).toBe(4000);
+  // The customer keeps the card, so its cost is still missing.
+  refundAtTill(shop, sale, () => 0, '25');
+  expect(note('2027-01-06', '2027-01-07')).toBe('Includes refunded sales with cost unknown');
 });
 
 test('opening a sale and saving it changes nothing, whatever its lines', () => {

@@ -15,6 +15,7 @@ import { isLive, type Deal, type Order } from '../model/records';
 import { suggestStock } from './inventory';
 import { pinnedIdsOf } from './shopSettings';
 import { itemsAtPrice, itemsNearPrice } from './stickers';
+import { unknownRefundedOn } from './totals';
 
 const MATCHES_PER_NAME = 4;
 const MOST_AT_A_PRICE = 30;
@@ -27,8 +28,9 @@ const needingCostOn = perObject((day: Day) =>
 
 /** The sales of these days that have a card of unknown cost, newest first. */
 export function salesNeedingCost(ledger: Ledger, from: DayKey, to: DayKey) {
-  const sales = daysIn(ledger, from, to).flatMap(needingCostOn).reverse();
-  return { sales, revenueCents: sumBy(sales, 'totalCents') };
+  const days = daysIn(ledger, from, to);
+  const sales = days.flatMap(needingCostOn).reverse();
+  return { sales, revenueCents: sumBy(sales, 'totalCents') - unknownRefundedOn(days) };
 }
 
 /** A line whose cost is unknown, and how many of its copies have come back. */

@@ -12,18 +12,21 @@ import {
   type MoneyMove,
   type MoneyReason,
 } from '../costing/bookEntries';
-import { untrackedOf } from '../costing/profit';
+import { needsCost, untrackedOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, recordsOn } from '../model/lookup';
 import {
   asStored,
+  isLive,
   kindLabels,
   kinds,
   methods,
   type Deal,
   type Kind,
   type Method,
+  type Refund,
   type StockEvent,
+  type Transaction,
   type StoredRecord,
 } from '../model/records';
 
@@ -47,6 +50,8 @@ export interface Tally extends Figures {
   /** What moved the cash box. */
   cash: Record<MoneyReason, number>;
   deals: Deal[];
+  /** What these records' refunds gave back of `unknownRevenueCents`. */
+  unknownRefundCents: number;
 }
 
 export interface Totals extends Tally {
@@ -89,6 +94,26 @@ function addMoney(sum: Tally, { reason, method, cents }: MoneyMove): void {
   if (reason === 'refund') money.refundCents -= cents;
 }
 
+/** What refunds gave back of sales that need a cost. That of a sale which is not found lowers no other. */
+function unknownRefunded(
+  refunds: readonly Refund[],
+  find: (refund: Refund) => Transaction | undefined,
+): number {
+  return sumBy(refunds, refund => {
+    const sale = isLive(refund) ? find(refund) : undefined;
+    return sale?.kind === 'sale' && isLive(sale) && needsCost(sale) ? refund.amountCents : 0;
+  });
+}
+
+/** What these days gave back of their own sales that need a cost. */
+export function unknownRefundedOn(days: readonly Day[]): number {
+  const byKey = new Map(days.map(day => [day.dayKey, day]));
+  return unknownRefunded(
+    days.flatMap(day => [...day.refunds.values()]),
+    refund => byKey.get(refund.orderDayKey)?.transactions.get(refund.orderId),
+  );
+}
+
 function addUp(records: readonly StoredRecord[]): Tally {
   const sum: Tally = {
     ...noFigures(),
@@ -96,14 +121,23 @@ function addUp(records: readonly StoredRecord[]): Tally {
     byMethod: Object.fromEntries(methods.map(each => [each, noMoney()])) as Tally['byMethod'],
     cash: mapValues(moneyReasonLabels, () => 0),
     deals: [],
+    unknownRefundCents: 0,
   };
+  const refunds: Refund[] = [];
   for (const stored of records) {
     const movement = movementOf(stored);
     if (!movement) continue;
     add<Figures>(sum, movement.figures);
     if (movement.counts) sum.counts[movement.counts] += 1;
     if (stored[0] === 'deals') sum.deals.push(stored[1]);
+    if (stored[0] === 'refunds') refunds.push(stored[1]);
     for (const move of movement.money) addMoney(sum, move);
+  }
+  if (refunds.length > 0) {
+    const sales = new Map(
+      records.flatMap(([list, record]) => (list === 'orders' ? [[record.id, record]] : [])),
+    );
+    sum.unknownRefundCents = unknownRefunded(refunds, refund => sales.get(refund.orderId));
   }
   return sum;
 }
@@ -130,6 +164,7 @@ export function totalsOf(ledger: Ledger, days: readonly Day[]): Totals {
   const { netCents } = sum;
   return {
     ...sum,
+    unknownRefundCents: unknownRefundedOn(days),
     margin: sum.revenueCents > 0 ? percentOf(netCents, sum.revenueCents) : null,
 
     untrackedCents: sumBy(sum.deals, deal => untrackedOf(ledger, deal)),
@@ -139,8 +174,10 @@ export function totalsOf(ledger: Ledger, days: readonly Day[]): Totals {
 
 /** What must be said beside a profit total that includes sales of unknown cost. */
 export function unknownCostNote(sum: Tally, show: (cents: number) => string): string | null {
-  const { unknownRevenueCents: cents, unknownCardsBack: cards } = sum;
+  const { unknownRevenueCents, unknownRefundCents, unknownCardsBack: cards } = sum;
+  const cents = unknownRevenueCents - unknownRefundCents;
   if (cents > 0) return `Includes ${show(cents)} of sales with cost unknown`;
+  if (unknownRevenueCents > 0) return 'Includes refunded sales with cost unknown';
   return cards === 0
     ? null
     : `Includes ${counted(Math.abs(cards), 'refunded card')} with cost unknown`;
