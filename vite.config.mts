@@ -41,8 +41,8 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         globPatterns: ['**/*.{js,css,html,ttf,svg}'],
         // The app is one script, and would not start offline if that were left out.
- maximumFileSizeToCacheInBytes: 4 * 2 ** 20,
- navigateFallbackAllowlist: [/^\/(\?|$)/],
+        maximumFileSizeToCacheInBytes: 4 * 2 ** 20,
+        navigateFallbackAllowlist: [/^\/(\?|$)/],
       },
     }),
   ],
