@@ -4,6 +4,7 @@ import { run } from './run.mjs';
 import { runStages } from './stages.mjs';
 
 const cores = Math.min(availableParallelism(), 8);
+const most = Math.max(cores - 1, 1);
 const half = Math.ceil(cores / 2);
 
 /** Unit tests that try every byte of a kill, or thousands of random cases. */
@@ -25,7 +26,7 @@ const quick = [
   lint,
   {
     name: 'short unit tests',
-    command: `npm run -s test:unit -- --maxWorkers ${half} --testPathIgnorePatterns "${LONG.join('|')}|tsx$"`,
+    command: `npm run -s test:unit -- --maxWorkers ${most} --testPathIgnorePatterns "${LONG.join('|')}|tsx$"`,
   },
 ];
 
@@ -34,7 +35,7 @@ const all = [
   { name: 'build', command: 'npm run -s build' },
   {
     name: 'browser tests',
-    command: `npm run -s test:browser -- --workers ${Math.max(cores - 1, 1)}`,
+    command: `npm run -s test:browser -- --workers ${most}`,
     needs: 'build',
     live: true,
   },
@@ -42,7 +43,7 @@ const all = [
   { name: 'phone bundles', command: 'npm run -s build:phone' },
   {
     name: 'phone tests',
-    command: `npm run -s test:phone -- --workers ${Math.max(cores - 1, 1)}`,
+    command: `npm run -s test:phone -- --workers ${most}`,
     needs: 'phone bundles',
   },
   {
