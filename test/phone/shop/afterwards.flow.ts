@@ -1,20 +1,17 @@
 import { link, Shop } from '../../shop';
 import { expect, test } from '../fixture';
 import { alerts, figures, groups, headings, said, textIn, toast, today, words } from '../sight';
+import { choice, RECORD, swipeDelete, tab } from '../steps';
 import {
   addPhotos,
   at,
   card,
-  choice,
   day,
   done,
   expectNoSheet,
   launchWithDraft,
-  RECORD,
   shopToday,
   storedDraft,
-  swipeDelete,
-  tab,
   tall,
   tapIn,
   THUMBNAIL,

@@ -12,7 +12,8 @@ import {
   withId,
   words,
 } from '../sight';
-import { choice, done, fillAll, ringSale, shopToday, swipeDelete, tab, tall } from './steps';
+import { choice, ringSale, swipeDelete, tab } from '../steps';
+import { done, fillAll, shopToday, tall } from './steps';
 
 async function addCost(app, label, amount) {
   await app.tap('Add cost');

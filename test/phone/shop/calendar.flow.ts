@@ -16,20 +16,17 @@ import {
   today,
   words,
 } from '../sight';
+import { choice, RECORD, swipeDelete, tab } from '../steps';
 import {
   addPhotos,
   at,
   card,
-  choice,
   day,
   done,
   fillAll,
   fillEntry,
-  RECORD,
   ring,
   shopToday,
-  swipeDelete,
-  tab,
   tall,
   THUMBNAIL,
   TODAY,

@@ -3,7 +3,8 @@ import { generateRecords } from '../../generate';
 import { threeDayShow } from '../../threeDayShow';
 import { expect, test } from '../fixture';
 import { alerts, headings, said, today, words } from '../sight';
-import { day, importTo, openSync, RECORD, saved, tab, TODAY } from './steps';
+import { openSync, RECORD, tab } from '../steps';
+import { day, importTo, saved, TODAY } from './steps';
 
 const threeDays = () => generateRecords({ orders: 3, ordersPerDay: 1, today: TODAY });
 

@@ -6,10 +6,10 @@ import { showWeek, sumsOfExport } from '../../showWeek';
 import { expect, test } from '../fixture';
 import { textOf } from '../native/view';
 import { alerts, figures, groups, isChecked, said, textIn, today, withId } from '../sight';
+import { choice, tab } from '../steps';
 import {
   at,
   box,
-  choice,
   day,
   dollars,
   done,
@@ -18,7 +18,6 @@ import {
   launchAt,
   ring,
   sharedReport,
-  tab,
   tall,
 } from './steps';
 

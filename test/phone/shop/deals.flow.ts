@@ -1,21 +1,17 @@
 import { expect, test } from '../fixture';
 import { alerts, figures, groups, isChecked, said, textIn, toast, today, words } from '../sight';
+import { choice, keyIn, linkCard, RECORD, tab } from '../steps';
 import {
   box,
   card,
-  choice,
   done,
   expectCosts,
   fillAll,
   fillEntry,
-  keyIn,
-  linkCard,
   LOT,
   priceCards,
-  RECORD,
   sellCard,
   shopToday,
-  tab,
   tapIn,
   typeRows,
 } from './steps';

@@ -1,19 +1,7 @@
 import { expect, test } from '../fixture';
 import { figures, isChecked, said, textIn, toast, today, words } from '../sight';
-import {
-  addCard,
-  button,
-  card,
-  choice,
-  day,
-  done,
-  expectNoSheet,
-  fillAll,
-  fillEntry,
-  RECORD,
-  shopToday,
-  tab,
-} from './steps';
+import { addCard, choice, RECORD, tab } from '../steps';
+import { button, card, day, done, expectNoSheet, fillAll, fillEntry, shopToday } from './steps';
 
 /** Today's records, so many of each kind. */
 function shopWith({ sales = 0, buyIns = 0, trades = 0, items = 0 }) {

@@ -4,18 +4,8 @@ import { expect, test } from '../fixture';
 import { boxOf } from '../native/geometry';
 import { isText, textOf } from '../native/view';
 import { alerts, figures, inFullView, only, textIn, toast, today, words } from '../sight';
-import {
-  addPhotos,
-  box,
-  card,
-  choice,
-  done,
-  fillEntry,
-  linkCard,
-  option,
-  RECORD,
-  tab,
-} from './steps';
+import { choice, linkCard, option, RECORD, tab } from '../steps';
+import { addPhotos, box, card, done, fillEntry } from './steps';
 
 const chip = name => new RegExp(`^${name}, `);
 const due = app => app.textOf('amount-due');

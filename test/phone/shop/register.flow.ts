@@ -1,23 +1,8 @@
 import { link } from '../../shop';
 import { expect, test } from '../fixture';
 import { alerts, figures, groups, said, textIn, toast, today, words } from '../sight';
-import {
-  box,
-  card,
-  choice,
-  done,
-  fillAll,
-  fillEntry,
-  linkCard,
-  option,
-  RECORD,
-  ring,
-  ringSale,
-  sellCard,
-  shopToday,
-  tab,
-  TODAY,
-} from './steps';
+import { choice, linkCard, option, RECORD, ringSale, tab } from '../steps';
+import { box, card, done, fillAll, fillEntry, ring, sellCard, shopToday, TODAY } from './steps';
 
 // What a hurried thumb does by accident must not end in a wrong record.
 

@@ -2,7 +2,8 @@ import firstRelease from '../../fixtures/drafts-1.json';
 import { LAST_AFTERNOON, releasedFile, releasedFolder, releasedValues } from '../../releasedShop';
 import { expect, test } from '../fixture';
 import { figures, said, textIn, textsIn, today, words } from '../sight';
-import { at, card, choice, done, launchWithDraft, storedDraft, tab, tall, TODAY } from './steps';
+import { choice, tab } from '../steps';
+import { at, card, done, launchWithDraft, storedDraft, tall, TODAY } from './steps';
 
 /** The shop that 2.0.0 stored, on a screen with room for every card and every record of a day. */
 function releasedShop() {

@@ -1,6 +1,7 @@
 import { expect, test } from '../fixture';
 import { toast, today } from '../sight';
-import { RECORD, snapshot } from './steps';
+import { RECORD } from '../steps';
+import { snapshot } from './steps';
 
 /** Rings $45 with no pause before Done, and gives each different state that a kill could then leave. */
 async function momentsAfterDone(app, pauseAfterFour) {

@@ -2,22 +2,17 @@ import { generateRecords } from '../../generate';
 import { link, Shop } from '../../shop';
 import { expect, test } from '../fixture';
 import { alerts, figures, said, textIn, textsIn, today, words } from '../sight';
+import { addCard, choice, linkCard, outwaitToast, RECORD, tab } from '../steps';
 import {
-  addCard,
   addPhotos,
   button,
   card,
-  choice,
   done,
   expectCosts,
   fillAll,
   fillEntry,
-  linkCard,
-  outwaitToast,
-  RECORD,
   sellCard,
   shopToday,
-  tab,
   THUMBNAIL,
   TODAY,
 } from './steps';

@@ -2,21 +2,18 @@ import { consign, nameShow } from '../../charges';
 import { Shop } from '../../shop';
 import { expect, test } from '../fixture';
 import { alerts, figures, textIn, textsIn, words } from '../sight';
+import { choice, linkCard, RECORD, tab } from '../steps';
 import {
   at,
   card,
-  choice,
   dollars,
   done,
   exportFrom,
   fillAll,
   fillEntry,
   launchAt,
-  linkCard,
-  RECORD,
   ring,
   sharedReport,
-  tab,
 } from './steps';
 
 // What comes off profit, through the screens. The rules have their own tests.

@@ -2,6 +2,7 @@ import { link, Shop } from '../../shop';
 import { expect, test } from '../fixture';
 import { textOf } from '../native/view';
 import { alerts, figures, said, textsIn, today, withRole, words } from '../sight';
+import { linkCard, RECORD, ringSale, swipeDelete, tab } from '../steps';
 import {
   at,
   card,
@@ -10,14 +11,9 @@ import {
   fillAll,
   fillEntry,
   importTo,
-  linkCard,
-  RECORD,
-  ringSale,
   sellCard,
   shopToday,
   snapshot,
-  swipeDelete,
-  tab,
   TODAY,
 } from './steps';
 
