@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useSpareMoments } from '../hooks/useSpareMoments';
 import { AnalyticsScreen } from '../view/screens/Analytics/AnalyticsScreen';
 import { HistoryScreen } from '../view/screens/History/HistoryScreen';
 import { InventoryScreen } from '../view/screens/Inventory/InventoryScreen';
@@ -12,7 +13,12 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const floatingTabs = (props: BottomTabBarProps) => <FloatingTabs {...props} />;
 
+/**
+ * History and Analytics are built ahead, out of sight, as each shows only the newest days. Inventory
+ * is not: sorting a large stock could hold up a sale.
+ */
 export function AppTabs() {
+  const spare = useSpareMoments(2);
   return (
     <Tabs.Navigator
       tabBar={floatingTabs}
@@ -20,9 +26,17 @@ export function AppTabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Sell" component={SellScreen} />
-      <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tabs.Screen
+        name="History"
+        getComponent={() => HistoryScreen}
+        options={{ lazy: spare < 1 }}
+      />
       <Tabs.Screen name="Inventory" getComponent={() => InventoryScreen} />
-      <Tabs.Screen name="Analytics" getComponent={() => AnalyticsScreen} />
+      <Tabs.Screen
+        name="Analytics"
+        getComponent={() => AnalyticsScreen}
+        options={{ lazy: spare < 2 }}
+      />
       <Tabs.Screen name="More" getComponent={() => MoreScreen} />
     </Tabs.Navigator>
   );

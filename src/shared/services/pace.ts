@@ -23,6 +23,13 @@ export function markInteraction() {
   acts += 1;
 }
 
+/** Resolves once there has been none of those for this long. */
+export async function leftAlone(ms: number): Promise<void> {
+  const seen = acts;
+  await rest(ms);
+  if (seen !== acts) await leftAlone(ms);
+}
+
 /** Something for such work to await between its steps. */
 export function yieldToUser(): () => Promise<void> {
   let seen = acts;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useEffect, useState } from 'react';
@@ -41,10 +42,12 @@ export function HistoryScreen() {
   const searched = useTrailing(query);
   useEffect(markInteraction, [query]);
 
+  const focused = useIsFocused();
   useEffect(() => {
+    if (!focused) return;
     const timer = setTimeout(() => dispatch(indexHistory()), INDEX_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dispatch]);
+  }, [dispatch, focused]);
 
   function showKind(next: Kind) {
     if (next !== kind) setShown(undefined);
