@@ -2,7 +2,5 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
-import { launchEarly } from './src/runtimeStore';
 
-launchEarly();
 AppRegistry.registerComponent(name, () => App);

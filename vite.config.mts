@@ -55,13 +55,10 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
-    chunkSizeWarningLimit: 1500,
+    // The browser build is one script by design: see `classicScript`.
+    chunkSizeWarningLimit: 2000,
     modulePreload: false,
     cssCodeSplit: false,
-    rolldownOptions: {
-      output: { format: 'iife', strict: true },
-      // Vite's wrapper around `import()` names it, and a classic script has none.
-      transform: { define: { 'import.meta': '{}' } },
-    },
+    rolldownOptions: { output: { format: 'iife', strict: true } },
   },
 }));

@@ -1,3 +1,4 @@
+import once from 'lodash-es/once';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { AppState, StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,9 +8,9 @@ import { DialogHost } from './design-system/components/Dialog';
 import { SchemeContext } from './design-system/palette';
 import { TapGuard } from './design-system/touch/TapGuard';
 import { AppStack } from './navigation/AppStack';
-import { launchForMount, runtimeStore } from './runtimeStore';
 import { useAppSelector } from './shared/redux/hooks';
-import type { AppStore } from './shared/redux/store';
+import { launch } from './shared/redux/launch/launch';
+import { createAppStore, type AppStore } from './shared/redux/store';
 import { markInteraction, setInSight } from './shared/services/pace';
 import { LaunchGate } from './view/screens/Launch/LaunchGate';
 
@@ -25,11 +26,17 @@ function Themed({ children }: { children: ReactNode }) {
   );
 }
 
+/**
+ * Android can destroy and recreate the activity, as behind the camera, while JavaScript runs on.
+ * A second store would miss the shot and write to the first one's journal.
+ */
+const runtimeStore = once(createAppStore);
+
 export function App({ store = runtimeStore() }: { store?: AppStore }) {
   // Until then the store holds what the last mount left, such as a form that has since changed.
   const [launching, setLaunching] = useState(false);
   useLayoutEffect(() => {
-    launchForMount(store);
+    store.dispatch(launch());
     setLaunching(true);
   }, [store]);
   useEffect(() => {

@@ -17,6 +17,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./main.ts"></script>
+    <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -7,6 +7,7 @@ import { ShopMark } from '../../../design-system/components/CardShapes';
 import { Heading } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { useDates, useToday } from '../../../hooks/useLedger';
+import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
 import { listedOn } from '../../../shared/ledger/reports/dayRecords';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -40,6 +41,7 @@ export function SellScreen() {
   const { tablet, low, roomy, width, height, margin } = useLayout();
   // Held on its side, the tiles have one half to themselves and the day has the other.
   const halves = low || (tablet && width > height);
+  const drawn = useTrailing(true, false);
   const navigation = useAppNavigation();
   const dayKey = useToday();
   const today = useDates().withWeekday(dayKey);
@@ -74,7 +76,7 @@ export function SellScreen() {
             <ParkedChips />
             <TodayStrip />
             <BackupReminder />
-            <Latest count={tablet && !low ? 7 : 3} />
+            {drawn && <Latest count={tablet && !low ? 7 : 3} />}
           </ScreenScroll>
         </View>
       </View>

@@ -116,8 +116,9 @@ export function* updateWith(
   /** A shop's other app counts a friend's copies among its own. Where it may have, this says so. */
   function mayCountConsigned({ key, name }: ListedCard): boolean {
     const owner = heldFor.get(key);
-    if (owner)
-      {outcome.notApplied.push(`${name}: it may count the copies that you hold for ${owner}`);}
+    if (owner) {
+      outcome.notApplied.push(`${name}: it may count the copies that you hold for ${owner}`);
+    }
     return !!owner;
   }
 

@@ -1,6 +1,0 @@
-import { launchEarly } from '../src/runtimeStore';
-import { stayOutOfBackForwardCache } from './backForwardCache';
-
-stayOutOfBackForwardCache();
-launchEarly();
-import('./draw');
