@@ -29,3 +29,26 @@ export function useKeyboardShown(): boolean {
   }, []);
   return shown;
 }
+
+const changes = [
+  'keyboardWillShow',
+  'keyboardDidShow',
+  'keyboardWillHide',
+  'keyboardDidHide',
+] as const;
+
+/**
+ * The top of a keyboard that was up before this was mounted, until it moves. It stays up, with no
+ * event, when a new sheet's own field takes the focus.
+ */
+export function useEarlierKeyboardTop(): number | undefined {
+  const [top, setTop] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined,
+  );
+  useLayoutEffect(() => {
+    if (top === undefined) return;
+    const watches = changes.map(change => Keyboard.addListener(change, () => setTop(undefined)));
+    return () => watches.forEach(watch => watch.remove());
+  }, [top]);
+  return top;
+}

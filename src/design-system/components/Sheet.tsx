@@ -4,7 +4,7 @@ import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { glide, motionReduced } from '../glide';
 import { inBrowser } from '../inBrowser';
-import { useKeyboardLowered } from '../keyboard';
+import { useEarlierKeyboardTop, useKeyboardLowered } from '../keyboard';
 import { onEscape } from '../keys';
 import { flow, useLayout } from '../layout';
 import { usePalette } from '../palette';
@@ -42,6 +42,7 @@ export function Sheet(props: Props) {
   const { tablet, width, height } = useLayout();
   const floats = tablet && height >= LEAST_HEIGHT_TO_FLOAT;
   const insets = useSafeAreaInsets();
+  const keyboardTop = useEarlierKeyboardTop();
   useKeyboardLowered();
   // A tall sheet is in place from its first frame, so a thumb on its way to a key finds it there.
   const [rise] = useState(() => new Animated.Value(tall || motionReduced() ? 0 : 24));
@@ -55,6 +56,7 @@ export function Sheet(props: Props) {
     marginTop: insets.top + (height < LEAST_HEIGHT_TO_SPARE ? 0 : space.md),
     marginLeft: insets.left,
     marginRight: insets.right,
+    paddingBottom: keyboardTop ? Math.max(0, height - keyboardTop) : 0,
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={[flow.fill, { backgroundColor: scrim }]}>

@@ -45,6 +45,15 @@ test('a field that opens with its overlay brings up the keyboard', async ({ laun
   expect(outOfReach(app.process)).toEqual([]);
 });
 
+test('a sheet that takes over the keyboard stays above it', async ({ launch }) => {
+  const app = await launch({ screen: screens.small });
+  await app.tap('Cash box');
+  await app.fill('Float', '800');
+  await app.tap('Take out');
+  expect([app.focus, app.keyboardShown]).toEqual(['Amount', true]);
+  expect([app.obstacleTo('Amount'), app.obstacleTo('Done')]).toEqual([undefined, undefined]);
+});
+
 test('what is out of sight takes none of a hardware keyboard’s keys', async ({ launch }) => {
   const app = await launch();
   const { keyboard } = app.process;

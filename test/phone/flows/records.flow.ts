@@ -23,6 +23,28 @@ test('a buy-in and a trade are in History and on their day of the calendar', asy
   expect(app.names(RECORD)).toHaveLength(2);
 });
 
+test('a row that was swiped open is shut when it shows another record', async ({ launch }) => {
+  const app = await launch();
+  await app.tap('Buy-in', '7', 'Done', 'Trade-in', '8', 'Done', tab('History'), choice('Buy-ins'));
+  await app.swipe(app.pointOn(RECORD), { x: -150, y: 0 });
+  expect(app.names(/^Delete$/)).toHaveLength(1);
+  await app.tap(choice('Trade-ins'));
+  expect(app.names(/^Delete$/)).toEqual([]);
+  await app.tap(RECORD);
+  expect(app.names(/^Edit$/)).toHaveLength(1);
+});
+
+test('a tab that was built ahead shows what has been sold since', async ({ launch }) => {
+  const app = await launch();
+  await app.wait(5000);
+  expect(app.names(/^Calendar$/)).toEqual([]);
+  await ringSale(app, '45');
+  await app.tap(tab('History'));
+  expect(app.names(RECORD)).toEqual([expect.stringContaining('$45.00')]);
+  await app.tap(tab('Analytics'));
+  expect(app.names(/^Revenue/)).toEqual([expect.stringContaining('$45.00')]);
+});
+
 test('a stock list is imported', async ({ launch }) => {
   const app = await launch();
   sheets.chosen = 'Name,Quantity,Buy price,Sell price\nFlabébé,2,1.50,4\nMoss Golem,1,3,12.50\n';

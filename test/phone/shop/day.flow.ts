@@ -200,3 +200,15 @@ test('Sell, History, the calendar, Analytics and the report agree with the expor
     if (dayKey !== days[0]) await app.tap('Previous day with records');
   }
 });
+
+test('every cost that is added from the cash box is paid from it', async ({ launch }) => {
+  const app = await launch();
+  await app.tap(/^Cash box/, /^Daily costs, /);
+  await fillAll(app, { Label: 'Lunch', Amount: '15' });
+  await done(app);
+  await app.tap(/^Daily costs, /, 'Add cost');
+  await fillAll(app, { Label: 'Parking', Amount: '8' });
+  await done(app);
+  await app.tap('Back');
+  expect(figures(app)['Costs paid from the box']).toBe('-$23.00');
+});

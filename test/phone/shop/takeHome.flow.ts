@@ -92,7 +92,6 @@ test('cases 70 to 73: a weekend takes home $235.16, on screen and in the report'
   await app.launch();
   await app.tap('Cash box');
   await app.fill('Float', '800');
-  await app.type('\n');
   await app.tap('Take out');
   await fillAll(app, { Amount: '400', Note: 'Bank' });
   await done(app);

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { Shop } from '../test/shop';
-import { button, choice, dayKey, field, figure, openApp, openTab, screen } from './support/app';
-import { axeProblems, layoutProblems, settle } from './support/audit';
-import { apply, chooseList } from './support/sync';
+import { Shop } from '../../test/shop';
+import { button, choice, dayKey, field, figure, openApp, openTab, screen } from '../support/app';
+import { axeProblems, layoutProblems, settle } from '../support/audit';
+import { apply, chooseList } from '../support/sync';
 
 test('a friend’s list comes in beside the seller’s own cards, and is known when it comes again', async ({
   page,
