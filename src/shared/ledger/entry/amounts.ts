@@ -134,3 +134,9 @@ export function amountText(entry: Entry, money: MoneyText): string {
   if (isEven(now)) return '';
   return flow === undefined ? (now.total ?? '') : money.typed(Math.abs(flow));
 }
+
+/** Goes on from the amount being typed. Where that may be a discount or another card, the sheet asks. */
+export function movedOn(entry: Entry, money: MoneyText, asking: Entry['asking'] = 'step'): Entry {
+  const next = settled(entry, money);
+  return { ...next, keysTo: 'amount', asking: next.keyed === null ? null : asking };
+}

@@ -14,9 +14,9 @@ import { unitsOf, type Line } from '../model/lines';
 import { kindLabels, type TheirLine } from '../model/records';
 import { settled } from './amounts';
 import { readMine, readTheirs } from './formLines';
+import { withTypedNames } from './lineSteps';
 import { paymentsIn, splitProblem } from './split';
 import { countedSide, type Entry, type EntryContext, type FormLine } from './state';
-import { withTypedNames } from './steps';
 import { dueOf } from './tax';
 
 // What the sheet would save, and what stops that.
