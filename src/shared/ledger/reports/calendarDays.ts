@@ -1,8 +1,10 @@
+import groupBy from 'lodash-es/groupBy';
+import mapValues from 'lodash-es/mapValues';
 import sortedIndex from 'lodash-es/sortedIndex';
 import sortedLastIndex from 'lodash-es/sortedLastIndex';
 import type { DayKey } from '../../utils/days';
-import type { Span } from '../../utils/monthGrid';
-import type { Ledger } from '../model/ledger';
+import { clampDay, monthOf, type Span } from '../../utils/monthGrid';
+import type { Day, Ledger } from '../model/ledger';
 import { daysIn } from '../model/lookup';
 import { countsOn, kindsOn, type DayKind } from './dayBook';
 import { dayTally, type Tally } from './totals';
@@ -19,11 +21,16 @@ export interface DayMark {
   shade: number;
 }
 
-export function marksIn(ledger: Ledger, month: Span): Map<DayKey, DayMark> {
-  const days = daysIn(ledger, month.from, month.to);
-  const best = Math.max(1, ...days.map(day => dayTally(day).revenueCents));
+/** Each day is shaded among those of its own month, in the span or not. */
+export function marksIn(ledger: Ledger, span: Span): Map<DayKey, DayMark> {
+  const days = daysIn(ledger, monthOf(span.from).from, monthOf(span.to).to);
+  const monthKey = (day: Day) => day.dayKey.slice(0, 7);
+  const bests = mapValues(groupBy(days, monthKey), month =>
+    Math.max(1, ...month.map(day => dayTally(day).revenueCents)),
+  );
   const marks = new Map<DayKey, DayMark>();
-  for (const day of days) {
+  for (const day of days.filter(({ dayKey }) => clampDay(dayKey, span) === dayKey)) {
+    const best = bests[monthKey(day)] ?? 1;
     const tally = dayTally(day);
     const shade = Math.ceil((SHADES * Math.max(0, tally.revenueCents)) / best);
     const kinds = kindsOn(day);

@@ -1,4 +1,3 @@
-import uniq from 'lodash-es/uniq';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../design-system/components/Card';
 import { Txt } from '../../../design-system/components/Txt';
@@ -11,8 +10,10 @@ import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { marksIn, type DayMark } from '../../../shared/ledger/reports/calendarDays';
 import { dayKindLabels, dayKinds } from '../../../shared/ledger/reports/dayBook';
 import { showsIn } from '../../../shared/ledger/reports/shows';
+import { deviceLocale } from '../../../shared/services/locale';
 import { addDays, type DayKey } from '../../../shared/utils/days';
-import { clampDay, monthOf } from '../../../shared/utils/monthGrid';
+import { clampDay, monthOf, weekOf } from '../../../shared/utils/monthGrid';
+import { firstWeekday } from '../../../shared/utils/weekStart';
 import { heats, type DayNote } from '../../elements/calendar/DayCell';
 import { KindMark } from '../../elements/calendar/KindMark';
 import { MonthGrid, useGridBleed } from '../../elements/calendar/MonthGrid';
@@ -60,14 +61,10 @@ export function MonthCard({ ledger, ...grid }: Props) {
   const complete = useHistoryReady();
   const { day, view } = grid.cursor;
   const folded = view === 'week';
-  // A week can reach into the next or the last month, whose days keep their own month's shades.
-  const months = uniq((folded ? [-6, 0, 6] : [0]).map(by => monthOf(addDays(day, by)).from));
-  const marks = new Map(months.flatMap(first => [...marksIn(ledger, monthOf(first))]));
-
-  const shows = showsIn(
-    ledger,
-    folded ? { from: addDays(day, -6), to: addDays(day, 6) } : monthOf(day),
-  );
+  const [from = day] = weekOf(day, firstWeekday(deviceLocale()));
+  const shown = folded ? { from, to: addDays(from, 6) } : monthOf(day);
+  const marks = marksIn(ledger, shown);
+  const shows = showsIn(ledger, shown);
 
   function heldBy(mark: DayMark | undefined): string[] {
     if (!mark) return complete ? ['no records'] : [];
