@@ -22,8 +22,10 @@ test('a swipe, or the Delete key, deletes after a confirmation', async ({ page }
   await openApp(page);
   for (const amount of ['1', '2', '3']) await ring(page, 'Complete Sale', { amount });
   await openTab(page, 'History');
+  const { x } = await rows(page).first().boundingBox();
   await swipeDelete(page, rows(page).first());
   await button(sheet(page), 'Cancel').click();
+  await expect.poll(async () => (await rows(page).first().boundingBox()).x).toBe(x);
   await expect(rows(page)).toHaveCount(3);
   await swipeDelete(page, rows(page).nth(1));
   await expect(sheet(page)).toContainText('$2.00, Cash');
@@ -36,6 +38,20 @@ test('a swipe, or the Delete key, deletes after a confirmation', async ({ page }
   await expect(rows(page)).toHaveAccessibleName(/\$1\.00/);
   await rows(page).press('Enter');
   await expect(figure(page, 'Profit', '$1.00')).toBeVisible();
+});
+
+test('rows are read in the order that they are drawn, after newer ones have come', async ({
+  page,
+}) => {
+  await openApp(page);
+  for (const amount of ['1', '2', '3']) {
+    await ring(page, 'Complete Sale', { amount });
+    await openTab(page, 'History');
+    await expect(rows(page)).toHaveCount(Number(amount));
+    await openTab(page, 'Sell');
+  }
+  await openTab(page, 'History');
+  await expect(rows(page)).toContainText(['$3.00', '$2.00', '$1.00']);
 });
 
 test('a swipe with a mouse reveals Delete and does not open the record', async ({ page }) => {

@@ -1,6 +1,6 @@
 import clamp from 'lodash-es/clamp';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { glide } from '../glide';
@@ -52,7 +52,7 @@ export function SwipeRow({ id, label, onPress, onDelete, style, children }: Prop
   const [open, setOpen] = useState(false);
   // With a mouse, the release that ends a swipe is also a press.
   const [drag, setDrag] = useState<'going' | 'ended'>();
-  useLayoutEffect(() => {
+  useEffect(() => {
     if (!open) return;
     return () => {
       setOpen(false);

@@ -5,16 +5,24 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { keepInReadingOrder } from './readingOrder';
 
 export type LongListRef<Row> = FlashListRef<Row>;
 
 /** A row's size is reported after it is drawn, by when the list may have become too short for it. */
-function Cell({ index, onLayout, ...view }: ViewProps & { index: number; ref?: Ref<View> }) {
+function Cell({ index, onLayout, ref, ...view }: ViewProps & { index: number; ref?: Ref<View> }) {
   const list = useFlashListContext();
+  const row = useRef<View>(null);
+  useImperativeHandle(ref, () => row.current as View, []);
+  useLayoutEffect(() => keepInReadingOrder(row.current, index), [index]);
   return (
-    <View {...view} onLayout={event => list?.getRef()?.getLayout(index) && onLayout?.(event)} />
+    <View
+      {...view}
+      ref={row}
+      onLayout={event => list?.getRef()?.getLayout(index) && onLayout?.(event)}
+    />
   );
 }
 
