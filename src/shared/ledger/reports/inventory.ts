@@ -3,6 +3,7 @@ import { addDays, type DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
 import { searchFor } from '../../utils/search/search';
 import { keyList, searchKey } from '../../utils/search/searchKey';
+import { inSlices, type Steps } from '../../utils/steps';
 import type { Table } from '../../utils/table';
 import { compareText, foldText } from '../../utils/text';
 import { mayBeListed, stockOf, type Stock } from '../costing/stock';
@@ -58,6 +59,18 @@ export function staleOn(today: DayKey): (stock: Stock) => boolean {
 const keysByName = perObject((items: Table<InventoryItem>) =>
   keyList(byName(items).map(searchKeyOf)),
 );
+
+/** Sorts the cards and works out their keys, so that no screen or keystroke has to. */
+export function* prepareStockSearch({ items }: Ledger): Steps<void> {
+  yield* inSlices(items.values(), [0, 0.8], slice => {
+    slice.forEach(keyed);
+    slice.forEach(searchKeyOf);
+  });
+  yield 0.8;
+  byName(items);
+  yield 0.9;
+  keysByName(items);
+}
 
 const stockByName = perObject((ledger: Ledger) =>
   byName(ledger.items).map(item => stockOf(ledger, item)),

@@ -1,3 +1,4 @@
+import { prepareStockSearch } from '../../ledger/reports/inventory';
 import { prepareUsedNames } from '../../ledger/reports/usedNames';
 import { buildCatalog, type Catalog } from '../../services/catalog/build';
 import { readCatalog, writeCatalog } from '../../services/catalog/catalogFiles';
@@ -40,8 +41,9 @@ export const loadCatalog = (): Thunk<Promise<void>> => async (dispatch, getState
   }
 };
 
-/** Readies both sources of suggested names, in short slices. */
+/** Readies the stock, the catalog and the names used before for suggesting, in short slices. */
 export const prepareSuggestions = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  await paced(prepareStockSearch(selectLedger(getState())));
   await dispatch(loadCatalog());
   await paced(prepareUsedNames(selectLedger(getState())));
 };

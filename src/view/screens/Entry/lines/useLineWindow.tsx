@@ -3,7 +3,9 @@ import { Button } from '../../../../design-system/components/Button';
 import type { FormLine } from '../../../../shared/ledger/entry/state';
 import { counted } from '../../../../shared/utils/text';
 
-const FIRST_SHOWN = 12;
+const MOST_SHOWN = 12;
+/** A list that is already too long to show whole opens on so few. */
+const OPENS_WITH = 3;
 
 const showMore = (lines: number, noun: string, onPress: () => void) =>
   lines > 0 && (
@@ -17,10 +19,12 @@ const showMore = (lines: number, noun: string, onPress: () => void) =>
 export function useLineWindow(lines: readonly FormLine[], wantedId: string | undefined) {
   const [kept, keep] = useState({ from: Infinity, to: 0 });
   const wantedAt = wantedId === undefined ? -1 : lines.findIndex(line => line.id === wantedId);
-  const last = Math.max(0, lines.length - FIRST_SHOWN);
+  const [opened] = useState(lines.length);
+  const skipped = opened > MOST_SHOWN ? Math.min(opened, lines.length) - OPENS_WITH : 0;
+  const last = Math.max(0, skipped, lines.length - MOST_SHOWN);
   const start = wantedAt < 0 ? last : Math.min(wantedAt, last);
   const from = Math.min(start, kept.from);
-  const to = Math.min(lines.length, Math.max(start + FIRST_SHOWN, kept.to));
+  const to = Math.min(lines.length, Math.max(start + MOST_SHOWN, kept.to));
   if (start < last && (from < kept.from || to > kept.to)) keep({ from, to });
   const more = 3 * (to - from);
   return {
