@@ -15,7 +15,7 @@ const floatingTabs = (props: BottomTabBarProps) => <FloatingTabs {...props} />;
 
 /**
  * History and Analytics are built ahead, out of sight, as each shows only the newest days. Inventory
- * is not: sorting a large stock could hold up a sale.
+ * is not: working out every card's stock could hold up a sale.
  */
 export function AppTabs() {
   const spare = useSpareMoments(2);

@@ -41,7 +41,7 @@ export const loadCatalog = (): Thunk<Promise<void>> => async (dispatch, getState
   }
 };
 
-/** Readies the stock, the catalog and the names used before for suggesting, in short slices. */
+/** Readies the stock, the catalog and the names used before for suggesting, between the seller's touches. */
 export const prepareSuggestions = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   await paced(prepareStockSearch(selectLedger(getState())));
   await dispatch(loadCatalog());
