@@ -19,7 +19,7 @@ import {
 } from 'react-native';
 import { flow } from '../layout';
 import { space } from '../tokens/space';
-import { ScrollFrame } from '../touch/usePresses';
+import { ScrollFrame } from '../touch/ScrollFrame';
 
 /** The height of a label and its field, which are shown with their error. */
 const FIELD_ABOVE = 88;
@@ -210,7 +210,7 @@ export function FormScroll({ tabIndex, contentStyle, children }: Props) {
       <ScrollView ref={scroller.scroll} tabIndex={tabIndex} keyboardShouldPersistTaps="handled">
         <View ref={scroller.content} collapsable={false} style={[styles.content, contentStyle]}>
           <ScrollerContext value={scroller}>
-            <ScrollFrame value={scroller.frame}>{children}</ScrollFrame>
+            <ScrollFrame frame={scroller.frame}>{children}</ScrollFrame>
           </ScrollerContext>
         </View>
       </ScrollView>

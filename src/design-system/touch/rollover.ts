@@ -19,8 +19,6 @@ export interface Member {
   /** The part of it that is not scrolled out of sight. */
   box(): Box | null;
   layer: LayerState | null;
-  /** It wins a place that it shares with another, as Done does over a row that scrolls under it. */
-  quick?: boolean;
   press(): void;
 }
 
@@ -37,11 +35,10 @@ let overlapping = false;
 
 function memberAt(point: Point): Member | undefined {
   if (isGuarded(point)) return undefined;
-  const under = [...members].filter(member => {
+  return [...members].find(member => {
     const box = inFront(member.layer) && member.box();
     return box && contains(box, point);
   });
-  return under.find(member => member.quick) ?? under[0];
 }
 
 function act() {

@@ -1,28 +1,23 @@
-import { createContext, useContext, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useContext, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { GestureResponderEvent, View } from 'react-native';
-import { overlap } from './box';
-import { boxOf } from './boxOf';
+
 import { LayerContext } from './Layer';
 import { mayAct } from './layers';
-import { pressOnLift } from './pressOnLift';
-import { isOverlapped, join, memberActed, memberTouched, Rollover, type Member } from './rollover';
 
-/** The view that a scrolling control is seen through. */
-export const ScrollFrame = createContext<RefObject<View | null> | null>(null);
+import { isOverlapped, join, memberActed, memberTouched, Rollover, type Member } from './rollover';
+import { ScrollFrames, seenPart } from './ScrollFrame';
 
 export interface Presses {
   onPress?: () => void;
   onLongPress?: () => void;
-  /** It is on a sale’s fast path, where even a browser’s wait for its click is felt. */
-  quick?: boolean;
   disabled?: boolean;
 }
 
 /** A `Pressable`'s handlers, under the rule for two thumbs where that is in force. */
 export function usePresses(view: RefObject<View | null>, identity: string, presses: Presses) {
-  const { onPress, onLongPress, quick, disabled } = presses;
+  const { onPress, onLongPress, disabled } = presses;
   const shared = useContext(Rollover) && !disabled;
-  const frame = useContext(ScrollFrame);
+  const frames = useContext(ScrollFrames);
   const layer = useContext(LayerContext);
   const press = useRef(onPress);
   const member = useRef<Member>(null);
@@ -31,14 +26,11 @@ export function usePresses(view: RefObject<View | null>, identity: string, press
   });
   useLayoutEffect(() => {
     if (!shared) return;
-    function box() {
-      const [own, clip] = [boxOf(view.current), boxOf(frame?.current)];
-      return own && clip ? overlap(own, clip) : own;
-    }
-    member.current = { box, layer, quick, press: () => press.current?.() };
+    const box = () => seenPart(view.current, frames);
+    member.current = { box, layer, press: () => press.current?.() };
     return join(member.current);
     // With a new identity it is a new control, which a finger that is already down did not choose.
-  }, [frame, identity, layer, quick, shared, view]);
+  }, [frames, identity, layer, shared, view]);
 
   const counts = (event: GestureResponderEvent) =>
     mayAct(layer) && !(shared && isOverlapped(event));
@@ -54,9 +46,5 @@ export function usePresses(view: RefObject<View | null>, identity: string, press
     onTouchStart: shared
       ? (event: GestureResponderEvent) => member.current && memberTouched(member.current, event)
       : undefined,
-    onTouchEnd:
-      quick && !disabled
-        ? (event: GestureResponderEvent) => counts(event) && pressOnLift(event)
-        : undefined,
   };
 }

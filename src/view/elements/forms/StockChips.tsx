@@ -1,7 +1,7 @@
 import times from 'lodash-es/times';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../design-system/components/Button';
 import { Touch } from '../../../design-system/components/Touch';
 import { Txt } from '../../../design-system/components/Txt';
@@ -13,6 +13,7 @@ import { sizes, space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
 import type { InventoryItem } from '../../../shared/ledger/model/records';
 import { cardDetails, gradeText, priceText } from '../records/cardText';
+import { SideScroll } from '../shell/SideScroll';
 
 interface ChipProps {
   /** Absent in a place that is empty for now. */
@@ -102,17 +103,11 @@ function Found({ found, places = 0, more, onShowAll, hint, onPick }: Props) {
 export function StockChips(props: Props) {
   const { pinned = [], stacked, found, hint, instead, onPick } = props;
   const pins = pinned.length > 0 && (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={[styles.pins, !stacked && found.length > 0 && styles.beside]}
-      contentContainerStyle={styles.row}
-    >
+    <SideScroll style={[flow.shrink, !stacked && found.length > 0 && styles.beside]}>
       {pinned.map(item => (
         <Chip key={item.id} item={item} pinned onPick={onPick} />
       ))}
-    </ScrollView>
+    </SideScroll>
   );
   return (
     <View role="group" aria-label="Stock" {...keepsFocus} style={flow.tight}>
@@ -129,7 +124,7 @@ export function StockChips(props: Props) {
 
 const styles = StyleSheet.create({
   row: { ...flow.row, gap: GAP, height: sizes.target },
-  pins: { flexGrow: 0 },
+
   beside: { maxWidth: '55%' },
   chip: {
     pointerEvents: 'box-only',

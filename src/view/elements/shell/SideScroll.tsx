@@ -1,6 +1,7 @@
 import truncate from 'lodash-es/truncate';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollFrame } from '../../../design-system/touch/ScrollFrame';
 import { useLayout } from '../../../design-system/layout';
 
 /** A generous width for one letter of a control's label. */
@@ -13,17 +14,25 @@ export function useShortName(): (name: string) => string {
   return name => truncate(name, { length, omission: '…' });
 }
 
+interface Props {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
 /** Controls in one row, which scrolls sideways where the screen is too narrow for it. */
-export function SideScroll({ children }: { children: ReactNode }) {
+export function SideScroll({ style, children }: Props) {
+  const frame = useRef<View>(null);
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
-      {children}
-    </ScrollView>
+    <View ref={frame} collapsable={false} style={style}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
+        <ScrollFrame frame={frame}>{children}</ScrollFrame>
+      </ScrollView>
+    </View>
   );
 }
 
