@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
  * Unlike `useDeferredValue`, that later render is never abandoned halfway, which breaks a list,
  * nor set back by each slice of history that comes in.
  */
-export function useTrailing<Value>(value: Value, first = value): Value {
+export function useTrailing<Value, First = Value>(value: Value, first: Value | First = value) {
   const [trailing, setTrailing] = useState(first);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;

@@ -59,10 +59,13 @@ export function PeriodPage({ period: { from, to, showId }, picker, onShowDeleted
     [complete, ledger, period],
   );
   // What a phone has to scroll to is drawn a frame after the figures.
-  const ranked = useTrailing<Period | null>(period, null);
+  const ranked = useTrailing(
+    useMemo(() => ({ ledger, from, to, complete }), [ledger, from, to, complete]),
+    null,
+  );
   const cards = useMemo(
-    () => (complete && ranked ? rankCards(ledger, ranked.from, ranked.to) : undefined),
-    [complete, ledger, ranked],
+    () => (ranked?.complete ? rankCards(ranked.ledger, ranked.from, ranked.to) : undefined),
+    [ranked],
   );
   const show = ledger.shows.get(showId ?? '');
   const column = [flow.stack, tablet && flow.fill];

@@ -18,10 +18,15 @@ import { ActionTiles } from './ActionTiles';
 import { ParkedChips } from './ParkedChips';
 import { TodayStrip } from './TodayStrip';
 
+/** It follows a frame behind, so that neither launch nor a sale's confirmation waits for its rows. */
 function Latest({ count }: { count: number }) {
-  const day = useAppSelector(state => state.records.ledger.days.get(state.session.today));
+  const day = useTrailing(
+    useAppSelector(state => state.records.ledger.days.get(state.session.today)),
+    null,
+  );
   const records = day ? listedOn(day).slice(-count).reverse() : [];
   const { tablet, low } = useLayout();
+  if (day === null) return null;
   if (records.length === 0) {
     return (
       tablet && !low && <Blank glyph={ReceiptText} hint="Today’s sales and deals will show here" />
@@ -41,7 +46,7 @@ export function SellScreen() {
   const { tablet, low, roomy, width, height, margin } = useLayout();
   // Held on its side, the tiles have one half to themselves and the day has the other.
   const halves = low || (tablet && width > height);
-  const drawn = useTrailing(true, false);
+
   const navigation = useAppNavigation();
   const dayKey = useToday();
   const today = useDates().withWeekday(dayKey);
@@ -76,7 +81,7 @@ export function SellScreen() {
             <ParkedChips />
             <TodayStrip />
             <BackupReminder />
-            {drawn && <Latest count={tablet && !low ? 7 : 3} />}
+            <Latest count={tablet && !low ? 7 : 3} />
           </ScreenScroll>
         </View>
       </View>
