@@ -5,7 +5,7 @@ import { library, phone } from '../../../../test/fakes/phoneFiles';
 import { Shop } from '../../../../test/shop';
 import { findOwner, photosOf } from '../../ledger/photos/photos';
 import { storedDraft } from '../../services/drafts';
-import { photoFiles } from '../../services/photos/files';
+import { pictureUri } from '../../services/photos/files';
 import { photoSources } from '../../services/photos/sources';
 import { dayKeyAt } from '../../utils/days';
 import { launch } from '../launch/launch';
@@ -65,8 +65,8 @@ async function done() {
 
 /** What the sale's photos hold, read through the address that an `Image` would get. */
 async function pictures(photos = photosOf(ledger(), sale.id)) {
-  const files = await Promise.all(photos.map(photo => photoFiles.open(photo.fileName, 'full')));
-  return files.map(file => phone.text(decodeURI(file.uri).replace('file://', '')));
+  const uris = photos.map(photo => pictureUri(photo.fileName));
+  return uris.map(uri => phone.text(decodeURI(uri).replace('file://', '')));
 }
 
 describe.each(['ios', 'android'])('photos on %s', platform => {
@@ -294,6 +294,6 @@ describe.each(['ios', 'android'])('photos on %s', platform => {
     await start();
     expect(await pictures()).toEqual(['a 2048x1536']);
     expect(phone.text(`${phone.documents}/ledger/header.jsonl`)).toBeDefined();
-    expect(await photoFiles.open(outside, 'full')).toBeNull();
+    expect(pictureUri(outside)).toBeNull();
   });
 });

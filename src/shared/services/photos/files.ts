@@ -33,6 +33,10 @@ function pathOf(fileName: string): string {
   return `${photoFolder()}/${fileName}`;
 }
 
+/** An address for an `Image`, which decodes the one file at the size at which it is drawn. */
+export const pictureUri = (fileName: string) =>
+  isPhotoFile(fileName) ? encodeURI(`file://${pathOf(fileName)}`) : null;
+
 export const photoFiles: PhotoFiles = {
   async takeIn({ source, size }, fileName) {
     const [from, to] = [`${pickerFolder()}/${source}`, pathOf(fileName)];
@@ -50,11 +54,6 @@ export const photoFiles: PhotoFiles = {
       throw new PhotoError('noSpace');
     }
     return size;
-  },
-  // One file serves both renditions: `Image` decodes it at the size at which it is drawn.
-  async open(fileName) {
-    if (!isPhotoFile(fileName)) return null;
-    return { uri: encodeURI(`file://${pathOf(fileName)}`), release() {} };
   },
   has: async fileName => isPhotoFile(fileName) && exists(pathOf(fileName)),
   sizeOf: async fileName => Number((await stat(pathOf(fileName))).size),

@@ -1,8 +1,8 @@
-import { byteArrayOf } from '../../utils/bytes';
+import { byteArrayOf, byteStringOf } from '../../utils/bytes';
 import { createQueue } from '../queue';
 import { bytesOfBlob } from '../sync/blobs.web';
 import { photoDatabase, type StoredPhoto } from './database.web';
-import { JPEG_QUALITY, LONG_SIDE, PhotoError, type PhotoFiles } from './types';
+import { JPEG_QUALITY, LONG_SIDE, PhotoError, type PhotoFiles, type Rendition } from './types';
 
 type Picture = Omit<StoredPhoto, 'full'> & { full: ArrayBuffer };
 
@@ -45,8 +45,6 @@ async function renditionsOf(original: Blob) {
   }
 }
 
-const asJpeg = (stored: ArrayBuffer | Blob) => new Blob([stored], { type: 'image/jpeg' });
-
 async function storedPhoto(fileName: string): Promise<StoredPhoto> {
   const photo = await (await photoDatabase()).get('photos', fileName);
   if (!photo) throw new PhotoError('lost');
@@ -57,7 +55,7 @@ async function fullOf(fileName: string, { full }: StoredPhoto): Promise<Blob> {
   if (typeof full !== 'number') return full;
   const bytes = await (await photoDatabase()).get('pictures', fileName);
   if (!bytes) throw new PhotoError('lost');
-  return asJpeg(bytes);
+  return new Blob([bytes], { type: 'image/jpeg' });
 }
 
 /** One at a time, since each decodes a whole picture. */
@@ -87,6 +85,19 @@ async function store(fileName: string, picture: Picture, source?: string) {
   await Promise.all([tx.done, write()]);
 }
 
+/** An address for an `Image` that holds the picture itself, or null if it is not stored. */
+export async function pictureUri(fileName: string, rendition: Rendition): Promise<string | null> {
+  const photo = await (await photoDatabase()).get('photos', fileName);
+  if (!photo) return null;
+  const stored =
+    rendition === 'full'
+      ? await fullOf(fileName, photo)
+      : (photo.thumbnail ?? (await thumbnailQueue(() => addThumbnail(fileName, photo))));
+  const bytes =
+    stored instanceof Blob ? await bytesOfBlob(stored) : byteStringOf(new Uint8Array(stored));
+  return `data:image/jpeg;base64,${btoa(bytes)}`;
+}
+
 export const photoFiles: PhotoFiles = {
   async takeIn({ source }, fileName) {
     const db = await photoDatabase();
@@ -99,16 +110,6 @@ export const photoFiles: PhotoFiles = {
       throw new PhotoError('noSpace');
     });
     return picture.size;
-  },
-  async open(fileName, rendition) {
-    const photo = await (await photoDatabase()).get('photos', fileName);
-    if (!photo) return null;
-    const blob =
-      rendition === 'full'
-        ? await fullOf(fileName, photo)
-        : asJpeg(photo.thumbnail ?? (await thumbnailQueue(() => addThumbnail(fileName, photo))));
-    const uri = URL.createObjectURL(blob);
-    return { uri, release: () => URL.revokeObjectURL(uri) };
   },
   has: async fileName => (await (await photoDatabase()).count('photos', fileName)) > 0,
   async sizeOf(fileName) {

@@ -59,8 +59,6 @@ export type Rendition = 'thumbnail' | 'full';
 export interface PhotoFiles {
   /** Turns an original into a stored photo, or rejects with a `PhotoError`. Safe to repeat. */
   takeIn(picked: Picked, fileName: string): Promise<PhotoSize>;
-  /** An address for an `Image`, to be released after use. Null for a file known to be missing. */
-  open(fileName: string, rendition: Rendition): Promise<{ uri: string; release(): void } | null>;
   has(fileName: string): Promise<boolean>;
   /** In bytes. */
   sizeOf(fileName: string): Promise<number>;

@@ -8,8 +8,9 @@ import { usePalette } from '../../../design-system/palette';
 import { space } from '../../../design-system/tokens/space';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
-import { photoFiles } from '../../../shared/services/photos/files';
+
 import type { Rendition } from '../../../shared/services/photos/types';
+import { usePictureUri } from './usePictureUri';
 
 export const MISSING = 'Not on this device';
 
@@ -35,17 +36,9 @@ export function useMissing(photo: AttachedPhoto | undefined) {
 }
 
 function StoredPicture({ photo: { fileName }, rendition, oversize = 1, onMissing }: Props) {
-  /** Undefined while it is looked for, and null when it is missing. */
-  const [uri, setUri] = useState<string | null>();
-  useEffect(() => {
-    let wanted = true;
-    const opening = photoFiles.open(fileName, rendition).catch(() => null);
-    opening.then(file => wanted && setUri(file?.uri ?? null));
-    return () => {
-      wanted = false;
-      opening.then(file => file?.release());
-    };
-  }, [fileName, rendition]);
+  const found = usePictureUri(fileName, rendition);
+  const [broken, setBroken] = useState(false);
+  const uri = broken ? null : found;
   useEffect(() => {
     if (uri !== undefined) onMissing?.(uri === null);
   }, [uri, onMissing]);
@@ -76,7 +69,7 @@ function StoredPicture({ photo: { fileName }, rendition, oversize = 1, onMissing
       // On Android, a tile is decoded at its own size, and a photo to zoom into is decoded whole.
       resizeMethod={full ? 'none' : 'resize'}
       accessibilityIgnoresInvertColors
-      onError={() => setUri(null)}
+      onError={() => setBroken(true)}
       style={{ width: side, height: side, transform: [{ scale: 1 / oversize }] }}
     />
   );
