@@ -1,5 +1,5 @@
 import sumBy from 'lodash-es/sumBy';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Txt } from '../../../design-system/components/Txt';
 import { onKeys } from '../../../design-system/keys';
@@ -7,7 +7,6 @@ import { flow, useLayout } from '../../../design-system/layout';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { typeScale } from '../../../design-system/tokens/type';
 import { useDates, useToday } from '../../../hooks/useLedger';
-import { deviceLocale } from '../../../shared/services/locale';
 import { addDays, type DayKey } from '../../../shared/utils/days';
 import {
   addMonths,
@@ -17,7 +16,6 @@ import {
   weekOf,
   weeksOf,
 } from '../../../shared/utils/monthGrid';
-import { firstWeekday } from '../../../shared/utils/weekStart';
 import { DayCell, MAX_GRID_SCALE, type DayNote } from './DayCell';
 import { MonthBar } from './MonthBar';
 import { MonthJump } from './MonthJump';
@@ -44,11 +42,11 @@ interface Props {
 /** A month or a week of days to choose from: the calendar's, and the date picker's. */
 export function MonthGrid(props: Props) {
   const { cursor, selected, onSelect, noteOf, spans = [], autoFocus = false } = props;
-  const { day, view, within, moveTo } = cursor;
+  const { day, view, within, weekStart, moveTo } = cursor;
   const dates = useDates();
   const today = useToday();
   const { textScale } = useLayout();
-  const [weekStart] = useState(() => firstWeekday(deviceLocale()));
+
   const folded = view === 'week';
   const jumping = view === 'year';
   const cursorCell = useRef<View>(null);
@@ -88,9 +86,9 @@ export function MonthGrid(props: Props) {
     PageDown: () => focus(addMonths(day, 1)),
   });
 
-  const cell = (dayKey: DayKey) => (
+  const cell = (dayKey: DayKey, column: number) => (
     <DayCell
-      key={dayKey}
+      key={column}
       dayKey={dayKey}
       note={noteOf?.(dayKey)}
       today={dayKey === today}
@@ -104,10 +102,10 @@ export function MonthGrid(props: Props) {
   // Shorter months stretch to the height of six weeks, so that nothing moves under the thumb.
   const growth = typeScale.body.line * (Math.min(textScale, MAX_GRID_SCALE) - 1);
   const rowHeight = sizes.target + Math.max(0, growth);
-  const rows = (folded ? [week] : weeksOf(day, weekStart)).map(days => ({
-    days,
-    bands: bandsOf(days, spans),
-  }));
+  const weeks = weeksOf(day, weekStart);
+  // Rows and days are keyed by place, so another month reuses their views, and folding keeps the focus.
+  const firstRow = folded ? weeks.findIndex(days => days.includes(day)) : 0;
+  const rows = (folded ? [week] : weeks).map(days => ({ days, bands: bandsOf(days, spans) }));
   const needed = sumBy(rows, row => rowHeight + namesHeight(row.bands, textScale));
   const height = Math.max(needed, folded ? 0 : 6 * rowHeight) + WEEKDAYS_HEIGHT;
   const title = dates.month(day);
@@ -143,14 +141,8 @@ export function MonthGrid(props: Props) {
             ))}
           </View>
           <MonthSwipe onTurn={folded ? turnWeek : turn}>
-            {rows.map(({ days, bands }) => (
-              // A week keeps its key as the month folds, and so the keyboard's focus.
-              <WeekRow
-                key={weekOf(days.find(Boolean) ?? day, weekStart)[0]}
-                days={days}
-                bands={bands}
-                cell={cell}
-              />
+            {rows.map(({ days, bands }, at) => (
+              <WeekRow key={firstRow + at} days={days} bands={bands} cell={cell} />
             ))}
           </MonthSwipe>
         </View>

@@ -45,7 +45,7 @@ function roomForName({ first, last, lane }: Band<NamedSpan>, bands: readonly Ban
 interface Props {
   days: (DayKey | null)[];
   bands: Band<NamedSpan>[];
-  cell: (dayKey: DayKey) => ReactNode;
+  cell: (dayKey: DayKey, column: number) => ReactNode;
 }
 
 /** Seven days. A band wraps the days of a span under its name, and is open where it runs on. */
@@ -80,7 +80,7 @@ export function WeekRow({ days, bands, cell }: Props) {
           </View>
         );
       })}
-      {days.map((dayKey, at) => (dayKey ? cell(dayKey) : <View key={at} style={flow.fill} />))}
+      {days.map((dayKey, at) => (dayKey ? cell(dayKey, at) : <View key={at} style={flow.fill} />))}
     </View>
   );
 }

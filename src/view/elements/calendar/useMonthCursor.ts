@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import type { DayKey } from '../../../shared/utils/days';
-import { clampDay, type Span } from '../../../shared/utils/monthGrid';
+import { deviceLocale } from '../../../shared/services/locale';
+import { addDays, type DayKey } from '../../../shared/utils/days';
+import { clampDay, monthOf, weekOf, type Span } from '../../../shared/utils/monthGrid';
+import { firstWeekday } from '../../../shared/utils/weekStart';
 
 /** One week of days, a month of them, or a year's months to jump to. */
 export type GridView = 'week' | 'month' | 'year';
@@ -11,11 +13,20 @@ export interface MonthCursor {
   view: GridView;
   /** The days that can be reached. */
   within: Span;
+  /** From 0 for Sunday. */
+  weekStart: number;
   moveTo: (day: DayKey, view: GridView) => void;
 }
 
 export function useMonthCursor(start: DayKey, within: Span, first: GridView = 'month') {
   const [at, setAt] = useState({ day: start, view: first });
+  const [weekStart] = useState(() => firstWeekday(deviceLocale()));
   const moveTo: MonthCursor['moveTo'] = (day, view) => setAt({ day, view });
-  return { day: clampDay(at.day, within), view: at.view, within, moveTo };
+  return { day: clampDay(at.day, within), view: at.view, within, weekStart, moveTo };
+}
+
+/** The days in sight. */
+export function spanShown({ day, view, weekStart }: MonthCursor): Span {
+  const [from = day] = weekOf(day, weekStart);
+  return view === 'week' ? { from, to: addDays(from, 6) } : monthOf(day);
 }

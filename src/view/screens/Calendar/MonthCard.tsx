@@ -10,14 +10,12 @@ import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { marksIn, type DayMark } from '../../../shared/ledger/reports/calendarDays';
 import { dayKindLabels, dayKinds } from '../../../shared/ledger/reports/dayBook';
 import { showsIn } from '../../../shared/ledger/reports/shows';
-import { deviceLocale } from '../../../shared/services/locale';
-import { addDays, type DayKey } from '../../../shared/utils/days';
-import { clampDay, monthOf, weekOf } from '../../../shared/utils/monthGrid';
-import { firstWeekday } from '../../../shared/utils/weekStart';
+import type { DayKey } from '../../../shared/utils/days';
+import { clampDay } from '../../../shared/utils/monthGrid';
 import { heats, type DayNote } from '../../elements/calendar/DayCell';
 import { KindMark } from '../../elements/calendar/KindMark';
 import { MonthGrid, useGridBleed } from '../../elements/calendar/MonthGrid';
-import type { MonthCursor } from '../../elements/calendar/useMonthCursor';
+import { spanShown, type MonthCursor } from '../../elements/calendar/useMonthCursor';
 
 /** It explains only the marks that the month has. */
 function Legend({ marks }: { marks: DayMark[] }) {
@@ -59,10 +57,8 @@ interface Props {
 export function MonthCard({ ledger, ...grid }: Props) {
   const money = useMoney();
   const complete = useHistoryReady();
-  const { day, view } = grid.cursor;
-  const folded = view === 'week';
-  const [from = day] = weekOf(day, firstWeekday(deviceLocale()));
-  const shown = folded ? { from, to: addDays(from, 6) } : monthOf(day);
+  const folded = grid.cursor.view === 'week';
+  const shown = spanShown(grid.cursor);
   const marks = marksIn(ledger, shown);
   const shows = showsIn(ledger, shown);
 
