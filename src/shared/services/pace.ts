@@ -30,14 +30,12 @@ export async function leftAlone(ms: number): Promise<void> {
   if (seen !== acts) await leftAlone(ms);
 }
 
-/** Something for such work to await between its steps. */
+/** Something for such work to await between its steps. It waits only if the seller has acted. */
 export function yieldToUser(): () => Promise<void> {
   let seen = acts;
   return async () => {
-    while (seen !== acts) {
-      seen = acts;
-      await rest(ANSWER_MS);
-    }
+    if (seen !== acts) await leftAlone(ANSWER_MS);
+    seen = acts;
   };
 }
 
