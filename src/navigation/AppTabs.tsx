@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useSpareMoments } from '../hooks/useSpareMoments';
+import { useAppSelector } from '../shared/redux/hooks';
 import { AnalyticsScreen } from '../view/screens/Analytics/AnalyticsScreen';
 import { HistoryScreen } from '../view/screens/History/HistoryScreen';
 import { InventoryScreen } from '../view/screens/Inventory/InventoryScreen';
@@ -13,12 +14,9 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const floatingTabs = (props: BottomTabBarProps) => <FloatingTabs {...props} />;
 
-/**
- * History and Analytics are built ahead, out of sight, as each shows only the newest days. Inventory
- * is not: working out every card's stock could hold up a sale.
- */
+/** Three tabs are built ahead, out of sight: Inventory last, once its cards have been counted. */
 export function AppTabs() {
-  const spare = useSpareMoments(2);
+  const spare = useSpareMoments(useAppSelector(state => state.stock.prepared) ? 3 : 2);
   return (
     <Tabs.Navigator
       tabBar={floatingTabs}
@@ -31,7 +29,11 @@ export function AppTabs() {
         getComponent={() => HistoryScreen}
         options={{ lazy: spare < 1 }}
       />
-      <Tabs.Screen name="Inventory" getComponent={() => InventoryScreen} />
+      <Tabs.Screen
+        name="Inventory"
+        getComponent={() => InventoryScreen}
+        options={{ lazy: spare < 3 }}
+      />
       <Tabs.Screen
         name="Analytics"
         getComponent={() => AnalyticsScreen}

@@ -1,5 +1,6 @@
 import min from 'lodash-es/min';
 import type { DayKey } from '../../utils/days';
+import { perObject } from '../../utils/memo';
 import { share } from '../../utils/money';
 import type { Ledger } from '../model/ledger';
 import { withPriceStamp } from '../model/prices';
@@ -45,12 +46,10 @@ function oldestDay({ item, purchases }: Holding, left: number): DayKey {
   return oldest?.dayKey ?? min([item.acquiredAt, purchases[0]?.dayKey]) ?? item.acquiredAt;
 }
 
-/** An item's stock, worked out from what was typed. */
-export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
-  const holding = holdingOf(ledger, item);
-  const { count, pool, deleted, cameBack } = holding;
+function stockIn(holding: Holding, dealDeleted: boolean): Stock {
+  const { item, count, pool, deleted, cameBack } = holding;
   const { acquired, sold, traded, lost, moved, onHand } = count;
-  const dealDeleted = !!sourceDealOf(ledger, item)?.deletedAt;
+
   const left =
     item.status === 'sold' ? 0 : Math.max(0, deleted ? Math.min(cameBack, onHand) : onHand);
   const boughtCents =
@@ -77,6 +76,14 @@ export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
     potentialCents: item.sellCents * left - ownersPart(item, item.sellCents * left) - leftCents,
     listed: left > 0 || (isLive(item) && (!neverHeld || sold + traded + lost > 0)),
   };
+}
+
+const standingStock = perObject((holding: Holding) => stockIn(holding, false));
+
+/** An item's stock, worked out from what was typed. A sale of other cards leaves it the same object. */
+export function stockOf(ledger: Ledger, item: InventoryItem): Stock {
+  const holding = holdingOf(ledger, item);
+  return sourceDealOf(ledger, item)?.deletedAt ? stockIn(holding, true) : standingStock(holding);
 }
 
 /** The item with the spec's fields as they follow from its events, for an export. */

@@ -3,7 +3,7 @@ import { saveItem } from '../changes/items';
 import { hasFreeSlots, limitBrokenBy } from '../changes/limits';
 import { certaintyOf } from '../costing/profit';
 import { upgraded } from '../model/upgrade';
-import { listStock, stockTotals, suggestStock } from './inventory';
+import { listStock, prepareStock, stockTotals, suggestStock } from './inventory';
 import { lastSaleOf } from './stockHistory';
 
 let shop: Shop;
@@ -203,4 +203,17 @@ test('a card with no price is left out of the potential profit, not counted as a
     potentialCents: 2000,
     leftOutUnits: 3,
   });
+});
+
+test('the list stays in order as cards come, change and go, even while it is being readied', () => {
+  const [mew, abra] = ['Mew', 'Abra', 'Zubat'].map(name => shop.addItem({ name }));
+  const readying = prepareStock(shop.ledger);
+  readying.next();
+  expect(namesOf(rows())).toEqual(['Abra', 'Mew', 'Zubat']);
+  shop.editItem(abra, { name: 'Pichu' });
+  shop.addItem({ name: 'Eevee' });
+  expect(namesOf(rows())).toEqual(['Eevee', 'Mew', 'Pichu', 'Zubat']);
+  Array.from(readying);
+  shop.removeItem(mew);
+  expect(namesOf(rows())).toEqual(['Eevee', 'Pichu', 'Zubat']);
 });

@@ -3,6 +3,7 @@ import { addDays, type DayKey } from '../../utils/days';
 import { perObject } from '../../utils/memo';
 import { searchFor } from '../../utils/search/search';
 import { keyList, searchKey } from '../../utils/search/searchKey';
+import { withSorted } from '../../utils/sorted';
 import { inSlices, type Steps } from '../../utils/steps';
 import type { Table } from '../../utils/table';
 import { compareText, foldText } from '../../utils/text';
@@ -19,6 +20,7 @@ export interface StockView {
 }
 
 const keyed = perObject((item: InventoryItem) => ({ item, key: foldText(item.name) }));
+type Keyed = ReturnType<typeof keyed>;
 
 export const searchKeyOf = perObject((item: InventoryItem) =>
   searchKey(item.name, item.setName, item.number, item.variant, item.notes),
@@ -40,15 +42,19 @@ const orders: Record<Exclude<StockView['sort'], 'name'>, (a: Stock, b: Stock) =>
     Number(lacksPotential(a)) - Number(lacksPotential(b)) || b.potentialCents - a.potentialCents,
 };
 
-/** Live items by name, the older batch of a name first. A sale leaves this as it is. */
-const byName = perObject((items: Table<InventoryItem>) =>
-  items
-    .values()
-    .filter(mayBeListed)
-    .map(keyed)
-    .sort((a, b) => compareText(a.key, b.key) || byAge(a.item, b.item))
-    .map(({ item }) => item),
-);
+/** The older batch of a name comes first. */
+const inNameOrder = (a: Keyed, b: Keyed) => compareText(a.key, b.key) || byAge(a.item, b.item);
+
+/** The last order that was worked out. The next starts from it, so an edit sorts one card. */
+let lastOrder: readonly Keyed[] = [];
+
+/** Live items by name. A sale leaves this as it is. */
+const byName = perObject((items: Table<InventoryItem>) => {
+  const unplaced = new Set(items.values().filter(mayBeListed).map(keyed));
+  const kept = lastOrder.filter(card => unplaced.delete(card));
+  lastOrder = withSorted(kept, [...unplaced], inNameOrder);
+  return lastOrder.map(({ item }) => item);
+});
 
 /** Tells whether stock has been held too long, as of a day. */
 export function staleOn(today: DayKey): (stock: Stock) => boolean {
@@ -60,16 +66,17 @@ const keysByName = perObject((items: Table<InventoryItem>) =>
   keyList(byName(items).map(searchKeyOf)),
 );
 
-/** Sorts the cards and works out their keys, so that no screen or keystroke has to. */
-export function* prepareStockSearch({ items }: Ledger): Steps<void> {
-  yield* inSlices(items.values(), [0, 0.8], slice => {
-    slice.forEach(keyed);
+/** Sorts the cards and works out their stock and keys, so that no screen or keystroke has to. */
+export function* prepareStock(ledger: Ledger): Steps<void> {
+  let order: Keyed[] = [];
+  yield* inSlices(ledger.items.values().filter(mayBeListed), [0, 0.9], slice => {
+    order = withSorted(order, slice.map(keyed), inNameOrder);
     slice.forEach(searchKeyOf);
+    slice.forEach(item => stockOf(ledger, item));
   });
-  yield 0.8;
-  byName(items);
+  lastOrder = order;
   yield 0.9;
-  keysByName(items);
+  keysByName(ledger.items);
 }
 
 const stockByName = perObject((ledger: Ledger) =>

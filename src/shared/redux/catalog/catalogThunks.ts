@@ -1,4 +1,4 @@
-import { prepareStockSearch } from '../../ledger/reports/inventory';
+import { prepareStock } from '../../ledger/reports/inventory';
 import { prepareUsedNames } from '../../ledger/reports/usedNames';
 import { buildCatalog, type Catalog } from '../../services/catalog/build';
 import { readCatalog, writeCatalog } from '../../services/catalog/catalogFiles';
@@ -9,6 +9,7 @@ import { Refusal } from '../../utils/refusal';
 import { searchOf } from '../../utils/search/catalogSearch';
 import { selectLedger } from '../ledger/selectors';
 import { changeSettings } from '../session/settingsSlice';
+import { stockPrepared } from '../stock/stockSlice';
 import type { Thunk } from '../store';
 import { catalogRead, catalogReading, catalogUnreadable, downloadReached } from './catalogSlice';
 
@@ -43,7 +44,8 @@ export const loadCatalog = (): Thunk<Promise<void>> => async (dispatch, getState
 
 /** Readies the stock, the catalog and the names used before for suggesting, between the seller's touches. */
 export const prepareSuggestions = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  await paced(prepareStockSearch(selectLedger(getState())));
+  await paced(prepareStock(selectLedger(getState())));
+  dispatch(stockPrepared());
   await dispatch(loadCatalog());
   await paced(prepareUsedNames(selectLedger(getState())));
 };

@@ -15,11 +15,13 @@ interface StockState {
   lastImport: LastImport | null;
   /** A card just saved, which Inventory has yet to bring into view. */
   savedId: string | null;
+  /** The cards have been sorted and counted since launch, so Inventory is quick to build. */
+  prepared: boolean;
 }
 
 export const stockSlice = createSlice({
   name: 'stock',
-  initialState: { lastImport: null, savedId: null } as StockState,
+  initialState: { lastImport: null, savedId: null, prepared: false } as StockState,
   reducers: {
     lastImportRead(state, { payload }: PayloadAction<LastImport | null>) {
       state.lastImport = payload;
@@ -30,7 +32,10 @@ export const stockSlice = createSlice({
     savedCardShown(state) {
       state.savedId = null;
     },
+    stockPrepared(state) {
+      state.prepared = true;
+    },
   },
 });
 
-export const { lastImportRead, cardSaved, savedCardShown } = stockSlice.actions;
+export const { lastImportRead, cardSaved, savedCardShown, stockPrepared } = stockSlice.actions;

@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { ListRow } from '../../../design-system/components/ListRow';
 import { useDelete } from '../../../hooks/useDelete';
-import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
+import { useDates, useMoney, useToday } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { lastSaleOf } from '../../../shared/ledger/reports/stockHistory';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';
 import { cardDetails, priceText } from '../../elements/records/cardText';
@@ -33,12 +35,12 @@ export function StockRow({ stock, selected, onOpen }: Props) {
   const money = useMoney();
   const remove = useDelete();
   const hidden = useProfitHidden();
-  const ledger = useLedger();
+
   const dates = useDates();
   const { item, left, sold } = stock;
-  const sale = useMemo(
-    () => (left === 0 && sold > 0 ? lastSaleOf(ledger, item) : undefined),
-    [item, ledger, left, sold],
+  const sale = useAppSelector(
+    state => (left === 0 && sold > 0 ? lastSaleOf(selectLedger(state), item) : undefined),
+    shallowEqual,
   );
   const aside = [
     sale && `${sold > 1 ? 'Last sold' : 'Sold'} ${dates.short(sale.dayKey)}`,
