@@ -16,6 +16,8 @@ const isBatchLine = (value: unknown): value is BatchLine =>
 
 /** A batch on its way to its files. Its records count only once the line that commits it follows. */
 export const batchFile = (folder: Folder) => ({
+  /** Committed, but not yet known to be in its files. */
+  committed: undefined as Batch | undefined,
   add: (records: readonly StoredRecord[]) => folder.append(BATCH_FILE, lineOf(records)),
   commit: (id: string) => folder.append(BATCH_FILE, lineOf({ committed: id })),
   remove: () => folder.remove(BATCH_FILE),
@@ -32,3 +34,5 @@ export const batchFile = (folder: Folder) => ({
     return { id: last.committed, records: lines.filter(line => Array.isArray(line)).flat() };
   },
 });
+
+export type BatchFile = ReturnType<typeof batchFile>;

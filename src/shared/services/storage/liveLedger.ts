@@ -47,6 +47,7 @@ export class LiveLedger {
   private readonly folder: Folder;
   private readonly journal: Journal;
   private readonly onChange: (snapshot: LedgerSnapshot) => void;
+  private readonly building = createQueue();
   /** A list for each piece of long work, of what has been stored since it began. */
   private readonly watchers = new Set<StoredRecord[]>();
   /** While set, the files may be in a newer format, so nothing is written. */
@@ -149,6 +150,11 @@ export class LiveLedger {
     } finally {
       this.watchers.delete(meanwhile);
     }
+  }
+
+  /** As `watching`, for a task that builds a ledger. They take turns, so that none undoes another. */
+  beside(task: (meanwhile: StoredRecord[]) => Promise<void>): Promise<void> {
+    return this.building(() => this.watching(task));
   }
 
   private useHeader({ format, currency }: Header) {
