@@ -103,7 +103,7 @@ function entriesOf(ledger: Ledger, event: StockEvent): OwedEntry[] {
 }
 
 /** Everyone whose cards are or were on consignment, those who are owed most first. */
-export function ownersOf(ledger: Ledger): Owner[] {
+export const ownersOf = perObject((ledger: Ledger): Owner[] => {
   const items = everConsigned(ledger.items);
   const events = new Set(items.flatMap(item => eventsOn(ledger.itemEvents.get(item.id))));
   const paid = payoutsIn(ledger).map((payout): OwedEntry => ({
@@ -132,7 +132,7 @@ export function ownersOf(ledger: Ledger): Owner[] {
     if (item.owner !== undefined && left > 0) ownerNamed(item.owner).held += left;
   }
   return orderBy([...owners.values()], ['balanceCents', 'key'], ['desc', 'asc']);
-}
+});
 
 /** "Sold", "Came back", "Paid by Venmo". */
 export function owedEntryText({ stored: [list, record], units }: OwedEntry): string {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Hero } from '../../../design-system/components/Card';
@@ -54,10 +53,7 @@ export function OwnerScreen({ navigation, route }: ScreenProps<'Owner'>) {
   const today = useToday();
   const { show } = useMoney();
   const padding = useScrollPadding();
-  const owner = useMemo(
-    () => ownersOf(ledger).find(each => each.key === route.params.owner),
-    [ledger, route.params.owner],
-  );
+  const owner = ownersOf(ledger).find(each => each.key === route.params.owner);
   const entries = [...(owner?.entries ?? [])].reverse();
   if (!owner) {
     return (
