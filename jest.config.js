@@ -1,5 +1,7 @@
 const preset = require('@react-native/jest-preset');
 
+const babel = '<rootDir>/test/babelOnce.js';
+
 /** Packages that ship ES modules or Flow and so need Babel. */
 const untranspiled = [
   '(jest-)?react-native[^/]*',
@@ -45,11 +47,11 @@ const on = platform => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: {
     '/(src/shared/(ledger|services|utils)/.+|test/(fakes/|modelShop/)?[^/]+)\\.ts$': [
-      'babel-jest',
+      babel,
       asWritten,
     ],
+    '\\.(m?js|tsx?)$': babel,
     ...preset.transform,
-    '^.+\\.mjs$': 'babel-jest',
   },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
   sandboxInjectedGlobals: hotGlobals,

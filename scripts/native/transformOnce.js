@@ -7,7 +7,8 @@ const results = new Map();
 
 function transform(config, root, file, source, options) {
   const run = () => worker.transform(config, root, file, source, options);
-  if (options.type === 'asset' || source.includes('Platform')) return run();
+  // The whole word, since each file of React Native is headed “Meta Platforms”.
+  if (options.type === 'asset' || /\bPlatform\b/.test(source)) return run();
   if (!results.has(file)) results.set(file, run());
   return results.get(file);
 }
