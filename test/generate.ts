@@ -1,3 +1,4 @@
+import memoize from 'lodash-es/memoize';
 import {
   conditions,
   mainMethods,
@@ -53,13 +54,15 @@ export function generateRecords(size: LedgerSize): StoredRecord[] {
       .padStart(digits, '0');
   const uuid = () => `${hex(8)}-${hex(4)}-4${hex(3)}-a${hex(3)}-${hex(6)}${hex(6)}`;
   const deviceId = uuid();
+  const daysAgo = memoize((days: number) => addDays(today, -days));
+  const opening = memoize((dayKey: DayKey) => utcOf(dayKey) + 14 * 3_600_000);
   const stamps = (dayKey: DayKey) => {
-    const createdAt = new Date(utcOf(dayKey) + 14 * 3_600_000 + below(8 * 3_600_000)).toISOString();
+    const createdAt = new Date(opening(dayKey) + below(8 * 3_600_000)).toISOString();
     return { id: uuid(), createdAt, updatedAt: createdAt, deletedAt: null, deviceId };
   };
 
   const stock = Array.from({ length: items }, () => {
-    const acquiredAt = addDays(today, -below(120));
+    const acquiredAt = daysAgo(below(120));
     const buyCents = 50 * (1 + below(80));
     const item: InventoryItem = {
       ...stamps(acquiredAt),
@@ -87,7 +90,7 @@ export function generateRecords(size: LedgerSize): StoredRecord[] {
   }
 
   for (let index = 0; index < orders; index += 1) {
-    const dayKey = addDays(today, -Math.floor(index / ordersPerDay));
+    const dayKey = daysAgo(Math.floor(index / ordersPerDay));
     const [line] = takeLines();
     const cardNames = line ? [line.name] : Array.from({ length: below(3) }, cardName);
     const rung = { dayKey, cardNames, notes: pick(NOTES), method: pick(mainMethods) };

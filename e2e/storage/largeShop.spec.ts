@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { readFile, writeFile } from 'node:fs/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { upgraded } from '../../src/shared/ledger/model/upgrade';
 import { exportOf } from '../../test/exports';
 import { generateRecords } from '../../test/generate';
@@ -7,12 +8,10 @@ import { Shop } from '../../test/shop';
 import { button, dayKey, field, figure, openApp, openTab, rows } from '../support/app';
 import { choose, exportFrom, importTo, openSync } from '../support/sync';
 
-/** An export's records, each as one text whatever the order of its fields. */
 const recordsIn = (text: string) =>
-  text
-    .split('\n')
-    .filter(line => line.includes('"createdAt"'))
-    .map(line => JSON.stringify(Object.entries(JSON.parse(line.replace(/,$/, ''))).sort()));
+  Object.values(JSON.parse(text))
+    .flat()
+    .filter(each => each?.createdAt);
 
 test('100,000 orders import past a reload, scroll on few rows, are searched, and export whole', async ({
   page,
@@ -39,10 +38,12 @@ test('100,000 orders import past a reload, scroll on few rows, are searched, and
   await importTo(page, path);
   await page.reload();
 
-  const sent = new Set(recordsIn(text));
+  const sent = new Map(recordsIn(text).map(record => [record.id, record]));
   const back = recordsIn(await readFile(await exportFrom(page), 'utf8'));
   expect([sent.size, back.length]).toEqual([entries.length, entries.length]);
-  expect(back.filter(record => !sent.delete(record)).slice(0, 3)).toEqual([]);
+  const wasSent = record =>
+    isDeepStrictEqual(sent.get(record.id), record) && sent.delete(record.id);
+  expect(back.filter(record => !wasSent(record)).slice(0, 3)).toEqual([]);
 
   await openTab(page, 'History');
   await rows(page).first().hover();

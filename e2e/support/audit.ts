@@ -21,7 +21,10 @@ export async function settle(page: Page) {
 }
 
 export async function axeProblems(page: Page): Promise<string[]> {
-  if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axe.source);
+  if (!(await page.evaluate('"axe" in window'))) {
+    // Left to itself, axe writes out the markup of every element that passes too.
+    await page.evaluate(`${axe.source}; axe.configure({ noHtml: true })`);
+  }
   return page.evaluate(async () => {
     const options = { elementRef: true, selectors: false, resultTypes: ['violations'] };
     const { violations } = await window.axe.run(options);
@@ -31,10 +34,10 @@ export async function axeProblems(page: Page): Promise<string[]> {
       });
     const problems: string[] = [];
     for (const { id, nodes } of violations) {
-      for (const { element, html, any } of nodes) {
+      for (const { element, any } of nodes) {
         // This rule matches a name against the text in sight, which a list's edge can cut in two.
         if (id === 'label-content-name-mismatch' && (await cutOff(element))) continue;
-        problems.push(`${id}: ${html.slice(0, 160)} ${any[0]?.message ?? ''}`);
+        problems.push(`${id}: ${element.outerHTML.slice(0, 160)} ${any[0]?.message ?? ''}`);
       }
     }
     return problems;

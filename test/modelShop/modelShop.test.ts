@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import sumBy from 'lodash-es/sumBy';
+import assert from 'node:assert/strict';
 import { refundsOf } from '../../src/shared/ledger/model/lookup';
 import { salesNeedingCost } from '../../src/shared/ledger/reports/needsCost';
 import { tally } from '../../src/shared/ledger/reports/totals';
@@ -31,17 +32,19 @@ const everyday = [
   'grade',
 ];
 
-/** Once the phones have swapped, stock and cash are right, and each profit is true or is marked. */
+/**
+ * Once the phones have swapped, stock and cash are right, and each profit is true or is marked.
+ * Its loops use `assert`, which is far quicker than `expect`.
+ */
 function expectBooksToMatch(world: World, phone: Shop) {
   const sold = world.sales.flatMap(sale => sale.cards);
   for (const kind of world.kinds.filter(each => each.id)) {
     const notYetLinked = sumBy(sold, each => (each.kind === kind && !each.told ? out(each) : 0));
     const { left, leftCents } = phone.stockOf({ id: kind.id });
-    expect([kind.name, left, leftCents]).toEqual([
-      kind.name,
-      kind.onTable + notYetLinked,
-      kind.eachPaid ? leftCents : left * kind.paid,
-    ]);
+    assert.deepEqual(
+      [kind.name, left, leftCents],
+      [kind.name, kind.onTable + notYetLinked, kind.eachPaid ? leftCents : left * kind.paid],
+    );
   }
   expectSharedCostsWhole(world, phone);
   expect(phone.totals()).toMatchObject({
@@ -55,14 +58,15 @@ function expectBooksToMatch(world: World, phone: Shop) {
     const { grossCents, owedCents } = tally(records);
     const untold = sale.cards.some(each => !each.told && out(each) > 0);
     if (!untold) {
-      expect([
-        grossCents + owedCents + sharedCostIn(world, records),
-        waiting.includes(sale.ref.id),
-      ]).toEqual([trueProfit(sale), false]);
+      assert.deepEqual(
+        [grossCents + owedCents + sharedCostIn(world, records), waiting.includes(sale.ref.id)],
+        [trueProfit(sale), false],
+      );
       if (world.tax.told) {
-        expect(Math.abs(owedCents - dueToFriend(world, sale))).toBeLessThan(2 * sale.cards.length);
+        const off = Math.abs(owedCents - dueToFriend(world, sale));
+        assert(off < 2 * sale.cards.length, `what is owed is ${off} cents off`);
       }
-    } else if (!sale.rate) expect(waiting).toContain(sale.ref.id);
+    } else if (!sale.rate) assert(waiting.includes(sale.ref.id), 'an unknown cost is not marked');
   }
 }
 

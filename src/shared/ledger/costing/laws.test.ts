@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
+import assert from 'node:assert/strict';
 import { audit, withoutCaches } from '../../../../test/audit';
 import { exportOf, importInto, recordsOf, send } from '../../../../test/exports';
 import { Shop } from '../../../../test/shop';
@@ -16,6 +17,8 @@ import { everyScope } from './scopes';
 // Imports and exports pause to let a screen draw, and here there is none.
 jest.mock('../../services/pace', () => require('../../../../test/noPace'));
 
+// What is checked after each move, or of each card, uses `assert`, which is far quicker than `expect`.
+
 const RUNS = Number(process.env.LAW_RUNS ?? 40);
 
 const stampsOf = (shop: Shop) => new Map(shop.entries.map(([, each]) => [each.id, each.updatedAt]));
@@ -25,11 +28,11 @@ function makeMove(trader: Trader, move) {
   const before = stampsOf(trader);
   trader.make(move);
   const restamped = [...stampsOf(trader)].filter(([id, at]) => (before.get(id) ?? at) !== at);
-  expect(restamped.filter(([id]) => !trader.aimedAt.includes(id))).toEqual([]);
+  const strays = restamped.filter(([id]) => !trader.aimedAt.includes(id));
+  assert.deepEqual(strays, []);
   // Law 2: what the move worked out is what working everything out gives.
-  expect(
-    everyScope(trader.ledger).flatMap(scope => recost(trader.ledger, scope).refreshed),
-  ).toEqual([]);
+  const stale = everyScope(trader.ledger).flatMap(scope => recost(trader.ledger, scope).refreshed);
+  assert.deepEqual(stale, []);
 }
 
 /** Law 2: the typed facts alone, arriving in another order, give the same records. */
@@ -77,12 +80,11 @@ async function booksClose(whole: Shop) {
   expect(file.untracked.filter(cents => cents < 0)).toEqual([]);
   for (const item of file.items) {
     const { left, leftCents, oversold } = shop.stockOf(item);
-    expect([left, oversold]).toEqual([item.left, Math.max(0, 0 - item.onHand)]);
+    assert.deepEqual([left, oversold], [item.left, Math.max(0, 0 - item.onHand)]);
     const [least, most] = item.mixed
       ? [Math.min(...item.prices) * left, Math.max(...item.prices) * left]
       : [Math.max(0, item.leftCents), item.leftCents];
-    expect(leftCents).toBeGreaterThanOrEqual(least);
-    expect(leftCents).toBeLessThanOrEqual(most);
+    assert(least <= leftCents && leftCents <= most, `${leftCents} is not ${least} to ${most}`);
   }
   const money = Object.values(totals.byMethod);
   expect(sumBy(money, each => each.inCents - each.outCents) - totals.costsCents).toBe(

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { link, Shop } from '../../../../test/shop';
 import { storedText, launched, ledgerPath, StoreRun, TODAY } from '../../../../test/storeRig';
@@ -37,12 +38,13 @@ async function correctUntilKilled(steps: number) {
   );
 }
 
+/** It runs thousands of times, where `expect` would take as long as the store. */
 async function expectSound(allowed: string[]) {
   const run = await launched();
   const { records, snapshot } = run;
-  expect(allowed).toContain(records);
-  expect([snapshot.damagedLines, snapshot.unreadable.length]).toEqual([0, 0]);
-  expect(phone.files.has(ledgerPath('journal.jsonl'))).toBe(false);
+  assert(allowed.includes(records), records);
+  assert.deepEqual([snapshot.damagedLines, snapshot.unreadable.length], [0, 0]);
+  assert(!phone.files.has(ledgerPath('journal.jsonl')), 'the journal is left behind');
   return run;
 }
 
