@@ -17,10 +17,12 @@ import {
   swipeDelete,
 } from '../support/app';
 import { layoutProblems } from '../support/audit';
+import { today } from '../support/deals';
 
 test('a swipe, or the Delete key, deletes after a confirmation', async ({ page }) => {
-  await openApp(page);
-  for (const amount of ['1', '2', '3']) await ring(page, 'Complete Sale', { amount });
+  const shop = today();
+  for (const cents of [100, 200, 300]) shop.sell(cents);
+  await openApp(page, { entries: shop.entries });
   await openTab(page, 'History');
   const { x } = await rows(page).first().boundingBox();
   await swipeDelete(page, rows(page).first());
@@ -52,19 +54,6 @@ test('rows are read in the order that they are drawn, after newer ones have come
   }
   await openTab(page, 'History');
   await expect(rows(page)).toContainText(['$3.00', '$2.00', '$1.00']);
-});
-
-test('a swipe with a mouse reveals Delete and does not open the record', async ({ page }) => {
-  await openApp(page);
-  await ring(page, 'Complete Sale', { amount: '1' });
-  await openTab(page, 'History');
-  const box = await rows(page).boundingBox();
-  await page.mouse.move(box.x + 300, box.y + 30);
-  await page.mouse.down();
-  await page.mouse.move(box.x + 150, box.y + 30, { steps: 8 });
-  await page.mouse.up();
-  await expect(button(page, 'Delete')).toBeVisible();
-  await expect(button(page, 'Edit')).toHaveCount(0);
 });
 
 test('a tablet shows list and detail side by side, and turning it loses no entry', async ({

@@ -108,7 +108,7 @@ test('a touch that lands on a guard presses nothing when it lifts after the 400 
   await expect(button(page, 'Includes $45.00 of sales with cost unknown')).toBeVisible();
 });
 
-test('a swipe’s Delete asks its question, and a mouse’s double click is guarded too', async ({
+test('a mouse’s swipe reveals Delete and opens nothing, and its double click is guarded', async ({
   page,
 }) => {
   await openTab(page, 'History');
@@ -119,6 +119,7 @@ test('a swipe’s Delete asks its question, and a mouse’s double click is guar
   await page.mouse.move(row.x + 150, row.y + 30, { steps: 8 });
   await page.mouse.up();
   const { x, y } = await pointOn(button(page, 'Delete'));
+  await expect(button(page, 'Edit')).toHaveCount(0);
   await inOneMoment(page, async () => {
     await page.mouse.click(x, y);
     await sheet(page).waitFor();

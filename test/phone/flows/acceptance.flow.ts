@@ -5,6 +5,7 @@ import { camera } from '../../fakes/phoneCamera';
 import { sheets } from '../../fakes/phoneTransfer';
 import { viewsInFront } from '../controls';
 import { expect, test } from '../fixture';
+import { figures, today } from '../sight';
 import {
   addCard,
   choice,
@@ -96,25 +97,32 @@ test('8 and 11: offline, names are suggested, and a denied camera stops no sale'
 
 test('9 and 10: a second import adds nothing, and a delete travels', async ({ launch }) => {
   const first = await launch();
-  await ringSale(first, '5');
+  // One more than the free plan holds, which an import is not bound by.
+  for (const price of ['45', '12', '7', '3']) await ringSale(first, price);
   await openSync(first);
+  expect(first.text()).toContain('Photo images are not in the file');
   await first.tap('Export', 'Back', tab('Sell'));
-  await swipeDelete(first, RECORD);
+  await swipeDelete(first, /^Sale, .*\$3\.00/);
   await openSync(first);
   await first.tap('Export');
   const [withSale, without] = sheets.sent.map(file => file.bytes);
 
-  const second = await launch();
-  await openSync(second);
-  sheets.chosen = withSale;
-  await second.tap('Import', 'Apply', 'Import');
-  expect(second.text()).toContain('Added: 0');
-  await second.tap('Back', tab('Sell'));
-  expect(second.names(RECORD)).toHaveLength(1);
-  sheets.chosen = without;
-  await openSync(second);
-  await second.tap('Import', 'Apply', 'Back', tab('Sell'));
-  expect(second.names(RECORD)).toEqual([]);
+  const second = await launch({ subscribed: false });
+  /** Gives the records that the file would add, update and skip, and then today's revenue. */
+  async function offer(file, answer: string) {
+    sheets.chosen = file;
+    await openSync(second);
+    await second.tap('Import');
+    const { Added, Updated, Skipped } = figures(second);
+    await second.tap(answer, 'Back', tab('Sell'));
+    return [Added, Updated, Skipped, today(second).revenue];
+  }
+  expect(await offer(withSale, 'Cancel')).toEqual(['4', '0', '0', '$0.00']);
+  expect(await offer(withSale, 'Apply')).toEqual(['4', '0', '0', '$67.00']);
+  expect(await offer(withSale, 'Apply')).toEqual(['0', '0', '4', '$67.00']);
+  expect(await offer(without, 'Apply')).toEqual(['0', '1', '3', '$64.00']);
+  await second.launch();
+  expect(second.names(RECORD)).toHaveLength(3);
 });
 
 test('12: Dark outlasts a relaunch on a light phone', async ({ launch }) => {

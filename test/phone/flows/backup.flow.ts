@@ -18,6 +18,7 @@ test('a file counts as sent only once it is known to be, and stays for its reade
   sheets.dismissed = false;
   await app.tap('Save to device');
   expect(app.text()).toContain('Exported 1 record');
+  expect(app.text()).toMatch(/^Last export: /m);
 
   await app.tap('Back up with photos', 'Share');
   const shared = sheets.shared.at(-1);
