@@ -37,7 +37,7 @@ async function runStage({ name, command, live, yields }) {
  * and may have:
  * - `needs`, the name of an earlier stage, without whose success it is skipped;
  * - `live`, to print as it goes, where the others print once they end;
- * - `yields`, if nothing in it has a time limit. Those run at a low priority, `lanes` at a time.
+ * - `yields`, if nothing in it races a clock. Those run at a low priority, `lanes` at a time.
  */
 export async function runStages(stages, lanes) {
   const started = Date.now();

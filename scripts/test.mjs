@@ -30,7 +30,8 @@ const quick = [
   },
 ];
 
-// The phone tests start late, behind their bundles, and then take the cores that the others leave.
+// The phone tests start late, behind their bundles. They take the cores that the others leave, and
+// all of them at the end.
 const all = [
   { name: 'build', command: 'npm run -s build' },
   {
@@ -43,8 +44,9 @@ const all = [
   { name: 'phone bundles', command: 'npm run -s build:phone' },
   {
     name: 'phone tests',
-    command: `npm run -s test:phone -- --workers ${most}`,
+    command: `npm run -s test:phone -- --workers ${cores}`,
     needs: 'phone bundles',
+    yields: true,
   },
   {
     name: 'phone projects',
@@ -56,6 +58,9 @@ const all = [
   lint,
   { name: 'unused code', command: 'npm run -s unused', yields: true },
 ];
+
+// Babel, TypeScript and ESLint make much short-lived garbage, and are quicker with room for it.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const stages = process.argv.includes('--quick') ? quick : all;
 installPackages();

@@ -98,12 +98,20 @@ export class App {
     return this.controls(name).map(nameOf);
   }
 
+  private find(name: Name): { control: View; obstacle?: string } {
+    let first;
+    for (const control of this.controls(name)) {
+      const obstacle = obstacleTo(control, this.process);
+      if (!obstacle) return { control };
+      first ??= { control, obstacle };
+    }
+    if (!first) throw new Error(`No control is named ${quoted(name)}. In front:\n${this.text()}`);
+    return first;
+  }
+
   /** The first control of that name, or the first that a finger can get at if any can. */
   control(name: Name): View {
-    const named = this.controls(name);
-    const found = named.find(view => !obstacleTo(view, this.process)) ?? named[0];
-    if (!found) throw new Error(`No control is named ${quoted(name)}. In front:\n${this.text()}`);
-    return found;
+    return this.find(name).control;
   }
 
   /** What a text box holds. */
@@ -113,7 +121,7 @@ export class App {
 
   /** Why a control cannot be touched where it is now, such as "is under the keyboard". */
   obstacleTo(name: Name): string | undefined {
-    return obstacleTo(this.control(name), this.process);
+    return this.find(name).obstacle;
   }
 
   /** The contents of the files that the controls in front show as pictures. */
@@ -167,11 +175,16 @@ export class App {
   /** Taps each control in turn, scrolling to it first if that is needed. */
   async tap(...names: Name[]) {
     for (const name of names) {
-      if (this.control(name).props.accessibilityState?.disabled) {
+      let { control, obstacle } = this.find(name);
+      if (control.props.accessibilityState?.disabled) {
         throw new Error(`${quoted(name)} is disabled`);
       }
-      await this.scrollTo(name);
-      const [control, point] = [this.control(name), this.pointOn(name)];
+      if (obstacle) {
+        await this.scrollTo(name);
+        ({ control, obstacle } = this.find(name));
+      }
+      if (obstacle) throw new Error(`${quoted(name)} ${obstacle}`);
+      const point = middleOf(boxOf(control));
       const label = nameOf(control);
       const lift = await this.land(point);
       await this.wait(TAP_MS);
