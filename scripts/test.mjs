@@ -18,12 +18,14 @@ const LONG = [
   'catalog/command',
 ].map(name => `${name}.test`);
 
-const types = { name: 'types', command: 'npm run -s types', yields: true };
-const lint = { name: 'lint', command: 'npm run -s lint', yields: true };
+const checks = [
+  { name: 'types', command: 'npm run -s types' },
+  { name: 'lint', command: 'npm run -s lint:code' },
+  { name: 'format', command: 'npm run -s lint:format' },
+];
 
 const quick = [
-  types,
-  lint,
+  ...checks,
   {
     name: 'short unit tests',
     command: `npm run -s test:unit -- --maxWorkers ${most} --testPathIgnorePatterns "${LONG.join('|')}|tsx$"`,
@@ -54,8 +56,7 @@ const all = [
     needs: 'phone bundles',
     yields: true,
   },
-  types,
-  lint,
+  ...checks.map(check => ({ ...check, yields: true })),
   { name: 'unused code', command: 'npm run -s unused', yields: true },
 ];
 
