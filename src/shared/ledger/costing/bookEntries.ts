@@ -242,6 +242,10 @@ export function movementOf(stored: StoredRecord): Movement | null {
   return movement;
 }
 
+/** Whether `movementOf` gives one. Most records are sales, which always do, so theirs is not built. */
+export const movesBooks = (stored: StoredRecord) =>
+  isLive(stored[1]) && (stored[0] === 'orders' || entryOf(stored) !== null);
+
 /** What a sale adds to gross profit, or a refund takes off it. */
 export const profitOf = (record: Order | Refund) =>
   movementOf(asStored(record))?.figures.grossCents ?? 0;

@@ -4,6 +4,7 @@ import sortedIndex from 'lodash-es/sortedIndex';
 import sortedLastIndex from 'lodash-es/sortedLastIndex';
 import type { DayKey } from '../../utils/days';
 import { clampDay, monthOf, type Span } from '../../utils/monthGrid';
+import type { Steps } from '../../utils/steps';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn } from '../model/lookup';
 import { countsOn, kindsOn, type DayKind } from './dayBook';
@@ -37,6 +38,16 @@ export function marksIn(ledger: Ledger, span: Span): Map<DayKey, DayMark> {
     if (kinds.length > 0) marks.set(day.dayKey, { kinds, counts: countsOn(day), tally, shade });
   }
   return marks;
+}
+
+/** Works out what the marks of these days need, so that the tap which shows them does not have to. */
+export function* prepareMarks(ledger: Ledger, { from, to }: Span): Steps<void> {
+  const days = daysIn(ledger, from, to);
+  for (const [done, day] of days.entries()) {
+    yield done / days.length;
+    dayTally(day);
+    countsOn(day);
+  }
 }
 
 /** The nearest earlier (-1) or later (1) day that has a mark. */

@@ -1,7 +1,7 @@
 import groupBy from 'lodash-es/groupBy';
 import sortBy from 'lodash-es/sortBy';
 import { perObject } from '../../utils/memo';
-import { movementOf } from '../costing/bookEntries';
+import { movesBooks } from '../costing/bookEntries';
 import type { Day } from '../model/ledger';
 import { lists } from '../model/lists';
 import { recordsOn } from '../model/lookup';
@@ -35,7 +35,7 @@ export function nounOf(stored: StoredRecord): string {
 }
 
 /** In no order, which is all that a month's marks need. */
-const movingOn = perObject((day: Day) => recordsOn(day).filter(stored => movementOf(stored)));
+const movingOn = perObject((day: Day) => recordsOn(day).filter(movesBooks));
 
 /** Oldest first, in the same order on every device. */
 export const bookOf = perObject((day: Day): StoredRecord[] =>

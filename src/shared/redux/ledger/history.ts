@@ -1,10 +1,12 @@
+import { prepareMarks } from '../../ledger/reports/calendarDays';
 import { prepareSearch } from '../../ledger/reports/history';
 import { paced } from '../../services/pace';
+import { monthOf } from '../../utils/monthGrid';
 import { counted } from '../../utils/text';
 import { changeSettings } from '../session/settingsSlice';
 import { showProblem } from '../session/toastSlice';
 import type { Thunk } from '../store';
-import { selectLedger } from './selectors';
+import { selectLedger, selectToday } from './selectors';
 
 /** Starts reading the rest of history, if that has not begun, and resolves when it is done. */
 export const loadHistory = (): Thunk<Promise<void>> => (_, __, store) => store.loadAll();
@@ -20,8 +22,9 @@ export const reportDamage = (): Thunk<void> => (dispatch, getState) => {
 
 export const retryUnreadable = (): Thunk<Promise<void>> => (_, __, store) => store.reload();
 
-/** Readies search in short slices. Days that are already indexed cost nothing. */
+/** Readies this month's marks and search, in short slices. Days that are ready cost nothing. */
 export const indexHistory = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(loadHistory());
+  await paced(prepareMarks(selectLedger(getState()), monthOf(selectToday(getState()))));
   await paced(prepareSearch(selectLedger(getState())));
 };

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../design-system/components/Card';
 import { Txt } from '../../../design-system/components/Txt';
@@ -7,15 +8,19 @@ import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady, useMoney } from '../../../hooks/useLedger';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
-import { marksIn, type DayMark } from '../../../shared/ledger/reports/calendarDays';
+import { marksIn, prepareMarks, type DayMark } from '../../../shared/ledger/reports/calendarDays';
 import { dayKindLabels, dayKinds } from '../../../shared/ledger/reports/dayBook';
 import { showsIn } from '../../../shared/ledger/reports/shows';
+import { paced } from '../../../shared/services/pace';
 import type { DayKey } from '../../../shared/utils/days';
-import { clampDay } from '../../../shared/utils/monthGrid';
+import { clampDay, monthOf } from '../../../shared/utils/monthGrid';
 import { heats, type DayNote } from '../../elements/calendar/DayCell';
 import { KindMark } from '../../elements/calendar/KindMark';
 import { MonthGrid, useGridBleed } from '../../elements/calendar/MonthGrid';
 import { spanShown, type MonthCursor } from '../../elements/calendar/useMonthCursor';
+
+/** The day's rows are drawn before the previous month is readied. */
+const READY_AFTER_MS = 300;
 
 /** It explains only the marks that the month has. */
 function Legend({ marks }: { marks: DayMark[] }) {
@@ -61,6 +66,12 @@ export function MonthCard({ ledger, ...grid }: Props) {
   const shown = spanShown(grid.cursor);
   const marks = marksIn(ledger, shown);
   const shows = showsIn(ledger, shown);
+
+  const { from: previous } = monthOf(grid.cursor.day, -1);
+  useEffect(() => {
+    const timer = setTimeout(() => paced(prepareMarks(ledger, monthOf(previous))), READY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [ledger, previous]);
 
   function heldBy(mark: DayMark | undefined): string[] {
     if (!mark) return complete ? ['no records'] : [];
