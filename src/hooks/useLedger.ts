@@ -9,10 +9,10 @@ import {
   selectToday,
 } from '../shared/redux/ledger/selectors';
 
-/** The ledger. A screen that is out of sight keeps the one that it had, and so does no work. */
-export function useLedger(): Ledger {
-  const focused = useIsFocused();
-  return useAppSelector(selectLedger, (was, now) => !focused || was === now);
+/** The ledger. What is out of sight, or has no use for it now, keeps the one that it had, and does no work. */
+export function useLedger(wanted = true): Ledger {
+  const following = useIsFocused() && wanted;
+  return useAppSelector(selectLedger, (was, now) => !following || was === now);
 }
 
 /** All of history is in, so figures that depend on it are final. */

@@ -1,12 +1,10 @@
-import { shallowEqual } from 'react-redux';
+import { useMemo } from 'react';
 import { ListRow } from '../../../design-system/components/ListRow';
 import { useDelete } from '../../../hooks/useDelete';
-import { useDates, useMoney, useToday } from '../../../hooks/useLedger';
+import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { lastSaleOf } from '../../../shared/ledger/reports/stockHistory';
-import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';
 import { cardDetails, priceText } from '../../elements/records/cardText';
@@ -38,9 +36,11 @@ export function StockRow({ stock, selected, onOpen }: Props) {
 
   const dates = useDates();
   const { item, left, sold } = stock;
-  const sale = useAppSelector(
-    state => (left === 0 && sold > 0 ? lastSaleOf(selectLedger(state), item) : undefined),
-    shallowEqual,
+  const soldOut = left === 0 && sold > 0;
+  const ledger = useLedger(soldOut);
+  const sale = useMemo(
+    () => (soldOut ? lastSaleOf(ledger, item) : undefined),
+    [item, ledger, soldOut],
   );
   const aside = [
     sale && `${sold > 1 ? 'Last sold' : 'Sold'} ${dates.short(sale.dayKey)}`,
