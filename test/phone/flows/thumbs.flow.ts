@@ -1,7 +1,10 @@
 import fc from 'fast-check';
+import { adoptSettings } from '../../../src/shared/ledger/changes/shopSettings';
+import { Shop } from '../../shop';
 import type { App } from '../app';
 import type { Name } from '../controls';
 import { expect, test } from '../fixture';
+import { screens } from '../native/device';
 import { addCard, choice, RECORD, tab } from '../steps';
 
 /** Plays moves such as `v4 vDone ^4 ^Done`, where `v` lands a finger on a control and `^` lifts it. */
@@ -69,6 +72,22 @@ test('a chip takes its turn among the thumbs, though it changes under the first'
   await play(app, 'vchip vZelle ^chip vDone ^Zelle ^Done', chip);
   expect(app.names(RECORD)).toEqual([expect.stringMatching(/Charizard.*Zelle.*\$25\.00/)]);
   expect(app.textOf('today-profit')).toBe('$15.00');
+});
+
+test('a second thumb never reaches a pin that is scrolled out of sight under its chip', async ({
+  launch,
+}) => {
+  const shop = new Shop();
+  shop.addItem({ name: 'Charizard', buyCents: 1000, sellCents: 2500 });
+  for (const name of ['Pack', 'Sleeves', 'Dollar box', 'Top loaders', 'Energy', 'Dice']) {
+    const { id: itemId } = shop.addItem({ name, buyCents: 10, sellCents: 100, left: 9 });
+    shop.apply(adoptSettings(shop.ledger, [{ kind: 'pin', itemId }], shop.moment));
+  }
+  const app = await launch({ entries: shop.entries, screen: screens.small });
+  await app.tap('Complete Sale', '2', '5');
+  await play(app, 'vZelle vchip ^Zelle ^chip', { chip: /^Charizard, /, Zelle: choice('Zelle') });
+  await app.tap('Done');
+  expect(app.names(RECORD)).toEqual([expect.stringMatching(/^Sale, Charizard, .*Zelle.*\$25\.00/)]);
 });
 
 test('keys, methods and Done count once each, however two thumbs overlap', async ({ launch }) => {
