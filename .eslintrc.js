@@ -109,6 +109,10 @@ module.exports = {
             message: 'Set keyboardShouldPersistTaps, or a first tap only closes the keyboard.',
           },
           {
+            selector: ':matches(JSXIdentifier, Identifier)[name="blurOnSubmit"]',
+            message: 'A browser ignores this. Use submitBehavior.',
+          },
+          {
             selector:
               'MemberExpression[property.name=/^get(FullYear|Month|Date|Day|Hours|Minutes)$/]',
             message: 'On Hermes this stays in the zone that the app started in. Use wallTime.',

@@ -50,7 +50,9 @@ test('on a wide screen the keypad and the cards are side by side, however many t
   await openApp(page, { entries: shop.entries });
   for (const name of ['Complete Sale', '4', '5', /^Umbreon, /]) await button(page, name).tap();
   await expectInSight([field(page, 'Total price'), choice(page, 'PayPal'), due, ...keys]);
-  await fillEntry(page, { names: Array(30).fill('Energy'), notes: 'At the very bottom' });
+  // Enter leaves the focus in the field, so the next name needs no tap.
+  await field(page, 'Card names').pressSequentially('Mew\n'.repeat(30));
+  await fillEntry(page, { notes: 'At the very bottom' });
   await expectInSight([due, ...keys]);
   await page.setViewportSize({ width: 390, height: 844 });
   await done(page);

@@ -96,7 +96,7 @@ export function NameCards({ deal, items, onClose }: Props) {
                     inputs[at] = input;
                   }}
                   enterKeyHint="next"
-                  blurOnSubmit={false}
+                  submitBehavior="submit"
                   onSubmitEditing={() => inputs[at + 1]?.focus()}
                 />
               </KeptInSight>

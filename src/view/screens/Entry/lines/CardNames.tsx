@@ -43,7 +43,7 @@ export function CardNames({ side }: { side: Side }) {
         error={inDoubt ? 'Tap the card to link it, or + for one that is not in stock' : undefined}
         onChangeText={typed => steps.nameTyped(side, typed)}
         onSubmitEditing={() => add(getValues().nameText[side])}
-        blurOnSubmit={false}
+        submitBehavior="submit"
         enterKeyHint="next"
         onPickName={add}
         stock={fromStock ? { matches, onPick, onShowAll: () => setBrowsing(true) } : undefined}

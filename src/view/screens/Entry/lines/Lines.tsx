@@ -76,7 +76,7 @@ export function GivenLines() {
           onFocus={light}
           onChangeText={steps.valueTyped}
           onSubmitEditing={() => steps.add()}
-          blurOnSubmit={false}
+          submitBehavior="submit"
         />
       </KeptInSight>
       <CardNames side="mine" />

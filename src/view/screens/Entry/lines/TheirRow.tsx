@@ -101,7 +101,7 @@ export const TheirRow = memo(function Row({
       inputs?.set(label, input);
     },
     onSubmitEditing: () => goTo(next),
-    blurOnSubmit: false,
+    submitBehavior: 'submit' as const,
     enterKeyHint: 'next' as const,
   });
 

@@ -47,7 +47,7 @@ function useTypable({ till, onDone }: Props, field: TillField) {
     ...inBrowser({ onClick: tap }),
     onFocus: () => till.onFocus(field),
     onSubmitEditing: onDone,
-    blurOnSubmit: false,
+    submitBehavior: 'submit' as const,
   };
 }
 
