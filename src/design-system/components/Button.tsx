@@ -35,7 +35,8 @@ interface Props {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
-
+  /** See `Touch`. */
+  quick?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -50,7 +51,7 @@ export function Button(props: Props) {
       {...useMainButton(variant === 'gold')}
       label={label}
       aria-busy={busy}
-
+      quick={props.quick}
       disabled={disabled}
       onPress={() => !busy && onPress()}
       style={[flow.row, styles.button, styles[size], colors, style]}

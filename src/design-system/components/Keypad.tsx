@@ -31,6 +31,7 @@ export function Keypad({ decimalMark, keyHeight, onKey }: Props) {
                 <Touch
                   key={key}
                   label={erases ? 'Backspace' : key === decimalMark ? 'Decimal point' : key}
+                  quick
                   onPress={() => onKey(key)}
                   onLongPress={erases ? () => onKey('clear') : undefined}
                   style={[
@@ -53,6 +54,7 @@ export function Keypad({ decimalMark, keyHeight, onKey }: Props) {
       </View>
       <Touch
         label="Add"
+        quick
         onPress={() => onKey('add')}
         style={[styles.key, styles.add, { backgroundColor: blueTint }]}
       >

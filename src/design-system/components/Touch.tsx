@@ -36,6 +36,7 @@ export function Touch(props: TouchProps) {
     label,
     identity = label,
     floats,
+    quick,
     onPress,
     onLongPress,
     role = 'button',
@@ -45,7 +46,7 @@ export function Touch(props: TouchProps) {
     ...rest
   } = props;
   const control = useControl(identity, floats);
-  const presses = usePresses(control.ref, identity, { onPress, onLongPress, disabled });
+  const presses = usePresses(control.ref, identity, { onPress, onLongPress, quick, disabled });
   useImperativeHandle(ref, () => control.ref.current as View, [control.ref]);
   return (
     <Pressable

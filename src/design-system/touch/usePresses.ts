@@ -4,18 +4,21 @@ import type { GestureResponderEvent, View } from 'react-native';
 import { LayerContext } from './Layer';
 import { mayAct } from './layers';
 
+import { pressOnLift } from './pressOnLift';
 import { isOverlapped, join, memberActed, memberTouched, Rollover, type Member } from './rollover';
 import { ScrollFrames, seenPart } from './ScrollFrame';
 
 export interface Presses {
   onPress?: () => void;
   onLongPress?: () => void;
+  /** It is on a sale’s fast path, where even a browser’s wait for its click is felt. */
+  quick?: boolean;
   disabled?: boolean;
 }
 
 /** A `Pressable`'s handlers, under the rule for two thumbs where that is in force. */
 export function usePresses(view: RefObject<View | null>, identity: string, presses: Presses) {
-  const { onPress, onLongPress, disabled } = presses;
+  const { onPress, onLongPress, quick, disabled } = presses;
   const shared = useContext(Rollover) && !disabled;
   const frames = useContext(ScrollFrames);
   const layer = useContext(LayerContext);
@@ -46,5 +49,9 @@ export function usePresses(view: RefObject<View | null>, identity: string, press
     onTouchStart: shared
       ? (event: GestureResponderEvent) => member.current && memberTouched(member.current, event)
       : undefined,
+    onTouchEnd:
+      quick && !disabled
+        ? (event: GestureResponderEvent) => counts(event) && pressOnLift(event)
+        : undefined,
   };
 }

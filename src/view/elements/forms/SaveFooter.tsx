@@ -27,6 +27,7 @@ export function SaveFooter({ saving, failure, onDone, children }: Props) {
           label="Done"
           variant="gold"
           size="large"
+          quick
           busy={saving}
           onPress={async () => {
             await onDone();

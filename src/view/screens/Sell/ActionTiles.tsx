@@ -24,6 +24,7 @@ export function ActionTiles({ size }: { size: 'phone' | 'low' | 'full' | 'wide' 
     <View style={[flow.stack, size === 'wide' ? styles.wide : size !== 'phone' && flow.grow]}>
       <Touch
         label={sale.action}
+        quick
         onPress={start('sale')}
         style={[
           styles.tile,
@@ -45,6 +46,7 @@ export function ActionTiles({ size }: { size: 'phone' | 'low' | 'full' | 'wide' 
           <Touch
             key={kind}
             label={kindLooks[kind].action}
+            quick
             onPress={start(kind)}
             style={[styles.tile, flow.fill, surface]}
           >
