@@ -13,6 +13,15 @@ interface FigureProps {
   testID?: string;
 }
 
+/** What a screen reader takes as one thing: "Revenue: $45.00". */
+export function Spoken({ label, value, children }: FigureProps & { children: ReactNode }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={flow.shrink}>
+      {children}
+    </View>
+  );
+}
+
 /** A label over its value, on a `Hero`. */
 export function HeroFigure({ label, value, main, testID }: FigureProps & { main?: boolean }) {
   return (
@@ -33,20 +42,14 @@ export function HeroAside({ figures }: { figures: readonly FigureProps[] }) {
   return (
     <View style={styles.aside}>
       {figures.map(({ label, value }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={flow.shrink}
-        >
+        <Spoken key={label} label={label} value={value}>
           <Txt type="small" shade="onHeroSoft">
             {label}{' '}
             <Txt type="small" shade="onHero">
               {value}
             </Txt>
           </Txt>
-        </View>
+        </Spoken>
       ))}
     </View>
   );

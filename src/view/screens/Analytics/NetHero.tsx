@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { HeroFigure, HeroSummary } from '../../../design-system/components/Figures';
+import { HeroFigure, HeroSummary, Spoken } from '../../../design-system/components/Figures';
 import { Txt } from '../../../design-system/components/Txt';
 import { useMoney } from '../../../hooks/useLedger';
 import type { Period } from '../../../shared/ledger/reports/periods';
@@ -10,9 +9,9 @@ import { marginText } from '../../elements/totals/ProfitCard';
 
 function SpokenFigure(figure: { label: string; value: string; main?: boolean }) {
   return (
-    <View accessible role="group" aria-label={`${figure.label}: ${figure.value}`}>
+    <Spoken {...figure}>
       <HeroFigure {...figure} />
-    </View>
+    </Spoken>
   );
 }
 

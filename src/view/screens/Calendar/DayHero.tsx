@@ -3,7 +3,7 @@ import StepOn from 'lucide-react-native/icons/chevrons-right';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../design-system/components/Button';
-import { HeroAside } from '../../../design-system/components/Figures';
+import { HeroAside, Spoken } from '../../../design-system/components/Figures';
 import { Icon } from '../../../design-system/components/Icon';
 import { Touch } from '../../../design-system/components/Touch';
 import { Heading, Txt } from '../../../design-system/components/Txt';
@@ -54,13 +54,7 @@ function Figures({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
     <View style={styles.body}>
       <View style={styles.figures}>
         {Object.entries(figures).map(([label, value], at) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label}: ${value}`}
-            style={flow.shrink}
-          >
+          <Spoken key={label} label={label} value={value}>
             <Txt type="caption" shade="onHeroSoft">
               {label}
             </Txt>
@@ -72,7 +66,7 @@ function Figures({ dayKey, totals }: { dayKey: DayKey; totals: Totals }) {
             >
               {value}
             </Txt>
-          </View>
+          </Spoken>
         ))}
       </View>
       <HeroAside figures={[...dealFigures(totals, money), ...others]} />
