@@ -23,8 +23,8 @@ export async function addSecurityHeaders(app: FastifyInstance, webRoot: string |
         // react-native-web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'"],
-        // Photos are shown from blobs.
-        imgSrc: ["'self'", 'blob:', 'data:'],
+        // A photo's address holds its bytes.
+        imgSrc: ["'self'", 'data:'],
         // `npm start` serves plain HTTP.
         upgradeInsecureRequests: null,
       },
