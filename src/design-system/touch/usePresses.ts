@@ -1,9 +1,7 @@
 import { useContext, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { GestureResponderEvent, View } from 'react-native';
-
 import { LayerContext } from './Layer';
 import { mayAct } from './layers';
-
 import { pressOnLift } from './pressOnLift';
 import { isOverlapped, join, memberActed, memberTouched, Rollover, type Member } from './rollover';
 import { ScrollFrames, seenPart } from './ScrollFrame';

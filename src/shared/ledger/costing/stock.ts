@@ -49,7 +49,6 @@ function oldestDay({ item, purchases }: Holding, left: number): DayKey {
 function stockIn(holding: Holding, dealDeleted: boolean): Stock {
   const { item, count, pool, deleted, cameBack } = holding;
   const { acquired, sold, traded, lost, moved, onHand } = count;
-
   const left =
     item.status === 'sold' ? 0 : Math.max(0, deleted ? Math.min(cameBack, onHand) : onHand);
   const boughtCents =

@@ -46,7 +46,6 @@ export function MonthGrid(props: Props) {
   const dates = useDates();
   const today = useToday();
   const { textScale } = useLayout();
-
   const folded = view === 'week';
   const jumping = view === 'year';
   const cursorCell = useRef<View>(null);

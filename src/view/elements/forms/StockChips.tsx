@@ -124,7 +124,6 @@ export function StockChips(props: Props) {
 
 const styles = StyleSheet.create({
   row: { ...flow.row, gap: GAP, height: sizes.target },
-
   beside: { maxWidth: '55%' },
   chip: {
     pointerEvents: 'box-only',

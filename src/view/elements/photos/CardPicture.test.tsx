@@ -6,7 +6,6 @@ import { Shop } from '../../../../test/shop';
 import { stamp } from '../../../shared/ledger/model/stamps';
 import { fileNameOf } from '../../../shared/ledger/photos/photos';
 import { storeTransaction } from '../../../shared/redux/ledger/recordThunks';
-
 import { CardPicture } from './CardPicture';
 import * as picture from './Picture';
 

@@ -8,7 +8,6 @@ import { usePalette } from '../../../design-system/palette';
 import { space } from '../../../design-system/tokens/space';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import type { AttachedPhoto } from '../../../shared/redux/photos/photoSlice';
-
 import type { Rendition } from '../../../shared/services/photos/types';
 import { usePictureUri } from './usePictureUri';
 

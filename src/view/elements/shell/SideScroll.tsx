@@ -1,8 +1,8 @@
 import truncate from 'lodash-es/truncate';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ScrollFrame } from '../../../design-system/touch/ScrollFrame';
 import { useLayout } from '../../../design-system/layout';
+import { ScrollFrame } from '../../../design-system/touch/ScrollFrame';
 
 /** A generous width for one letter of a control's label. */
 const LETTER_DP = 11;

@@ -33,7 +33,6 @@ export function StockRow({ stock, selected, onOpen }: Props) {
   const money = useMoney();
   const remove = useDelete();
   const hidden = useProfitHidden();
-
   const dates = useDates();
   const { item, left, sold } = stock;
   const soldOut = left === 0 && sold > 0;

@@ -46,7 +46,6 @@ export function SellScreen() {
   const { tablet, low, roomy, width, height, margin } = useLayout();
   // Held on its side, the tiles have one half to themselves and the day has the other.
   const halves = low || (tablet && width > height);
-
   const navigation = useAppNavigation();
   const dayKey = useToday();
   const today = useDates().withWeekday(dayKey);
