@@ -1,7 +1,7 @@
 import { saveMoney, type MoneyRecord } from '../src/shared/ledger/changes/dayMoney';
-import type { ItemInput } from '../src/shared/ledger/changes/items';
 import { saveRates, type RatesValues } from '../src/shared/ledger/changes/rates';
 import { saveShow, type ShowInput } from '../src/shared/ledger/changes/shows';
+import type { ItemInput } from '../src/shared/ledger/changes/stock/items';
 import { ownersOf } from '../src/shared/ledger/reports/owed';
 import { daysOf, periodOfShow } from '../src/shared/ledger/reports/periods';
 import { totalsOf } from '../src/shared/ledger/reports/totals';

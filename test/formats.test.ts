@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { saveSetting } from '../src/shared/ledger/changes/shopSettings';
 import { allRecords } from '../src/shared/ledger/model/lookup';
-import { listStock } from '../src/shared/ledger/reports/inventory';
+import { listStock } from '../src/shared/ledger/reports/stock/inventory';
 import { totalsIn } from '../src/shared/ledger/reports/totals';
 import { lineOf } from '../src/shared/services/storage/lines';
 import { exportFrom, importTo, ledgerOf, openDevice } from './device';

@@ -6,7 +6,7 @@ import {
   type InventoryItem,
   type LinkedLine,
 } from '../src/shared/ledger/model/records';
-import { addDays, utcOf, type DayKey } from '../src/shared/utils/days';
+import { addDays, utcOf, type DayKey } from '../src/shared/utils/dates/days';
 
 /* eslint-disable no-bitwise */
 /** Mulberry32: the same numbers in [0, 1) for the same seed. */

@@ -7,7 +7,7 @@ import { readCards } from '../src/shared/ledger/exchange/stockList/reading/readC
 import { stockListOf } from '../src/shared/ledger/exchange/stockList/reading/stockList';
 import { TableReader } from '../src/shared/ledger/exchange/stockList/reading/table';
 import { sharedList } from '../src/shared/ledger/exchange/stockList/sharing';
-import { listStock } from '../src/shared/ledger/reports/inventory';
+import { listStock } from '../src/shared/ledger/reports/stock/inventory';
 import {
   choicesOf,
   newImport,

@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import reject from 'lodash-es/reject';
 import { typedInBox } from '../src/shared/ledger/reports/cashBox';
-import { listStock } from '../src/shared/ledger/reports/inventory';
+import { listStock } from '../src/shared/ledger/reports/stock/inventory';
 import { totalsIn } from '../src/shared/ledger/reports/totals';
 import {
   applyList,

@@ -1,6 +1,6 @@
 import { planMerge } from '../src/shared/ledger/exchange/merge';
 import { allRecords } from '../src/shared/ledger/model/lookup';
-import { listStock } from '../src/shared/ledger/reports/inventory';
+import { listStock } from '../src/shared/ledger/reports/stock/inventory';
 import { link, runSteps, Shop } from './shop';
 
 // What the tests of stock lists look at.

@@ -5,16 +5,16 @@ import { Change, deleteRecord, undoChange } from '../src/shared/ledger/changes/c
 import { saveMoney } from '../src/shared/ledger/changes/dayMoney';
 import { itemIdsFor, stockDeal, theirLinesOf } from '../src/shared/ledger/changes/dealCards';
 import { estimateSale } from '../src/shared/ledger/changes/estimates';
+import { refundable, saveRefund, type RefundInput } from '../src/shared/ledger/changes/refunds';
 import {
   deleteItem,
   saveItem,
   shownBuyCents,
   type ItemInput,
-} from '../src/shared/ledger/changes/items';
-import { asTheyAre, planRepricing, repriced } from '../src/shared/ledger/changes/prices';
-import { addCost, buyMore, idsOfForm } from '../src/shared/ledger/changes/purchases';
-import { refundable, saveRefund, type RefundInput } from '../src/shared/ledger/changes/refunds';
-import { undoStockChange } from '../src/shared/ledger/changes/stockUndo';
+} from '../src/shared/ledger/changes/stock/items';
+import { asTheyAre, planRepricing, repriced } from '../src/shared/ledger/changes/stock/prices';
+import { addCost, buyMore, idsOfForm } from '../src/shared/ledger/changes/stock/purchases';
+import { undoStockChange } from '../src/shared/ledger/changes/stock/stockUndo';
 import { saveTransaction, type TransactionInput } from '../src/shared/ledger/changes/transactions';
 import { profitOf } from '../src/shared/ledger/costing/bookEntries';
 import { cashFlowOf } from '../src/shared/ledger/costing/profit';
@@ -49,9 +49,9 @@ import {
   type TransactionRef,
 } from '../src/shared/ledger/model/records';
 import type { Moment } from '../src/shared/ledger/model/stamps';
-import { listStock } from '../src/shared/ledger/reports/inventory';
-import { salesNeedingCost } from '../src/shared/ledger/reports/needsCost';
-import { stockHistory } from '../src/shared/ledger/reports/stockHistory';
+import { listStock } from '../src/shared/ledger/reports/stock/inventory';
+import { salesNeedingCost } from '../src/shared/ledger/reports/stock/needsCost';
+import { stockHistory } from '../src/shared/ledger/reports/stock/stockHistory';
 import { totalsIn } from '../src/shared/ledger/reports/totals';
 import {
   cardCostOf,
@@ -61,7 +61,7 @@ import {
   type CardCostValues,
   type PurchaseValues,
 } from '../src/shared/ledger/stockForms/purchaseForms';
-import { dayKeyAt } from '../src/shared/utils/days';
+import { dayKeyAt } from '../src/shared/utils/dates/days';
 import type { Steps } from '../src/shared/utils/steps';
 import { seededRandom } from './generate';
 import { dollars } from './till';

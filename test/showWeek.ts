@@ -2,7 +2,7 @@ import sumBy from 'lodash-es/sumBy';
 import { saveMoney } from '../src/shared/ledger/changes/dayMoney';
 import { refundable } from '../src/shared/ledger/changes/refunds';
 import { methods, type Order } from '../src/shared/ledger/model/records';
-import { addDays } from '../src/shared/utils/days';
+import { addDays } from '../src/shared/utils/dates/days';
 import { knownGainOf } from './audit';
 import { link, Shop } from './shop';
 

@@ -10,7 +10,7 @@ import { entryOfRecord, newEntry, type Entry } from '../src/shared/ledger/entry/
 import { reduceEntry, type StepArguments, type StepName } from '../src/shared/ledger/entry/steps';
 import { dueOf } from '../src/shared/ledger/entry/tax';
 import type { Kind, Order, Refund, TransactionRef } from '../src/shared/ledger/model/records';
-import { dateText } from '../src/shared/utils/dateText';
+import { dateText } from '../src/shared/utils/dates/dateText';
 import { moneyText } from '../src/shared/utils/moneyText';
 import { Shop } from './shop';
 

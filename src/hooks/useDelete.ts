@@ -3,7 +3,7 @@ import { useAsk } from '../design-system/components/Dialog';
 import { deleteRecord, type Change } from '../shared/ledger/changes/change';
 import { costSentences, lossSentence, stockSentences } from '../shared/ledger/changes/consequences';
 import { itemsOfDeal } from '../shared/ledger/changes/dealCards';
-import { deleteItem } from '../shared/ledger/changes/items';
+import { deleteItem } from '../shared/ledger/changes/stock/items';
 import { daysUnder } from '../shared/ledger/costing/scopes';
 import { stockOf } from '../shared/ledger/costing/stock';
 import { lists } from '../shared/ledger/model/lists';

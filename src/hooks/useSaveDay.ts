@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { dayKeyAt, type DayKey } from '../shared/utils/days';
+import { dayKeyAt, type DayKey } from '../shared/utils/dates/days';
 
 /** The day of a record that takes the day of its Done, or else has a fixed one. */
 export function useSaveDay(fixed?: DayKey) {

@@ -4,7 +4,7 @@ import type { Limited } from '../shared/ledger/changes/limits';
 import type { CashMove, TransactionRef } from '../shared/ledger/model/records';
 import type { Amount } from '../shared/ledger/reports/figureLabels';
 import type { Period } from '../shared/ledger/reports/periods';
-import type { DayKey } from '../shared/utils/days';
+import type { DayKey } from '../shared/utils/dates/days';
 
 export type TabRoutes = Record<'Sell' | 'History' | 'Inventory' | 'Analytics' | 'More', undefined>;
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import sumBy from 'lodash-es/sumBy';
 import assert from 'node:assert/strict';
 import { refundsOf } from '../../src/shared/ledger/model/lookup';
-import { salesNeedingCost } from '../../src/shared/ledger/reports/needsCost';
+import { salesNeedingCost } from '../../src/shared/ledger/reports/stock/needsCost';
 import { tally } from '../../src/shared/ledger/reports/totals';
 import { balances } from '../charges';
 import { Shop } from '../shop';

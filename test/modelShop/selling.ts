@@ -3,7 +3,7 @@ import sumBy from 'lodash-es/sumBy';
 import uniqBy from 'lodash-es/uniqBy';
 import { linesOf, type Line } from '../../src/shared/ledger/model/lines';
 import type { Order } from '../../src/shared/ledger/model/records';
-import { listStock } from '../../src/shared/ledger/reports/inventory';
+import { listStock } from '../../src/shared/ledger/reports/stock/inventory';
 import { Shop } from '../shop';
 import { dollars, refundAtTill, tidy, Till } from '../till';
 import { out, withTax, World, type CardKind, type Sale, type Sold } from './world';

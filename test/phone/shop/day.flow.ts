@@ -1,5 +1,5 @@
 import { methodLabels, methods } from '../../../src/shared/ledger/model/records';
-import { addDays } from '../../../src/shared/utils/days';
+import { addDays } from '../../../src/shared/utils/dates/days';
 import { nameShow } from '../../charges';
 import { Shop } from '../../shop';
 import { showWeek, sumsOfExport } from '../../showWeek';

@@ -1,4 +1,4 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { derivedId } from '../../utils/derivedId';
 import type { Ledger } from '../model/ledger';
 import { isLive, type StoredRecord } from '../model/records';

@@ -4,7 +4,7 @@ import { Refusal } from '../../utils/refusal';
 import { asStored } from '../model/records';
 import { deleteRecord } from './change';
 import { costSentences, effectsOf, stockSentences } from './consequences';
-import { deleteItem } from './items';
+import { deleteItem } from './stock/items';
 
 let shop: Shop, deal, items, sale;
 beforeEach(() => {

@@ -19,7 +19,7 @@ import {
   type UnlistedLine,
 } from '../model/records';
 import { momentAfter, type Moment } from '../model/stamps';
-import { newItem } from './items';
+import { newItem } from './stock/items';
 import type { TransactionInput } from './transactions';
 
 // The other party's side of a deal: its lines, and the items that they become.

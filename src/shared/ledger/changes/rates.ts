@@ -1,5 +1,5 @@
 import union from 'lodash-es/union';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { MoneyText } from '../../utils/moneyText';
 import {
   optionalMoneyProblem,

@@ -16,7 +16,7 @@ import {
   type TransactionRef,
 } from '../model/records';
 import { stamp, type Moment } from '../model/stamps';
-import { afterStockChanges } from './stockChanges';
+import { afterStockChanges } from './stock/stockChanges';
 
 export interface RefundInput extends TransactionRef {
   order: TransactionRef;

@@ -1,7 +1,7 @@
 import maxBy from 'lodash-es/maxBy';
 import sumBy from 'lodash-es/sumBy';
 import { bounds } from '../../utils/bounds';
-import { dayKeyAt } from '../../utils/days';
+import { dayKeyAt } from '../../utils/dates/days';
 import { sameJson } from '../../utils/json';
 import { Refusal } from '../../utils/refusal';
 import { returnsOf } from '../costing/returns';
@@ -32,7 +32,7 @@ import {
   type Stocking,
 } from './dealCards';
 import { linkedLinesFor } from './links';
-import { afterStockChanges } from './stockChanges';
+import { afterStockChanges } from './stock/stockChanges';
 
 /** A sale, buy-in or trade-in as the seller entered it. */
 export interface TransactionInput extends TransactionRef {

@@ -2,7 +2,7 @@ import { recordsOf, send } from '../../../../test/exports';
 import { link, Shop } from '../../../../test/shop';
 import { Refusal } from '../../utils/refusal';
 import { itemsOfDeal } from '../changes/dealCards';
-import { changeStock } from '../changes/stockChanges';
+import { changeStock } from '../changes/stock/stockChanges';
 
 let a: Shop, b: Shop;
 beforeEach(() => {

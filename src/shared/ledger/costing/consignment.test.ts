@@ -5,8 +5,8 @@ import { dollars, refundAtTill, Till } from '../../../../test/till';
 import { csvLines } from '../../utils/csv';
 import { effectsOf, lossSentence } from '../changes/consequences';
 import { itemsOfDeal } from '../changes/dealCards';
-import { deleteItem } from '../changes/items';
-import { paidFormerOwner } from '../changes/terms';
+import { deleteItem } from '../changes/stock/items';
+import { paidFormerOwner } from '../changes/stock/terms';
 import { ownersOf, statementRows } from '../reports/owed';
 
 jest.mock('../../services/pace', () => require('../../../../test/noPace'));

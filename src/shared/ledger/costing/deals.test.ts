@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { link, Shop } from '../../../../test/shop';
 import { Refusal } from '../../utils/refusal';
-import { listStock } from '../reports/inventory';
+import { listStock } from '../reports/stock/inventory';
 import { certaintyOf } from './profit';
 
 let shop: Shop;

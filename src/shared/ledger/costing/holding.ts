@@ -1,4 +1,4 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { ItemEvents } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import {

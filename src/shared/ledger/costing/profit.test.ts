@@ -1,7 +1,7 @@
 import { link, Shop } from '../../../../test/shop';
 import { Refusal } from '../../utils/refusal';
-import { suggestStock } from '../reports/inventory';
 import { rankCards } from '../reports/ranking';
+import { suggestStock } from '../reports/stock/inventory';
 import { unknownCostNote } from '../reports/totals';
 import { certaintyOf, tradeGainOf } from './profit';
 import { asExported } from './stock';

@@ -1,6 +1,6 @@
 import orderBy from 'lodash-es/orderBy';
 import sumBy from 'lodash-es/sumBy';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import { atRate, share } from '../../utils/money';
 import type { Ledger } from '../model/ledger';

@@ -1,4 +1,4 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { allocate } from '../../utils/money';
 import { itemIdsOf } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';

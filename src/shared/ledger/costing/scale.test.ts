@@ -1,6 +1,6 @@
 import { link, Shop } from '../../../../test/shop';
-import { addDays } from '../../utils/days';
-import { suggestStock } from '../reports/inventory';
+import { addDays } from '../../utils/dates/days';
+import { suggestStock } from '../reports/stock/inventory';
 
 let steps = 0;
 

@@ -1,6 +1,6 @@
 import chunk from 'lodash-es/chunk';
-import type { DayKey } from '../../utils/days';
-import { allDays, type Span } from '../../utils/monthGrid';
+import type { DayKey } from '../../utils/dates/days';
+import { allDays, type Span } from '../../utils/dates/monthGrid';
 import { itemIdsOf } from '../model/itemEvents';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, saleRefOf, storedVersion } from '../model/lookup';

@@ -1,5 +1,5 @@
 import min from 'lodash-es/min';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import { share } from '../../utils/money';
 import type { Ledger } from '../model/ledger';

@@ -6,7 +6,7 @@ import { dollars, Till } from '../../../../test/till';
 import { stockedCards } from '../costing/dealCosts';
 import { certaintyOf } from '../costing/profit';
 import { historyPage } from '../reports/history';
-import { countItems } from '../reports/inventory';
+import { countItems } from '../reports/stock/inventory';
 import { payerOf, settled, shownWorth } from './amounts';
 import { costsOfTheirs } from './outcome';
 import { linkTrouble, quietLines } from './readings';

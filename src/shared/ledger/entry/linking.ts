@@ -7,8 +7,8 @@ import { typedCents } from '../../utils/typedText';
 import { shortageIn, spareUnits } from '../changes/links';
 import { splitPrefixOf } from '../model/lines';
 import type { InventoryItem } from '../model/records';
-import { searchKeyOf } from '../reports/inventory';
 import { pinnedIdsOf } from '../reports/shopSettings';
+import { searchKeyOf } from '../reports/stock/inventory';
 import {
   blanksOf,
   readMine,

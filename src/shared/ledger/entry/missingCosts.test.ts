@@ -10,7 +10,7 @@ import {
   salesNeedingCost,
   uncostedLines,
   uncostedTradeOf,
-} from '../reports/needsCost';
+} from '../reports/stock/needsCost';
 
 let shop: Shop;
 beforeEach(() => {

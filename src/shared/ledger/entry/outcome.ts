@@ -1,4 +1,4 @@
-import { utcOf } from '../../utils/days';
+import { utcOf } from '../../utils/dates/days';
 import { share } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
 import { linesToStock, spreadLines } from '../changes/dealCards';

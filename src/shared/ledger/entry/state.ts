@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { MoneyText } from '../../utils/moneyText';
 import { theirLinesOf, type IncomingLine } from '../changes/dealCards';
 import { addedTaxOf } from '../costing/lineCosts';

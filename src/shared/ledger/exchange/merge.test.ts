@@ -8,7 +8,7 @@ import {
   send,
 } from '../../../../test/exports';
 import { link, Shop } from '../../../../test/shop';
-import { listStock } from '../reports/inventory';
+import { listStock } from '../reports/stock/inventory';
 
 const LATER = '2027-01-06T18:00:00.000Z';
 const twoShops = () => [new Shop('a'), new Shop('b')];

@@ -3,7 +3,7 @@ import orderBy from 'lodash-es/orderBy';
 import partition from 'lodash-es/partition';
 import sumBy from 'lodash-es/sumBy';
 import { inSlices, type Steps } from '../../utils/steps';
-import { oldPurchases, wasFolded } from '../changes/oldPurchases';
+import { oldPurchases, wasFolded } from '../changes/stock/oldPurchases';
 import { supersedes } from '../costing/versions';
 import { magnitudeOfValue } from '../model/describe';
 import type { Ledger } from '../model/ledger';

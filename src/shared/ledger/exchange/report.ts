@@ -1,6 +1,6 @@
 import sumBy from 'lodash-es/sumBy';
 import type { CsvCell } from '../../utils/csv';
-import { clockAt } from '../../utils/days';
+import { clockAt } from '../../utils/dates/days';
 import { movementOf, noFigures, type Movement } from '../costing/bookEntries';
 import { untrackedOf } from '../costing/profit';
 import type { Day, Ledger } from '../model/ledger';

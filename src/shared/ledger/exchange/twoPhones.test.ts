@@ -8,8 +8,8 @@ import { typedPartOf } from '../model/describe';
 import { lists } from '../model/lists';
 import { allRecords } from '../model/lookup';
 import { noPrice } from '../model/prices';
-import { listStock } from '../reports/inventory';
 import { offerRateOf, pinnedIdsOf } from '../reports/shopSettings';
+import { listStock } from '../reports/stock/inventory';
 import { planUndo } from './stockList/undoImport';
 
 // Law 4: an action on many records overwrites only what it changes.

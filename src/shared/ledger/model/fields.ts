@@ -1,6 +1,6 @@
 import memoize from 'lodash-es/memoize';
 import * as v from 'valibot';
-import { isDayKey } from '../../utils/days';
+import { isDayKey } from '../../utils/dates/days';
 
 // What a field of a record may hold. A message finishes the sentence "It must be …".
 

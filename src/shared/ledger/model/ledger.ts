@@ -1,4 +1,4 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { Table } from '../../utils/table';
 import type { ItemEvents } from './itemEvents';
 import type { DatedList, StoredIn, TableOf, UndatedList } from './lists';

@@ -1,4 +1,4 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { TableEdit } from '../../utils/table';
 import { ItemEventsEdit } from './itemEvents';
 import type { Day, Ledger } from './ledger';

@@ -1,6 +1,6 @@
 import sortedIndex from 'lodash-es/sortedIndex';
 import sortedLastIndex from 'lodash-es/sortedLastIndex';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { derivedId } from '../../utils/derivedId';
 import { perObject } from '../../utils/memo';
 import { compareText } from '../../utils/text';

@@ -1,5 +1,5 @@
 import type { InferOutput } from 'valibot';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { ListName, RecordIn } from './lists';
 import { stamped } from './schemas/common';
 import { linkedLine, payment, theirLine, unlistedLine } from './schemas/trading';

@@ -1,5 +1,5 @@
 import xorBy from 'lodash-es/xorBy';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { Change } from '../changes/change';
 import type { Ledger } from '../model/ledger';
 import { storedVersion } from '../model/lookup';

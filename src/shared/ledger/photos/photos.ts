@@ -1,4 +1,4 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import type { Table } from '../../utils/table';
 import { stockOf } from '../costing/stock';

@@ -3,7 +3,7 @@ import mapValues from 'lodash-es/mapValues';
 import { generateRecords } from '../../../../test/generate';
 import { Shop } from '../../../../test/shop';
 import { showWeek, sumsOfExport } from '../../../../test/showWeek';
-import { monthOf } from '../../utils/monthGrid';
+import { monthOf } from '../../utils/dates/monthGrid';
 import { emptyLedger } from '../model/ledger';
 import { withRecords } from '../model/ledgerEdit';
 import { daysIn } from '../model/lookup';

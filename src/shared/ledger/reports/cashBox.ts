@@ -1,7 +1,7 @@
 import findLast from 'lodash-es/findLast';
 import maxBy from 'lodash-es/maxBy';
-import { addDays, type DayKey } from '../../utils/days';
-import { allDays } from '../../utils/monthGrid';
+import { addDays, type DayKey } from '../../utils/dates/days';
+import { allDays } from '../../utils/dates/monthGrid';
 import { moneyReasonLabels, type MoneyReason } from '../costing/bookEntries';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, inTimeOrder } from '../model/lookup';

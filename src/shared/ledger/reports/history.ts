@@ -1,4 +1,4 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { searchFor } from '../../utils/search/search';
 import type { Steps } from '../../utils/steps';
 import type { Ledger } from '../model/ledger';

@@ -1,7 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import union from 'lodash-es/union';
+import type { Span } from '../../utils/dates/monthGrid';
 import { perObject } from '../../utils/memo';
-import type { Span } from '../../utils/monthGrid';
 import type { Day, Ledger } from '../model/ledger';
 import { blankDay } from '../model/ledgerEdit';
 import { daysIn } from '../model/lookup';

@@ -1,5 +1,5 @@
 import orderBy from 'lodash-es/orderBy';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import { equalPart } from '../../utils/money';
 import { foldText } from '../../utils/text';

@@ -1,6 +1,6 @@
 import orderBy from 'lodash-es/orderBy';
+import { overlaps, type Span } from '../../utils/dates/monthGrid';
 import { perObject } from '../../utils/memo';
-import { overlaps, type Span } from '../../utils/monthGrid';
 import type { Ledger } from '../model/ledger';
 import { isLive, type Show } from '../model/records';
 import { countsOn } from './dayBook';

@@ -1,6 +1,6 @@
 import mapValues from 'lodash-es/mapValues';
 import sumBy from 'lodash-es/sumBy';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import { percentOf } from '../../utils/money';
 import { counted } from '../../utils/text';

@@ -1,4 +1,4 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { MoneyText } from '../../utils/moneyText';
 import { moneyProblem, typedCents, typedPercent } from '../../utils/typedText';
 import { listOutcomeOf, type ImportChoices } from '../exchange/stockList/choices';

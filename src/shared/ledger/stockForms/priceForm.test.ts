@@ -1,7 +1,7 @@
 import { Shop } from '../../../../test/shop';
 import { dollars } from '../../../../test/till';
 import { changeEach } from '../changes/bulk';
-import { asTheyAre, planRepricing, pricer, repriced } from '../changes/prices';
+import { asTheyAre, planRepricing, pricer, repriced } from '../changes/stock/prices';
 import { noRepricing, priceRuleOf } from './priceForm';
 
 const ruleOf = fields => priceRuleOf({ ...noRepricing, ...fields }, dollars);

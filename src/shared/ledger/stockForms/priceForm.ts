@@ -1,6 +1,6 @@
 import type { MoneyText } from '../../utils/moneyText';
 import { optionalMoneyProblem, typedCents, typedPercent } from '../../utils/typedText';
-import type { PriceRule } from '../changes/prices';
+import type { PriceRule } from '../changes/stock/prices';
 
 /** The fields of Reprice, which an import has too. Each can be left as it is. */
 export interface PriceValues {

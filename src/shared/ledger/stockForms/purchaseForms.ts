@@ -1,8 +1,8 @@
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { MoneyText } from '../../utils/moneyText';
 import { tidyText } from '../../utils/text';
 import { typedCents, typedCount } from '../../utils/typedText';
-import type { CardCostInput, PurchaseInput } from '../changes/purchases';
+import type { CardCostInput, PurchaseInput } from '../changes/stock/purchases';
 import type { Stock } from '../costing/stock';
 import type { Condition } from '../model/records';
 

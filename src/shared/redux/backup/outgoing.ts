@@ -11,7 +11,7 @@ import type { OnProgress } from '../../services/pace';
 import { transfer } from '../../services/sync/transfer';
 import type { Append, Destination, Offer, Sent } from '../../services/sync/transfer.types';
 import { writeExport } from '../../services/sync/writeExport';
-import { clockAt, dayKeyAt } from '../../utils/days';
+import { clockAt, dayKeyAt } from '../../utils/dates/days';
 import { Refusal } from '../../utils/refusal';
 import { selectLedger, selectPartial } from '../ledger/selectors';
 import { restoreChanges } from '../photos/photoWork';

@@ -1,5 +1,3 @@
-import { prepareStock } from '../../ledger/reports/inventory';
-import { prepareUsedNames } from '../../ledger/reports/usedNames';
 import { buildCatalog, type Catalog } from '../../services/catalog/build';
 import { readCatalog, writeCatalog } from '../../services/catalog/catalogFiles';
 import { downloadCatalog } from '../../services/catalog/download';
@@ -7,9 +5,7 @@ import { paced } from '../../services/pace';
 import { createQueue } from '../../services/queue';
 import { Refusal } from '../../utils/refusal';
 import { searchOf } from '../../utils/search/catalogSearch';
-import { selectLedger } from '../ledger/selectors';
 import { changeSettings } from '../session/settingsSlice';
-import { stockPrepared } from '../stock/stockSlice';
 import type { Thunk } from '../store';
 import { catalogRead, catalogReading, catalogUnreadable, downloadReached } from './catalogSlice';
 
@@ -40,14 +36,6 @@ export const loadCatalog = (): Thunk<Promise<void>> => async (dispatch, getState
   } catch {
     dispatch(catalogUnreadable());
   }
-};
-
-/** Readies the stock, the catalog and the names used before for suggesting, between the seller's touches. */
-export const prepareSuggestions = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  await paced(prepareStock(selectLedger(getState())));
-  dispatch(stockPrepared());
-  await dispatch(loadCatalog());
-  await paced(prepareUsedNames(selectLedger(getState())));
 };
 
 /** Downloads the catalog. The installed one stays in use until the new one is stored whole. */

@@ -4,11 +4,11 @@ import { fileWith, plain } from '../../../../test/exports';
 import { phone } from '../../../../test/fakes/phoneFiles';
 import { Shop } from '../../../../test/shop';
 import { ledgerPath } from '../../../../test/storeRig';
-import { addedByForm } from '../../ledger/changes/items';
+import { addedByForm } from '../../ledger/changes/stock/items';
 import { storedDraft } from '../../services/drafts';
+import { changeSettings } from '../session/settingsSlice';
 import { createAppStore } from '../store';
 import { launch } from './launch';
-import { changeSettings } from '../session/settingsSlice';
 
 const storage = createAsyncStorage('card-shop-point');
 

@@ -1,7 +1,7 @@
 import { prepareMarks } from '../../ledger/reports/calendarDays';
 import { prepareSearch } from '../../ledger/reports/history';
 import { paced } from '../../services/pace';
-import { monthOf } from '../../utils/monthGrid';
+import { monthOf } from '../../utils/dates/monthGrid';
 import { counted } from '../../utils/text';
 import { changeSettings } from '../session/settingsSlice';
 import { showProblem } from '../session/toastSlice';

@@ -1,12 +1,12 @@
 import { Change, deleteRecord } from '../../ledger/changes/change';
 import { costSentences, effectsOf, type Effects } from '../../ledger/changes/consequences';
-import { deleteItem, saveItem, type ItemInput } from '../../ledger/changes/items';
 import { saveRefund, type RefundInput } from '../../ledger/changes/refunds';
+import { deleteItem, saveItem, type ItemInput } from '../../ledger/changes/stock/items';
 import { saveTransaction, type TransactionInput } from '../../ledger/changes/transactions';
 import type { Ledger } from '../../ledger/model/ledger';
 import { findTransaction } from '../../ledger/model/lookup';
 import type { StoredRecord, TransactionRef } from '../../ledger/model/records';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { Thunk } from '../store';
 import { commit, commitWithStock, momentOf, needEverything } from './commit';
 import { selectLedger, selectMoney } from './selectors';

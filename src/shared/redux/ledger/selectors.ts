@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { pinnedIdsOf } from '../../ledger/reports/shopSettings';
 import { deviceLocale } from '../../services/locale';
 import { dayFile } from '../../services/storage/layout';
-import { dateText } from '../../utils/dateText';
+import { dateText } from '../../utils/dates/dateText';
 import { moneyText } from '../../utils/moneyText';
 import type { AppState } from '../store';
 

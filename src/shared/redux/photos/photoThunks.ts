@@ -4,7 +4,7 @@ import { findOwner, photosOf, RECORD_FULL, type PhotoOwner } from '../../ledger/
 import { newId } from '../../services/ids';
 import { storedChoosing } from '../../services/photos/pending';
 import type { Choice, Chooser } from '../../services/photos/types';
-import { dayKeyAt } from '../../utils/days';
+import { dayKeyAt } from '../../utils/dates/days';
 import { counted } from '../../utils/text';
 import { failureMessage } from '../ledger/commit';
 import { removeRecord } from '../ledger/recordThunks';

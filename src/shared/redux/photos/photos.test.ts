@@ -7,7 +7,7 @@ import { findOwner, photosOf } from '../../ledger/photos/photos';
 import { storedDraft } from '../../services/drafts';
 import { pictureUri } from '../../services/photos/files';
 import { photoSources } from '../../services/photos/sources';
-import { dayKeyAt } from '../../utils/days';
+import { dayKeyAt } from '../../utils/dates/days';
 import { launch } from '../launch/launch';
 import { commit } from '../ledger/commit';
 import { removeRecord, storeTransaction } from '../ledger/recordThunks';

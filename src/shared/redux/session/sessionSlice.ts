@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import differenceBy from 'lodash-es/differenceBy';
 import type { Kind, TransactionRef } from '../../ledger/model/records';
 import type { Draft } from '../../services/drafts';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import { sameJson } from '../../utils/json';
 
 /** What the entry sheet opens on: a new record, or `edit`. */

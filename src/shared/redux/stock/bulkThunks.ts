@@ -1,7 +1,7 @@
 import chunk from 'lodash-es/chunk';
 import { changeEach } from '../../ledger/changes/bulk';
 import { estimateSale } from '../../ledger/changes/estimates';
-import { repriced, type PriceChange } from '../../ledger/changes/prices';
+import { repriced, type PriceChange } from '../../ledger/changes/stock/prices';
 import type { Stock } from '../../ledger/costing/stock';
 import { sharedList } from '../../ledger/exchange/stockList/sharing';
 import type { TransactionRef } from '../../ledger/model/records';

@@ -4,7 +4,7 @@ import { phone } from '../../../../test/fakes/phoneFiles';
 import { sheets } from '../../../../test/fakes/phoneTransfer';
 import { Shop } from '../../../../test/shop';
 import { manaBoxList } from '../../../../test/stockLists';
-import { listStock } from '../../ledger/reports/inventory';
+import { listStock } from '../../ledger/reports/stock/inventory';
 import { countUnsaved } from '../backup/backupSlice';
 import { LimitReached } from '../ledger/commit';
 import { storeTransaction } from '../ledger/recordThunks';

@@ -6,7 +6,7 @@ import { ledgerFiles } from '../../../../test/ledgerFiles';
 import { Shop } from '../../../../test/shop';
 import { launched, ledgerPath, StoreRun } from '../../../../test/storeRig';
 import { deleteRecord } from '../../ledger/changes/change';
-import { saveItem } from '../../ledger/changes/items';
+import { saveItem } from '../../ledger/changes/stock/items';
 import { allRecords } from '../../ledger/model/lookup';
 import { asStored } from '../../ledger/model/records';
 import { openFolder } from './folder';

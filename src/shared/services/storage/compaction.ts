@@ -1,6 +1,6 @@
 import chunk from 'lodash-es/chunk';
 import type { StoredRecord } from '../../ledger/model/records';
-import { addDays, dayKeyAt } from '../../utils/days';
+import { addDays, dayKeyAt } from '../../utils/dates/days';
 import { yieldToUser } from '../pace';
 import { dayFile, fileOf, INVENTORY_FILE, isDayFile, recordsFor } from './layout';
 import { LiveLedger } from './liveLedger';

@@ -3,7 +3,7 @@ import type { Ledger } from '../../ledger/model/ledger';
 import { isDated, isStoredRecord, lists, undatedLists } from '../../ledger/model/lists';
 import { recordsOn, undatedRecords } from '../../ledger/model/lookup';
 import type { StoredRecord } from '../../ledger/model/records';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { Currency } from '../../utils/money';
 
 export const HEADER_FILE = 'header.jsonl';

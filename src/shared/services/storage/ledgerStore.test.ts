@@ -4,7 +4,7 @@ import { launched, ledgerPath, storedText, StoreRun, TODAY } from '../../../../t
 import { saveTransaction } from '../../ledger/changes/transactions';
 import { NEWEST_FORMAT } from '../../ledger/model/formats';
 import { findTransaction } from '../../ledger/model/lookup';
-import { addDays } from '../../utils/days';
+import { addDays } from '../../utils/dates/days';
 import { Refusal } from '../../utils/refusal';
 import { lineOf } from './lines';
 

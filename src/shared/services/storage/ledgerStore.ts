@@ -6,7 +6,7 @@ import { settle } from '../../ledger/costing/settle';
 import { startedAfresh, type Ledger } from '../../ledger/model/ledger';
 import { editLedger, withRecords } from '../../ledger/model/ledgerEdit';
 import type { StoredRecord } from '../../ledger/model/records';
-import type { DayKey } from '../../utils/days';
+import type { DayKey } from '../../utils/dates/days';
 import type { Currency } from '../../utils/money';
 import { markInteraction, pacer, type OnProgress } from '../pace';
 import { batchFile, type Batch, type BatchFile } from './batchFile';

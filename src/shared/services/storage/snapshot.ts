@@ -1,4 +1,4 @@
-import type { Mend } from '../../ledger/changes/oldRestocks';
+import type { Mend } from '../../ledger/changes/stock/oldRestocks';
 import { emptyLedger, type Ledger } from '../../ledger/model/ledger';
 import type { Currency } from '../../utils/money';
 

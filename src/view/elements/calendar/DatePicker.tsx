@@ -5,8 +5,8 @@ import { Sheet } from '../../../design-system/components/Sheet';
 import { inBrowser } from '../../../design-system/inBrowser';
 import { flow } from '../../../design-system/layout';
 import { useToday } from '../../../hooks/useLedger';
-import type { DayKey } from '../../../shared/utils/days';
-import { clampDay, type Span } from '../../../shared/utils/monthGrid';
+import type { DayKey } from '../../../shared/utils/dates/days';
+import { clampDay, type Span } from '../../../shared/utils/dates/monthGrid';
 import { MonthGrid, useGridBleed } from './MonthGrid';
 import { useMonthCursor } from './useMonthCursor';
 

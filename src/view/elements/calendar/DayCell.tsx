@@ -7,8 +7,8 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { useDates } from '../../../hooks/useLedger';
 import type { DayMark } from '../../../shared/ledger/reports/calendarDays';
-import type { DayKey } from '../../../shared/utils/days';
-import { dayOfMonth } from '../../../shared/utils/monthGrid';
+import type { DayKey } from '../../../shared/utils/dates/days';
+import { dayOfMonth } from '../../../shared/utils/dates/monthGrid';
 import { KindMark, MARK_SIZE } from './KindMark';
 
 /** Seven columns must fit across a phone, whatever the reader's text size. */

@@ -7,7 +7,7 @@ import { flow, useLayout } from '../../../design-system/layout';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { typeScale } from '../../../design-system/tokens/type';
 import { useDates, useToday } from '../../../hooks/useLedger';
-import { addDays, type DayKey } from '../../../shared/utils/days';
+import { addDays, type DayKey } from '../../../shared/utils/dates/days';
 import {
   addMonths,
   clampDay,
@@ -15,7 +15,7 @@ import {
   overlaps,
   weekOf,
   weeksOf,
-} from '../../../shared/utils/monthGrid';
+} from '../../../shared/utils/dates/monthGrid';
 import { DayCell, MAX_GRID_SCALE, type DayNote } from './DayCell';
 import { MonthBar } from './MonthBar';
 import { MonthJump } from './MonthJump';

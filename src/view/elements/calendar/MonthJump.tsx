@@ -11,8 +11,8 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useDates } from '../../../hooks/useLedger';
-import type { DayKey } from '../../../shared/utils/days';
-import { monthsOfYear, overlaps, type Span } from '../../../shared/utils/monthGrid';
+import type { DayKey } from '../../../shared/utils/dates/days';
+import { monthsOfYear, overlaps, type Span } from '../../../shared/utils/dates/monthGrid';
 import { typedCount } from '../../../shared/utils/typedText';
 
 const yearOf = (dayKey: DayKey) => Number(dayKey.slice(0, 4));

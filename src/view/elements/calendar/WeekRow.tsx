@@ -5,8 +5,8 @@ import { flow, useLayout } from '../../../design-system/layout';
 import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { typeScale } from '../../../design-system/tokens/type';
-import type { DayKey } from '../../../shared/utils/days';
-import { bandsOver, type Band, type Span } from '../../../shared/utils/monthGrid';
+import type { DayKey } from '../../../shared/utils/dates/days';
+import { bandsOver, type Band, type Span } from '../../../shared/utils/dates/monthGrid';
 
 /** A run of days that has a name, such as a show. */
 export type NamedSpan = Span & { id: string; name: string };

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { deviceLocale } from '../../../shared/services/locale';
-import { addDays, type DayKey } from '../../../shared/utils/days';
-import { clampDay, monthOf, weekOf, type Span } from '../../../shared/utils/monthGrid';
-import { firstWeekday } from '../../../shared/utils/weekStart';
+import { addDays, type DayKey } from '../../../shared/utils/dates/days';
+import { clampDay, monthOf, weekOf, type Span } from '../../../shared/utils/dates/monthGrid';
+import { firstWeekday } from '../../../shared/utils/dates/weekStart';
 
 /** One week of days, a month of them, or a year's months to jump to. */
 export type GridView = 'week' | 'month' | 'year';

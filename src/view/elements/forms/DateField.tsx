@@ -10,8 +10,8 @@ import { usePalette } from '../../../design-system/palette';
 import { corners } from '../../../design-system/tokens/corners';
 import { sizes, space } from '../../../design-system/tokens/space';
 import { useDates } from '../../../hooks/useLedger';
-import type { DayKey } from '../../../shared/utils/days';
-import { allDays } from '../../../shared/utils/monthGrid';
+import type { DayKey } from '../../../shared/utils/dates/days';
+import { allDays } from '../../../shared/utils/dates/monthGrid';
 import { DatePicker } from '../calendar/DatePicker';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { flow, useLayout } from '../../../design-system/layout';
-import type { DayKey } from '../../../shared/utils/days';
-import type { Span } from '../../../shared/utils/monthGrid';
+import type { DayKey } from '../../../shared/utils/dates/days';
+import type { Span } from '../../../shared/utils/dates/monthGrid';
 import { DateField } from './DateField';
 
 interface Props {

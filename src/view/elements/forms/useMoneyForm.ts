@@ -12,7 +12,7 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeMoney } from '../../../shared/redux/ledger/dayThunks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { newId } from '../../../shared/services/ids';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { typedCents } from '../../../shared/utils/typedText';
 import { moneyRule, resolverOf } from './formRules';
 

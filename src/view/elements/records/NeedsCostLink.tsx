@@ -7,7 +7,7 @@ import { flow } from '../../../design-system/layout';
 import { useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation } from '../../../navigation/routes';
 import { unknownCostNote, type Tally } from '../../../shared/ledger/reports/totals';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 
 interface Props {
   /** The totals of these days. */

@@ -7,14 +7,17 @@ import { space } from '../../../design-system/tokens/space';
 import { useDates, useMoney } from '../../../hooks/useLedger';
 import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { costSentences, stockSentences } from '../../../shared/ledger/changes/consequences';
-import { undoStockChange, type StockHistoryRecord } from '../../../shared/ledger/changes/stockUndo';
+import {
+  undoStockChange,
+  type StockHistoryRecord,
+} from '../../../shared/ledger/changes/stock/stockUndo';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Moment } from '../../../shared/ledger/model/stamps';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { commitWithStock, failureMessage, LimitReached } from '../../../shared/redux/ledger/commit';
 import { preview } from '../../../shared/redux/ledger/recordThunks';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { stockChangeText } from './stockText';
 
 /** Undoes a stock change, after saying what that does. */

@@ -1,13 +1,13 @@
 import type { Flag } from '../../../design-system/components/Badge';
 import type { Tone } from '../../../design-system/tokens/colors';
-import type { CountReason } from '../../../shared/ledger/changes/items';
-import type { StockHistoryRecord } from '../../../shared/ledger/changes/stockUndo';
+import type { CountReason } from '../../../shared/ledger/changes/stock/items';
+import type { StockHistoryRecord } from '../../../shared/ledger/changes/stock/stockUndo';
 import { paidFromBox } from '../../../shared/ledger/costing/bookEntries';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { unitsTakenBy } from '../../../shared/ledger/costing/stockMoves';
 import type { CardCost, StockChange } from '../../../shared/ledger/model/records';
-import { staleOn } from '../../../shared/ledger/reports/inventory';
-import type { DayKey } from '../../../shared/utils/days';
+import { staleOn } from '../../../shared/ledger/reports/stock/inventory';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { counted } from '../../../shared/utils/text';
 import { gradeText } from './cardText';

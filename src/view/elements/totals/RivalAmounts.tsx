@@ -8,7 +8,7 @@ import type { BoxField, BoxRivals } from '../../../shared/ledger/reports/cashBox
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeBoxField } from '../../../shared/redux/ledger/dayThunks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 
 const nouns: Record<BoxField, string> = { floatCents: 'float', countedCents: 'count' };

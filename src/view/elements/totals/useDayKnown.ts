@@ -4,7 +4,7 @@ import {
   selectToday,
   selectTodayReadable,
 } from '../../../shared/redux/ledger/selectors';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 
 /** Whether a day's own records are in: today's from launch, any other's with all of history. */
 export function useDayKnown(dayKey: DayKey): boolean {

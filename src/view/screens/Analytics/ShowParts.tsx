@@ -10,7 +10,7 @@ import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Show } from '../../../shared/ledger/model/records';
 import { periodOfShow } from '../../../shared/ledger/reports/periods';
 import { busyDays } from '../../../shared/ledger/reports/shows';
-import { clampDay } from '../../../shared/utils/monthGrid';
+import { clampDay } from '../../../shared/utils/dates/monthGrid';
 import { EditAndDelete } from '../../elements/records/DetailParts';
 import { FigureLink } from '../../elements/totals/FigureLink';
 

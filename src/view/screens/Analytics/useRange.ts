@@ -7,8 +7,8 @@ import { periodOfShow, type Period } from '../../../shared/ledger/reports/period
 import { showsOf } from '../../../shared/ledger/reports/shows';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectPremium } from '../../../shared/redux/session/settingsSlice';
-import { addDays } from '../../../shared/utils/days';
-import type { Span } from '../../../shared/utils/monthGrid';
+import { addDays } from '../../../shared/utils/dates/days';
+import type { Span } from '../../../shared/utils/dates/monthGrid';
 import { useRangeLock } from '../../elements/totals/useRangeLock';
 
 export const CUSTOM = 'Custom';

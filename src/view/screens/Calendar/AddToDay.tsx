@@ -9,7 +9,7 @@ import { useDates, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useAppNavigation } from '../../../navigation/routes';
 import { kindLabels, kinds } from '../../../shared/ledger/model/records';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { kindLooks } from '../../elements/records/kindLooks';
 import { costLook } from '../DailyCosts/CostRow';
 

@@ -19,7 +19,7 @@ import type { Show } from '../../../shared/ledger/model/records';
 import { nearestRecordedDay } from '../../../shared/ledger/reports/calendarDays';
 import { showsIn } from '../../../shared/ledger/reports/shows';
 import type { Totals } from '../../../shared/ledger/reports/totals';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { NeedsCostLink } from '../../elements/records/NeedsCostLink';
 import { dealFigures } from '../../elements/totals/dealFigures';
 import type { DayStory } from './useDay';

@@ -6,7 +6,7 @@ import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import { moneyReasonLabels } from '../../../shared/ledger/costing/bookEntries';
 import { methodLabels } from '../../../shared/ledger/model/records';
 import { boxReasons, otherMethodsUsed, type Totals } from '../../../shared/ledger/reports/totals';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { ProfitCard } from '../../elements/totals/ProfitCard';
 
 function MoneyMoved({ totals }: { totals: Totals }) {

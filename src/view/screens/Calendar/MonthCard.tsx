@@ -12,8 +12,8 @@ import { marksIn, prepareMarks, type DayMark } from '../../../shared/ledger/repo
 import { dayKindLabels, dayKinds } from '../../../shared/ledger/reports/dayBook';
 import { showsIn } from '../../../shared/ledger/reports/shows';
 import { paced } from '../../../shared/services/pace';
-import type { DayKey } from '../../../shared/utils/days';
-import { clampDay, monthOf } from '../../../shared/utils/monthGrid';
+import type { DayKey } from '../../../shared/utils/dates/days';
+import { clampDay, monthOf } from '../../../shared/utils/dates/monthGrid';
 import { heats, type DayNote } from '../../elements/calendar/DayCell';
 import { KindMark } from '../../elements/calendar/KindMark';
 import { MonthGrid, useGridBleed } from '../../elements/calendar/MonthGrid';

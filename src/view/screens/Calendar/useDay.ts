@@ -2,7 +2,7 @@ import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { StoredRecord } from '../../../shared/ledger/model/records';
 import { bookOf, kindsOn, type DayKind } from '../../../shared/ledger/reports/dayBook';
 import { totalsIn, type Totals } from '../../../shared/ledger/reports/totals';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { useDayKnown } from '../../elements/totals/useDayKnown';
 
 export interface DayStory {

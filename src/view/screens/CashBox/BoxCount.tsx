@@ -14,7 +14,7 @@ import {
   reckonBox,
 } from '../../../shared/ledger/reports/cashBox';
 import type { Totals } from '../../../shared/ledger/reports/totals';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { AmountField } from '../../elements/forms/FormFields';
 import { RivalAmounts } from '../../elements/totals/RivalAmounts';
 import { CashMoves } from './CashMoves';

@@ -8,14 +8,14 @@ import { Txt } from '../../../design-system/components/Txt';
 import { useDates, useLedger, useMoney } from '../../../hooks/useLedger';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { methodLabels } from '../../../shared/ledger/model/records';
-import { salesNeedingCost } from '../../../shared/ledger/reports/needsCost';
+import { salesNeedingCost } from '../../../shared/ledger/reports/stock/needsCost';
 import {
   countedKind,
   otherMethodsUsed,
   totalsIn,
   type Totals,
 } from '../../../shared/ledger/reports/totals';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { BackupLink } from '../../elements/backup/BackupLink';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { moneyReasonLabels } from '../../../shared/ledger/costing/bookEntries';
 import type { Day } from '../../../shared/ledger/model/ledger';
 import { inTimeOrder } from '../../../shared/ledger/model/lookup';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { FigureLink } from '../../elements/totals/FigureLink';
 import { moveLabels } from './CashMoveSheet';
 

@@ -5,7 +5,7 @@ import { typedInBox, type BoxField } from '../../../shared/ledger/reports/cashBo
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { failureMessage } from '../../../shared/redux/ledger/commit';
 import { storeBoxField } from '../../../shared/redux/ledger/dayThunks';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { optionalMoneyProblem, typedCents } from '../../../shared/utils/typedText';
 
 /** The float or the count of a day, stored as it is typed. */

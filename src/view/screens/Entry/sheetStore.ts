@@ -21,7 +21,7 @@ import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import type { AppState } from '../../../shared/redux/store';
 import { newId } from '../../../shared/services/ids';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { perObject } from '../../../shared/utils/memo';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 

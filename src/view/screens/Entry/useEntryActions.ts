@@ -14,7 +14,7 @@ import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { parkEntry, storeParked } from '../../../shared/redux/session/keptForms';
 import { closeEntry, type EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import { ENTRY_FORM } from '../../../shared/services/draftUpgrade';
-import { dayKeyAt } from '../../../shared/utils/days';
+import { dayKeyAt } from '../../../shared/utils/dates/days';
 import { useEntry, useSheet } from './sheetStore';
 
 const HOLD = 'Hold';

@@ -2,7 +2,7 @@ import { Card } from '../../../design-system/components/Card';
 import { Toggle } from '../../../design-system/components/Toggle';
 import { Txt } from '../../../design-system/components/Txt';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
-import type { PriceChange } from '../../../shared/ledger/changes/prices';
+import type { PriceChange } from '../../../shared/ledger/changes/stock/prices';
 import type { ImportChoices } from '../../../shared/ledger/exchange/stockList/choices';
 import type {
   CardEdit,

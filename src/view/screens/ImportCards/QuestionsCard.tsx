@@ -6,7 +6,7 @@ import { Choices } from '../../../design-system/components/Choices';
 import { Notice } from '../../../design-system/components/Notice';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
-import type { DateOrder } from '../../../shared/ledger/exchange/stockList/reading/dates';
+import type { DateOrder } from '../../../shared/ledger/exchange/stockList/reading/cells/dates';
 import { roleLabels, type Role } from '../../../shared/ledger/exchange/stockList/reading/layouts';
 import type { Doubt, Question } from '../../../shared/ledger/exchange/stockList/reading/questions';
 import {

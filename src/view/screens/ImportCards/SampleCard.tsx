@@ -4,7 +4,7 @@ import { Card, Rule } from '../../../design-system/components/Card';
 import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useMoney } from '../../../hooks/useLedger';
-import { asTheyAre, pricer } from '../../../shared/ledger/changes/prices';
+import { asTheyAre, pricer } from '../../../shared/ledger/changes/stock/prices';
 import {
   canBeBuyIn,
   listOutcomeOf,

@@ -9,7 +9,7 @@ import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
-import { countItems } from '../../../shared/ledger/reports/inventory';
+import { countItems } from '../../../shared/ledger/reports/stock/inventory';
 import { ShowProfitButton } from '../../elements/records/ProfitCover';
 import { Panes } from '../../elements/shell/Panes';
 import { Screen, ScreenScroll } from '../../elements/shell/Screen';

@@ -10,7 +10,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
-import { asTheyAre, planRepricing } from '../../../shared/ledger/changes/prices';
+import { asTheyAre, planRepricing } from '../../../shared/ledger/changes/stock/prices';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { noRepricing, priceRuleOf } from '../../../shared/ledger/stockForms/priceForm';
 import { useAppDispatch } from '../../../shared/redux/hooks';

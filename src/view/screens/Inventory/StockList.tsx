@@ -14,7 +14,7 @@ import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Stock } from '../../../shared/ledger/costing/stock';
-import { listStock, type StockView } from '../../../shared/ledger/reports/inventory';
+import { listStock, type StockView } from '../../../shared/ledger/reports/stock/inventory';
 import { stockTasks } from '../../../shared/redux/work/tasks';
 import { LongList, type LongListRef } from '../../elements/shell/LongList';
 import { ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';

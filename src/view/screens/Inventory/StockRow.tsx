@@ -4,7 +4,7 @@ import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
 import type { Stock } from '../../../shared/ledger/costing/stock';
-import { lastSaleOf } from '../../../shared/ledger/reports/stockHistory';
+import { lastSaleOf } from '../../../shared/ledger/reports/stock/stockHistory';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';
 import { cardDetails, priceText } from '../../elements/records/cardText';

@@ -12,12 +12,12 @@ import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedge
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
-import { copiesToCost } from '../../../shared/ledger/changes/purchases';
+import { copiesToCost } from '../../../shared/ledger/changes/stock/purchases';
 import { sourceDealOf } from '../../../shared/ledger/costing/ancestry';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import { isLive, type Transaction } from '../../../shared/ledger/model/records';
-import { salesAndTrades } from '../../../shared/ledger/reports/stockHistory';
-import { daysBetween } from '../../../shared/utils/days';
+import { salesAndTrades } from '../../../shared/ledger/reports/stock/stockHistory';
+import { daysBetween } from '../../../shared/utils/dates/days';
 import { counted } from '../../../shared/utils/text';
 import { DealPhotos } from '../../elements/photos/DealPhotos';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';

@@ -3,7 +3,7 @@ import { Button } from '../../../design-system/components/Button';
 import { MenuGroup } from '../../../design-system/components/Menu';
 import { useLedger } from '../../../hooks/useLedger';
 import type { InventoryItem } from '../../../shared/ledger/model/records';
-import { stockHistory } from '../../../shared/ledger/reports/stockHistory';
+import { stockHistory } from '../../../shared/ledger/reports/stock/stockHistory';
 import { StockChangeRow } from '../../elements/records/StockChangeRow';
 
 const PAGE = 10;

@@ -13,14 +13,14 @@ import {
   copiesToCost,
   getsOwnRow,
   type CardCostInput,
-} from '../../../shared/ledger/changes/purchases';
+} from '../../../shared/ledger/changes/stock/purchases';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import {
   cardCostOf,
   newCardCost,
   type CardCostValues,
 } from '../../../shared/ledger/stockForms/purchaseForms';
-import { dayKeyAt } from '../../../shared/utils/days';
+import { dayKeyAt } from '../../../shared/utils/dates/days';
 import { countProblem, optionalMoneyProblem, typedCount } from '../../../shared/utils/typedText';
 import { MoneyField, QuantityField, TextField } from '../../elements/forms/FormFields';
 import { moneyRule, textRule } from '../../elements/forms/formRules';

@@ -8,7 +8,11 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useHistoryReady, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
-import { batchReason, buyMore, type BatchReason } from '../../../shared/ledger/changes/purchases';
+import {
+  batchReason,
+  buyMore,
+  type BatchReason,
+} from '../../../shared/ledger/changes/stock/purchases';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import {
   newPurchase,

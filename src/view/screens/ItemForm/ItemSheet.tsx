@@ -11,7 +11,7 @@ import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
-import { addedByForm } from '../../../shared/ledger/changes/items';
+import { addedByForm } from '../../../shared/ledger/changes/stock/items';
 import { sourceDealOf } from '../../../shared/ledger/costing/ancestry';
 import { holdingOf } from '../../../shared/ledger/costing/holding';
 import { stockOf } from '../../../shared/ledger/costing/stock';
@@ -22,7 +22,7 @@ import { needEverything } from '../../../shared/redux/ledger/commit';
 import { storeItem } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';
 import { cardSaved } from '../../../shared/redux/stock/stockSlice';
-import { dayKeyAt } from '../../../shared/utils/days';
+import { dayKeyAt } from '../../../shared/utils/dates/days';
 import { typedCents } from '../../../shared/utils/typedText';
 import { DateField } from '../../elements/forms/DateField';
 import {

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import type { StackRoutes } from '../../../navigation/routes';
-import { shownBuyCents, type ItemInput } from '../../../shared/ledger/changes/items';
+import { shownBuyCents, type ItemInput } from '../../../shared/ledger/changes/stock/items';
 import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Condition } from '../../../shared/ledger/model/records';
@@ -12,7 +12,7 @@ import {
   type TermsValues,
 } from '../../../shared/ledger/stockForms/termsForm';
 import { newId } from '../../../shared/services/ids';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { tidyText } from '../../../shared/utils/text';
 import {

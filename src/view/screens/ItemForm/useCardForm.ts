@@ -7,7 +7,7 @@ import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import type { StackRoutes } from '../../../navigation/routes';
 import { costSentences, type Effects } from '../../../shared/ledger/changes/consequences';
-import { idsOfForm } from '../../../shared/ledger/changes/purchases';
+import { idsOfForm } from '../../../shared/ledger/changes/stock/purchases';
 import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
 import type {
   CardCostValues,
@@ -18,7 +18,7 @@ import { commitWithStock } from '../../../shared/redux/ledger/commit';
 import { preview } from '../../../shared/redux/ledger/recordThunks';
 import { cardSaved } from '../../../shared/redux/stock/stockSlice';
 import { newId } from '../../../shared/services/ids';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { resolverOf } from '../../elements/forms/formRules';
 
 type Build = Parameters<typeof commitWithStock>[0];

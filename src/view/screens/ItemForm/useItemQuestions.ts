@@ -6,8 +6,8 @@ import {
   shownBuyCents,
   type CountReason,
   type ItemInput,
-} from '../../../shared/ledger/changes/items';
-import { paidFormerOwner, sameTerms } from '../../../shared/ledger/changes/terms';
+} from '../../../shared/ledger/changes/stock/items';
+import { paidFormerOwner, sameTerms } from '../../../shared/ledger/changes/stock/terms';
 import type { Stock } from '../../../shared/ledger/costing/stock';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { preview } from '../../../shared/redux/ledger/recordThunks';

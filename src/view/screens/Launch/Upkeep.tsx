@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useOnReturn } from '../../../hooks/useOnReturn';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { finishLaunch, refreshToday } from '../../../shared/redux/launch/launch';
-import { msUntilTomorrow } from '../../../shared/utils/days';
+import { msUntilTomorrow } from '../../../shared/utils/dates/days';
 import { usePhotoUpkeep } from '../../elements/photos/usePhotoUpkeep';
 import { usePremiumUpkeep } from '../Paywall/usePremiumUpkeep';
 import { useSyncUpkeep } from '../Sync/useSyncUpkeep';

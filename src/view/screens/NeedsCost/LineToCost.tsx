@@ -13,13 +13,13 @@ import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import { stockOf } from '../../../shared/ledger/costing/stock';
 import type { InventoryItem, Order } from '../../../shared/ledger/model/records';
-import { suggestStock } from '../../../shared/ledger/reports/inventory';
+import { linesText } from '../../../shared/ledger/reports/recordText';
+import { suggestStock } from '../../../shared/ledger/reports/stock/inventory';
 import {
   copiesToLink,
   likelyStock,
   type UncostedLine,
-} from '../../../shared/ledger/reports/needsCost';
-import { linesText } from '../../../shared/ledger/reports/recordText';
+} from '../../../shared/ledger/reports/stock/needsCost';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeSaleStep } from '../../../shared/redux/ledger/entryContext';
 import { showToast } from '../../../shared/redux/session/toastSlice';

@@ -10,7 +10,7 @@ import { useDates, useHistoryReady, useLedger, useMoney } from '../../../hooks/u
 import type { ScreenProps } from '../../../navigation/routes';
 import { canBeEstimated } from '../../../shared/ledger/changes/estimates';
 import type { Order } from '../../../shared/ledger/model/records';
-import { salesNeedingCost } from '../../../shared/ledger/reports/needsCost';
+import { salesNeedingCost } from '../../../shared/ledger/reports/stock/needsCost';
 import { counted } from '../../../shared/utils/text';
 import { LongList } from '../../elements/shell/LongList';
 import { Screen, useScrollPadding } from '../../elements/shell/Screen';

@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Photo } from '../../../shared/ledger/model/records';
 import { ownerOf } from '../../../shared/ledger/photos/photos';
-import type { DayKey } from '../../../shared/utils/days';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { counted } from '../../../shared/utils/text';
 import { ownerText } from '../../elements/photos/ownerText';
 import { PhotoTile } from '../../elements/photos/PhotoTile';

@@ -12,7 +12,7 @@ import { sizes } from '../../../design-system/tokens/space';
 import { discardQuestion } from '../../../hooks/useKeptForm';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
-import { nameItems } from '../../../shared/ledger/changes/items';
+import { nameItems } from '../../../shared/ledger/changes/stock/items';
 import type { Deal, InventoryItem } from '../../../shared/ledger/model/records';
 import { photosOf } from '../../../shared/ledger/photos/photos';
 import { useAppDispatch } from '../../../shared/redux/hooks';

@@ -21,7 +21,7 @@ import {
 } from '../../../shared/ledger/model/records';
 import { coverOf } from '../../../shared/ledger/photos/photos';
 import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
-import { dayKeyAt } from '../../../shared/utils/days';
+import { dayKeyAt } from '../../../shared/utils/dates/days';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
 import { Picture, useMissing } from '../../elements/photos/Picture';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';

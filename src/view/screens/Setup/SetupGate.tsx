@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { prepareSuggestions } from '../../../shared/redux/catalog/catalogThunks';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { prepareSuggestions } from '../../../shared/redux/launch/prepareSuggestions';
 import { SetupScreen } from './SetupScreen';
 
 /** Launch and history get this long to themselves. Typing a card's name does not wait for it. */

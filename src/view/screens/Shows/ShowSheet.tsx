@@ -16,7 +16,7 @@ import { storeShow } from '../../../shared/redux/ledger/dayThunks';
 import { preview } from '../../../shared/redux/ledger/recordThunks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { newId } from '../../../shared/services/ids';
-import type { Span } from '../../../shared/utils/monthGrid';
+import type { Span } from '../../../shared/utils/dates/monthGrid';
 import { tidyText } from '../../../shared/utils/text';
 import {
   optionalPercentProblem,

@@ -14,7 +14,7 @@ import {
 } from '../../../shared/ledger/model/records';
 import { ownerOf } from '../../../shared/ledger/photos/photos';
 import { titleOf } from '../../../shared/ledger/reports/recordText';
-import type { dateText } from '../../../shared/utils/dateText';
+import type { dateText } from '../../../shared/utils/dates/dateText';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { percentText } from '../../elements/records/percentText';
 

@@ -1,5 +1,5 @@
 import { useDates } from '../../../hooks/useLedger';
-import { dayKeyAt } from '../../../shared/utils/days';
+import { dayKeyAt } from '../../../shared/utils/dates/days';
 
 /** "Jan 6, 2027 at 2:14 PM". */
 export function useInstantText(): (instant: string) => string {

@@ -17,7 +17,7 @@ import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { costToPlace } from '../../../shared/ledger/costing/profit';
 import { kindLabels } from '../../../shared/ledger/model/records';
 import { titleOf } from '../../../shared/ledger/reports/recordText';
-import { untrackedIn, type UntrackedDeal } from '../../../shared/ledger/reports/untracked';
+import { untrackedIn, type UntrackedDeal } from '../../../shared/ledger/reports/stock/untracked';
 import { kindLooks } from '../../elements/records/kindLooks';
 import { LongList } from '../../elements/shell/LongList';
 import { Screen, useScrollPadding } from '../../elements/shell/Screen';

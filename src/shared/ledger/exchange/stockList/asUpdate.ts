@@ -6,7 +6,7 @@ import { inSlices, type Steps } from '../../../utils/steps';
 import { stockOf, type Stock } from '../../costing/stock';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem } from '../../model/records';
-import { byAge } from '../../reports/inventory';
+import { byAge } from '../../reports/stock/nameOrder';
 import {
   copiesEver,
   countsFor,

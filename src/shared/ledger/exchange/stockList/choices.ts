@@ -1,6 +1,6 @@
 import { bounds } from '../../../utils/bounds';
-import type { DayKey } from '../../../utils/days';
-import { asTheyAre, pricer, type PriceChange, type PriceRule } from '../../changes/prices';
+import type { DayKey } from '../../../utils/dates/days';
+import { asTheyAre, pricer, type PriceChange, type PriceRule } from '../../changes/stock/prices';
 import type { Method } from '../../model/records';
 import { totalIsFor, type CostRule } from './costs';
 import type { Intent, ListMatch } from './match';

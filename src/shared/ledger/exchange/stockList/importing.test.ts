@@ -5,8 +5,8 @@ import { card, list, sellOne, shelf, stock, sync } from '../../../../../test/she
 import { link, Shop } from '../../../../../test/shop';
 import { dollars } from '../../../../../test/till';
 import { certaintyOf } from '../../costing/profit';
-import { stockTotals } from '../../reports/inventory';
 import { rankCards } from '../../reports/ranking';
+import { stockTotals } from '../../reports/stock/inventory';
 import { noRepricing } from '../../stockForms/priceForm';
 import { planUndo } from './undoImport';
 

@@ -1,8 +1,8 @@
 import { derivedId } from '../../../utils/derivedId';
 import { Refusal } from '../../../utils/refusal';
 import { allOf, changeEach, type BulkChange } from '../../changes/bulk';
-import { repriced, type PriceChange } from '../../changes/prices';
-import { findChange } from '../../changes/stockChanges';
+import { repriced, type PriceChange } from '../../changes/stock/prices';
+import { findChange } from '../../changes/stock/stockChanges';
 import { stockOf } from '../../costing/stock';
 import type { Ledger } from '../../model/ledger';
 import type { StoredRecord } from '../../model/records';

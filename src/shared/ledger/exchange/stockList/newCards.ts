@@ -1,10 +1,10 @@
 import range from 'lodash-es/range';
 import { bounds } from '../../../utils/bounds';
-import type { DayKey } from '../../../utils/days';
+import type { DayKey } from '../../../utils/dates/days';
 import { derivedId } from '../../../utils/derivedId';
 import { Refusal } from '../../../utils/refusal';
 import { changeEach, type BulkChange } from '../../changes/bulk';
-import { asTheyAre, pricer } from '../../changes/prices';
+import { asTheyAre, pricer } from '../../changes/stock/prices';
 import type { Ledger } from '../../model/ledger';
 import { asStored, type Deal, type InventoryItem, type StoredRecord } from '../../model/records';
 import { canBeBuyIn, intentOf, listOutcomeOf, type ImportChoices } from './choices';

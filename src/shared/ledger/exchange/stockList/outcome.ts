@@ -1,6 +1,6 @@
 import { share } from '../../../utils/money';
-import { recountProblem } from '../../changes/items';
-import type { PriceChange } from '../../changes/prices';
+import { recountProblem } from '../../changes/stock/items';
+import type { PriceChange } from '../../changes/stock/prices';
 import { sourceDealOf } from '../../costing/ancestry';
 import type { Stock } from '../../costing/stock';
 import { eventsOf } from '../../costing/stockMoves';

@@ -1,7 +1,7 @@
 import { applyAsTyped, importList, previewOf } from '../../../../../test/listImports';
 import { card, list, sellOne, shelf, stock, sync } from '../../../../../test/shelves';
 import { Shop } from '../../../../../test/shop';
-import { stockTotals } from '../../reports/inventory';
+import { stockTotals } from '../../reports/stock/inventory';
 import { planUndo } from './undoImport';
 
 let a: Shop, b: Shop;

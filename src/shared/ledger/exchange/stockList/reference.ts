@@ -1,7 +1,7 @@
 import { derivedId } from '../../../utils/derivedId';
 import { foldText } from '../../../utils/text';
 import { numberKey } from './identity';
-import { cellLine, readNumber } from './reading/wording';
+import { cellLine, readNumber } from './reading/cells/wording';
 
 // The last column of a shared list. It names a row's card, and seals each cell as it was shared, so
 // that a cell which the seller has edited can be told from one that the shop has since left behind.

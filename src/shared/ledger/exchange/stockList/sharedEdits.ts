@@ -1,8 +1,8 @@
 import intersection from 'lodash-es/intersection';
 import sumBy from 'lodash-es/sumBy';
 import without from 'lodash-es/without';
-import { dayKeyAt } from '../../../utils/days';
-import { recountProblem } from '../../changes/items';
+import { dayKeyAt } from '../../../utils/dates/days';
+import { recountProblem } from '../../changes/stock/items';
 import { sourceDealOf } from '../../costing/ancestry';
 import { stockOf, type Stock } from '../../costing/stock';
 import { eventsOf, placeOf } from '../../costing/stockMoves';

@@ -1,7 +1,7 @@
 import partition from 'lodash-es/partition';
 import { allOf, changeEach } from '../../changes/bulk';
-import { repriced, reversed } from '../../changes/prices';
-import { findChange } from '../../changes/stockChanges';
+import { repriced, reversed } from '../../changes/stock/prices';
+import { findChange } from '../../changes/stock/stockChanges';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem, type Stamped } from '../../model/records';
 import { tombstone } from '../../model/stamps';

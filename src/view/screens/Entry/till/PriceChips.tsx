@@ -6,8 +6,8 @@ import {
   MOST_CHIPS,
   pinnedCards,
 } from '../../../../shared/ledger/entry/chips';
-import { searchKeyOf } from '../../../../shared/ledger/reports/inventory';
-import { prepareStickers } from '../../../../shared/ledger/reports/stickers';
+import { searchKeyOf } from '../../../../shared/ledger/reports/stock/inventory';
+import { prepareStickers } from '../../../../shared/ledger/reports/stock/stickers';
 import { paced } from '../../../../shared/services/pace';
 import { searchFor } from '../../../../shared/utils/search/search';
 import { StockChips } from '../../../elements/forms/StockChips';

@@ -1,5 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
-import { roughAmount } from './amounts';
+import { roughAmount } from './cells/amounts';
 import { readHeader, type Header } from './headers';
 import { countsWhatIsHeld, namesFoil, namesGrade, namesSale } from './headerWords';
 import {

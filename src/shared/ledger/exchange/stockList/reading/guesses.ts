@@ -1,10 +1,10 @@
 import { perText } from '../../../../utils/memo';
-import { roughAmount } from './amounts';
+import { roughAmount } from './cells/amounts';
+import { readCondition } from './cells/conditions';
+import { readSale, readStatus, readTick } from './cells/marks';
 import { BARE_NUMBER, figuresIn, type Column } from './columns';
-import { readCondition } from './conditions';
 import { GAME_STATS, namesSale, wordsIn } from './headerWords';
 import { isMoney, type Role } from './layouts';
-import { readSale, readStatus, readTick } from './marks';
 import { countOf, every, isWholeUpTo, mostly } from './samples';
 import type { StockList } from './stockList';
 

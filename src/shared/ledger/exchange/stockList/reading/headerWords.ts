@@ -1,6 +1,6 @@
 import { graders } from '../../../../utils/graders';
 import { foldText } from '../../../../utils/text';
-import { withoutCurrency } from './currencies';
+import { withoutCurrency } from './cells/currencies';
 import { grades, words, type Role } from './layouts';
 
 // Understands a header that no table has, such as "Variant Inventory Qty", by its words.

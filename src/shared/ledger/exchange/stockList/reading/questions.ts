@@ -1,4 +1,5 @@
-import { roughAmount } from './amounts';
+import { roughAmount } from './cells/amounts';
+import { readTick } from './cells/marks';
 import { canHold, figuresIn, isYesOrNo, type Column } from './columns';
 import { isGuess } from './guesses';
 import {
@@ -11,7 +12,6 @@ import {
   namesTotal,
 } from './headerWords';
 import { isCost, isCount, isMoney, isPrice, type Role } from './layouts';
-import { readTick } from './marks';
 import { every, isCountCell, isPlainlyGrade, lookOf, mostly, type Look } from './samples';
 import type { StockList } from './stockList';
 

@@ -1,9 +1,9 @@
-import type { DayKey } from '../../../../utils/days';
+import type { DayKey } from '../../../../utils/dates/days';
 import { inSlices, type Steps } from '../../../../utils/steps';
 import { keyMaker, type Identity } from '../identity';
-import { notationOf, type Books } from './amounts';
-import type { OddCell } from './cellReaders';
-import { dateOrderIn } from './dates';
+import { notationOf, type Books } from './cells/amounts';
+import type { OddCell } from './cells/cellReaders';
+import { dateOrderIn } from './cells/dates';
 import { isMoney } from './layouts';
 import { questionsAbout, type Question } from './questions';
 import { columnsWith, endsInSums, rowFiller, type Skip } from './rowKinds';

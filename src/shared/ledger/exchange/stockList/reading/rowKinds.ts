@@ -1,8 +1,8 @@
 import { perText } from '../../../../utils/memo';
-import { roughAmount } from './amounts';
+import { roughAmount } from './cells/amounts';
+import { isWished, readSale, readStatus, readTick } from './cells/marks';
 import { hasOnlyFigureWords, namesSale, namesTotal } from './headerWords';
 import { isCount, isMoney, parentHeaders } from './layouts';
-import { isWished, readSale, readStatus, readTick } from './marks';
 import { isDitto } from './samples';
 import type { StockList } from './stockList';
 

@@ -1,14 +1,14 @@
 import { bounds } from '../../../../utils/bounds';
-import type { DayKey } from '../../../../utils/days';
+import type { DayKey } from '../../../../utils/dates/days';
 import { perText } from '../../../../utils/memo';
 import { share } from '../../../../utils/money';
 import type { Identity } from '../identity';
-import { cellReaders, cutTo, MAX_NAME, type OddCell, type ReadingRules } from './cellReaders';
-import { readCondition, type ConditionReading } from './conditions';
+import { cellReaders, cutTo, MAX_NAME, type OddCell, type ReadingRules } from './cells/cellReaders';
+import { readCondition, type ConditionReading } from './cells/conditions';
+import { variantFrom } from './cells/wording';
 import { copiesNamedBy, countsWhatIsHeld } from './headerWords';
 import { rejoined, rowSkipper, type Cells, type Skip } from './rowKinds';
 import type { StockList } from './stockList';
-import { variantFrom } from './wording';
 
 /** Copies of a card that one row lists. */
 export interface Batch {

@@ -1,6 +1,6 @@
-import { isNothing, looksLikeAmount, readCount } from './amounts';
-import { readCondition } from './conditions';
-import { readTick } from './marks';
+import { isNothing, looksLikeAmount, readCount } from './cells/amounts';
+import { readCondition } from './cells/conditions';
+import { readTick } from './cells/marks';
 
 const MOST_DISTINCT = 50;
 const MOST_CHARS = 80;

@@ -1,7 +1,7 @@
 import { Refusal } from '../../../../utils/refusal';
-import { looksLikeAmount } from './amounts';
+import { looksLikeAmount } from './cells/amounts';
+import type { DateOrder } from './cells/dates';
 import { columnsOf, rolesOf, type Column } from './columns';
-import type { DateOrder } from './dates';
 import { sourceOf } from './headers';
 import { isRepeatable, productIdHeaders, type Role, type Roles, type Source } from './layouts';
 import { MAX_COLUMNS, some } from './samples';

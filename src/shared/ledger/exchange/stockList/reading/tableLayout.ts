@@ -1,7 +1,7 @@
 import maxBy from 'lodash-es/maxBy';
 import Papa from 'papaparse';
 import { Refusal } from '../../../../utils/refusal';
-import { looksLikeAmount } from './amounts';
+import { looksLikeAmount } from './cells/amounts';
 import { headerScore, sourceOf } from './headers';
 import { withSoundQuotes, type Quoting } from './quotes';
 import { hasLetters, MAX_COLUMNS } from './samples';

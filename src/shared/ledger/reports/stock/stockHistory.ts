@@ -1,20 +1,20 @@
 import orderBy from 'lodash-es/orderBy';
-import type { DayKey } from '../../utils/days';
-import { perObject } from '../../utils/memo';
-import { share } from '../../utils/money';
-import type { Table } from '../../utils/table';
-import type { StockHistoryRecord } from '../changes/stockUndo';
-import { costedAtStickers, returnsOf } from '../costing/returns';
-import { eventsOf } from '../costing/stockMoves';
-import type { Ledger } from '../model/ledger';
-import { daysIn, inTimeOrder, refundsOf } from '../model/lookup';
+import type { DayKey } from '../../../utils/dates/days';
+import { perObject } from '../../../utils/memo';
+import { share } from '../../../utils/money';
+import type { Table } from '../../../utils/table';
+import type { StockHistoryRecord } from '../../changes/stock/stockUndo';
+import { costedAtStickers, returnsOf } from '../../costing/returns';
+import { eventsOf } from '../../costing/stockMoves';
+import type { Ledger } from '../../model/ledger';
+import { daysIn, inTimeOrder, refundsOf } from '../../model/lookup';
 import {
   asStored,
   isLive,
   type InventoryItem,
   type StockChange,
   type Transaction,
-} from '../model/records';
+} from '../../model/records';
 
 const batches = perObject((items: Table<InventoryItem>) =>
   items.values().filter(item => item.restockOf !== undefined && isLive(item)),

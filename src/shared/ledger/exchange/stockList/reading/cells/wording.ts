@@ -1,8 +1,8 @@
-import { unguarded } from '../../../../utils/csv';
-import { graders } from '../../../../utils/graders';
-import { tidyText } from '../../../../utils/text';
-import { namesGrade, namesLanguage, wordsIn } from './headerWords';
-import { variantWords, wordKey, type Source } from './layouts';
+import { unguarded } from '../../../../../utils/csv';
+import { graders } from '../../../../../utils/graders';
+import { tidyText } from '../../../../../utils/text';
+import { namesGrade, namesLanguage, wordsIn } from '../headerWords';
+import { variantWords, wordKey, type Source } from '../layouts';
 import { readTick } from './marks';
 
 // eslint-disable-next-line no-control-regex

@@ -1,25 +1,25 @@
 import omit from 'lodash-es/omit';
-import type { DayKey } from '../../utils/days';
-import { derivedId } from '../../utils/derivedId';
-import { share } from '../../utils/money';
-import { Refusal } from '../../utils/refusal';
-import { sourceDealOf } from '../costing/ancestry';
-import { paidFromBox } from '../costing/bookEntries';
-import type { Terms } from '../costing/lineCosts';
-import { stockOf, type Stock } from '../costing/stock';
-import { eventsOf, opens, unitsTakenBy } from '../costing/stockMoves';
-import type { Ledger } from '../model/ledger';
-import { withRecords } from '../model/ledgerEdit';
-import { newPrice } from '../model/prices';
+import type { DayKey } from '../../../utils/dates/days';
+import { derivedId } from '../../../utils/derivedId';
+import { share } from '../../../utils/money';
+import { Refusal } from '../../../utils/refusal';
+import { sourceDealOf } from '../../costing/ancestry';
+import { paidFromBox } from '../../costing/bookEntries';
+import type { Terms } from '../../costing/lineCosts';
+import { stockOf, type Stock } from '../../costing/stock';
+import { eventsOf, opens, unitsTakenBy } from '../../costing/stockMoves';
+import type { Ledger } from '../../model/ledger';
+import { withRecords } from '../../model/ledgerEdit';
+import { newPrice } from '../../model/prices';
 import {
   asStored,
   isLive,
   type Condition,
   type InventoryItem,
   type StoredRecord,
-} from '../model/records';
-import { revised, stamp, tombstone, type Moment } from '../model/stamps';
-import { deleteRecord } from './change';
+} from '../../model/records';
+import { revised, stamp, tombstone, type Moment } from '../../model/stamps';
+import { deleteRecord } from '../change';
 import { changeStock, type StockChangeInput } from './stockChanges';
 import { renameOwner, sameTerms, withTerms } from './terms';
 

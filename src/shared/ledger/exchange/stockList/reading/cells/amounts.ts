@@ -1,5 +1,5 @@
-import { bounds } from '../../../../utils/bounds';
-import { tidyText } from '../../../../utils/text';
+import { bounds } from '../../../../../utils/bounds';
+import { tidyText } from '../../../../../utils/text';
 import { isCurrency, whoseCurrency } from './currencies';
 
 /** The currency that the books are kept in, and how the seller writes it. */

@@ -1,6 +1,10 @@
-import { bounds } from '../../../../utils/bounds';
-import type { DayKey } from '../../../../utils/days';
-import { perText } from '../../../../utils/memo';
+import { bounds } from '../../../../../utils/bounds';
+import type { DayKey } from '../../../../../utils/dates/days';
+import { perText } from '../../../../../utils/memo';
+import { isInCents, namesSale } from '../headerWords';
+import { isCount, roleLabels, type Role } from '../layouts';
+import { columnsWith, type Cells } from '../rowKinds';
+import type { StockList } from '../stockList';
 import {
   currencyFault,
   Fault,
@@ -13,11 +17,7 @@ import {
 import { readCondition } from './conditions';
 import { currencyIn } from './currencies';
 import { readDay, type DateOrder } from './dates';
-import { isInCents, namesSale } from './headerWords';
-import { isCount, roleLabels, type Role } from './layouts';
 import { readStatus, readTick } from './marks';
-import { columnsWith, type Cells } from './rowKinds';
-import type { StockList } from './stockList';
 import { cellLine, cellText, readNumber, variantReader } from './wording';
 
 /** As much as the card's form takes. */

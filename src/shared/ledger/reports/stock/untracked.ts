@@ -1,9 +1,9 @@
 import sumBy from 'lodash-es/sumBy';
-import type { DayKey } from '../../utils/days';
-import { untrackedOf } from '../costing/profit';
-import type { Ledger } from '../model/ledger';
-import { daysIn, transactionsOf } from '../model/lookup';
-import type { Deal } from '../model/records';
+import type { DayKey } from '../../../utils/dates/days';
+import { untrackedOf } from '../../costing/profit';
+import type { Ledger } from '../../model/ledger';
+import { daysIn, transactionsOf } from '../../model/lookup';
+import type { Deal } from '../../model/records';
 
 export interface UntrackedDeal {
   deal: Deal;

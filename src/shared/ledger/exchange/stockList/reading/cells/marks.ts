@@ -1,5 +1,5 @@
+import { wishWords, wordKey, words } from '../layouts';
 import { isNothing, roughAmount } from './amounts';
-import { wishWords, wordKey, words } from './layouts';
 
 const YES = new Set(words('true yes y x 1 ja oui si wahr vrai'));
 const NO = new Set(words('false no n 0 nein non falsch faux'));

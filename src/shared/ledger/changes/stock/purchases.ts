@@ -1,15 +1,15 @@
 import omit from 'lodash-es/omit';
-import { dayKeyAt, type DayKey } from '../../utils/days';
-import { derivedId } from '../../utils/derivedId';
-import { Refusal } from '../../utils/refusal';
-import { firstRowOf } from '../costing/ancestry';
-import { stockOf, type Stock } from '../costing/stock';
-import { eventsOn } from '../model/itemEvents';
-import type { Ledger } from '../model/ledger';
-import { withRecords } from '../model/ledgerEdit';
-import { newPrice } from '../model/prices';
-import { asStored, isLive, type Condition, type StoredRecord } from '../model/records';
-import { revised, tombstone, type Moment } from '../model/stamps';
+import { dayKeyAt, type DayKey } from '../../../utils/dates/days';
+import { derivedId } from '../../../utils/derivedId';
+import { Refusal } from '../../../utils/refusal';
+import { firstRowOf } from '../../costing/ancestry';
+import { stockOf, type Stock } from '../../costing/stock';
+import { eventsOn } from '../../model/itemEvents';
+import type { Ledger } from '../../model/ledger';
+import { withRecords } from '../../model/ledgerEdit';
+import { newPrice } from '../../model/prices';
+import { asStored, isLive, type Condition, type StoredRecord } from '../../model/records';
+import { revised, tombstone, type Moment } from '../../model/stamps';
 import { rowLike, shownBuyCents } from './items';
 import { changeStock, findChange } from './stockChanges';
 

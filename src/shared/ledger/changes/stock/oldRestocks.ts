@@ -2,13 +2,13 @@ import orderBy from 'lodash-es/orderBy';
 import sumBy from 'lodash-es/sumBy';
 import uniq from 'lodash-es/uniq';
 import uniqBy from 'lodash-es/uniqBy';
-import { addDays, dayKeyAt } from '../../utils/days';
-import { derivedId } from '../../utils/derivedId';
-import { counted } from '../../utils/text';
-import { eventsOf } from '../costing/stockMoves';
-import type { Ledger } from '../model/ledger';
-import { linkedLinesOf, unitsOf } from '../model/lines';
-import { findTransaction } from '../model/lookup';
+import { addDays, dayKeyAt } from '../../../utils/dates/days';
+import { derivedId } from '../../../utils/derivedId';
+import { counted } from '../../../utils/text';
+import { eventsOf } from '../../costing/stockMoves';
+import type { Ledger } from '../../model/ledger';
+import { linkedLinesOf, unitsOf } from '../../model/lines';
+import { findTransaction } from '../../model/lookup';
 import {
   asStored,
   isLive,
@@ -16,9 +16,9 @@ import {
   type StockChange,
   type StoredRecord,
   type Transaction,
-} from '../model/records';
-import { titleOf } from '../reports/recordText';
-import { effectsOf } from './consequences';
+} from '../../model/records';
+import { titleOf } from '../../reports/recordText';
+import { effectsOf } from '../consequences';
 
 // Format 1 stored a restock of a deal's sold-out card as a larger quantity and cost on the card
 // itself, so the new copies seem to be part of the deal. The card's earlier versions show each one,

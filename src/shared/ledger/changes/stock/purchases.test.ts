@@ -1,11 +1,11 @@
-import { consign } from '../../../../test/charges';
-import { exportOf, fileWith, importInto, recordsOf, send } from '../../../../test/exports';
-import { link, Shop } from '../../../../test/shop';
-import { addDays } from '../../utils/days';
-import { Refusal } from '../../utils/refusal';
-import { stamp } from '../model/stamps';
-import { listStock, stockTotals } from '../reports/inventory';
-import { lossesIn } from '../reports/stockHistory';
+import { consign } from '../../../../../test/charges';
+import { exportOf, fileWith, importInto, recordsOf, send } from '../../../../../test/exports';
+import { link, Shop } from '../../../../../test/shop';
+import { addDays } from '../../../utils/dates/days';
+import { Refusal } from '../../../utils/refusal';
+import { stamp } from '../../model/stamps';
+import { listStock, stockTotals } from '../../reports/stock/inventory';
+import { lossesIn } from '../../reports/stock/stockHistory';
 import { shownBuyCents } from './items';
 
 let a: Shop, b: Shop;

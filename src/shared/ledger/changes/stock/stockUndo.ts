@@ -1,19 +1,19 @@
-import { derivedId } from '../../utils/derivedId';
-import { Refusal } from '../../utils/refusal';
-import { stockOf } from '../costing/stock';
-import { eventsOf, stockMovesOf, unitsTakenBy } from '../costing/stockMoves';
-import type { Ledger } from '../model/ledger';
-import { withRecords } from '../model/ledgerEdit';
-import { storedVersion } from '../model/lookup';
+import { derivedId } from '../../../utils/derivedId';
+import { Refusal } from '../../../utils/refusal';
+import { stockOf } from '../../costing/stock';
+import { eventsOf, stockMovesOf, unitsTakenBy } from '../../costing/stockMoves';
+import type { Ledger } from '../../model/ledger';
+import { withRecords } from '../../model/ledgerEdit';
+import { storedVersion } from '../../model/lookup';
 import {
   asStored,
   isLive,
   type CardCost,
   type StockChange,
   type StoredRecord,
-} from '../model/records';
-import { revised, tombstone, type Moment } from '../model/stamps';
-import { deleteRecord } from './change';
+} from '../../model/records';
+import { revised, tombstone, type Moment } from '../../model/stamps';
+import { deleteRecord } from '../change';
 import { deleteItem } from './items';
 import { changeStock } from './stockChanges';
 

@@ -1,7 +1,7 @@
 import maxBy from 'lodash-es/maxBy';
-import { graders } from '../../../../utils/graders';
-import { conditions, type Condition } from '../../../model/records';
-import { grades, variantWords, wordKey, type Grade, type Source } from './layouts';
+import { graders } from '../../../../../utils/graders';
+import { conditions, type Condition } from '../../../../model/records';
+import { grades, variantWords, wordKey, type Grade, type Source } from '../layouts';
 import { cellLine, spelled } from './wording';
 
 const SLABBED = new RegExp(`^(?:graded|(?:${graders.join('|')})(?![a-z]))`, 'i');

@@ -1,13 +1,13 @@
-import { dayKeyAt } from '../../utils/days';
-import { Refusal } from '../../utils/refusal';
-import { foldText } from '../../utils/text';
-import { firstRowOf } from '../costing/ancestry';
-import type { Terms } from '../costing/lineCosts';
-import { eventsOn } from '../model/itemEvents';
-import type { Ledger } from '../model/ledger';
-import { payoutsIn } from '../model/lookup';
-import type { InventoryItem, StoredRecord } from '../model/records';
-import { momentAfter, revised, type Moment } from '../model/stamps';
+import { dayKeyAt } from '../../../utils/dates/days';
+import { Refusal } from '../../../utils/refusal';
+import { foldText } from '../../../utils/text';
+import { firstRowOf } from '../../costing/ancestry';
+import type { Terms } from '../../costing/lineCosts';
+import { eventsOn } from '../../model/itemEvents';
+import type { Ledger } from '../../model/ledger';
+import { payoutsIn } from '../../model/lookup';
+import type { InventoryItem, StoredRecord } from '../../model/records';
+import { momentAfter, revised, type Moment } from '../../model/stamps';
 
 export const sameTerms = (a: Terms, b: Terms) => a.owner === b.owner && a.ownerRate === b.ownerRate;
 

@@ -1,12 +1,12 @@
 import clamp from 'lodash-es/clamp';
 import sumBy from 'lodash-es/sumBy';
-import { bounds } from '../../utils/bounds';
-import { share } from '../../utils/money';
-import { stockOf, type Stock } from '../costing/stock';
-import type { Ledger } from '../model/ledger';
-import { newPrice } from '../model/prices';
-import type { StoredRecord } from '../model/records';
-import type { Moment } from '../model/stamps';
+import { bounds } from '../../../utils/bounds';
+import { share } from '../../../utils/money';
+import { stockOf, type Stock } from '../../costing/stock';
+import type { Ledger } from '../../model/ledger';
+import { newPrice } from '../../model/prices';
+import type { StoredRecord } from '../../model/records';
+import type { Moment } from '../../model/stamps';
 
 export type PriceChange = [itemId: string, fromCents: number, toCents: number];
 

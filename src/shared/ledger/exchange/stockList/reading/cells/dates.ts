@@ -1,4 +1,4 @@
-import { addDays, isDayKey, type DayKey } from '../../../../utils/days';
+import { addDays, isDayKey, type DayKey } from '../../../../../utils/dates/days';
 
 export type DateOrder = 'monthFirst' | 'dayFirst';
 

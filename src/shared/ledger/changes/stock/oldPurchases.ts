@@ -1,7 +1,7 @@
 import uniq from 'lodash-es/uniq';
-import { eventsOf } from '../costing/stockMoves';
-import type { Ledger } from '../model/ledger';
-import { isLive, type StockChange, type StoredRecord } from '../model/records';
+import { eventsOf } from '../../costing/stockMoves';
+import type { Ledger } from '../../model/ledger';
+import { isLive, type StockChange, type StoredRecord } from '../../model/records';
 
 // Format 2 stored a purchase at a new price as two changes: the price, which every copy held then
 // took, and the purchase. One save made both, so they are a millisecond or two apart.

@@ -1,6 +1,6 @@
 import { runInThisContext } from 'node:vm';
-import { Shop } from '../../../test/shop';
-import { staleOn } from '../ledger/reports/inventory';
+import { Shop } from '../../../../test/shop';
+import { staleOn } from '../../ledger/reports/stock/inventory';
 import { addDays, dayKeyAt, daysBetween, isDayKey, msUntilTomorrow } from './days';
 
 // Jest gives tests a copy of `process.env`. Only the real one changes the time zone.

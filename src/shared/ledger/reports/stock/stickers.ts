@@ -1,13 +1,13 @@
 import sortBy from 'lodash-es/sortBy';
 import sortedIndex from 'lodash-es/sortedIndex';
 import sortedLastIndex from 'lodash-es/sortedLastIndex';
-import { perObject } from '../../utils/memo';
-import type { Steps } from '../../utils/steps';
-import type { Table } from '../../utils/table';
-import { compareText } from '../../utils/text';
-import { mayBeListed, stockOf } from '../costing/stock';
-import type { Ledger } from '../model/ledger';
-import { isLive, type InventoryItem } from '../model/records';
+import { perObject } from '../../../utils/memo';
+import type { Steps } from '../../../utils/steps';
+import type { Table } from '../../../utils/table';
+import { compareText } from '../../../utils/text';
+import { mayBeListed, stockOf } from '../../costing/stock';
+import type { Ledger } from '../../model/ledger';
+import { isLive, type InventoryItem } from '../../model/records';
 
 /** Items by sticker price. A sale leaves this as it is. */
 const byPrice = perObject((items: Table<InventoryItem>) => {

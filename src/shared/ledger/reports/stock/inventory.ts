@@ -1,15 +1,15 @@
 import sumBy from 'lodash-es/sumBy';
-import { addDays, type DayKey } from '../../utils/days';
-import { perObject } from '../../utils/memo';
-import { searchFor } from '../../utils/search/search';
-import { keyList, searchKey } from '../../utils/search/searchKey';
-import { withSorted } from '../../utils/sorted';
-import { inSlices, type Steps } from '../../utils/steps';
-import type { Table } from '../../utils/table';
-import { compareText, foldText } from '../../utils/text';
-import { mayBeListed, stockOf, type Stock } from '../costing/stock';
-import type { Ledger } from '../model/ledger';
-import type { InventoryItem } from '../model/records';
+import { addDays, type DayKey } from '../../../utils/dates/days';
+import { perObject } from '../../../utils/memo';
+import { searchFor } from '../../../utils/search/search';
+import { keyList, searchKey } from '../../../utils/search/searchKey';
+import type { Steps } from '../../../utils/steps';
+import type { Table } from '../../../utils/table';
+import { compareText } from '../../../utils/text';
+import { stockOf, type Stock } from '../../costing/stock';
+import type { Ledger } from '../../model/ledger';
+import type { InventoryItem } from '../../model/records';
+import { byAge, byName, sortByName } from './nameOrder';
 
 const STALE_AFTER_DAYS = 60;
 
@@ -19,17 +19,9 @@ export interface StockView {
   query: string;
 }
 
-const keyed = perObject((item: InventoryItem) => ({ item, key: foldText(item.name) }));
-type Keyed = ReturnType<typeof keyed>;
-
 export const searchKeyOf = perObject((item: InventoryItem) =>
   searchKey(item.name, item.setName, item.number, item.variant, item.notes),
 );
-
-export const byAge = (a: InventoryItem, b: InventoryItem) =>
-  compareText(a.acquiredAt, b.acquiredAt) ||
-  compareText(a.createdAt, b.createdAt) ||
-  compareText(a.id, b.id);
 
 /** With no cost or no price, what a card would make is not known. */
 const lacksPotential = ({ costUnknown, item }: Stock) => costUnknown || item.sellCents === 0;
@@ -41,20 +33,6 @@ const orders: Record<Exclude<StockView['sort'], 'name'>, (a: Stock, b: Stock) =>
   profit: (a, b) =>
     Number(lacksPotential(a)) - Number(lacksPotential(b)) || b.potentialCents - a.potentialCents,
 };
-
-/** The older batch of a name comes first. */
-const inNameOrder = (a: Keyed, b: Keyed) => compareText(a.key, b.key) || byAge(a.item, b.item);
-
-/** The last order that was worked out. The next starts from it, so an edit sorts one card. */
-let lastOrder: readonly Keyed[] = [];
-
-/** Live items by name. A sale leaves this as it is. */
-const byName = perObject((items: Table<InventoryItem>) => {
-  const unplaced = new Set(items.values().filter(mayBeListed).map(keyed));
-  const kept = lastOrder.filter(card => unplaced.delete(card));
-  lastOrder = withSorted(kept, [...unplaced], inNameOrder);
-  return lastOrder.map(({ item }) => item);
-});
 
 /** Tells whether stock has been held too long, as of a day. */
 export function staleOn(today: DayKey): (stock: Stock) => boolean {
@@ -68,13 +46,10 @@ const keysByName = perObject((items: Table<InventoryItem>) =>
 
 /** Sorts the cards and works out their stock and keys, so that no screen or keystroke has to. */
 export function* prepareStock(ledger: Ledger): Steps<void> {
-  let order: Keyed[] = [];
-  yield* inSlices(ledger.items.values().filter(mayBeListed), [0, 0.9], slice => {
-    order = withSorted(order, slice.map(keyed), inNameOrder);
-    slice.forEach(searchKeyOf);
-    slice.forEach(item => stockOf(ledger, item));
+  yield* sortByName(ledger.items, [0, 0.9], item => {
+    searchKeyOf(item);
+    stockOf(ledger, item);
   });
-  lastOrder = order;
   yield 0.9;
   keysByName(ledger.items);
 }

@@ -1,8 +1,8 @@
-import { link, Shop } from '../../../../test/shop';
-import { saveItem } from '../changes/items';
-import { hasFreeSlots, limitBrokenBy } from '../changes/limits';
-import { certaintyOf } from '../costing/profit';
-import { upgraded } from '../model/upgrade';
+import { link, Shop } from '../../../../../test/shop';
+import { hasFreeSlots, limitBrokenBy } from '../../changes/limits';
+import { saveItem } from '../../changes/stock/items';
+import { certaintyOf } from '../../costing/profit';
+import { upgraded } from '../../model/upgrade';
 import { listStock, prepareStock, stockTotals, suggestStock } from './inventory';
 import { lastSaleOf } from './stockHistory';
 

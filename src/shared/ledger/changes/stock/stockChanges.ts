@@ -1,19 +1,19 @@
-import { dayKeyAt, type DayKey } from '../../utils/days';
-import { Refusal } from '../../utils/refusal';
-import { dealOf, holdingOf } from '../costing/holding';
-import { costToPlace } from '../costing/profit';
-import { claimsOn, spreadOver } from '../costing/spread';
-import { eventsOn } from '../model/itemEvents';
-import type { Ledger } from '../model/ledger';
-import { withRecords } from '../model/ledgerEdit';
+import { dayKeyAt, type DayKey } from '../../../utils/dates/days';
+import { Refusal } from '../../../utils/refusal';
+import { dealOf, holdingOf } from '../../costing/holding';
+import { costToPlace } from '../../costing/profit';
+import { claimsOn, spreadOver } from '../../costing/spread';
+import { eventsOn } from '../../model/itemEvents';
+import type { Ledger } from '../../model/ledger';
+import { withRecords } from '../../model/ledgerEdit';
 import type {
   CardCost,
   InventoryItem,
   LinkedLine,
   StockChange,
   StoredRecord,
-} from '../model/records';
-import { momentAfter, stamp, type Moment } from '../model/stamps';
+} from '../../model/records';
+import { momentAfter, stamp, type Moment } from '../../model/stamps';
 
 export type StockChangeInput = { id: string } & (
   | { kind: 'lost' | 'recount'; units: number }
