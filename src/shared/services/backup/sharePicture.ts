@@ -13,9 +13,9 @@ export async function sharePicture({ fileName, dayKey }: Photo): Promise<void> {
   const copy = await cleanCopyOf(fileName, size);
   if (!copy) throw new Refusal('Not shared: it could not be read, or not cleared of location data');
   // Another app may read it late, so two photos never share a name.
-  const name = `photo-${dayKey}-${fileName.slice(0, 8)}.${formatOfPicture(copy.bytes)}`;
+  const name = `photo-${dayKey}-${fileName.slice(0, 8)}.${formatOfPicture(copy)}`;
   const offer = await transfer
-    .make(name, (_, appendBytes) => appendBytes(copy.bytes, copy.stored))
+    .make(name, (_, appendBytes) => appendBytes(copy))
     .catch(() => {
       throw new Refusal(
         'Not shared: the device could not store a copy. Free some space and try again',

@@ -39,7 +39,7 @@ export interface BackupContents {
   pictures: Picture[];
 }
 
-/** Writes one part, holding one picture at a time, and resolves with the pictures that are in it. */
+/** Writes one part, reading one picture ahead, and resolves with the pictures that are in it. */
 export async function writeBackup(
   { exportName, writeExport, pictures }: BackupContents,
   appendBytes: AppendBytes,
@@ -56,12 +56,15 @@ export async function writeBackup(
     ),
   );
   const written: string[] = [];
-  for (const [at, picture] of pictures.entries()) {
+  const read = (picture?: Picture) => picture && cleanCopyOf(picture.fileName, picture.size);
+  let next = read(pictures[0]);
+  for (const [at, { fileName }] of pictures.entries()) {
     done = exportShare + ((1 - exportShare) * at) / pictures.length;
-    const copy = await cleanCopyOf(picture.fileName, picture.size);
+    const copy = await next;
+    next = read(pictures[at + 1]);
     if (!copy) continue;
-    await zip.add(`photos/${picture.fileName}`, append => append(copy.bytes, copy.stored));
-    written.push(picture.fileName);
+    await zip.add(`photos/${fileName}`, append => append(copy));
+    written.push(fileName);
   }
   await zip.finish();
   return written;

@@ -34,7 +34,7 @@ export function zipWriter(appendBytes: AppendBytes, rest: () => Promise<void>) {
       const mtime = clamp(Date.now(), EARLIEST, LATEST);
       const entry: ZipInputFile = { filename: name, mtime, compression: 0, size: 0, crc: 0 };
       zip.add(entry);
-      await write(async (bytes, stored) => {
+      await write(async bytes => {
         for (let at = 0; at < bytes.length; at += SLICE) {
           await rest();
           const slice = bytes.slice(at, at + SLICE);
@@ -43,7 +43,7 @@ export function zipWriter(appendBytes: AppendBytes, rest: () => Promise<void>) {
           entry.ondata?.(null, blank.subarray(0, slice.length), false);
         }
         await flush();
-        await appendBytes(bytes, stored);
+        await appendBytes(bytes);
       });
       entry.ondata?.(null, blank.subarray(0, 0), true);
     },

@@ -6,7 +6,7 @@ import type { PhotoSize } from '../../ledger/photos/photos';
  * Pictures are stored as bytes, because WebKit refuses a blob in a private tab. Those that release
  * 2.0.0 and earlier stored are blobs.
  */
-type Stored = ArrayBuffer | Blob;
+export type Stored = ArrayBuffer | Blob;
 
 export interface StoredPhoto {
   /** The length of its entry in `pictures`, or else the blob of an earlier release. */

@@ -57,7 +57,7 @@ export const photoFiles: PhotoFiles = {
   },
   has: async fileName => isPhotoFile(fileName) && exists(pathOf(fileName)),
   sizeOf: async fileName => Number((await stat(pathOf(fileName))).size),
-  read: async fileName => ({ bytes: atob(await readFile(pathOf(fileName), 'base64')) }),
+  read: async fileName => atob(await readFile(pathOf(fileName), 'base64')),
   async restore(fileName, bytes) {
     const arriving = `${photoFolder()}/${ARRIVING}`;
     try {

@@ -1,7 +1,6 @@
 import { byteArrayOf, byteStringOf } from '../../utils/bytes';
 import { createQueue } from '../queue';
-import { bytesOfBlob } from '../sync/blobs.web';
-import { photoDatabase, type StoredPhoto } from './database.web';
+import { photoDatabase, type Stored, type StoredPhoto } from './database.web';
 import { JPEG_QUALITY, LONG_SIDE, PhotoError, type PhotoFiles, type Rendition } from './types';
 
 type Picture = Omit<StoredPhoto, 'full'> & { full: ArrayBuffer };
@@ -45,24 +44,28 @@ async function renditionsOf(original: Blob) {
   }
 }
 
+const bufferOf = (stored: Stored) => (stored instanceof Blob ? stored.arrayBuffer() : stored);
+
+const bytesOf = (buffer: ArrayBuffer) => byteStringOf(new Uint8Array(buffer));
+
 async function storedPhoto(fileName: string): Promise<StoredPhoto> {
   const photo = await (await photoDatabase()).get('photos', fileName);
   if (!photo) throw new PhotoError('lost');
   return photo;
 }
 
-async function fullOf(fileName: string, { full }: StoredPhoto): Promise<Blob> {
-  if (typeof full !== 'number') return full;
-  const bytes = await (await photoDatabase()).get('pictures', fileName);
-  if (!bytes) throw new PhotoError('lost');
-  return new Blob([bytes], { type: 'image/jpeg' });
+async function fullOf(fileName: string, { full }: StoredPhoto): Promise<ArrayBuffer> {
+  const stored =
+    typeof full === 'number' ? await (await photoDatabase()).get('pictures', fileName) : full;
+  if (!stored) throw new PhotoError('lost');
+  return bufferOf(stored);
 }
 
 /** One at a time, since each decodes a whole picture. */
 const thumbnailQueue = createQueue();
 
 async function addThumbnail(fileName: string, photo: StoredPhoto): Promise<ArrayBuffer> {
-  const image = await createImageBitmap(await fullOf(fileName, photo));
+  const image = await createImageBitmap(new Blob([await fullOf(fileName, photo)]));
   const thumbnail = await jpegOf(shrunk(image, THUMBNAIL_SIDE)).finally(() => image.close());
   // It is made again next time if there is no room for it.
   const db = await photoDatabase();
@@ -89,13 +92,13 @@ async function store(fileName: string, picture: Picture, source?: string) {
 export async function pictureUri(fileName: string, rendition: Rendition): Promise<string | null> {
   const photo = await (await photoDatabase()).get('photos', fileName);
   if (!photo) return null;
-  const stored =
+  const picture =
     rendition === 'full'
-      ? await fullOf(fileName, photo)
-      : (photo.thumbnail ?? (await thumbnailQueue(() => addThumbnail(fileName, photo))));
-  const bytes =
-    stored instanceof Blob ? await bytesOfBlob(stored) : byteStringOf(new Uint8Array(stored));
-  return `data:image/jpeg;base64,${btoa(bytes)}`;
+      ? fullOf(fileName, photo)
+      : photo.thumbnail
+        ? bufferOf(photo.thumbnail)
+        : thumbnailQueue(() => addThumbnail(fileName, photo));
+  return `data:image/jpeg;base64,${btoa(bytesOf(await picture))}`;
 }
 
 export const photoFiles: PhotoFiles = {
@@ -116,10 +119,7 @@ export const photoFiles: PhotoFiles = {
     const { full } = await storedPhoto(fileName);
     return typeof full === 'number' ? full : full.size;
   },
-  async read(fileName) {
-    const stored = await fullOf(fileName, await storedPhoto(fileName));
-    return { bytes: await bytesOfBlob(stored), stored };
-  },
+  read: async fileName => bytesOf(await fullOf(fileName, await storedPhoto(fileName))),
   restore: (fileName, bytes) => store(fileName, { full: byteArrayOf(bytes).buffer }),
   list: async () => (await photoDatabase()).getAllKeys('photos'),
   async remove(fileName) {

@@ -62,8 +62,8 @@ export interface PhotoFiles {
   has(fileName: string): Promise<boolean>;
   /** In bytes. */
   sizeOf(fileName: string): Promise<number>;
-  /** A picture's bytes, one character each, and in a browser the blob that holds them. */
-  read(fileName: string): Promise<{ bytes: string; stored?: Blob }>;
+  /** A picture's bytes, one character each. */
+  read(fileName: string): Promise<string>;
   /** Stores a picture from a backup, whole or not at all. */
   restore(fileName: string, bytes: string): Promise<void>;
   list(): Promise<string[]>;

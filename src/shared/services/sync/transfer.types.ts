@@ -14,8 +14,8 @@ export interface PickedFile extends ByteSource {
 /** Adds text to the end of a file, as UTF-8. */
 export type Append = (text: string) => Promise<void>;
 
-/** Adds bytes, one character each. A browser that already stores them refers to `stored`. */
-export type AppendBytes = (bytes: string, stored?: Blob) => Promise<void>;
+/** Adds bytes, one character each. */
+export type AppendBytes = (bytes: string) => Promise<void>;
 
 export type Write = (append: Append, appendBytes: AppendBytes) => Promise<void>;
 

@@ -1,9 +1,22 @@
-import { blobOfBytes, bytesOfBlob } from './blobs.web';
+import { byteArrayOf } from '../../utils/bytes';
 import { typeOfFile } from './fileTypes';
 import type { Transfer } from './transfer.types';
 
 /** A download has long begun by then. */
 const KEEP_URL_MS = 60_000;
+
+/** The last download's address, which holds its file in memory. A backup's next part needs the room. */
+let lastUrl = '';
+
+/** A blob's bytes, one character each. */
+function bytesOfBlob(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsBinaryString(blob);
+  });
+}
 
 function choose(): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
@@ -28,13 +41,14 @@ export const transfer: Transfer = {
   },
 
   async make(name, write) {
+    URL.revokeObjectURL(lastUrl);
     const parts: Blob[] = [];
     const add = async (part: Blob) => {
       parts.push(part);
     };
     await write(
       text => add(new Blob([text])),
-      (bytes, stored) => add(stored ?? blobOfBytes(bytes)),
+      bytes => add(new Blob([byteArrayOf(bytes)])),
     );
     const file = new Blob(parts, { type: typeOfFile(name) });
     // A blob for which there was no room says so only when it is read.
@@ -42,6 +56,7 @@ export const transfer: Transfer = {
     // A page is never told what became of a download.
     return async () => {
       const href = URL.createObjectURL(file);
+      lastUrl = href;
       Object.assign(document.createElement('a'), { href, download: name }).click();
       setTimeout(() => URL.revokeObjectURL(href), KEEP_URL_MS);
       return true;
