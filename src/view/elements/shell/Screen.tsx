@@ -43,16 +43,23 @@ export function useScrollPadding() {
   return { paddingHorizontal: margin, paddingTop: space.md, paddingBottom };
 }
 
+interface Props extends Omit<PageProps, 'onBack' | 'indent'> {
+  /** Keeps toasts off the left half, for a screen whose main actions fill it. */
+  toastsOnRight?: boolean;
+}
+
 /** A tab or a pushed page, with its header, storage trouble and toasts. */
-export function Screen({ children, ...page }: Omit<PageProps, 'onBack' | 'indent'>) {
+export function Screen({ children, toastsOnRight, ...page }: Props) {
   const navigation = useAppNavigation();
-  const { margin } = useLayout();
+  const { margin, width } = useLayout();
+  const insets = useSafeAreaInsets();
   const indent = useTabBarPlace() === 'left' ? sizes.tabRail + space.sm + space.md - margin : 0;
+  const rightHalf = (width - insets.left - insets.right + indent + margin) / 2;
   return (
     <Page {...page} indent={indent} onBack={useInTabs() ? undefined : navigation.goBack}>
       <StorageNotice />
       <View style={[flow.fill, { marginBottom: useTuck() }]}>{children}</View>
-      <Toasts bottom={useClearance()} />
+      <Toasts bottom={useClearance()} left={toastsOnRight ? rightHalf : undefined} />
     </Page>
   );
 }

@@ -14,7 +14,13 @@ import { useFailures } from '../photos/useFailures';
 /** The others come into sight as these are dismissed, so that they never bury the screen. */
 const MOST_PROBLEMS = 2;
 
-function Bars({ bottom }: { bottom: number }) {
+interface Props {
+  bottom: number;
+  /** Where their room begins, if not at the page's margin. */
+  left?: number;
+}
+
+function Bars({ bottom, left }: Props) {
   const dispatch = useAppDispatch();
   const { margin } = useLayout();
   const { toast, problems } = useAppSelector(state => state.toasts);
@@ -28,7 +34,7 @@ function Bars({ bottom }: { bottom: number }) {
   const { change, undone, photos } = toast ?? {};
   const failed = useFailures();
   return (
-    <View {...dock} style={[styles.dock, { bottom, left: margin, right: margin }]}>
+    <View {...dock} style={[styles.dock, { bottom, left: left ?? margin, right: margin }]}>
       <View {...content} style={[styles.stack, { marginBottom: rise }]}>
         {failed && (
           <FloatingBar
@@ -68,12 +74,12 @@ function Bars({ bottom }: { bottom: number }) {
 }
 
 /** Toasts show on the screen in front, and never over a sheet or a main button. */
-export function Toasts({ bottom }: { bottom: number }) {
+export function Toasts(props: Props) {
   const any = useAppSelector(
     ({ toasts, photos }) =>
       !!toasts.toast || toasts.problems.length > 0 || photos.failures.some(each => !each.inForm),
   );
-  return useIsFocused() && any ? <Bars bottom={bottom} /> : null;
+  return useIsFocused() && any ? <Bars {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

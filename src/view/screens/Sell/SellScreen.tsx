@@ -65,6 +65,7 @@ export function SellScreen() {
       mark={roomy && <ShopMark />}
       wide={tablet || low}
       actions={cashBox}
+      toastsOnRight={halves}
     >
       <View style={[flow.fill, halves && styles.halves]}>
         {halves && (
