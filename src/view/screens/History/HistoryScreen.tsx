@@ -28,7 +28,7 @@ const segments = [
   { value: 'tradein', label: 'Trade-ins' },
 ] as const;
 
-/** The list is drawn before search is readied. */
+/** The list is drawn before the days that have changed are readied for search. */
 const INDEX_DELAY_MS = 600;
 
 export function HistoryScreen() {
