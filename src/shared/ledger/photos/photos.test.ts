@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { link, Shop } from '../../../../test/shop';
 import { stamp, tombstone } from '../model/stamps';
 import { sortOutFiles } from './photoRetention';
-import { coverOf, fileNameOf, photosByDay, pictureOfCard } from './photos';
+import { countPhotos, coverOf, fileNameOf, photosByDay, pictureOfCard } from './photos';
 
 const DAY_MS = 86_400_000;
 
@@ -41,6 +41,9 @@ test('the wall is newest first, and shows only the photos of records that are sh
     ['2027-01-04', second, first],
     ['2027-01-01', imported],
   ]);
+  expect(countPhotos(shop.ledger)).toBe(4);
+  // A page ends with a whole day.
+  expect(photosByDay(shop.ledger, 2).map(day => day.photos)).toEqual([[card], [second, first]]);
 });
 
 test('a sale shows its own photo, or else that of a card that it sold', () => {

@@ -1,3 +1,4 @@
+import sumBy from 'lodash-es/sumBy';
 import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import type { Table } from '../../utils/table';
@@ -13,6 +14,11 @@ export const NO_ROOM_TO_RETURN = `${RECORD_FULL}, so there is no room to bring t
 export type PhotoOwner = Pick<Photo, 'ownerType' | 'ownerId'>;
 export type PhotoSize = Pick<Photo, 'width' | 'height'>;
 export type OwnerRecord = Transaction | InventoryItem;
+
+export interface PhotoDay {
+  dayKey: DayKey;
+  photos: Photo[];
+}
 
 export const fileNameOf = (photoId: string) => `${photoId}.jpg`;
 
@@ -81,16 +87,29 @@ export function coverOf(ledger: Ledger, record: Transaction): Photo | undefined 
   return photosOf(ledger, record.id)[0] ?? pictureOfCard(ledger, pictured());
 }
 
-const newestFirst = perObject((day: Day) => inTimeOrder(day.photos.values()).reverse());
+/** A day's photos that are on the wall: those of records that are shown. */
+function shownOn(ledger: Ledger, day: Day | undefined): Photo[] {
+  const shown: Photo[] = [];
+  day?.photos.forEach(photo => {
+    const owner = isLive(photo) && ownerOf(ledger, photo);
+    if (owner && isShown(ledger, owner)) shown.push(photo);
+  });
+  return shown;
+}
 
-/** The photos of every record that is shown, by day. Days and photos are newest first. */
-export const photosByDay = perObject((ledger: Ledger): { dayKey: DayKey; photos: Photo[] }[] =>
-  [...ledger.dayKeys].reverse().flatMap(dayKey => {
-    const day = ledger.days.get(dayKey);
-    const photos = (day ? newestFirst(day) : NONE).filter(photo => {
-      const owner = ownerOf(ledger, photo);
-      return owner && isShown(ledger, owner);
-    });
-    return photos.length > 0 ? [{ dayKey, photos }] : [];
-  }),
+export const countPhotos = perObject((ledger: Ledger) =>
+  sumBy(ledger.days.values(), day => shownOn(ledger, day).length),
 );
+
+/** The newest days that have photos, stopping once `enough` are found. Photos are newest first too. */
+export function photosByDay(ledger: Ledger, enough = Infinity): PhotoDay[] {
+  const days: PhotoDay[] = [];
+  let found = 0;
+  for (const dayKey of [...ledger.dayKeys].reverse()) {
+    if (found >= enough) break;
+    const photos = inTimeOrder(shownOn(ledger, ledger.days.get(dayKey))).reverse();
+    if (photos.length > 0) days.push({ dayKey, photos });
+    found += photos.length;
+  }
+  return days;
+}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
 import { Hero } from '../../../design-system/components/Card';
@@ -19,6 +20,8 @@ import { LongList } from '../../elements/shell/LongList';
 import { Screen, useScrollPadding } from '../../elements/shell/Screen';
 import { ShareFile } from '../../elements/totals/ShareFile';
 import { balanceLabel } from './OwedScreen';
+
+const FIRST_PAGE = 100;
 
 function EntryRow({ entry }: { entry: OwedEntry }) {
   const open = useOpenRecord();
@@ -54,7 +57,7 @@ export function OwnerScreen({ navigation, route }: ScreenProps<'Owner'>) {
   const { show } = useMoney();
   const padding = useScrollPadding();
   const owner = ownersOf(ledger).find(each => each.key === route.params.owner);
-  const entries = [...(owner?.entries ?? [])].reverse();
+  const [enough, setEnough] = useState(FIRST_PAGE);
   if (!owner) {
     return (
       <Screen title="Owed">
@@ -62,7 +65,7 @@ export function OwnerScreen({ navigation, route }: ScreenProps<'Owner'>) {
       </Screen>
     );
   }
-  const { name, balanceCents, held } = owner;
+  const { name, balanceCents, held, entries } = owner;
   const header = (
     <View style={styles.header}>
       <Hero>
@@ -86,9 +89,10 @@ export function OwnerScreen({ navigation, route }: ScreenProps<'Owner'>) {
   return (
     <Screen title={name}>
       <LongList
-        data={entries}
+        data={entries.slice(-enough).reverse()}
         keyExtractor={({ stored }, at) => `${stored[1].id} ${at}`}
         renderItem={({ item }) => <EntryRow entry={item} />}
+        onEndReached={() => enough < entries.length && setEnough(enough * 2)}
         ListHeaderComponent={header}
         contentContainerStyle={padding}
       />

@@ -1,7 +1,6 @@
 import chunk from 'lodash-es/chunk';
-import sumBy from 'lodash-es/sumBy';
 import Images from 'lucide-react-native/icons/images';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Blank } from '../../../design-system/components/Blank';
@@ -10,7 +9,7 @@ import { flow, useLayout } from '../../../design-system/layout';
 import { space } from '../../../design-system/tokens/space';
 import { useHistoryReady, useLedger } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
-import { photosByDay } from '../../../shared/ledger/photos/photos';
+import { countPhotos, photosByDay } from '../../../shared/ledger/photos/photos';
 import { counted } from '../../../shared/utils/text';
 import { LongList } from '../../elements/shell/LongList';
 import { Screen, ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';
@@ -21,9 +20,10 @@ import { DayHeading, TILE_GAP, TileRow, type WallRow } from './WallRows';
 const TILE_SIDE = 150;
 const FEWEST_COLUMNS = 3;
 
-type Days = ReturnType<typeof photosByDay>;
+const FIRST_PAGE = 100;
 
-function Grid({ days }: { days: Days }) {
+/** It reaches back only as far as the seller scrolls. */
+function Grid({ total }: { total: number }) {
   const ledger = useLedger();
   const complete = useHistoryReady();
   const { width, margin } = useLayout();
@@ -32,13 +32,14 @@ function Grid({ days }: { days: Days }) {
   const inner = width - left - right - 2 * margin;
   const columns = Math.max(FEWEST_COLUMNS, Math.round(inner / TILE_SIDE));
   const side = (inner - (columns - 1) * TILE_GAP) / columns;
+  const [enough, setEnough] = useState(FIRST_PAGE);
   const { rows, headings } = useMemo(() => {
-    const all = days.flatMap(({ dayKey, photos }): WallRow[] => [
+    const all = photosByDay(ledger, enough).flatMap(({ dayKey, photos }): WallRow[] => [
       { key: dayKey, dayKey, count: photos.length },
       ...chunk(photos, columns).map(tiles => ({ key: `${dayKey}/${tiles[0]?.id}`, tiles })),
     ]);
     return { rows: all, headings: all.flatMap((row, at) => ('tiles' in row ? [] : [at])) };
-  }, [days, columns]);
+  }, [ledger, enough, columns]);
 
   return (
     <LongList
@@ -48,7 +49,8 @@ function Grid({ days }: { days: Days }) {
       getItemType={row => ('tiles' in row ? 'tiles' : 'heading')}
       stickyHeaderIndices={headings}
       stickyHeaderConfig={{ hideRelatedCell: true }}
-
+      onEndReachedThreshold={2}
+      onEndReached={() => enough < total && setEnough(enough * 2)}
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item: row }) => (
         <View style={{ paddingHorizontal: margin }}>
@@ -66,11 +68,10 @@ function Grid({ days }: { days: Days }) {
 }
 
 export function PhotoWallScreen() {
-  const days = photosByDay(useLedger());
+  const total = countPhotos(useLedger());
   const complete = useHistoryReady();
   const openNew = useOpenNew();
 
-  const total = sumBy(days, day => day.photos.length);
   return (
     <Screen
       wide
@@ -79,7 +80,7 @@ export function PhotoWallScreen() {
     >
       {total > 0 ? (
         <View style={styles.wall}>
-          <Grid days={days} />
+          <Grid total={total} />
         </View>
       ) : (
         <ScreenScroll>
