@@ -1,5 +1,7 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, TextInput } from 'react-native';
+import { LayerContext } from './touch/Layer';
+import { inFront } from './touch/layers';
 
 /**
  * For a layer that opens over a form: it lowers a keyboard that is already up. KeyboardAvoidingView
@@ -17,16 +19,22 @@ const LEAST_KEYS_HEIGHT = 120;
 
 const hasKeys = (metrics?: { height: number }) => (metrics?.height ?? 0) >= LEAST_KEYS_HEIGHT;
 
-/** Whether the system's keyboard is up. A browser never says that it is. */
+/**
+ * Whether the system's keyboard is up for this layer, and not for an overlay above it. A browser
+ * never says that it is.
+ */
 export function useKeyboardShown(): boolean {
+  const layer = useContext(LayerContext);
   const [shown, setShown] = useState(() => Keyboard.isVisible() && hasKeys(Keyboard.metrics()));
   useEffect(() => {
     const watches = [
-      Keyboard.addListener('keyboardDidShow', event => setShown(hasKeys(event.endCoordinates))),
+      Keyboard.addListener('keyboardDidShow', event =>
+        setShown(hasKeys(event.endCoordinates) && inFront(layer)),
+      ),
       Keyboard.addListener('keyboardDidHide', () => setShown(false)),
     ];
     return () => watches.forEach(watch => watch.remove());
-  }, []);
+  }, [layer]);
   return shown;
 }
 

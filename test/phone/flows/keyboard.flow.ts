@@ -122,3 +122,13 @@ test('a suggested card is in reach above the keyboard', async ({ launch }) => {
     await app.tap('Close', 'Discard');
   }
 });
+
+test('the keyboard of a sheet over the keypad’s rows leaves that sheet open', async ({
+  launch,
+}) => {
+  const app = await launch({ screen: screens.small });
+  await app.tap('Buy-in', 'Price the cards', '2', '0', 'My own rate');
+  expect([app.focus, app.keyboardShown]).toEqual(['Percent of value', true]);
+  await app.type('65\n');
+  expect(app.valueOf('Amount paid')).toContain('13');
+});
