@@ -26,6 +26,9 @@ const SWIPE_STEPS = 8;
 const quoted = (name: Name) =>
   `"${typeof name === 'string' || name instanceof RegExp ? name : name.name}"`;
 
+/** A control is missing, disabled or out of reach. */
+export class CannotTap extends Error {}
+
 /**
  * The app on a phone, in a seller's hands. Each action waits until the app is at rest, and throws if
  * the app has done anything meanwhile that a phone would refuse or log.
@@ -105,7 +108,9 @@ export class App {
       if (!obstacle) return { control };
       first ??= { control, obstacle };
     }
-    if (!first) throw new Error(`No control is named ${quoted(name)}. In front:\n${this.text()}`);
+    if (!first) {
+      throw new CannotTap(`No control is named ${quoted(name)}. In front:\n${this.text()}`);
+    }
     return first;
   }
 
@@ -150,7 +155,7 @@ export class App {
   /** The middle of a control, which must be in reach as the screen stands. */
   pointOn(name: Name): Point {
     const obstacle = this.obstacleTo(name);
-    if (obstacle) throw new Error(`${quoted(name)} ${obstacle}`);
+    if (obstacle) throw new CannotTap(`${quoted(name)} ${obstacle}`);
     return middleOf(boxOf(this.control(name)));
   }
 
@@ -177,21 +182,25 @@ export class App {
     for (const name of names) {
       let { control, obstacle } = this.find(name);
       if (control.props.accessibilityState?.disabled) {
-        throw new Error(`${quoted(name)} is disabled`);
+        throw new CannotTap(`${quoted(name)} is disabled`);
       }
       if (obstacle) {
         await this.scrollTo(name);
         ({ control, obstacle } = this.find(name));
       }
-      if (obstacle) throw new Error(`${quoted(name)} ${obstacle}`);
-      const point = middleOf(boxOf(control));
-      const label = nameOf(control);
-      const lift = await this.land(point);
-      await this.wait(TAP_MS);
-      await lift();
-      if (this.checksDoubleTaps) await this.checkDoubleTap(control, label, point);
-      await this.settle();
+      if (obstacle) throw new CannotTap(`${quoted(name)} ${obstacle}`);
+      await this.tapAt(middleOf(boxOf(control)), control);
     }
+  }
+
+  /** Taps a point of a control or a scrim. */
+  async tapAt(point: Point, control: View) {
+    const label = nameOf(control);
+    const lift = await this.land(point);
+    await this.wait(TAP_MS);
+    await lift();
+    if (this.checksDoubleTaps) await this.checkDoubleTap(control, label, point);
+    await this.settle();
   }
 
   /** A second touch may reach the same control under the same name, or none. */

@@ -24,7 +24,12 @@ const isHidden = (view: View) =>
 
 export const viewsInFront = ({ windows }: AppProcess) => within(windows.front, isHidden);
 
-export const nameOf = (view: View) => view.props.accessibilityLabel ?? textOf(view);
+/** What closes a sheet from beside it. A screen reader is not told of it. */
+export const isScrim = (view: View) =>
+  view.props.accessible === true && view.props.position === 'absolute' && isHidden(view);
+
+export const nameOf = (view: View) =>
+  view.props.accessibilityLabel ?? (isScrim(view) ? 'the scrim' : textOf(view));
 
 const roleOf = (view: View) =>
   isField(view) ? 'textbox' : (view.props.role ?? view.props.accessibilityRole);
@@ -40,10 +45,10 @@ export function isNamed(view: View, wanted: Name): boolean {
   return roleOf(view) === wanted.role && isNamed(view, wanted.name);
 }
 
-/** The control that a finger would reach at a point, if any. A guard is none. */
+/** The control or scrim that a finger would reach at a point, if any. A guard is none. */
 export function controlAt(point: Point, { windows }: AppProcess): View | undefined {
   const touched = windows.viewAt(point);
-  return touched && ancestry(touched).find(isControl);
+  return touched && ancestry(touched).find(view => isControl(view) || isScrim(view));
 }
 
 /** Why a touch on the middle of a control would miss it, if it would. */

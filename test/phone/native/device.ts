@@ -15,6 +15,7 @@ export const screens = {
   small: { width: 360, height: 640, top: 24, bottom: 24, keyboard: 290 },
   phone: { width: 390, height: 844, top: 47, bottom: 34, keyboard: 336 },
   tablet: { width: 1180, height: 820, top: 24, bottom: 20, keyboard: 420 },
+  uprightTablet: { width: 744, height: 1133, top: 24, bottom: 20, keyboard: 340 },
 } satisfies Record<string, Screen>;
 
 export const PIXELS_PER_POINT = 3;

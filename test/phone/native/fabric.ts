@@ -2,7 +2,15 @@ import { measure } from './geometry';
 import type { Host } from './host';
 import type { Layout } from './layout';
 import { checkProps } from './props';
-import { ancestry, isDrawn, within, type Fiber, type Props, type View } from './view';
+import {
+  ancestry,
+  holdsChildren,
+  isDrawn,
+  within,
+  type Fiber,
+  type Props,
+  type View,
+} from './view';
 
 /** One version of a view. React makes a new one for each change, and commits a whole tree. */
 interface ShadowNode {
@@ -26,13 +34,19 @@ type Measured = (...numbers: number[]) => void;
 export const ROOT_TAG = 1;
 const [DEFAULT, DISCRETE, CONTINUOUS, IDLE] = [0, 1, 2, 3];
 
+/** Every field is there from the start, which makes V8 quicker at reading them. */
 const newView = (tag: number, name: string, fiber?: Fiber): View => ({
   tag,
   name,
   fiber,
   props: {},
+  parent: undefined,
   children: [],
   mounted: false,
+  holdsChildren: false,
+  drawn: false,
+  yoga: undefined,
+  animated: undefined,
   frame: { x: NaN, y: NaN, width: NaN, height: NaN },
   scrolled: { x: 0, y: 0 },
   typed: '',
@@ -40,8 +54,12 @@ const newView = (tag: number, name: string, fiber?: Fiber): View => ({
 
 /** A null takes a prop away. */
 function merged(props: Props, changes: Props | null): Props {
-  const all = { ...props, ...changes };
-  for (const name in changes) if (all[name] === null || all[name] === undefined) delete all[name];
+  const all = { ...props };
+  for (const name in changes) {
+    const value = changes[name];
+    if (value !== null && value !== undefined) all[name] = value;
+    else if (name in all) delete all[name];
+  }
   return all;
 }
 
@@ -77,6 +95,8 @@ export class Fabric {
     const before = view.props;
     const direct = this.setDirectly.get(view);
     view.props = direct ? merged(props, direct) : props;
+    view.holdsChildren = holdsChildren(view, this.host.device.platform);
+    view.drawn = isDrawn(view, this.host.device.platform);
     this.layout.restyle(view, before);
     if (view.mounted) for (const each of this.behaviours) each.updated?.(view, before);
   }
@@ -128,7 +148,7 @@ export class Fabric {
     this.counts.nodes += added.length;
     for (const view of added) {
       this.byTag.set(view.tag, view);
-      if (isDrawn(view, this.host.device.platform)) this.counts.views += 1;
+      if (view.drawn) this.counts.views += 1;
       for (const each of this.behaviours) each.mounted?.(view);
     }
   }

@@ -1,8 +1,6 @@
 import type { Platform } from './device';
 import {
   ancestry,
-  holdsChildren,
-  isDrawn,
   isGone,
   isScroller,
   isWindow,
@@ -38,13 +36,11 @@ function transformed(box: Box, { frame }: View, { transform }: Props): Box {
 }
 
 function placeOf(view: View, propsOf: (view: View) => Props): Box {
-  let box = { ...view.frame, x: 0, y: 0 };
-  for (const each of ancestry(view)) {
-    if (isWindow(each)) break;
-    const { x: left = 0, y: top = 0 } = each.parent?.scrolled ?? {};
+  let box = { x: 0, y: 0, width: view.frame.width, height: view.frame.height };
+  for (let each: View | undefined = view; each && !isWindow(each); each = each.parent) {
     box = transformed(box, each, propsOf(each));
-    box.x += each.frame.x - left;
-    box.y += each.frame.y - top;
+    box.x += each.frame.x - (each.parent?.scrolled.x ?? 0);
+    box.y += each.frame.y - (each.parent?.scrolled.y ?? 0);
   }
   return box;
 }
@@ -59,28 +55,44 @@ export function measure(view: View): Box {
 }
 
 /** A view's native children, from back to front (sliceChildShadowNodeViewPairs.cpp). */
-function drawnChildren(parent: View, platform: Platform): View[] {
-  const flatten = (view: View): View[] => {
-    if (!view.yoga || isGone(view) || isWindow(view)) return [];
-    if (holdsChildren(view, platform)) return [view];
-    return [...(isDrawn(view, platform) ? [view] : []), ...view.children.flatMap(flatten)];
-  };
-  return parent.children
-    .flatMap(flatten)
-    .map((view, at) => ({ view, at, level: view.props.zIndex ?? 0 }))
-    .sort((a, b) => a.level - b.level || a.at - b.at)
-    .map(({ view }) => view);
+function drawnChildren(parent: View): View[] {
+  const drawn: View[] = [];
+  (function flatten({ children }: View) {
+    for (const view of children) {
+      if (!view.yoga || isGone(view) || isWindow(view)) continue;
+      if (view.drawn) drawn.push(view);
+      if (!view.holdsChildren) flatten(view);
+    }
+  })(parent);
+  return drawn.sort((a, b) => (a.props.zIndex ?? 0) - (b.props.zIndex ?? 0));
 }
 
-/** The view that takes a touch, as in RCTViewComponentView.mm and TouchTargetHelper.kt. */
+const UNIT = { x: 0, y: 0, width: 1, height: 1 };
+
+/** A point of a view, as measured from the corner of one of its native children. */
+function pointIn(child: View, parent: View, point: Point): Point {
+  let [x, y] = [point.x + parent.scrolled.x, point.y + parent.scrolled.y];
+  for (let each: View | undefined = child; each && each !== parent; each = each.parent) {
+    x -= each.frame.x;
+    y -= each.frame.y;
+  }
+  const unit = transformed(UNIT, child, drawnProps(child));
+  return { x: (x - unit.x) / unit.width, y: (y - unit.y) / unit.height };
+}
+
+/**
+ * The view that takes a touch, as in RCTViewComponentView.mm and TouchTargetHelper.kt. The point is
+ * measured from the corner of `view`.
+ */
 export function viewAt(view: View, point: Point, platform: Platform): View | undefined {
   const { pointerEvents, opacity = 1, overflow = 'visible' } = drawnProps(view);
   if (pointerEvents === 'none' || (platform === 'ios' && opacity < 0.01)) return undefined;
-  const inside = contains(boxOf(view), point);
+  const { width, height } = view.frame;
+  const inside = contains({ x: 0, y: 0, width, height }, point);
   const clipped = !inside && (overflow !== 'visible' || isScroller(view));
-  if (!clipped && pointerEvents !== 'box-only' && holdsChildren(view, platform)) {
-    for (const child of drawnChildren(view, platform).reverse()) {
-      const found = viewAt(child, point, platform);
+  if (!clipped && pointerEvents !== 'box-only' && view.holdsChildren) {
+    for (const child of drawnChildren(view).reverse()) {
+      const found = viewAt(child, pointIn(child, view, point), platform);
       if (found) return found;
     }
   }

@@ -108,7 +108,8 @@ export class Layout {
 
   restyle({ yoga, props }: View, before: Props) {
     if (!yoga) return;
-    for (const name in { ...before, ...props }) {
+    for (const name in before) if (!(name in props)) this.setters[name]?.(yoga, undefined as never);
+    for (const name in props) {
       if (props[name] !== before[name]) this.setters[name]?.(yoga, props[name] as never);
     }
   }

@@ -50,6 +50,9 @@ export interface View {
   parent?: View;
   children: View[];
   mounted: boolean;
+  /** What `holdsChildren` and `isDrawn` say of its props. */
+  holdsChildren: boolean;
+  drawn: boolean;
   yoga?: YogaNode;
   /** Its place in its parent. */
   frame: Box;
@@ -119,7 +122,7 @@ export function isDrawn(view: View, platform: Platform): boolean {
   const { name, props } = view;
   if (name === 'RCTRawText' || name === 'RCTVirtualText') return false;
   return Boolean(
-    holdsChildren(view, platform) ||
+    view.holdsChildren ||
     props.backgroundColor ||
     props.testID ||
     props.boxShadow ||
