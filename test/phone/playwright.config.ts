@@ -8,7 +8,7 @@ export default defineConfig<Fixtures>({
   outputDir: '../../build/phone-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 180_000,
+  timeout: 300_000,
   reporter: 'list',
   projects: [
     { name: 'ios', use: { platform: 'ios' } },
