@@ -42,7 +42,7 @@ const all = [
     needs: 'build',
     live: true,
   },
-  { name: 'unit tests', command: `npm run -s test:unit -- --maxWorkers ${Math.ceil(half / 2)}` },
+  { name: 'unit tests', command: `npm run -s test:unit -- --maxWorkers ${half}` },
   { name: 'phone bundles', command: 'npm run -s build:phone' },
   {
     name: 'phone tests',
