@@ -105,7 +105,9 @@ function follow(item, records, deleted) {
       out.set(event.id, { units, price });
       onHand -= units;
       mostGone = Math.max(mostGone, (gone += units));
-      sums.backSinceDeleted = Math.max(0, sums.backSinceDeleted - units);
+      const ofOldCopies =
+        event.deviceId === deleted?.deviceId && event.createdAt <= deleted.deletedAt;
+      if (!ofOldCopies) sums.backSinceDeleted = Math.max(0, sums.backSinceDeleted - units);
       sums.outCents += costCents;
       sums.outAtPrice += units * price;
     }
@@ -140,7 +142,7 @@ export function audit(text: string) {
     // A copy that came back or was bought later has its own price, so the item has no one price.
     const mixed = !item.dealId && run.averaged && run.prices.length > 1;
     const mistaken = item.deletedAt && !(deal?.deletedAt <= item.deletedAt);
-    const neverThere = mistaken ? Math.max(0, run.leastOnHand) : 0;
+    const neverThere = mistaken ? Math.max(0, Math.min(run.leastOnHand, run.onHand - left)) : 0;
     const lotLeft = partial
       ? Math.round(((item.lotCents - run.outCents) * left) / (run.onHand - neverThere))
       : item.lotCents - run.outCents;

@@ -1,7 +1,7 @@
 import uniq from 'lodash-es/uniq';
 import { Refusal } from '../../utils/refusal';
 import { withSplitRows } from '../costing/ancestry';
-import { isArrival } from '../costing/holding';
+import { isArrival } from '../costing/sinceDeletion';
 import { stockOf } from '../costing/stock';
 import { changesAnything } from '../costing/versions';
 import { eventsOn } from '../model/itemEvents';
@@ -34,17 +34,14 @@ export class Change {
   }
 }
 
-/** The refunds and purchases of the cards that go with a record, where anything has happened to those. */
+/** The refunds and purchases of the cards that go with a card or a deal. */
 function arrivalsSeenBy(ledger: Ledger, [list, record]: StoredRecord) {
-  const items =
-    list === 'inventory' ? [record] : list === 'deals' ? ledger.dealItems.get(record.id) : [];
-  const events = withSplitRows(ledger, items ?? []).flatMap(item =>
+  if (list !== 'inventory' && list !== 'deals') return {};
+  const items = list === 'inventory' ? [record] : (ledger.dealItems.get(record.id) ?? []);
+  const events = withSplitRows(ledger, items).flatMap(item =>
     eventsOn(ledger.itemEvents.get(item.id)),
   );
-  if (events.length === 0) return {};
-  return {
-    arrivalsSeen: uniq(events.filter(isArrival).map(event => event.id)).sort(),
-  };
+  return { arrivalsSeen: uniq(events.filter(isArrival).map(event => event.id)).sort() };
 }
 
 /** Deletes a record of any list. Stock and cost follow from the tombstone. */

@@ -11,6 +11,7 @@ import {
 import { addedOn, addTo, spreadAddedCosts } from './addedCosts';
 import { sourceDealOf } from './ancestry';
 import { costMoves, costTake, part, type Cost, type Pool } from './pool';
+import { cameBackSince } from './sinceDeletion';
 import { countMove, includedIn, placeOf, stockMovesOf, type Count } from './stockMoves';
 
 /** Where an item's events have left it. */
@@ -55,14 +56,6 @@ function deletedOf(ledger: Ledger, item: InventoryItem) {
   return isLive(item) ? (deal && !isLive(deal) ? deal : undefined) : item;
 }
 
-/** Whether an event brings copies to a card's row. */
-export const isArrival = (event: StockEvent) =>
-  event.kind === 'refund' || (event.kind === 'bought' && !event.included);
-
-/** Whether an event is later than a deletion, or was made on a phone that had yet to send it. */
-const isNewsTo = ({ deletedAt, arrivalsSeen }: InventoryItem | Deal, event: StockEvent) =>
-  arrivalsSeen ? !arrivalsSeen.includes(event.id) : event.createdAt > (deletedAt ?? '');
-
 const remembered = new WeakMap<ItemEvents | InventoryItem, Holding>();
 
 /** The pool that a row begins with, when its copies came from another. */
@@ -76,8 +69,13 @@ function splitPool(item: InventoryItem, units: number, split: CardCost | undefin
 export function replay(ledger: Ledger, item: InventoryItem) {
   const { moves, count, opening } = stockMovesOf(ledger, item);
   const [mistaken, deleted] = [isMistaken(ledger, item), deletedOf(ledger, item)];
+  const back = deleted && cameBackSince(deleted, moves);
+  /** The units that went with the deletion. */
+  const gone = back ? Math.max(0, count.onHand - back.units) : 0;
   const stocked = count.acquired - count.bought;
-  const trueUnits = mistaken ? Math.min(stocked, count.mostOut) : stocked;
+  const trueUnits = mistaken
+    ? Math.min(stocked, Math.max(count.mostOut, count.acquired - gone))
+    : stocked;
   const lotUnits = Math.max(0, trueUnits - count.circular);
   const byHand = item.dealId === undefined;
   const pool: Pool =
@@ -90,14 +88,14 @@ export function replay(ledger: Ledger, item: InventoryItem) {
           unknown: item.costUnknown === true,
           inLot: !byHand,
         };
-  const costs = costMoves(pool, item, moves);
+  const costs = costMoves(pool, item, moves, { units: gone, before: back?.first });
   const added = { units: opening.units, cents: opening.split?.addedCents ?? 0 };
   const anyAdded = added.cents > 0 || moves.some(move => move.event.kind === 'cost');
   const holding: Holding = {
     item,
     mistaken,
     deleted,
-    cameBack: 0,
+    cameBack: back?.units ?? 0,
     count,
     pool,
     addedCents: anyAdded ? spreadAddedCosts(added, moves, costs) : 0,
@@ -110,10 +108,6 @@ export function replay(ledger: Ledger, item: InventoryItem) {
   };
   let inLot = true;
   for (const move of moves) {
-    if (deleted && 'units' in move && isArrival(move.event) && isNewsTo(deleted, move.event)) {
-      holding.cameBack += move.units;
-    }
-    if (move.does === 'take') holding.cameBack = Math.max(0, holding.cameBack - move.units);
     inLot &&= move.event.kind !== 'bought';
     if (move.does === 'reprice' && inLot) holding.typedCents = move.event.buyCents;
     if (move.does === 'reprice' || move.does === 'add') holding.lastChange = move.event;

@@ -121,8 +121,14 @@ function reprice(pool: Pool, price: number): void {
 /**
  * Runs an item's moves over its pool, and gives the cost of each by its event's id. A deal's lot
  * starts with its true quantity and its share, so it grows or is repriced only after a purchase.
+ * The units that are `gone` with a deletion leave before others come, so they dilute no cost.
  */
-export function costMoves(pool: Pool, item: InventoryItem, moves: readonly StockMove[]) {
+export function costMoves(
+  pool: Pool,
+  item: InventoryItem,
+  moves: readonly StockMove[],
+  gone: { units: number; before: StockMove | undefined },
+) {
   const byHand = item.dealId === undefined;
   const corrects = (move: StockMove) => move.does === 'reprice' && move.event.correctsPast;
   const correctedUpTo = byHand ? moves.findLastIndex(corrects) : -1;
@@ -133,6 +139,7 @@ export function costMoves(pool: Pool, item: InventoryItem, moves: readonly Stock
   const outs = new Map<string, Out>();
   const oversold: Out[] = [];
   moves.forEach((move, at) => {
+    if (move === gone.before && !pool.inLot) takeOut(pool, clamp(pool.units, 0, gone.units));
     if (move.does === 'take') {
       const before = pool.units;
       const cost = costTake(pool, item, move, at < correctedUpTo);

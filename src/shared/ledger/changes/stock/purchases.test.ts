@@ -304,3 +304,48 @@ describe('a loss', () => {
     expect([rows(a), a.totals().lossCents]).toMatchObject([[{ left: 2, leftCents: 2000 }], 0]);
   });
 });
+
+describe('a card that is deleted on a phone that has not heard of its restock', () => {
+  async function restockedOnB(left: number) {
+    const item = a.addItem({ buyCents: 1000, left });
+    await send(a, b);
+    at(b, '13:00').buyMore(item, { quantity: '5', buy: '30' });
+    at(a, '14:00');
+    return item;
+  }
+
+  test('as a mistake leaves the new copies, at what they cost', async () => {
+    a.removeItem(await restockedOnB(1));
+    await afterSwap(shop => expect(rows(shop)).toMatchObject([{ left: 5, leftCents: 15_000 }]));
+  });
+
+  test('as a loss loses one of six copies that cost $160', async () => {
+    a.removeItem(await restockedOnB(1), true);
+    await afterSwap(shop => {
+      expect(rows(shop)).toMatchObject([{ left: 5, leftCents: 13_333 }]);
+      expect(shop.totals().lossCents).toBe(2667);
+    });
+  });
+
+  test('takes the restocking phone’s sales from the new copies, and not its own', async () => {
+    const item = await restockedOnB(3);
+    sell(b, item, 2);
+    sell(a, item);
+    a.removeItem(item);
+    await afterSwap(shop => expect(rows(shop)).toMatchObject([{ left: 3 }]));
+  });
+});
+
+test('a deal’s card that is refunded on one phone and deleted on the other keeps its share', async () => {
+  const [item] = a.stock(a.buyIn(3000), [{ quantity: 3 }]);
+  const sale = sell(a, item);
+  await send(a, b);
+  at(b, '13:00').refund(sale);
+  sell(at(a, '14:00'), item);
+  a.removeItem(item);
+  // Two copies were real: the one that came back, and the one that is sold.
+  await afterSwap(shop => {
+    expect(rows(shop)).toMatchObject([{ left: 1, leftCents: 1500 }]);
+    expect(shop.totals().soldCostCents).toBe(1500);
+  });
+});

@@ -1,0 +1,32 @@
+import type { Deal, InventoryItem, StockEvent } from '../model/records';
+import type { StockMove } from './stockMoves';
+
+// What a deleted card, or a card of a deleted deal, has in stock all the same.
+
+type Deleted = InventoryItem | Deal;
+
+/** Whether an event brings copies to a card's row. */
+export const isArrival = (event: StockEvent) =>
+  event.kind === 'refund' || (event.kind === 'bought' && !event.included);
+
+/** Whether an event is later than a deletion, or was made on a phone that had yet to send it. */
+const isNewsTo = ({ deletedAt, arrivalsSeen }: Deleted, event: StockEvent) =>
+  arrivalsSeen ? !arrivalsSeen.includes(event.id) : event.createdAt > (deletedAt ?? '');
+
+/** What the deleting phone had sold or lost by then was of the copies that it knew. */
+const wentBefore = ({ deletedAt, deviceId }: Deleted, event: StockEvent) =>
+  event.deviceId === deviceId && event.createdAt <= (deletedAt ?? '');
+
+/** The units that came without the deletion's knowing and have not left, and the first such move. */
+export function cameBackSince(deleted: Deleted, moves: readonly StockMove[]) {
+  const isNews = ({ event }: StockMove) => isArrival(event) && isNewsTo(deleted, event);
+  let units = 0;
+  for (const move of moves) {
+    if (move.does === 'reprice') continue;
+    if (isNews(move)) units += move.units;
+    else if (move.does === 'take' && !wentBefore(deleted, move.event)) {
+      units = Math.max(0, units - move.units);
+    }
+  }
+  return { units, first: moves.find(isNews) };
+}
