@@ -216,6 +216,19 @@ describe('ranking', () => {
     expect(ranked().flat()).toEqual(['A', 34, 'B', 33, 'C', 33, 'Y', -33, 'Z', -33, 'X', -34]);
   });
 
+  test('a card that came back keeps none of its sale’s profit', () => {
+    const kept = shop.addItem({ name: 'Kept', buyCents: 1000, sellCents: 15_000 });
+    const back = shop.addItem({ name: 'Back', buyCents: 5000, sellCents: 6000 });
+    const sale = shop.sell(21_000, { links: [link(kept), link(back)] });
+    expect(ranked().flat()).toEqual(['Back', 7500, 'Kept', 7500]);
+    shop.refund(sale, { amountCents: 6000, links: [link(back)] });
+    expect(ranked().flat()).toEqual(['Kept', 14_000, 'Back', 0]);
+    shop.refund(sale, { amountCents: 500, links: [] });
+    expect(ranked().flat()).toEqual(['Kept', 13_500, 'Back', 0]);
+    shop.refund(sale);
+    expect(ranked().flat()).toEqual(['Back', 0, 'Kept', 0]);
+  });
+
   test('spellings are one row, unnamed sales another, and deals none', () => {
     shop.sell(500, { cardNames: ['charizard'] });
     shop.sell(700, { cardNames: ['Charizard'] });

@@ -1,14 +1,17 @@
 import orderBy from 'lodash-es/orderBy';
+import sumBy from 'lodash-es/sumBy';
+import takeWhile from 'lodash-es/takeWhile';
 import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import { equalPart } from '../../utils/money';
 import { foldText } from '../../utils/text';
 import { profitOf } from '../costing/bookEntries';
 import { certaintyOf } from '../costing/profit';
+import { returnsOf } from '../costing/returns';
 import type { Day, Ledger } from '../model/ledger';
-import { daysIn, saleOf } from '../model/lookup';
-import { isLive, type Order } from '../model/records';
-import { refundedNames } from './recordText';
+import { linesOf, unitsOf, type Line } from '../model/lines';
+import { daysIn, refundsOf, saleOf } from '../model/lookup';
+import { isLive, type Order, type Refund } from '../model/records';
 
 export interface CardEarnings {
   key: string;
@@ -34,14 +37,15 @@ function add<T extends CardEarnings>(rows: Map<string, T>, earnings: T): void {
   if (earnings.name < row.name) row.name = earnings.name;
 }
 
-/** Splits a gain or loss equally over a sale's names. */
-function nameShares(order: Order, cents: number, named = order.cardNames): Share[] {
+/** Splits a gain or loss equally over a sale's names, or over those of some of its lines. */
+function nameShares(order: Order, cents: number, kept?: readonly Line[]): Share[] {
+  const named = kept?.flatMap(line => line.name || []) ?? order.cardNames;
   const names = named.length > 0 ? named : [''];
   const uncertain = certaintyOf(order) !== 'known';
-  const unnamed = [...(order.lines ?? [])];
+  const unmatched = order.lines ? [...(kept ?? order.lines)] : [];
   return names.map((name, index) => {
-    const at = unnamed.findIndex(line => line.name === name);
-    const itemId = at < 0 ? undefined : unnamed.splice(at, 1)[0]?.itemId;
+    const at = unmatched.findIndex(line => line.name === name);
+    const itemId = at < 0 ? undefined : unmatched.splice(at, 1)[0]?.itemId;
     const key = itemId === undefined ? foldText(name) : `\n${itemId}`;
     return { key, itemId, name, uncertain, profitCents: equalPart(cents, names.length, index) };
   });
@@ -56,13 +60,26 @@ const saleShares = perObject((day: Day) => {
   return [...rows.values()];
 });
 
+/** What is left of a sale's profit after these refunds, split over the cards that the buyer kept. */
+function sharesAfter(ledger: Ledger, sale: Order, refunds: readonly Refund[]): Share[] {
+  const lines = linesOf(ledger, sale);
+  const { byLine } = returnsOf(lines, refunds);
+  const kept = lines.filter(line => byLine.get(line.id) !== line.units);
+  const someKept = kept.length < lines.length && unitsOf(kept) > 0;
+  return nameShares(sale, sumBy([sale, ...refunds], profitOf), someKept ? kept : undefined);
+}
+
+/** A refund takes back its sale's shares as they stood, and gives them anew. */
 function refundShares(ledger: Ledger, day: Day): Share[] {
   return [...day.refunds.values()].flatMap(refund => {
     const sale = isLive(refund) && !refund.voided && saleOf(ledger, refund);
     if (!sale) return [];
-    // Cards that have no name had their profit under the sale's other names.
-    const names = refundedNames(ledger, refund);
-    return nameShares(sale, profitOf(refund), names.length > 0 ? names : undefined);
+    const earlier = takeWhile(refundsOf(ledger, sale.id), ({ id }) => id !== refund.id);
+    const takenBack = sharesAfter(ledger, sale, earlier).map(share => ({
+      ...share,
+      profitCents: 0 - share.profitCents,
+    }));
+    return [...takenBack, ...sharesAfter(ledger, sale, [...earlier, refund])];
   });
 }
 
