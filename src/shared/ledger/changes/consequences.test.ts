@@ -5,6 +5,7 @@ import { asStored } from '../model/records';
 import { deleteRecord } from './change';
 import { costSentences, effectsOf, stockSentences } from './consequences';
 import { deleteItem } from './stock/items';
+import { changeStock } from './stock/stockChanges';
 
 let shop: Shop, deal, items, sale;
 beforeEach(() => {
@@ -97,4 +98,17 @@ describe('Undo', () => {
     shop.edit(sale, { notes: 'regular' });
     expect(() => shop.undo(last)).toThrow(Refusal);
   });
+});
+
+test('a cost for a card that was traded away says how net profit moves', () => {
+  const given = shop.addItem({ buyCents: null });
+  shop.trade(8000, { links: [link(given)] });
+  const priced = changeStock(
+    shop.ledger,
+    given,
+    { id: 'price', kind: 'price', buyCents: 6000, correctsPast: true },
+    shop.moment,
+  );
+  // While its cost was unknown, the $80 was no part of net profit.
+  expect(said(priced)).toContain('Past profit rises by $20.');
 });

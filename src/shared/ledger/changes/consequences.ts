@@ -19,7 +19,7 @@ export interface Effects {
   oversold: number;
   /** How many other records get another cost. */
   recosted: { items: number; sales: number; trades: number; losses: number };
-  /** How the profit of those records moves. */
+  /** How the net profit of those records moves. */
   profitCents: number;
   /** How their sales tax and their payment fees move. */
   taxCents: number;
@@ -35,9 +35,6 @@ export interface Effects {
 
 const figuresOf = (stored: StoredRecord | undefined) =>
   (stored && movementOf(stored))?.figures ?? {};
-
-const gainIn = ({ netCents = 0, unknownGainCents = 0 }: Partial<Figures>) =>
-  netCents + unknownGainCents;
 
 /** The cost that a record carries, as against its other caches. */
 function costIn(stored: StoredRecord | undefined): number | undefined {
@@ -99,7 +96,7 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
       trades: countOf('deals'),
       losses: countOf('stockChanges'),
     },
-    profitCents: rise(gainIn),
+    profitCents: rise(figures => figures.netCents ?? 0),
     taxCents: rise(figures => figures.taxCents ?? 0),
     feeCents: rise(figures => figures.feeCents ?? 0),
     untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
