@@ -3,6 +3,7 @@ import { cardDetails, gradeText } from './cardText';
 test.each([
   ['PSA 9', 'PSA 9', '#4'],
   ['1st Edition, bgs 9.5, Japanese', 'bgs 9.5', '1st Edition, Japanese · #4'],
+  ['PSA 10.0 GEM - MT', 'PSA 10.0', 'GEM - MT · #4'],
   ['CGC10 Pristine', 'CGC10', 'Pristine · #4'],
   ['Tag Team, Ace Spec', 'LP', 'Tag Team, Ace Spec · #4'],
   ['Ace 12/100', 'LP', 'Ace 12/100 · #4'],

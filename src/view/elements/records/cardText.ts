@@ -3,7 +3,7 @@ import { graders } from '../../../shared/utils/graders';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { tidyText } from '../../../shared/utils/text';
 
-const GRADE = new RegExp(`\\b(?:${graders.join('|')}) ?(?:10|[1-9](?:[.,]5)?)(?![\\d/])`, 'i');
+const GRADE = new RegExp(`\\b(?:${graders.join('|')}) ?(?:10|[1-9])(?:[.,][05])?(?![\\d/])`, 'i');
 
 /** Ace and Tag are also words in cards' names. */
 const gradeInName = (name: string) => GRADE.exec(name.replace(/\b(?:ace|tag)\b/gi, ''))?.[0];
