@@ -93,14 +93,21 @@ export const applyList =
     await dispatch(recallImport());
   };
 
-/** How many of the last import's items have been used since, and how many only edited. */
+interface TouchedCards {
+  used: number;
+  edited: number;
+  sharedCopies: number;
+  isBuyIn: boolean;
+}
+
+/** What of the last import has since been used, only edited, or found to be another phone's too. */
 export const touchedSinceImport =
-  (): Thunk<Promise<{ used: number; edited: number; isBuyIn: boolean }>> =>
-  async (dispatch, getState) => {
+  (): Thunk<Promise<TouchedCards>> => async (dispatch, getState) => {
     await dispatch(needEverything());
     const last = await lastImport.read();
-    const { deal, used, edited } = cardsOfImport(selectLedger(getState()), last?.receipt.id ?? '');
-    return { used: used.length, edited: edited.length, isBuyIn: !!deal };
+    const receipt = last?.receipt ?? { id: '', added: 0 };
+    const { deal, used, edited, sharedCopies } = cardsOfImport(selectLedger(getState()), receipt);
+    return { used: used.length, edited: edited.length, sharedCopies, isBuyIn: !!deal };
   };
 
 /** Takes the last import back, and resolves with how many of its items stay. */

@@ -1,3 +1,4 @@
+import compact from 'lodash-es/compact';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
@@ -39,17 +40,21 @@ export function LastImportCard({ fresh }: { fresh?: boolean }) {
   if (!last || busy) return null;
 
   async function undo() {
-    const { used, edited, isBuyIn } = await dispatch(touchedSinceImport());
+    const { used, edited, sharedCopies, isBuyIn } = await dispatch(touchedSinceImport());
     if (isBuyIn && used > 0) {
       throw new Refusal(
         'Some of its cards have been sold or counted, so its buy-in stays whole. Edit or delete that in History',
       );
     }
+    const shared =
+      sharedCopies > 0 &&
+      `Another device imported ${many(sharedCopies, 'card')} too, which Undo keeps.`;
     const answer = await ask({
       title: 'Undo this import?',
       message: [
         `Its cards leave inventory${isBuyIn ? ', with their buy-in' : ''}, and what it changed goes back to what it was.`,
         used > 0 && `That leaves ${many(used, 'item')} sold or counted since.`,
+        shared,
         edited > 0 &&
           (isBuyIn
             ? 'Some have been edited since.'
@@ -64,7 +69,9 @@ export function LastImportCard({ fresh }: { fresh?: boolean }) {
     });
     if (!answer) return;
     const kept = await dispatch(undoImport(isBuyIn || answer === EDITED_TOO));
-    dispatch(showToast(`Import undone${kept > 0 ? `. Kept ${many(kept, 'item')}` : ''}`));
+    const stays = [kept > 0 && many(kept, 'item'), shared && 'what the other device imported'];
+    const staying = compact(stays).join(', and ');
+    dispatch(showToast(`Import undone${staying && `. Kept ${staying}`}`));
   }
 
   const counts = Object.entries({

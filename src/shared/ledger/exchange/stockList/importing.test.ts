@@ -8,7 +8,7 @@ import { certaintyOf } from '../../costing/profit';
 import { rankCards } from '../../reports/ranking';
 import { stockTotals } from '../../reports/stock/inventory';
 import { noRepricing } from '../../stockForms/priceForm';
-import { planUndo } from './undoImport';
+import { cardsOfImport, planUndo } from './undoImport';
 
 let a: Shop, b: Shop;
 beforeEach(() => {
@@ -305,6 +305,15 @@ test.each(['update', 'purchase'])(
     ]);
   },
 );
+
+test('Undo knows the cards that a sync has left with the other phone’s import', () => {
+  const both = list('Abra,3,1', 'Mew,1,7');
+  const [first, second] = [a, b].map(shop => applyAsTyped(shop, both).receipt);
+  expect(cardsOfImport(b.ledger, second).sharedCopies).toBe(0);
+  sync(a, b);
+  expect(cardsOfImport(a.ledger, first)).toMatchObject({ sharedCopies: 0, untouched: [{}, {}] });
+  expect(cardsOfImport(b.ledger, second)).toMatchObject({ sharedCopies: 4, untouched: [] });
+});
 
 test('a list that awaits an answer is refused', () => {
   expect(() => importList(a, 'Name,Price,Kupno\nMew,9,4.50')).toThrow('Say what “Kupno” holds');

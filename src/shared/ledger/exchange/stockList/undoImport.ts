@@ -1,4 +1,5 @@
 import partition from 'lodash-es/partition';
+import sumBy from 'lodash-es/sumBy';
 import { allOf, changeEach } from '../../changes/bulk';
 import { repriced, reversed } from '../../changes/stock/prices';
 import { findChange } from '../../changes/stock/stockChanges';
@@ -13,8 +14,12 @@ import { instantOf, justNewer } from './importStamps';
 const wasSavedSince = ({ createdAt, updatedAt }: Stamped) => updatedAt >= createdAt;
 
 /** An import's cards, by what has happened to them since. A buy-in's cards stay or go together. */
-export function cardsOfImport(ledger: Ledger, importId: string) {
-  const items = ledger.items.values().filter(item => item.batchId === importId && isLive(item));
+export function cardsOfImport(
+  ledger: Ledger,
+  { id: importId, added }: Pick<ImportReceipt, 'id' | 'added'>,
+) {
+  const own = ledger.items.values().filter(item => item.batchId === importId);
+  const items = own.filter(isLive);
   const deal = ledger.deals.get(items[0]?.dealId ?? '');
   const isUsed = (item: InventoryItem) => !!ledger.itemEvents.get(item.id);
   const isEdited = (item: InventoryItem) =>
@@ -24,7 +29,9 @@ export function cardsOfImport(ledger: Ledger, importId: string) {
   const dealEdited = deal && (wasSavedSince(deal) || items.some(isEdited));
   const [used, unused] = partition(items, item => dealUsed ?? isUsed(item));
   const [changed, untouched] = partition(unused, item => dealEdited ?? isEdited(item));
-  return { deal, used, edited: changed, untouched };
+  // Where two phones imported one list, a sync leaves its cards with the earlier import.
+  const sharedCopies = Math.max(0, added - sumBy(own, 'quantity'));
+  return { deal, used, edited: changed, untouched, sharedCopies };
 }
 
 /**
@@ -33,7 +40,7 @@ export function cardsOfImport(ledger: Ledger, importId: string) {
  * phone outlives it.
  */
 export function planUndo(ledger: Ledger, receipt: ImportReceipt, evenEdited = false) {
-  const cards = cardsOfImport(ledger, receipt.id);
+  const cards = cardsOfImport(ledger, receipt);
   const going = evenEdited ? cards.untouched.concat(cards.edited) : cards.untouched;
   const deals = cards.deal && isLive(cards.deal) && going.length > 0 ? [cards.deal] : [];
   const changesOf = (kind: 'recount' | 'price', itemIds: string[]) =>
