@@ -20,7 +20,8 @@ export const launchOptions = {
 
 /** Chromium with no window to build takes 40% less work, but it has no camera. */
 export const shellOptions = {
-  ...launchOptions,
+  // Under a debugger, V8 would parse the whole app again at each load, to learn where its lines are.
+  args: [...launchOptions.args, '--js-flags=--no-enable-lazy-source-positions'],
   executablePath: findChromium(['chromium-headless-shell', ...browsers]),
 };
 
