@@ -1,5 +1,7 @@
+import sumBy from 'lodash-es/sumBy';
+import type { Ledger } from '../model/ledger';
 import type { Deal, InventoryItem, StockEvent } from '../model/records';
-import type { StockMove } from './stockMoves';
+import { stockMovesOf, type StockMove } from './stockMoves';
 
 // What a deleted card, or a card of a deleted deal, has in stock all the same.
 
@@ -29,4 +31,16 @@ export function cameBackSince(deleted: Deleted, moves: readonly StockMove[]) {
     }
   }
   return { units, first: moves.find(isNews) };
+}
+
+/** The recount, just before other copies came, that says what a deleted card's deletion does. */
+export function countBeforeArrival(ledger: Ledger, item: InventoryItem) {
+  const { moves, count, opening } = stockMovesOf(ledger, item);
+  const { units, first } = cameBackSince(item, moves);
+  const gone = count.onHand - units;
+  if (!first || gone <= 0) return undefined;
+  const change = (move: StockMove) =>
+    move.does === 'reprice' ? 0 : move.does === 'take' ? 0 - move.units : move.units;
+  const onHand = opening.units + sumBy(moves.slice(0, moves.indexOf(first)), change);
+  return { arrival: first.event, units: Math.max(0, onHand - gone) };
 }

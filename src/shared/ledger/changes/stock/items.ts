@@ -5,7 +5,9 @@ import { share } from '../../../utils/money';
 import { Refusal } from '../../../utils/refusal';
 import { sourceDealOf } from '../../costing/ancestry';
 import { paidFromBox } from '../../costing/bookEntries';
+import { holdingOf } from '../../costing/holding';
 import type { Terms } from '../../costing/lineCosts';
+import { countBeforeArrival } from '../../costing/sinceDeletion';
 import { stockOf, type Stock } from '../../costing/stock';
 import { eventsOf, opens, unitsTakenBy } from '../../costing/stockMoves';
 import type { Ledger } from '../../model/ledger';
@@ -134,6 +136,24 @@ function stockChangesOf(stock: Stock, input: ItemInput, returning: boolean): Sto
   return changes;
 }
 
+/**
+ * A deleted card's stamp is all that keeps its deleted copies out of the cost of those that came
+ * since. So before it is stamped again, a recount takes its place. With no purchase, all cost alike.
+ */
+function keepDeleted(ledger: Ledger, item: InventoryItem, moment: Moment): StoredRecord[] {
+  const mixed = !isLive(item) && holdingOf(ledger, item).purchases.length > 0;
+  const count = mixed && countBeforeArrival(ledger, item);
+  if (!count) return [];
+  const { arrival, units } = count;
+  const { dayKey } = arrival;
+  const id = derivedId('deleted', item.id, arrival.id);
+  const stamps = stamp(id, ledger.days.get(dayKey)?.stockChanges.get(id), moment);
+  const createdAt = new Date(Date.parse(arrival.createdAt) - 1).toISOString();
+  return [
+    ['stockChanges', { ...stamps, createdAt, dayKey, kind: 'recount', itemId: item.id, units }],
+  ];
+}
+
 /** A new item, or the records for what changed: the item only if one of its details did. */
 export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): StoredRecord[] {
   const { id, buyCents, left, name, setName, number, variant, condition } = input;
@@ -173,6 +193,7 @@ export function saveItem(ledger: Ledger, input: ItemInput, moment: Moment): Stor
       ? revised(previous, fields, moment)
       : previous;
   const records: StoredRecord[] = item === previous ? [] : [['inventory', item]];
+  records.push(...keepDeleted(ledger, previous, moment));
   if (sellCents !== previous.sellCents) records.push(newPrice(previous, sellCents, moment));
   for (const change of changes) {
     records.push(...changeStock(withRecords(ledger, records), item, change, moment));
@@ -214,11 +235,16 @@ export function deleteItem(
   const item = ledger.items.get(id);
   if (!item) return [];
   const stock = stockOf(ledger, item);
+  if (!isLive(item) && stock.left === 0) return [];
   const others =
     lossId !== undefined && stock.left > 0
       ? changeStock(ledger, item, { id: lossId, kind: 'lost', units: stock.left }, moment)
       : mistakesWith(ledger, stock, moment);
-  return [...deleteRecord(ledger, ['inventory', item], moment), ...others];
+  return [
+    ...deleteRecord(ledger, ['inventory', item], moment),
+    ...keepDeleted(ledger, item, moment),
+    ...others,
+  ];
 }
 
 /** Gives items their names, by id. */

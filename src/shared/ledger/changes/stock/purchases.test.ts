@@ -319,6 +319,24 @@ describe('a card that is deleted on a phone that has not heard of its restock', 
     await afterSwap(shop => expect(rows(shop)).toMatchObject([{ left: 5, leftCents: 15_000 }]));
   });
 
+  test.each([
+    ['an edit', item => a.editItem(item, { sellCents: 9900 }), 12_000, 0],
+    ['a loss', item => lose(a, item, 3), 9000, 3000],
+    ['a deletion as lost', item => a.removeItem(item, true), 0, 12_000],
+    ['a deletion as a mistake', item => a.removeItem(item), 0, 0],
+  ])('as a mistake is no part of their cost after %s', async (_, act, leftCents, lossCents) => {
+    const item = await restockedOnB(1);
+    sell(b, item);
+    a.removeItem(item);
+    await send(b, a);
+    at(a, '15:00');
+    act(item);
+    await afterSwap(shop => {
+      expect(costs(shop, item)).toEqual([leftCents]);
+      expect(shop.totals()).toMatchObject({ soldCostCents: 3000, lossCents });
+    });
+  });
+
   test('as a loss loses one of six copies that cost $160', async () => {
     a.removeItem(await restockedOnB(1), true);
     await afterSwap(shop => {
