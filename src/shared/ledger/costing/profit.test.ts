@@ -1,4 +1,5 @@
 import { link, Shop } from '../../../../test/shop';
+import { addDays } from '../../utils/dates/days';
 import { Refusal } from '../../utils/refusal';
 import { rankCards } from '../reports/ranking';
 import { suggestStock } from '../reports/stock/inventory';
@@ -227,6 +228,16 @@ describe('ranking', () => {
     expect(ranked().flat()).toEqual(['Kept', 13_500, 'Back', 0]);
     shop.refund(sale);
     expect(ranked().flat()).toEqual(['Back', 0, 'Kept', 0]);
+  });
+
+  test('a refund on a later day credits no card on that day', () => {
+    const kept = shop.addItem({ name: 'Kept', buyCents: 1000, sellCents: 10_000 });
+    const back = shop.addItem({ name: 'Back', buyCents: 1000, sellCents: 2000 });
+    const sale = shop.sell(12_000, { links: [link(kept), link(back)] });
+    shop.on(addDays(sale.dayKey, 1)).refund(sale, { amountCents: 2000, links: [link(back)] });
+    expect(ranked().flat()).toEqual(['Back', -1000]);
+    shop.on(sale.dayKey);
+    expect(ranked().flat()).toEqual(['Kept', 9000, 'Back', 1000]);
   });
 
   test('spellings are one row, unnamed sales another, and deals none', () => {

@@ -1,6 +1,6 @@
 import orderBy from 'lodash-es/orderBy';
 import sumBy from 'lodash-es/sumBy';
-import takeWhile from 'lodash-es/takeWhile';
+import uniqBy from 'lodash-es/uniqBy';
 import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import { equalPart } from '../../utils/money';
@@ -12,6 +12,7 @@ import type { Day, Ledger } from '../model/ledger';
 import { linesOf, unitsOf, type Line } from '../model/lines';
 import { daysIn, refundsOf, saleOf } from '../model/lookup';
 import { isLive, type Order, type Refund } from '../model/records';
+import { refundedLines } from './recordText';
 
 export interface CardEarnings {
   key: string;
@@ -38,11 +39,11 @@ function add<T extends CardEarnings>(rows: Map<string, T>, earnings: T): void {
 }
 
 /** Splits a gain or loss equally over a sale's names, or over those of some of its lines. */
-function nameShares(order: Order, cents: number, kept?: readonly Line[]): Share[] {
-  const named = kept?.flatMap(line => line.name || []) ?? order.cardNames;
+function nameShares(order: Order, cents: number, some?: readonly Line[]): Share[] {
+  const named = some?.flatMap(line => line.name || []) ?? order.cardNames;
   const names = named.length > 0 ? named : [''];
   const uncertain = certaintyOf(order) !== 'known';
-  const unmatched = order.lines ? [...(kept ?? order.lines)] : [];
+  const unmatched = order.lines ? [...(some ?? order.lines)] : [];
   return names.map((name, index) => {
     const at = unmatched.findIndex(line => line.name === name);
     const itemId = at < 0 ? undefined : unmatched.splice(at, 1)[0]?.itemId;
@@ -60,35 +61,55 @@ const saleShares = perObject((day: Day) => {
   return [...rows.values()];
 });
 
-/** What is left of a sale's profit after these refunds, split over the cards that the buyer kept. */
-function sharesAfter(ledger: Ledger, sale: Order, refunds: readonly Refund[]): Share[] {
+function refundShares(ledger: Ledger, refund: Refund): Share[] {
+  const sale = isLive(refund) && !refund.voided && saleOf(ledger, refund);
+  if (!sale) return [];
+  const back = uniqBy(refundedLines(ledger, refund), 'id');
+  // Money alone, and cards that have no name, go back on all of the sale's names.
+  return nameShares(sale, profitOf(refund), back.some(line => line.name) ? back : undefined);
+}
+
+const reversed = (share: Share): Share => ({ ...share, profitCents: 0 - share.profitCents });
+
+/**
+ * Moves a sale's profit between its names, so that a card that came back has earned nothing once its
+ * refund is counted, and those that the buyer kept share the rest.
+ */
+function keptShares(ledger: Ledger, sale: Order): Share[] {
+  const refunds = refundsOf(ledger, sale.id);
   const lines = linesOf(ledger, sale);
   const { byLine } = returnsOf(lines, refunds);
   const kept = lines.filter(line => byLine.get(line.id) !== line.units);
-  const someKept = kept.length < lines.length && unitsOf(kept) > 0;
-  return nameShares(sale, sumBy([sale, ...refunds], profitOf), someKept ? kept : undefined);
+  if (kept.length === lines.length) return [];
+  const counted = [
+    ...nameShares(sale, profitOf(sale)),
+    ...refunds.flatMap(refund => refundShares(ledger, refund)),
+  ];
+  const leftCents = sumBy(counted, 'profitCents');
+  return [
+    ...counted.map(reversed),
+    ...nameShares(sale, leftCents, unitsOf(kept) > 0 ? kept : undefined),
+  ];
 }
 
-/** A refund takes back its sale's shares as they stood, and gives them anew. */
-function refundShares(ledger: Ledger, day: Day): Share[] {
-  return [...day.refunds.values()].flatMap(refund => {
-    const sale = isLive(refund) && !refund.voided && saleOf(ledger, refund);
-    if (!sale) return [];
-    const earlier = takeWhile(refundsOf(ledger, sale.id), ({ id }) => id !== refund.id);
-    const takenBack = sharesAfter(ledger, sale, earlier).map(share => ({
-      ...share,
-      profitCents: 0 - share.profitCents,
-    }));
-    return [...takenBack, ...sharesAfter(ledger, sale, [...earlier, refund])];
+/** The live sales of these days that have a refund, on whatever day. */
+const refundedSales = (ledger: Ledger, from: DayKey, to: DayKey) =>
+  ledger.orderRefunds.values().flatMap(([refund]) => {
+    const sale = refund && saleOf(ledger, refund);
+    return sale && isLive(sale) && sale.dayKey >= from && sale.dayKey <= to ? sale : [];
   });
-}
 
 /** Card names by the profit of their sales, highest first. The rows add up to gross profit. */
 export function rankCards(ledger: Ledger, from: DayKey, to: DayKey): CardEarnings[] {
   const shares = new Map<string, Share>();
   for (const day of daysIn(ledger, from, to)) {
     for (const each of saleShares(day)) add(shares, each);
-    for (const each of refundShares(ledger, day)) add(shares, each);
+    for (const refund of day.refunds.values()) {
+      for (const each of refundShares(ledger, refund)) add(shares, each);
+    }
+  }
+  for (const sale of refundedSales(ledger, from, to)) {
+    for (const each of keptShares(ledger, sale)) add(shares, each);
   }
   const rows = new Map<string, CardEarnings>();
   for (const { itemId, ...earnings } of shares.values()) {
