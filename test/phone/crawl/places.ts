@@ -2,7 +2,8 @@ import { camera } from '../../fakes/phoneCamera';
 import { sheets } from '../../fakes/phoneTransfer';
 import type { App } from '../app';
 import type { Name } from '../controls';
-import { button, card, choice, saved, tab } from '../shop/steps';
+import { button, card, saved } from '../shop/steps';
+import { choice, tab } from '../steps';
 import { fullShop } from './fullShop';
 
 /** The name of a control to tap, or anything else to do. */

@@ -211,3 +211,13 @@ test('a shop that uses none of this sees one row in More, and exports format 1',
   expect(textsIn(app, unused)).toEqual(['Tax and fees']);
   expect(JSON.parse(await exportFrom(app)).format).toBe(1);
 });
+
+test('a held sale’s chip and its sheet both follow a new rate', async ({ launch }) => {
+  const app = await launch();
+  await setRates(app, { 'Sales tax': '8' }, choice('Added at the register'));
+  await app.tap('Complete Sale', ...'100', 'Hold');
+  expect(app.names(/^Held sale/)).toEqual([expect.stringContaining('$108.00')]);
+  await setRates(app, { 'Sales tax': '10' });
+  await app.tap(/^Held sale \$110\.00/);
+  expect(app.textOf('amount-due')).toBe('$110.00');
+});

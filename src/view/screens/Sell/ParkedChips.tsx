@@ -11,12 +11,13 @@ import { countOf } from '../../../shared/ledger/entry/formLines';
 import { linkTrouble } from '../../../shared/ledger/entry/readings';
 import { asIfDone } from '../../../shared/ledger/entry/saving';
 import { countedSide, newEntry, type Entry } from '../../../shared/ledger/entry/state';
-import { dueOf } from '../../../shared/ledger/entry/tax';
+import { dueOf, withDaysTax } from '../../../shared/ledger/entry/tax';
 import { kindLabels } from '../../../shared/ledger/model/records';
 import { titleOf } from '../../../shared/ledger/reports/recordText';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectEntryContext } from '../../../shared/redux/ledger/entryContext';
 import { resumeEntry } from '../../../shared/redux/session/keptForms';
+import type { EntryRequest } from '../../../shared/redux/session/sessionSlice';
 import type { Draft } from '../../../shared/services/drafts';
 
 function ParkedChip({ draft }: { draft: Draft }) {
@@ -24,7 +25,9 @@ function ParkedChip({ draft }: { draft: Draft }) {
   const context = useAppSelector(selectEntryContext);
   const { money } = context;
   const { kind = 'sale', ...values } = draft.values as Partial<Entry>;
-  const entry = asIfDone({ ...newEntry(kind, draft.target.id), ...values }, money);
+  const { forDay: dayKey = context.dayKey } = draft.route.params as Partial<EntryRequest>;
+  const held = { ...newEntry(kind, draft.target.id), ...values };
+  const entry = asIfDone(withDaysTax(held, { ...context, dayKey }), money);
   const cents = dueOf(entry, money);
   const name = `Held ${kindLabels[kind].toLowerCase()}${cents === undefined ? '' : ` ${money.show(Math.abs(cents))}`}`;
   const trouble = linkTrouble(entry, context);
