@@ -1,6 +1,6 @@
 import { byteArrayOf } from '../../utils/bytes';
 import { typeOfFile } from './fileTypes';
-import type { Transfer } from './transfer.types';
+import type { Transfer, Write } from './transfer.types';
 
 /** A download has long begun by then. */
 const KEEP_URL_MS = 60_000;
@@ -27,6 +27,18 @@ function choose(): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
+async function fileOf(name: string, write: Write): Promise<Blob> {
+  const parts: Blob[] = [];
+  const add = async (part: BlobPart) => {
+    parts.push(new Blob([part]));
+  };
+  await write(add, bytes => add(byteArrayOf(bytes)));
+  const file = new Blob(parts.splice(0), { type: typeOfFile(name) });
+  // A blob for which there was no room says so only when it is read.
+  await file.slice(-1).arrayBuffer();
+  return file;
+}
+
 export const transfer: Transfer = {
   hasShareSheet: false,
 
@@ -42,21 +54,11 @@ export const transfer: Transfer = {
 
   async make(name, write) {
     URL.revokeObjectURL(lastUrl);
-    const parts: Blob[] = [];
-    const add = async (part: Blob) => {
-      parts.push(part);
-    };
-    await write(
-      text => add(new Blob([text])),
-      bytes => add(new Blob([byteArrayOf(bytes)])),
-    );
-    const file = new Blob(parts, { type: typeOfFile(name) });
-    // A blob for which there was no room says so only when it is read.
-    await file.slice(-1).arrayBuffer();
+    // Only its address holds the file, so that giving that up frees it.
+    const href = URL.createObjectURL(await fileOf(name, write));
+    lastUrl = href;
     // A page is never told what became of a download.
     return async () => {
-      const href = URL.createObjectURL(file);
-      lastUrl = href;
       Object.assign(document.createElement('a'), { href, download: name }).click();
       setTimeout(() => URL.revokeObjectURL(href), KEEP_URL_MS);
       return true;
