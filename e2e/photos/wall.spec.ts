@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { generateRecords } from '../../test/generate';
 import { button, confirmDelete, dayKey, drag, openApp, openTab, screen } from '../support/app';
+import { diskIdle } from '../support/disk';
 import { photoRows, pictureIn, pinch, storedFiles, viewer, wallTiles } from '../support/photos';
 import { seedStorage } from '../support/seed';
 
@@ -150,9 +151,22 @@ test('2,000 photos mount only the tiles near the screen, in level memory', async
       expect(await page.locator('[aria-label^="Photo of "]').count()).toBeLessThan(100);
     }
     await expect(page.getByTestId('photo-wall').locator('img').first()).toBeAttached();
+    await diskIdle(page);
+    await expect(page.locator('[aria-label^="Photo of "]:not(:has(img))')).toHaveCount(0);
     await cdp.send('HeapProfiler.collectGarbage');
     return (await cdp.send('Runtime.getHeapUsage')).usedSize;
   }
+  // What is no picture comes first: the tabs that are built ahead, and the places of all the rows.
+  await expect(page.locator('h1', { hasText: 'Inventory' })).toBeAttached();
+  const oldestDay = new Date(dayKey(39)).toLocaleDateString('en-US', {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
+  const oldest = page.locator(`[aria-label^="Photo of "][aria-label$="${oldestDay}"]`);
+  await expect(async () => {
+    await scrollWall(page, 1_000_000);
+    await expect(oldest.first()).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0] });
   const early = await heapAfter(0, 20_000);
   const late = await heapAfter(20_000, 84_000);
   expect(late).toBeLessThan(early * 1.08);
