@@ -104,15 +104,17 @@ test('a day of 1,000 records mounts few rows, and keeps its place after a detail
   }
   // Playwright scrolls when it has to try a click again, so the place is read as the click lands.
   await page.evaluate(() => {
-    const note = ({ target }) =>
-      (window.clickedAt = target.closest('[role=button]')?.getBoundingClientRect().y);
-    addEventListener('click', note, true);
+    const note = ({ target }) => {
+      const { x, y, width, height } = target.closest('[role=button]').getBoundingClientRect();
+      window.clickedAt = { x, y, width, height };
+    };
+    addEventListener('click', note, { capture: true, once: true });
   });
   await row.click();
   await expect(button(page, 'Edit')).toBeVisible();
-  const before = await page.evaluate<number>('clickedAt');
+  const before = await page.evaluate('clickedAt');
   await button(page, 'Back').click();
-  await expect.poll(top).toBeCloseTo(before, 1);
+  await expect.poll(() => row.boundingBox()).toEqual(before);
   await expect(screen(page).getByText('Jan 5, 2027', { exact: true })).toBeInViewport();
   expect(await rows(page).count()).toBeLessThan(80);
 
