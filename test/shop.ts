@@ -21,7 +21,7 @@ import { cashFlowOf } from '../src/shared/ledger/costing/profit';
 import { recost } from '../src/shared/ledger/costing/recost';
 import { scopesOf } from '../src/shared/ledger/costing/scopes';
 import { settle } from '../src/shared/ledger/costing/settle';
-import { stockOf } from '../src/shared/ledger/costing/stock';
+import { stockOf } from '../src/shared/ledger/costing/stock/stock';
 import { emptyLedger, type Ledger } from '../src/shared/ledger/model/ledger';
 import { withRecords } from '../src/shared/ledger/model/ledgerEdit';
 import {

@@ -5,7 +5,7 @@ import { costSentences, lossSentence, stockSentences } from '../shared/ledger/ch
 import { itemsOfDeal } from '../shared/ledger/changes/dealCards';
 import { deleteItem } from '../shared/ledger/changes/stock/items';
 import { daysUnder } from '../shared/ledger/costing/scopes';
-import { stockOf } from '../shared/ledger/costing/stock';
+import { stockOf } from '../shared/ledger/costing/stock/stock';
 import { lists } from '../shared/ledger/model/lists';
 import {
   asStored,

@@ -1,8 +1,8 @@
 import uniq from 'lodash-es/uniq';
 import { Refusal } from '../../utils/refusal';
-import { withSplitRows } from '../costing/ancestry';
-import { isArrival } from '../costing/sinceDeletion';
-import { stockOf } from '../costing/stock';
+import { withSplitRows } from '../costing/stock/ancestry';
+import { isArrival } from '../costing/stock/sinceDeletion';
+import { stockOf } from '../costing/stock/stock';
 import { changesAnything } from '../costing/versions';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';

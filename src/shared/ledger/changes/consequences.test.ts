@@ -28,14 +28,16 @@ describe('the question before a sale is deleted', () => {
     expect(ofDeleting(sale)).toBe('1 card will return to stock.');
   });
 
-  test('does not when its deal is gone', () => {
+  const staysOut = '1 card will not return to stock, as the row or its deal was deleted.';
+
+  test('says that it stays out when its deal is gone', () => {
     shop.remove(deal);
-    expect(ofDeleting(sale)).toBe('');
+    expect(ofDeleting(sale)).toBe(staysOut);
   });
 
-  test('does not when its card is gone', () => {
+  test('says that it stays out when its card is gone', () => {
     shop.removeItem(items[0]);
-    expect(ofDeleting(sale)).toBe('This corrects the cost of 1 inventory item.');
+    expect(ofDeleting(sale)).toBe(`${staysOut} This corrects the cost of 1 inventory item.`);
   });
 
   test('does not when a recount since has settled what is there', () => {
@@ -59,6 +61,17 @@ describe('the question before a sale is deleted', () => {
     shop.refund(sale);
     expect(ofDeleting(sale)).toBe('Its refund will no longer count.');
   });
+});
+
+test('deleting a deal says that grading from the cash box stays paid, once', () => {
+  shop.addCardCost(items[1], { amount: '25', fromBox: true });
+  const [raw] = shop.stock(deal, [{ quantity: 2 }]);
+  const slab = shop.addCardCost(raw, { amount: '10', fromBox: true });
+  shop.addCardCost(slab, { amount: '4', fromBox: true });
+  shop.addCardCost(raw, { amount: '7', fromBox: false });
+  expect(ofDeleting(deal)).toBe(
+    '4 unsold cards will leave inventory. $39 that the cash box paid for added costs stays paid.',
+  );
 });
 
 test('deleting a card by mistake says where its cost goes', () => {

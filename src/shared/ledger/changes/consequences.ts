@@ -5,16 +5,19 @@ import { movementOf, paidFromBox, type Figures } from '../costing/bookEntries';
 import { costOfLines } from '../costing/lineCosts';
 import { untrackedOf } from '../costing/profit';
 import { settle } from '../costing/settle';
-import { stockOf, type Stock } from '../costing/stock';
+import { stockOf, type Stock } from '../costing/stock/stock';
+import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { storedVersion } from '../model/lookup';
-import { isLive, type StoredRecord } from '../model/records';
+import { isLive, type InventoryItem, type StoredRecord } from '../model/records';
 
 /** What a change does besides storing its own records, from the ledger before and after it. */
 export interface Effects {
   /** Units that come back to stock, and units that leave it. */
   returning: number;
   leaving: number;
+  /** Units that are no longer sold or traded, and stay out as their row or deal is deleted. */
+  notReturning: number;
   /** How many more units are oversold. Below zero for fewer. */
   oversold: number;
   /** How many other records get another cost. */
@@ -31,6 +34,8 @@ export interface Effects {
   lossCents: number;
   /** What its stock changes take from the cash box. Below zero for what they give back. */
   boxCents: number;
+  /** What the cash box paid for the cards of a deal that it deletes. */
+  stillPaidCents: number;
 }
 
 const figuresOf = (stored: StoredRecord | undefined) =>
@@ -43,6 +48,17 @@ function costIn(stored: StoredRecord | undefined): number | undefined {
   const { soldCostCents = 0, lossCents = 0 } = figuresOf(stored);
   return soldCostCents + lossCents;
 }
+
+function freedAndNotBack(was: Stock, now: Stock): number {
+  if (isLive(now.item) && !now.dealDeleted) return 0;
+  const out = ({ sold, traded, oversold }: Stock) => sold + traded - oversold;
+  return Math.max(0, out(was) - out(now) - Math.max(0, now.left - was.left));
+}
+
+const paidOn = (ledger: Ledger, { id }: InventoryItem) =>
+  sumBy(eventsOn(ledger.itemEvents.get(id)), event =>
+    'itemId' in event && event.itemId === id ? paidFromBox(event) : 0,
+  );
 
 export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effects {
   const { ledger: after, records, reached } = settle(ledger, change);
@@ -87,6 +103,7 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
       growth(stock => stock.left),
       units => Math.max(0, -units),
     ),
+    notReturning: sumBy(stocks, ({ was, now }) => freedAndNotBack(was, now)),
     oversold: sumBy(growth(stock => stock.oversold)),
     recosted: {
       items:
@@ -102,6 +119,9 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
     untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
     voidedRefunds: voided.length,
     boxCents: sumBy(change, stored => fromBox(stored) - fromBox(storedVersion(ledger, stored))),
+    stillPaidCents: sumBy(stocks, ({ was, now }) =>
+      now.dealDeleted && !was.dealDeleted ? paidOn(after, now.item) : 0,
+    ),
     lossCents: sumBy(
       records,
       stored => (own.has(stored[1].id) && movementOf(stored)?.figures.lossCents) || 0,
@@ -133,13 +153,18 @@ export function costSentences(effects: Effects, show: Show): string[] {
     untrackedCents > 0 && `${show(untrackedCents)} will count as spent on untracked stock.`,
     effects.boxCents < 0 &&
       `${show(-effects.boxCents)} no longer counts as paid from the cash box.`,
+    effects.stillPaidCents > 0 &&
+      `${show(effects.stillPaidCents)} that the cash box paid for added costs stays paid.`,
   ]);
 }
 
 /** What a change does to stock and to refunds, in sentences. */
-export function stockSentences({ returning, leaving, oversold, voidedRefunds }: Effects): string[] {
+export function stockSentences(effects: Effects): string[] {
+  const { returning, notReturning, leaving, oversold, voidedRefunds } = effects;
   return sentences([
     returning > 0 && `${counted(returning, 'card')} will return to stock.`,
+    notReturning > 0 &&
+      `${counted(notReturning, 'card')} will not return to stock, as the row or its deal was deleted.`,
     leaving > 0 && `${counted(leaving, 'unsold card')} will leave inventory.`,
     oversold > 0 && `${counted(oversold, 'card')} will be oversold.`,
     oversold < 0 && `${counted(-oversold, 'card')} will no longer be oversold.`,

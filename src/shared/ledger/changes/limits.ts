@@ -1,5 +1,5 @@
 import { perObject } from '../../utils/memo';
-import { stockOf } from '../costing/stock';
+import { stockOf } from '../costing/stock/stock';
 import type { Ledger } from '../model/ledger';
 import { lists, type Limited } from '../model/lists';
 import { storedVersion } from '../model/lookup';

@@ -5,7 +5,7 @@ import { rankCards } from '../reports/ranking';
 import { suggestStock } from '../reports/stock/inventory';
 import { unknownCostNote } from '../reports/totals';
 import { certaintyOf, tradeGainOf } from './profit';
-import { asExported } from './stock';
+import { asExported } from './stock/stock';
 
 let shop: Shop;
 beforeEach(() => {

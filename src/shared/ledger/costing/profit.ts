@@ -3,9 +3,9 @@ import sumBy from 'lodash-es/sumBy';
 import type { Ledger } from '../model/ledger';
 import { unitsOf, unlistedOf } from '../model/lines';
 import { methodOf, type Deal, type Order, type Payment, type Transaction } from '../model/records';
-import { holdingOf } from './holding';
 import { costedLines, costOfLines, takesItemsWhole } from './lineCosts';
-import { stockOf } from './stock';
+import { holdingOf } from './stock/holding';
+import { stockOf } from './stock/stock';
 
 export type Certainty = 'known' | 'partly' | 'unknown';
 

@@ -14,14 +14,14 @@ import {
   type StoredRecord,
   type TransactionRef,
 } from '../model/records';
-import { closesCircle, firstRowOf } from './ancestry';
 import { debtFor } from './consignment';
 import { withShares, withStockedCards } from './dealCosts';
-import { replay } from './holding';
 import { costBasisOf, savedCostOf } from './lineCosts';
-import type { Cost } from './pool';
 import { withCharges } from './rates';
 import { recostedSale, relinkedRefunds } from './saleCosts';
+import { closesCircle, firstRowOf } from './stock/ancestry';
+import { replay } from './stock/holding';
+import type { Cost } from './stock/pool';
 import { updated } from './updated';
 
 function mapLines<T extends StockEvent>(event: T, update: (line: LinkedLine) => LinkedLine): T {

@@ -5,9 +5,9 @@ import { itemIdsOf } from '../model/itemEvents';
 import type { Day, Ledger } from '../model/ledger';
 import { daysIn, saleRefOf, storedVersion } from '../model/lookup';
 import type { InventoryItem, StoredRecord, TransactionRef } from '../model/records';
-import { dealsBehind } from './ancestry';
 import { isRate } from './rates';
 import type { Scope } from './recost';
+import { dealsBehind } from './stock/ancestry';
 
 // Which caches a change may have put out of date.
 

@@ -3,10 +3,10 @@ import type { Ledger } from '../model/ledger';
 import { withRecords } from '../model/ledgerEdit';
 import { estimateOf, findTransaction } from '../model/lookup';
 import { asStored, isLive, type StoredRecord, type Transaction } from '../model/records';
-import { afterLatest, holdingOf } from './holding';
 import { withCharges } from './rates';
 import { recost, withCost } from './recost';
 import { scopeOf } from './scopes';
+import { afterLatest, holdingOf } from './stock/holding';
 
 export interface Settled {
   ledger: Ledger;

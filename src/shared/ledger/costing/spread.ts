@@ -3,7 +3,7 @@ import { allocate, share } from '../../utils/money';
 import { compareText } from '../../utils/text';
 import type { Ledger } from '../model/ledger';
 import type { InventoryItem } from '../model/records';
-import { holdingOf } from './holding';
+import { holdingOf } from './stock/holding';
 
 /** A card's claim on its deal's cost: an amount that the seller fixed, or else a weight. */
 export interface Claim {

@@ -4,7 +4,7 @@ import type { MoneyText } from '../../utils/moneyText';
 import { searchFor } from '../../utils/search/search';
 import { typedCents } from '../../utils/typedText';
 import { sharesOf } from '../costing/lineCosts';
-import { stockOf, type Stock } from '../costing/stock';
+import { stockOf, type Stock } from '../costing/stock/stock';
 import { itemIdsOf } from '../model/itemEvents';
 import { findTransaction } from '../model/lookup';
 import type { InventoryItem } from '../model/records';

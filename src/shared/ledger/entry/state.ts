@@ -124,6 +124,10 @@ export interface EntryContext {
   dayText: (dayKey: DayKey) => string;
 }
 
+/** The context for a record of another day than today, where it has one. */
+export const onDay = (context: EntryContext, dayKey: DayKey | undefined) =>
+  dayKey ? { ...context, dayKey } : context;
+
 export const blankLine = (id: string, units = 1): FormLine => ({
   id,
   units,

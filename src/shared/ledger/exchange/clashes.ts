@@ -1,7 +1,7 @@
 import { inSlices, type Steps } from '../../utils/steps';
 import { isOverRefunded } from '../changes/refunds';
-import { dealOf, holdingOf } from '../costing/holding';
-import { stockOf, type Stock } from '../costing/stock';
+import { dealOf, holdingOf } from '../costing/stock/holding';
+import { stockOf, type Stock } from '../costing/stock/stock';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { findTransaction, saleOf } from '../model/lookup';
@@ -10,7 +10,7 @@ import { isLive, type InventoryItem, type Order } from '../model/records';
 /** What two devices' work comes to together, and did not before the import. */
 export interface Clashes {
   oversold: Stock[];
-  /** Cards that one device recorded as lost, and the other sold or lost too. */
+  /** Cards that one device recorded as lost, and that had gone on the other too. */
   notLost: Stock[];
   /** Sales of cards whose deal is deleted. */
   fromDeletedDeals: Order[];

@@ -30,9 +30,10 @@ export function revised<T extends Stamped>(record: T, fields: Partial<T>, moment
   return { ...record, ...fields, ...stamp(record.id, record, moment) };
 }
 
+/** `deletedAt` is by this device's clock, so it tells which of the device's own records came first. */
 export function tombstone<T extends Stamped>(record: T, moment: Moment): T {
-  const stamps = stamp(record.id, record, moment);
-  return { ...record, ...stamps, deletedAt: stamps.updatedAt };
+  const deletedAt = new Date(moment.now).toISOString();
+  return { ...record, ...stamp(record.id, record, moment), deletedAt };
 }
 
 /** The moment, moved past these records where a slow clock would put it before one of them. */

@@ -6,8 +6,9 @@ import { fileNameOf, isShown, ownerOf } from './photos';
 
 const KEEP_MS = 30 * 86_400_000;
 
-/** Never, for a record that is live or whose date cannot be read. */
-const deletedAt = (record?: Stamped) => Date.parse(record?.deletedAt ?? '') || Infinity;
+/** Never, for a live record. A slow clock does not put a deletion before the record's last stamp. */
+const deletedAt = (record?: Stamped) =>
+  Math.max(Date.parse(record?.deletedAt ?? ''), Date.parse(record?.updatedAt ?? '')) || Infinity;
 
 /** By item id: when the last deleted sale or trade that held it was deleted. */
 function releaseTimes(ledger: Ledger): Map<string, number> {

@@ -79,6 +79,16 @@ test('a file stays until 30 days after its photo or its record is deleted', () =
   );
 });
 
+test('a clock that was a year behind at a deletion costs its file no days', () => {
+  const shop = new Shop();
+  const sale = shop.sell(100);
+  const photo = attach(shop, sale);
+  shop.now -= 365 * DAY_MS;
+  shop.remove(sale);
+  shop.now += 365 * DAY_MS;
+  expect([keeps(shop, photo, 29), keeps(shop, photo, 31)]).toEqual([true, false]);
+});
+
 test('a sold card of a deleted deal keeps its file until 30 days after the sale goes too', () => {
   const shop = new Shop();
   const deal = shop.buyIn(100);

@@ -2,7 +2,7 @@ import sumBy from 'lodash-es/sumBy';
 import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import type { Table } from '../../utils/table';
-import { stockOf } from '../costing/stock';
+import { stockOf } from '../costing/stock/stock';
 import type { Day, Ledger } from '../model/ledger';
 import { inTimeOrder } from '../model/lookup';
 import { isLive, type InventoryItem, type Photo, type Transaction } from '../model/records';

@@ -7,7 +7,7 @@ import { foldText } from '../../utils/text';
 import { cancelledDebts } from '../costing/consignment';
 import { isConsignedSale } from '../costing/lineCosts';
 import { returnsOfSale } from '../costing/returns';
-import { stockOf } from '../costing/stock';
+import { stockOf } from '../costing/stock/stock';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { unitsOf } from '../model/lines';

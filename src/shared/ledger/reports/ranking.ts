@@ -1,6 +1,6 @@
 import orderBy from 'lodash-es/orderBy';
 import sumBy from 'lodash-es/sumBy';
-import uniqBy from 'lodash-es/uniqBy';
+
 import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import { equalPart } from '../../utils/money';
@@ -12,7 +12,7 @@ import type { Day, Ledger } from '../model/ledger';
 import { linesOf, unitsOf, type Line } from '../model/lines';
 import { daysIn, refundsOf, saleOf } from '../model/lookup';
 import { isLive, type Order, type Refund } from '../model/records';
-import { refundedLines } from './recordText';
+import { namedLinesBack } from './recordText';
 
 export interface CardEarnings {
   key: string;
@@ -64,9 +64,9 @@ const saleShares = perObject((day: Day) => {
 function refundShares(ledger: Ledger, refund: Refund): Share[] {
   const sale = isLive(refund) && !refund.voided && saleOf(ledger, refund);
   if (!sale) return [];
-  const back = uniqBy(refundedLines(ledger, refund), 'id');
+  const back = namedLinesBack(ledger, refund);
   // Money alone, and cards that have no name, go back on all of the sale's names.
-  return nameShares(sale, profitOf(refund), back.some(line => line.name) ? back : undefined);
+  return nameShares(sale, profitOf(refund), back.length > 0 ? back : undefined);
 }
 
 const reversed = (share: Share): Share => ({ ...share, profitCents: 0 - share.profitCents });
@@ -95,8 +95,9 @@ function keptShares(ledger: Ledger, sale: Order): Share[] {
 /** The live sales of these days that have a refund, on whatever day. */
 const refundedSales = (ledger: Ledger, from: DayKey, to: DayKey) =>
   ledger.orderRefunds.values().flatMap(([refund]) => {
-    const sale = refund && saleOf(ledger, refund);
-    return sale && isLive(sale) && sale.dayKey >= from && sale.dayKey <= to ? sale : [];
+    const within = refund && refund.orderDayKey >= from && refund.orderDayKey <= to;
+    const sale = within && saleOf(ledger, refund);
+    return sale && isLive(sale) ? sale : [];
   });
 
 /** Card names by the profit of their sales, highest first. The rows add up to gross profit. */

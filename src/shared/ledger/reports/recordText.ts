@@ -68,8 +68,12 @@ export function refundedLines(ledger: Ledger, refund: Refund): Line[] {
   return (back ?? []).map(({ line, units }) => ({ ...line, units }));
 }
 
+/** The lines that a refund brought back which have a name, each once. */
+export const namedLinesBack = (ledger: Ledger, refund: Refund) =>
+  uniqBy(refundedLines(ledger, refund), 'id').filter(line => line.name);
+
 /** The names of the cards that came back. Money alone goes back on all of a sale's cards. */
 export function refundedNames(ledger: Ledger, refund: Refund): string[] {
   if (refund.cardCount === 0) return saleOf(ledger, refund)?.cardNames ?? [];
-  return uniqBy(refundedLines(ledger, refund), 'id').flatMap(line => line.name ?? []);
+  return namedLinesBack(ledger, refund).flatMap(line => line.name ?? []);
 }

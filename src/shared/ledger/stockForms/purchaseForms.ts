@@ -3,7 +3,7 @@ import type { MoneyText } from '../../utils/moneyText';
 import { tidyText } from '../../utils/text';
 import { typedCents, typedCount } from '../../utils/typedText';
 import type { CardCostInput, PurchaseInput } from '../changes/stock/purchases';
-import type { Stock } from '../costing/stock';
+import type { Stock } from '../costing/stock/stock';
 import type { Condition } from '../model/records';
 
 // What the forms of Bought more and Add a cost hold, and what that means.

@@ -2,7 +2,7 @@ import chunk from 'lodash-es/chunk';
 import { changeEach } from '../../ledger/changes/bulk';
 import { estimateSale } from '../../ledger/changes/estimates';
 import { repriced, type PriceChange } from '../../ledger/changes/stock/prices';
-import type { Stock } from '../../ledger/costing/stock';
+import type { Stock } from '../../ledger/costing/stock/stock';
 import { sharedList } from '../../ledger/exchange/stockList/sharing';
 import type { TransactionRef } from '../../ledger/model/records';
 import { pacer } from '../../services/pace';

@@ -1,5 +1,5 @@
 import chunk from 'lodash-es/chunk';
-import { asExported } from '../../ledger/costing/stock';
+import { asExported } from '../../ledger/costing/stock/stock';
 import type { ExportHead } from '../../ledger/exchange/exportFile';
 import { exportFormatOf } from '../../ledger/model/formats';
 import type { Ledger } from '../../ledger/model/ledger';

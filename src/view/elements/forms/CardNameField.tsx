@@ -4,7 +4,7 @@ import { Field, type FieldProps } from '../../../design-system/components/Field'
 import { flow } from '../../../design-system/layout';
 import { useFocusWithin } from '../../../design-system/touch/useFocusWithin';
 import { useCatalogNames } from '../../../hooks/useCatalog';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { sameName } from '../../../shared/utils/text';
 import { maxLengths } from './formRules';
 import { StockSuggestion, SuggestionList, TextSuggestion } from './Suggestion';

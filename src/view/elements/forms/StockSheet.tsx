@@ -7,7 +7,7 @@ import { Overlay } from '../../../design-system/components/Overlay';
 import { SearchBox } from '../../../design-system/components/SearchBox';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { useHistoryReady } from '../../../hooks/useLedger';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { LongList } from '../shell/LongList';
 import { WaitingNotice } from '../shell/StorageNotice';
 import { StockSuggestion } from './Suggestion';

@@ -8,7 +8,7 @@ import { flow } from '../../../design-system/layout';
 import { corners } from '../../../design-system/tokens/corners';
 import { space } from '../../../design-system/tokens/space';
 import { useMoney } from '../../../hooks/useLedger';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { CardPicture } from '../photos/CardPicture';
 import { cardDetails, gradeText, priceText } from '../records/cardText';
 

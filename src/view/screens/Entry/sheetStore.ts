@@ -4,6 +4,7 @@ import { asIfDone, problemsOf, type Problems } from '../../../shared/ledger/entr
 import {
   entryOfRecord,
   newEntry,
+  onDay,
   type Entry,
   type EntryContext,
 } from '../../../shared/ledger/entry/state';
@@ -67,9 +68,6 @@ function openedEntry(state: AppState, request: EntryRequest): Entry {
   if (request.restored) entry = reduceEntry({ ...entry, ...request.restored }, context, 'resume');
   return withDaysTax(entry, onDay(context, request.forDay));
 }
-
-const onDay = (context: EntryContext, dayKey: DayKey | undefined) =>
-  dayKey ? { ...context, dayKey } : context;
 
 export function useNewSheet(request: EntryRequest): SheetStore {
   const store = useAppStore();

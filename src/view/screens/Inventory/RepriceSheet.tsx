@@ -11,7 +11,7 @@ import { flow } from '../../../design-system/layout';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import { asTheyAre, planRepricing } from '../../../shared/ledger/changes/stock/prices';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { noRepricing, priceRuleOf } from '../../../shared/ledger/stockForms/priceForm';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { showToast } from '../../../shared/redux/session/toastSlice';

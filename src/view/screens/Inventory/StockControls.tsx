@@ -14,7 +14,7 @@ import { useMoney } from '../../../hooks/useLedger';
 import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useWorking } from '../../../hooks/useWork';
 import { useAppNavigation } from '../../../navigation/routes';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { stockTotals, type StockView } from '../../../shared/ledger/reports/stock/inventory';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { showToast } from '../../../shared/redux/session/toastSlice';

@@ -13,7 +13,7 @@ import { useLedger, useToday } from '../../../hooks/useLedger';
 import { useOpenNew } from '../../../hooks/useOpenNew';
 import { useTrailing } from '../../../hooks/useTrailing';
 import { useAppNavigation } from '../../../navigation/routes';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { listStock, type StockView } from '../../../shared/ledger/reports/stock/inventory';
 import { stockTasks } from '../../../shared/redux/work/tasks';
 import { LongList, type LongListRef } from '../../elements/shell/LongList';

@@ -3,7 +3,7 @@ import { ListRow } from '../../../design-system/components/ListRow';
 import { useDelete } from '../../../hooks/useDelete';
 import { useDates, useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useProfitHidden } from '../../../hooks/useProfitHidden';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { lastSaleOf } from '../../../shared/ledger/reports/stock/stockHistory';
 import type { MoneyText } from '../../../shared/utils/moneyText';
 import { RowThumb, usePhotoWords } from '../../elements/photos/RowThumb';

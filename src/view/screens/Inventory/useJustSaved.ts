@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import partition from 'lodash-es/partition';
 import { useEffect, useState, type RefObject } from 'react';
 import { motionReduced } from '../../../design-system/glide';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { savedCardShown } from '../../../shared/redux/stock/stockSlice';
 import type { LongListRef } from '../../elements/shell/LongList';

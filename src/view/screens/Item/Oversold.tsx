@@ -2,7 +2,7 @@ import { Button } from '../../../design-system/components/Button';
 import { Notice } from '../../../design-system/components/Notice';
 import { useSave } from '../../../hooks/useSave';
 import { changeStock } from '../../../shared/ledger/changes/stock/stockChanges';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { commitWithStock } from '../../../shared/redux/ledger/commit';
 import { showToast } from '../../../shared/redux/session/toastSlice';

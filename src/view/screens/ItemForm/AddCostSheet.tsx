@@ -14,7 +14,7 @@ import {
   getsOwnRow,
   type CardCostInput,
 } from '../../../shared/ledger/changes/stock/purchases';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import {
   cardCostOf,
   newCardCost,

@@ -13,7 +13,7 @@ import {
   buyMore,
   type BatchReason,
 } from '../../../shared/ledger/changes/stock/purchases';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import {
   newPurchase,
   purchaseOf,

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import type { StackRoutes } from '../../../navigation/routes';
 import { shownBuyCents, type ItemInput } from '../../../shared/ledger/changes/stock/items';
-import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
+import { stockOf, type Stock } from '../../../shared/ledger/costing/stock/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import type { Condition } from '../../../shared/ledger/model/records';
 import { typedPrice } from '../../../shared/ledger/stockForms/purchaseForms';

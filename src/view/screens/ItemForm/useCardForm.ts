@@ -8,7 +8,7 @@ import { useSave } from '../../../hooks/useSave';
 import type { StackRoutes } from '../../../navigation/routes';
 import { costSentences, type Effects } from '../../../shared/ledger/changes/consequences';
 import { idsOfForm } from '../../../shared/ledger/changes/stock/purchases';
-import { stockOf, type Stock } from '../../../shared/ledger/costing/stock';
+import { stockOf, type Stock } from '../../../shared/ledger/costing/stock/stock';
 import type {
   CardCostValues,
   PurchaseValues,

@@ -8,7 +8,7 @@ import {
   type ItemInput,
 } from '../../../shared/ledger/changes/stock/items';
 import { paidFormerOwner, sameTerms } from '../../../shared/ledger/changes/stock/terms';
-import type { Stock } from '../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../shared/ledger/costing/stock/stock';
 import { useAppDispatch, useAppStore } from '../../../shared/redux/hooks';
 import { preview } from '../../../shared/redux/ledger/recordThunks';
 import { selectLedger } from '../../../shared/redux/ledger/selectors';

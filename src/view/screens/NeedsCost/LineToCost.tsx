@@ -11,7 +11,7 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useLedger, useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
-import { stockOf } from '../../../shared/ledger/costing/stock';
+import { stockOf } from '../../../shared/ledger/costing/stock/stock';
 import type { InventoryItem, Order } from '../../../shared/ledger/model/records';
 import { linesText } from '../../../shared/ledger/reports/recordText';
 import { suggestStock } from '../../../shared/ledger/reports/stock/inventory';

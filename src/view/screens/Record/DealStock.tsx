@@ -11,7 +11,7 @@ import { HIDDEN, useProfitHidden } from '../../../hooks/useProfitHidden';
 import { useAppNavigation } from '../../../navigation/routes';
 import { itemsOfDeal } from '../../../shared/ledger/changes/dealCards';
 import { untrackedOf } from '../../../shared/ledger/costing/profit';
-import { stockOf } from '../../../shared/ledger/costing/stock';
+import { stockOf } from '../../../shared/ledger/costing/stock/stock';
 import type { Deal, InventoryItem } from '../../../shared/ledger/model/records';
 import { CardOrIcon } from '../../elements/photos/CardPicture';
 import { gradeText } from '../../elements/records/cardText';

@@ -19,7 +19,7 @@ import {
   tradeGainOf,
   type Certainty,
 } from '../../../shared/ledger/costing/profit';
-import { stockOf } from '../../../shared/ledger/costing/stock';
+import { stockOf } from '../../../shared/ledger/costing/stock/stock';
 import type { Ledger } from '../../../shared/ledger/model/ledger';
 import { idOfLinked, linkedLinesOf, unitsOf, unlistedOf } from '../../../shared/ledger/model/lines';
 import { estimateOf } from '../../../shared/ledger/model/lookup';

@@ -44,11 +44,7 @@ function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording):
     plan.oversold,
     stock => `${stock.item.name} is oversold by ${stock.oversold}`,
   );
-  const notLost = firstFew(
-    plan.notLost,
-    ({ item, sold, traded }) =>
-      `${item.name} was ${sold + traded > 0 ? 'lost on one device and sold on the other' : 'lost on both devices'}`,
-  );
+  const notLost = firstFew(plan.notLost, stock => stock.item.name);
   const sales = (orders: Order[]) => firstFew(orders, order => nameOf(['orders', order], wording));
   const [dealless, overRefunded] = [sales(plan.fromDeletedDeals), sales(plan.overRefunded)];
   const rivals = firstFew(boxRivalsIn(plan.after), each =>
@@ -65,7 +61,8 @@ function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording):
     adopting &&
       `This device has no records, so it will keep its books in ${adopting.code}, as the file does.`,
     oversold && `${oversold}. Every sale is kept, so check the count in Inventory.`,
-    notLost && `${notLost}. A loss counts only for copies that were there.`,
+    notLost &&
+      `Recorded as lost, though already gone on the other device: ${notLost}. A loss counts only for copies that were there.`,
     dealless &&
       `Sold from a deal that was deleted: ${dealless}. Each sale keeps its cost, but the money paid for the cards is no longer in the books.`,
     overRefunded &&

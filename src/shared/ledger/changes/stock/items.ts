@@ -3,13 +3,13 @@ import type { DayKey } from '../../../utils/dates/days';
 import { derivedId } from '../../../utils/derivedId';
 import { share } from '../../../utils/money';
 import { Refusal } from '../../../utils/refusal';
-import { sourceDealOf } from '../../costing/ancestry';
 import { paidFromBox } from '../../costing/bookEntries';
-import { holdingOf } from '../../costing/holding';
 import type { Terms } from '../../costing/lineCosts';
-import { countBeforeArrival } from '../../costing/sinceDeletion';
-import { stockOf, type Stock } from '../../costing/stock';
-import { eventsOf, opens, unitsTakenBy } from '../../costing/stockMoves';
+import { sourceDealOf } from '../../costing/stock/ancestry';
+import { holdingOf } from '../../costing/stock/holding';
+import { countBeforeArrival } from '../../costing/stock/sinceDeletion';
+import { stockOf, type Stock } from '../../costing/stock/stock';
+import { eventsOf, opens, unitsTakenBy } from '../../costing/stock/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import { withRecords } from '../../model/ledgerEdit';
 import { newPrice } from '../../model/prices';
@@ -233,18 +233,14 @@ export function deleteItem(
   moment: Moment,
 ): StoredRecord[] {
   const item = ledger.items.get(id);
-  if (!item) return [];
+  const deletion = item ? deleteRecord(ledger, ['inventory', item], moment) : [];
+  if (!item || deletion.length === 0) return [];
   const stock = stockOf(ledger, item);
-  if (!isLive(item) && stock.left === 0) return [];
   const others =
     lossId !== undefined && stock.left > 0
       ? changeStock(ledger, item, { id: lossId, kind: 'lost', units: stock.left }, moment)
       : mistakesWith(ledger, stock, moment);
-  return [
-    ...deleteRecord(ledger, ['inventory', item], moment),
-    ...keepDeleted(ledger, item, moment),
-    ...others,
-  ];
+  return [...deletion, ...keepDeleted(ledger, item, moment), ...others];
 }
 
 /** Gives items their names, by id. */

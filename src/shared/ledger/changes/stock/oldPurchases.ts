@@ -1,5 +1,5 @@
 import uniq from 'lodash-es/uniq';
-import { eventsOf } from '../../costing/stockMoves';
+import { eventsOf } from '../../costing/stock/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type StockChange, type StoredRecord } from '../../model/records';
 

@@ -5,7 +5,7 @@ import uniqBy from 'lodash-es/uniqBy';
 import { addDays, dayKeyAt } from '../../../utils/dates/days';
 import { derivedId } from '../../../utils/derivedId';
 import { counted } from '../../../utils/text';
-import { eventsOf } from '../../costing/stockMoves';
+import { eventsOf } from '../../costing/stock/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import { linkedLinesOf, unitsOf } from '../../model/lines';
 import { findTransaction } from '../../model/lookup';

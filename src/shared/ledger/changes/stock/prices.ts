@@ -2,7 +2,7 @@ import clamp from 'lodash-es/clamp';
 import sumBy from 'lodash-es/sumBy';
 import { bounds } from '../../../utils/bounds';
 import { share } from '../../../utils/money';
-import { stockOf, type Stock } from '../../costing/stock';
+import { stockOf, type Stock } from '../../costing/stock/stock';
 import type { Ledger } from '../../model/ledger';
 import { newPrice } from '../../model/prices';
 import type { StoredRecord } from '../../model/records';

@@ -367,3 +367,14 @@ test('a deal’s card that is refunded on one phone and deleted on the other kee
     expect(shop.totals().soldCostCents).toBe(1500);
   });
 });
+
+test('a copy that comes back to a deleted card can be sold again, whatever clock made the card', async () => {
+  const item = b.on('2027-03-01').addItem({ left: 3 });
+  await send(b, a);
+  const sale = sell(a, item);
+  a.removeItem(item);
+  a.refund(sale);
+  expect(rows(a)).toMatchObject([{ left: 1 }]);
+  sell(a, item);
+  expect(rows(a)).toEqual([]);
+});

@@ -1,8 +1,8 @@
 import { dayKeyAt, type DayKey } from '../../../utils/dates/days';
 import { Refusal } from '../../../utils/refusal';
-import { dealOf, holdingOf } from '../../costing/holding';
 import { costToPlace } from '../../costing/profit';
 import { claimsOn, spreadOver } from '../../costing/spread';
+import { dealOf, holdingOf } from '../../costing/stock/holding';
 import { eventsOn } from '../../model/itemEvents';
 import type { Ledger } from '../../model/ledger';
 import { withRecords } from '../../model/ledgerEdit';

@@ -1,7 +1,7 @@
 import { derivedId } from '../../../utils/derivedId';
 import { Refusal } from '../../../utils/refusal';
-import { stockOf } from '../../costing/stock';
-import { eventsOf, stockMovesOf, unitsTakenBy } from '../../costing/stockMoves';
+import { stockOf } from '../../costing/stock/stock';
+import { eventsOf, stockMovesOf, unitsTakenBy } from '../../costing/stock/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import { withRecords } from '../../model/ledgerEdit';
 import { storedVersion } from '../../model/lookup';

@@ -1,8 +1,8 @@
 import { dayKeyAt } from '../../../utils/dates/days';
 import { Refusal } from '../../../utils/refusal';
 import { foldText } from '../../../utils/text';
-import { firstRowOf } from '../../costing/ancestry';
 import type { Terms } from '../../costing/lineCosts';
+import { firstRowOf } from '../../costing/stock/ancestry';
 import { eventsOn } from '../../model/itemEvents';
 import type { Ledger } from '../../model/ledger';
 import { payoutsIn } from '../../model/lookup';

@@ -3,7 +3,7 @@ import sumBy from 'lodash-es/sumBy';
 import union from 'lodash-es/union';
 import uniq from 'lodash-es/uniq';
 import { inSlices, type Steps } from '../../../utils/steps';
-import { stockOf, type Stock } from '../../costing/stock';
+import { stockOf, type Stock } from '../../costing/stock/stock';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem } from '../../model/records';
 import { byAge } from '../../reports/stock/nameOrder';

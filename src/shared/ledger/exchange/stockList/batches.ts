@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy';
 import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 import { foldText } from '../../../utils/text';
-import type { Stock } from '../../costing/stock';
+import type { Stock } from '../../costing/stock/stock';
 import { costOfEach, startingPrice } from './outcome';
 import type { Batch } from './reading/rowReader';
 

@@ -3,7 +3,7 @@ import { Refusal } from '../../../utils/refusal';
 import { allOf, changeEach, type BulkChange } from '../../changes/bulk';
 import { repriced, type PriceChange } from '../../changes/stock/prices';
 import { findChange } from '../../changes/stock/stockChanges';
-import { stockOf } from '../../costing/stock';
+import { stockOf } from '../../costing/stock/stock';
 import type { Ledger } from '../../model/ledger';
 import type { StoredRecord } from '../../model/records';
 import { stamp, type Moment } from '../../model/stamps';

@@ -3,7 +3,7 @@ import mapValues from 'lodash-es/mapValues';
 import sumBy from 'lodash-es/sumBy';
 import { inSlices, type Steps } from '../../../utils/steps';
 import { counted, tidyText } from '../../../utils/text';
-import { stockOf } from '../../costing/stock';
+import { stockOf } from '../../costing/stock/stock';
 import type { Ledger } from '../../model/ledger';
 import type { InventoryItem } from '../../model/records';
 import type { Moment } from '../../model/stamps';

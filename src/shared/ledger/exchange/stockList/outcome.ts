@@ -1,9 +1,9 @@
 import { share } from '../../../utils/money';
 import { recountProblem } from '../../changes/stock/items';
 import type { PriceChange } from '../../changes/stock/prices';
-import { sourceDealOf } from '../../costing/ancestry';
-import type { Stock } from '../../costing/stock';
-import { eventsOf } from '../../costing/stockMoves';
+import { sourceDealOf } from '../../costing/stock/ancestry';
+import type { Stock } from '../../costing/stock/stock';
+import { eventsOf } from '../../costing/stock/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import type { InventoryItem } from '../../model/records';
 import type { ListedCard } from './reading/readCards';

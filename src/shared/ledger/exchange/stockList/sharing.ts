@@ -1,5 +1,5 @@
 import type { CsvCell } from '../../../utils/csv';
-import type { Stock } from '../../costing/stock';
+import type { Stock } from '../../costing/stock/stock';
 import { eventsOn } from '../../model/itemEvents';
 import type { Ledger } from '../../model/ledger';
 import { momentAfter, type Moment } from '../../model/stamps';

@@ -6,7 +6,7 @@ import { keyList, searchKey } from '../../../utils/search/searchKey';
 import type { Steps } from '../../../utils/steps';
 import type { Table } from '../../../utils/table';
 import { compareText } from '../../../utils/text';
-import { stockOf, type Stock } from '../../costing/stock';
+import { stockOf, type Stock } from '../../costing/stock/stock';
 import type { Ledger } from '../../model/ledger';
 import type { InventoryItem } from '../../model/records';
 import { byAge, byName, sortByName } from './nameOrder';

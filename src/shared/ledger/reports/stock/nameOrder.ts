@@ -3,7 +3,7 @@ import { withSorted } from '../../../utils/sorted';
 import { inSlices, type Steps } from '../../../utils/steps';
 import { Table } from '../../../utils/table';
 import { compareText, foldText } from '../../../utils/text';
-import { mayBeListed } from '../../costing/stock';
+import { mayBeListed } from '../../costing/stock/stock';
 import type { InventoryItem } from '../../model/records';
 
 export const byAge = (a: InventoryItem, b: InventoryItem) =>

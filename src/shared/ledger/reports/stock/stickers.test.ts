@@ -1,5 +1,5 @@
 import { everyMove, Trader } from '../../../../../test/trading';
-import { stockOf } from '../../costing/stock';
+import { stockOf } from '../../costing/stock/stock';
 import { itemsAtPrice } from './stickers';
 
 test.each([1, 2, 3, 4, 5])('a price finds just the cards in stock at it (seed %i)', seed => {

@@ -5,7 +5,7 @@ import { perObject } from '../../../utils/memo';
 import type { Steps } from '../../../utils/steps';
 import type { Table } from '../../../utils/table';
 import { compareText } from '../../../utils/text';
-import { mayBeListed, stockOf } from '../../costing/stock';
+import { mayBeListed, stockOf } from '../../costing/stock/stock';
 import type { Ledger } from '../../model/ledger';
 import { isLive, type InventoryItem } from '../../model/records';
 

@@ -5,7 +5,7 @@ import { share } from '../../../utils/money';
 import type { Table } from '../../../utils/table';
 import type { StockHistoryRecord } from '../../changes/stock/stockUndo';
 import { costedAtStickers, returnsOf } from '../../costing/returns';
-import { eventsOf } from '../../costing/stockMoves';
+import { eventsOf } from '../../costing/stock/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import { daysIn, inTimeOrder, refundsOf } from '../../model/lookup';
 import {

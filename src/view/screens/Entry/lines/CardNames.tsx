@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../../design-system/components/Button';
 import { KeptInSight } from '../../../../design-system/components/FormScroll';
 import { keepsFocus } from '../../../../design-system/keys';
-import type { Stock } from '../../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../../shared/ledger/costing/stock/stock';
 import { cardsToLink, isGivenInDoubt } from '../../../../shared/ledger/entry/chips';
 import { countedSide, type Side } from '../../../../shared/ledger/entry/state';
 import { isEnoughTyped } from '../../../../shared/utils/search/catalogSearch';

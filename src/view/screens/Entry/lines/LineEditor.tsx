@@ -5,7 +5,7 @@ import { Button } from '../../../../design-system/components/Button';
 import { Txt } from '../../../../design-system/components/Txt';
 import { flow } from '../../../../design-system/layout';
 import { space } from '../../../../design-system/tokens/space';
-import type { Stock } from '../../../../shared/ledger/costing/stock';
+import type { Stock } from '../../../../shared/ledger/costing/stock/stock';
 import { cardsToLink } from '../../../../shared/ledger/entry/chips';
 import type { FormLine } from '../../../../shared/ledger/entry/state';
 import { isEnoughTyped } from '../../../../shared/utils/search/catalogSearch';

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { stockOf } from '../../../../shared/ledger/costing/stock';
+import { stockOf } from '../../../../shared/ledger/costing/stock/stock';
 import {
   cardsForAmount,
   chipAmount,

@@ -1,8 +1,8 @@
 import sumBy from 'lodash-es/sumBy';
-import { compareText } from '../../utils/text';
-import { eventsOn } from '../model/itemEvents';
-import type { Ledger } from '../model/ledger';
-import { linkedLinesOf, unitsOf } from '../model/lines';
+import { compareText } from '../../../utils/text';
+import { eventsOn } from '../../model/itemEvents';
+import type { Ledger } from '../../model/ledger';
+import { linkedLinesOf, unitsOf } from '../../model/lines';
 import type {
   CardCost,
   InventoryItem,
@@ -10,9 +10,9 @@ import type {
   Refund,
   StockChange,
   StockEvent,
-} from '../model/records';
+} from '../../model/records';
+import { costOfLines, savedCostOf } from '../lineCosts';
 import { firstRowOf } from './ancestry';
-import { costOfLines, savedCostOf } from './lineCosts';
 
 /** Events apply in the order of this text: day, time made, and id. */
 export const placeOf = ({ dayKey, createdAt, id }: StockEvent) => `${dayKey} ${createdAt} ${id}`;

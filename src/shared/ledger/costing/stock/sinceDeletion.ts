@@ -1,6 +1,6 @@
 import sumBy from 'lodash-es/sumBy';
-import type { Ledger } from '../model/ledger';
-import type { Deal, InventoryItem, StockEvent } from '../model/records';
+import type { Ledger } from '../../model/ledger';
+import type { Deal, InventoryItem, StockEvent } from '../../model/records';
 import { stockMovesOf, type StockMove } from './stockMoves';
 
 // What a deleted card, or a card of a deleted deal, has in stock all the same.
@@ -19,26 +19,28 @@ const isNewsTo = ({ deletedAt, arrivalsSeen }: Deleted, event: StockEvent) =>
 const wentBefore = ({ deletedAt, deviceId }: Deleted, event: StockEvent) =>
   event.deviceId === deviceId && event.createdAt <= (deletedAt ?? '');
 
-/** The units that came without the deletion's knowing and have not left, and the first such move. */
-export function cameBackSince(deleted: Deleted, moves: readonly StockMove[]) {
+/**
+ * The units that came without the deletion's knowing and have not left, the first such move, and
+ * the others on hand, which are `gone` with the deletion.
+ */
+export function sinceDeletion(deleted: Deleted, moves: readonly StockMove[], onHand: number) {
   const isNews = ({ event }: StockMove) => isArrival(event) && isNewsTo(deleted, event);
-  let units = 0;
+  let cameBack = 0;
   for (const move of moves) {
     if (move.does === 'reprice') continue;
-    if (isNews(move)) units += move.units;
+    if (isNews(move)) cameBack += move.units;
     else if (move.does === 'take' && !wentBefore(deleted, move.event)) {
-      units = Math.max(0, units - move.units);
+      cameBack = Math.max(0, cameBack - move.units);
     }
   }
-  return { units, first: moves.find(isNews) };
+  return { cameBack, first: moves.find(isNews), gone: Math.max(0, onHand - cameBack) };
 }
 
 /** The recount, just before other copies came, that says what a deleted card's deletion does. */
 export function countBeforeArrival(ledger: Ledger, item: InventoryItem) {
   const { moves, count, opening } = stockMovesOf(ledger, item);
-  const { units, first } = cameBackSince(item, moves);
-  const gone = count.onHand - units;
-  if (!first || gone <= 0) return undefined;
+  const { first, gone } = sinceDeletion(item, moves, count.onHand);
+  if (!first || gone === 0) return undefined;
   const change = (move: StockMove) =>
     move.does === 'reprice' ? 0 : move.does === 'take' ? 0 - move.units : move.units;
   const onHand = opening.units + sumBy(moves.slice(0, moves.indexOf(first)), change);

@@ -1,14 +1,14 @@
 import min from 'lodash-es/min';
-import type { DayKey } from '../../utils/dates/days';
-import { perObject } from '../../utils/memo';
-import { share } from '../../utils/money';
-import type { Ledger } from '../model/ledger';
-import { withPriceStamp } from '../model/prices';
-import { isLive, type InventoryItem } from '../model/records';
+import type { DayKey } from '../../../utils/dates/days';
+import { perObject } from '../../../utils/memo';
+import { share } from '../../../utils/money';
+import type { Ledger } from '../../model/ledger';
+import { withPriceStamp } from '../../model/prices';
+import { isLive, type InventoryItem } from '../../model/records';
+import { ownersPart } from '../lineCosts';
 import { addedOn } from './addedCosts';
 import { sourceDealOf } from './ancestry';
 import { holdingOf, type Holding } from './holding';
-import { ownersPart } from './lineCosts';
 import { eventsOf } from './stockMoves';
 
 export interface Stock {

@@ -1,6 +1,6 @@
-import { eventsOn } from '../model/itemEvents';
-import type { Ledger } from '../model/ledger';
-import { isLive, type Deal, type InventoryItem, type LinkedLine } from '../model/records';
+import { eventsOn } from '../../model/itemEvents';
+import type { Ledger } from '../../model/ledger';
+import { isLive, type Deal, type InventoryItem, type LinkedLine } from '../../model/records';
 
 /** The card that a row was first split off, or the row itself. None if a file has made a circle. */
 export function firstRowOf(ledger: Ledger, item: InventoryItem): InventoryItem | undefined {

@@ -1,17 +1,17 @@
-import type { DayKey } from '../../utils/dates/days';
-import type { ItemEvents } from '../model/itemEvents';
-import type { Ledger } from '../model/ledger';
+import type { DayKey } from '../../../utils/dates/days';
+import type { ItemEvents } from '../../model/itemEvents';
+import type { Ledger } from '../../model/ledger';
 import {
   isLive,
   type CardCost,
   type Deal,
   type InventoryItem,
   type StockEvent,
-} from '../model/records';
+} from '../../model/records';
 import { addedOn, addTo, spreadAddedCosts } from './addedCosts';
 import { sourceDealOf } from './ancestry';
 import { costMoves, costTake, part, type Cost, type Pool } from './pool';
-import { cameBackSince } from './sinceDeletion';
+import { sinceDeletion } from './sinceDeletion';
 import { countMove, includedIn, placeOf, stockMovesOf, type Count } from './stockMoves';
 
 /** Where an item's events have left it. */
@@ -69,9 +69,11 @@ function splitPool(item: InventoryItem, units: number, split: CardCost | undefin
 export function replay(ledger: Ledger, item: InventoryItem) {
   const { moves, count, opening } = stockMovesOf(ledger, item);
   const [mistaken, deleted] = [isMistaken(ledger, item), deletedOf(ledger, item)];
-  const back = deleted && cameBackSince(deleted, moves);
-  /** The units that went with the deletion. */
-  const gone = back ? Math.max(0, count.onHand - back.units) : 0;
+  const {
+    cameBack = 0,
+    gone = 0,
+    first,
+  } = deleted ? sinceDeletion(deleted, moves, count.onHand) : {};
   const stocked = count.acquired - count.bought;
   const trueUnits = mistaken
     ? Math.min(stocked, Math.max(count.mostOut, count.acquired - gone))
@@ -88,14 +90,14 @@ export function replay(ledger: Ledger, item: InventoryItem) {
           unknown: item.costUnknown === true,
           inLot: !byHand,
         };
-  const costs = costMoves(pool, item, moves, { units: gone, before: back?.first });
+  const costs = costMoves(pool, item, moves, { units: gone, before: first });
   const added = { units: opening.units, cents: opening.split?.addedCents ?? 0 };
   const anyAdded = added.cents > 0 || moves.some(move => move.event.kind === 'cost');
   const holding: Holding = {
     item,
     mistaken,
     deleted,
-    cameBack: back?.units ?? 0,
+    cameBack,
     count,
     pool,
     addedCents: anyAdded ? spreadAddedCosts(added, moves, costs) : 0,

@@ -1,7 +1,7 @@
 import clamp from 'lodash-es/clamp';
-import { share } from '../../utils/money';
-import type { InventoryItem } from '../model/records';
-import { savedCostOf } from './lineCosts';
+import { share } from '../../../utils/money';
+import type { InventoryItem } from '../../model/records';
+import { savedCostOf } from '../lineCosts';
 import { givesWay, type StockMove } from './stockMoves';
 
 /** The units of an item that are in stock, and what they cost together. */
