@@ -76,6 +76,23 @@ test('groups by day under sticky headings, with more columns on a tablet', async
   await expect.poll(columns).toBe(7);
 });
 
+test('keeps its place as the phone turns, and turns back', async ({ page }) => {
+  await openWall(page, 300, { perDay: 30, files: 0 });
+  for (const top of [2000, 4000, 6000, 7200]) await scrollWall(page, top);
+  // 30 photos and their heading are about 1,270 high, so this is well into the sixth day.
+  const day = new Date(`${dayKey(5)}T12:00`).toLocaleDateString('en-US', { dateStyle: 'long' });
+  const tileAt = (x: number) =>
+    page.evaluate(
+      left => document.elementFromPoint(left, 160)?.closest('[role=button]')?.ariaLabel,
+      x,
+    );
+  await expect.poll(() => tileAt(300)).toContain(day);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(() => tileAt(700)).toContain(day);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect.poll(() => tileAt(300)).toContain(day);
+});
+
 test('a photo with no file shows a placeholder', async ({ page }) => {
   await openWall(page, 1, { files: 0 });
   await button(page, /Not on this device$/).click();

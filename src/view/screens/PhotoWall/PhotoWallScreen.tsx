@@ -14,6 +14,7 @@ import { counted } from '../../../shared/utils/text';
 import { LongList } from '../../elements/shell/LongList';
 import { Screen, ScreenScroll, useScrollPadding } from '../../elements/shell/Screen';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
+import { usePlace } from './usePlace';
 import { DayHeading, TILE_GAP, TileRow, type WallRow } from './WallRows';
 
 /** Columns are added so that tiles stay about this wide. */
@@ -40,9 +41,12 @@ function Grid({ total }: { total: number }) {
     ]);
     return { rows: all, headings: all.flatMap((row, at) => ('tiles' in row ? [] : [at])) };
   }, [ledger, enough, columns]);
+  const { key, ...place } = usePlace(rows, inner);
 
   return (
     <LongList
+      key={key}
+      {...place}
       testID="photo-wall"
       data={rows}
       keyExtractor={row => row.key}
