@@ -14,6 +14,7 @@ import { priceOf } from '../model/prices';
 import { asStored, isLive, type InventoryItem, type StoredRecord } from '../model/records';
 import { clashesBetween, type Clashes } from './clashes';
 import { InvalidExport } from './invalidExport';
+import { keptFromUndo } from './stockList/undoImport';
 
 /** A total may add several of a record's amounts, and must still be an exact integer. */
 const MOST_IN_ALL = Number.MAX_SAFE_INTEGER / 4;
@@ -44,6 +45,8 @@ export interface MergePlan extends MergeCounts, Clashes {
   deleting: number;
   /** Those updated, deletions first. */
   overwrites: Overwrite[];
+  /** Cards that stay though their list's import was undone, as one device has sold or counted them. */
+  keptCards: InventoryItem[];
   /** Those added or updated whose stamps are still to come, as a wrong clock makes them. */
   fromTheFuture: StoredRecord[];
   /** The ledger with the file's records in it, for their names. Its costs are not worked out. */
@@ -160,7 +163,8 @@ export function* planMerge(
   yield* inSlices(changes, [0.6, 0.9], edit.put);
   const merged = edit.done();
   const arrived = winners.flatMap(([list, record]) => (list === 'stockChanges' ? record : []));
-  const mended = oldPurchases(merged, arrived).map(asStored);
+  const kept = keptFromUndo(ledger, merged);
+  const mended = [...oldPurchases(merged, arrived).map(asStored), ...kept.records];
   const after = withRecords(merged, mended);
   const [deletions, edits] = partition(
     replaced.map(was => ({ was, now: storedVersion(after, was) ?? was })),
@@ -177,6 +181,7 @@ export function* planMerge(
     changes: changes.concat(mended),
     overwrites: [...deletions, ...edits],
     after,
+    keptCards: kept.used,
     fromTheFuture: winners.filter(([, record]) => record.updatedAt > latest),
     ...(yield* clashesBetween(ledger, after, [0.9, 1])),
   };

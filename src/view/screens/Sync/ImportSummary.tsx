@@ -45,6 +45,7 @@ function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording):
     stock => `${stock.item.name} is oversold by ${stock.oversold}`,
   );
   const notLost = firstFew(plan.notLost, stock => stock.item.name);
+  const kept = firstFew(plan.keptCards, item => item.name);
   const sales = (orders: Order[]) => firstFew(orders, order => nameOf(['orders', order], wording));
   const [dealless, overRefunded] = [sales(plan.fromDeletedDeals), sales(plan.overRefunded)];
   const rivals = firstFew(boxRivalsIn(plan.after), each =>
@@ -63,6 +64,7 @@ function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording):
     oversold && `${oversold}. Every sale is kept, so check the count in Inventory.`,
     notLost &&
       `Recorded as lost, though already gone on the other device: ${notLost}. A loss counts only for copies that were there.`,
+    kept && `Kept after Undo import, as the other device sold or counted them: ${kept}.`,
     dealless &&
       `Sold from a deal that was deleted: ${dealless}. Each sale keeps its cost, but the money paid for the cards is no longer in the books.`,
     overRefunded &&

@@ -279,6 +279,32 @@ test('Undo takes back cards, prices, counts and costs, keeps what was sold, and 
   expect(shelf(a)).toEqual(after);
 });
 
+test.each([
+  ['an update', {}, ['Mew: 2 at 5000 for 4000'], 0],
+  [
+    'a buy-in',
+    { intent: 'purchase', costBy: 'total', total: '100', buyIn: true },
+    ['Lugia: 1 at 10000 for 4000', 'Mew: 2 at 5000 for 4000'],
+    10_000,
+  ],
+])('Undo of %s keeps what the other phone had sold from', (_, values, left, paidCents) => {
+  const rows = paidCents
+    ? list('Mew,3,50,', 'Lugia,1,100,')
+    : list('Mew,3,50,20', 'Lugia,1,100,60');
+  const { receipt } = applyAsTyped(a, rows, values);
+  sync(a, b);
+  sellOne(b, 'mew', 5000);
+  a.bulk(planUndo(a.ledger, receipt).change);
+  sync(a, b);
+  const settled = a.entries;
+  sync(a, b);
+  expect([shelf(a), a.entries]).toEqual([left, settled]);
+  for (const shop of [a, b]) expect(shop.totals()).toMatchObject({ grossCents: 3000, paidCents });
+  a.removeItem(card(a, 'mew'));
+  sync(a, b);
+  expect(stock(b, 'mew')).toEqual([]);
+});
+
 test('Undo keeps a card that has been edited or repriced, unless told not to', () => {
   const { receipt } = importList(a, list('Abra,3,5', 'Mew,1,9', 'Onix,1,2'));
   a.editItem(card(a, 'abra'), { notes: 'Top case' });

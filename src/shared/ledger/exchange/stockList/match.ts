@@ -29,7 +29,7 @@ import {
 import type { ListedCard, ListReading } from './reading/readCards';
 import type { Batch } from './reading/rowReader';
 import type { StockList } from './reading/stockList';
-import { factNames, sealOf } from './reference';
+import { factNames, readReference, sealOf } from './reference';
 import { distanceOf, noteEdits, sharedRowOf, withCountsLeft, type SharedRow } from './sharedEdits';
 import { factColumns } from './sharing';
 
@@ -191,8 +191,14 @@ export function* matchList(
     again: yield* purchaseOf(copyOf(base), bought, ledger),
   };
 
-  const consigned = before ? undefined : bought.find(card => heldFor.has(card.key));
-  const likelyOwner = consigned && heldFor.get(consigned.key);
+  /** A row that was copied from a consigned card's still names that card. */
+  const ownerOf = ({ key, batches }: ListedCard) =>
+    heldFor.get(key) ??
+    (shared && !owner
+      ? ledger.items.get(readReference(batches[0]?.reference ?? '')?.itemId ?? '')?.owner
+      : undefined);
+  const consigned = before ? undefined : bought.find(ownerOf);
+  const likelyOwner = consigned && ownerOf(consigned);
 
   function usualIntent(): Intent | undefined {
     if (elsewhere || likelyOwner) return undefined;

@@ -2,13 +2,14 @@ import intersection from 'lodash-es/intersection';
 import sumBy from 'lodash-es/sumBy';
 import without from 'lodash-es/without';
 import { dayKeyAt } from '../../../utils/dates/days';
+import { foldText } from '../../../utils/text';
 import { recountProblem } from '../../changes/stock/items';
 import { sourceDealOf } from '../../costing/stock/ancestry';
 import { stockOf, type Stock } from '../../costing/stock/stock';
 import { eventsOf, placeOf } from '../../costing/stock/stockMoves';
 import type { Ledger } from '../../model/ledger';
 import { withRecords } from '../../model/ledgerEdit';
-import type { StoredRecord } from '../../model/records';
+import type { InventoryItem, StoredRecord } from '../../model/records';
 import { stamp, type Moment } from '../../model/stamps';
 import { countsFor } from './batches';
 import { instantOf, justAfter } from './importStamps';
@@ -34,14 +35,14 @@ export interface SharedRow {
 }
 
 export function sharedRowOf(batch: Batch): SharedRow | undefined {
-  const { written, quantity, priceCents, acquiredAt, notes } = batch;
+  const { written, priceCents, acquiredAt, notes } = batch;
   const reference = written && readReference(batch.reference);
   if (!written || !reference) return undefined;
   const { eachCents, ...rest } = written;
   const buyCents = eachCents && Math.round(eachCents);
   const facts = {
     ...rest,
-    left: quantity,
+
     sellCents: priceCents || null,
     buyCents,
     acquiredAt,
@@ -91,10 +92,31 @@ function noteSharedCount(
   else outcome.recounts.push({ stock, units, after: earlier ?? shared, sharedAt, left: units });
 }
 
+/** A spreadsheet saves "1/12" as "12-Jan" or "1/12/2027". */
+const becameDate = (number = '', cell: Facts['number']) =>
+  /^\d{1,2}[/-]\d{1,4}$/.test(number) &&
+  /^\d+[ ./-]+(\p{L}|\d+[./-]\d)|^\p{L}{3,}[ .-]+\d+$/u.test(`${cell}`);
+
+/** A wholly new name among other edits: the row was typed over, or sorted away from its last cell. */
+function isAnotherCard(
+  { name, unnamed }: InventoryItem,
+  { facts, reference }: SharedRow,
+  names: readonly FactName[],
+) {
+  if (unnamed || !reference.edited(facts, 'name')) return false;
+  const [was, now] = [foldText(name), foldText(`${facts.name}`)];
+  const akin = was.includes(now.slice(0, 3)) || now.includes(was.slice(0, 3));
+  return !akin && names.some(other => other !== 'name' && reference.edited(facts, other));
+}
+
 /** Why a card cannot take the value that its cell was edited to, if it cannot. */
 function problemWith(ledger: Ledger, stock: Stock, name: FactName, { batch, facts }: SharedRow) {
   const { item } = stock;
   const empty = 'It is empty, or cannot be read';
+  if (name === 'left') return empty;
+  if (name === 'number' && becameDate(item.number, facts.number)) {
+    return 'A spreadsheet has made a date of it';
+  }
   if (name === 'sellCents') return batch.priceCents === undefined ? empty : undefined;
   if (name === 'totalCents') return 'It follows from the buy price, so edit that';
   if (name !== 'buyCents' && name !== 'acquiredAt') return undefined;
@@ -123,7 +145,9 @@ export function noteEdits(
   const isEdit = (name: FactName) => reference.edited(facts, name);
   let changed = names.filter(
     name =>
-      name !== 'left' && isEdit(name) !== false && plainly(facts, name) !== plainly(held, name),
+      (name !== 'left' || facts.left === undefined) &&
+      isEdit(name) !== false &&
+      plainly(facts, name) !== plainly(held, name),
   );
   // A total that agrees with the row's other cells was only worked out again.
   const { buyCents, totalCents } = facts;
@@ -134,6 +158,13 @@ export function noteEdits(
     if (names.some(isEdit)) {
       outcome.notApplied.push(`${item.name}: deleted here, so its edits are left`);
     }
+    return;
+  }
+
+  if (isAnotherCard(item, row, names)) {
+    outcome.notApplied.push(
+      `${item.name}: its row now says ${facts.name}. For a new card, clear the row’s last cell. To rename it, change only the name`,
+    );
     return;
   }
 
@@ -155,7 +186,7 @@ export function noteEdits(
   if (stock.costUnknown) noteUncosted(outcome, ledger, stock, { priceCents, buyCents: cost });
   else if (cost !== undefined) outcome.buyPrices.push([item.id, stock.buyCents, cost]);
 
-  if (!names.includes('left')) return;
+  if (!names.includes('left') || facts.left === undefined) return;
   if (reference.sharing) noteSharedCount(outcome, ledger, stock, row, reference.sharing.time);
   else noteCount(outcome, ledger, stock, countsFor([stock], batch.quantity)[0] ?? stock.left);
 }

@@ -92,6 +92,14 @@ describe('an edited count', () => {
     expect(leftAfter(shareList(a), '3')).toBe(3);
   });
 
+  test.each(['', 'three'])('of “%s” is no count', Quantity => {
+    mew();
+    expect(applyAsTyped(a, withCells(shareList(a), { Mew: { Quantity } }))).toMatchObject({
+      stored: [],
+      outcome: { notApplied: ['Mew: Quantity. It is empty, or cannot be read'] },
+    });
+  });
+
   test('gives way to a later count, and says so', () => {
     const item = mew();
     const text = withCells(shareList(a), { Mew: { Quantity: '9' } });
@@ -155,6 +163,45 @@ test('an edit that cannot be applied is named', () => {
     'Sum: Total cost',
     '1 row taken out of the list',
   ]);
+});
+
+test.each([
+  ['1/12', '12-Jan', '1/12'],
+  ['11/25', 'Nov-25', '11/25'],
+  ['4/10', '4/10/2027', '4/10'],
+  ['1/12', '1. Dez', '1/12'],
+  ['1/12', '2/12', '2/12'],
+  ['1/12', 'SV-12', 'SV-12'],
+])('a number %s that comes back as %s is %s', (number, Number, stored) => {
+  const item = mew({ number });
+  const { outcome } = applyAsTyped(a, withCells(shareList(a), { Mew: { Number } }));
+  expect([a.item(item).number, outcome.notApplied.length]).toEqual([
+    stored,
+    stored === number ? 1 : 0,
+  ]);
+});
+
+test('a row that is typed over gives no other card its cost, but a card can be renamed', () => {
+  mew();
+  a.stock(a.buyIn(1000), [{ name: undefined }]);
+  const unnamed = stock(a).find(row => row.item.unnamed).item.name;
+  const typed = { Name: 'Snorlax', 'Sell price': '15' };
+  const text = withCells(shareList(a), { Mew: typed, [unnamed]: { ...typed, Name: 'Abra' } });
+  expect(applyAsTyped(a, text).outcome.notApplied).toEqual([
+    expect.stringContaining('Mew: its row now says Snorlax'),
+  ]);
+  expect(shelf(a)).toEqual(['Abra: 1 at 1500 for 1000', 'Mew: 4 at 4000 for 8000']);
+  applyAsTyped(a, withCells(shareList(a), { Mew: { Name: 'Snorlax' } }));
+  expect(shelf(a)).toContain('Snorlax: 4 at 4000 for 8000');
+});
+
+test('a row that is copied from a friend’s card waits to be told whose it is', () => {
+  mew({ owner: 'Sam', ownerRate: 80, buyCents: 0 });
+  const [header, row] = shareList(a).split('\r\n');
+  const text = [header, row, row.replace(',NM,', ',LP,')].join('\n');
+  expect(() => applyAsTyped(a, text)).toThrow('Say what this list is');
+  applyAsTyped(a, text, { owner: 'Sam', ownerRate: '80' });
+  expect(stock(a).map(({ item }) => item.owner)).toEqual(['Sam', 'Sam']);
 });
 
 test('a copied row and a typed one are new cards, and are added once', () => {

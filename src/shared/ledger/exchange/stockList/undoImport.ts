@@ -1,12 +1,22 @@
 import partition from 'lodash-es/partition';
 import sumBy from 'lodash-es/sumBy';
+import union from 'lodash-es/union';
+import uniq from 'lodash-es/uniq';
 import { allOf, changeEach } from '../../changes/bulk';
 import { repriced, reversed } from '../../changes/stock/prices';
 import { findChange } from '../../changes/stock/stockChanges';
+import { dealOf } from '../../costing/stock/holding';
 import type { Ledger } from '../../model/ledger';
-import { isLive, type InventoryItem, type Stamped } from '../../model/records';
+import {
+  isLive,
+  type Deal,
+  type InventoryItem,
+  type Stamped,
+  type StoredRecord,
+} from '../../model/records';
 import { tombstone } from '../../model/stamps';
 import { photosOf } from '../../photos/photos';
+import { stands } from './identity';
 import { changeId, edited, type ImportReceipt } from './importing';
 import { instantOf, justNewer } from './importStamps';
 
@@ -61,4 +71,34 @@ export function planUndo(ledger: Ledger, receipt: ImportReceipt, evenEdited = fa
     ]),
   );
   return { change, kept: cards.used.length + (evenEdited ? 0 : cards.edited.length) };
+}
+
+const isUndoneDeal = (deal: Deal | undefined): deal is Deal =>
+  !!deal && !isLive(deal) && !wasSavedSince(deal);
+
+/** Whether an Undo took a card, or its buy-in, though the card has been sold or counted. */
+const isUsedAndUndone = (ledger: Ledger, item: InventoryItem) =>
+  !!ledger.itemEvents.get(item.id) && (!stands(item) || isUndoneDeal(dealOf(ledger, item)));
+
+/**
+ * Brings back what an Undo took before a sync told it of the other phone's sales and counts. Both
+ * phones make the same records, which lose to any edit.
+ */
+export function keptFromUndo(before: Ledger, merged: Ledger) {
+  const used = merged.items.values().filter(item => {
+    const was = isUsedAndUndone(merged, item) && before.items.get(item.id);
+    return was && !isUsedAndUndone(before, was);
+  });
+  const deals = uniq(used.map(item => dealOf(merged, item))).filter(isUndoneDeal);
+  const cards = union(used, ...deals.map(deal => merged.dealItems.get(deal.id)));
+  const records = [
+    ...deals.map((deal): StoredRecord => ['deals', justNewer(deal, { deletedAt: null })]),
+    ...cards
+      .filter(item => !stands(item))
+      .map((item): StoredRecord => [
+        'inventory',
+        justNewer<InventoryItem>(item, { deletedAt: null, undone: undefined }),
+      ]),
+  ];
+  return { used, records };
 }

@@ -20,8 +20,8 @@ export interface Batch {
   notes: string;
   /** What this app wrote to find the item again. */
   reference: string;
-  /** With a reference: the row's own spelling, and its costs as they are written. */
-  written?: Identity & { eachCents?: number; totalCents?: number };
+  /** With a reference: the row's own spelling, its costs as they are written, and its count if it gives one. */
+  written?: Identity & { eachCents?: number; totalCents?: number; left?: number };
 }
 
 export interface RowReading {
@@ -144,8 +144,10 @@ export function rowReader(
     const skip = skipOf(cells, name);
     if (skip) return skip;
 
+    const ofName = odd.length;
     const { parts, copies, blank } = countsOf(cells);
     const ofCounts = odd.length;
+    const countGiven = ofCounts === ofName && (!blank || list.blankQuantity !== undefined);
     const setName = read.set(cells) || null;
     const number = read.number(cells) || undefined;
     const grade = read.condition(cells);
@@ -180,7 +182,13 @@ export function rowReader(
       const priceCents = exact && (Math.round(exact) || undefined);
       const card = { name, setName, number, variant, condition };
       const batch: Batch = { quantity, priceCents, costCents, acquiredAt, notes, reference };
-      if (reference) batch.written = { ...card, eachCents: each, totalCents: all };
+      if (reference)
+        batch.written = {
+          ...card,
+          eachCents: each,
+          totalCents: all,
+          left: countGiven ? quantity : undefined,
+        };
       entries.push({ card, batch });
     }
     return { entries, blankQuantity: blank, odd: counts ? odd : odd.slice(0, ofCounts) };
