@@ -1,6 +1,6 @@
 import { createContext, useContext, useState, useSyncExternalStore } from 'react';
 import { useMoney } from '../../../hooks/useLedger';
-import { asIfDone, problemsOf, type Problems } from '../../../shared/ledger/entry/saving';
+import { asIfDone, isReady, problemsOf, type Problems } from '../../../shared/ledger/entry/saving';
 import {
   entryOfRecord,
   newEntry,
@@ -32,9 +32,16 @@ type Steps = { [Name in StepName]: (...rest: StepArguments<Name>) => void };
 function createSheet(opened: Entry, contextNow: () => EntryContext) {
   let entry = opened;
   const listeners = new Set<() => void>();
-  function take(name: StepName, ...rest: StepArguments<StepName>) {
+  function take<Name extends StepName>(name: Name, ...rest: StepArguments<Name>) {
     entry = reduceEntry(entry, contextNow(), name, ...rest);
     for (const listener of listeners) listener();
+  }
+  /** What Done is to save. The sheet is redrawn only if it has a question or a problem instead. */
+  function forDone(): Entry | undefined {
+    const context = contextNow();
+    const done = reduceEntry(entry, context, 'done');
+    if (isReady(done, context.money)) return done;
+    take('done');
   }
   function onChange(listener: () => void) {
     listeners.add(listener);
@@ -47,6 +54,7 @@ function createSheet(opened: Entry, contextNow: () => EntryContext) {
       stepNames.map(name => [name, (...rest: StepArguments<StepName>) => take(name, ...rest)]),
     ) as Steps,
     contextNow,
+    forDone,
     onChange,
     getValues: () => entry,
     subscribe: ({ callback }: { callback: () => void }) => onChange(callback),

@@ -3,7 +3,7 @@ import { useKeptForm } from '../../../hooks/useKeptForm';
 import { useMoney } from '../../../hooks/useLedger';
 import { useSave } from '../../../hooks/useSave';
 import { useSaveDay } from '../../../hooks/useSaveDay';
-import { firstStocked, inputOf, isReady } from '../../../shared/ledger/entry/saving';
+import { firstStocked, inputOf } from '../../../shared/ledger/entry/saving';
 import type { Entry } from '../../../shared/ledger/entry/state';
 import { findTransaction } from '../../../shared/ledger/model/lookup';
 import { kindLabels } from '../../../shared/ledger/model/records';
@@ -69,9 +69,8 @@ export function useEntryActions(request: EntryRequest) {
   );
 
   async function record() {
-    sheet.steps.done();
-    const entry = sheet.getValues();
-    if (!isReady(entry, money)) return;
+    const entry = sheet.forDone();
+    if (!entry) return;
     const { dayKey, triedOn } = day.forSave();
     await draft.beforeSave();
     const addedLater = request.forDay !== undefined && dayKey !== dayKeyAt(Date.now());
