@@ -8,6 +8,7 @@ import {
   card,
   dollars,
   done,
+  expectNoSheet,
   exportFrom,
   fillAll,
   fillEntry,
@@ -26,7 +27,7 @@ async function setRates(app, typed, ...taps) {
   await app.tap(tab('More'), 'Tax and fees');
   await fillAll(app, typed);
   await app.tap(...taps);
-  await done(app);
+  expectNoSheet(app);
   await app.tap(tab('Sell'));
 }
 
@@ -81,6 +82,8 @@ test('cases 70 to 73: a weekend takes home $235.16, on screen and in the report'
     { 'Sales tax': '8.25', ...CARD_FEE, ...paypal },
     /^From, /,
     'January 9, 2027',
+    'Done',
+    'Change',
   );
 
   await app.tap(tab('More'), 'Owed', /^Friend, .*\$133\.02, Owed/, 'Record a payout');
@@ -117,17 +120,31 @@ test('cases 70 to 73: a weekend takes home $235.16, on screen and in the report'
   );
 });
 
+test('saved rates go back to cover an earlier sale, once the seller has seen what moves', async ({
+  launch,
+}) => {
+  const shop = new Shop().on('2027-01-08');
+  shop.sell(10_800, { method: 'paypal' });
+  const app = await launch({ startedAt, entries: shop.entries });
+  await setRates(app, { 'Sales tax': '8', 'PayPal percentage': '3' }, 'Done');
+  await app.tap(tab('More'), /^Tax and fees/, /^From, /, 'January 8, 2027', 'Done');
+  expect(words(app)).toContain('Past profit falls by $11.24.');
+  await app.tap('Change', tab('Analytics'), choice('7 days'));
+  expect(figures(app)).toMatchObject({ 'Sales tax': '$8.00', 'Net profit': '$96.76' });
+});
+
 test('cases 67 to 69: tax is added with no extra tap, and a refund returns it but not the fee', async ({
   launch,
 }) => {
   const shop = new Shop().on('2027-01-02');
   shop.addItem({ buyCents: 7000, sellCents: 10_000 });
   const app = await launch({ startedAt, entries: shop.entries });
-  await setRates(app, { 'Sales tax': '8', ...CARD_FEE }, choice('Added at the register'));
+  await setRates(app, { 'Sales tax': '8', ...CARD_FEE }, choice('Added at the register'), 'Done');
   await app.tap('Complete Sale', ...'100', /^Charizard, /, 'More ways to pay', choice('Card'));
   expect(app.textOf('amount-due')).toBe('$108.00');
   await done(app);
   await app.tap(RECORD);
+  expect(words(app)).toMatch(/Total with tax\s+\$108\.00/);
   expect(figures(app)).toMatchObject({
     Profit: '$38.00',
     'Sales tax': '-$8.00',
@@ -156,7 +173,7 @@ test('cases 76 and 77: a friend is owed for a card linked later, and for a lost 
   consign(shop, { left: 3 });
   shop.addItem({ name: 'Pichu', sellCents: 1000 });
   const app = await launch({ startedAt, entries: shop.entries });
-  await setRates(app, { 'Sales tax': '8' });
+  await setRates(app, { 'Sales tax': '8' }, 'Done');
   await ring(app, 'Complete Sale', { amount: '226.80', count: '2' });
   await app.tap(RECORD, 'Edit');
   for (const name of ['Lugia', 'Pichu']) await linkCard(app, name);
@@ -206,7 +223,7 @@ test('a shop that uses none of this sees one row in More, and exports format 1',
   expect(words(app)).not.toMatch(unused);
   await app.tap('4', '5', choice('PayPal'), 'Done', tab('Analytics'));
   expect(words(app)).not.toMatch(unused);
-  await setRates(app, {});
+  await setRates(app, {}, 'Done');
   await app.tap(tab('More'));
   expect(textsIn(app, unused)).toEqual(['Tax and fees']);
   expect(JSON.parse(await exportFrom(app)).format).toBe(1);
@@ -214,10 +231,10 @@ test('a shop that uses none of this sees one row in More, and exports format 1',
 
 test('a held sale’s chip and its sheet both follow a new rate', async ({ launch }) => {
   const app = await launch();
-  await setRates(app, { 'Sales tax': '8' }, choice('Added at the register'));
+  await setRates(app, { 'Sales tax': '8' }, choice('Added at the register'), 'Done');
   await app.tap('Complete Sale', ...'100', 'Hold');
   expect(app.names(/^Held sale/)).toEqual([expect.stringContaining('$108.00')]);
-  await setRates(app, { 'Sales tax': '10' });
+  await setRates(app, { 'Sales tax': '10' }, 'Done');
   await app.tap(/^Held sale \$110\.00/);
   expect(app.textOf('amount-due')).toBe('$110.00');
 });

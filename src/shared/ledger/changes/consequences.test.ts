@@ -15,8 +15,8 @@ beforeEach(() => {
   sale = shop.sell(2500, { links: [link(items[0])] });
 });
 
-function said(change) {
-  const effects = effectsOf(shop.ledger, change);
+function said(change, ledger = shop.ledger) {
+  const effects = effectsOf(ledger, change);
   return [...stockSentences(effects), ...costSentences(effects, cents => `$${cents / 100}`)].join(
     ' ',
   );
@@ -124,4 +124,14 @@ test('a cost for a card that was traded away says how net profit moves', () => {
   );
   // While its cost was unknown, the $80 was no part of net profit.
   expect(said(priced)).toContain('Past profit rises by $20.');
+});
+
+test('a question about a trade counts its own gain in past profit', () => {
+  const trade = shop.trade(4000, { links: [link(shop.addItem({ buyCents: 6000 }))] });
+  shop.sell(10_000, { links: [link(shop.stock(trade, [{}])[0])] });
+  const before = shop.ledger;
+  shop.edit(trade, { amountCents: 9000 });
+  // The new card's $20 of cost goes, and the trade gains $30.
+  expect(said(shop.last.records, before)).toContain('Past profit rises by $50.');
+  expect(ofDeleting(trade)).toContain('Past profit falls by $30.');
 });

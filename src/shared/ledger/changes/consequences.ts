@@ -24,9 +24,12 @@ export interface Effects {
   recosted: { items: number; sales: number; trades: number; losses: number };
   /** How the net profit of those records moves. */
   profitCents: number;
-  /** How their sales tax and their payment fees move. */
+  /** How their sales tax, their payment fees and the owners' parts of them move. */
   taxCents: number;
   feeCents: number;
+  owedCents: number;
+  /** How the net profit of a deal that it changes moves: a trade's gain, less its fee. */
+  dealCents: number;
   /** Cost that is on no card afterwards, and was on one before. */
   untrackedCents: number;
   voidedRefunds: number;
@@ -40,6 +43,8 @@ export interface Effects {
 
 const figuresOf = (stored: StoredRecord | undefined) =>
   (stored && movementOf(stored))?.figures ?? {};
+
+const netOf = (stored: StoredRecord | undefined) => figuresOf(stored).netCents ?? 0;
 
 /** The cost that a record carries, as against its other caches. */
 function costIn(stored: StoredRecord | undefined): number | undefined {
@@ -116,6 +121,12 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
     profitCents: rise(figures => figures.netCents ?? 0),
     taxCents: rise(figures => figures.taxCents ?? 0),
     feeCents: rise(figures => figures.feeCents ?? 0),
+    owedCents: rise(figures => figures.owedCents ?? 0),
+    dealCents: sumBy(records, stored =>
+      stored[0] === 'deals' && own.has(stored[1].id)
+        ? netOf(stored) - netOf(storedVersion(ledger, stored))
+        : 0,
+    ),
     untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
     voidedRefunds: voided.length,
     boxCents: sumBy(change, stored => fromBox(stored) - fromBox(storedVersion(ledger, stored))),
@@ -149,7 +160,8 @@ export function costSentences(effects: Effects, show: Show): string[] {
       `This corrects the cost of ${parts.join(', ').replace(/, ([^,]*)$/, ' and $1')}.`,
     moves('Sales tax', taxCents),
     moves('The total of payment fees', feeCents),
-    moves('Past profit', profitCents),
+    moves('What you owe for consigned cards', effects.owedCents),
+    moves('Past profit', profitCents + effects.dealCents),
     untrackedCents > 0 && `${show(untrackedCents)} will count as spent on untracked stock.`,
     effects.boxCents < 0 &&
       `${show(-effects.boxCents)} no longer counts as paid from the cash box.`,

@@ -51,6 +51,26 @@ export function shownFee(
   );
 }
 
+/** The form for another day. Going back to one that has no rate, it keeps the rate that it shows. */
+export function withFrom(
+  book: RateBook,
+  values: RatesValues,
+  from: DayKey,
+  money: MoneyText,
+): RatesValues {
+  const next = { ...values, from, fees: { ...values.fees } };
+  if (from > values.from) return next;
+  if (shopTaxOn(book, values.from).rate > 0 && shopTaxOn(book, from).rate === 0) {
+    next.tax = shownTax(book, values, money);
+  }
+  for (const method of feeMethods) {
+    if (feeOn(book, method, values.from) && !feeOn(book, method, from)) {
+      next.fees[method] = shownFee(book, values, method, money);
+    }
+  }
+  return next;
+}
+
 export const hasWrongRate = ({ tax, fees }: RatesValues, money: MoneyText) =>
   !!optionalPercentProblem(tax?.rate ?? '') ||
   Object.values(fees).some(

@@ -1,3 +1,4 @@
+import clamp from 'lodash-es/clamp';
 import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 import { share } from '../../utils/money';
@@ -48,14 +49,13 @@ export function refundable(ledger: Ledger, order: Order, exceptId?: string) {
 
 export type Refundable = ReturnType<typeof refundable>;
 
-/** What these copies, a count for each line, went for. All that is left of a sale takes all of its money. */
+/** What these copies, a count for each line, went for. With no card left, it is the money that is left. */
 export function shareOfReturn({ cents, lines }: Refundable, copies: readonly number[]): number {
-  const left = Math.max(0, cents);
-  if (lines.every((line, at) => copies[at] === line.left)) return left;
-  const shares = lines.map(({ shareCents, units }, at) =>
-    share(shareCents, copies[at] ?? 0, units),
-  );
-  return Math.min(left, sum(shares));
+  const shares = lines.map(({ shareCents, units, left }, at) => {
+    const upTo = (back: number) => share(shareCents, back, units);
+    return upTo(units - left + (copies[at] ?? 0)) - upTo(units - left);
+  });
+  return clamp(cents, 0, lines.length > 0 ? sum(shares) : Infinity);
 }
 
 /** Whether a sale's refunds come to more money or cards than the sale did. */

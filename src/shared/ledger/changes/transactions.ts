@@ -1,5 +1,6 @@
 import maxBy from 'lodash-es/maxBy';
 import sumBy from 'lodash-es/sumBy';
+import uniq from 'lodash-es/uniq';
 import { bounds } from '../../utils/bounds';
 import { dayKeyAt } from '../../utils/dates/days';
 import { sameJson } from '../../utils/json';
@@ -14,7 +15,6 @@ import {
   asStored,
   isLive,
   methodOf,
-  methods,
   type Kind,
   type Method,
   type Order,
@@ -56,10 +56,10 @@ export interface TransactionInput extends TransactionRef {
   addedLater?: boolean;
 }
 
-/** One part for each method that was used. A split with one part left is a plain payment. */
+/** One part for each method that was used, in the order given. A split with one part left is a plain payment. */
 function paidBy({ method, payments, amountCents }: TransactionInput) {
   if (!payments) return { method, payments };
-  const parts = methods
+  const parts = uniq(payments.map(part => part.method))
     .map(each => ({
       method: each,
       cents: sumBy(payments, part => (part.method === each ? part.cents : 0)),

@@ -6,6 +6,7 @@ import { dollars, refundAtTill, Till } from '../../../../test/till';
 import { saveBoxField } from '../changes/cashCounts';
 import { deleteRecord } from '../changes/change';
 import { costSentences, effectsOf } from '../changes/consequences';
+import { withFrom } from '../changes/rates';
 import { saveShow } from '../changes/shows';
 import { amountText } from '../entry/amounts';
 import { boxRivalsIn, reckonBox, typedInBox } from '../reports/cashBox';
@@ -114,6 +115,27 @@ test('a rate set on Monday covers the weekend, on both phones, and stamps no sal
       sales.map(sale => sale.updatedAt),
     );
   }
+});
+
+test('the form takes its rates back to an earlier day, but not over one that has its own', () => {
+  shop.on('2027-01-09').sell(10_800, { method: 'paypal' });
+  setTax(shop.on('2027-01-10'), 6, false, '2027-01-01');
+  setRates(shop, { tax: { rate: '8', added: false }, fees: { paypal: { rate: '3', fixed: '' } } });
+  const backTo = day => withFrom(shop.ledger, { from: shop.today, fees: {} }, day, dollars);
+  setRates(shop, backTo('2027-01-09'));
+  expect(shop.totals()).toMatchObject({ taxCents: 611, feeCents: 324 });
+  setRates(shop, backTo('2026-12-01'));
+  expect(shop.on('2026-12-05').sell(10_800).taxCents).toBe(800);
+});
+
+test('a rate’s question says what it takes from an owner’s part', () => {
+  const item = shop.addItem({ owner: 'Sam', ownerRate: 80, buyCents: 0, sellCents: 10_800 });
+  shop.sell(10_800, { links: [link(item)] });
+  const before = shop.ledger;
+  setTax(shop, 8);
+  expect(costSentences(effectsOf(before, shop.last.records), dollars.show)).toContain(
+    'What you owe for consigned cards falls by $6.40.',
+  );
 });
 
 test('a show’s own rate wins, and of two shows the one that began last', () => {

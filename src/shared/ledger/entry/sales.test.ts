@@ -234,6 +234,25 @@ test('48: one card of a discounted bundle comes back', () => {
   );
 });
 
+test.each([
+  ['100', 4000],
+  ['0', 4000],
+  ['130', 3000],
+])(
+  'after a $120 card comes back for $%s, the other’s refund starts at no more than its $40',
+  (typed, cents) => {
+    const sale = sheet().keys('120 + 40').chip(mew).done();
+    refundAtTill(shop, sale, line => Number(line.name !== 'Mew'), typed);
+    expect(refundAtTill(shop, sale).amountCents).toBe(cents);
+  },
+);
+
+test('three copies that come back one by one return all of their $10', () => {
+  const sale = sheet().count(3).total(10).done();
+  const amounts = [1, 2, 3].map(() => refundAtTill(shop, sale, () => 1).amountCents);
+  expect(amounts).toEqual([333, 334, 333]);
+});
+
 test('49: a refund follows its line as that is linked and relinked', () => {
   const cards = ['Lugia', 'Pichu'].map(name =>
     shop.addItem({ name, buyCents: 1000, sellCents: 8000 }),
@@ -428,6 +447,17 @@ test('a method of a split that is left empty paid nothing, once another part is 
     { method: 'card', cents: 2500 },
   ]);
 });
+
+test.each(['cash', 'venmo'] as const)(
+  'a corrected total leaves a split’s typed %s part alone',
+  method => {
+    const parts = withAmount(newSplit('cash'), method, '30');
+    const sale = sheet().keys(100).step('split', parts).done();
+    expect(sheet(sale).done().updatedAt).toBe(sale.updatedAt);
+    const { payments } = sheet(sale).total(90).done();
+    expect(payments).toMatchObject([{ method, cents: 3000 }, { cents: 6000 }]);
+  },
+);
 
 test('a record counts its unnamed cards together', () => {
   const sale = sheet().keys('15 + 20 + 40').chip(mew).done();

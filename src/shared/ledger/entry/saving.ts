@@ -15,7 +15,7 @@ import { kindLabels, type TheirLine } from '../model/records';
 import { settled } from './amounts';
 import { readMine, readTheirs } from './formLines';
 import { withTypedNames } from './lineSteps';
-import { paymentsIn, splitProblem } from './split';
+import { paymentsIn, restLast, splitProblem } from './split';
 import { countedSide, type Entry, type EntryContext, type FormLine } from './state';
 import { dueOf } from './tax';
 
@@ -48,7 +48,10 @@ export function inputOf(entry: Entry, context: EntryContext): TransactionInput {
     kind,
     amountCents: kind === 'buyin' ? 0 - flow : flow,
     method,
-    payments: flow !== 0 && parts.length > 0 ? paymentsIn(parts, Math.abs(flow), money) : undefined,
+    payments:
+      flow !== 0 && parts.length > 0
+        ? paymentsIn(restLast(parts), Math.abs(flow), money)
+        : undefined,
     lines:
       kind === 'buyin'
         ? []

@@ -1,7 +1,8 @@
-import { methodLabels, type Method, type Payment } from '../model/records';
+import sortBy from 'lodash-es/sortBy';
 import { remainderOf } from '../../utils/change';
 import type { MoneyText } from '../../utils/moneyText';
 import { moneyProblem, typedCents } from '../../utils/typedText';
+import { methodLabels, type Method, type Payment } from '../model/records';
 
 /** One method of a split payment. One part has no typed amount, and takes the rest of the total. */
 export interface Part {
@@ -20,6 +21,9 @@ export const newSplit = (method: Method): Part[] => [
   { method, amount: '' },
   { method: method === 'cash' ? 'venmo' : 'cash', amount: null },
 ];
+
+/** A record keeps the part that took the rest last, so that it takes a corrected total too. */
+export const restLast = (parts: readonly Part[]) => sortBy(parts, part => part.amount === null);
 
 export const splitOf = (payments: readonly Payment[], money: MoneyText) =>
   withRest(payments.map(({ method, cents }) => ({ method, amount: money.typed(cents) })));

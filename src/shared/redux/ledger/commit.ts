@@ -52,9 +52,12 @@ export function refuseOverLimit(ledger: Ledger, records: readonly StoredRecord[]
   if (broken) throw new LimitReached(broken.what, broken.wanted);
 }
 
+/** Gives the records of a change, from the ledger as it is when its turn comes. */
+export type Build = (ledger: Ledger, moment: Moment) => StoredRecord[];
+
 /** Stores one atomic change. Every change that a seller makes meets the free limits here. */
 export const commit =
-  (build: (ledger: Ledger, moment: Moment) => StoredRecord[]): Thunk<Promise<Change>> =>
+  (build: Build): Thunk<Promise<Change>> =>
   async (_, getState, store) => {
     const free = !selectPremium(getState());
     // Sales and deals are counted from the days. What adds a card has waited for the stock already.
@@ -68,7 +71,7 @@ export const commit =
 
 /** A change that reads stock, which only the whole ledger can tell. */
 export const commitWithStock =
-  (build: Parameters<typeof commit>[0]): Thunk<Promise<Change>> =>
+  (build: Build): Thunk<Promise<Change>> =>
   async dispatch => {
     await dispatch(needHistory());
     return dispatch(commit(build));

@@ -8,11 +8,10 @@ import { findTransaction } from '../../ledger/model/lookup';
 import type { StoredRecord, TransactionRef } from '../../ledger/model/records';
 import type { DayKey } from '../../utils/dates/days';
 import type { Thunk } from '../store';
-import { commit, commitWithStock, momentOf, needEverything } from './commit';
+import { commit, commitWithStock, momentOf, needEverything, type Build } from './commit';
 import { selectLedger, selectMoney } from './selectors';
 
 type Storing = Thunk<Promise<Change>>;
-type Build = Parameters<typeof commit>[0];
 
 /** A write that seemed to fail may have landed, on the day of that try. It then stays there. */
 function onItsDay<Input extends TransactionRef>(
@@ -52,9 +51,11 @@ export const previewCorrection =
     const effects = await dispatch(
       preview((ledger, moment) => saveTransaction(ledger, input, moment)),
     );
+    const { recosted, profitCents, untrackedCents } = effects;
+    const recosts = Object.values(recosted).some(count => count > 0) || untrackedCents > 0;
     // Cards that join a deal are bound to move its other cards' costs.
-    const expected = input.stocking && effects.profitCents === 0;
-    return (!expected && costSentences(effects, selectMoney(getState()).show).join(' ')) || null;
+    const surprises = profitCents !== 0 || (recosts && !input.stocking);
+    return surprises ? costSentences(effects, selectMoney(getState()).show).join(' ') : null;
   };
 
 export const removeRecord = (stored: StoredRecord): Storing =>

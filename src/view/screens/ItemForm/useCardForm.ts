@@ -14,14 +14,12 @@ import type {
   PurchaseValues,
 } from '../../../shared/ledger/stockForms/purchaseForms';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { commitWithStock } from '../../../shared/redux/ledger/commit';
+import { commitWithStock, type Build } from '../../../shared/redux/ledger/commit';
 import { preview } from '../../../shared/redux/ledger/recordThunks';
 import { cardSaved } from '../../../shared/redux/stock/stockSlice';
 import { newId } from '../../../shared/services/ids';
 import type { DayKey } from '../../../shared/utils/dates/days';
 import { resolverOf } from '../../elements/forms/formRules';
-
-type Build = Parameters<typeof commitWithStock>[0];
 
 interface Options<Values> {
   /** Names the form in the question asked on closing it. */

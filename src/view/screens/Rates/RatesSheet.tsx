@@ -6,6 +6,7 @@ import { Heading, Txt } from '../../../design-system/components/Txt';
 import { flow, useLayout } from '../../../design-system/layout';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
+import { useRatesQuestion } from '../../../hooks/useRatesQuestion';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
 import {
@@ -14,14 +15,16 @@ import {
   saveRates,
   shownFee,
   shownTax,
+  withFrom,
   type RatesValues,
 } from '../../../shared/ledger/changes/rates';
 import { ratesIn } from '../../../shared/ledger/costing/rates';
 import { methodLabels, type Method } from '../../../shared/ledger/model/records';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { commitWithStock } from '../../../shared/redux/ledger/commit';
+import { commitWithStock, type Build } from '../../../shared/redux/ledger/commit';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { newId } from '../../../shared/services/ids';
+import type { DayKey } from '../../../shared/utils/dates/days';
 import { optionalMoneyProblem, optionalPercentProblem } from '../../../shared/utils/typedText';
 import { DateField } from '../../elements/forms/DateField';
 import { AmountField, PercentField } from '../../elements/forms/FormFields';
@@ -80,14 +83,20 @@ export function RatesSheet({ navigation, route: { params } }: ScreenProps<'Rates
     incidental: ['from'],
   });
   const { save, saving, failure } = useSave(form);
+  const agrees = useRatesQuestion();
   const tax = shownTax(ledger, values, money);
+
+  function moveTo(from: DayKey) {
+    const next = withFrom(ledger, form.getValues(), from, money);
+    for (const name of ['tax', 'fees', 'from'] as const) form.setValue(name, next[name]);
+  }
 
   async function store() {
     const typed = form.getValues();
     if (hasWrongRate(typed, money)) return;
-    const change = await dispatch(
-      commitWithStock((now, moment) => saveRates(now, typed, money, moment)),
-    );
+    const build: Build = (now, moment) => saveRates(now, typed, money, moment);
+    if (!(await agrees(build))) return;
+    const change = await dispatch(commitWithStock(build));
     if (change.steps.length > 0) dispatch(showToast('Rates saved', change));
     finish();
   }
@@ -99,7 +108,7 @@ export function RatesSheet({ navigation, route: { params } }: ScreenProps<'Rates
       onClose={navigation.goBack}
       footer={<SaveFooter saving={saving} failure={failure} onDone={() => save(store)} />}
     >
-      <DateField label="From" value={values.from} onChange={from => form.setValue('from', from)} />
+      <DateField label="From" value={values.from} onChange={moveTo} />
       <Txt type="small" shade="inkSoft">
         A rate holds from this day until you set another. Choose an earlier day to cover sales that
         are already rung.

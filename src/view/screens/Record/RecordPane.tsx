@@ -50,13 +50,19 @@ function Cover({ record }: { record: Transaction }) {
   );
 }
 
+function headlineOf(record: Transaction): string {
+  if (record.kind === 'tradein') return directionLabels[directionOf(cashFlowOf(record))];
+  // The sheet's Total price is before a tax that was added.
+  return record.kind === 'sale' && record.addedRate
+    ? 'Total with tax'
+    : kindLooks[record.kind].amount;
+}
+
 function Headline({ record }: { record: Transaction }) {
   const dates = useDates();
   const money = useMoney();
   const { cramped } = useLayout();
   const cents = cashFlowOf(record);
-  const label =
-    record.kind === 'tradein' ? directionLabels[directionOf(cents)] : kindLooks[record.kind].amount;
   const when = record.addedLater
     ? `Added later, on ${dates.short(dayKeyAt(Date.parse(record.createdAt)))}`
     : dates.time(record.createdAt);
@@ -64,7 +70,7 @@ function Headline({ record }: { record: Transaction }) {
     <Hero>
       <View style={flow.row}>
         <View style={[flow.fill, flow.tight]}>
-          <HeroFigure main label={label} value={money.show(Math.abs(cents))} />
+          <HeroFigure main label={headlineOf(record)} value={money.show(Math.abs(cents))} />
           <Txt type="label" shade="onHeroSoft">
             {[dates.withWeekday(record.dayKey), when].join(' · ')}
           </Txt>

@@ -2,18 +2,16 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as yup from 'yup';
 import { Button } from '../../../design-system/components/Button';
-import { useAsk } from '../../../design-system/components/Dialog';
 import { Sheet } from '../../../design-system/components/Sheet';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
+import { useRatesQuestion } from '../../../hooks/useRatesQuestion';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
-import { costSentences } from '../../../shared/ledger/changes/consequences';
 import { saveShow } from '../../../shared/ledger/changes/shows';
 import { shopTaxOn } from '../../../shared/ledger/costing/rates';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeShow } from '../../../shared/redux/ledger/dayThunks';
-import { preview } from '../../../shared/redux/ledger/recordThunks';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { newId } from '../../../shared/services/ids';
 import type { Span } from '../../../shared/utils/dates/monthGrid';
@@ -49,7 +47,7 @@ export function ShowSheet({ navigation, route: { params } }: ScreenProps<'ShowFo
   const ledger = useLedger();
   const today = useToday();
   const money = useMoney();
-  const ask = useAsk();
+  const agrees = useRatesQuestion();
   const [start] = useState((): ShowValues => {
     const id = params.id ?? newId();
     const day = params.dayKey ?? today;
@@ -88,20 +86,8 @@ export function ShowSheet({ navigation, route: { params } }: ScreenProps<'ShowFo
         taxRate,
         taxAdded: (!!taxRate && values.taxAdded) || undefined,
       };
-      if (taxRate !== undefined || ledger.shows.get(id)?.taxRate !== undefined) {
-        const effects = await dispatch(preview((now, moment) => saveShow(now, input, moment)));
-        const message = costSentences(effects, money.show).join(' ');
-        if (
-          message &&
-          !(await ask({
-            title: 'Change the tax on past sales?',
-            message,
-            answers: [{ label: 'Change' }],
-          }))
-        ) {
-          return;
-        }
-      }
+      const taxes = taxRate !== undefined || ledger.shows.get(id)?.taxRate !== undefined;
+      if (taxes && !(await agrees((now, moment) => saveShow(now, input, moment)))) return;
       const change = await dispatch(storeShow(input));
       dispatch(showToast('Show saved', change));
       finish();
