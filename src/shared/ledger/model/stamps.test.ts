@@ -17,7 +17,7 @@ test.each([
   const { updatedAt, deletedAt, createdAt, deviceId } = slow.record(order);
   expect(Date.parse(updatedAt) - Date.parse(order.updatedAt)).toBe(step);
   expect([createdAt, deviceId]).toEqual([order.createdAt, 'device-b']);
- expect(Date.parse(deletedAt)).toBe(seller.now - 5 * MINUTE);
+  expect(Date.parse(deletedAt)).toBe(seller.now - 5 * MINUTE);
 });
 
 test('on a good clock, an edit is stamped now', () => {

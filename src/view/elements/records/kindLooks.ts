@@ -3,7 +3,9 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { Glyph } from '../../../design-system/components/Icon';
 import type { Tone } from '../../../design-system/tokens/colors';
-import type { Kind } from '../../../shared/ledger/model/records';
+import { cashFlowOf } from '../../../shared/ledger/costing/profit';
+import type { Kind, Transaction } from '../../../shared/ledger/model/records';
+import { directionLabels, directionOf } from '../../../shared/ledger/reports/recordText';
 
 /** How each kind looks, and the names of its button and its amount. */
 export const kindLooks: Record<Kind, { glyph: Glyph; tone: Tone; action: string; amount: string }> =
@@ -17,3 +19,11 @@ export const kindLooks: Record<Kind, { glyph: Glyph; tone: Tone; action: string;
       amount: 'Trade difference',
     },
   };
+
+/** What a stored record's amount is called. The sheet's Total price is before a tax that was added. */
+export function amountLabelOf(record: Transaction): string {
+  if (record.kind === 'tradein') return directionLabels[directionOf(cashFlowOf(record))];
+  return record.kind === 'sale' && record.addedRate
+    ? 'Total with tax'
+    : kindLooks[record.kind].amount;
+}

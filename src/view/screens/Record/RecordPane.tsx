@@ -20,12 +20,12 @@ import {
   type TransactionRef,
 } from '../../../shared/ledger/model/records';
 import { coverOf } from '../../../shared/ledger/photos/photos';
-import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
+import { linesText } from '../../../shared/ledger/reports/recordText';
 import { dayKeyAt } from '../../../shared/utils/dates/days';
 import { PhotoStrip } from '../../elements/photos/PhotoStrip';
 import { Picture, useMissing } from '../../elements/photos/Picture';
 import { DeletedBlank, EditAndDelete, NotesText } from '../../elements/records/DetailParts';
-import { kindLooks } from '../../elements/records/kindLooks';
+import { amountLabelOf } from '../../elements/records/kindLooks';
 import { ScreenScroll } from '../../elements/shell/Screen';
 import { DealStock } from './DealStock';
 import { RefundButton, SaleRefunds } from './SaleRefunds';
@@ -50,14 +50,6 @@ function Cover({ record }: { record: Transaction }) {
   );
 }
 
-function headlineOf(record: Transaction): string {
-  if (record.kind === 'tradein') return directionLabels[directionOf(cashFlowOf(record))];
-  // The sheet's Total price is before a tax that was added.
-  return record.kind === 'sale' && record.addedRate
-    ? 'Total with tax'
-    : kindLooks[record.kind].amount;
-}
-
 function Headline({ record }: { record: Transaction }) {
   const dates = useDates();
   const money = useMoney();
@@ -70,7 +62,7 @@ function Headline({ record }: { record: Transaction }) {
     <Hero>
       <View style={flow.row}>
         <View style={[flow.fill, flow.tight]}>
-          <HeroFigure main label={headlineOf(record)} value={money.show(Math.abs(cents))} />
+          <HeroFigure main label={amountLabelOf(record)} value={money.show(Math.abs(cents))} />
           <Txt type="label" shade="onHeroSoft">
             {[dates.withWeekday(record.dayKey), when].join(' · ')}
           </Txt>

@@ -33,6 +33,7 @@ import {
 import { directionLabels, directionOf, linesText } from '../../../shared/ledger/reports/recordText';
 import { CardOrIcon } from '../../elements/photos/CardPicture';
 import { cardDetails, gradeText } from '../../elements/records/cardText';
+import { amountLabelOf } from '../../elements/records/kindLooks';
 import { percentText } from '../../elements/records/percentText';
 
 const doubts: Record<Certainty, string | null> = {
@@ -135,7 +136,7 @@ export function SaleWorking({ order }: { order: Order }) {
   const money = useMoney();
   return (
     <Card title="How the profit was reached">
-      <FigureLine label="Total price" value={money.show(order.totalCents)} />
+      <FigureLine label={amountLabelOf(order)} value={money.show(order.totalCents)} />
       <CostLines record={order} show={cents => money.show(-cents)} />
       <Estimated order={order} />
       <Rule />

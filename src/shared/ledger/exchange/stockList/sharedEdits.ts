@@ -97,16 +97,14 @@ const becameDate = (number = '', cell: Facts['number']) =>
   /^\d{1,2}[/-]\d{1,4}$/.test(number) &&
   /^\d+[ ./-]+(\p{L}|\d+[./-]\d)|^\p{L}{3,}[ .-]+\d+$/u.test(`${cell}`);
 
-/** A wholly new name among other edits: the row was typed over, or sorted away from its last cell. */
-function isAnotherCard(
-  { name, unnamed }: InventoryItem,
-  { facts, reference }: SharedRow,
-  names: readonly FactName[],
-) {
-  if (unnamed || !reference.edited(facts, 'name')) return false;
-  const [was, now] = [foldText(name), foldText(`${facts.name}`)];
+/** A wholly new name, with another set or number: the row was typed over, or sorted away from its last cell. */
+function isAnotherCard(item: InventoryItem, { facts, reference }: SharedRow): boolean {
+  if (item.unnamed || !reference.edited(facts, 'name')) return false;
+  const [was, now] = [foldText(item.name), foldText(`${facts.name}`)];
   const akin = was.includes(now.slice(0, 3)) || now.includes(was.slice(0, 3));
-  return !akin && names.some(other => other !== 'name' && reference.edited(facts, other));
+  const replaced = (name: 'setName' | 'number') =>
+    item[name] && facts[name] && reference.edited(facts, name);
+  return !akin && !!(replaced('setName') || replaced('number'));
 }
 
 /** Why a card cannot take the value that its cell was edited to, if it cannot. */
@@ -161,9 +159,9 @@ export function noteEdits(
     return;
   }
 
-  if (isAnotherCard(item, row, names)) {
+  if (isAnotherCard(item, row)) {
     outcome.notApplied.push(
-      `${item.name}: its row now says ${facts.name}. For a new card, clear the row’s last cell. To rename it, change only the name`,
+      `${item.name}: its row now says ${facts.name}. For a new card, clear the row’s last cell. To correct this one, edit it in Inventory`,
     );
     return;
   }

@@ -182,13 +182,14 @@ export function rowReader(
       const priceCents = exact && (Math.round(exact) || undefined);
       const card = { name, setName, number, variant, condition };
       const batch: Batch = { quantity, priceCents, costCents, acquiredAt, notes, reference };
-      if (reference)
+      if (reference) {
         batch.written = {
           ...card,
           eachCents: each,
           totalCents: all,
           left: countGiven ? quantity : undefined,
         };
+      }
       entries.push({ card, batch });
     }
     return { entries, blankQuantity: blank, odd: counts ? odd : odd.slice(0, ofCounts) };
