@@ -167,11 +167,11 @@ export class Trader extends Shop {
         fees,
       });
     },
-    nameShow: () =>
-      nameShow(this, {
-        from: addDays(this.today, -this.upTo(2)),
-        taxRate: this.pick([undefined, 0, 10]),
-      }),
+    // One that has the name and the first day of another is that show.
+    nameShow: () => {
+      const from = addDays(this.today, -this.upTo(2));
+      this.aimedAt = [nameShow(this, { from, taxRate: this.pick([undefined, 0, 10]) }).id];
+    },
     sellOddly: () =>
       this.ring(
         'sale',

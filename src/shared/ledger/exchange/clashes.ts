@@ -1,11 +1,16 @@
+import differenceBy from 'lodash-es/differenceBy';
+import partition from 'lodash-es/partition';
+import uniq from 'lodash-es/uniq';
 import { inSlices, type Steps } from '../../utils/steps';
+import { foldText } from '../../utils/text';
+import { itemsOfDeal } from '../changes/dealCards';
 import { isOverRefunded } from '../changes/refunds';
 import { dealOf, holdingOf } from '../costing/stock/holding';
 import { stockOf, type Stock } from '../costing/stock/stock';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
-import { findTransaction, saleOf } from '../model/lookup';
-import { isLive, type InventoryItem, type Order } from '../model/records';
+import { findTransaction, payoutsIn, refundsOf, saleOf } from '../model/lookup';
+import { isLive, type Deal, type InventoryItem, type Order, type Payout } from '../model/records';
 
 /** What two devices' work comes to together, and did not before the import. */
 export interface Clashes {
@@ -14,7 +19,14 @@ export interface Clashes {
   notLost: Stock[];
   /** Sales of cards whose deal is deleted. */
   fromDeletedDeals: Order[];
+  /** Sales whose refunds hold more money, or other cards, than they do. */
   overRefunded: Order[];
+  /** Deleted sales whose refunds therefore stop counting. */
+  refundsVoided: Order[];
+  /** Deals to which each device added cards that the other lacked. */
+  stockedOnBoth: Deal[];
+  /** Payouts to a name that no card has, as when one device renamed the owner. */
+  strayPayouts: Payout[];
 }
 
 function salesOfDeletedDeal(ledger: Ledger, item: InventoryItem | undefined): Order[] {
@@ -22,9 +34,46 @@ function salesOfDeletedDeal(ledger: Ledger, item: InventoryItem | undefined): Or
   return eventsOn(ledger.itemEvents.get(item.id)).filter(event => event.kind === 'sale');
 }
 
+const refundedSales = (ledger: Ledger) =>
+  ledger.orderRefunds.values().flatMap(([refund]) => (refund && saleOf(ledger, refund)) ?? []);
+
+function refundClashes(before: Ledger, after: Ledger) {
+  const [live, deleted] = partition(refundedSales(after), isLive);
+  return {
+    overRefunded: live
+      .filter(sale => isOverRefunded(after, sale))
+      .filter(sale => {
+        const old = findTransaction(before, sale);
+        return old?.kind !== 'sale' || !isOverRefunded(before, old);
+      }),
+    refundsVoided: deleted.filter(sale => {
+      const old = findTransaction(before, sale);
+      return (
+        old && (isLive(old) || refundsOf(before, sale.id).length < refundsOf(after, sale.id).length)
+      );
+    }),
+  };
+}
+
+function stockedOnBoth(before: Ledger, after: Ledger, inFile: (id: string) => boolean): Deal[] {
+  return before.deals.values().filter(deal => {
+    const items = isLive(deal) ? itemsOfDeal(after, deal) : [];
+    return items.some(({ id }) => !inFile(id)) && items.some(({ id }) => !before.items.get(id));
+  });
+}
+
+function strayPayoutsIn(ledger: Ledger): Payout[] {
+  const payouts = payoutsIn(ledger);
+  if (payouts.length === 0) return [];
+  const terms = ledger.items.values().flatMap(item => [item, ...(item.earlierTerms ?? [])]);
+  const owners = new Set(uniq(terms.flatMap(each => each.owner ?? [])).map(foldText));
+  return payouts.filter(payout => !owners.has(foldText(payout.owner)));
+}
+
 export function* clashesBetween(
   before: Ledger,
   after: Ledger,
+  inFile: (id: string) => boolean,
   span: [number, number],
 ): Steps<Clashes> {
   const oversold: Stock[] = [];
@@ -46,13 +95,12 @@ export function* clashesBetween(
       }
     }
   });
-  const overRefunded = after.orderRefunds
-    .values()
-    .flatMap(([refund]) => (refund && saleOf(after, refund)) ?? [])
-    .filter(sale => isLive(sale) && isOverRefunded(after, sale))
-    .filter(sale => {
-      const old = findTransaction(before, sale);
-      return old?.kind !== 'sale' || !isOverRefunded(before, old);
-    });
-  return { oversold, notLost, fromDeletedDeals: [...fromDeletedDeals], overRefunded };
+  return {
+    oversold,
+    notLost,
+    fromDeletedDeals: [...fromDeletedDeals],
+    ...refundClashes(before, after),
+    stockedOnBoth: stockedOnBoth(before, after, inFile),
+    strayPayouts: differenceBy(strayPayoutsIn(after), strayPayoutsIn(before), 'id'),
+  };
 }

@@ -183,6 +183,6 @@ export function* planMerge(
     after,
     keptCards: kept.used,
     fromTheFuture: winners.filter(([, record]) => record.updatedAt > latest),
-    ...(yield* clashesBetween(ledger, after, [0.9, 1])),
+    ...(yield* clashesBetween(ledger, after, id => newest.has(id), [0.9, 1])),
   };
 }

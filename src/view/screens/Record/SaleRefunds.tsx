@@ -16,7 +16,8 @@ import { linesText, refundedLines } from '../../../shared/ledger/reports/recordT
 import { tally } from '../../../shared/ledger/reports/totals';
 import { refundLook, returnedText, useDeleteRefund } from '../../elements/records/RefundRow';
 
-const TOO_MUCH = 'More has been refunded than was sold. Delete the refund that is one too many.';
+const TOO_MUCH =
+  'The refunds hold more money, or other cards, than this sale. Delete one that is there twice. If the sale was corrected, delete its refund and make that again.';
 
 function RefundLine({ refund }: { refund: Refund }) {
   const remove = useDeleteRefund();

@@ -8,18 +8,13 @@ import { Txt } from '../../../design-system/components/Txt';
 import { flow } from '../../../design-system/layout';
 import { useDates, useMoney } from '../../../hooks/useLedger';
 import type { MergeCounts } from '../../../shared/ledger/exchange/merge';
-import type { Order, StoredRecord } from '../../../shared/ledger/model/records';
-import { boxRivalsIn } from '../../../shared/ledger/reports/cashBox';
+import type { StoredRecord } from '../../../shared/ledger/model/records';
 import type { ImportPreview } from '../../../shared/redux/backup/incoming';
-import { useAppSelector } from '../../../shared/redux/hooks';
 import { many } from '../../elements/records/countText';
-import { rivalsText } from '../../elements/totals/RivalAmounts';
 import { DeletedHere } from './DeletedHere';
 import { Overwrites } from './Overwrites';
-import { nameOf, type Wording } from './overwriteText';
 import { useInstantText } from './useInstantText';
-
-const MOST_NAMED = 5;
+import { useWarnings } from './useWarnings';
 
 /** What an import did. */
 export function Counts({ counts }: { counts: MergeCounts }) {
@@ -30,49 +25,6 @@ export function Counts({ counts }: { counts: MergeCounts }) {
       <FigureLine label="Skipped" value={String(counts.skipped)} />
     </View>
   );
-}
-
-function firstFew<T>(list: T[], describe: (member: T) => string): string {
-  const more = list.length > MOST_NAMED ? [`and ${list.length - MOST_NAMED} more`] : [];
-  return [...list.slice(0, MOST_NAMED).map(describe), ...more].join('; ');
-}
-
-function useWarnings({ head, plan, adopting }: ImportPreview, wording: Wording): string[] {
-  const instantText = useInstantText();
-  const gaps = useAppSelector(state => state.records.unreadable.length > 0);
-  const oversold = firstFew(
-    plan.oversold,
-    stock => `${stock.item.name} is oversold by ${stock.oversold}`,
-  );
-  const notLost = firstFew(plan.notLost, stock => stock.item.name);
-  const kept = firstFew(plan.keptCards, item => item.name);
-  const sales = (orders: Order[]) => firstFew(orders, order => nameOf(['orders', order], wording));
-  const [dealless, overRefunded] = [sales(plan.fromDeletedDeals), sales(plan.overRefunded)];
-  const rivals = firstFew(boxRivalsIn(plan.after), each =>
-    rivalsText(each, wording.money, wording.dates.short),
-  );
-  const future = firstFew(
-    plan.fromTheFuture,
-    stored => `${nameOf(stored, wording)} (stamped ${instantText(stored[1].updatedAt)})`,
-  );
-  return [
-    head.partial &&
-      'This export is partial: the device that made it could not read all its records.',
-    gaps && 'Records that this device cannot read count as added. The newer copy of each is kept.',
-    adopting &&
-      `This device has no records, so it will keep its books in ${adopting.code}, as the file does.`,
-    oversold && `${oversold}. Every sale is kept, so check the count in Inventory.`,
-    notLost &&
-      `Recorded as lost, though already gone on the other device: ${notLost}. A loss counts only for copies that were there.`,
-    kept && `Kept after Undo import, as the other device sold or counted them: ${kept}.`,
-    dealless &&
-      `Sold from a deal that was deleted: ${dealless}. Each sale keeps its cost, but the money paid for the cards is no longer in the books.`,
-    overRefunded &&
-      `Refunded for more than was sold: ${overRefunded}. Every refund is kept, so delete any that is there twice.`,
-    rivals && `${rivals}. After Apply, keep one or add them.`,
-    future &&
-      `Stamped in the future: ${future}. The clock on one of the devices is wrong, so an older edit can win over a newer one.`,
-  ].flatMap(warning => warning || []);
 }
 
 interface Props {
