@@ -124,22 +124,17 @@ export function useKeptForm<Values extends FieldValues>(
     },
     /** Closes the form if the seller chooses to lose it. Resolves with the answer's label. */
     async askToDiscard(otherAnswers: { label: string }[] = []) {
-      const answer = await ask(discardQuestion(`this ${noun}`, otherAnswers));
+      const answer = await ask({
+        title: `Discard this ${noun}?`,
+        message: 'What you entered has not been saved.',
+        answers: [...otherAnswers, { label: 'Discard', variant: 'danger' }],
+        cancel: 'Keep editing',
+      });
       if (answer === 'Discard') {
         photos.discarded();
         close();
       }
       return answer;
     },
-  };
-}
-
-/** Asked before a form with typing in it is closed. */
-export function discardQuestion(what: string, otherAnswers: { label: string }[] = []) {
-  return {
-    title: `Discard ${what}?`,
-    message: 'What you entered has not been saved.',
-    answers: [...otherAnswers, { label: 'Discard', variant: 'danger' as const }],
-    cancel: 'Keep editing',
   };
 }

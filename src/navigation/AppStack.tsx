@@ -29,6 +29,7 @@ import { PaywallSheet } from '../view/screens/Paywall/PaywallSheet';
 import { PhotoViewerScreen } from '../view/screens/PhotoViewer/PhotoViewerScreen';
 import { PhotoWallScreen } from '../view/screens/PhotoWall/PhotoWallScreen';
 import { RatesSheet } from '../view/screens/Rates/RatesSheet';
+import { NameCardsSheet } from '../view/screens/Record/NameCardsSheet';
 import { RecordScreen } from '../view/screens/Record/RecordScreen';
 import { RefundSheet } from '../view/screens/Refund/RefundSheet';
 import { ShowSheet } from '../view/screens/Shows/ShowSheet';
@@ -115,6 +116,7 @@ export function AppStack() {
           <Stack.Screen name="Rates" getComponent={() => RatesSheet} />
           <Stack.Screen name="ShowForm" getComponent={() => ShowSheet} />
           <Stack.Screen name="Refund" getComponent={() => RefundSheet} />
+          <Stack.Screen name="NameCards" getComponent={() => NameCardsSheet} />
           <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
           <Stack.Screen name="Paywall" getComponent={() => PaywallSheet} />
         </Stack.Group>

@@ -41,6 +41,8 @@ export type StackRoutes = {
   Show: { id: string };
   ShowForm: Restorable & { id?: string; dayKey?: DayKey };
   Refund: Restorable & { order: TransactionRef };
+  /** `id` is the deal's. */
+  NameCards: Restorable & { id: string };
   PhotoWall: undefined;
   /** One record's photos, or all of them when there is no `ownerId`. */
   PhotoViewer: {

@@ -9,7 +9,7 @@ import { fullShop } from './fullShop';
 /** The name of a control to tap, or anything else to do. */
 type Step = Name | ((app: App) => unknown);
 
-const fill = (name: string, text: string) => (app: App) => app.fill(name, text);
+const fill = (name: string | RegExp, text: string) => (app: App) => app.fill(name, text);
 const swipe = (row: Name) => async (app: App) => {
   await app.scrollTo(row);
   await app.swipe(app.pointOn(row), { x: -150, y: 0 });
@@ -97,6 +97,7 @@ export const parts: Record<string, Record<string, Way>> = {
     'a buy-in’s cards': ['a buy-in', 'Add cards to inventory'],
     'a trade': ['History', choice('Trade-ins'), /^Trade-in, /],
     'Name the cards': ['a trade', 'Name the cards'],
+    'the question on leaving the names': ['Name the cards', fill(/^Card 2, /, 'Onix'), 'Close'],
     'the question on deleting a trade': ['a trade', 'Delete'],
     'the question on costs': ['a trade', 'Edit', fill('Trade difference', '1'), 'Done'],
   },

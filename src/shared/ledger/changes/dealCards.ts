@@ -1,11 +1,12 @@
 import intersection from 'lodash-es/intersection';
 import partition from 'lodash-es/partition';
-import { derivedId } from '../../utils/derivedId';
+import sortBy from 'lodash-es/sortBy';
+
 import { sameJson } from '../../utils/json';
 import { share } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';
 import { counted, foldText, sameName } from '../../utils/text';
-import { stockedCards } from '../costing/dealCosts';
+import { namesThatHold, stockedCards, stockedId } from '../costing/dealCosts';
 import { costToPlace } from '../costing/profit';
 import { claimsOn, spreadOver, type Claim, type Spread } from '../costing/spread';
 import type { Ledger } from '../model/ledger';
@@ -43,6 +44,13 @@ export function itemsOfDeal(ledger: Ledger, deal: Pick<Deal, 'id'>): InventoryIt
   return (ledger.dealItems.get(deal.id) ?? []).filter(isLive);
 }
 
+/** Those of them that were stocked by their values alone, in the order of their stocking. */
+export const unnamedItemsOf = (ledger: Ledger, deal: Pick<Deal, 'id'>) =>
+  sortBy(
+    itemsOfDeal(ledger, deal).filter(item => item.unnamed),
+    'createdAt',
+  );
+
 /** What all of a line's copies are worth, if it has a value. */
 export const lineWorthOf = ({ valueCents, units, together }: TheirLine) =>
   valueCents === undefined || together ? valueCents : valueCents * units;
@@ -52,8 +60,9 @@ const asIncoming = (line: UnlistedLine): TheirLine =>
 
 /** A deal's cards: those in inventory, then those that it only counts, names or prices. */
 export function theirLinesOf(ledger: Ledger, deal: Deal): IncomingLine[] {
-  const { count, names } = typedCardsOf(deal);
-  const stocked = stockedCards(ledger, deal.id).map(({ item, units, name }) => ({
+  const cards = stockedCards(ledger, deal.id);
+  const [{ count }, names] = [typedCardsOf(deal), namesThatHold(ledger, deal, cards)];
+  const stocked = cards.map(({ item, units, name }) => ({
     id: item.id,
     itemId: item.id,
     units,
@@ -126,7 +135,7 @@ export function itemIdsFor(ledger: Ledger, input: Incoming): string[] {
       ? line.id
       : [foldText(name), foldText(setName), condition, units, valueCents].join('\n');
     for (let copy = (copies.get(key) ?? 0) + 1; ; copy += 1) {
-      const id = derivedId(input.id, key, copy);
+      const id = stockedId(input.id, key, copy);
       copies.set(key, copy);
       if (!ledger.items.get(id)) return id;
     }

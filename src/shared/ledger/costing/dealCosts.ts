@@ -2,11 +2,12 @@ import clamp from 'lodash-es/clamp';
 import differenceBy from 'lodash-es/differenceBy';
 import uniqBy from 'lodash-es/uniqBy';
 import { bounds } from '../../utils/bounds';
+import { derivedId } from '../../utils/derivedId';
 import { sameJson } from '../../utils/json';
 import { share } from '../../utils/money';
-import { foldText } from '../../utils/text';
+import { foldText, sameName } from '../../utils/text';
 import type { Ledger } from '../model/ledger';
-import { typedCardsOf, unitsOf } from '../model/lines';
+import { namedId, typedCardsOf, unitsOf } from '../model/lines';
 import { isLive, type Deal, type InventoryItem } from '../model/records';
 import { certaintyOf, costToPlace } from './profit';
 import { claimsOn, fixedWhenStocked, spreadOver } from './spread';
@@ -39,6 +40,28 @@ export function stockedCards(ledger: Ledger, dealId: string) {
   );
 }
 
+/** The id of an item that a deal stocks: the first, second and so on of those that have this key. */
+export const stockedId = (dealId: string, key: string, copy: number) =>
+  derivedId(dealId, key, copy);
+
+/** The names that were typed on a deal, less those whose cards have since been renamed or found not to be there. */
+export function namesThatHold(
+  ledger: Ledger,
+  deal: Deal,
+  stocked: ReturnType<typeof stockedCards>,
+) {
+  const { names } = typedCardsOf(deal);
+  if (!ledger.dealItems.get(deal.id)) return names;
+  const nameOf = new Map(stocked.map(card => [card.item.id, card.name]));
+  const seen = new Map<string, number>();
+  return names.filter(name => {
+    const copy = (seen.get(name) ?? 0) + 1;
+    seen.set(name, copy);
+    const id = stockedId(deal.id, namedId(name, copy), 1);
+    return !ledger.items.get(id) || sameName(nameOf.get(id) ?? '', name);
+  });
+}
+
 /** The deal with a count and names that include its stocked cards, if that changes them. */
 export function withStockedCards(ledger: Ledger, deal: Deal): Deal[] {
   if (!isLive(deal)) return [];
@@ -48,9 +71,10 @@ export function withStockedCards(ledger: Ledger, deal: Deal): Deal[] {
     stocked.flatMap(card => card.name ?? []),
     foldText,
   );
+  const held = namesThatHold(ledger, deal, stocked);
   const cards = {
     count: clamp(unitsOf(stocked), typed.count, bounds.maxCards),
-    names: [...typed.names, ...differenceBy(names, typed.names, foldText)],
+    names: [...held, ...differenceBy(names, held, foldText)],
   };
   const caches = {
     cardCount: cards.count,

@@ -300,3 +300,46 @@ test('a side’s heading counts the value that is being typed, as the footer doe
   expect(headings()).toEqual([16_000, 20_000]);
   expect(till.reading).toBe('They pay me $40: my $200 for their $160 at 100%');
 });
+
+test('a row’s quantity takes the counted cards before it adds any', () => {
+  const deal = new Till(shop, 'buyin').keys(100).count(4).done();
+  const playset = adding(deal).keys('40+');
+  playset.step('editLine', 'theirs', playset.entry.theirs[0].id, { units: 4 }).done();
+  expect([cardsOf(deal), shop.record(deal).cardCount]).toEqual([
+    [['Card 1, buy-in Jan 6', 4, 4000, 10_000]],
+    4,
+  ]);
+
+  const mew = shop.addItem({ name: 'Mew', sellCents: 4000, left: 5 });
+  const selling = (units: number) =>
+    new Till(shop).count(4).step('pick', mew).step('editLine', 'mine', mew.id, { units });
+  expect([selling(3).reading, selling(5).reading]).toEqual(['3 × Mew + 1 unlisted', '5 × Mew']);
+});
+
+describe('a name that was typed on a deal, and stocked later,', () => {
+  function stockedLater() {
+    const named = new Till(shop, 'buyin').keys(100).step('addName', 'theirs', 'Abra');
+    const deal = named.step('addName', 'theirs', 'Pikachoo').done();
+    adding(deal).keys('100+100+').done();
+    return { deal, card: stockedCards(shop.ledger, deal.id)[1].item };
+  }
+
+  test('is not stocked again once it is deleted as a mistake', () => {
+    const { deal, card } = stockedLater();
+    shop.removeItem(card);
+    adding(deal).step('addLine', { name: 'Onix', value: '25' }).done();
+    expect(cardsOf(deal)).toEqual([
+      ['Abra', 1, 10_000, 8000],
+      ['Onix', 1, 2500, 2000],
+    ]);
+    expect(shop.record(deal)).toMatchObject({ cardCount: 2, cardNames: ['Abra', 'Onix'] });
+  });
+
+  test('follows its card’s new name', () => {
+    const { deal, card } = stockedLater();
+    shop.editItem(card, { name: 'Pikachu' });
+    expect(shop.record(deal)).toMatchObject({ cardNames: ['Abra', 'Pikachu'] });
+    adding(deal).keys(50).done();
+    expect(cardsOf(deal).map(each => each[3])).toEqual([4000, 4000, 2000]);
+  });
+});

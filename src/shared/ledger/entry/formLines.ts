@@ -178,6 +178,15 @@ export function withRest(entry: Entry, side: Side, units: number): Entry {
   return withoutLine(entry, side, rest.id);
 }
 
+/** So many of the counted cards turn out to be copies of a line. A stocked card's cost replaces that of the last. */
+export function withBlanksFilled(entry: Entry, side: Side, units: number, stocked: boolean): Entry {
+  // A stored sale's cards are paid for, so a copy that is added to it is another card.
+  const blanks = side === 'mine' && entry.updatedAt !== null ? undefined : blanksOf(entry, side);
+  if (!blanks?.units || units <= 0) return entry;
+  const left = Math.max(0, blanks.units - units);
+  return left === 0 && stocked ? withoutLine(entry, side, blanks.id) : withRest(entry, side, left);
+}
+
 /** One cost for all my unlisted cards, shared as the total is. With no such card, it is a line itself. */
 export function withCostOfUnlisted(
   entry: Entry,

@@ -3,7 +3,13 @@ import { tidyText } from '../../utils/text';
 import { optionalMoneyProblem, typedCents } from '../../utils/typedText';
 import type { InventoryItem } from '../model/records';
 import { awaitingValue, keyedAsLine, keyedAsTotal, litSide, movedOn } from './amounts';
-import { withCostOfUnlisted, withLine, withoutLine, withUnlisted } from './formLines';
+import {
+  withBlanksFilled,
+  withCostOfUnlisted,
+  withLine,
+  withoutLine,
+  withUnlisted,
+} from './formLines';
 import { ifInStock, isPinned, withCard, withLineLinked, withLineUnlinked } from './linking';
 import type { Entry, EntryContext, FormLine, Side } from './state';
 
@@ -84,8 +90,10 @@ export const lineSteps = {
     // A value that is typed into the lit row itself replaces the one that the keypad had begun.
     const replaces =
       changes.value !== undefined && entry.keysTo === 'amount' && line === awaitingValue(entry);
+    const typed = replaces && litSide(entry) === side ? { ...entry, keyed: null } : entry;
+    const more = line.rest ? 0 : (changes.units ?? line.units) - line.units;
     const edited = withLine(
-      replaces && litSide(entry) === side ? { ...entry, keyed: null } : entry,
+      withBlanksFilled(typed, side, more, line.itemId !== undefined),
       side,
       id,
       {

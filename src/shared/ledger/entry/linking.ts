@@ -13,10 +13,9 @@ import {
   blanksOf,
   readMine,
   takeCopies,
+  withBlanksFilled,
   withLine,
   withNewLine,
-  withoutLine,
-  withRest,
 } from './formLines';
 import type { Entry, EntryContext, FormLine } from './state';
 
@@ -90,14 +89,7 @@ function withCopies(
   fields: Partial<FormLine>,
   money: MoneyText,
 ): Entry {
-  const blanks = entry.updatedAt === null ? blanksOf(entry, 'mine') : undefined;
-  const left = (blanks?.units ?? 0) - units;
-  // The stocked card's cost replaces what was typed for the last of them.
-  const filled = !blanks?.units
-    ? entry
-    : left > 0
-      ? withRest(entry, 'mine', left)
-      : withoutLine(entry, 'mine', blanks.id);
+  const filled = withBlanksFilled(entry, 'mine', units, true);
   const line = { ...linkTo(item), value: stickerText(item, money), units, ...fields };
   const same = filled.mine.find(
     other =>

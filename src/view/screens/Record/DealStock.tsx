@@ -16,7 +16,6 @@ import type { Deal, InventoryItem } from '../../../shared/ledger/model/records';
 import { CardOrIcon } from '../../elements/photos/CardPicture';
 import { gradeText } from '../../elements/records/cardText';
 import { WaitingNotice } from '../../elements/shell/StorageNotice';
-import { NAME_THE_CARDS, NameCards } from './NameCards';
 
 /** A deal may have hundreds of items, and its detail must open at once. */
 const FIRST_ITEMS = 30;
@@ -28,15 +27,11 @@ export function DealStock({ deal }: { deal: Deal }) {
   const ledger = useLedger();
   const money = useMoney();
   const [shown, setShown] = useState(FIRST_ITEMS);
-  const [naming, setNaming] = useState(false);
+
   const hidden = useProfitHidden();
   const show = (cents: number) => (hidden ? HIDDEN : money.show(cents));
   if (!useHistoryReady()) return <WaitingNotice />;
   const items = itemsOfDeal(ledger, deal);
-  const unnamed = sortBy(
-    items.filter(item => item.unnamed),
-    'createdAt',
-  );
   const untracked = untrackedOf(ledger, deal);
   function detailOf(item: InventoryItem) {
     const { left, acquired } = stockOf(ledger, item);
@@ -44,10 +39,13 @@ export function DealStock({ deal }: { deal: Deal }) {
   }
   return (
     <>
-      {unnamed.length > 0 && (
-        <Button label={NAME_THE_CARDS} variant="outline" onPress={() => setNaming(true)} />
+      {items.some(item => item.unnamed) && (
+        <Button
+          label="Name the cards"
+          variant="outline"
+          onPress={() => navigation.navigate('NameCards', { id: deal.id })}
+        />
       )}
-      {naming && <NameCards deal={deal} items={unnamed} onClose={() => setNaming(false)} />}
       {items.length > 0 && (
         <MenuGroup title="Added to inventory">
           {sortBy(items, ['name', 'id'])
