@@ -1,3 +1,4 @@
+import { consign } from '../../charges';
 import { generateRecords } from '../../generate';
 import { link, Shop } from '../../shop';
 import { expect, test } from '../fixture';
@@ -247,4 +248,31 @@ test('the loss of a deleted card is listed, and undone', async ({ launch }) => {
   expect(words(app)).toContain('No card was lost');
   await app.tap('Back');
   expect(textIn(app, card('Stolen'))).toContain('1 left');
+});
+
+test('a friend’s card that becomes the seller’s own needs its buy price', async ({ launch }) => {
+  const app = await openCard(launch, 'Lugia', shop => consign(shop));
+  await app.tap('Edit');
+  await app.fill('Owner', '');
+  await app.tap('Done');
+  expect([app.valueOf('Buy price'), alerts(app).length]).toEqual(['', 1]);
+  await app.fill('Buy price', '150');
+  await done(app);
+  expect(figures(app)['Potential profit']).toBe('$50.00');
+});
+
+test('names that are being typed for a deal’s cards outlast a kill, and saved ones do not come again', async ({
+  launch,
+}) => {
+  const shop = shopToday();
+  shop.stock(shop.buyIn(7000), [{ name: undefined, sellCents: 10_000 }]);
+  const app = await launch({ entries: shop.entries });
+  await app.tap(RECORD, 'Name the cards');
+  await app.fill(/^Card 1, /, 'Ho-Oh');
+  await app.wait(300);
+  await app.launch();
+  await done(app);
+  await app.launch();
+  await app.tap(tab('Inventory'), card('Ho-Oh'));
+  expect(figures(app)['Buy price']).toBe('$70.00');
 });

@@ -11,14 +11,24 @@ import {
   undoStockChange,
   type StockHistoryRecord,
 } from '../../../shared/ledger/changes/stock/stockUndo';
-import type { Ledger } from '../../../shared/ledger/model/ledger';
-import type { Moment } from '../../../shared/ledger/model/stamps';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { commitWithStock, failureMessage, LimitReached } from '../../../shared/redux/ledger/commit';
+import {
+  commitWithStock,
+  failureMessage,
+  LimitReached,
+  type Build,
+} from '../../../shared/redux/ledger/commit';
 import { preview } from '../../../shared/redux/ledger/recordThunks';
 import { showProblem, showToast } from '../../../shared/redux/session/toastSlice';
 import type { DayKey } from '../../../shared/utils/dates/days';
 import { stockChangeText } from './stockText';
+
+/** The forms of a purchase and an added cost can also change the card itself. */
+function whatStays([list, record]: StockHistoryRecord): string[] {
+  const kind = list === 'stockChanges' && record.kind;
+  if (kind === 'bought') return ['The sell price stays as it is.'];
+  return kind === 'cost' ? ['The variant and the sell price stay as they are.'] : [];
+}
 
 /** Undoes a stock change, after saying what that does. */
 function useUndoStockChange() {
@@ -26,7 +36,7 @@ function useUndoStockChange() {
   const ask = useAsk();
   const { show } = useMoney();
   return async (stored: StockHistoryRecord, text: string) => {
-    const build = (ledger: Ledger, moment: Moment) => undoStockChange(ledger, stored, moment);
+    const build: Build = (ledger, moment) => undoStockChange(ledger, stored, moment);
     try {
       const effects = await dispatch(preview(build));
       const rejoins = 'toItemId' in stored[1] && effects.returning > 0;
@@ -34,6 +44,7 @@ function useUndoStockChange() {
         `${text}.`,
         ...(rejoins ? ['They go back to their old row.'] : stockSentences(effects)),
         ...costSentences(effects, show),
+        ...(rejoins ? [] : whatStays(stored)),
       ].join(' ');
       const answers = [{ label: 'Undo' }];
       if (!(await ask({ title: 'Undo this change?', message, answers }))) return;

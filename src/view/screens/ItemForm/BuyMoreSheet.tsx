@@ -42,7 +42,7 @@ const batchTexts: Record<BatchReason, string> = {
 
 const sharedText = ({ left }: Stock) =>
   left > 0
-    ? `These join the ${figureOf(left)} in stock, and each sale takes an equal share of what they all cost.`
+    ? `These join the ${figureOf(left)} in stock. All have this sell price, and each sale takes an equal share of what they all cost.`
     : 'These go in this card’s row.';
 
 export function BuyMoreSheet({ route, navigation }: ScreenProps<'BuyMore'>) {

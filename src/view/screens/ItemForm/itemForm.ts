@@ -63,6 +63,8 @@ export function startingValues(
   };
   return {
     ...opened,
+    // A card that stops being someone else's has been bought, at a price that must be typed.
+    ...(item?.owner !== undefined && { buy: '' }),
     opened,
     formId: newId(),
     id: item?.id ?? newId(),

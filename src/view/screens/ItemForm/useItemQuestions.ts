@@ -54,6 +54,9 @@ export function useItemQuestions() {
       message: [
         ...ways.map(([reason, meaning]) => `${reasonLabels[reason]}: ${meaning}`),
         ...(fewer < 0 ? ['If you bought them, use Bought more on the card’s page.'] : []),
+        ...(fewer < 0 && stock.lost > 0
+          ? ['If a lost one has turned up, undo that loss there.']
+          : []),
       ].join('\n\n'),
       answers: ways.map(([reason]) => ({ label: reasonLabels[reason] })),
     });

@@ -378,3 +378,9 @@ test('a copy that comes back to a deleted card can be sold again, whatever clock
   sell(a, item);
   expect(rows(a)).toEqual([]);
 });
+
+test('a card that is now a friend’s cannot get its old cost back by an Undo', () => {
+  const item = a.addItem({ buyCents: 6000 });
+  a.editItem(item, { owner: 'Sam', ownerRate: 80, buyCents: 0 });
+  expect(() => a.undoInHistory(item)).toThrow('It is Sam’s');
+});

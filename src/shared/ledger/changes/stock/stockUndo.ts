@@ -74,5 +74,16 @@ export function undoStockChange(
   if (list === 'inventory') return deleteItem(ledger, record, moment);
   if (record.kind === 'lost') return undoLoss(ledger, record, moment);
   if (record.kind === 'cost') return undoCost(ledger, record, moment);
-  return deleteRecord(ledger, current, moment);
+  const records = deleteRecord(ledger, current, moment);
+  const item = ledger.items.get(record.itemId);
+  if (
+    record.kind === 'price' &&
+    item?.owner !== undefined &&
+    stockOf(withRecords(ledger, records), item).buyCents > stockOf(ledger, item).buyCents
+  ) {
+    throw new Refusal(
+      `It is ${item.owner}’s, so it costs you nothing. To make it your own, edit the card`,
+    );
+  }
+  return records;
 }
