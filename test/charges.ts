@@ -1,6 +1,6 @@
 import { saveMoney, type MoneyRecord } from '../src/shared/ledger/changes/dayMoney';
 import { saveRates, type RatesValues } from '../src/shared/ledger/changes/rates';
-import { saveShow, showIdOf, type ShowInput } from '../src/shared/ledger/changes/shows';
+import { saveShow, type ShowInput } from '../src/shared/ledger/changes/shows';
 import type { ItemInput } from '../src/shared/ledger/changes/stock/items';
 import { ownersOf } from '../src/shared/ledger/reports/owed';
 import { daysOf, periodOfShow } from '../src/shared/ledger/reports/periods';
@@ -22,9 +22,8 @@ export const setTax = (shop: Shop, rate: number, added = false, from = shop.toda
 
 export function nameShow(shop: Shop, fields: Partial<ShowInput>) {
   const input = { id: shop.newId(), name: 'Expo', from: shop.today, to: shop.today, ...fields };
-  const id = showIdOf(shop.ledger, input);
-  shop.apply(saveShow(shop.ledger, { ...input, id }, shop.moment));
-  return shop.ledger.shows.get(id);
+  shop.apply(saveShow(shop.ledger, input, shop.moment));
+  return shop.ledger.shows.get(input.id);
 }
 
 export const totalsOfShow = (shop: Shop, { id }: { id: string }) =>

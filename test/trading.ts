@@ -167,11 +167,11 @@ export class Trader extends Shop {
         fees,
       });
     },
-    // One that has the name and the first day of another is that show.
-    nameShow: () => {
-      const from = addDays(this.today, -this.upTo(2));
-      this.aimedAt = [nameShow(this, { from, taxRate: this.pick([undefined, 0, 10]) }).id];
-    },
+    nameShow: () =>
+      nameShow(this, {
+        from: addDays(this.today, -this.upTo(2)),
+        taxRate: this.pick([undefined, 0, 10]),
+      }),
     sellOddly: () =>
       this.ring(
         'sale',

@@ -1,8 +1,9 @@
 import differenceBy from 'lodash-es/differenceBy';
 import partition from 'lodash-es/partition';
 import uniq from 'lodash-es/uniq';
+import { overlaps } from '../../utils/dates/monthGrid';
 import { inSlices, type Steps } from '../../utils/steps';
-import { foldText } from '../../utils/text';
+import { foldText, sameName } from '../../utils/text';
 import { itemsOfDeal } from '../changes/dealCards';
 import { isOverRefunded } from '../changes/refunds';
 import { dealOf, holdingOf } from '../costing/stock/holding';
@@ -10,7 +11,15 @@ import { stockOf, type Stock } from '../costing/stock/stock';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
 import { findTransaction, payoutsIn, refundsOf, saleOf } from '../model/lookup';
-import { isLive, type Deal, type InventoryItem, type Order, type Payout } from '../model/records';
+import {
+  isLive,
+  type Deal,
+  type InventoryItem,
+  type Order,
+  type Payout,
+  type Show,
+} from '../model/records';
+import { showsOf } from '../reports/shows';
 
 /** What two devices' work comes to together, and did not before the import. */
 export interface Clashes {
@@ -25,6 +34,8 @@ export interface Clashes {
   refundsVoided: Order[];
   /** Deals to which each device added cards that the other lacked. */
   stockedOnBoth: Deal[];
+  /** New shows that have the name of one that is here, and a day in common with it. */
+  namedOnBoth: Show[];
   /** Payouts to a name that no card has, as when one device renamed the owner. */
   strayPayouts: Payout[];
 }
@@ -34,10 +45,13 @@ function salesOfDeletedDeal(ledger: Ledger, item: InventoryItem | undefined): Or
   return eventsOn(ledger.itemEvents.get(item.id)).filter(event => event.kind === 'sale');
 }
 
+/** Whether the imported file has a record. */
+type InFile = (id: string) => boolean;
+
 const refundedSales = (ledger: Ledger) =>
   ledger.orderRefunds.values().flatMap(([refund]) => (refund && saleOf(ledger, refund)) ?? []);
 
-function refundClashes(before: Ledger, after: Ledger) {
+function refundClashes(before: Ledger, after: Ledger, inFile: InFile) {
   const [live, deleted] = partition(refundedSales(after), isLive);
   return {
     overRefunded: live
@@ -47,15 +61,23 @@ function refundClashes(before: Ledger, after: Ledger) {
         return old?.kind !== 'sale' || !isOverRefunded(before, old);
       }),
     refundsVoided: deleted.filter(sale => {
-      const old = findTransaction(before, sale);
-      return (
-        old && (isLive(old) || refundsOf(before, sale.id).length < refundsOf(after, sale.id).length)
-      );
+      const [old, known] = [findTransaction(before, sale), refundsOf(before, sale.id)];
+      if (!old) return false;
+      return isLive(old)
+        ? known.some(({ id }) => !inFile(id))
+        : known.length < refundsOf(after, sale.id).length;
     }),
   };
 }
 
-function stockedOnBoth(before: Ledger, after: Ledger, inFile: (id: string) => boolean): Deal[] {
+function namedOnBoth(before: Ledger, after: Ledger): Show[] {
+  const [known, added] = partition(showsOf(after), show => before.shows.get(show.id));
+  return added.filter(show =>
+    known.some(other => sameName(show.name, other.name) && overlaps(show, other)),
+  );
+}
+
+function stockedOnBoth(before: Ledger, after: Ledger, inFile: InFile): Deal[] {
   return before.deals.values().filter(deal => {
     const items = isLive(deal) ? itemsOfDeal(after, deal) : [];
     return items.some(({ id }) => !inFile(id)) && items.some(({ id }) => !before.items.get(id));
@@ -73,7 +95,7 @@ function strayPayoutsIn(ledger: Ledger): Payout[] {
 export function* clashesBetween(
   before: Ledger,
   after: Ledger,
-  inFile: (id: string) => boolean,
+  inFile: InFile,
   span: [number, number],
 ): Steps<Clashes> {
   const oversold: Stock[] = [];
@@ -99,8 +121,9 @@ export function* clashesBetween(
     oversold,
     notLost,
     fromDeletedDeals: [...fromDeletedDeals],
-    ...refundClashes(before, after),
+    ...refundClashes(before, after, inFile),
     stockedOnBoth: stockedOnBoth(before, after, inFile),
+    namedOnBoth: namedOnBoth(before, after),
     strayPayouts: differenceBy(strayPayoutsIn(after), strayPayoutsIn(before), 'id'),
   };
 }

@@ -14,7 +14,7 @@ import { priceOf } from '../model/prices';
 import { asStored, isLive, type InventoryItem, type StoredRecord } from '../model/records';
 import { clashesBetween, type Clashes } from './clashes';
 import { InvalidExport } from './invalidExport';
-import { keptFromUndo } from './stockList/undoImport';
+import { keptFromUndo, wasSavedSince } from './stockList/undoImport';
 
 /** A total may add several of a record's amounts, and must still be an exact integer. */
 const MOST_IN_ALL = Number.MAX_SAFE_INTEGER / 4;
@@ -45,6 +45,8 @@ export interface MergePlan extends MergeCounts, Clashes {
   deleting: number;
   /** Those updated, deletions first. */
   overwrites: Overwrite[];
+  /** Deleted here, and edited later on the other device. */
+  comingBack: StoredRecord[];
   /** Cards that stay though their list's import was undone, as one device has sold or counted them. */
   keptCards: InventoryItem[];
   /** Those added or updated whose stamps are still to come, as a wrong clock makes them. */
@@ -98,6 +100,9 @@ export function newerParts(ledger: Ledger, incoming: StoredRecord, stored: Store
 /** Whether the seller has deleted a record that a file still has. An unpinned card is no loss. */
 export const wasDeletedSince = (incoming: StoredRecord, stored: StoredRecord) =>
   isLive(incoming[1]) && !isLive(stored[1]) && stored[0] !== 'shopSettings' && !wasFolded(stored);
+
+/** A card that is pinned again, or a list that is imported again, was meant to. */
+const comesBack = ({ was, now }: Overwrite) => wasDeletedSince(now, was) && wasSavedSince(now[1]);
 
 /** Works out what importing these records would do, and changes nothing. */
 export function* planMerge(
@@ -181,6 +186,7 @@ export function* planMerge(
     changes: changes.concat(mended),
     overwrites: [...deletions, ...edits],
     after,
+    comingBack: edits.filter(comesBack).map(({ now }) => now),
     keptCards: kept.used,
     fromTheFuture: winners.filter(([, record]) => record.updatedAt > latest),
     ...(yield* clashesBetween(ledger, after, id => newest.has(id), [0.9, 1])),

@@ -8,7 +8,7 @@ import { useLedger, useMoney, useToday } from '../../../hooks/useLedger';
 import { useRatesQuestion } from '../../../hooks/useRatesQuestion';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
-import { saveShow, showIdOf } from '../../../shared/ledger/changes/shows';
+import { saveShow } from '../../../shared/ledger/changes/shows';
 import { shopTaxOn } from '../../../shared/ledger/costing/rates';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { storeShow } from '../../../shared/redux/ledger/dayThunks';
@@ -73,34 +73,25 @@ export function ShowSheet({ navigation, route: { params } }: ScreenProps<'ShowFo
   const shopRate = shopTaxOn(ledger, span.from).rate;
   const [taxing, setTaxing] = useState(start.taxRate !== '' || shopRate > 0);
   const noun = updatedAt ? 'change' : 'show';
-  const idFor = ({ name, span: { from } }: ShowValues) =>
-    showIdOf(ledger, { id, name: tidyText(name), from });
-  const draft = useDraft<ShowValues>({
-    form,
-    noun,
-    target: values => ({
-      id: idFor(values),
-      updatedAt: ledger.shows.get(idFor(values))?.updatedAt ?? null,
-    }),
-  });
+  const { finish } = useDraft<ShowValues>({ form, noun, target: () => ({ id, updatedAt }) });
   const { save, saving, failure } = useSave(form);
 
   const submit = form.handleSubmit(values =>
     save(async () => {
       const taxRate = typedPercent(values.taxRate);
       const input = {
-        id: idFor(values),
+        id,
         name: tidyText(values.name),
         ...values.span,
         taxRate,
         taxAdded: (!!taxRate && values.taxAdded) || undefined,
       };
-      const taxes = taxRate !== undefined || ledger.shows.get(input.id)?.taxRate !== undefined;
+      const taxes = taxRate !== undefined || ledger.shows.get(id)?.taxRate !== undefined;
       if (taxes && !(await agrees((now, moment) => saveShow(now, input, moment)))) return;
-      await draft.beforeSave();
+
       const change = await dispatch(storeShow(input));
       dispatch(showToast('Show saved', change));
-      draft.finish();
+      finish();
     }),
   );
 

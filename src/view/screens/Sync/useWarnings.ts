@@ -1,5 +1,5 @@
 import type { MergePlan } from '../../../shared/ledger/exchange/merge';
-import { asStored, isLive, type StoredRecord } from '../../../shared/ledger/model/records';
+import { asStored, type StoredRecord } from '../../../shared/ledger/model/records';
 import { boxRivalsIn } from '../../../shared/ledger/reports/cashBox';
 import type { ImportPreview } from '../../../shared/redux/backup/incoming';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -31,7 +31,7 @@ function stockWarnings(plan: MergePlan) {
     about(
       plan.keptCards,
       item => item.name,
-      names => `Kept after Undo import, as the other device sold or counted them: ${names}.`,
+      names => `Kept after Undo import, as they had been sold or counted: ${names}.`,
     ),
   ];
 }
@@ -45,7 +45,7 @@ function recordWarnings(plan: MergePlan, wording: Wording) {
     );
   return [
     records(
-      plan.overwrites.flatMap(({ was, now }) => (!isLive(was[1]) && isLive(now[1]) ? [now] : [])),
+      plan.comingBack,
       'Deleted here, and saved later on the other device',
       'Each comes back, so delete it again if it is wrong.',
     ),
@@ -58,6 +58,11 @@ function recordWarnings(plan: MergePlan, wording: Wording) {
       plan.stockedOnBoth.map(asStored),
       'Both devices added cards to a deal',
       'Every card is kept, so delete any that is there twice as entered by mistake.',
+    ),
+    records(
+      plan.namedOnBoth.map(show => ['shows', show]),
+      'Named on both devices',
+      'Delete one, and add its costs to the other.',
     ),
     records(
       plan.overRefunded.map(asStored),

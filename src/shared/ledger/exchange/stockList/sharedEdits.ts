@@ -101,10 +101,8 @@ const becameDate = (number = '', cell: Facts['number']) =>
 function isAnotherCard(item: InventoryItem, { facts, reference }: SharedRow): boolean {
   if (item.unnamed || !reference.edited(facts, 'name')) return false;
   const [was, now] = [foldText(item.name), foldText(`${facts.name}`)];
-  const akin = was.includes(now.slice(0, 3)) || now.includes(was.slice(0, 3));
-  const replaced = (name: 'setName' | 'number') =>
-    item[name] && facts[name] && reference.edited(facts, name);
-  return !akin && !!(replaced('setName') || replaced('number'));
+  const akin = was.includes(now) || now.includes(was);
+  return !akin && (['setName', 'number'] as const).some(name => reference.edited(facts, name));
 }
 
 /** Why a card cannot take the value that its cell was edited to, if it cannot. */

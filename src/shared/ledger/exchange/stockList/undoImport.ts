@@ -21,7 +21,7 @@ import { changeId, edited, type ImportReceipt } from './importing';
 import { instantOf, justNewer } from './importStamps';
 
 /** What a list writes is stamped before it was made, so a later stamp is the seller's. */
-const wasSavedSince = ({ createdAt, updatedAt }: Stamped) => updatedAt >= createdAt;
+export const wasSavedSince = ({ createdAt, updatedAt }: Stamped) => updatedAt >= createdAt;
 
 /** An import's cards, by what has happened to them since. A buy-in's cards stay or go together. */
 export function cardsOfImport(
