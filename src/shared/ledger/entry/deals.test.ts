@@ -343,3 +343,22 @@ describe('a name that was typed on a deal, and stocked later,', () => {
     expect(cardsOf(deal).map(each => each[3])).toEqual([4000, 4000, 2000]);
   });
 });
+
+test('a quantity that is typed digit by digit, or stepped back, loses no counted card or cost', () => {
+  const resize = (till: Till, side, ...steps: number[]) =>
+    steps.reduce(
+      (now, units) => now.step('editLine', side, now.entry[side][0].id, { units }),
+      till,
+    );
+  const bulk = resize(pricing('buyin').keys('5+'), 'theirs', 12).count(50);
+  expect(cardsOf(resize(bulk, 'theirs', 1, 150, 15).total(50).done()).map(card => card[1])).toEqual(
+    [15, 35],
+  );
+
+  const pack = shop.addItem({ name: 'Pack', buyCents: 300, sellCents: 500, left: 20 });
+  const till = new Till(shop).keys(50).count(6).step('pick', pack).step('otherCostTyped', '10');
+  expect(resize(till, 'mine', 13, 1, 4).done()).toMatchObject({
+    cardCount: 6,
+    costBasisCents: 2200,
+  });
+});

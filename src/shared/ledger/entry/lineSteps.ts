@@ -27,6 +27,16 @@ export function withTypedNames(entry: Entry, money: MoneyText): Entry {
 
 const findLine = (entry: Entry, side: Side, id: string) => entry[side].find(line => line.id === id);
 
+/** The counted cards that are left once a line has so many copies. Each digit of that starts afresh. */
+function resized(entry: Entry, side: Side, line: FormLine, units: number | undefined): Entry {
+  if (units === undefined || line.rest) return { ...entry, resizing: null };
+  const goesOn = entry.resizing?.side === side && entry.resizing.id === line.id;
+  const resizing = (goesOn && entry.resizing) || { side, id: line.id, lines: entry[side] };
+  const before = { ...entry, [side]: resizing.lines, resizing };
+  const more = units - (findLine(before, side, line.id)?.units ?? units);
+  return withBlanksFilled(before, side, more, line.itemId !== undefined);
+}
+
 /** The sheet's steps that add, link, change or remove a line. */
 export const lineSteps = {
   /** A card that was found by its name, or by browsing. */
@@ -91,16 +101,10 @@ export const lineSteps = {
     const replaces =
       changes.value !== undefined && entry.keysTo === 'amount' && line === awaitingValue(entry);
     const typed = replaces && litSide(entry) === side ? { ...entry, keyed: null } : entry;
-    const more = line.rest ? 0 : (changes.units ?? line.units) - line.units;
-    const edited = withLine(
-      withBlanksFilled(typed, side, more, line.itemId !== undefined),
-      side,
-      id,
-      {
-        ...changes,
-        rest: (line.rest && staysRest) || undefined,
-      },
-    );
+    const edited = withLine(resized(typed, side, line, changes.units), side, id, {
+      ...changes,
+      rest: (line.rest && staysRest) || undefined,
+    });
     return side === 'mine' && line.itemId ? ifInStock(entry, edited, context, line.itemId) : edited;
   },
 

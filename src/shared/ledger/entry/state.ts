@@ -73,6 +73,10 @@ const entrySchema = v.object({
   mine: v.array(lineSchema),
   /** The cards that a deal brings in. */
   theirs: v.array(lineSchema),
+  /** A line whose quantity was the last thing to change, and its side's lines before that. */
+  resizing: v.nullable(
+    v.object({ side: v.picklist(['mine', 'theirs']), id: v.string(), lines: v.array(lineSchema) }),
+  ),
   /** Names that are being typed, and are no lines yet. */
   nameText: v.object({ mine: v.string(), theirs: v.string() }),
 
@@ -162,6 +166,7 @@ export function newEntry(kind: Kind, id: string, formId = id): Entry {
     mine: kind === 'sale' ? [restLine(1)] : [],
     theirs: kind === 'sale' ? [] : [restLine(1)],
     nameText: { mine: '', theirs: '' },
+    resizing: null,
     unfolded: false,
     side: countedSide({ kind }),
     rate: null,

@@ -127,6 +127,7 @@ export function reduceEntry<Name extends StepName>(
   const recounted = unitsOf(next[countedSide(next)]) !== unitsOf(entry[countedSide(entry)]);
   return {
     ...tidied(next, context.money),
+    resizing: name === 'editLine' ? next.resizing : null,
     count: typesCount || !recounted ? next.count : null,
     otherCost:
       name === 'otherCostTyped' || optionalMoneyProblem(context.money, next.otherCost ?? '')

@@ -24,6 +24,7 @@ const INCIDENTAL = [
   'kind',
   'keysTo',
   'unfolded',
+  'resizing',
   'side',
   'stocking',
   'checked',
