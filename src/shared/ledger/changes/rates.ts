@@ -1,5 +1,5 @@
 import union from 'lodash-es/union';
-import type { DayKey } from '../../utils/dates/days';
+import { dayKeyAt, type DayKey } from '../../utils/dates/days';
 import type { MoneyText } from '../../utils/moneyText';
 import {
   optionalMoneyProblem,
@@ -14,7 +14,7 @@ import { methods, type Method, type StoredRecord } from '../model/records';
 import type { Moment } from '../model/stamps';
 import { saveSetting, type SettingInput } from './shopSettings';
 
-// The Tax and fees form. It shows what holds from one day, and stores only what the seller changes.
+// The Tax and fees form. It shows what holds from one day, and stores only what differs from that day's.
 
 /** The likeliest first. Cash bears no fee. */
 export const feeMethods = union<Method>(['card', 'paypal'], methods).filter(
@@ -23,7 +23,7 @@ export const feeMethods = union<Method>(['card', 'paypal'], methods).filter(
 
 export interface RatesValues {
   from: DayKey;
-  /** A part that has not been touched is absent, and shows what is in force on that day. */
+  /** A part that has not been touched is absent. */
   tax?: { rate: string; added: boolean };
   fees: Partial<Record<Method, { rate: string; fixed: string }>>;
 }
@@ -31,44 +31,20 @@ export interface RatesValues {
 const percentOrNone = (rate: number, money: MoneyText) =>
   rate > 0 ? percentAsTyped(rate, money) : '';
 
-export function shownTax(book: RateBook, { from, tax }: RatesValues, money: MoneyText) {
-  const { rate, added } = shopTaxOn(book, from);
-  return tax ?? { rate: percentOrNone(rate, money), added };
-}
-
-export function shownFee(
-  book: RateBook,
-  { from, fees }: RatesValues,
-  method: Method,
-  money: MoneyText,
-) {
-  const { rate = 0, fixedCents = 0 } = feeOn(book, method, from) ?? {};
-  return (
-    fees[method] ?? {
-      rate: percentOrNone(rate, money),
-      fixed: fixedCents > 0 ? money.typed(fixedCents) : '',
-    }
-  );
-}
-
-/** The form for another day. Going back to one that has no rate, it keeps the rate that it shows. */
-export function withFrom(
-  book: RateBook,
-  values: RatesValues,
-  from: DayKey,
-  money: MoneyText,
-): RatesValues {
-  const next = { ...values, from, fees: { ...values.fees } };
-  if (from > values.from) return next;
-  if (shopTaxOn(book, values.from).rate > 0 && shopTaxOn(book, from).rate === 0) {
-    next.tax = shownTax(book, values, money);
-  }
-  for (const method of feeMethods) {
-    if (feeOn(book, method, values.from) && !feeOn(book, method, from)) {
-      next.fees[method] = shownFee(book, values, method, money);
-    }
-  }
-  return next;
+/** The rates that the form shows, and saves. Taken back to a day that has none, it keeps today's. */
+export function shownRates(book: RateBook, values: RatesValues, money: MoneyText, today: DayKey) {
+  const days = [values.from, ...(values.from < today ? [today] : [])];
+  const taxes = days.map(day => shopTaxOn(book, day));
+  const { rate, added } = taxes.find(tax => tax.rate > 0) ?? shopTaxOn(book, values.from);
+  const fees = feeMethods.map(method => {
+    const fee = days.map(day => feeOn(book, method, day)).find(Boolean);
+    const fixed = fee?.fixedCents ? money.typed(fee.fixedCents) : '';
+    return {
+      method,
+      fee: values.fees[method] ?? { rate: percentOrNone(fee?.rate ?? 0, money), fixed },
+    };
+  });
+  return { tax: values.tax ?? { rate: percentOrNone(rate, money), added }, fees };
 }
 
 export const hasWrongRate = ({ tax, fees }: RatesValues, money: MoneyText) =>
@@ -84,17 +60,17 @@ export function saveRates(
   money: MoneyText,
   moment: Moment,
 ): StoredRecord[] {
-  const { from, tax, fees } = values;
+  const { from } = values;
+  const { tax, fees } = shownRates(ledger, values, money, dayKeyAt(moment.now));
   const inputs: SettingInput[] = [];
-  if (tax) {
-    const [was, rate] = [shopTaxOn(ledger, from), typedPercent(tax.rate) ?? 0];
-    if (rate !== was.rate || (rate > 0 && tax.added !== was.added)) {
-      inputs.push({ kind: 'tax', from, rate, added: tax.added });
-    }
+  const [taxWas, taxRate] = [shopTaxOn(ledger, from), typedPercent(tax.rate) ?? 0];
+  const differs = taxRate !== taxWas.rate || (taxRate > 0 && tax.added !== taxWas.added);
+  if (differs && (values.tax || taxWas.rate === 0)) {
+    inputs.push({ kind: 'tax', from, rate: taxRate, added: tax.added });
   }
-  for (const method of feeMethods) {
-    const [fee, was] = [fees[method], feeOn(ledger, method, from)];
-    if (!fee) continue;
+  for (const { method, fee } of fees) {
+    const was = feeOn(ledger, method, from);
+    if (was && !values.fees[method]) continue;
     const [rate, fixedCents] = [typedPercent(fee.rate) ?? 0, typedCents(money, fee.fixed) ?? 0];
     if (rate !== (was?.rate ?? 0) || fixedCents !== (was?.fixedCents ?? 0)) {
       inputs.push({ kind: 'fee', method, from, rate, fixedCents });

@@ -6,7 +6,7 @@ import { dollars, refundAtTill, Till } from '../../../../test/till';
 import { saveBoxField } from '../changes/cashCounts';
 import { deleteRecord } from '../changes/change';
 import { costSentences, effectsOf } from '../changes/consequences';
-import { withFrom } from '../changes/rates';
+
 import { saveShow } from '../changes/shows';
 import { amountText } from '../entry/amounts';
 import { boxRivalsIn, reckonBox, typedInBox } from '../reports/cashBox';
@@ -121,10 +121,9 @@ test('the form takes its rates back to an earlier day, but not over one that has
   shop.on('2027-01-09').sell(10_800, { method: 'paypal' });
   setTax(shop.on('2027-01-10'), 6, false, '2027-01-01');
   setRates(shop, { tax: { rate: '8', added: false }, fees: { paypal: { rate: '3', fixed: '' } } });
-  const backTo = day => withFrom(shop.ledger, { from: shop.today, fees: {} }, day, dollars);
-  setRates(shop, backTo('2027-01-09'));
+  setRates(shop, { from: '2027-01-09' });
   expect(shop.totals()).toMatchObject({ taxCents: 611, feeCents: 324 });
-  setRates(shop, backTo('2026-12-01'));
+  setRates(shop, { from: '2026-12-01' });
   expect(shop.on('2026-12-05').sell(10_800).taxCents).toBe(800);
 });
 

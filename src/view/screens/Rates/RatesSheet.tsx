@@ -10,12 +10,9 @@ import { useRatesQuestion } from '../../../hooks/useRatesQuestion';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
 import {
-  feeMethods,
   hasWrongRate,
   saveRates,
-  shownFee,
-  shownTax,
-  withFrom,
+  shownRates,
   type RatesValues,
 } from '../../../shared/ledger/changes/rates';
 import { ratesIn } from '../../../shared/ledger/costing/rates';
@@ -24,7 +21,7 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { commitWithStock, type Build } from '../../../shared/redux/ledger/commit';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { newId } from '../../../shared/services/ids';
-import type { DayKey } from '../../../shared/utils/dates/days';
+
 import { optionalMoneyProblem, optionalPercentProblem } from '../../../shared/utils/typedText';
 import { DateField } from '../../elements/forms/DateField';
 import { AmountField, PercentField } from '../../elements/forms/FormFields';
@@ -84,12 +81,7 @@ export function RatesSheet({ navigation, route: { params } }: ScreenProps<'Rates
   });
   const { save, saving, failure } = useSave(form);
   const agrees = useRatesQuestion();
-  const tax = shownTax(ledger, values, money);
-
-  function moveTo(from: DayKey) {
-    const next = withFrom(ledger, form.getValues(), from, money);
-    for (const name of ['tax', 'fees', 'from'] as const) form.setValue(name, next[name]);
-  }
+  const { tax, fees } = shownRates(ledger, values, money, today);
 
   async function store() {
     const typed = form.getValues();
@@ -108,7 +100,7 @@ export function RatesSheet({ navigation, route: { params } }: ScreenProps<'Rates
       onClose={navigation.goBack}
       footer={<SaveFooter saving={saving} failure={failure} onDone={() => save(store)} />}
     >
-      <DateField label="From" value={values.from} onChange={moveTo} />
+      <DateField label="From" value={values.from} onChange={from => form.setValue('from', from)} />
       <Txt type="small" shade="inkSoft">
         A rate holds from this day until you set another. Choose an earlier day to cover sales that
         are already rung.
@@ -121,12 +113,12 @@ export function RatesSheet({ navigation, route: { params } }: ScreenProps<'Rates
         error={optionalPercentProblem(tax.rate)}
       />
       <Heading type="action">Fees on payments that you receive</Heading>
-      {feeMethods.map(method => (
+      {fees.map(({ method, fee }) => (
         <FeeFields
           key={method}
           method={method}
-          fee={shownFee(ledger, values, method, money)}
-          onChange={fee => form.setValue(`fees.${method}`, fee)}
+          fee={fee}
+          onChange={typed => form.setValue(`fees.${method}`, typed)}
         />
       ))}
       <RateHistory rates={ratesIn(ledger.settings)} />
