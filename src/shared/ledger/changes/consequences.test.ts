@@ -40,6 +40,13 @@ describe('the question before a sale is deleted', () => {
     expect(ofDeleting(sale)).toBe(`${staysOut} This corrects the cost of 1 inventory item.`);
   });
 
+  test('says what its owner is no longer due', () => {
+    const lugia = shop.addItem({ owner: 'Sam', ownerRate: 80, buyCents: 0 });
+    expect(ofDeleting(shop.sell(18_000, { links: [link(lugia)] }))).toContain(
+      'What you owe for consigned cards falls by $144.',
+    );
+  });
+
   test('does not when a recount since has settled what is there', () => {
     const item = shop.addItem({ left: 5 });
     const earlier = shop.sell(100, { links: [link(item)] });

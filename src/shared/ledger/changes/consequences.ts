@@ -24,9 +24,10 @@ export interface Effects {
   recosted: { items: number; sales: number; trades: number; losses: number };
   /** How the net profit of those records moves. */
   profitCents: number;
-  /** How their sales tax, their payment fees and the owners' parts of them move. */
+  /** How their sales tax and their payment fees move. */
   taxCents: number;
   feeCents: number;
+  /** How what is due to the owners of consigned cards moves, in all. */
   owedCents: number;
   /** How the net profit of a deal that it changes moves: a trade's gain, less its fee. */
   dealCents: number;
@@ -45,6 +46,8 @@ const figuresOf = (stored: StoredRecord | undefined) =>
   (stored && movementOf(stored))?.figures ?? {};
 
 const netOf = (stored: StoredRecord | undefined) => figuresOf(stored).netCents ?? 0;
+
+const owedOn = (stored: StoredRecord | undefined) => figuresOf(stored).owedCents ?? 0;
 
 /** The cost that a record carries, as against its other caches. */
 function costIn(stored: StoredRecord | undefined): number | undefined {
@@ -121,7 +124,7 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
     profitCents: rise(figures => figures.netCents ?? 0),
     taxCents: rise(figures => figures.taxCents ?? 0),
     feeCents: rise(figures => figures.feeCents ?? 0),
-    owedCents: rise(figures => figures.owedCents ?? 0),
+    owedCents: sumBy(records, stored => owedOn(stored) - owedOn(storedVersion(ledger, stored))),
     dealCents: sumBy(records, stored =>
       stored[0] === 'deals' && own.has(stored[1].id)
         ? netOf(stored) - netOf(storedVersion(ledger, stored))

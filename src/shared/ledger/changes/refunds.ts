@@ -1,4 +1,3 @@
-import clamp from 'lodash-es/clamp';
 import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 import { share } from '../../utils/money';
@@ -49,13 +48,21 @@ export function refundable(ledger: Ledger, order: Order, exceptId?: string) {
 
 export type Refundable = ReturnType<typeof refundable>;
 
-/** What these copies, a count for each line, went for. With no card left, it is the money that is left. */
+/**
+ * What these copies, a count for each line, went for. Money that has gone back beyond the share of
+ * its cards lowers the others' in proportion. With no card left, it is the money that is left.
+ */
 export function shareOfReturn({ cents, lines }: Refundable, copies: readonly number[]): number {
-  const shares = lines.map(({ shareCents, units, left }, at) => {
-    const upTo = (back: number) => share(shareCents, back, units);
-    return upTo(units - left + (copies[at] ?? 0)) - upTo(units - left);
-  });
-  return clamp(cents, 0, lines.length > 0 ? sum(shares) : Infinity);
+  const sharesOf = (counts: readonly number[]) =>
+    sum(
+      lines.map(({ shareCents, units, left }, at) => {
+        const upTo = (back: number) => share(shareCents, back, units);
+        return upTo(units - left + (counts[at] ?? 0)) - upTo(units - left);
+      }),
+    );
+  const [left, all] = [Math.max(0, cents), sharesOf(lines.map(line => line.left))];
+  if (lines.length === 0) return left;
+  return Math.min(left, left < all ? share(left, sharesOf(copies), all) : sharesOf(copies));
 }
 
 /** Whether a sale's refunds come to more money or cards than the sale did. */

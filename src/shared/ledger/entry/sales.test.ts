@@ -247,6 +247,12 @@ test.each([
   },
 );
 
+test('money that went back with no card lowers what each card’s refund starts at', () => {
+  const sale = sheet().keys('200 + 40').chip(mew).total(216).done();
+  refundAtTill(shop, sale, () => 0, '36');
+  expect(refundAtTill(shop, sale, line => Number(line.name === 'Mew')).amountCents).toBe(3000);
+});
+
 test('three copies that come back one by one return all of their $10', () => {
   const sale = sheet().count(3).total(10).done();
   const amounts = [1, 2, 3].map(() => refundAtTill(shop, sale, () => 1).amountCents);

@@ -131,3 +131,11 @@ test('pages are whole days, newest first, with the totals of the rows shown', ()
   expect(page('zelle').days.map(day => day.tally.revenueCents)).toEqual([250, 250, 250]);
   expect(page('', 'sale', 6).more).toBe(false);
 });
+
+test('a sale is found by the name that its card is given later', () => {
+  const [item] = shop.stock(shop.buyIn(5000), [{ name: undefined }]);
+  shop.sell(7700, { links: [link(item)] });
+  expect(found('rayq')).toHaveLength(0);
+  shop.editItem(item, { name: 'Rayquaza' });
+  expect(found('rayq')).toHaveLength(1);
+});

@@ -16,21 +16,20 @@ import { dayKindLabels } from './dayBook';
 import { listedOn, refundsOn, type Listed } from './dayRecords';
 import { refundedNames } from './recordText';
 
-const NO_KEY = searchKey();
 const printingKey = perObject((item: InventoryItem) =>
   searchKey(item.setName, item.number, item.variant),
 );
 
-function printingOf(ledger: Ledger, itemId: string): SearchKey {
-  const item = ledger.items.get(itemId);
-  return item ? printingKey(item) : NO_KEY;
-}
+/** Whether a search tells two versions of a card apart. */
+const readAlike = (was?: InventoryItem, now?: InventoryItem) =>
+  was === now ||
+  (!!was && !!now && was.name === now.name && printingKey(was).spaced === printingKey(now).spaced);
 
 /** The keys of a day's records, and what they took from records elsewhere. */
 interface DayIndex {
   keys: SearchKey;
   items: Ledger['items'];
-  printings: Map<string, SearchKey>;
+  linked: Map<string, InventoryItem | undefined>;
   sales: (Transaction | undefined)[];
 }
 
@@ -38,18 +37,23 @@ const salesRefunded = (ledger: Ledger, day: Day) =>
   refundsOn(day).map(refund => saleOf(ledger, refund));
 
 function indexDay(ledger: Ledger, day: Day): DayIndex {
-  const printings = new Map<string, SearchKey>();
+  const linked: DayIndex['linked'] = new Map();
 
   function transactionKey(record: Transaction): SearchKey {
     const { cardNames, lines = [], notes } = record;
-    const linked = lines.map(line => line.name).filter(name => !cardNames.includes(name));
+    const given = lines.map(line => line.name).filter(name => !cardNames.includes(name));
     const methods = paymentsOf(record).map(({ method }) => methodLabels[method]);
-    const keys = cardNames.concat(linked, methods).map(name => nameKey(name));
+    const keys = cardNames.concat(given, methods).map(name => nameKey(name));
     if (notes) keys.push(searchKey(notes));
     for (const itemId of itemIdsOf(record)) {
-      const printing = printingOf(ledger, itemId);
-      printings.set(itemId, printing);
-      keys.push(printing);
+      const item = ledger.items.get(itemId);
+      linked.set(itemId, item);
+      if (!item) continue;
+      keys.push(printingKey(item));
+      // It was renamed, or sold before it had a name.
+      if (!cardNames.includes(item.name) && !given.includes(item.name)) {
+        keys.push(nameKey(item.name));
+      }
     }
     return mergedKey(keys);
   }
@@ -67,7 +71,7 @@ function indexDay(ledger: Ledger, day: Day): DayIndex {
   return {
     keys: keyList(keys),
     items: ledger.items,
-    printings,
+    linked,
     sales: salesRefunded(ledger, day),
   };
 }
@@ -81,9 +85,7 @@ export function searchKeysOn(ledger: Ledger, day: Day): SearchKey {
   const stands =
     known?.sales.every((sale, at) => sale === sales[at]) &&
     (known.items === ledger.items ||
-      [...known.printings].every(
-        ([itemId, key]) => printingOf(ledger, itemId).spaced === key.spaced,
-      ));
+      [...known.linked].every(([itemId, item]) => readAlike(item, ledger.items.get(itemId))));
   const index = known && stands ? known : indexDay(ledger, day);
   index.items = ledger.items;
   indexes.set(day, index);

@@ -12,6 +12,8 @@ test.each([
   [{ percent: '99', direction: 'lower' }, [0, 1, 10, 43]],
   [{ stepCents: 25 }, [0, 25, 1000, 4300]],
   [{ percent: '5', stepCents: 100 }, [0, 100, 1100, 4500]],
+  [{ percent: '10', direction: 'lower', stepCents: 100 }, [0, 10, 900, 3900]],
+  [{ percent: '1', stepCents: 500 }, [0, 500, 1005, 4500]],
   [{ stepCents: 500 }, [0, 500, 1000, 4500]],
   [{ minimum: '$0.50' }, [0, 50, 1005, 4300]],
   [{ stepCents: 100, minimum: '1.50' }, [0, 150, 1000, 4300]],
