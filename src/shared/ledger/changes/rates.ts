@@ -8,7 +8,7 @@ import {
   typedCents,
   typedPercent,
 } from '../../utils/typedText';
-import { feeOn, shopTaxOn, type RateBook } from '../costing/rates';
+import { feeOn, ratesIn, shopTaxOn, type RateBook } from '../costing/rates';
 import type { Ledger } from '../model/ledger';
 import { methods, type Method, type StoredRecord } from '../model/records';
 import type { Moment } from '../model/stamps';
@@ -31,20 +31,30 @@ export interface RatesValues {
 const percentOrNone = (rate: number, money: MoneyText) =>
   rate > 0 ? percentAsTyped(rate, money) : '';
 
-/** The rates that the form shows, and saves. Taken back to a day that has none, it keeps today's. */
+/** The day whose tax, or whose fee for a method, the form shows: today's, if an earlier day had none set. */
+function dayShown({ settings }: RateBook, from: DayKey, today: DayKey, method?: Method): DayKey {
+  const wasSet = ratesIn(settings).some(
+    rate => rate.from <= from && (rate.kind === 'fee' ? rate.method === method : !method),
+  );
+  return wasSet || from >= today ? from : today;
+}
+
+/** The rates that the form shows. One that was typed, or is brought back from today, is due to be saved. */
 export function shownRates(book: RateBook, values: RatesValues, money: MoneyText, today: DayKey) {
-  const days = [values.from, ...(values.from < today ? [today] : [])];
-  const taxes = days.map(day => shopTaxOn(book, day));
-  const { rate, added } = taxes.find(tax => tax.rate > 0) ?? shopTaxOn(book, values.from);
+  const { from } = values;
+  const taxDay = dayShown(book, from, today);
+  const { rate, added } = shopTaxOn(book, taxDay);
   const fees = feeMethods.map(method => {
-    const fee = days.map(day => feeOn(book, method, day)).find(Boolean);
-    const fixed = fee?.fixedCents ? money.typed(fee.fixedCents) : '';
-    return {
-      method,
-      fee: values.fees[method] ?? { rate: percentOrNone(fee?.rate ?? 0, money), fixed },
+    const day = dayShown(book, from, today, method);
+    const { rate: feeRate = 0, fixedCents = 0 } = feeOn(book, method, day) ?? {};
+    const held = {
+      rate: percentOrNone(feeRate, money),
+      fixed: fixedCents > 0 ? money.typed(fixedCents) : '',
     };
+    return { method, fee: values.fees[method] ?? held, due: !!values.fees[method] || day !== from };
   });
-  return { tax: values.tax ?? { rate: percentOrNone(rate, money), added }, fees };
+  const tax = values.tax ?? { rate: percentOrNone(rate, money), added };
+  return { tax, taxDue: !!values.tax || taxDay !== from, fees };
 }
 
 export const hasWrongRate = ({ tax, fees }: RatesValues, money: MoneyText) =>
@@ -61,16 +71,16 @@ export function saveRates(
   moment: Moment,
 ): StoredRecord[] {
   const { from } = values;
-  const { tax, fees } = shownRates(ledger, values, money, dayKeyAt(moment.now));
+  const { tax, taxDue, fees } = shownRates(ledger, values, money, dayKeyAt(moment.now));
   const inputs: SettingInput[] = [];
   const [taxWas, taxRate] = [shopTaxOn(ledger, from), typedPercent(tax.rate) ?? 0];
   const differs = taxRate !== taxWas.rate || (taxRate > 0 && tax.added !== taxWas.added);
-  if (differs && (values.tax || taxWas.rate === 0)) {
+  if (taxDue && differs) {
     inputs.push({ kind: 'tax', from, rate: taxRate, added: tax.added });
   }
-  for (const { method, fee } of fees) {
+  for (const { method, fee } of fees.filter(each => each.due)) {
     const was = feeOn(ledger, method, from);
-    if (was && !values.fees[method]) continue;
+
     const [rate, fixedCents] = [typedPercent(fee.rate) ?? 0, typedCents(money, fee.fixed) ?? 0];
     if (rate !== (was?.rate ?? 0) || fixedCents !== (was?.fixedCents ?? 0)) {
       inputs.push({ kind: 'fee', method, from, rate, fixedCents });

@@ -127,6 +127,15 @@ test('the form takes its rates back to an earlier day, but not over one that has
   expect(shop.on('2026-12-05').sell(10_800).taxCents).toBe(800);
 });
 
+test('a day on which the tax was stopped stays so when a fee is taken back to it', () => {
+  setTax(shop, 6, false, '2027-01-02');
+  setTax(shop, 0, false, '2027-01-06');
+  shop.on('2027-01-06').sell(10_800, { method: 'card' });
+  setTax(shop.on('2027-01-09'), 8, true);
+  setRates(shop, { from: '2027-01-06', fees: { card: { rate: '3', fixed: '' } } });
+  expect(shop.totals()).toMatchObject({ taxCents: 0, feeCents: 324 });
+});
+
 test('a rate’s question says what it takes from an owner’s part', () => {
   const item = shop.addItem({ owner: 'Sam', ownerRate: 80, buyCents: 0, sellCents: 10_800 });
   shop.sell(10_800, { links: [link(item)] });

@@ -362,3 +362,12 @@ test('a quantity that is typed digit by digit, or stepped back, loses no counted
     costBasisCents: 2200,
   });
 });
+
+test('a row’s other details do not end the typing of its quantity, and any other step does', () => {
+  const till = pricing('buyin').keys('5+').count(50);
+  const edit = changes => till.step('editLine', 'theirs', till.entry.theirs[0].id, changes);
+  [{ units: 40 }, { condition: 'LP' }, { units: 4 }].forEach(edit);
+  expect(till.entry.theirs).toMatchObject([{ units: 4, condition: 'LP' }, { units: 46 }]);
+  till.held();
+  expect(edit({ units: 3 }).entry.theirs).toMatchObject([{ units: 3 }, { units: 46 }]);
+});

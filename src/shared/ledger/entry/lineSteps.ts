@@ -29,12 +29,12 @@ const findLine = (entry: Entry, side: Side, id: string) => entry[side].find(line
 
 /** The counted cards that are left once a line has so many copies. Each digit of that starts afresh. */
 function resized(entry: Entry, side: Side, line: FormLine, units: number | undefined): Entry {
-  if (units === undefined || line.rest) return { ...entry, resizing: null };
-  const goesOn = entry.resizing?.side === side && entry.resizing.id === line.id;
-  const resizing = (goesOn && entry.resizing) || { side, id: line.id, lines: entry[side] };
-  const before = { ...entry, [side]: resizing.lines, resizing };
-  const more = units - (findLine(before, side, line.id)?.units ?? units);
-  return withBlanksFilled(before, side, more, line.itemId !== undefined);
+  const earlier = entry.resizing?.side === side && entry.resizing.id === line.id && entry.resizing;
+  if (units === undefined || line.rest) return { ...entry, resizing: earlier || null };
+  const resizing = earlier || { side, id: line.id, lines: entry[side] };
+  const from = resizing.lines.find(each => each.id === line.id)?.units ?? units;
+  const before = withLine({ ...entry, [side]: resizing.lines, resizing }, side, line.id, line);
+  return withBlanksFilled(before, side, units - from, line.itemId !== undefined);
 }
 
 /** The sheet's steps that add, link, change or remove a line. */

@@ -119,7 +119,11 @@ export function reduceEntry<Name extends StepName>(
   const step = steps[name] as (entry: Entry, context: EntryContext, ...rest: unknown[]) => Entry;
   // Done charges what the sheet last showed.
   const current = name === 'done' ? entry : withDaysTax(entry, context);
-  const stepped = step(updated(current, { refusal: null }), context, ...rest);
+  const stepped = step(
+    updated(current, { refusal: null, ...(name !== 'editLine' && { resizing: null }) }),
+    context,
+    ...rest,
+  );
   const next = name === 'whoPaid' ? stepped : withPayerOfLines(entry, stepped, context.money);
   if (next.mine === entry.mine && next.theirs === entry.theirs) return next;
   // Lines that change in any other way take over from what was typed in these two fields.
@@ -127,7 +131,7 @@ export function reduceEntry<Name extends StepName>(
   const recounted = unitsOf(next[countedSide(next)]) !== unitsOf(entry[countedSide(entry)]);
   return {
     ...tidied(next, context.money),
-    resizing: name === 'editLine' ? next.resizing : null,
+
     count: typesCount || !recounted ? next.count : null,
     otherCost:
       name === 'otherCostTyped' || optionalMoneyProblem(context.money, next.otherCost ?? '')

@@ -1,10 +1,11 @@
+import compact from 'lodash-es/compact';
 import type { MergePlan } from '../../../shared/ledger/exchange/merge';
 import { asStored, type StoredRecord } from '../../../shared/ledger/model/records';
 import { boxRivalsIn } from '../../../shared/ledger/reports/cashBox';
 import type { ImportPreview } from '../../../shared/redux/backup/incoming';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { rivalsText } from '../../elements/totals/RivalAmounts';
-import { nameOf, type Wording } from './overwriteText';
+import { detailOf, nameOf, type Wording } from './overwriteText';
 import { useInstantText } from './useInstantText';
 
 const MOST_NAMED = 5;
@@ -37,12 +38,10 @@ function stockWarnings(plan: MergePlan) {
 }
 
 function recordWarnings(plan: MergePlan, wording: Wording) {
+  const named = (stored: StoredRecord) =>
+    compact([nameOf(stored, wording), detailOf(stored, wording)]).join(', ');
   const records = (list: StoredRecord[], title: string, advice: string) =>
-    about(
-      list,
-      stored => nameOf(stored, wording),
-      names => `${title}: ${names}. ${advice}`,
-    );
+    about(list, named, names => `${title}: ${names}. ${advice}`);
   return [
     records(
       plan.comingBack,
@@ -62,7 +61,7 @@ function recordWarnings(plan: MergePlan, wording: Wording) {
     records(
       plan.namedOnBoth.map(show => ['shows', show]),
       'Named on both devices',
-      'Delete one, and add its costs to the other.',
+      'Both are kept. Delete one, on one device only: its costs stay, on their own days.',
     ),
     records(
       plan.overRefunded.map(asStored),

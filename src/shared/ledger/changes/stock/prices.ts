@@ -35,7 +35,7 @@ export interface PriceRule {
 
 export const asTheyAre: PriceRule = { rate: 0, stepCents: 1, leastCents: 0 };
 
-/** Gives each price's new one. None falls to zero or is rounded against the rate, and a card with no price gets none. */
+/** Gives each price's new one. None falls to zero, and a card with no price gets none. */
 export function pricer({ rate, stepCents, leastCents }: PriceRule): (cents: number) => number {
   if (rate === 0 && stepCents === 1 && leastCents === 0) return cents => cents;
   const known = new Map<number, number>([[0, 0]]);
@@ -43,9 +43,7 @@ export function pricer({ rate, stepCents, leastCents }: PriceRule): (cents: numb
     let to = known.get(from);
     if (to === undefined) {
       const steps = share(from, Math.round((100 + rate) * 1000), 100_000 * stepCents);
-      const rounded = Math.max(1, steps) * stepCents;
-      const turned = (rounded - from) * rate < 0;
-      to = clamp(turned ? from : rounded, leastCents, bounds.maxCents);
+      to = clamp(Math.max(1, steps) * stepCents, leastCents, bounds.maxCents);
       known.set(from, to);
     }
     return to;
@@ -59,7 +57,9 @@ export function planRepricing(rows: readonly Stock[], rule: PriceRule) {
   let afterCents = beforeCents;
   const priceOf = pricer(rule);
   for (const { item, left } of rows) {
-    const [from, to] = [item.sellCents, priceOf(item.sellCents)];
+    const [from, rounded] = [item.sellCents, priceOf(item.sellCents)];
+    // Rounding turns no cut into a rise, nor a rise into a cut.
+    const to = (rounded - from) * rule.rate < 0 ? Math.max(from, rule.leastCents) : rounded;
     if (to !== from) changes.push([item.id, from, to]);
     afterCents += (to - from) * left;
   }

@@ -100,8 +100,9 @@ const becameDate = (number = '', cell: Facts['number']) =>
 /** A wholly new name, with another set or number: the row was typed over, or sorted away from its last cell. */
 function isAnotherCard(item: InventoryItem, { facts, reference }: SharedRow): boolean {
   if (item.unnamed || !reference.edited(facts, 'name')) return false;
-  const [was, now] = [foldText(item.name), foldText(`${facts.name}`)];
-  const akin = was.includes(now) || now.includes(was);
+  const wordsOf = (name: unknown) => foldText(`${name}`).split(' ');
+  const [was, now] = [wordsOf(item.name), wordsOf(facts.name)];
+  const akin = intersection(was, now).length >= Math.min(was.length, now.length);
   return !akin && (['setName', 'number'] as const).some(name => reference.edited(facts, name));
 }
 

@@ -185,14 +185,14 @@ test('a row that is typed over gives no other card its cost, but a card can be r
   mew({ setName: 'Fossil' });
   a.stock(a.buyIn(1000), [{ name: undefined, setName: 'Base' }]);
   const unnamed = stock(a).find(row => row.item.unnamed).item.name;
-  const typed = { Name: 'Meowth', Set: 'Jungle', 'Sell price': '15' };
+  const typed = { Name: 'Mewtwo', Set: 'Jungle', 'Sell price': '15' };
   const text = withCells(shareList(a), { Mew: typed, [unnamed]: { ...typed, Name: 'Abra' } });
   expect(applyAsTyped(a, text).outcome.notApplied).toEqual([
-    expect.stringContaining('Mew: its row now says Meowth'),
+    expect.stringContaining('Mew: its row now says Mewtwo'),
   ]);
   expect(shelf(a)).toEqual(['Abra: 1 at 1500 for 1000', 'Mew: 4 at 4000 for 8000']);
   applyAsTyped(a, withCells(shareList(a), { Mew: { ...typed, Set: 'Fossil' } }));
-  expect(shelf(a)).toContain('Meowth: 4 at 1500 for 8000');
+  expect(shelf(a)).toContain('Mewtwo: 4 at 1500 for 8000');
 });
 
 test('a row that is copied from a friend’s card waits to be told whose it is', () => {
