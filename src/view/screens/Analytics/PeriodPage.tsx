@@ -59,14 +59,13 @@ export function PeriodPage({ period: { from, to, showId }, picker, onShowDeleted
     [complete, ledger, period],
   );
   // What a phone has to scroll to is drawn a frame after the figures.
-  const ranked = useTrailing(
-    useMemo(() => ({ ledger, from, to, complete }), [ledger, from, to, complete]),
-    null,
-  );
+  const figures = useMemo(() => totals && { ledger, period, totals }, [ledger, period, totals]);
+  const later = useTrailing(figures, null);
   const cards = useMemo(
-    () => (ranked?.complete ? rankCards(ranked.ledger, ranked.from, ranked.to) : undefined),
-    [ranked],
+    () => (later ? rankCards(later.ledger, later.period.from, later.period.to) : undefined),
+    [later],
   );
+  const rest = tablet ? figures : later;
   const show = ledger.shows.get(showId ?? '');
   const column = [flow.stack, tablet && flow.fill];
 
@@ -83,15 +82,15 @@ export function PeriodPage({ period: { from, to, showId }, picker, onShowDeleted
                 {show ? <AddShowCost show={show} /> : <DailyCostsButton span={period} />}
               </Card>
             </View>
-            {(tablet || ranked) && (
+            {rest && (
               <View style={column}>
-                {from <= today && <PaymentCard totals={totals} />}
-                <BesidesProfit totals={totals} span={period} />
-                {show && <ShowDays ledger={ledger} show={show} />}
+                {rest.period.from <= today && <PaymentCard totals={rest.totals} />}
+                <BesidesProfit totals={rest.totals} span={rest.period} />
+                {show && <ShowDays ledger={rest.ledger} show={show} />}
                 <ShareFile
                   noun="report"
-                  subject={dates.span(period)}
-                  share={destination => shareReport(period, destination)}
+                  subject={dates.span(rest.period)}
+                  share={destination => shareReport(rest.period, destination)}
                 />
                 {show && <ShowActions show={show} onDeleted={onShowDeleted} />}
               </View>
