@@ -16,6 +16,8 @@ test.use({ reducedMotion: 'no-preference' });
 test.beforeEach(async ({ page }) => {
   await allowFreezing(page);
   await openApp(page, smallShop());
+  // It comes late, and moves the rows below it.
+  await expect(button(page, /Back up$/)).toBeVisible();
 });
 
 const isPoint = (target: unknown): target is Point => Object.hasOwn(Object(target), 'x');

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { settle } from './audit';
 
 export type Point = { x: number; y: number };
 
@@ -50,6 +51,8 @@ export async function inOneMoment<Result>(page: Page, touches: () => Promise<Res
 /** A point of a control, once it can be tapped: its middle, or `across` its width. */
 export async function pointOn(control: Locator, across = 0.5): Promise<Point> {
   await control.click({ trial: true });
+  // That may have scrolled, and a scroll ends a press.
+  await settle(control.page());
   const { x, y, width, height } = await control.boundingBox();
   return { x: x + width * across, y: y + height / 2 };
 }
