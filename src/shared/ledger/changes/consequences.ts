@@ -45,10 +45,6 @@ export interface Effects {
 const figuresOf = (stored: StoredRecord | undefined) =>
   (stored && movementOf(stored))?.figures ?? {};
 
-const netOf = (stored: StoredRecord | undefined) => figuresOf(stored).netCents ?? 0;
-
-const owedOn = (stored: StoredRecord | undefined) => figuresOf(stored).owedCents ?? 0;
-
 /** The cost that a record carries, as against its other caches. */
 function costIn(stored: StoredRecord | undefined): number | undefined {
   if (stored?.[0] === 'inventory') return stored[1].lotCents;
@@ -81,12 +77,14 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
   const recosted = others.filter(
     stored => !voided.includes(stored) && costIn(stored) !== costIn(storedVersion(ledger, stored)),
   );
-  const counting = difference(others, voided).map(stored => ({
-    was: figuresOf(storedVersion(ledger, stored)),
-    now: figuresOf(stored),
-  }));
-  const rise = (of: (figures: Partial<Figures>) => number) =>
-    sumBy(counting, ({ was, now }) => of(now) - of(was));
+  const counting = difference(others, voided);
+  const rise = (some: StoredRecord[], figure: keyof Figures) =>
+    sumBy(
+      some,
+      stored =>
+        (figuresOf(stored)[figure] ?? 0) - (figuresOf(storedVersion(ledger, stored))[figure] ?? 0),
+    );
+  const ownDeals = records.filter(([list, record]) => list === 'deals' && own.has(record.id));
   const countOf = (name: StoredRecord[0]) => recosted.filter(([list]) => list === name).length;
   const recostedSplits = stocks.filter(
     ({ was, now }) =>
@@ -121,15 +119,11 @@ export function effectsOf(ledger: Ledger, change: readonly StoredRecord[]): Effe
       trades: countOf('deals'),
       losses: countOf('stockChanges'),
     },
-    profitCents: rise(figures => figures.netCents ?? 0),
-    taxCents: rise(figures => figures.taxCents ?? 0),
-    feeCents: rise(figures => figures.feeCents ?? 0),
-    owedCents: sumBy(records, stored => owedOn(stored) - owedOn(storedVersion(ledger, stored))),
-    dealCents: sumBy(records, stored =>
-      stored[0] === 'deals' && own.has(stored[1].id)
-        ? netOf(stored) - netOf(storedVersion(ledger, stored))
-        : 0,
-    ),
+    profitCents: rise(counting, 'netCents'),
+    taxCents: rise(counting, 'taxCents'),
+    feeCents: rise(counting, 'feeCents'),
+    owedCents: rise(records, 'owedCents'),
+    dealCents: rise(ownDeals, 'netCents'),
     untrackedCents: sumBy([...dealIds], id => untrackedIn(after, id) - untrackedIn(ledger, id)),
     voidedRefunds: voided.length,
     boxCents: sumBy(change, stored => fromBox(stored) - fromBox(storedVersion(ledger, stored))),

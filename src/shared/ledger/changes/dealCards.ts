@@ -1,7 +1,6 @@
 import intersection from 'lodash-es/intersection';
 import partition from 'lodash-es/partition';
 import sortBy from 'lodash-es/sortBy';
-
 import { sameJson } from '../../utils/json';
 import { share } from '../../utils/money';
 import { Refusal } from '../../utils/refusal';

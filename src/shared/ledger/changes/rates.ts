@@ -80,7 +80,6 @@ export function saveRates(
   }
   for (const { method, fee } of fees.filter(each => each.due)) {
     const was = feeOn(ledger, method, from);
-
     const [rate, fixedCents] = [typedPercent(fee.rate) ?? 0, typedCents(money, fee.fixed) ?? 0];
     if (rate !== (was?.rate ?? 0) || fixedCents !== (was?.fixedCents ?? 0)) {
       inputs.push({ kind: 'fee', method, from, rate, fixedCents });

@@ -7,7 +7,7 @@ import { sameJson } from '../../utils/json';
 import { share } from '../../utils/money';
 import { foldText, sameName } from '../../utils/text';
 import type { Ledger } from '../model/ledger';
-import { namedId, typedCardsOf, unitsOf } from '../model/lines';
+import { countedLines, typedCardsOf, unitsOf } from '../model/lines';
 import { isLive, type Deal, type InventoryItem } from '../model/records';
 import { certaintyOf, costToPlace } from './profit';
 import { claimsOn, fixedWhenStocked, spreadOver } from './spread';
@@ -53,12 +53,9 @@ export function namesThatHold(
   const { names } = typedCardsOf(deal);
   if (!ledger.dealItems.get(deal.id)) return names;
   const nameOf = new Map(stocked.map(card => [card.item.id, card.name]));
-  const seen = new Map<string, number>();
-  return names.filter(name => {
-    const copy = (seen.get(name) ?? 0) + 1;
-    seen.set(name, copy);
-    const id = stockedId(deal.id, namedId(name, copy), 1);
-    return !ledger.items.get(id) || sameName(nameOf.get(id) ?? '', name);
+  return countedLines({ count: 0, names }, []).flatMap(({ id: key, name = '' }) => {
+    const id = stockedId(deal.id, key, 1);
+    return !ledger.items.get(id) || sameName(nameOf.get(id) ?? '', name) ? name : [];
   });
 }
 

@@ -6,7 +6,6 @@ import { dollars, refundAtTill, Till } from '../../../../test/till';
 import { saveBoxField } from '../changes/cashCounts';
 import { deleteRecord } from '../changes/change';
 import { costSentences, effectsOf } from '../changes/consequences';
-
 import { saveShow } from '../changes/shows';
 import { amountText } from '../entry/amounts';
 import { boxRivalsIn, reckonBox, typedInBox } from '../reports/cashBox';

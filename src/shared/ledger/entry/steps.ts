@@ -131,7 +131,6 @@ export function reduceEntry<Name extends StepName>(
   const recounted = unitsOf(next[countedSide(next)]) !== unitsOf(entry[countedSide(entry)]);
   return {
     ...tidied(next, context.money),
-
     count: typesCount || !recounted ? next.count : null,
     otherCost:
       name === 'otherCostTyped' || optionalMoneyProblem(context.money, next.otherCost ?? '')

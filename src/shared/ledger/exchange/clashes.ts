@@ -10,7 +10,7 @@ import { dealOf, holdingOf } from '../costing/stock/holding';
 import { stockOf, type Stock } from '../costing/stock/stock';
 import { eventsOn } from '../model/itemEvents';
 import type { Ledger } from '../model/ledger';
-import { findTransaction, payoutsIn, refundsOf, saleOf } from '../model/lookup';
+import { findTransaction, payoutsIn, refundedSales, refundsOf } from '../model/lookup';
 import {
   isLive,
   type Deal,
@@ -47,9 +47,6 @@ function salesOfDeletedDeal(ledger: Ledger, item: InventoryItem | undefined): Or
 
 /** Whether the imported file has a record. */
 type InFile = (id: string) => boolean;
-
-const refundedSales = (ledger: Ledger) =>
-  ledger.orderRefunds.values().flatMap(([refund]) => (refund && saleOf(ledger, refund)) ?? []);
 
 function refundClashes(before: Ledger, after: Ledger, inFile: InFile) {
   const [live, deleted] = partition(refundedSales(after), isLive);

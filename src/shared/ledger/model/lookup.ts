@@ -120,3 +120,10 @@ export function estimateOf(ledger: Ledger, sale: TransactionRef): Estimate | und
 
 /** A sale has one estimate, with the same id on every device. */
 export const estimateIdOf = (orderId: string) => derivedId('estimate', orderId);
+
+/** The sales of these days that have a refund, on whatever day, deleted sales included. */
+export const refundedSales = (ledger: Ledger, from: DayKey = '', to: DayKey = '9999-12-31') =>
+  ledger.orderRefunds.values().flatMap(([refund]) => {
+    const within = refund && refund.orderDayKey >= from && refund.orderDayKey <= to;
+    return (within && saleOf(ledger, refund)) || [];
+  });

@@ -1,6 +1,5 @@
 import orderBy from 'lodash-es/orderBy';
 import sumBy from 'lodash-es/sumBy';
-
 import type { DayKey } from '../../utils/dates/days';
 import { perObject } from '../../utils/memo';
 import { equalPart } from '../../utils/money';
@@ -10,7 +9,7 @@ import { certaintyOf } from '../costing/profit';
 import { returnsOf } from '../costing/returns';
 import type { Day, Ledger } from '../model/ledger';
 import { linesOf, unitsOf, type Line } from '../model/lines';
-import { daysIn, refundsOf, saleOf } from '../model/lookup';
+import { daysIn, refundedSales, refundsOf, saleOf } from '../model/lookup';
 import { isLive, type Order, type Refund } from '../model/records';
 import { namedLinesBack } from './recordText';
 
@@ -92,14 +91,6 @@ function keptShares(ledger: Ledger, sale: Order): Share[] {
   ];
 }
 
-/** The live sales of these days that have a refund, on whatever day. */
-const refundedSales = (ledger: Ledger, from: DayKey, to: DayKey) =>
-  ledger.orderRefunds.values().flatMap(([refund]) => {
-    const within = refund && refund.orderDayKey >= from && refund.orderDayKey <= to;
-    const sale = within && saleOf(ledger, refund);
-    return sale && isLive(sale) ? sale : [];
-  });
-
 /** Card names by the profit of their sales, highest first. The rows add up to gross profit. */
 export function rankCards(ledger: Ledger, from: DayKey, to: DayKey): CardEarnings[] {
   const shares = new Map<string, Share>();
@@ -109,7 +100,7 @@ export function rankCards(ledger: Ledger, from: DayKey, to: DayKey): CardEarning
       for (const each of refundShares(ledger, refund)) add(shares, each);
     }
   }
-  for (const sale of refundedSales(ledger, from, to)) {
+  for (const sale of refundedSales(ledger, from, to).filter(isLive)) {
     for (const each of keptShares(ledger, sale)) add(shares, each);
   }
   const rows = new Map<string, CardEarnings>();

@@ -21,7 +21,6 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { commitWithStock, type Build } from '../../../shared/redux/ledger/commit';
 import { showToast } from '../../../shared/redux/session/toastSlice';
 import { newId } from '../../../shared/services/ids';
-
 import { optionalMoneyProblem, optionalPercentProblem } from '../../../shared/utils/typedText';
 import { DateField } from '../../elements/forms/DateField';
 import { AmountField, PercentField } from '../../elements/forms/FormFields';

@@ -27,7 +27,6 @@ export function DealStock({ deal }: { deal: Deal }) {
   const ledger = useLedger();
   const money = useMoney();
   const [shown, setShown] = useState(FIRST_ITEMS);
-
   const hidden = useProfitHidden();
   const show = (cents: number) => (hidden ? HIDDEN : money.show(cents));
   if (!useHistoryReady()) return <WaitingNotice />;

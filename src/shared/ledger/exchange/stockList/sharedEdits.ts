@@ -42,7 +42,6 @@ export function sharedRowOf(batch: Batch): SharedRow | undefined {
   const buyCents = eachCents && Math.round(eachCents);
   const facts = {
     ...rest,
-
     sellCents: priceCents || null,
     buyCents,
     acquiredAt,
